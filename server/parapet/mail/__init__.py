@@ -1,0 +1,13 @@
+from parapet.mail.messages import send_mail, send_sign_in_code
+from parapet.mail.rendering import MailContent, MailLink
+from parapet.mail.smtp import Mailer, MailError, SmtpMailer
+
+__all__ = [
+    "MailContent",
+    "MailError",
+    "MailLink",
+    "Mailer",
+    "SmtpMailer",
+    "send_mail",
+    "send_sign_in_code",
+]
