@@ -1,3 +1,10 @@
+const NEW_REPORT_PHOTO_IDS = `
+  SELECT value AS photoId FROM json_each(NEW.document, '$.photoIds')
+  UNION
+  SELECT photo.value
+  FROM json_each(NEW.document, '$.findings') AS finding,
+    json_each(finding.value, '$.photoIds') AS photo`;
+
 // Column names are the API's JSON keys. A "document" column holds the whole record as JSON, and the
 // other columns of its table repeat the keys that queries filter on.
 export default `
@@ -56,6 +63,61 @@ CREATE TABLE photos (
   rev INTEGER NOT NULL
 );
 CREATE INDEX photosByProject ON photos (projectId, deletedAt, takenAt, id);
+CREATE INDEX photosByBeforePhoto ON photos (beforePhotoId) WHERE beforePhotoId IS NOT NULL;
+
+-- Derived from reports by triggers, so its queries subscribe to reports.
+CREATE TABLE reportPhotos (
+  reportId TEXT NOT NULL,
+  photoId TEXT NOT NULL,
+  PRIMARY KEY (reportId, photoId)
+) WITHOUT ROWID;
+CREATE INDEX reportPhotosByPhoto ON reportPhotos (photoId);
+
+CREATE TRIGGER insertReportPhotos AFTER INSERT ON reports BEGIN
+  INSERT INTO reportPhotos SELECT NEW.id, photoId FROM (${NEW_REPORT_PHOTO_IDS});
+END;
+CREATE TRIGGER updateReportPhotos AFTER UPDATE OF document ON reports BEGIN
+  DELETE FROM reportPhotos WHERE reportId = NEW.id AND photoId NOT IN (${NEW_REPORT_PHOTO_IDS});
+  INSERT INTO reportPhotos SELECT NEW.id, photoId FROM (${NEW_REPORT_PHOTO_IDS})
+  EXCEPT SELECT reportId, photoId FROM reportPhotos WHERE reportId = NEW.id;
+END;
+CREATE TRIGGER deleteReportPhotos AFTER DELETE ON reports BEGIN
+  DELETE FROM reportPhotos WHERE reportId = OLD.id;
+END;
+
+-- One row per photo, voice note or screenshot whose file the server has not confirmed.
+CREATE TABLE uploads (
+  id TEXT PRIMARY KEY NOT NULL,
+  mediaType TEXT NOT NULL,
+  projectId TEXT,
+  state TEXT NOT NULL,
+  path TEXT NOT NULL,
+  mimeType TEXT NOT NULL,
+  byteCount INTEGER NOT NULL,
+  fields TEXT NOT NULL,
+  attemptCount INTEGER NOT NULL DEFAULT 0,
+  nextAttemptAt INTEGER NOT NULL DEFAULT 0,
+  errorCode TEXT,
+  createdAt INTEGER NOT NULL
+);
+CREATE INDEX uploadsByProject ON uploads (projectId);
+CREATE INDEX uploadsByState ON uploads (state, nextAttemptAt);
+
+-- The files on this phone. Paths are relative to the document directory.
+CREATE TABLE localMedia (
+  id TEXT PRIMARY KEY NOT NULL,
+  path TEXT,
+  thumbnailPath TEXT,
+  byteCount INTEGER NOT NULL DEFAULT 0,
+  thumbnailByteCount INTEGER NOT NULL DEFAULT 0,
+  usedAt INTEGER NOT NULL
+);
+CREATE INDEX localMediaByUse ON localMedia (usedAt);
+
+CREATE TABLE incomingPhotos (
+  id TEXT PRIMARY KEY NOT NULL,
+  details TEXT NOT NULL
+);
 
 CREATE TABLE voiceNotes (
   id TEXT PRIMARY KEY NOT NULL,

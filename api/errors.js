@@ -1,0 +1,22 @@
+/**
+ * A failed request. code is the server's error code, or "offline", "timeout", "cancelled" or
+ * "unavailable" when no reply came from the API. status is null when there was no reply at all.
+ */
+export class ApiError extends Error {
+  constructor({
+    code,
+    message = code,
+    fields = null,
+    status = null,
+    body = null,
+    retryAfterSeconds = null,
+  }) {
+    super(message);
+    this.name = "ApiError";
+    this.code = code;
+    this.fields = fields;
+    this.status = status;
+    this.body = body;
+    this.retryAfterSeconds = retryAfterSeconds;
+  }
+}
