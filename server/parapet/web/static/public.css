@@ -1,0 +1,83 @@
+/* Layout of the sign-in, report link, account deletion and error pages. */
+
+.split { display: grid; grid-template: auto 1fr / minmax(0, 1fr); min-height: 100dvh; }
+
+.hero { display: grid; align-content: end; justify-items: start; gap: 8px; padding: 40px 24px 32px; background: var(--navy); color: var(--on-navy); }
+
+.hero > img { margin-bottom: 12px; }
+
+.hero-title { font-size: 1.875rem; font-weight: 700; line-height: 1.2; letter-spacing: -0.02em; }
+
+.hero-text { max-width: 34ch; color: var(--on-navy-secondary); }
+
+.panel { width: 100%; max-width: 448px; margin-inline: auto; padding: 28px 24px 40px; }
+
+.panel .button { min-height: 52px; }
+
+.panel .empty-state { padding: 0; }
+
+.button-group { display: flex; flex-wrap: wrap; gap: 12px; }
+
+.button-group > * { flex: 1 1 auto; }
+
+.divider { display: flex; align-items: center; gap: 12px; margin-block: 8px; color: var(--text-secondary); font-size: 0.875rem; font-weight: 400; }
+
+.divider::before, .divider::after { content: ""; flex: 1; border-top: 1px solid var(--border); }
+
+.qr-code { display: none; }
+
+.top-bar { background: var(--navy); color: var(--on-navy); --link: var(--on-navy); }
+
+.top-bar > div, .report { max-width: 1040px; margin-inline: auto; padding: 8px 16px; }
+
+.report { display: grid; grid-template-columns: minmax(0, 1fr); align-items: start; gap: 16px; padding-block: 16px 48px; }
+
+.cover { position: relative; display: grid; align-content: end; overflow: hidden; border-radius: 12px; background: var(--navy); color: var(--on-navy); }
+
+.cover:has(img) { min-height: min(300px, 56vw); }
+
+.cover img { position: absolute; width: 100%; height: 100%; object-fit: cover; }
+
+.cover div { position: relative; padding: 56px 20px 20px; background: linear-gradient(transparent, rgb(14 21 29 / 72%) 48px, rgb(14 21 29 / 90%)); }
+
+.stats { display: flex; flex-wrap: wrap; gap: 12px; }
+
+.stats div { display: flex; flex: 1 1 auto; flex-direction: column-reverse; }
+
+.stats dt { color: var(--text-secondary); font-size: 0.875rem; }
+
+.stats dd { color: var(--tone, inherit); font-size: 1.5rem; font-weight: 700; font-variant-numeric: tabular-nums; line-height: 1.25; }
+
+.finding { display: grid; grid-template-columns: auto minmax(0, 1fr) auto; align-items: start; gap: 12px; }
+
+.finding.linked { box-shadow: inset 0 0 0 2px var(--link); border-radius: 12px; }
+
+.finding-number { display: grid; place-items: center; min-width: 28px; height: 28px; padding-inline: 4px; border-radius: 14px; background: var(--tone); color: var(--surface); font-size: 0.8125rem; font-weight: 700; white-space: nowrap; }
+
+.thumbnails { display: flex; flex-wrap: wrap; gap: 8px; }
+
+.thumbnails img { display: block; border-radius: 8px; background: var(--muted); object-fit: cover; }
+
+@media (min-width: 900px) {
+  .split { grid-template: 1fr / minmax(0, 5fr) minmax(0, 6fr); }
+
+  .hero { align-content: center; padding: 64px clamp(40px, 7vw, 120px); }
+
+  .hero-title { font-size: 2.5rem; }
+
+  .panel { align-content: center; }
+
+  .report { grid-template-columns: minmax(0, 1fr) 300px; padding-top: 24px; }
+
+  .cover { grid-column: 1 / -1; }
+
+  .report-actions { grid-area: 2 / 2; position: sticky; top: 16px; }
+}
+
+@media (min-width: 900px) and (hover: hover) {
+  .qr-code { display: grid; justify-items: center; gap: 12px; text-align: center; }
+
+  .qr-code svg { width: 176px; height: 176px; border-radius: 12px; background: #ffffff; }
+
+  .hero .qr-code { justify-items: start; margin-top: 28px; color: var(--on-navy-secondary); text-align: left; }
+}
