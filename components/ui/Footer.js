@@ -1,0 +1,23 @@
+import { View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { createStyles, LAYOUT, SPACING } from "../../styles/theme";
+
+/** The bar of main actions. It stays above the home indicator and the keyboard. */
+export default function Footer({ onLayout, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardStickyView offset={{ opened: insets.bottom }}>
+      <View onLayout={onLayout} style={[styles.footer, { paddingBottom: insets.bottom }]}>
+        <View style={[LAYOUT.contentWidth, styles.content]}>{children}</View>
+      </View>
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  footer: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+}));

@@ -1,0 +1,31 @@
+import { View } from "react-native";
+
+import { createStyles, RADII, SPACING } from "../../styles/theme";
+import Card from "./Card";
+
+/** Placeholder cards for content that is loading. */
+export default function SkeletonList({ count = 3 }) {
+  const styles = useStyles();
+  return (
+    <View accessible role="progressbar" aria-label="Loading" style={styles.list}>
+      {Array.from({ length: count }, (_, index) => (
+        <Card key={index} style={styles.card}>
+          <View style={styles.image} />
+          <View style={styles.lines}>
+            <View style={[styles.line, { width: "80%" }]} />
+            <View style={[styles.line, { width: "55%" }]} />
+            <View style={[styles.line, { width: "30%" }]} />
+          </View>
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  list: { gap: SPACING.md },
+  card: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  image: { width: 76, height: 76, borderRadius: RADII.photo, backgroundColor: colors.muted },
+  lines: { flex: 1, gap: SPACING.md },
+  line: { height: 12, borderRadius: RADII.badge, backgroundColor: colors.muted },
+}));

@@ -1,0 +1,4 @@
+export const METERS_PER_FOOT = 0.3048;
+export const FEET_PER_MILE = 5280;
+export const SQUARE_FEET_PER_SQUARE_METER = 10.7639;
+export const SQUARE_FEET_PER_ROOFING_SQUARE = 100;

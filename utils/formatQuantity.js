@@ -1,0 +1,30 @@
+import { LABELS } from "../constants/catalog";
+
+/** "12,975" or "42.54": grouped thousands and no trailing zeros. */
+export function formatNumber(value, maxFractionDigits = 2) {
+  const [integerPart, fractionPart] = String(Number(value.toFixed(maxFractionDigits))).split(".");
+  const groupedPart = integerPart.replace(/\B(?=(\d{3})+$)/g, ",");
+  return fractionPart ? `${groupedPart}.${fractionPart}` : groupedPart;
+}
+
+/** "1 photo" or "3 photos". */
+export function formatCount(count, singular, plural = `${singular}s`) {
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}
+
+/** "6 ft" or "1,105 sq ft", where `unit` is a key of LABELS.unit. */
+export function formatQuantity(qty, unit) {
+  return `${formatNumber(qty)} ${LABELS.unit[unit]}`;
+}
+
+/** "640 KB", "9.6 MB" or "1.2 GB". */
+export function formatByteCount(byteCount) {
+  if (byteCount >= 1e9) return `${formatNumber(byteCount / 1e9, 1)} GB`;
+  if (byteCount >= 1e6) return `${formatNumber(byteCount / 1e6, 1)} MB`;
+  return `${Math.ceil(byteCount / 1e3)} KB`;
+}
+
+/** Joins the truthy `parts` with a middle dot. */
+export function joinDetails(...parts) {
+  return parts.filter(Boolean).join(" · ");
+}
