@@ -101,7 +101,12 @@ CREATE TABLE uploads (
   createdAt INTEGER NOT NULL
 );
 CREATE INDEX uploadsByProject ON uploads (projectId);
-CREATE INDEX uploadsByState ON uploads (state, nextAttemptAt);
+CREATE INDEX uploadsByState ON uploads (state, nextAttemptAt, createdAt);
+
+-- Excludes the files of deleted photos, so its queries subscribe to uploads and photos.
+CREATE VIEW pendingUploads AS
+SELECT uploads.* FROM uploads LEFT JOIN photos ON photos.id = uploads.id
+WHERE photos.deletedAt IS NULL;
 
 -- The files on this phone. Paths are relative to the document directory.
 CREATE TABLE localMedia (

@@ -1,0 +1,113 @@
+import {
+  DELETED_PHOTO_RETENTION_MS,
+  MAX_FULL_SIZE_BYTES,
+  MAX_THUMBNAIL_BYTES,
+  MIN_FREE_BYTES,
+} from "../../constants/media";
+import {
+  deleteLocalMedia,
+  getEvictableFiles,
+  getLocalByteCounts,
+  getLocalMedia,
+  getUnreferencedLocalMedia,
+  markLocalMediaUsed,
+  setLocalFile,
+} from "../../database/localMedia";
+import { getRecord } from "../../database/records";
+import { deleteExpiredUploads } from "../../database/uploads";
+import { createTaskQueue } from "../../utils/createTaskQueue";
+
+const USAGE_RESOLUTION_MS = 60 * 60 * 1000;
+
+/** Create the cache of files that the server also holds. It never deletes a pending upload's file. */
+export function createMediaCache({ services, database, paths, getAuthHeaders, signal }) {
+  const { files } = services;
+  const cleanupQueue = createTaskQueue();
+  const downloadingIds = new Set();
+
+  // The file goes before its row: a full disk may refuse the write until the file is gone.
+  async function evictOldestFiles(size, excessByteCount) {
+    if (excessByteCount <= 0) return;
+    let remainingByteCount = excessByteCount;
+    for (const { id, path, byteCount } of await getEvictableFiles(database, size)) {
+      if (remainingByteCount <= 0) return;
+      await files.remove(path);
+      await setLocalFile(database, id, size, { path: null, byteCount: 0 });
+      remainingByteCount -= byteCount;
+    }
+  }
+
+  async function evictFiles() {
+    const byteCounts = await getLocalByteCounts(database);
+    const missingFreeBytes = MIN_FREE_BYTES - (await files.getFreeBytes());
+    await evictOldestFiles(
+      "full",
+      Math.max(byteCounts.full - MAX_FULL_SIZE_BYTES, missingFreeBytes),
+    );
+    await evictOldestFiles("thumbnail", byteCounts.thumbnail - MAX_THUMBNAIL_BYTES);
+  }
+
+  async function removeUnreferencedFiles() {
+    const deletedBefore = new Date(Date.now() - DELETED_PHOTO_RETENTION_MS).toISOString();
+    await deleteExpiredUploads(database, deletedBefore);
+    for (const { id, path, thumbnailPath } of await getUnreferencedLocalMedia(database)) {
+      if (signal.aborted) return;
+      if (path) await files.remove(path);
+      if (thumbnailPath) await files.remove(thumbnailPath);
+      await deleteLocalMedia(database, id);
+    }
+  }
+
+  function enqueueCleanup(runCleanup) {
+    return cleanupQueue
+      .enqueueTask(() => signal.aborted || runCleanup())
+      .catch((error) => console.warn("media cache cleanup failed", error));
+  }
+
+  async function downloadFile(photoId, remoteSize, localSize, path) {
+    const url = `${services.serverUrl}/media/${photoId}?size=${remoteSize}`;
+    await files.download({ url, headers: await getAuthHeaders(), path });
+    if (signal.aborted) {
+      // Sign-out may have deleted the media directory during the download.
+      await files.remove(path);
+      return;
+    }
+    await setLocalFile(database, photoId, localSize, {
+      path,
+      byteCount: await files.getSize(path),
+    });
+  }
+
+  async function downloadMissingFiles(photoId) {
+    const localMedia = await getLocalMedia(database, photoId);
+    // Each write refreshes the open photo queries, so usedAt is updated sparingly.
+    if (localMedia && Date.now() - localMedia.usedAt > USAGE_RESOLUTION_MS) {
+      await markLocalMediaUsed(database, photoId);
+    }
+    if (localMedia?.path && localMedia.thumbnailPath) return;
+
+    const photo = await getRecord(database, "photos", photoId);
+    if (!photo?.remoteKey || !(await services.network.getIsOnline())) return;
+    if (!localMedia?.path) {
+      await downloadFile(photoId, "preview", "full", paths.getPhotoPath(photoId));
+    }
+    if (!localMedia?.thumbnailPath && !signal.aborted) {
+      await downloadFile(photoId, "thumbnail", "thumbnail", paths.getThumbnailPath(photoId));
+    }
+    await enqueueCleanup(evictFiles);
+  }
+
+  return {
+    evictFiles: () => enqueueCleanup(evictFiles),
+    removeUnreferencedFiles: () => enqueueCleanup(removeUnreferencedFiles),
+    waitUntilIdle: cleanupQueue.waitUntilIdle,
+
+    /** Store an opened photo for offline viewing. Never rejects: the next opening tries again. */
+    async keepPhotoOffline(photoId) {
+      if (downloadingIds.has(photoId)) return;
+      downloadingIds.add(photoId);
+      await Promise.allSettled([downloadMissingFiles(photoId)]);
+      downloadingIds.delete(photoId);
+    },
+  };
+}

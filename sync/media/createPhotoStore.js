@@ -1,0 +1,109 @@
+import { LIMITS } from "../../constants/catalog";
+import {
+  deleteIncomingPhoto,
+  getIncomingPhotos,
+  insertIncomingPhoto,
+} from "../../database/incomingPhotos";
+import { insertLocalRecord, updateLocalRecord } from "../../database/localEdits";
+import { getLocalMedia, setLocalFile } from "../../database/localMedia";
+import { getRecord } from "../../database/records";
+import { insertUpload } from "../../database/uploads";
+
+async function attachPhoto(transaction, report, findingId, photoId) {
+  const getParent = (record) =>
+    findingId ? record.findings.find((finding) => finding.id === findingId) : record;
+  if (report?.state !== "draft" || report.deletedAt || !getParent(report)) return false;
+
+  const { photoCount } = await transaction.getFirst(
+    "SELECT COUNT(*) AS photoCount FROM reportPhotos WHERE reportId = ?",
+    [report.id],
+  );
+  if (photoCount >= LIMITS.maxReportPhotoCount) return false;
+
+  await updateLocalRecord(transaction, "reports", report.id, (draft) => {
+    getParent(draft).photoIds.push(photoId);
+  });
+  return true;
+}
+
+/** Create the part of the pipeline that is on the shutter's path: it stores a file and its rows. */
+export function createPhotoStore({ services, database, user, paths }) {
+  const { files } = services;
+
+  async function commitPhoto({ id, path, dimensions, metadata, target }) {
+    const { projectId, reportId, findingId, beforePhotoId } = target;
+    const file = { path, byteCount: await files.getSize(path) };
+    if (!file.byteCount) throw new Error(`file is missing or empty: ${path}`);
+
+    return database.runTransaction(async (transaction) => {
+      const report = reportId ? await getRecord(transaction, "reports", reportId) : null;
+      const fields = {
+        ...metadata,
+        parentType: report?.reportType ?? "project",
+        parentId: report?.id ?? projectId,
+      };
+      const photo = { ...fields, ...dimensions, id, projectId, authorId: user.id, beforePhotoId };
+      await insertLocalRecord(transaction, "photos", photo, { isReady: false });
+      await setLocalFile(transaction, id, "full", file);
+      await insertUpload(transaction, {
+        ...file,
+        id,
+        projectId,
+        fields,
+        mediaType: "photo",
+        mimeType: "image/jpeg",
+        state: "preparing",
+      });
+      await deleteIncomingPhoto(transaction, id);
+      return { photoId: id, isAttached: await attachPhoto(transaction, report, findingId, id) };
+    });
+  }
+
+  async function recoverPhoto(incomingPhoto) {
+    const { id, uri, path } = incomingPhoto;
+    if ((await files.getSize(path)) === null) {
+      // The move fails if the cache was cleared meanwhile, which the size check below detects.
+      await Promise.allSettled([files.moveIn(uri, path)]);
+    }
+    if (await files.getSize(path)) {
+      await commitPhoto(incomingPhoto);
+    } else {
+      await deleteIncomingPhoto(database, id);
+    }
+  }
+
+  async function removeSupersededOriginals() {
+    for (const fileName of await files.list(paths.originalDirectory)) {
+      const [photoId] = fileName.split(".");
+      const originalPath = paths.getOriginalPath(photoId);
+      const localMedia = await getLocalMedia(database, photoId);
+      if (localMedia && localMedia.path !== originalPath) await files.remove(originalPath);
+    }
+  }
+
+  return {
+    /**
+     * Move the JPEG at `uri` out of the cache and commit its record. If the target report is frozen,
+     * full or deleted, or the finding is gone, the photo stays in the project and isAttached is false.
+     * `dimensions` is given only for a file that is already upright and resized.
+     *
+     * @returns {Promise<{photoId: string, isAttached: boolean}>}
+     */
+    async savePhoto({ uri, dimensions, metadata, target }) {
+      const id = services.createId();
+      const path = dimensions ? paths.getPhotoPath(id) : paths.getOriginalPath(id);
+      const incomingPhoto = { id, uri, path, dimensions, metadata, target };
+      await insertIncomingPhoto(database, incomingPhoto);
+      await files.moveIn(uri, path);
+      return commitPhoto(incomingPhoto);
+    },
+
+    /** Finish the saves that an earlier process began, and delete the originals that it left. */
+    async recoverPhotos() {
+      for (const incomingPhoto of await getIncomingPhotos(database)) {
+        await recoverPhoto(incomingPhoto);
+      }
+      await removeSupersededOriginals();
+    },
+  };
+}

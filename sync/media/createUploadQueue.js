@@ -1,0 +1,198 @@
+import { INITIAL_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS } from "../../constants/media";
+import { getRecord } from "../../database/records";
+import {
+  claimDueUploads,
+  clearRetryDelays,
+  deleteUpload,
+  getNextAttemptTime,
+  requeueFailedUploads,
+  requeueInterruptedUploads,
+  updateUpload,
+} from "../../database/uploads";
+import { createTaskQueue } from "../../utils/createTaskQueue";
+import { applyServerRecords } from "../applyServerRecords";
+import { createTransferPool } from "./createTransferPool";
+import { createUploadProgress } from "./createUploadProgress";
+import { getFailureChanges } from "./retryPolicy";
+import { sendUpload } from "./sendUpload";
+
+function confirmUpload(database, uploadId, { photo, voiceNote }) {
+  return database.runTransaction(async (transaction) => {
+    if (photo) await applyServerRecords(transaction, "photos", [photo]);
+    if (voiceNote) await applyServerRecords(transaction, "voiceNotes", [voiceNote]);
+    await deleteUpload(transaction, uploadId);
+  });
+}
+
+/** Create the queue that sends the rows of the uploads table until the server confirms each. */
+export function createUploadQueue({
+  services,
+  database,
+  getAuthHeaders,
+  onUnauthorized,
+  onConfirmed,
+}) {
+  const { network, appState } = services;
+  const progress = createUploadProgress();
+  const pool = createTransferPool(services);
+  const dispatchQueue = createTaskQueue();
+  // Uploads whose next or running attempt does not count towards MAX_UPLOAD_ATTEMPT_COUNT.
+  const uncountedIds = new Set();
+  let unsubscribers = [];
+  let isRunning = false;
+  let isPaused = false;
+  let isOnline = null;
+  let wakeTimer;
+
+  function setWakeTimer(callback, delayMs) {
+    clearTimeout(wakeTimer);
+    if (isRunning) wakeTimer = setTimeout(callback, Math.min(delayMs, MAX_RETRY_DELAY_MS));
+  }
+
+  // An unreadable token or an unwritable database is not a failure of the file.
+  function pauseAfterError(error) {
+    console.warn(`upload queue paused for ${INITIAL_RETRY_DELAY_MS} ms`, error);
+    isPaused = true;
+    setWakeTimer(() => resumeQueue({ uploadIds: [] }), INITIAL_RETRY_DELAY_MS);
+  }
+
+  async function attemptUpload(upload, headers, signal) {
+    // A pull may already have brought the acknowledgement whose reply was lost.
+    const photo = await getRecord(database, "photos", upload.id);
+    if (photo?.remoteKey) return { outcome: "confirmed", reply: {} };
+
+    let isSending = true;
+    function onProgress(fraction) {
+      if (!isSending) return;
+      progress.setFraction(upload.id, fraction);
+      pool.restartStallTimer();
+    }
+    progress.setFraction(upload.id, 0);
+    const result = await sendUpload(services, upload, { headers, onProgress, signal });
+    isSending = false;
+    return result;
+  }
+
+  async function transferUpload(upload, headers, signal) {
+    let isConfirmed = false;
+    try {
+      const result = await attemptUpload(upload, headers, signal);
+      const isCounted = !uncountedIds.delete(upload.id) && isRunning;
+      if (result.outcome === "confirmed") {
+        await confirmUpload(database, upload.id, result.reply);
+        isConfirmed = true;
+        onConfirmed();
+        return;
+      }
+      if (result.outcome === "unauthorized") isPaused = true;
+      await updateUpload(database, upload.id, getFailureChanges(upload, result, isCounted));
+      if (result.outcome === "unauthorized" && isRunning) onUnauthorized(result.errorCode);
+    } catch (error) {
+      pauseAfterError(error);
+    } finally {
+      progress.finishTransfer(upload.id, isConfirmed);
+    }
+  }
+
+  async function dispatchUploads() {
+    if (!isRunning || isPaused || !isOnline || pool.getFreeSlotCount() === 0) return;
+
+    const nextAttemptAt = await getNextAttemptTime(database);
+    if (nextAttemptAt === null) {
+      if (pool.getActiveIds().length === 0) progress.resetCompletedCount();
+      return;
+    }
+    if (nextAttemptAt > Date.now()) {
+      if (!isPaused) setWakeTimer(requestDispatch, nextAttemptAt - Date.now());
+      return;
+    }
+
+    const headers = await getAuthHeaders();
+    const uploads = await claimDueUploads(database, pool.getFreeSlotCount());
+    if (!isRunning) return;
+    for (const upload of uploads) {
+      pool
+        .startTransfer(upload.id, (signal) => transferUpload(upload, headers, signal))
+        .then(requestDispatch);
+    }
+    // A slot may remain for an upload that is due later.
+    await dispatchUploads();
+  }
+
+  function requestDispatch() {
+    return dispatchQueue.enqueueTask(dispatchUploads).catch(pauseAfterError);
+  }
+
+  /** End a pause and attempt the queued uploads that match `filter` now, without counting it. */
+  function resumeQueue(filter = {}) {
+    return dispatchQueue
+      .enqueueTask(async () => {
+        if (!isRunning) return;
+        await requeueInterruptedUploads(database, pool.getActiveIds());
+        for (const uploadId of await clearRetryDelays(database, filter)) uncountedIds.add(uploadId);
+        isPaused = false;
+        await dispatchUploads();
+      })
+      .catch(pauseAfterError);
+  }
+
+  function handleNetworkChange(isNowOnline) {
+    if (isNowOnline === isOnline) return;
+    isOnline = isNowOnline;
+    if (isOnline) {
+      resumeQueue();
+    } else {
+      pool.getActiveIds().forEach((uploadId) => uncountedIds.add(uploadId));
+    }
+  }
+
+  function handleAppStateChange(isActive) {
+    pool.restartStallTimer();
+    if (isActive) {
+      resumeQueue();
+    } else {
+      requestDispatch();
+    }
+  }
+
+  /** Resolve when no transfer is running and none is due. */
+  async function waitUntilIdle() {
+    do {
+      await pool.waitForTransfers();
+      await dispatchQueue.waitUntilIdle();
+    } while (pool.getActiveIds().length > 0);
+  }
+
+  return {
+    progress,
+    waitUntilIdle,
+    resumeQueue,
+
+    async start() {
+      isRunning = true;
+      unsubscribers = [
+        network.subscribe(handleNetworkChange),
+        appState.subscribe(handleAppStateChange),
+        database.subscribe(["uploads", "photos"], requestDispatch),
+      ];
+      const wasOnline = await network.getIsOnline();
+      isOnline ??= wasOnline;
+      await resumeQueue();
+    },
+
+    /** Cancel the transfers. Their rows stay queued, with no attempt counted. */
+    async stop() {
+      isRunning = false;
+      unsubscribers.forEach((unsubscribe) => unsubscribe());
+      clearTimeout(wakeTimer);
+      pool.abortTransfers();
+      await waitUntilIdle();
+    },
+
+    /** Attempt the failed and queued uploads that match `filter` now. */
+    async retryUploads(filter) {
+      await requeueFailedUploads(database, filter);
+      await resumeQueue(filter);
+    },
+  };
+}
