@@ -65,6 +65,24 @@ CREATE TABLE photos (
 CREATE INDEX photosByProject ON photos (projectId, deletedAt, takenAt, id);
 CREATE INDEX photosByBeforePhoto ON photos (beforePhotoId) WHERE beforePhotoId IS NOT NULL;
 
+-- Each project's count of photos that are not deleted. COUNT(*) would visit every one of them.
+CREATE TABLE photoCounts (
+  projectId TEXT PRIMARY KEY NOT NULL,
+  photoCount INTEGER NOT NULL
+);
+
+CREATE TRIGGER insertPhotoCount AFTER INSERT ON photos BEGIN
+  INSERT INTO photoCounts VALUES (NEW.projectId, NEW.deletedAt IS NULL)
+  ON CONFLICT (projectId) DO UPDATE SET photoCount = photoCount + excluded.photoCount;
+END;
+CREATE TRIGGER updatePhotoCount AFTER UPDATE OF deletedAt ON photos BEGIN
+  UPDATE photoCounts SET photoCount = photoCount + (NEW.deletedAt IS NULL) - (OLD.deletedAt IS NULL)
+  WHERE projectId = NEW.projectId;
+END;
+CREATE TRIGGER deletePhotoCount AFTER DELETE ON photos WHEN OLD.deletedAt IS NULL BEGIN
+  UPDATE photoCounts SET photoCount = photoCount - 1 WHERE projectId = OLD.projectId;
+END;
+
 -- Derived from reports by triggers, so its queries subscribe to reports.
 CREATE TABLE reportPhotos (
   reportId TEXT NOT NULL,
