@@ -1,8 +1,7 @@
 """The seed's organisations, test logins and projects."""
 
-import bcrypt
-
 from parapet.models import CreditEntry, Org, Project, User, db
+from parapet.services.passwords import hash_password
 
 PASSWORD = "parapet-dev"
 
@@ -24,7 +23,7 @@ SUMMIT_PROJECTS = {
 
 
 def seed_accounts() -> tuple[dict[str, User], dict[str, Project]]:
-    password_hash = bcrypt.hashpw(PASSWORD.encode(), bcrypt.gensalt(4)).decode()
+    password_hash = hash_password(PASSWORD)
 
     def build_user(org: Org, login: str, name: str, role: str) -> User:
         email = f"{login}@example.com"
