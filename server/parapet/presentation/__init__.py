@@ -1,0 +1,1 @@
+"""Wording, numbers and geometry shared by PDFs, exports and web pages."""
