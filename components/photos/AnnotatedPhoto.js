@@ -1,0 +1,37 @@
+import { getAspectRatio } from "../../utils/imageFrame";
+import MarkupLayer from "./MarkupLayer";
+import PhotoImage from "./PhotoImage";
+import PhotoPlaceholder from "./PhotoPlaceholder";
+
+/** The uncropped photo with its markup and an optional AI `region`, centred in its parent. */
+export default function AnnotatedPhoto({
+  photo,
+  markup = photo.markup,
+  region,
+  isZoomable = false,
+}) {
+  if (!photo.previewSource) {
+    return <PhotoPlaceholder isLarge icon="cloud-upload-outline" label="Still uploading" />;
+  }
+
+  return (
+    <>
+      {/* The thumbnail shows through until the preview has loaded. */}
+      <PhotoImage
+        source={photo.thumbnailSource}
+        recyclingKey={photo.id}
+        contentFit="contain"
+        fallback={
+          <PhotoPlaceholder isLarge icon="cloud-offline-outline" label="Not on this phone yet" />
+        }
+      />
+      <PhotoImage
+        source={photo.previewSource}
+        recyclingKey={photo.id}
+        contentFit="contain"
+        allowDownscaling={!isZoomable}
+      />
+      <MarkupLayer markup={markup} region={region} aspectRatio={getAspectRatio(photo)} />
+    </>
+  );
+}

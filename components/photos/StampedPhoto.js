@@ -1,0 +1,84 @@
+import { View } from "react-native";
+
+import { createStyles, LAYOUT, SPACING } from "../../styles/theme";
+import { formatTime } from "../../utils/formatDate";
+import { describePhoto, formatPhotoFix } from "../../utils/formatPhoto";
+import { joinDetails } from "../../utils/formatQuantity";
+import { getAspectRatio } from "../../utils/imageFrame";
+import { hasRecordedFix } from "../../utils/photoPosition";
+import Touchable from "../ui/Touchable";
+import AnnotatedPhoto from "./AnnotatedPhoto";
+import PhotoBadge from "./PhotoBadge";
+import PhotoImage from "./PhotoImage";
+
+const MIN_FRAME_ASPECT_RATIO = 1;
+const MAX_FRAME_ASPECT_RATIO = 2.2;
+const BACKDROP_BLUR_RADIUS = 24;
+
+/**
+ * A full-width, uncropped photo with its markup, AI `region` and stamp. The frame follows the
+ * photo's shape unless `aspectRatio` is given. `counter` is a label such as "1/3".
+ */
+export default function StampedPhoto({
+  photo,
+  timeZone,
+  region,
+  counter,
+  aspectRatio = Math.min(
+    MAX_FRAME_ASPECT_RATIO,
+    Math.max(MIN_FRAME_ASPECT_RATIO, getAspectRatio(photo)),
+  ),
+  onPress,
+  style,
+}) {
+  const styles = useStyles();
+  const Frame = onPress ? Touchable : View;
+  const time = photo.takenAt ? formatTime(photo.takenAt, timeZone) : "No date";
+
+  return (
+    <Frame
+      accessible
+      role={onPress ? "button" : "img"}
+      aria-label={describePhoto(photo, timeZone)}
+      onPress={onPress}
+      style={[styles.frame, { aspectRatio }, style]}
+    >
+      {photo.thumbnailSource && aspectRatio !== getAspectRatio(photo) && (
+        <PhotoImage
+          source={photo.thumbnailSource}
+          recyclingKey={photo.id}
+          blurRadius={BACKDROP_BLUR_RADIUS}
+        />
+      )}
+      <AnnotatedPhoto photo={photo} region={region} />
+      <View style={LAYOUT.wrapRow}>
+        {photo.source === "library" && <PhotoBadge icon="images" label="From library" />}
+        {photo.isLocationMocked && <PhotoBadge isAlert icon="warning" label="Simulated position" />}
+      </View>
+      <View style={styles.stampRow}>
+        <PhotoBadge
+          icon={hasRecordedFix(photo) ? "location" : null}
+          label={joinDetails(formatPhotoFix(photo), time)}
+        />
+        {counter ? <PhotoBadge label={counter} style={styles.counter} /> : null}
+      </View>
+    </Frame>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  frame: {
+    width: "100%",
+    justifyContent: "space-between",
+    padding: SPACING.sm,
+    overflow: "hidden",
+    backgroundColor: colors.muted,
+  },
+  stampRow: {
+    flexDirection: "row",
+    alignItems: "flex-end",
+    justifyContent: "space-between",
+    gap: SPACING.sm,
+  },
+  counter: { flexShrink: 0 },
+}));

@@ -1,0 +1,22 @@
+export const UPLOAD_STATES = {
+  queued: { label: "Queued", icon: "time-outline", tone: "neutral" },
+  uploading: { label: "Uploading", icon: "arrow-up", tone: "link" },
+  failed: { label: "Upload failed", icon: "alert-circle", tone: "error" },
+  uploaded: { label: "Uploaded", icon: "cloud-done", tone: "success" },
+  remote_pending: { label: "Still uploading", icon: "cloud-upload-outline", tone: "neutral" },
+};
+
+export const MARKUP_TOOLS = [
+  { type: "arrow", label: "Arrow", icon: "arrow-forward", hint: "Drag toward the spot." },
+  { type: "circle", label: "Circle", icon: "ellipse-outline", hint: "Drag across the area." },
+  { type: "freehand", label: "Draw", icon: "pencil", hint: "Draw with your finger." },
+  { type: "text", label: "Text", icon: "text", hint: "Tap where the text should start." },
+];
+
+/** Stored in markup, so they do not follow the theme. Each stands out on white and black roofs. */
+export const MARKUP_COLORS = [
+  { value: "#FBBF24", label: "Yellow" },
+  { value: "#EF4444", label: "Red" },
+  { value: "#3B82F6", label: "Blue" },
+  { value: "#22C55E", label: "Green" },
+];

@@ -1,0 +1,134 @@
+import { MAX_PRECISE_ACCURACY_M } from "../constants/media";
+import { getPhotoPosition, isSameSpot } from "../utils/photoPosition";
+import { createProjection } from "../utils/roofPlan";
+import { decodeRow, selectRecords } from "./records";
+
+const IN_PROJECT = "photos.projectId = ? AND photos.deletedAt IS NULL";
+// Matches the index photosByProject. Photos without a date come last.
+const NEWEST_FIRST = "ORDER BY photos.takenAt DESC, photos.id DESC";
+const POSITION_COLUMNS = "id, takenAt, lat, lng, accuracyM, planLat, planLng";
+
+function buildReportCondition(condition = "TRUE") {
+  return `EXISTS (
+    SELECT 1 FROM reportPhotos JOIN reports ON reports.id = reportPhotos.reportId
+    WHERE reportPhotos.photoId = photos.id AND reports.deletedAt IS NULL AND ${condition})`;
+}
+
+const FILTER_CONDITIONS = {
+  all: "TRUE",
+  inspection: buildReportCondition("reports.reportType = 'inspection'"),
+  daily_report: buildReportCondition("reports.reportType = 'daily_report'"),
+  takeoff: buildReportCondition("reports.reportType = 'takeoff'"),
+  unattached: `NOT ${buildReportCondition()}`,
+  no_location: "photos.lat IS NULL",
+  not_uploaded: "photos.remoteKey IS NULL",
+};
+
+// A `scope` is {projectId, filter}, where filter is a key of FILTER_CONDITIONS.
+function buildScopeClauses({ filter }) {
+  return `FROM photos WHERE ${IN_PROJECT} AND ${FILTER_CONDITIONS[filter]}`;
+}
+
+/**
+ * Get photos with `uploadState`, the local `path` and `thumbnailPath`, and `isSubmitted`. Deleted
+ * photos are included, because submitting a report restores the photos that it lists.
+ */
+export async function getPhotos(database, photoIds) {
+  const rows = await database.getAll(
+    `SELECT photos.*, localMedia.path, localMedia.thumbnailPath,
+       CASE
+         WHEN uploads.state = 'preparing' THEN 'queued'
+         WHEN uploads.state IS NOT NULL THEN uploads.state
+         WHEN photos.remoteKey IS NULL THEN 'remote_pending'
+         ELSE 'uploaded'
+       END AS uploadState,
+       ${buildReportCondition("reports.state != 'draft'")} AS isSubmitted
+     FROM photos
+     LEFT JOIN uploads ON uploads.id = photos.id
+     LEFT JOIN localMedia ON localMedia.id = photos.id
+     WHERE photos.id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(photoIds)],
+  );
+  return rows.map((row) => ({ ...decodeRow("photos", row), isSubmitted: row.isSubmitted === 1 }));
+}
+
+/** Get `{id, takenAt}` of the newest `limit` photos in `scope`, or of all of them. */
+export function getPhotoEntries(database, scope, limit = -1) {
+  return database.getAll(`SELECT id, takenAt ${buildScopeClauses(scope)} ${NEWEST_FIRST} LIMIT ?`, [
+    scope.projectId,
+    limit,
+  ]);
+}
+
+export async function getPhotoCount(database, projectId) {
+  const row = await database.getFirst("SELECT photoCount FROM photoCounts WHERE projectId = ?", [
+    projectId,
+  ]);
+  return row?.photoCount ?? 0;
+}
+
+function buildRangeQuery(scope, range) {
+  return {
+    clauses: `${buildScopeClauses(scope)} AND ${range ? "takenAt >= ? AND takenAt < ?" : "takenAt IS NULL"}`,
+    parameters: range ? [scope.projectId, range.start, range.end] : [scope.projectId],
+  };
+}
+
+/** Count the photos in `scope` taken in `range` ({start, end}); with null, those without a date. */
+export async function countPhotosInRange(database, scope, range) {
+  const { clauses, parameters } = buildRangeQuery(scope, range);
+  const row = await database.getFirst(`SELECT COUNT(*) AS photoCount ${clauses}`, parameters);
+  return row.photoCount;
+}
+
+/** Get the IDs of the photos that countPhotosInRange counts. */
+export async function getPhotoIdsInRange(database, scope, range) {
+  const { clauses, parameters } = buildRangeQuery(scope, range);
+  const rows = await database.getAll(`SELECT id ${clauses} ORDER BY takenAt, id`, parameters);
+  return rows.map(({ id }) => id);
+}
+
+/** Get the position fields of every photo of a project. */
+export function getPhotoPositions(database, projectId) {
+  return database.getAll(
+    `SELECT ${POSITION_COLUMNS} FROM photos WHERE ${IN_PROJECT} ${NEWEST_FIRST}`,
+    [projectId],
+  );
+}
+
+/** Get the position fields of the photos at the same spot as `photo`, newest first. */
+export async function getNearbyPhotos(database, photo) {
+  const position = getPhotoPosition(photo);
+  if (!position) return [];
+
+  const { unproject } = createProjection(position);
+  const getLatitude = (southM) => unproject({ x: 0, y: southM }).lat;
+  const maxDistanceM = 2 * MAX_PRECISE_ACCURACY_M;
+  const candidates = await database.getAll(
+    `SELECT ${POSITION_COLUMNS} FROM photos
+     WHERE ${IN_PROJECT} AND COALESCE(planLat, lat) BETWEEN ? AND ? ${NEWEST_FIRST}`,
+    [photo.projectId, getLatitude(maxDistanceM), getLatitude(-maxDistanceM)],
+  );
+  return candidates.filter((candidate) => isSameSpot(photo, candidate));
+}
+
+/** Get `{id, takenAt}` of the photo that `photo` reshoots, and of the photos that reshoot it. */
+export function getPairedPhotos(database, photo) {
+  return database.getAll(
+    `SELECT id, takenAt FROM photos
+     WHERE (id = ? OR beforePhotoId = ?) AND deletedAt IS NULL ORDER BY takenAt`,
+    [photo.beforePhotoId, photo.id],
+  );
+}
+
+/** Get the reports that list any of `photoIds`, the most recently submitted first. */
+export function getReportsWithPhotos(database, photoIds) {
+  return selectRecords(
+    database,
+    "reports",
+    `WHERE deletedAt IS NULL AND id IN (
+       SELECT reportId FROM reportPhotos WHERE photoId IN (SELECT value FROM json_each(?)))
+     ORDER BY submittedAt DESC`,
+    [JSON.stringify(photoIds)],
+  );
+}
