@@ -1,0 +1,63 @@
+import { createEmitter } from "./emitter";
+import { createFakePermission } from "./permission";
+
+export function createFakeNetworkService() {
+  const { subscribe, emit } = createEmitter();
+  let isOnline = true;
+  return {
+    getIsOnline: async () => isOnline,
+    subscribe,
+
+    setIsOnline(value) {
+      isOnline = value;
+      emit(value);
+    },
+  };
+}
+
+export function createFakeAppStateService() {
+  const { subscribe, emit } = createEmitter();
+  let isActive = true;
+  return {
+    getIsActive: () => isActive,
+    subscribe,
+
+    setIsActive(value) {
+      isActive = value;
+      emit(value);
+    },
+  };
+}
+
+export function createFakeLinkService() {
+  const { subscribe, emit } = createEmitter();
+  let initialUrl = null;
+  return {
+    getInitialUrl: async () => initialUrl,
+    subscribe,
+
+    /** Delivers `url` to the running app. */
+    emitUrl: emit,
+    /** Sets the URL that launched the app. */
+    setInitialUrl(url) {
+      initialUrl = url;
+    },
+  };
+}
+
+export function createFakeNotificationService() {
+  const taps = createFakeLinkService();
+  return {
+    ...createFakePermission("undetermined"),
+    getDeviceToken: async () => ({ platform: "ios", token: "ab".repeat(32) }),
+    async getInitialUrl() {
+      const url = await taps.getInitialUrl();
+      taps.setInitialUrl(null);
+      return url;
+    },
+    subscribeToTaps: taps.subscribe,
+
+    emitTap: taps.emitUrl,
+    setInitialUrl: taps.setInitialUrl,
+  };
+}

@@ -1,0 +1,4 @@
+import { loadSqlJs } from "./fakes/database";
+
+// Compiling WebAssembly takes real time, which a test under fake timers cannot wait for.
+beforeAll(() => loadSqlJs());
