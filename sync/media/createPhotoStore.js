@@ -55,7 +55,8 @@ export function createPhotoStore({ services, database, user, paths }) {
         state: "preparing",
       });
       await deleteIncomingPhoto(transaction, id);
-      return { photoId: id, isAttached: await attachPhoto(transaction, report, findingId, id) };
+      const isAttached = !reportId || (await attachPhoto(transaction, report, findingId, id));
+      return { photoId: id, isAttached };
     });
   }
 

@@ -1,39 +1,33 @@
-/** Create the in-memory store of transfer progress, which changes too often for SQLite. */
-export function createUploadProgress() {
-  const listeners = new Set();
-  // completedCount counts the files confirmed since the queue was last empty.
-  let snapshot = { fractionsById: {}, completedCount: 0 };
+import { createSnapshotStore } from "../../utils/createSnapshotStore";
 
-  function updateSnapshot(changes) {
-    snapshot = { ...snapshot, ...changes };
-    listeners.forEach((listener) => listener());
-  }
+/**
+ * Create the in-memory store of transfer progress, which changes too often for SQLite.
+ * completedCount counts the files confirmed since the queue was last empty.
+ */
+export function createUploadProgress() {
+  const { getSnapshot, subscribe, updateSnapshot } = createSnapshotStore({
+    fractionsById: {},
+    completedCount: 0,
+  });
 
   return {
-    getSnapshot: () => snapshot,
-
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    getSnapshot,
+    subscribe,
 
     setFraction(uploadId, exactFraction) {
+      const { fractionsById } = getSnapshot();
       const fraction = Math.floor(exactFraction * 100) / 100;
-      if (fraction === snapshot.fractionsById[uploadId]) return;
-      updateSnapshot({ fractionsById: { ...snapshot.fractionsById, [uploadId]: fraction } });
+      if (fraction === fractionsById[uploadId]) return;
+      updateSnapshot({ fractionsById: { ...fractionsById, [uploadId]: fraction } });
     },
 
     finishTransfer(uploadId, isConfirmed) {
-      const fractionsById = { ...snapshot.fractionsById };
+      const fractionsById = { ...getSnapshot().fractionsById };
       delete fractionsById[uploadId];
-      updateSnapshot({
-        fractionsById,
-        completedCount: snapshot.completedCount + Number(isConfirmed),
-      });
+      const completedCount = getSnapshot().completedCount + Number(isConfirmed);
+      updateSnapshot({ fractionsById, completedCount });
     },
 
-    resetCompletedCount() {
-      if (snapshot.completedCount > 0) updateSnapshot({ completedCount: 0 });
-    },
+    resetCompletedCount: () => updateSnapshot({ completedCount: 0 }),
   };
 }

@@ -1,4 +1,7 @@
 import { MAX_FIX_AGE_MS, MAX_PRECISE_ACCURACY_M } from "../../constants/media";
+import { createSnapshotStore } from "../../utils/createSnapshotStore";
+
+const INITIAL_READING = { fix: null, headingDeg: null, isSearching: true };
 
 export function isFixFresh(fix, timeMs) {
   return Boolean(fix) && Math.abs(timeMs - fix.timestamp) <= MAX_FIX_AGE_MS;
@@ -37,15 +40,50 @@ export function getPositionFields(fix) {
   };
 }
 
-/** @returns {"denied" | "searching" | "unavailable" | "approximate" | "precise"} */
-export function getGpsState({ permission, fix, watchStartedAtMs, nowMs }) {
-  if (!permission) return "searching";
-  if (permission.status !== "granted") return "denied";
-  if (isFixFresh(fix, nowMs)) {
-    const isAccurate = (fix.accuracyM ?? Infinity) <= MAX_PRECISE_ACCURACY_M;
-    return isAccurate && permission.isPrecise ? "precise" : "approximate";
+/** Create a store of the newest fresh fix and compass heading: {fix, headingDeg, isSearching}. */
+export function createFixTracker(location) {
+  const { getSnapshot, subscribe, updateSnapshot } = createSnapshotStore(INITIAL_READING);
+  let timer;
+
+  function startSearch() {
+    updateSnapshot({ fix: null, isSearching: true });
+    timer = setTimeout(() => updateSnapshot({ isSearching: false }), MAX_FIX_AGE_MS);
   }
-  const fixExpiredAtMs = fix && fix.timestamp < nowMs ? fix.timestamp + MAX_FIX_AGE_MS : 0;
-  const searchStartedAtMs = Math.max(watchStartedAtMs, fixExpiredAtMs);
-  return nowMs - searchStartedAtMs < MAX_FIX_AGE_MS ? "searching" : "unavailable";
+
+  function handleFix(fix) {
+    // The system may first deliver a cached fix, recorded somewhere else.
+    if (!isFixFresh(fix, Date.now()) || fix.timestamp < getSnapshot().fix?.timestamp) return;
+    updateSnapshot({ fix });
+    clearTimeout(timer);
+    timer = setTimeout(startSearch, fix.timestamp + MAX_FIX_AGE_MS - Date.now());
+  }
+
+  return {
+    getSnapshot,
+    subscribe,
+
+    /** Start watching, and return the function that stops it. */
+    startTracking() {
+      startSearch();
+      const unsubscribers = [
+        location.watchPosition(handleFix, () => updateSnapshot({ isSearching: false })),
+        location.watchHeading((degrees) =>
+          updateSnapshot({ headingDeg: Math.round(degrees) % 360 }),
+        ),
+      ];
+      return () => {
+        unsubscribers.forEach((unsubscribe) => unsubscribe());
+        clearTimeout(timer);
+        updateSnapshot(INITIAL_READING);
+      };
+    },
+  };
+}
+
+/** @returns {"denied" | "searching" | "unavailable" | "approximate" | "precise"} */
+export function getGpsState(permission, { fix, isSearching }) {
+  if (permission && permission.status !== "granted") return "denied";
+  if (!fix) return isSearching ? "searching" : "unavailable";
+  const isAccurate = (fix.accuracyM ?? Infinity) <= MAX_PRECISE_ACCURACY_M;
+  return isAccurate && permission.isPrecise ? "precise" : "approximate";
 }

@@ -1,0 +1,35 @@
+import { Image } from "expo-image";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+/**
+ * A translucent earlier photo over the viewfinder. If its orientation differs from the
+ * viewfinder's, it is drawn sideways, to match once the user turns the phone.
+ */
+export default function BeforePhotoOverlay({ photo }) {
+  const [frame, setFrame] = useState({ width: 0, height: 0 });
+  const isPhotoLandscape = photo.width > photo.height;
+  const isFrameLandscape = frame.width > frame.height;
+  const imageStyle =
+    isPhotoLandscape === isFrameLandscape
+      ? { width: frame.width, height: frame.height }
+      : { width: frame.height, height: frame.width, transform: [{ rotate: "90deg" }] };
+
+  return (
+    <View
+      style={[StyleSheet.absoluteFill, styles.overlay]}
+      onLayout={(event) => setFrame(event.nativeEvent.layout)}
+    >
+      <Image
+        source={photo.previewSource}
+        accessibilityLabel="Earlier photo"
+        contentFit="cover"
+        style={imageStyle}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { alignItems: "center", justifyContent: "center", opacity: 0.45, pointerEvents: "none" },
+});

@@ -1,0 +1,29 @@
+import { ScrollView, StyleSheet } from "react-native";
+
+import EmptyState from "../ui/EmptyState";
+
+const REASONS = {
+  denied: {
+    title: "Camera access is off",
+    message:
+      "Parapet needs the camera to photograph the roof. Turn it on in Settings, or add photos from your library below.",
+    actionLabel: "Open Settings",
+  },
+  failed: {
+    tone: "error",
+    title: "The camera didn't start",
+    message: "Close other apps that use it and try again, or add photos from your library below.",
+    actionLabel: "Try again",
+  },
+};
+
+/** `reason` is "denied" or "failed". */
+export default function CameraUnavailable({ reason, onAction }) {
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <EmptyState icon="camera-outline" onAction={onAction} {...REASONS[reason]} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

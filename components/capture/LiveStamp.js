@@ -1,0 +1,40 @@
+import { StyleSheet, View } from "react-native";
+
+import { SPACING } from "../../styles/theme";
+import { formatDateTime } from "../../utils/formatDate";
+import { formatCompassPoint, formatCoordinates } from "../../utils/formatLocation";
+import { joinDetails } from "../../utils/formatQuantity";
+import AppText from "../ui/AppText";
+import PhotoGradient from "../ui/PhotoGradient";
+
+/** The position, heading and time that the next photo will carry. */
+export default function LiveStamp({ fix, headingDeg, nowMs, timeZone }) {
+  const heading = headingDeg !== null && `facing ${formatCompassPoint(headingDeg)}`;
+
+  return (
+    <View style={styles.stamp}>
+      <PhotoGradient />
+      {fix && (
+        <AppText variant="small" weight="semibold" color="white" maxFontSizeMultiplier={1.3}>
+          {joinDetails(formatCoordinates(fix), heading)}
+        </AppText>
+      )}
+      <AppText variant="small" color="white" maxFontSizeMultiplier={1.3}>
+        {formatDateTime(nowMs, timeZone)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stamp: {
+    position: "absolute",
+    right: 0,
+    bottom: 0,
+    left: 0,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: 44,
+    paddingBottom: SPACING.card,
+    pointerEvents: "none",
+  },
+});

@@ -1,0 +1,96 @@
+import { useEffect, useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+
+import { createStyles, RADII, SPACING } from "../../styles/theme";
+import IconButton from "../ui/IconButton";
+import BeforePhotoOverlay from "./BeforePhotoOverlay";
+
+// The camera's zoom is a fraction of each device's own range, whose upper part is only blur.
+const MAX_ZOOM = 0.625;
+const ZOOM_STEP = 0.125;
+const ZOOM_PER_PINCH_DOUBLING = 0.15;
+
+const clampZoom = (zoom) => Math.min(Math.max(zoom, 0), MAX_ZOOM);
+
+/** The camera preview with its zoom and overlay controls. `children` are drawn over it. */
+export default function Viewfinder({
+  CameraView,
+  cameraRef,
+  flash,
+  beforePhoto,
+  onChangeIsReady,
+  onError,
+  children,
+}) {
+  const styles = useStyles();
+  const [zoom, setZoom] = useState(0);
+  const [isOverlayVisible, setIsOverlayVisible] = useState(true);
+
+  useEffect(() => () => onChangeIsReady(false), [onChangeIsReady]);
+
+  const pinchGesture = useMemo(
+    () =>
+      Gesture.Pinch()
+        .runOnJS(true)
+        .onChange(({ scaleChange }) =>
+          setZoom((current) =>
+            clampZoom(current + Math.log2(scaleChange) * ZOOM_PER_PINCH_DOUBLING),
+          ),
+        ),
+    [],
+  );
+
+  return (
+    <GestureDetector gesture={pinchGesture}>
+      <View collapsable={false} style={styles.viewfinder}>
+        <CameraView
+          ref={cameraRef}
+          flash={flash}
+          zoom={zoom}
+          onCameraReady={() => onChangeIsReady(true)}
+          onMountError={onError}
+          style={StyleSheet.absoluteFill}
+        />
+        {beforePhoto && isOverlayVisible && <BeforePhotoOverlay photo={beforePhoto} />}
+        {children}
+        <View style={styles.controls}>
+          {beforePhoto && (
+            <IconButton
+              icon={isOverlayVisible ? "layers" : "layers-outline"}
+              label={isOverlayVisible ? "Hide earlier photo" : "Show earlier photo"}
+              color={isOverlayVisible ? "accent" : "white"}
+              size={22}
+              onPress={() => setIsOverlayVisible(!isOverlayVisible)}
+            />
+          )}
+          <IconButton
+            icon="add"
+            label="Zoom in"
+            color="white"
+            isDisabled={zoom === MAX_ZOOM}
+            onPress={() => setZoom(clampZoom(zoom + ZOOM_STEP))}
+          />
+          <IconButton
+            icon="remove"
+            label="Zoom out"
+            color="white"
+            isDisabled={zoom === 0}
+            onPress={() => setZoom(clampZoom(zoom - ZOOM_STEP))}
+          />
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  viewfinder: { flex: 1, overflow: "hidden", backgroundColor: colors.background },
+  controls: {
+    position: "absolute",
+    right: SPACING.md,
+    bottom: 88,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.photoOverlay,
+  },
+}));
