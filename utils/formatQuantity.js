@@ -1,8 +1,14 @@
 import { LABELS } from "../constants/catalog";
 
+/** Rounds halves away from zero after dropping floating-point error, as the server does. */
+export function roundNumber(value, fractionDigits) {
+  const scale = 10 ** fractionDigits;
+  return (Math.sign(value) * Math.round(Number((Math.abs(value) * scale).toFixed(4)))) / scale;
+}
+
 /** "12,975" or "42.54": grouped thousands and no trailing zeros. */
 export function formatNumber(value, maxFractionDigits = 2) {
-  const [integerPart, fractionPart] = String(Number(value.toFixed(maxFractionDigits))).split(".");
+  const [integerPart, fractionPart] = String(roundNumber(value, maxFractionDigits)).split(".");
   const groupedPart = integerPart.replace(/\B(?=(\d{3})+$)/g, ",");
   return fractionPart ? `${groupedPart}.${fractionPart}` : groupedPart;
 }
