@@ -20,3 +20,15 @@ export class ApiError extends Error {
     this.retryAfterSeconds = retryAfterSeconds;
   }
 }
+
+const TRANSIENT_STATUSES = [401, 408, 429];
+
+/** Check whether the API refused the request itself, so that sending it again cannot succeed. */
+export function isRejection(error) {
+  return (
+    error.status >= 400 &&
+    error.status < 500 &&
+    !TRANSIENT_STATUSES.includes(error.status) &&
+    error.code !== "unavailable"
+  );
+}

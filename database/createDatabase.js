@@ -1,3 +1,5 @@
+import { createTaskQueue } from "../utils/concurrency";
+
 const WRITTEN_TABLE_PATTERN = /\b(?:INTO|UPDATE(?:\s+OR\s+\w+)?|DELETE\s+FROM)\s+(\w+)/i;
 
 function createTransaction(connection, changedTableNames) {
@@ -26,16 +28,11 @@ function createTransaction(connection, changedTableNames) {
  */
 export function createDatabase(connection) {
   const subscriptions = new Set();
-  let queueTail = Promise.resolve();
+  const enqueueTask = createTaskQueue();
   let isClosed = false;
 
-  function enqueueTask(runTask) {
-    if (isClosed) {
-      return Promise.reject(new Error("database is closed"));
-    }
-    const result = queueTail.then(runTask);
-    queueTail = Promise.allSettled([result]);
-    return result;
+  function enqueueCall(runCall) {
+    return isClosed ? Promise.reject(new Error("database is closed")) : enqueueTask(runCall);
   }
 
   function notifyListeners(changedTableNames) {
@@ -47,7 +44,7 @@ export function createDatabase(connection) {
   }
 
   function runTransaction(runStatements) {
-    return enqueueTask(async () => {
+    return enqueueCall(async () => {
       const changedTableNames = new Set();
       let result;
       await connection.execAsync("BEGIN IMMEDIATE");
@@ -65,9 +62,9 @@ export function createDatabase(connection) {
   }
 
   return {
-    getAll: (sql, parameters = []) => enqueueTask(() => connection.getAllAsync(sql, parameters)),
+    getAll: (sql, parameters = []) => enqueueCall(() => connection.getAllAsync(sql, parameters)),
     getFirst: (sql, parameters = []) =>
-      enqueueTask(() => connection.getFirstAsync(sql, parameters)),
+      enqueueCall(() => connection.getFirstAsync(sql, parameters)),
     /** Run one INSERT, UPDATE or DELETE statement. */
     run: (sql, parameters) => runTransaction((transaction) => transaction.run(sql, parameters)),
     runTransaction,
@@ -84,7 +81,7 @@ export function createDatabase(connection) {
     /** Close the connection after the queued calls. Later calls reject. */
     close() {
       subscriptions.clear();
-      const result = enqueueTask(() => connection.closeAsync());
+      const result = enqueueCall(() => connection.closeAsync());
       isClosed = true;
       return result;
     },

@@ -1,5 +1,6 @@
 import { produce } from "immer";
 
+import { deletePendingEdit, getPendingEdit } from "./pendingEdits";
 import { deleteRecord, getRecord, upsertRecords } from "./records";
 
 async function writeEdit(transaction, tableName, storedRecord, record, isReady) {
@@ -54,6 +55,19 @@ export function markRecordReady(database, recordId) {
 export function discardLocalRecord(database, tableName, recordId) {
   return database.runTransaction(async (transaction) => {
     await deleteRecord(transaction, tableName, recordId);
-    await transaction.run("DELETE FROM pendingEdits WHERE recordId = ?", [recordId]);
+    await deletePendingEdit(transaction, recordId);
+  });
+}
+
+/** Drop a record's pending edit: restore the server's version, or delete it if there is none. */
+export function revertLocalRecord(database, recordId) {
+  return database.runTransaction(async (transaction) => {
+    const edit = await getPendingEdit(transaction, recordId);
+    if (edit?.serverRecord) {
+      await upsertRecords(transaction, edit.tableName, [edit.serverRecord]);
+      await deletePendingEdit(transaction, recordId);
+    } else if (edit) {
+      await discardLocalRecord(transaction, edit.tableName, recordId);
+    }
   });
 }

@@ -19,9 +19,14 @@ CREATE TABLE projects (
 
 CREATE TABLE syncCursors (
   projectId TEXT PRIMARY KEY NOT NULL,
-  cursor INTEGER NOT NULL,
-  hasSynced INTEGER NOT NULL
+  -- The project's changeSequence in the last GET /projects.
+  changeSequence INTEGER NOT NULL,
+  -- changeSequence at the end of the last complete pull, or NULL before the first.
+  pulledSequence INTEGER,
+  -- The server's cursor, which is opaque and therefore has no column type.
+  cursor NOT NULL DEFAULT 0
 );
+CREATE INDEX syncCursorsBehind ON syncCursors (projectId) WHERE pulledSequence IS NOT changeSequence;
 
 CREATE TABLE reports (
   id TEXT PRIMARY KEY NOT NULL,

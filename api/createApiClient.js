@@ -1,0 +1,65 @@
+import axios, { AxiosError } from "axios";
+
+import { ApiError } from "./errors";
+
+const DEFAULT_TIMEOUT_MS = 15_000;
+
+const CODES_BY_AXIOS_CODE = {
+  [AxiosError.ECONNABORTED]: "timeout",
+  [AxiosError.ETIMEDOUT]: "timeout",
+  [AxiosError.ERR_CANCELED]: "cancelled",
+};
+
+export function getRetryAfterSeconds(response) {
+  return Number(response.headers["retry-after"]) || null;
+}
+
+function convertAxiosError({ code, message, response }) {
+  if (!response) {
+    return new ApiError({ code: CODES_BY_AXIOS_CODE[code] ?? "offline", message });
+  }
+  // A reply without our error body comes from a proxy or a captive portal.
+  const proxyCode = response.status === 413 ? "payload_too_large" : "unavailable";
+  return new ApiError({
+    ...(response.data?.error?.code ? response.data.error : { code: proxyCode, message }),
+    status: response.status,
+    body: response.data,
+    retryAfterSeconds: getRetryAfterSeconds(response),
+  });
+}
+
+function rejectHtmlReply(response) {
+  if (response.status !== 304 && typeof response.data === "string" && response.data !== "") {
+    throw new ApiError({
+      code: "offline",
+      message: `${response.config.url} did not reply with JSON`,
+    });
+  }
+  return response;
+}
+
+/**
+ * Create an axios instance for the JSON API whose failures are ApiErrors. loadToken supplies the
+ * bearer token of each request, and onUnauthorized gets the error code when the API refuses it.
+ */
+export function createApiClient(services, { loadToken, onUnauthorized } = {}) {
+  const apiClient = axios.create({
+    baseURL: services.serverUrl,
+    timeout: DEFAULT_TIMEOUT_MS,
+    adapter: services.httpAdapter,
+  });
+  if (loadToken) {
+    apiClient.interceptors.request.use(async (config) => {
+      config.headers.Authorization = `Bearer ${await loadToken()}`;
+      return config;
+    });
+  }
+  apiClient.interceptors.response.use(rejectHtmlReply, (cause) => {
+    const error = cause.isAxiosError ? convertAxiosError(cause) : cause;
+    if (error.status === 401 && error.code !== "unavailable") {
+      onUnauthorized?.(error.code);
+    }
+    throw error;
+  });
+  return apiClient;
+}

@@ -1,0 +1,88 @@
+import { requestSignInCode, verifyCredentials, verifyEmailAddress } from "../api/auth";
+import { createApiClient } from "../api/createApiClient";
+import { deleteOwnAccount } from "../api/me";
+import { updateLocalRecord } from "../database/localEdits";
+import { savePreferences } from "../sync/session/storedAccount";
+import { createTaskQueue } from "../utils/concurrency";
+import { updateNotifyPrefs, updatePreferences } from "./slices/preferencesSlice";
+
+const normalizeEmail = (email) => email.trim().toLowerCase();
+const normalizeCode = (code) => code.replace(/[\s-]/g, "");
+
+function createAuthActions(services, lifecycle) {
+  const anonymousClient = createApiClient(services);
+
+  async function signIn(pendingReply) {
+    const { token, expiresAt, user, org } = await pendingReply;
+    // The code is already spent, so no further request may fail the sign-in. The first sync
+    // completes the organisation.
+    const knownOrg = org ?? { id: user.orgId, name: "", creditBalance: null };
+    await lifecycle.signIn({ token, expiresAt, user, org: knownOrg });
+  }
+
+  return {
+    requestCode: (email) => requestSignInCode(anonymousClient, normalizeEmail(email)),
+    signInWithCode: (email, code) =>
+      signIn(
+        verifyCredentials(anonymousClient, {
+          email: normalizeEmail(email),
+          code: normalizeCode(code),
+        }),
+      ),
+    signInWithPassword: (email, password) =>
+      signIn(verifyCredentials(anonymousClient, { email: normalizeEmail(email), password })),
+    verifyEmail: (email, code) =>
+      signIn(verifyEmailAddress(anonymousClient, normalizeEmail(email), normalizeCode(code))),
+    unlock: lifecycle.unlock,
+    abandonLock: lifecycle.abandonLock,
+    signOut: lifecycle.signOut,
+    deleteAccount: (email) =>
+      lifecycle.deleteAccount((apiClient) => deleteOwnAccount(apiClient, normalizeEmail(email))),
+  };
+}
+
+function createPreferenceActions(services, store, lifecycle) {
+  const enqueueWrite = createTaskQueue();
+
+  /** Show a switch's new value at once, and its previous value again if saveValue fails. */
+  async function applyChange(action, undoAction, saveValue) {
+    store.dispatch(action);
+    try {
+      await enqueueWrite(saveValue);
+    } catch (error) {
+      store.dispatch(undoAction);
+      throw error;
+    }
+  }
+
+  return {
+    setPreference(name, value) {
+      const { auth, preferences } = store.getState();
+      return applyChange(
+        updatePreferences({ [name]: value }),
+        updatePreferences({ [name]: preferences[name] }),
+        () => savePreferences(services, auth.user.id, { [name]: value }),
+      );
+    },
+
+    setNotifyPref(name, value) {
+      const { database, user } = lifecycle.getSession();
+      return applyChange(
+        updateNotifyPrefs({ [name]: value }),
+        updateNotifyPrefs({ [name]: store.getState().preferences.notifyPrefs[name] }),
+        () =>
+          updateLocalRecord(database, "preferences", user.id, ({ notifyPrefs }) => {
+            notifyPrefs[name] = value;
+          }),
+      );
+    },
+  };
+}
+
+/** Create the functions that useAuth and usePreferences give to screens. */
+export function createAccountActions(services, store, lifecycle) {
+  return {
+    authActions: createAuthActions(services, lifecycle),
+    preferenceActions: createPreferenceActions(services, store, lifecycle),
+  };
+}

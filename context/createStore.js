@@ -1,0 +1,12 @@
+import { combineSlices, configureStore } from "@reduxjs/toolkit";
+
+import { getDefaultPreferences } from "../sync/session/storedAccount";
+import { authSlice } from "./slices/authSlice";
+import { preferencesSlice, updatePreferences } from "./slices/preferencesSlice";
+import { syncSlice } from "./slices/syncSlice";
+
+export function createStore(services) {
+  const store = configureStore({ reducer: combineSlices(authSlice, preferencesSlice, syncSlice) });
+  store.dispatch(updatePreferences(getDefaultPreferences(services)));
+  return store;
+}

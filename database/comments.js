@@ -1,0 +1,27 @@
+import { insertLocalRecord } from "./localEdits";
+import { decodeSyncState, SYNC_STATE_COLUMNS } from "./pendingEdits";
+import { getRecord } from "./records";
+
+/** Get a report's comments, oldest first, each with isPending and rejection. */
+export async function getComments(database, reportId) {
+  const rows = await database.getAll(
+    `SELECT comments.*, ${SYNC_STATE_COLUMNS}
+     FROM comments LEFT JOIN pendingEdits ON pendingEdits.recordId = comments.id
+     WHERE reportId = ? ORDER BY julianday(createdAt), comments.rowid`,
+    [reportId],
+  );
+  return rows.map((row) => ({ ...row, ...decodeSyncState(row) }));
+}
+
+export async function insertComment(database, { id, reportId, authorId, text }) {
+  const { projectId } = await getRecord(database, "reports", reportId);
+  const createdAt = new Date().toISOString();
+  await insertLocalRecord(database, "comments", {
+    id,
+    projectId,
+    reportId,
+    authorId,
+    text: text.trim(),
+    createdAt,
+  });
+}

@@ -1,0 +1,112 @@
+// An edit waits while a record that it refers to still has to be pushed: a report for its photos,
+// so that their captions and markup are in its snapshot; a comment or an analysis job for its
+// report; an after photo for its before photo. A rejected record makes no other wait.
+const HAS_PENDING_DEPENDENCY = `EXISTS (
+  SELECT 1 FROM pendingEdits AS dependency
+  WHERE dependency.rejection IS NULL AND dependency.recordId IN (
+    SELECT photoId FROM reportPhotos WHERE reportId = edit.recordId
+    UNION ALL SELECT reportId FROM comments WHERE id = edit.recordId
+    UNION ALL SELECT inspectionId FROM analysisJobs WHERE id = edit.recordId
+    UNION ALL SELECT beforePhoto.id FROM photos
+      JOIN photos AS beforePhoto ON beforePhoto.id = photos.beforePhotoId
+      WHERE photos.id = edit.recordId AND beforePhoto.rowid < photos.rowid
+  )
+)`;
+
+const IS_PUSHABLE = `edit.isReady AND edit.rejection IS NULL
+  AND NOT EXISTS (SELECT 1 FROM projects WHERE id = edit.projectId AND isRemoved)
+  AND (edit.mutation IS NOT NULL OR NOT ${HAS_PENDING_DEPENDENCY})`;
+
+function decodePendingEdit(row) {
+  return {
+    ...row,
+    serverRecord: JSON.parse(row.serverRecord),
+    mutation: JSON.parse(row.mutation),
+    rejection: JSON.parse(row.rejection),
+  };
+}
+
+async function selectPendingEdits(database, condition, parameters) {
+  const rows = await database.getAll(
+    `SELECT * FROM pendingEdits AS edit WHERE ${condition}`,
+    parameters,
+  );
+  return rows.map(decodePendingEdit);
+}
+
+export function getPendingEdits(database, recordIds) {
+  return selectPendingEdits(database, "recordId IN (SELECT value FROM json_each(?))", [
+    JSON.stringify(recordIds),
+  ]);
+}
+
+export async function getPendingEdit(database, recordId) {
+  const [edit = null] = await selectPendingEdits(database, "recordId = ?", [recordId]);
+  return edit;
+}
+
+/** Get the pending edit of recordId if it can be pushed now, else null. */
+export async function getPushableEdit(database, recordId) {
+  const [edit = null] = await selectPendingEdits(database, `recordId = ? AND ${IS_PUSHABLE}`, [
+    recordId,
+  ]);
+  return edit;
+}
+
+/** Get the IDs of the records that can be pushed now, in the order in which to push them. */
+export async function getPushableRecordIds(database) {
+  // A deleted daily report goes first, because it frees its date for a new one.
+  const rows = await database.getAll(
+    `SELECT edit.recordId FROM pendingEdits AS edit
+     LEFT JOIN reports ON reports.id = edit.recordId
+     WHERE ${IS_PUSHABLE}
+     ORDER BY edit.mutation IS NULL, reports.deletedAt IS NULL, edit.rowid`,
+  );
+  return rows.map((row) => row.recordId);
+}
+
+export function getRejectedEdits(database, projectId) {
+  return selectPendingEdits(database, "projectId = ? AND rejection IS NOT NULL", [projectId]);
+}
+
+/** Store the request body that carries the record's current version, or null once it is answered. */
+export function setMutation(database, recordId, mutation) {
+  return database.run(
+    "UPDATE pendingEdits SET mutation = ?, sentEditCount = editCount WHERE recordId = ?",
+    [mutation && JSON.stringify(mutation), recordId],
+  );
+}
+
+/** Store why the server refused the record, or null to push it again. */
+export function setRejection(database, recordId, rejection) {
+  return database.run("UPDATE pendingEdits SET rejection = ? WHERE recordId = ?", [
+    rejection && JSON.stringify(rejection),
+    recordId,
+  ]);
+}
+
+export function setServerRecord(database, serverRecord) {
+  return database.run("UPDATE pendingEdits SET serverRecord = ? WHERE recordId = ?", [
+    JSON.stringify(serverRecord),
+    serverRecord.id,
+  ]);
+}
+
+export function deletePendingEdit(database, recordId) {
+  return database.run("DELETE FROM pendingEdits WHERE recordId = ?", [recordId]);
+}
+
+/** Push again the edits that were refused for lack of access, which the user may have regained. */
+export function requeueDeniedEdits(database) {
+  return database.run(
+    `UPDATE pendingEdits SET rejection = NULL
+     WHERE rejection ->> 'code' IN ('not_found', 'forbidden')`,
+  );
+}
+
+/** SQL columns for decodeSyncState, from a LEFT JOIN of pendingEdits. */
+export const SYNC_STATE_COLUMNS = `pendingEdits.recordId IS NOT NULL AS isPending, pendingEdits.rejection`;
+
+export function decodeSyncState(row) {
+  return { isPending: row.isPending === 1, rejection: JSON.parse(row.rejection) };
+}

@@ -1,0 +1,58 @@
+import { useCallback, useEffect, useState } from "react";
+
+import { coalesceCalls } from "../utils/concurrency";
+import { reuseUnchangedValues } from "../utils/structuralSharing";
+import { useSession } from "./useSession";
+
+const EMPTY_RESULT = { runQuery: null, data: undefined, error: null };
+
+/**
+ * Run the memoised runQuery(database), and again after each change to one of tableNames.
+ *
+ * Returns {data, isLoading, error, retry}. Unchanged parts of data keep their identity. While a new
+ * runQuery is loading, data is undefined, or the previous result with shouldKeepPreviousData.
+ */
+export function useDatabaseQuery(runQuery, tableNames, { shouldKeepPreviousData = false } = {}) {
+  const { database } = useSession();
+  const [result, setResult] = useState(EMPTY_RESULT);
+  const [retryCount, setRetryCount] = useState(0);
+  const tableList = tableNames.join();
+
+  useEffect(() => {
+    let isCurrent = true;
+    let lastOutcome = null;
+    const refreshResult = coalesceCalls(async () => {
+      if (!isCurrent) {
+        return;
+      }
+      const outcome = reuseUnchangedValues(lastOutcome, await settleQuery(runQuery, database));
+      if (isCurrent && outcome !== lastOutcome) {
+        lastOutcome = outcome;
+        setResult((previous) => reuseUnchangedValues(previous, { ...outcome, runQuery }));
+      }
+    });
+    const unsubscribe = database.subscribe(tableList.split(","), refreshResult);
+    refreshResult();
+    return () => {
+      isCurrent = false;
+      unsubscribe();
+    };
+  }, [database, runQuery, tableList, retryCount]);
+
+  const retry = useCallback(() => setRetryCount((count) => count + 1), []);
+  const isLoading = result.runQuery !== runQuery;
+  return {
+    data: isLoading && !shouldKeepPreviousData ? undefined : result.data,
+    isLoading,
+    error: isLoading ? null : result.error,
+    retry,
+  };
+}
+
+async function settleQuery(runQuery, database) {
+  try {
+    return { data: await runQuery(database), error: null };
+  } catch (error) {
+    return { data: undefined, error };
+  }
+}

@@ -1,0 +1,43 @@
+import { useCallback } from "react";
+
+import { getReadOnlyReason } from "../utils/reportRecords";
+import { useOpenProject } from "./useOpenProject";
+import { useProject } from "./useProject";
+import { useReport } from "./useReport";
+import { useSession } from "./useSession";
+
+/**
+ * Get a report for editing. updateReport(recipe) shows the edit at once and saves it, and does
+ * nothing while the report is read-only. The immer recipe runs more than once, so it must be pure.
+ */
+export function useReportEditor(reportId) {
+  const { reportStore, user } = useSession();
+  const { data: report, isLoading, error, retry, saveState } = useReport(reportId);
+  const projectQuery = useProject(report?.projectId);
+  useOpenProject(report?.projectId);
+
+  const updateReport = useCallback(
+    async (recipe) => {
+      const currentReport = reportStore.getState(reportId).report;
+      // An Undo toast can outlive the editor, after which the report is no longer loaded.
+      if (
+        currentReport === undefined ||
+        (currentReport && !getReadOnlyReason(currentReport, user))
+      ) {
+        await reportStore.updateReport(reportId, recipe);
+      }
+    },
+    [reportStore, reportId, user],
+  );
+
+  return {
+    report,
+    project: projectQuery.data,
+    isLoading: isLoading || projectQuery.isLoading,
+    error: error ?? projectQuery.error,
+    updateReport,
+    saveState,
+    retrySave: retry,
+    readOnlyReason: report ? getReadOnlyReason(report, user) : null,
+  };
+}

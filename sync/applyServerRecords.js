@@ -1,0 +1,42 @@
+import { getPendingEdits } from "../database/pendingEdits";
+import { getRecords, upsertRecords } from "../database/records";
+import { reconcilePendingEdit } from "./records/reconcilePendingEdit";
+import { RECORD_TYPES } from "./records/recordTypes";
+
+/** Check whether serverRecord comes from a reply that a newer one has overtaken. */
+function isOutdated(tableName, serverRecord, storedRecord) {
+  if (!storedRecord || serverRecord.rev > storedRecord.rev) {
+    return false;
+  }
+  const { isComplete = () => true } = RECORD_TYPES[tableName];
+  return (
+    serverRecord.rev < storedRecord.rev || (isComplete(storedRecord) && !isComplete(serverRecord))
+  );
+}
+
+/** Store records from any server reply. No pending edit is overwritten without a conflict copy. */
+export async function applyServerRecords(database, tableName, serverRecords) {
+  if (serverRecords.length === 0) {
+    return;
+  }
+  await database.runTransaction(async (transaction) => {
+    const recordIds = serverRecords.map(({ id }) => id);
+    const storedRecords = await getRecords(transaction, tableName, recordIds);
+    const storedRecordsById = new Map(storedRecords.map((record) => [record.id, record]));
+    const edits = await getPendingEdits(transaction, [...storedRecordsById.keys()]);
+    const editsById = new Map(edits.map((edit) => [edit.recordId, edit]));
+
+    const uneditedRecords = [];
+    for (const serverRecord of serverRecords) {
+      if (isOutdated(tableName, serverRecord, storedRecordsById.get(serverRecord.id))) {
+        continue;
+      }
+      if (editsById.has(serverRecord.id)) {
+        await reconcilePendingEdit(transaction, editsById.get(serverRecord.id), serverRecord);
+      } else {
+        uneditedRecords.push(serverRecord);
+      }
+    }
+    await upsertRecords(transaction, tableName, uneditedRecords);
+  });
+}

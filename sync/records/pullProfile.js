@@ -1,0 +1,39 @@
+import { fetchProfile } from "../../api/me";
+import { requeueDeniedEdits } from "../../database/pendingEdits";
+import { getProjectStates } from "../../database/projects";
+import { upsertRecords } from "../../database/records";
+import { getSetting, setSetting } from "../../database/settings";
+import { deleteSyncedRecords } from "../../database/unsyncedWork";
+import { applyServerRecords } from "../applyServerRecords";
+import { clearProjectsEtag } from "./pullProjects";
+
+const ROLE_SETTING = "syncedRole";
+
+/** Delete what was pulled under the previous role. Returns the IDs of the affected projects. */
+async function resetProjects(transaction) {
+  const projectIds = (await getProjectStates(transaction)).map(({ id }) => id);
+  for (const projectId of projectIds) {
+    await deleteSyncedRecords(transaction, projectId);
+  }
+  await clearProjectsEtag(transaction);
+  await requeueDeniedEdits(transaction);
+  return projectIds;
+}
+
+/** Store the user's name, preferences and role. Returns the projects that a new role has reset. */
+export function applyUser(database, { id, name, role, rev, notifyPrefs }) {
+  return database.runTransaction(async (transaction) => {
+    await upsertRecords(transaction, "authors", [{ id, name }]);
+    await applyServerRecords(transaction, "preferences", [{ id, rev, notifyPrefs }]);
+    const previousRole = await getSetting(transaction, ROLE_SETTING);
+    await setSetting(transaction, ROLE_SETTING, role);
+    return previousRole && previousRole !== role ? resetProjects(transaction) : [];
+  });
+}
+
+export async function pullProfile({ database, apiClient, signal, onProfile, onAccessChange }) {
+  const profile = await fetchProfile(apiClient, signal);
+  await onProfile(profile);
+  const resetProjectIds = await applyUser(database, profile.user);
+  await Promise.all(resetProjectIds.map((projectId) => onAccessChange(projectId)));
+}

@@ -1,0 +1,52 @@
+import { fetchProjects } from "../../api/projects";
+import { requeueDeniedEdits } from "../../database/pendingEdits";
+import { getProjectStates, restoreProject, storeProjects } from "../../database/projects";
+import { upsertRecords } from "../../database/records";
+import { getSetting, setSetting } from "../../database/settings";
+import { setChangeSequences } from "../../database/syncCursors";
+import { removeProject } from "../../database/unsyncedWork";
+
+const ETAG_SETTING = "projectsEtag";
+
+export function getProjectsEtag(database) {
+  return getSetting(database, ETAG_SETTING);
+}
+
+/** Make the next sync fetch and apply the whole project list. */
+export function clearProjectsEtag(database) {
+  return setSetting(database, ETAG_SETTING, null);
+}
+
+/** Make the stored projects match the server's. Returns the IDs of those whose access returned. */
+async function applyProjectList(transaction, projects) {
+  const listedIds = new Set(projects.map(({ id }) => id));
+  const restoredIds = [];
+  for (const { id, isRemoved } of await getProjectStates(transaction)) {
+    if (!listedIds.has(id)) {
+      await removeProject(transaction, id);
+    } else if (isRemoved) {
+      await restoreProject(transaction, id);
+      await requeueDeniedEdits(transaction);
+      restoredIds.push(id);
+    }
+  }
+  const members = projects.flatMap((project) => project.members);
+  const membersById = new Map(members.map((member) => [member.id, member]));
+  await upsertRecords(transaction, "authors", [...membersById.values()]);
+  await storeProjects(transaction, projects);
+  await setChangeSequences(transaction, projects);
+  return restoredIds;
+}
+
+export async function pullProjects({ database, apiClient, signal, onAccessChange }) {
+  const storedEtag = await getProjectsEtag(database);
+  const { projects, etag } = await fetchProjects(apiClient, { etag: storedEtag, signal });
+  if (!projects) {
+    return;
+  }
+  const restoredIds = await database.runTransaction(async (transaction) => {
+    await setSetting(transaction, ETAG_SETTING, etag);
+    return applyProjectList(transaction, projects);
+  });
+  await Promise.all(restoredIds.map((projectId) => onAccessChange(projectId)));
+}

@@ -1,0 +1,77 @@
+import { insertConflictCopy } from "../../database/conflictCopies";
+import { revertLocalRecord } from "../../database/localEdits";
+import {
+  deletePendingEdit,
+  getPendingEdit,
+  setMutation,
+  setRejection,
+} from "../../database/pendingEdits";
+import { getRecord, upsertRecords } from "../../database/records";
+import { applyServerRecords } from "../applyServerRecords";
+import { resolveConflict } from "./reconcilePendingEdit";
+import { RECORD_TYPES } from "./recordTypes";
+
+/** Get the record in a reply's body with the keys that only the phone stores, or null. */
+function readServerRecord(tableName, localRecord, body) {
+  const record = body?.[RECORD_TYPES[tableName].getKey(localRecord)];
+  const { id, reportType } = localRecord;
+  return record ? { id, ...(reportType && { reportType }), ...record } : null;
+}
+
+/** Clear the answered mutation, and run handleReply in the same transaction. */
+function settleMutation(database, recordId, body, handleReply) {
+  return database.runTransaction(async (transaction) => {
+    const edit = await getPendingEdit(transaction, recordId);
+    if (!edit) {
+      return;
+    }
+    await setMutation(transaction, recordId, null);
+    const localRecord = await getRecord(transaction, edit.tableName, recordId);
+    await handleReply(transaction, {
+      edit,
+      localRecord,
+      serverRecord: readServerRecord(edit.tableName, localRecord, body),
+      hasNewerEdit: edit.editCount !== edit.sentEditCount,
+    });
+  });
+}
+
+/** Store an acknowledgement. An edit made during the request stays pending on appliedRev. */
+export function applyAcknowledgement(database, recordId, body) {
+  return settleMutation(database, recordId, body, async (transaction, reply) => {
+    const { edit, localRecord, serverRecord, hasNewerEdit } = reply;
+    await upsertRecords(transaction, edit.tableName, [{ ...localRecord, rev: body.appliedRev }]);
+    if (!hasNewerEdit) {
+      await deletePendingEdit(transaction, recordId);
+    }
+    // Another reply may have brought a later version while this one was on its way.
+    const laterRecord = edit.serverRecord?.rev > body.appliedRev ? edit.serverRecord : null;
+    for (const record of [serverRecord, laterRecord].filter(Boolean)) {
+      await applyServerRecords(transaction, edit.tableName, [record]);
+    }
+  });
+}
+
+/** The author already has serverRecord for that date, so the local report becomes its copy. */
+async function resolveDuplicate(transaction, { localRecord, serverRecord }, code) {
+  await insertConflictCopy(transaction, { tableName: "reports", localRecord, serverRecord, code });
+  await revertLocalRecord(transaction, localRecord.id);
+  await applyServerRecords(transaction, "reports", [serverRecord]);
+}
+
+/** Store a 4xx reply: a conflict if it carries the server's record, otherwise a rejection. */
+export function applyRefusal(database, recordId, { code, message, fields, body }) {
+  return settleMutation(database, recordId, body, async (transaction, reply) => {
+    const { edit, localRecord, serverRecord, hasNewerEdit } = reply;
+    if (serverRecord?.id === recordId) {
+      await (code === "rev_conflict" && serverRecord.rev > localRecord.rev
+        ? applyServerRecords(transaction, edit.tableName, [serverRecord])
+        : resolveConflict(transaction, edit, serverRecord, code));
+    } else if (!hasNewerEdit) {
+      // A newer edit may have removed the cause, so it is pushed before anything is decided.
+      await (serverRecord
+        ? resolveDuplicate(transaction, reply, code)
+        : setRejection(transaction, recordId, { code, message, fields }));
+    }
+  });
+}

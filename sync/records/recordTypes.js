@@ -1,0 +1,87 @@
+import { REPORT_KEYS } from "../../utils/reportRecords";
+
+const NEW_PHOTO_FIELDS = {
+  caption: "",
+  markup: [],
+  planLat: null,
+  planLng: null,
+  beforePhotoId: null,
+  deletedAt: null,
+};
+
+const SERVER_SET_REPORT_KEYS = [
+  "rev",
+  "authorId",
+  "createdAt",
+  "updatedAt",
+  "snapshotNumber",
+  "isBeingRevised",
+];
+
+function filterFields(record, isIncluded) {
+  return Object.fromEntries(
+    Object.entries(record).filter(([key, value]) => isIncluded(key, value)),
+  );
+}
+
+/** Keep the server's decision on each observation, and the local one where the server has none. */
+function mergeObservations({ localRecord, serverRecord }) {
+  const localStatuses = new Map(localRecord.observations.map(({ id, status }) => [id, status]));
+  return {
+    observations: serverRecord.observations.map((observation) =>
+      observation.status === "pending"
+        ? { ...observation, status: localStatuses.get(observation.id) ?? "pending" }
+        : observation,
+    ),
+  };
+}
+
+/** Apply the toggles that were changed on this phone to the server's. */
+function mergeNotifyPrefs({ localRecord, serverRecord, baseRecord }) {
+  const changedPrefs = filterFields(
+    localRecord.notifyPrefs,
+    (name, value) => value !== baseRecord?.notifyPrefs[name],
+  );
+  return { notifyPrefs: { ...serverRecord.notifyPrefs, ...changedPrefs } };
+}
+
+/**
+ * The sync rules of each table.
+ *
+ * - getKey: the record's JSON key in POST /sync.
+ * - getEditableFields: the fields that a push can change.
+ * - newRecordFields: the editable fields of a record that the server created without a push.
+ * - mergeFields: resolves a conflict without a copy, for records that hold only switches.
+ * - isComplete: whether the server has finished the work that it does without changing rev.
+ */
+export const RECORD_TYPES = {
+  reports: {
+    getKey: (report) => REPORT_KEYS[report.reportType],
+    getEditableFields: (report) =>
+      filterFields(report, (key) => !SERVER_SET_REPORT_KEYS.includes(key)),
+  },
+  photos: {
+    getKey: () => "photo",
+    getEditableFields: (photo) => filterFields(photo, (key) => key in NEW_PHOTO_FIELDS),
+    newRecordFields: NEW_PHOTO_FIELDS,
+    isComplete: (photo) => Boolean(photo.remoteKey),
+  },
+  voiceNotes: {
+    isComplete: (voiceNote) => (voiceNote.transcriptState ?? "pending") !== "pending",
+  },
+  comments: {
+    getKey: () => "comment",
+    getEditableFields: () => ({}),
+  },
+  analysisJobs: {
+    getKey: () => "analysisJob",
+    getEditableFields: ({ observations }) => ({ observations }),
+    mergeFields: mergeObservations,
+    isComplete: (job) => ["done", "failed", "refunded"].includes(job.state),
+  },
+  preferences: {
+    getKey: () => "preferences",
+    getEditableFields: ({ notifyPrefs }) => ({ notifyPrefs }),
+    mergeFields: mergeNotifyPrefs,
+  },
+};

@@ -1,0 +1,16 @@
+import { fetchNotifications, postReadNotifications } from "../../api/notifications";
+import { getNotifications, replaceNotifications } from "../../database/notifications";
+
+/** Get the IDs of the notifications that were read on this phone but not yet on the server. */
+export async function getUnsentReadIds(database) {
+  const notifications = await getNotifications(database);
+  return notifications.filter(({ isReadPending }) => isReadPending).map(({ id }) => id);
+}
+
+export async function syncNotifications({ database, apiClient, signal }) {
+  const readIds = await getUnsentReadIds(database);
+  if (readIds.length > 0) {
+    await postReadNotifications(apiClient, readIds, signal);
+  }
+  await replaceNotifications(database, await fetchNotifications(apiClient, signal));
+}

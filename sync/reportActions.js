@@ -1,0 +1,105 @@
+import { fetchReportView, requestReopening } from "../api/reports";
+import { insertLocalRecord, updateLocalRecord } from "../database/localEdits";
+import { getProject, storeProjects } from "../database/projects";
+import { getDailyReport, getReport } from "../database/reports";
+import { buildDraft, markSubmitted, REPORT_KEYS } from "../utils/reportRecords";
+import { ApiError } from "../api/errors";
+import { applyChanges } from "./records/pullChanges";
+import { clearProjectsEtag } from "./records/pullProjects";
+
+/** Get the report of a reply that holds it under its own key, in the shape of a GET /sync reply. */
+function getReportChanges(body) {
+  const key = Object.values(REPORT_KEYS).find((reportKey) => body[reportKey]);
+  return { [`${key}s`]: [body[key]] };
+}
+
+/** Create the operations on whole reports for the user userId. */
+export function createReportActions({
+  services,
+  database,
+  apiClient,
+  reportStore,
+  syncEngine,
+  userId,
+}) {
+  /** Apply recipe after the editor's unsaved edits, and resolve once open screens show it. */
+  async function changeReport(reportId, recipe) {
+    if (!(await reportStore.flushReport(reportId))) {
+      throw new ApiError({
+        code: "storage_failed",
+        message: `report ${reportId} has unsaved edits`,
+      });
+    }
+    await updateLocalRecord(database, "reports", reportId, recipe);
+    await reportStore.flushReport(reportId);
+  }
+
+  function updateReport(reportId, recipe) {
+    return changeReport(reportId, (report) => {
+      if (report.state !== "draft") {
+        throw new ApiError({
+          code: "report_locked",
+          message: `report ${reportId} is ${report.state}`,
+        });
+      }
+      recipe(report);
+    });
+  }
+
+  function setDeletedAt(reportId, deletedAt) {
+    return updateReport(reportId, (report) => {
+      report.deletedAt = deletedAt;
+    });
+  }
+
+  return {
+    /** Create a draft and return its ID, or that of the user's daily report for the same date. */
+    createReport(reportType, fields) {
+      const draft = buildDraft(reportType, {
+        id: services.createId(),
+        ...fields,
+        authorId: userId,
+      });
+      return database.runTransaction(async (transaction) => {
+        const existingReport =
+          reportType === "daily_report" && (await getDailyReport(transaction, draft));
+        if (existingReport) {
+          return existingReport.id;
+        }
+        await insertLocalRecord(transaction, "reports", draft);
+        return draft.id;
+      });
+    },
+
+    updateReport,
+    deleteDraft: (reportId) => setDeletedAt(reportId, new Date().toISOString()),
+    restoreDraft: (reportId) => setDeletedAt(reportId, null),
+
+    async submitReport(reportId) {
+      await changeReport(reportId, markSubmitted);
+      syncEngine.requestSync();
+    },
+
+    async reopenReport(reportId, reason) {
+      if ((await getReport(database, reportId))?.isPending) {
+        await syncEngine.requestSync();
+      }
+      const body = await requestReopening(apiClient, reportId, reason);
+      await applyChanges(database, getReportChanges(body));
+      await reportStore.flushReport(reportId);
+    },
+
+    /** Store a report with its project, media and comments from one request, without a sync. */
+    async fetchReport(reportId) {
+      const view = await fetchReportView(apiClient, reportId);
+      await database.runTransaction(async (transaction) => {
+        if (!(await getProject(transaction, view.project.id))) {
+          await storeProjects(transaction, [view.project]);
+          await clearProjectsEtag(transaction);
+        }
+        await applyChanges(transaction, { ...view, ...getReportChanges(view) });
+      });
+      await reportStore.flushReport(reportId);
+    },
+  };
+}

@@ -1,0 +1,43 @@
+import { revokeToken } from "../../api/auth";
+import { createApiClient } from "../../api/createApiClient";
+import { coalesceCalls, createTaskQueue } from "../../utils/concurrency";
+
+const STORAGE_KEY = "tokensToRevoke";
+
+/**
+ * Create the queue of signed-out tokens. A sign-out works offline, but the server keeps sending
+ * push notifications to the phone until the token is revoked.
+ */
+export function createTokenRevoker(services) {
+  const enqueueTask = createTaskQueue();
+  const readTokens = async () =>
+    JSON.parse(await services.secureStorage.getItem(STORAGE_KEY)) ?? [];
+
+  function updateTokens(getNewTokens) {
+    return enqueueTask(async () => {
+      const tokens = getNewTokens(await readTokens());
+      await (tokens.length > 0
+        ? services.secureStorage.setItem(STORAGE_KEY, JSON.stringify(tokens))
+        : services.secureStorage.removeItem(STORAGE_KEY));
+    });
+  }
+
+  async function revokeTokens() {
+    for (const token of await readTokens()) {
+      try {
+        await revokeToken(createApiClient(services, { loadToken: () => token }));
+      } catch (error) {
+        if (error.status !== 401) {
+          throw error;
+        }
+      }
+      await updateTokens((tokens) => tokens.filter((queuedToken) => queuedToken !== token));
+    }
+  }
+
+  return {
+    queueToken: (token) => updateTokens((tokens) => [...tokens, token]),
+    /** Never rejects: a token that cannot be revoked now stays queued for the next call. */
+    revokeQueuedTokens: coalesceCalls(() => Promise.allSettled([revokeTokens()])),
+  };
+}

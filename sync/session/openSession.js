@@ -1,0 +1,105 @@
+import { createApiClient } from "../../api/createApiClient";
+import { ApiError } from "../../api/errors";
+import { createReportStore } from "../../database/createReportStore";
+import { openDatabase } from "../../database/openDatabase";
+import { countUnsyncedWork } from "../../database/unsyncedWork";
+import { createSyncEngine } from "../createSyncEngine";
+import { createMediaManager } from "../media/createMediaManager";
+import { applyUser } from "../records/pullProfile";
+import { createReportActions } from "../reportActions";
+import { loadPreferences, readToken } from "./storedAccount";
+
+export const getDatabaseName = (userId) => `parapet-${userId}.db`;
+const getMediaDirectory = (userId) => `media/${userId}`;
+
+export async function deleteUserData(services, userId) {
+  await services.database.remove(getDatabaseName(userId));
+  await services.files.remove(getMediaDirectory(userId));
+}
+
+/** Open a user's database and build the objects that work on it. Nothing runs until start(). */
+export async function openSession(services, user) {
+  const database = await openDatabase(services.database, getDatabaseName(user.id));
+  const mediaDirectory = getMediaDirectory(user.id);
+  let listeners = {};
+  let token = null;
+  let authHeaders = {};
+
+  const onUnauthorized = (code) => listeners.onUnauthorized?.(code);
+
+  async function loadToken() {
+    if (!token) {
+      token = await readToken(services, user.id);
+      if (!token) {
+        onUnauthorized("token_invalid");
+        throw new ApiError({ code: "token_invalid", message: `no token is stored for ${user.id}` });
+      }
+      authHeaders = { Authorization: `Bearer ${token}` };
+    }
+    return token;
+  }
+
+  const apiClient = createApiClient(services, { loadToken, onUnauthorized });
+  const reportStore = createReportStore(database);
+  const syncEngine = createSyncEngine({
+    services,
+    database,
+    apiClient,
+    onProfile: (profile) => listeners.onProfile?.(profile),
+    onAccessChange: (projectId) => media.requeueProject(projectId),
+  });
+  const media = createMediaManager({
+    services,
+    database,
+    user,
+    mediaDirectory,
+    getAuthHeaders: () => loadToken().then(() => authHeaders),
+    getPhotoQuality: async () => (await loadPreferences(services, user.id)).photoQuality,
+    requestSync: syncEngine.requestSync,
+    // The sync's own 401 carries the reason for the sign-out.
+    onUnauthorized: syncEngine.requestSync,
+  });
+
+  return {
+    user,
+    database,
+    apiClient,
+    syncEngine,
+    media,
+    mediaDirectory,
+    reportStore,
+    reportActions: createReportActions({
+      services,
+      database,
+      apiClient,
+      reportStore,
+      syncEngine,
+      userId: user.id,
+    }),
+
+    /** Get the headers for an image or a download. They are empty until the token has been read. */
+    getAuthHeaders: () => authHeaders,
+
+    /** Start syncing and uploading, and report to {onUnauthorized, onProfile, onSyncStatus}. */
+    async start(sessionListeners) {
+      listeners = sessionListeners;
+      const resetProjectIds = await applyUser(database, user);
+      // A keychain read error must not keep the user from their data. Each request reads again.
+      await Promise.allSettled([loadToken()]);
+      syncEngine.start(listeners.onSyncStatus);
+      await media.start();
+      await Promise.all(resetProjectIds.map((projectId) => media.requeueProject(projectId)));
+    },
+
+    /** Stop all work and close the database. Resolves to whether it holds unsynced work. */
+    async close() {
+      listeners = {};
+      try {
+        await Promise.all([syncEngine.stop(), media.stop()]);
+        return (await countUnsyncedWork(database)).totalCount > 0;
+      } finally {
+        await database.close();
+      }
+    },
+  };
+}

@@ -1,0 +1,69 @@
+const ACCOUNT_KEY = "account";
+const LAST_EMAIL_KEY = "lastEmail";
+
+// The key names its user, so that an interrupted sign-in cannot pair one user's data with another
+// user's token.
+const getTokenKey = (userId) => `token.${userId}`;
+const getPreferencesKey = (userId) => `preferences.${userId}`;
+
+/** Get the signed-in account, {user, org, expiresAt}, or null. It holds no token. */
+export async function loadAccount(services) {
+  return JSON.parse(await services.keyValueStore.getItem(ACCOUNT_KEY));
+}
+
+export function saveProfile(services, { user, org, expiresAt }) {
+  return services.keyValueStore.setItem(ACCOUNT_KEY, JSON.stringify({ user, org, expiresAt }));
+}
+
+export async function saveAccount(services, account) {
+  await services.secureStorage.setItem(getTokenKey(account.user.id), account.token);
+  await services.keyValueStore.setItem(LAST_EMAIL_KEY, account.user.email);
+  await saveProfile(services, account);
+}
+
+export async function removeAccount(services, userId) {
+  await services.keyValueStore.removeItem(ACCOUNT_KEY);
+  await services.secureStorage.removeItem(getTokenKey(userId));
+}
+
+/** Remove what outlives a sign-out: the user's preferences and e-mail address. */
+export async function removeUserSettings(services, userId) {
+  await services.keyValueStore.removeItem(LAST_EMAIL_KEY);
+  await services.keyValueStore.removeItem(getPreferencesKey(userId));
+}
+
+export function isExpired(account) {
+  return Date.parse(account.expiresAt) <= Date.now();
+}
+
+/** Get the user's token, or null. Rejects while the keychain cannot be read. */
+export function readToken(services, userId) {
+  return services.secureStorage.getItem(getTokenKey(userId));
+}
+
+export function loadLastEmail(services) {
+  return services.keyValueStore.getItem(LAST_EMAIL_KEY);
+}
+
+async function loadChosenPreferences(services, userId) {
+  return JSON.parse(await services.keyValueStore.getItem(getPreferencesKey(userId)));
+}
+
+export function getDefaultPreferences(services) {
+  return {
+    units: services.system.getMeasurementSystem(),
+    photoQuality: "standard",
+    isBiometricEnabled: false,
+    hasSeenBiometricOffer: false,
+  };
+}
+
+/** Get the preferences that stay on this phone. They are readable before the database is opened. */
+export async function loadPreferences(services, userId) {
+  return { ...getDefaultPreferences(services), ...(await loadChosenPreferences(services, userId)) };
+}
+
+export async function savePreferences(services, userId, changes) {
+  const preferences = { ...(await loadChosenPreferences(services, userId)), ...changes };
+  await services.keyValueStore.setItem(getPreferencesKey(userId), JSON.stringify(preferences));
+}
