@@ -2,6 +2,8 @@
 
 import math
 
+from parapet.models import JsonObject
+
 Point = tuple[float, float]
 
 # Fractions of the image's long side.

@@ -57,6 +57,9 @@ class ReportDocument:
     def link(self) -> str:
         return f"{self.public_url}/r/{self.record['id']}"
 
+    def get_photo_link(self, photo_id: str) -> str:
+        return f"{self.link}?photo={photo_id}"
+
     @property
     def date(self) -> datetime.date:
         """The day that the report describes, at the project's site."""

@@ -1,0 +1,1 @@
+"""Downloads other than PDFs: photo archives, takeoff spreadsheets and stamped photos."""

@@ -1,0 +1,151 @@
+"""A takeoff as CSV or XLSX. Both hold the same table: lines, subtotals by label and totals."""
+
+import io
+from decimal import Decimal
+from typing import NamedTuple
+
+import xlsxwriter
+
+from parapet.catalog import LABELS
+from parapet.exports.csv_writer import write_csv
+from parapet.models import JsonObject
+from parapet.presentation.formatting import format_date, join_parts, round_number
+from parapet.presentation.report_document import ReportDocument
+from parapet.services.takeoff_totals import KindTotal, calculate_takeoff_totals, sum_items
+
+# Column headings with their XLSX widths, in the order of the fields of `Row`.
+COLUMN_WIDTHS = {
+    "Row": 11,
+    "Kind": 14,
+    "Label": 32,
+    "Quantity": 14,
+    "Unit": 10,
+    "Waste %": 10,
+    "With waste": 14,
+    "Entered as": 26,
+    "Entered quantity": 17,
+    "Entered unit": 13,
+}
+NUMERIC_COLUMNS = {"Quantity", "Waste %", "With waste", "Entered quantity"}
+HEADING_ROW_INDEX = 4
+HEADING_FORMAT = {"bold": True, "font_color": "#FFFFFF", "bg_color": "#14263F"}
+BODY_FORMAT = {"bottom": 1, "bottom_color": "#DCE2EA", "text_wrap": True, "valign": "top"}
+TOTAL_FORMAT = {"bold": True, "bg_color": "#EAEEF4"}
+
+
+class Row(NamedTuple):
+    row_type: str
+    kind: str
+    label: str
+    quantity: Decimal | None
+    unit: str
+    waste_percent: Decimal | None
+    quantity_with_waste: Decimal | None
+    expression: str = ""
+    entered_quantity: Decimal | None = None
+    entered_unit: str = ""
+
+
+def render_takeoff_csv(document: ReportDocument) -> bytes:
+    line_rows, total_rows = _build_rows(document)
+    return write_csv([list(COLUMN_WIDTHS), *line_rows, *total_rows])
+
+
+def render_takeoff_xlsx(document: ReportDocument) -> bytes:
+    """Lines and totals get a sheet each, so that a sum over the lines counts nothing twice."""
+    line_rows, total_rows = _build_rows(document)
+    output = io.BytesIO()
+    with xlsxwriter.Workbook(output, {"in_memory": True}) as workbook:
+        workbook.set_properties({"title": document.title, "company": document.org_name})
+        _write_sheet(workbook, "Lines", document, line_rows, list(COLUMN_WIDTHS))
+        total_columns = ["Row", "Kind", "Label", "Quantity", "With waste", "Unit"]
+        _write_sheet(workbook, "Totals", document, total_rows, total_columns)
+    return output.getvalue()
+
+
+def _build_rows(document: ReportDocument) -> tuple[list[Row], list[Row]]:
+    items = document.record["items"]
+    line_rows: list[Row] = []
+    total_rows: list[Row] = []
+    for kind, total in calculate_takeoff_totals(items, document.units).items():
+        line_rows += [_build_line_row(item, total.unit) for item in items if item["kind"] == kind]
+        if total.subtotals:
+            total_rows += _build_total_rows(LABELS["takeoffKind"][kind], total)
+    return line_rows, total_rows
+
+
+def _build_line_row(item: JsonObject, unit: str) -> Row:
+    quantity, with_waste = (None, None) if item["qty"] is None else sum_items([item], unit)
+    return Row(
+        row_type="Deduction" if item["isDeduction"] else "Line",
+        kind=LABELS["takeoffKind"][item["kind"]],
+        label=item["label"],
+        quantity=_round_optional(quantity),
+        unit=LABELS["unit"][unit],
+        waste_percent=_round_optional(item["wastePercent"]),
+        quantity_with_waste=_round_optional(with_waste),
+        expression=item["expression"],
+        entered_quantity=_round_optional(item["qty"], decimal_places=4),
+        entered_unit=LABELS["unit"][item["unit"]],
+    )
+
+
+def _build_total_rows(kind_label: str, total: KindTotal) -> list[Row]:
+    def build_row(
+        row_type: str, label: str, unit: str, quantity: float, with_waste: float | None
+    ) -> Row:
+        rounded, rounded_with_waste = round_number(quantity), _round_optional(with_waste)
+        return Row(row_type, kind_label, label, rounded, unit, None, rounded_with_waste)
+
+    unit = LABELS["unit"][total.unit]
+    rows = [
+        build_row("Subtotal", subtotal.label, unit, subtotal.total, subtotal.total_with_waste)
+        for subtotal in total.subtotals
+    ]
+    rows.append(build_row("Total", "", unit, total.total, total.total_with_waste))
+    if total.squares is not None:
+        rows.append(build_row("Total", "", "squares", total.squares, total.squares_with_waste))
+    return rows
+
+
+def _round_optional(value: float | None, decimal_places: int = 2) -> Decimal | None:
+    return None if value is None else round_number(value, decimal_places)
+
+
+def _write_sheet(
+    workbook: xlsxwriter.Workbook,
+    name: str,
+    document: ReportDocument,
+    rows: list[Row],
+    columns: list[str],
+) -> None:
+    """Text is written with `write_string`, because `write` turns "=1+1" into a formula."""
+    sheet = workbook.add_worksheet(name)
+    project = document.project
+    sheet.write_string(0, 0, document.title, workbook.add_format({"bold": True, "font_size": 16}))
+    sheet.write_string(1, 0, join_parts([project["name"], project["siteAddressLabel"]]))
+    byline = [document.org_name, document.author_name, format_date(document.date)]
+    sheet.write_string(2, 0, join_parts([*byline, document.revision_label]))
+
+    for column_index, heading in enumerate(columns):
+        alignment = {"align": "right" if heading in NUMERIC_COLUMNS else "left", "indent": 1}
+        heading_format = workbook.add_format(HEADING_FORMAT | alignment)
+        sheet.set_column(column_index, column_index, COLUMN_WIDTHS[heading] + 2)
+        sheet.write_string(HEADING_ROW_INDEX, column_index, heading, heading_format)
+        field_index = list(COLUMN_WIDTHS).index(heading)
+        for row_index, row in enumerate(rows, start=HEADING_ROW_INDEX + 1):
+            value = row[field_index]
+            emphasis = TOTAL_FORMAT if row.row_type == "Total" else {}
+            cell_format = workbook.add_format(BODY_FORMAT | alignment | emphasis)
+            if isinstance(value, Decimal):
+                cell_format.set_num_format("#,##0.00")
+                sheet.write_number(row_index, column_index, value, cell_format)
+            elif value:
+                sheet.write_string(row_index, column_index, value, cell_format)
+            else:
+                sheet.write_blank(row_index, column_index, None, cell_format)
+
+    sheet.freeze_panes(HEADING_ROW_INDEX + 1, 0)
+    sheet.repeat_rows(HEADING_ROW_INDEX)
+    sheet.set_landscape()
+    sheet.fit_to_pages(1, 0)

@@ -1,0 +1,132 @@
+"""The cover page of an inspection."""
+
+from reportlab.platypus import Flowable
+
+from parapet.catalog import LABELS
+from parapet.pdf import theme
+from parapet.pdf.blocks import (
+    QR_SIZE,
+    build_facts,
+    build_fitted,
+    build_qr_block,
+    format_submission_date,
+)
+from parapet.pdf.graphics import draw_logo
+from parapet.pdf.images import ImagePaths
+from parapet.pdf.page import FOOTER_BASELINE, RIGHT_EDGE
+from parapet.pdf.tables import build_layout
+from parapet.pdf.text import build_text
+from parapet.presentation.fonts import REGULAR_FONT, SEMIBOLD_FONT
+from parapet.presentation.formatting import format_date
+from parapet.presentation.report_document import ReportDocument
+
+# Edges of the page's horizontal bands, measured from the bottom.
+PHOTO_TOP = 704
+TITLE_TOP = 364
+TITLE_BOTTOM = 224
+FACTS_BOTTOM = 68
+GRID_SPACING = 34
+LIMITATIONS = (
+    "This report records what the inspector saw on the day of the visit. Concealed conditions and "
+    "sections marked “Not inspected” are outside its scope. It is not a warranty and does not "
+    "interpret insurance coverage."
+)
+
+
+class Cover(Flowable):
+    def __init__(self, document: ReportDocument, images: ImagePaths) -> None:
+        super().__init__()
+        self.document, self.images = document, images
+        self.width, self.height = theme.PAGE_WIDTH, theme.PAGE_HEIGHT
+
+    def draw(self) -> None:
+        self._draw_letterhead()
+        self.canv.setFillColor(theme.NAVY)
+        self.canv.rect(0, TITLE_BOTTOM, self.width, PHOTO_TOP - TITLE_BOTTOM, stroke=0, fill=1)
+        self._draw_picture()
+        self._draw_title()
+        self._draw_facts()
+        self._draw_footer()
+
+    def _draw_footer(self) -> None:
+        limitations = build_text(LIMITATIONS, theme.FINE_PRINT)
+        limitations.wrapOn(self.canv, theme.CONTENT_WIDTH, FACTS_BOTTOM)
+        limitations.drawOn(self.canv, theme.MARGIN, FOOTER_BASELINE + 14)
+        self.canv.setFont(REGULAR_FONT, 8)
+        self.canv.setFillColor(theme.SECONDARY_TEXT)
+        self.canv.drawString(theme.MARGIN, FOOTER_BASELINE, self.document.link)
+        self.canv.draw_page_number()
+
+    def _draw_centered(
+        self, content: list[Flowable], left: float, width: float, bottom: float, top: float
+    ) -> None:
+        """Draw `content` midway between `bottom` and `top`, scaled down if it is too tall."""
+        block = build_fitted(content, width, top - bottom - 24)
+        _, height = block.wrapOn(self.canv, width, top - bottom)
+        block.drawOn(self.canv, left, (bottom + top - height) / 2)
+
+    def _draw_letterhead(self) -> None:
+        middle = (PHOTO_TOP + self.height) / 2
+        draw_logo(self.canv, theme.MARGIN, middle - 15, 30)
+        org_name = build_text(self.document.org_name, theme.TITLE, fontSize=16, leading=20)
+        self._draw_centered([org_name], theme.MARGIN + 41, 340, PHOTO_TOP, self.height)
+        self.canv.setFont(SEMIBOLD_FONT, 10)
+        self.canv.setFillColor(theme.SECONDARY_TEXT)
+        self.canv.drawRightString(RIGHT_EDGE, middle - 4, "Roof inspection report")
+
+    def _draw_picture(self) -> None:
+        """Fill the band with the report's first photo, or with a grid if it has none."""
+        height = PHOTO_TOP - TITLE_TOP
+        self.canv.saveState()
+        self.canv.translate(0, TITLE_TOP)
+        band = self.canv.beginPath()
+        band.rect(0, 0, self.width, height)
+        self.canv.clipPath(band, stroke=0)
+        if self.images:
+            photo = self.document.photos[next(iter(self.images))]
+            scale = max(self.width / photo["width"], height / photo["height"])
+            size = (photo["width"] * scale, photo["height"] * scale)
+            corner = ((self.width - size[0]) / 2, (height - size[1]) / 2)
+            self.canv.drawImage(str(self.images[photo["id"]]), *corner, *size)
+        else:
+            offsets = list(range(0, int(self.width) + 1, GRID_SPACING))
+            self.canv.setStrokeColor(theme.WHITE, alpha=0.1)
+            self.canv.grid(offsets, offsets)
+        self.canv.restoreState()
+
+    def _draw_title(self) -> None:
+        project = self.document.project
+        lines = [
+            build_text(self.document.title, theme.SUBHEADING, textColor=theme.AMBER, spaceAfter=3),
+            build_text(
+                project["name"],
+                theme.TITLE,
+                textColor=theme.WHITE,
+                fontSize=30,
+                leading=36,
+                spaceAfter=5,
+            ),
+            build_text(
+                project["siteAddressLabel"], theme.LEAD, textColor=theme.TEXT_ON_NAVY, fontSize=13
+            ),
+        ]
+        self._draw_centered(lines, theme.MARGIN, theme.CONTENT_WIDTH, TITLE_BOTTOM, TITLE_TOP)
+
+    def _draw_facts(self) -> None:
+        document, inspection = self.document, self.document.record
+        facts = {
+            "Inspected": format_date(document.date),
+            "Inspector": document.author_name,
+            "Roof condition": LABELS["overallCondition"].get(inspection["overallCondition"]),
+            "Membrane": LABELS["membraneType"].get(inspection["membraneType"]),
+            "Roof type": LABELS["roofType"][document.project["roofType"]],
+            "Claim number": inspection["claimNumber"],
+            "Submitted": format_submission_date(document),
+            "Version": document.revision_label,
+        }
+        facts_width = theme.CONTENT_WIDTH - QR_SIZE - theme.GUTTER
+        layout = build_layout(
+            [[build_facts(facts, facts_width, column_count=3), "", build_qr_block(document)]],
+            [facts_width, theme.GUTTER, QR_SIZE],
+        )
+        self._draw_centered([layout], theme.MARGIN, theme.CONTENT_WIDTH, FACTS_BOTTOM, TITLE_BOTTOM)

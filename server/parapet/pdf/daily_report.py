@@ -1,0 +1,125 @@
+"""The sections of a daily report's PDF, in order."""
+
+import math
+
+from reportlab.platypus import Flowable
+
+from parapet.catalog import LABELS
+from parapet.models import JsonObject
+from parapet.pdf import theme
+from parapet.pdf.blocks import (
+    Figure,
+    build_facts,
+    build_figures,
+    build_heading,
+    build_note,
+    build_title_block,
+)
+from parapet.pdf.images import ImagePaths
+from parapet.pdf.photo_index import build_photo_index
+from parapet.pdf.photo_rows import build_photo_section
+from parapet.pdf.tables import Column, build_data_table
+from parapet.presentation.formatting import (
+    format_date,
+    format_minutes,
+    format_number,
+    format_speed,
+    format_temperature,
+)
+from parapet.presentation.report_document import ReportDocument
+
+WATERTIGHT_RESULTS = {True: ("Yes", "success"), False: ("No", "high"), None: ("Not stated", "low")}
+CREW_COLUMNS = [
+    Column("Trade"),
+    Column("People", 90, is_numeric=True),
+    Column("Hours each", 90, is_numeric=True),
+    Column("Labor hours", 90, is_numeric=True),
+]
+MATERIAL_COLUMNS = [Column("Material"), Column("Quantity", 180, is_numeric=True)]
+DELAY_COLUMNS = [Column("Cause", 90), Column("Note"), Column("Time lost", 90, is_numeric=True)]
+
+
+def build_daily_report_story(document: ReportDocument, images: ImagePaths) -> list[Flowable]:
+    report = document.record
+    title = f"{document.date:%A}, {format_date(document.date)}"
+    sections = {
+        "Work completed": build_note(document, report["workCompleted"], report["voiceNoteIds"]),
+        "Weather": _build_weather(report["weather"], document.units),
+        "Crew": _build_crew(report["crew"]),
+        "Materials": _build_materials(report["materials"]),
+        "Delays": _build_delays(report["delays"]),
+    }
+    story = [*build_title_block(document, title), _build_key_figures(report)]
+    for heading, content in sections.items():
+        if content:
+            story += [*build_heading(heading), *content]
+    return [*story, *build_photo_section(document, images, "Photos"), *build_photo_index(document)]
+
+
+def _count_people(crew: list[JsonObject]) -> int:
+    return sum(line["headcount"] or 0 for line in crew)
+
+
+def _sum_labor_hours(crew: list[JsonObject]) -> float:
+    return math.fsum((line["headcount"] or 0) * (line["hours"] or 0) for line in crew)
+
+
+def _format_optional(value: float | None) -> str:
+    return "" if value is None else format_number(value)
+
+
+def _build_key_figures(report: JsonObject) -> Flowable:
+    delay_minutes = sum(delay["minutes"] or 0 for delay in report["delays"])
+    return build_figures(
+        [
+            Figure("People on site", format_number(_count_people(report["crew"]))),
+            Figure("Labor hours", format_number(_sum_labor_hours(report["crew"]))),
+            Figure("Delays", format_minutes(delay_minutes) if report["delays"] else "None"),
+            Figure("Roof left watertight", *WATERTIGHT_RESULTS[report["isRoofWatertight"]]),
+        ]
+    )
+
+
+def _build_weather(weather: JsonObject, units: str) -> list[Flowable]:
+    temperature, wind_speed = weather["tempC"], weather["windKph"]
+    facts = {
+        "Conditions": weather["summary"],
+        "Temperature": None if temperature is None else format_temperature(temperature, units),
+        "Wind": None if wind_speed is None else format_speed(wind_speed, units),
+    }
+    # `precip` defaults to false, so alone it does not show that the weather was recorded.
+    if not any(facts.values()) and not weather["precip"]:
+        return []
+    facts["Precipitation"] = "Yes" if weather["precip"] else "None"
+    return [build_facts(facts, theme.CONTENT_WIDTH, column_count=4)]
+
+
+def _build_crew(crew: list[JsonObject]) -> list[Flowable]:
+    rows = [
+        [
+            line["trade"],
+            _format_optional(line["headcount"]),
+            _format_optional(line["hours"]),
+            format_number(_sum_labor_hours([line])),
+        ]
+        for line in crew
+    ]
+    total = ["Total", format_number(_count_people(crew)), "", format_number(_sum_labor_hours(crew))]
+    return [build_data_table(CREW_COLUMNS, rows, [total])] if rows else []
+
+
+def _build_materials(materials: list[JsonObject]) -> list[Flowable]:
+    rows = [[line["name"], f"{_format_optional(line['qty'])} {line['unit']}"] for line in materials]
+    return [build_data_table(MATERIAL_COLUMNS, rows)] if rows else []
+
+
+def _build_delays(delays: list[JsonObject]) -> list[Flowable]:
+    rows = [
+        [
+            LABELS["delayCause"].get(delay["cause"], ""),
+            delay["note"],
+            "" if delay["minutes"] is None else format_minutes(delay["minutes"]),
+        ]
+        for delay in delays
+    ]
+    return [build_data_table(DELAY_COLUMNS, rows)] if rows else []

@@ -1,0 +1,129 @@
+"""The numbered findings of an inspection."""
+
+from reportlab.lib.enums import TA_RIGHT
+from reportlab.platypus import CondPageBreak, Flowable, Paragraph, Spacer
+
+from parapet.catalog import DEFECT_TYPES, LABELS
+from parapet.models import JsonObject
+from parapet.pdf import theme
+from parapet.pdf.blocks import build_heading, build_labelled_text, build_note
+from parapet.pdf.graphics import Badge, Bookmark, Pin
+from parapet.pdf.images import ImagePaths
+from parapet.pdf.photo_rows import ROW_HEIGHT, build_photo_cell, build_photo_rows
+from parapet.pdf.tables import ALL_CELLS, build_layout, build_padding, build_panel
+from parapet.pdf.text import build_text, format_link
+from parapet.presentation.fonts import REGULAR_FONT
+from parapet.presentation.formatting import format_quantity, join_parts
+from parapet.presentation.report_document import ReportDocument, get_finding_title
+from parapet.presentation.units import convert_quantity, get_display_unit
+
+AI_LABEL = "AI suggestion, accepted by the inspector"
+HEADER_LINK = theme.create_style(REGULAR_FONT, 8, 10, alignment=TA_RIGHT)
+# A finding starts a new page to keep its text with its first photos, unless they are taller.
+MAX_UNBROKEN_HEIGHT = 460
+MIN_OPENING_HEIGHT = 130
+MAX_SIDE_TEXT_HEIGHT = 260
+SIDE_TEXT_GAP = 16
+
+
+def get_severity_tone(finding: JsonObject) -> str:
+    return finding["severity"] or "low"
+
+
+def get_finding_bookmark(number: int) -> str:
+    return f"finding-{number}"
+
+
+def build_severity_badge(finding: JsonObject) -> Badge:
+    return Badge(
+        LABELS["severity"].get(finding["severity"], "Not rated"), get_severity_tone(finding)
+    )
+
+
+def convert_extent(finding: JsonObject, units: str) -> tuple[float, str | None]:
+    """Return the `qty` and `unit` of a finding that has a `qty`, in the system `units`."""
+    if finding["unit"] is None:
+        return finding["qty"], None
+    unit = get_display_unit(finding["unit"], units)
+    return convert_quantity(finding["qty"], finding["unit"], unit), unit
+
+
+def format_extent(finding: JsonObject, units: str) -> str:
+    return "" if finding["qty"] is None else format_quantity(*convert_extent(finding, units))
+
+
+def build_findings(document: ReportDocument, images: ImagePaths) -> list[Flowable]:
+    story: list[Flowable] = []
+    for number, finding in enumerate(document.findings, start=1):
+        text, photo_rows = _build_body(document, images, finding)
+        header = _build_header(document, number, finding)
+        opening_height = _measure_height([header, *text, *photo_rows[:1]], theme.CONTENT_WIDTH)
+        if opening_height > MAX_UNBROKEN_HEIGHT:
+            opening_height = MIN_OPENING_HEIGHT
+        if number == 1:
+            story += build_heading("Findings", opening_height)
+        else:
+            story.append(CondPageBreak(opening_height))
+        outline_title = f"{number}. {get_finding_title(finding)}"
+        story += [Bookmark(get_finding_bookmark(number), outline_title, level=1), header]
+        story += [*text, *photo_rows]
+    return story
+
+
+def _measure_height(flowables: list[Flowable], width: float) -> float:
+    return sum(
+        flowable.wrap(width, theme.PAGE_HEIGHT)[1]
+        + flowable.getSpaceBefore()
+        + flowable.getSpaceAfter()
+        for flowable in flowables
+    )
+
+
+def _build_header(document: ReportDocument, number: int, finding: JsonObject) -> Flowable:
+    details = [
+        # Without a defect type, the category is already the title.
+        LABELS["category"][finding["category"]] if finding["defectType"] in DEFECT_TYPES else None,
+        finding["roofSection"],
+        format_extent(finding, document.units),
+    ]
+    title = [
+        build_text(get_finding_title(finding), theme.SUBHEADING),
+        build_text(join_parts(details), theme.CELL, textColor=theme.SECONDARY_TEXT),
+    ]
+    link = format_link("Open in Parapet", f"{document.link}?finding={finding['id']}")
+    badge = build_severity_badge(finding)
+    badge_width = badge.width + 20
+    header = build_panel(
+        [Pin(number, get_severity_tone(finding), 24), title, Paragraph(link, HEADER_LINK), badge],
+        [41, theme.CONTENT_WIDTH - 41 - 80 - badge_width, 80, badge_width],
+        "neutral",
+        *build_padding(0, 6),
+        ("VALIGN", *ALL_CELLS, "MIDDLE"),
+        ("ALIGN", *ALL_CELLS, "CENTER"),
+    )
+    header.spaceBefore = 0 if number == 1 else 9
+    header.spaceAfter = 9
+    return header
+
+
+def _build_body(
+    document: ReportDocument, images: ImagePaths, finding: JsonObject
+) -> tuple[list[Flowable], list[Flowable]]:
+    """Return the text and the photo rows. Short text joins the row of a single photo."""
+    text = _build_description(document, finding)
+    photo_ids, region = finding["photoIds"], finding["aiRegion"]
+    if len(photo_ids) == 1:
+        cell = build_photo_cell(document, images, photo_ids[0], ROW_HEIGHT, region)
+        text_width = theme.CONTENT_WIDTH - cell[0].width - SIDE_TEXT_GAP
+        if _measure_height(text, text_width) <= MAX_SIDE_TEXT_HEIGHT and text_width > 190:
+            widths = [theme.CONTENT_WIDTH - text_width, text_width]
+            return [], [build_layout([[cell, text]], widths, ("BOTTOMPADDING", *ALL_CELLS, 9))]
+    return text, build_photo_rows(document, images, photo_ids, region)
+
+
+def _build_description(document: ReportDocument, finding: JsonObject) -> list[Flowable]:
+    story = [Badge(AI_LABEL, "ai"), Spacer(0, 7)] if finding["source"] == "ai_accepted" else []
+    story += build_note(document, finding["note"], finding["voiceNoteIds"])
+    if finding["recommendation"]:
+        story += build_labelled_text("Recommendation", finding["recommendation"])
+    return story

@@ -1,0 +1,63 @@
+"""The table of every photo's time, position and hash."""
+
+from reportlab.platypus import Flowable, Paragraph
+
+from parapet.pdf import theme
+from parapet.pdf.blocks import build_heading
+from parapet.pdf.tables import Cell, Column, build_data_table
+from parapet.pdf.text import build_text, format_link
+from parapet.presentation.fonts import REGULAR_FONT
+from parapet.presentation.formatting import format_distance, join_parts
+from parapet.presentation.photo_stamp import (
+    format_photo_flags,
+    format_photo_position,
+    format_photo_time,
+)
+from parapet.presentation.report_document import ReportDocument
+
+ENTRY = theme.create_style(REGULAR_FONT, 7.5, 11)
+COLUMNS = [
+    Column("Photo", 70),
+    Column("Taken", 128, style=ENTRY),
+    Column("Recorded position", style=ENTRY),
+    Column("SHA-256", 152, style=theme.FINE_PRINT),
+]
+INTRODUCTION = (
+    "Positions are latitude and longitude as recorded with each photo. The SHA-256 identifies the "
+    "file as it was uploaded, without stamps or markup. A photo's number opens it in Parapet."
+)
+
+
+def build_photo_index(document: ReportDocument) -> list[Flowable]:
+    if not document.photo_numbers:
+        return []
+    rows = [_build_row(document, photo_id) for photo_id in document.photo_numbers]
+    return [
+        *build_heading("Photo index", content_height=110),
+        build_text(INTRODUCTION, theme.CAPTION, spaceAfter=4),
+        build_data_table(COLUMNS, rows),
+    ]
+
+
+def _build_row(document: ReportDocument, photo_id: str) -> list[Cell]:
+    title = f"Photo {document.photo_numbers[photo_id]}"
+    reference = format_link(title, document.get_photo_link(photo_id))
+    if finding_numbers := document.finding_numbers_by_photo[photo_id]:
+        reference += f"<br/>Finding {', '.join(map(str, finding_numbers))}"
+    photo = document.photos.get(photo_id)
+    if photo is None:
+        return [Paragraph(reference, ENTRY), "", "", "Still uploading"]
+
+    accuracy, sha256 = photo["accuracyM"], photo["sha256"]
+    remarks = [
+        None if accuracy is None else f"±{format_distance(accuracy, document.units)}",
+        format_photo_flags(photo),
+        None if photo["planLat"] is None else "Pin placed by hand",
+    ]
+    author_name = document.author_names[photo["authorId"]]
+    return [
+        Paragraph(reference, ENTRY),
+        f"{format_photo_time(photo, document.time_zone)}\n{author_name}",
+        f"{format_photo_position(photo)}\n{join_parts(remarks)}",
+        f"{sha256[:32]}\n{sha256[32:]}" if sha256 else "Still uploading",
+    ]

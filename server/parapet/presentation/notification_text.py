@@ -1,0 +1,55 @@
+"""The wording of a notification, shared by the inbox, the push and the e-mail.
+
+It uses nothing from the report's content, which can be a draft that the recipient may not see.
+"""
+
+from dataclasses import dataclass
+
+from flask import current_app
+
+from parapet.models import Notification
+from parapet.presentation.formatting import format_count
+
+MAX_EXCERPT_LENGTH = 140
+REPORT_NOUNS = {
+    "inspection": "an inspection",
+    "daily_report": "a daily report",
+    "takeoff": "a takeoff",
+}
+
+
+@dataclass(frozen=True)
+class NotificationText:
+    title: str
+    event: str
+    comment: str | None
+    url: str
+
+    @property
+    def body(self) -> str:
+        if not self.comment:
+            return self.event
+        excerpt = " ".join(self.comment.split())
+        if len(excerpt) > MAX_EXCERPT_LENGTH:
+            excerpt = f"{excerpt[:MAX_EXCERPT_LENGTH].rstrip()}…"
+        return f"{self.event}: “{excerpt}”"
+
+
+def build_notification_text(notification: Notification) -> NotificationText:
+    return NotificationText(
+        title=notification.report.project.name,
+        event=_describe_event(notification),
+        comment=notification.comment.text if notification.comment else None,
+        url=f"{current_app.config['PUBLIC_URL']}/r/{notification.report_id}",
+    )
+
+
+def _describe_event(notification: Notification) -> str:
+    if notification.analysis_job:
+        count = len(notification.analysis_job.observations)
+        outcome = f"{format_count(count, 'suggestion')} to review" if count else "no suggestions"
+        return f"AI analysis is done, with {outcome}"
+    assert notification.actor is not None
+    verb = "commented on" if notification.comment else "submitted"
+    noun = REPORT_NOUNS[notification.report.report_type]
+    return f"{notification.actor.display_name} {verb} {noun}"
