@@ -5,7 +5,7 @@ export async function requestSignInCode(apiClient, email) {
 }
 
 /**
- * @param {Schemas["VerifyRequest"]} credentials
+ * @param {Schemas["Credentials"]} credentials
  * @returns {Promise<Schemas["Session"]>}
  */
 export async function verifyCredentials(apiClient, credentials) {

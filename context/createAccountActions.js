@@ -3,7 +3,7 @@ import { createApiClient } from "../api/createApiClient";
 import { deleteOwnAccount } from "../api/me";
 import { updateLocalRecord } from "../database/localEdits";
 import { savePreferences } from "../sync/session/storedAccount";
-import { createTaskQueue } from "../utils/concurrency";
+import { createTaskQueue } from "../utils/createTaskQueue";
 import { updateNotifyPrefs, updatePreferences } from "./slices/preferencesSlice";
 
 const normalizeEmail = (email) => email.trim().toLowerCase();
@@ -42,7 +42,7 @@ function createAuthActions(services, lifecycle) {
 }
 
 function createPreferenceActions(services, store, lifecycle) {
-  const enqueueWrite = createTaskQueue();
+  const { enqueueTask: enqueueWrite } = createTaskQueue();
 
   /** Show a switch's new value at once, and its previous value again if saveValue fails. */
   async function applyChange(action, undoAction, saveValue) {

@@ -12,7 +12,7 @@ import {
   saveAccount,
   saveProfile,
 } from "../sync/session/storedAccount";
-import { createTaskQueue } from "../utils/concurrency";
+import { createTaskQueue } from "../utils/createTaskQueue";
 import { reuseUnchangedValues } from "../utils/structuralSharing";
 import { setLocked, setProfile, setSignedIn, setSignedOut } from "./slices/authSlice";
 import { updateNotifyPrefs, updatePreferences } from "./slices/preferencesSlice";
@@ -23,7 +23,7 @@ import { updateSyncStatus } from "./slices/syncSlice";
  * only while the status is "signed_in": the locked state opens no database and reads no token.
  */
 export function createSessionLifecycle(services, { dispatch }) {
-  const enqueueTransition = createTaskQueue();
+  const { enqueueTask: enqueueTransition } = createTaskQueue();
   const registry = getSessionRegistry(services);
   const tokenRevoker = createTokenRevoker(services);
   let account = null;

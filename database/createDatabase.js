@@ -1,4 +1,4 @@
-import { createTaskQueue } from "../utils/concurrency";
+import { createTaskQueue } from "../utils/createTaskQueue";
 
 const WRITTEN_TABLE_PATTERN = /\b(?:INTO|UPDATE(?:\s+OR\s+\w+)?|DELETE\s+FROM)\s+(\w+)/i;
 
@@ -28,7 +28,7 @@ function createTransaction(connection, changedTableNames) {
  */
 export function createDatabase(connection) {
   const subscriptions = new Set();
-  const enqueueTask = createTaskQueue();
+  const { enqueueTask } = createTaskQueue();
   let isClosed = false;
 
   function enqueueCall(runCall) {

@@ -1,19 +1,11 @@
-/** Create a function that runs the async tasks given to it one at a time, in order. */
-export function createTaskQueue() {
-  let queueTail = Promise.resolve();
-  return function enqueueTask(runTask) {
-    const result = queueTail.then(runTask);
-    queueTail = Promise.allSettled([result]);
-    return result;
-  };
-}
+import { createTaskQueue } from "./createTaskQueue";
 
 /**
  * Wrap runTask so that its runs never overlap and all calls made during a run share one more run.
  * Each call gets the result of a run that started after it.
  */
 export function coalesceCalls(runTask) {
-  const enqueueTask = createTaskQueue();
+  const { enqueueTask } = createTaskQueue();
   let waitingRun = null;
   return function requestRun() {
     waitingRun ??= enqueueTask(() => {

@@ -1,11 +1,20 @@
+import { isRejection } from "../../api/errors";
 import { postProblemReport } from "../../api/problems";
-import { getSendableProblemReports } from "../../database/problemReports";
+import { getQueuedProblemReports } from "../../database/problemReports";
 import { deleteRecord } from "../../database/records";
 
 /** Send the queued problem reports. The server ignores a repeated id, so a lost reply is safe. */
 export async function pushProblemReports({ database, apiClient, signal }) {
-  for (const problemReport of await getSendableProblemReports(database)) {
-    await postProblemReport(apiClient, problemReport, signal);
+  for (const problemReport of await getQueuedProblemReports(database)) {
+    try {
+      await postProblemReport(apiClient, problemReport, signal);
+    } catch (error) {
+      if (!isRejection(error)) {
+        throw error;
+      }
+      // It can never be accepted, and keeping it would fail every later sync.
+      console.warn(`problem report ${problemReport.id} was rejected`, error);
+    }
     await deleteRecord(database, "problemReports", problemReport.id);
   }
 }

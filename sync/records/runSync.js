@@ -1,5 +1,5 @@
 import { getPushableRecordIds } from "../../database/pendingEdits";
-import { getSendableProblemReports } from "../../database/problemReports";
+import { getQueuedProblemReports } from "../../database/problemReports";
 import { pullChanges } from "./pullChanges";
 import { pullProfile } from "./pullProfile";
 import { pullProjects } from "./pullProjects";
@@ -8,10 +8,10 @@ import { pushProblemReports } from "./pushProblemReports";
 import { getUnsentReadIds, syncNotifications } from "./syncNotifications";
 
 /** The tables whose changes can make hasOutgoingChanges true. */
-export const OUTGOING_TABLES = ["pendingEdits", "problemReports", "uploads", "notifications"];
+export const OUTGOING_TABLES = ["pendingEdits", "problemReports", "notifications"];
 
 export async function hasOutgoingChanges(database) {
-  const queries = [getPushableRecordIds, getSendableProblemReports, getUnsentReadIds];
+  const queries = [getPushableRecordIds, getQueuedProblemReports, getUnsentReadIds];
   const results = await Promise.all(queries.map((runQuery) => runQuery(database)));
   return results.some((rows) => rows.length > 0);
 }

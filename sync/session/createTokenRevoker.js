@@ -1,6 +1,7 @@
 import { revokeToken } from "../../api/auth";
 import { createApiClient } from "../../api/createApiClient";
-import { coalesceCalls, createTaskQueue } from "../../utils/concurrency";
+import { coalesceCalls } from "../../utils/concurrency";
+import { createTaskQueue } from "../../utils/createTaskQueue";
 
 const STORAGE_KEY = "tokensToRevoke";
 
@@ -9,7 +10,7 @@ const STORAGE_KEY = "tokensToRevoke";
  * push notifications to the phone until the token is revoked.
  */
 export function createTokenRevoker(services) {
-  const enqueueTask = createTaskQueue();
+  const { enqueueTask } = createTaskQueue();
   const readTokens = async () =>
     JSON.parse(await services.secureStorage.getItem(STORAGE_KEY)) ?? [];
 

@@ -1,10 +1,10 @@
-import { createTaskQueue } from "../../utils/concurrency";
+import { createTaskQueue } from "../../utils/createTaskQueue";
 import { deleteUserData, openSession } from "./openSession";
 
 const registriesByServices = new WeakMap();
 
 function createSessionRegistry(services) {
-  const enqueueTask = createTaskQueue();
+  const { enqueueTask } = createTaskQueue();
   const entriesByUserId = new Map();
 
   function closeSession(session) {

@@ -1,0 +1,217 @@
+import { getConflictCopies } from "../../../database/conflictCopies";
+import { insertLocalRecord } from "../../../database/localEdits";
+import { getRecord } from "../../../database/records";
+import { getReport, getReports } from "../../../database/reports";
+import { countUnsyncedWork } from "../../../database/unsyncedWork";
+import { applyServerRecords } from "../../../sync/applyServerRecords";
+import { buildErrorReply } from "../../support/createFakeServer";
+import {
+  buildAnalysisJob,
+  buildDailyReport,
+  buildInspection,
+  buildObservation,
+  buildPhoto,
+  buildUser,
+  PROJECT_ID,
+  RECORD_TIME,
+  USER_ID,
+} from "../../support/factories";
+import { createSyncedClient, queuePhoto } from "./createSyncedClient";
+
+const report = buildInspection();
+const getCopies = ({ database }) => getConflictCopies(database, PROJECT_ID);
+
+describe("a report changed on both sides", () => {
+  async function syncConcurrentEdits(localChanges, serverChanges) {
+    const client = await createSyncedClient({ reports: [report] });
+    await client.editRecord("reports", report.id, localChanges);
+    client.server.updateRecord(report.id, serverChanges);
+    await client.syncOnce();
+    return client;
+  }
+
+  test("takes the server's version and keeps the local one as a copy", async () => {
+    const client = await syncConcurrentEdits({ summary: "Mine" }, { summary: "Theirs" });
+
+    expect(await getReport(client.database, report.id)).toMatchObject({
+      summary: "Theirs",
+      isPending: false,
+    });
+    expect(await getCopies(client)).toMatchObject([
+      { recordId: report.id, code: "rev_conflict", record: { summary: "Mine" } },
+    ]);
+  });
+
+  test("makes no copy when both sides made the same change", async () => {
+    const client = await syncConcurrentEdits({ summary: "Same" }, { summary: "Same" });
+
+    expect((await countUnsyncedWork(client.database)).totalCount).toBe(0);
+  });
+
+  test("pushes the local edit when only the server's rev changed", async () => {
+    const client = await syncConcurrentEdits({ summary: "Mine" }, {});
+
+    expect(client.server.getRecord(report.id)).toMatchObject({ summary: "Mine", rev: 3 });
+  });
+
+  test("restores a deleted draft that a colleague edited, without a copy", async () => {
+    const client = await syncConcurrentEdits({ deletedAt: RECORD_TIME }, { summary: "Theirs" });
+
+    expect((await getReport(client.database, report.id)).deletedAt).toBeNull();
+    expect(await getCopies(client)).toEqual([]);
+  });
+
+  test("keeps a copy of a draft that a colleague deleted", async () => {
+    const client = await syncConcurrentEdits({ summary: "Mine" }, { deletedAt: RECORD_TIME });
+
+    expect(await getCopies(client)).toMatchObject([{ record: { summary: "Mine" } }]);
+  });
+
+  test("keeps a copy of an edit made between the push and the pull", async () => {
+    const client = await createSyncedClient({ reports: [report] });
+    client.server.updateRecord(report.id, { summary: "Theirs" });
+
+    await client.syncOnce({
+      onProfile: () => client.editRecord("reports", report.id, { summary: "Mine" }),
+    });
+
+    expect(await getCopies(client)).toMatchObject([{ record: { summary: "Mine" } }]);
+  });
+});
+
+describe("one daily report per author and date", () => {
+  test("turns the second phone's report into a copy of the first's", async () => {
+    const client = await createSyncedClient();
+    const firstReport = buildDailyReport({ workCompleted: "Tear-off" });
+    client.server.putRecords({ reports: [firstReport] });
+    await insertLocalRecord(
+      client.database,
+      "reports",
+      buildDailyReport({ workCompleted: "Insulation" }),
+    );
+
+    await client.syncOnce();
+
+    expect(await getReports(client.database, "daily_report", PROJECT_ID)).toMatchObject([
+      { id: firstReport.id },
+    ]);
+    expect(await getCopies(client)).toMatchObject([
+      {
+        recordId: firstReport.id,
+        code: "duplicate_daily_report",
+        record: { workCompleted: "Insulation" },
+      },
+    ]);
+  });
+
+  test("pushes a deletion before the report that takes its date", async () => {
+    const oldReport = buildDailyReport();
+    const client = await createSyncedClient({ reports: [oldReport] });
+    await insertLocalRecord(client.database, "reports", buildDailyReport());
+    await client.editRecord("reports", oldReport.id, { deletedAt: RECORD_TIME });
+
+    await client.syncOnce();
+
+    expect((await countUnsyncedWork(client.database)).totalCount).toBe(0);
+  });
+});
+
+describe("photos", () => {
+  test("pushes the caption of a photo whose file reached the server first", async () => {
+    const client = await createSyncedClient();
+    const photo = await queuePhoto(client.database, { caption: "North drain" });
+    client.server.putRecords({ photos: [buildPhoto({ id: photo.id })] });
+
+    await client.syncOnce();
+
+    expect(client.server.getRecord(photo.id).caption).toBe("North drain");
+    expect(await getCopies(client)).toEqual([]);
+  });
+
+  test("keeps the queued file of a photo that has a conflict", async () => {
+    const client = await createSyncedClient();
+    const photo = await queuePhoto(client.database, { caption: "Mine" });
+    client.server.putRecords({ photos: [{ ...photo, caption: "Theirs", rev: 2 }] });
+
+    await client.syncOnce();
+
+    expect(await countUnsyncedWork(client.database)).toMatchObject({
+      uploadCount: 1,
+      conflictCount: 1,
+    });
+  });
+
+  test("keeps a copy of a caption for a photo whose report was submitted", async () => {
+    const photo = buildPhoto();
+    const client = await createSyncedClient({ photos: [photo] });
+    await client.editRecord("photos", photo.id, { caption: "Late" });
+    client.services.http.addRoute("POST /sync", () =>
+      buildErrorReply(409, "report_locked", { photo }),
+    );
+
+    await client.syncOnce();
+
+    expect((await getRecord(client.database, "photos", photo.id)).caption).toBe("");
+    expect(await getCopies(client)).toMatchObject([
+      { code: "report_locked", record: { caption: "Late" } },
+    ]);
+  });
+
+  test("adds an upload's reply to a photo without dropping its pending caption", async () => {
+    const photo = buildPhoto();
+    const client = await createSyncedClient({ photos: [{ ...photo, remoteKey: null }] });
+    await client.editRecord("photos", photo.id, { caption: "Mine" });
+
+    await applyServerRecords(client.database, "photos", [photo]);
+
+    expect(await getRecord(client.database, "photos", photo.id)).toEqual({
+      ...photo,
+      caption: "Mine",
+    });
+  });
+
+  test("ignores a late reply from before the upload", async () => {
+    const photo = buildPhoto();
+    const client = await createSyncedClient({ photos: [photo] });
+
+    await applyServerRecords(client.database, "photos", [{ ...photo, remoteKey: null }]);
+
+    expect(await getRecord(client.database, "photos", photo.id)).toEqual(photo);
+  });
+});
+
+test("merges notification toggles that two phones changed", async () => {
+  const client = await createSyncedClient();
+  const { notifyPrefs } = buildUser();
+  await client.editRecord("preferences", USER_ID, {
+    notifyPrefs: { ...notifyPrefs, reportSubmitted: false },
+  });
+  client.server.setState({
+    user: buildUser({ rev: 2, notifyPrefs: { ...notifyPrefs, analysisDone: false } }),
+  });
+
+  await client.syncOnce();
+
+  expect(client.server.getState().user.notifyPrefs).toEqual({
+    reportSubmitted: false,
+    reportCommented: true,
+    analysisDone: false,
+  });
+});
+
+test("merges the observation decisions of two phones", async () => {
+  const [first, second] = [buildObservation(), buildObservation()];
+  const job = buildAnalysisJob({ inspectionId: report.id, observations: [first, second] });
+  const client = await createSyncedClient({ reports: [report], analysisJobs: [job] });
+  await client.editRecord("analysisJobs", job.id, {
+    observations: [{ ...first, status: "accepted" }, second],
+  });
+  client.server.updateRecord(job.id, { observations: [first, { ...second, status: "dismissed" }] });
+
+  await client.syncOnce();
+
+  expect(client.server.getRecord(job.id).observations).toMatchObject([
+    { status: "accepted" },
+    { status: "dismissed" },
+  ]);
+});

@@ -1,0 +1,193 @@
+import { getConflictCopies } from "../../../database/conflictCopies";
+import { insertLocalRecord, markRecordReady } from "../../../database/localEdits";
+import { getReport } from "../../../database/reports";
+import { countUnsyncedWork } from "../../../database/unsyncedWork";
+import { buildErrorReply } from "../../support/createFakeServer";
+import {
+  buildComment,
+  buildInspection,
+  buildPhoto,
+  buildTakeoff,
+  PROJECT_ID,
+} from "../../support/factories";
+import { createSyncedClient } from "./createSyncedClient";
+
+const report = buildInspection();
+
+function getPushedKeys(client) {
+  return client.getPushedBodies().map(({ mutationId, ...payload }) => Object.keys(payload)[0]);
+}
+
+function failInspectionPushes({ services, server }, reply) {
+  services.http.addRoute("POST /sync", (request) =>
+    request.body.inspection ? reply : server.handlePush(request),
+  );
+}
+
+async function createClientWithEdit() {
+  const client = await createSyncedClient({ reports: [report] });
+  await client.editRecord("reports", report.id, { summary: "First" });
+  return client;
+}
+
+test("pushes an edit and stores the acknowledged revision", async () => {
+  const client = await createClientWithEdit();
+
+  await client.syncOnce();
+
+  expect(client.server.getRecord(report.id)).toMatchObject({ summary: "First", rev: 2 });
+  expect(await getReport(client.database, report.id)).toMatchObject({ rev: 2, isPending: false });
+});
+
+describe("a lost reply", () => {
+  async function losePushReply() {
+    const client = await createClientWithEdit();
+    client.server.loseNextPushReply();
+    await expect(client.syncOnce()).rejects.toMatchObject({ code: "offline" });
+    return client;
+  }
+
+  test("resends the same mutation, which the server applies once", async () => {
+    const client = await losePushReply();
+
+    await client.syncOnce();
+
+    const [firstBody, secondBody] = client.getPushedBodies();
+    expect(secondBody).toEqual(firstBody);
+    expect(client.server.getRecord(report.id).rev).toBe(2);
+  });
+
+  test("causes no conflict for an edit made before the retry", async () => {
+    const client = await losePushReply();
+    await client.editRecord("reports", report.id, { summary: "Second" });
+
+    await client.syncOnce();
+
+    expect(client.server.getRecord(report.id)).toMatchObject({ summary: "Second", rev: 3 });
+    expect(await getConflictCopies(client.database, PROJECT_ID)).toEqual([]);
+  });
+
+  test("does not let a later edit overwrite what a colleague wrote meanwhile", async () => {
+    const client = await losePushReply();
+    await client.editRecord("reports", report.id, { summary: "Second" });
+    client.server.updateRecord(report.id, { summary: "Colleague" });
+
+    await client.syncOnce();
+
+    expect(client.server.getRecord(report.id).summary).toBe("Colleague");
+    expect(await getConflictCopies(client.database, PROJECT_ID)).toMatchObject([
+      { record: { summary: "Second" } },
+    ]);
+  });
+});
+
+test("pushes an edit made during a request on the acknowledged revision", async () => {
+  const client = await createClientWithEdit();
+  client.services.http.addRoute("POST /sync", async (request) => {
+    await client.editRecord("reports", report.id, { summary: "Second" });
+    return client.server.handlePush(request);
+  });
+
+  await client.syncOnce();
+
+  expect(client.getPushedBodies().map(({ inspection }) => inspection)).toMatchObject([
+    { summary: "First", rev: 1 },
+    { summary: "Second", rev: 2 },
+  ]);
+  expect((await getReport(client.database, report.id)).summary).toBe("Second");
+});
+
+describe("push order", () => {
+  test("sends a photo before the report that lists it, and a comment after", async () => {
+    const client = await createSyncedClient();
+    const photo = buildPhoto();
+    await insertLocalRecord(client.database, "comments", buildComment({ reportId: report.id }));
+    await insertLocalRecord(client.database, "reports", { ...report, photoIds: [photo.id] });
+    await insertLocalRecord(client.database, "photos", photo);
+
+    await client.syncOnce();
+
+    expect(getPushedKeys(client)).toEqual(["photo", "inspection", "comment"]);
+  });
+
+  test("holds a photo and its report until the photo is ready", async () => {
+    const client = await createSyncedClient({ reports: [report] });
+    const photo = buildPhoto();
+    await insertLocalRecord(client.database, "photos", photo, { isReady: false });
+    await client.editRecord("photos", photo.id, { caption: "Drain" });
+    await client.editRecord("reports", report.id, { photoIds: [photo.id] });
+    await client.syncOnce();
+    expect(getPushedKeys(client)).toEqual([]);
+
+    await markRecordReady(client.database, photo.id);
+    await client.syncOnce();
+
+    expect(getPushedKeys(client)).toEqual(["photo", "inspection"]);
+  });
+});
+
+describe("a rejected record", () => {
+  const fields = { summary: "must be at most 5000 characters long" };
+
+  async function rejectEdit() {
+    const client = await createClientWithEdit();
+    await insertLocalRecord(client.database, "reports", buildTakeoff());
+    failInspectionPushes(client, buildErrorReply(422, "validation_failed", { fields }));
+    await client.syncOnce();
+    client.server.connectPhone(client.services);
+    return client;
+  }
+
+  test("stays on the phone with the reason", async () => {
+    const client = await rejectEdit();
+
+    expect(await getReport(client.database, report.id)).toMatchObject({
+      summary: "First",
+      rejection: { code: "validation_failed", fields },
+    });
+  });
+
+  test("blocks no other record and is not sent again", async () => {
+    const client = await rejectEdit();
+
+    await client.syncOnce();
+
+    expect(getPushedKeys(client)).toEqual(["inspection", "takeoff"]);
+  });
+
+  test("is pushed again after its next edit", async () => {
+    const client = await rejectEdit();
+    await client.editRecord("reports", report.id, { summary: "Corrected" });
+
+    await client.syncOnce();
+
+    expect(client.server.getRecord(report.id).summary).toBe("Corrected");
+  });
+});
+
+test("keeps syncing other records while one gets a 500", async () => {
+  const client = await createClientWithEdit();
+  const pulledReport = buildTakeoff();
+  client.server.putRecords({ reports: [pulledReport] });
+  await insertLocalRecord(client.database, "photos", buildPhoto());
+  failInspectionPushes(client, buildErrorReply(500, "internal_error"));
+
+  await expect(client.syncOnce()).rejects.toMatchObject({ status: 500 });
+
+  expect(client.server.listRecords("photo")).toHaveLength(1);
+  expect(await getReport(client.database, pulledReport.id)).not.toBeNull();
+});
+
+test.each([
+  ["a 503", buildErrorReply(503, "unavailable")],
+  ["a 429", buildErrorReply(429, "rate_limited")],
+  ["a proxy's 403", { status: 403, body: "<html>Blocked</html>" }],
+  ["a captive portal's 200", { status: 200, body: "<html>Guest Wi-Fi</html>" }],
+])("keeps an edit queued after %s", async (_, reply) => {
+  const client = await createClientWithEdit();
+  failInspectionPushes(client, reply);
+
+  await expect(client.syncOnce()).rejects.toThrow();
+
+  expect(await countUnsyncedWork(client.database)).toMatchObject({ editCount: 1, totalCount: 1 });
+});
