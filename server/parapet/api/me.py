@@ -1,0 +1,34 @@
+from typing import Any
+
+from flask import Blueprint
+
+from parapet.api.routing import api_route, get_current_auth_token
+from parapet.models import User
+from parapet.schemas.accounts import MeSchema, NewPasswordSchema
+from parapet.services.credits import get_credit_balance
+from parapet.services.passwords import set_password
+from parapet.services.permissions import is_viewer
+
+blueprint = Blueprint("me", __name__)
+
+
+@api_route(blueprint, "GET", "/me", reply=MeSchema)
+def get_me(user: User) -> dict[str, Any]:
+    """Get the signed-in user and their organisation."""
+    org = user.org
+    credit_balance = None if is_viewer(user) else get_credit_balance(org.id)
+    return {
+        "user": user,
+        "org": {
+            "id": org.id,
+            "name": org.name,
+            "status": org.status,
+            "credit_balance": credit_balance,
+        },
+    }
+
+
+@api_route(blueprint, "PUT", "/me/password", body=NewPasswordSchema)
+def update_password(user: User, body: dict[str, Any]) -> None:
+    """Set or change the password. A change signs out the user's other sessions."""
+    set_password(get_current_auth_token(), body["password"])

@@ -1,0 +1,62 @@
+from typing import Any
+from uuid import UUID
+
+from flask import Blueprint, Response, request, send_file
+
+from parapet.api.routing import api_route
+from parapet.errors import InvalidFieldError
+from parapet.exports.stamped_photo import render_stamped_photo
+from parapet.models import Media, User, db
+from parapet.schemas.media import MediaQuerySchema, MediaUploadReplySchema, MediaUploadSchema
+from parapet.services.media import get_uploaded_media, get_visible_photo_record
+from parapet.services.media_storage import get_media_path
+from parapet.services.serialization import serialize_project
+from parapet.services.uploads import MAX_UPLOAD_BYTE_COUNT, receive_upload
+
+CACHE_SECONDS = 365 * 24 * 60 * 60
+
+blueprint = Blueprint("media", __name__)
+
+
+@blueprint.before_request
+def raise_body_limit() -> None:
+    request.max_content_length = MAX_UPLOAD_BYTE_COUNT
+
+
+@api_route(blueprint, "POST", "/media", form=MediaUploadSchema, reply=MediaUploadReplySchema)
+def upload_media(user: User, form: dict[str, Any]) -> dict[str, Any]:
+    """Upload the file of a photo, voice note or screenshot. Idempotent on id."""
+    media = receive_upload(user, form, form["file"].stream)
+    return {"remote_key": media.remote_key, media.media_type: media}
+
+
+@api_route(
+    blueprint,
+    "GET",
+    "/media/<uuid:media_id>",
+    query=MediaQuerySchema,
+    content_types=["image/*", "audio/*"],
+    is_conditional=True,
+)
+def download_media(user: User, media_id: UUID, query: dict[str, Any]) -> Response:
+    """Download a file as it was uploaded, or a scaled or stamped copy of a photo."""
+    media = get_uploaded_media(user, media_id)
+    size = query["size"]
+    if size == "full":
+        return _send_stored_file(media, size, media.content_type)
+    if size != "stamped" and media.media_type != "voice_note":
+        return _send_stored_file(media, size, "image/jpeg")
+    if media.media_type == "photo" and media.project:
+        photo = get_visible_photo_record(user, media)
+        jpeg = render_stamped_photo(photo, serialize_project(media.project))
+        return Response(jpeg, mimetype="image/jpeg")
+    raise InvalidFieldError("size", f"{size} is not available for mediaType {media.media_type}")
+
+
+def _send_stored_file(media: Media, size: str, content_type: str | None) -> Response:
+    media_id, etag = media.id, f"{media.sha256}-{size}"
+    db.session.rollback()  # Hold no connection while a missing copy is scaled.
+    response = send_file(get_media_path(media_id, size), mimetype=content_type, etag=etag)
+    response.headers["Cache-Control"] = f"private, max-age={CACHE_SECONDS}, immutable"
+    response.vary.add("Authorization")
+    return response

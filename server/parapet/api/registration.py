@@ -1,0 +1,45 @@
+from flask import Flask
+
+from parapet.api import (
+    account,
+    analysis,
+    auth,
+    devices,
+    documents,
+    health,
+    me,
+    media,
+    notifications,
+    problems,
+    projects,
+    reports,
+    sync,
+    voice,
+)
+from parapet.api.error_handlers import register_error_handlers
+from parapet.api.response_headers import add_security_headers, compress_json
+
+ROUTE_MODULES = (
+    account,
+    analysis,
+    auth,
+    devices,
+    documents,
+    health,
+    me,
+    media,
+    notifications,
+    problems,
+    projects,
+    reports,
+    sync,
+    voice,
+)
+
+
+def register_api(app: Flask) -> None:
+    for module in ROUTE_MODULES:
+        app.register_blueprint(module.blueprint)
+    register_error_handlers(app)
+    app.after_request(compress_json)
+    app.after_request(add_security_headers)

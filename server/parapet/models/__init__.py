@@ -1,0 +1,36 @@
+from parapet.models.accounts import AuthToken, CreditEntry, Org, SignInAttempt, SignInCode, User
+from parapet.models.administration import AdminAction, DeletionRequest, ProblemReport
+from parapet.models.base import Base, JsonObject, db
+from parapet.models.jobs import Job
+from parapet.models.media import Media
+from parapet.models.mutations import AppliedMutation
+from parapet.models.notifications import Device, Notification
+from parapet.models.projects import Project, ProjectMember
+from parapet.models.reports import AnalysisJob, Comment, Report, ReportSnapshot, SnapshotMedia
+
+__all__ = [
+    "AdminAction",
+    "AnalysisJob",
+    "AppliedMutation",
+    "AuthToken",
+    "Base",
+    "Comment",
+    "CreditEntry",
+    "DeletionRequest",
+    "Device",
+    "Job",
+    "JsonObject",
+    "Media",
+    "Notification",
+    "Org",
+    "ProblemReport",
+    "Project",
+    "ProjectMember",
+    "Report",
+    "ReportSnapshot",
+    "SignInAttempt",
+    "SignInCode",
+    "SnapshotMedia",
+    "User",
+    "db",
+]

@@ -1,0 +1,89 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from parapet.models.base import Base, Entity, JsonObject
+
+FORMER_USER_NAME = "Former user"
+DEFAULT_NOTIFY_PREFS = {"reportSubmitted": True, "reportCommented": True, "analysisDone": True}
+
+
+class Org(Entity):
+    __tablename__ = "org"
+
+    name: Mapped[str]
+    status: Mapped[str] = mapped_column(default="active")  # active, suspended
+
+
+class User(Entity):
+    __tablename__ = "user_account"
+
+    org_id: Mapped[UUID] = mapped_column(ForeignKey("org.id"), index=True)
+    email: Mapped[str | None] = mapped_column(unique=True)  # Normalised; None once deleted.
+    name: Mapped[str] = mapped_column(default="")
+    role: Mapped[str]
+    status: Mapped[str] = mapped_column(default="active")  # active, disabled, deleted
+    email_verified: Mapped[bool] = mapped_column(default=False)
+    password_hash: Mapped[str | None]
+    notify_prefs: Mapped[JsonObject] = mapped_column(default=lambda: dict(DEFAULT_NOTIFY_PREFS))
+    rev: Mapped[int] = mapped_column(default=0)  # Revision of notify_prefs.
+
+    org: Mapped[Org] = relationship()
+
+    @property
+    def display_name(self) -> str:
+        return FORMER_USER_NAME if self.status == "deleted" else self.name
+
+    @property
+    def has_password(self) -> bool:
+        return self.password_hash is not None
+
+
+class AuthToken(Entity):
+    """A session. Its id is the token's jti claim; deleting the row revokes the token."""
+
+    __tablename__ = "auth_token"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("user_account.id"), index=True)
+    expires_at: Mapped[datetime]
+
+    user: Mapped[User] = relationship()
+
+
+class SignInCode(Base):
+    """The one-time code that was last mailed to a user."""
+
+    __tablename__ = "sign_in_code"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("user_account.id"), primary_key=True)
+    code_hash: Mapped[str]
+    expires_at: Mapped[datetime]
+    attempt_count: Mapped[int] = mapped_column(default=0)
+
+
+class SignInAttempt(Entity):
+    __tablename__ = "sign_in_attempt"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("user_account.id"), index=True)
+    kind: Mapped[str]  # code_request, wrong_password
+
+
+class CreditEntry(Entity):
+    """A ledger line. An organisation's balance is the sum of its amounts."""
+
+    __tablename__ = "credit_entry"
+    __table_args__ = (
+        Index(None, "org_id", "created_at"),
+        Index(None, "analysis_job_id", "kind", unique=True),
+    )
+
+    org_id: Mapped[UUID] = mapped_column(ForeignKey("org.id"))
+    kind: Mapped[str]  # grant, charge, refund
+    amount: Mapped[int]  # Negative for a charge.
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("user_account.id"))
+    analysis_job_id: Mapped[UUID | None] = mapped_column(ForeignKey("analysis_job.id"))
+    note: Mapped[str] = mapped_column(default="")
+
+    user: Mapped[User | None] = relationship()

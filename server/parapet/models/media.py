@@ -1,0 +1,55 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from parapet.models.accounts import User
+from parapet.models.base import JsonObject, SyncedEntity
+from parapet.models.projects import Project
+
+
+class Media(SyncedEntity):
+    """A photo, voice note or screenshot. A screenshot has no project."""
+
+    __tablename__ = "media"
+    __table_args__ = (Index(None, "project_id", "change_sequence"),)
+
+    media_type: Mapped[str]  # photo, voice_note, screenshot
+    project_id: Mapped[UUID | None] = mapped_column(ForeignKey("project.id"))
+    author_id: Mapped[UUID] = mapped_column(ForeignKey("user_account.id"))
+    parent_type: Mapped[str | None]
+    parent_id: Mapped[UUID | None]
+
+    # Fixed at capture.
+    source: Mapped[str] = mapped_column(default="camera")
+    lat: Mapped[float | None]
+    lng: Mapped[float | None]
+    accuracy_m: Mapped[float | None]
+    heading_deg: Mapped[float | None]
+    is_location_mocked: Mapped[bool] = mapped_column(default=False)
+    taken_at: Mapped[datetime | None]
+
+    # None until the file has arrived.
+    remote_key: Mapped[str | None]
+    content_type: Mapped[str | None]
+    sha256: Mapped[str | None]
+    received_at: Mapped[datetime | None]
+    width: Mapped[int | None]
+    height: Mapped[int | None]
+
+    # A photo's editable fields.
+    caption: Mapped[str] = mapped_column(default="")
+    markup: Mapped[list[JsonObject]] = mapped_column(default=list)
+    plan_lat: Mapped[float | None]
+    plan_lng: Mapped[float | None]
+    before_photo_id: Mapped[UUID | None]
+    deleted_at: Mapped[datetime | None]
+
+    # Voice notes.
+    duration_sec: Mapped[int | None]
+    transcript: Mapped[str | None]
+    transcript_state: Mapped[str | None]  # pending, done, unclear, silent, failed
+
+    project: Mapped[Project | None] = relationship()
+    author: Mapped[User] = relationship()

@@ -1,0 +1,190 @@
+"""The three report types. A draft may leave any field of a finding or line empty."""
+
+from typing import Any
+
+from marshmallow import ValidationError, fields, validates_schema
+
+from parapet.catalog import DEFECT_TYPES, LABELS, LIMITS
+from parapet.schemas.base import ApiSchema
+from parapet.schemas.fields import (
+    Boolean,
+    BoundedList,
+    Choice,
+    Date,
+    Integer,
+    Number,
+    OptionalText,
+    Text,
+    Timestamp,
+    Uuid,
+)
+
+MAX_VOICE_NOTE_COUNT = 100
+MAX_LABEL_LENGTH = LIMITS["maxLabelLength"]
+UNITS_BY_TAKEOFF_KIND = {"area": ("sq_m", "sq_ft"), "length": ("m", "ft"), "count": ("each",)}
+
+
+def _create_photo_ids_field() -> BoundedList:
+    return BoundedList(Uuid(), LIMITS["maxReportPhotoCount"])
+
+
+def _create_lines_field(line_schema: type[ApiSchema]) -> BoundedList:
+    return BoundedList(fields.Nested(line_schema), LIMITS["maxLineCount"])
+
+
+def _create_quantity_field() -> Number:
+    return Number(0, LIMITS["maxQuantity"], exclude_minimum=True, load_default=None)
+
+
+class ReportEnvelopeSchema(ApiSchema):
+    """The fields that every report type has and that are columns of Report."""
+
+    id = Uuid(required=True)
+    project_id = Uuid(required=True)
+    author_id = Uuid(dump_only=True)
+    rev = Integer(required=True)
+    state = fields.String(dump_only=True)
+    submitted_at = Timestamp(load_default=None)
+    deleted_at = Timestamp(load_default=None)
+    created_at = Timestamp(dump_only=True)
+    updated_at = Timestamp(dump_only=True)
+    snapshot_number = Integer(dump_only=True)
+    is_being_revised = Boolean(dump_only=True)
+
+
+class RegionSchema(ApiSchema):
+    x = Number(0, 1, required=True)
+    y = Number(0, 1, required=True)
+    w = Number(0, 1, required=True)
+    h = Number(0, 1, required=True)
+
+
+class AiRegionSchema(RegionSchema):
+    photo_id = Uuid(required=True)
+
+
+class FindingSchema(ApiSchema):
+    id = Uuid(required=True)
+    category = Choice(LABELS["category"], required=True)
+    defect_type = Choice([*DEFECT_TYPES, "other"], load_default=None)
+    severity = Choice(LABELS["severity"], load_default=None)
+    note = OptionalText(LIMITS["maxNoteLength"])
+    roof_section = OptionalText(MAX_LABEL_LENGTH)
+    qty = _create_quantity_field()
+    unit = Choice(LABELS["unit"], load_default=None)
+    recommendation = OptionalText(LIMITS["maxRecommendationLength"])
+    photo_ids = _create_photo_ids_field()
+    voice_note_ids = BoundedList(Uuid(), MAX_VOICE_NOTE_COUNT)
+    source = Choice(["inspector", "ai_accepted"], load_default="inspector")
+    observation_id = Uuid(load_default=None)
+    ai_region = fields.Nested(AiRegionSchema, load_default=None)
+
+
+class InspectionSchema(ReportEnvelopeSchema):
+    state = Choice(["draft", "submitted", "locked"], load_default="draft")
+    started_at = Timestamp(required=True)
+    inspection_purpose = Choice(LABELS["inspectionPurpose"], load_default=None)
+    membrane_type = Choice(LABELS["membraneType"], load_default=None)
+    overall_condition = Choice(LABELS["overallCondition"], load_default=None)
+    summary = OptionalText(LIMITS["maxSummaryLength"])
+    claim_number = OptionalText(MAX_LABEL_LENGTH)
+    no_issue_categories = BoundedList(Choice(LABELS["category"]), len(LABELS["category"]))
+    photo_ids = _create_photo_ids_field()
+    voice_note_ids = BoundedList(Uuid(), MAX_VOICE_NOTE_COUNT)
+    findings = _create_lines_field(FindingSchema)
+
+    @validates_schema
+    def validate_findings(self, inspection: dict[str, Any], **_kwargs: Any) -> None:
+        findings = inspection["findings"]
+        if len({finding["id"] for finding in findings}) < len(findings):
+            raise ValidationError("must have distinct ids", "findings")
+        photo_ids = {
+            photo_id for owner in [inspection, *findings] for photo_id in owner["photo_ids"]
+        }
+        if len(photo_ids) > LIMITS["maxReportPhotoCount"]:
+            raise ValidationError(
+                f"must total at most {LIMITS['maxReportPhotoCount']} photos, got {len(photo_ids)}",
+                "photo_ids",
+            )
+
+
+class LineSchema(ApiSchema):
+    id = Uuid(load_default=None)
+
+
+class CrewLineSchema(LineSchema):
+    trade = OptionalText(MAX_LABEL_LENGTH)
+    headcount = Integer(0, LIMITS["maxHeadcount"], load_default=None)
+    hours = Number(0, LIMITS["maxHours"], load_default=None)
+
+
+class MaterialLineSchema(LineSchema):
+    name = OptionalText(MAX_LABEL_LENGTH)
+    qty = _create_quantity_field()
+    unit = OptionalText(MAX_LABEL_LENGTH)
+
+
+class DelaySchema(LineSchema):
+    cause = Choice(LABELS["delayCause"], load_default=None)
+    minutes = Integer(0, LIMITS["maxDelayMinutes"], load_default=None)
+    note = OptionalText(LIMITS["maxNoteLength"])
+
+
+class WeatherSchema(ApiSchema):
+    summary = OptionalText(MAX_LABEL_LENGTH)
+    temp_c = Number(LIMITS["minTempC"], LIMITS["maxTempC"], load_default=None)
+    wind_kph = Number(0, LIMITS["maxWindKph"], load_default=None)
+    precip = Boolean(load_default=False)
+    source = Choice(["manual", "service"], load_default="manual")
+
+
+class DailyReportSchema(ReportEnvelopeSchema):
+    state = Choice(["draft", "submitted"], load_default="draft")
+    date = Date(required=True)
+    crew = _create_lines_field(CrewLineSchema)
+    work_completed = OptionalText(LIMITS["maxSummaryLength"])
+    materials = _create_lines_field(MaterialLineSchema)
+    weather = fields.Nested(WeatherSchema, load_default=lambda: WeatherSchema().load({}))
+    delays = _create_lines_field(DelaySchema)
+    is_roof_watertight = Boolean(load_default=None)
+    photo_ids = _create_photo_ids_field()
+    voice_note_ids = BoundedList(Uuid(), MAX_VOICE_NOTE_COUNT)
+
+
+class TakeoffItemSchema(LineSchema):
+    kind = Choice(LABELS["takeoffKind"], required=True)
+    label = OptionalText(MAX_LABEL_LENGTH)
+    qty = _create_quantity_field()
+    unit = Choice(LABELS["unit"], required=True)
+    expression = OptionalText(LIMITS["maxExpressionLength"])
+    is_deduction = Boolean(load_default=False)
+    waste_percent = Number(0, LIMITS["maxWastePercent"], load_default=None)
+
+    @validates_schema
+    def validate_unit(self, item: dict[str, Any], **_kwargs: Any) -> None:
+        units = UNITS_BY_TAKEOFF_KIND[item["kind"]]
+        if item["unit"] not in units:
+            raise ValidationError(
+                f"must be {' or '.join(units)} for kind {item['kind']}, got {item['unit']}", "unit"
+            )
+
+
+class TakeoffSchema(ReportEnvelopeSchema):
+    state = Choice(["draft", "final"], load_default="draft")
+    name = OptionalText(MAX_LABEL_LENGTH)
+    items = _create_lines_field(TakeoffItemSchema)
+    photo_ids = _create_photo_ids_field()
+
+
+class CommentSchema(ApiSchema):
+    id = Uuid(required=True)
+    project_id = Uuid(dump_only=True)
+    report_id = Uuid(required=True)
+    author_id = Uuid(dump_only=True)
+    text = Text(LIMITS["maxCommentLength"], allow_blank=False, required=True)
+    created_at = Timestamp(load_default=None)
+    rev = Integer(load_default=0)
+
+
+class ReopenRequestSchema(ApiSchema):
+    reason = OptionalText(LIMITS["maxNoteLength"])

@@ -1,0 +1,97 @@
+"""The files in MEDIA_DIRECTORY. originals/ never changes; derived/ is a cache. No database access."""
+
+import os
+from collections.abc import Iterable, Iterator
+from contextlib import contextmanager
+from pathlib import Path
+from typing import NamedTuple
+from uuid import UUID, uuid4
+
+from flask import current_app
+from PIL import Image
+
+from parapet.services.images import encode_jpeg, open_upright_image
+
+
+class DerivedSize(NamedTuple):
+    max_side_px: int
+    jpeg_quality: int
+
+
+DERIVED_SIZES = {
+    "thumbnail": DerivedSize(400, 78),
+    "print": DerivedSize(840, 68),
+    "preview": DerivedSize(1280, 82),
+}
+
+
+def get_media_path(media_id: UUID | str, size: str = "full") -> Path:
+    """Return the uploaded file for size "full", else the upright JPEG, creating it if needed."""
+    original_path = _build_original_path(media_id)
+    if size == "full":
+        return original_path
+    path = _build_derived_path(media_id, size)
+    if not path.exists():
+        image = open_upright_image(original_path, DERIVED_SIZES[size].max_side_px)
+        store_derived_image(media_id, size, image)
+    return path
+
+
+def store_derived_image(media_id: UUID | str, size: str, image: Image.Image) -> None:
+    with stage_file([encode_jpeg(image, DERIVED_SIZES[size].jpeg_quality)]) as staged_path:
+        _move_file(staged_path, _build_derived_path(media_id, size))
+
+
+def store_original(media_id: UUID, staged_path: Path) -> None:
+    """Move a staged file to its permanent path, so that it survives a power failure."""
+    path = _build_original_path(media_id)
+    _move_file(staged_path, path)
+    for directory in path.parents[:3]:  # Up to MEDIA_DIRECTORY; any of them may be new.
+        _sync_directory(directory)
+
+
+def delete_media_files(media_id: UUID) -> None:
+    _build_original_path(media_id).unlink(missing_ok=True)
+    for size in DERIVED_SIZES:
+        _build_derived_path(media_id, size).unlink(missing_ok=True)
+
+
+@contextmanager
+def stage_file(chunks: Iterable[bytes]) -> Iterator[Path]:
+    """Write chunks durably to a temporary file, which is removed on exit unless it was moved."""
+    directory = current_app.config["MEDIA_DIRECTORY"] / "staging"
+    directory.mkdir(parents=True, exist_ok=True)
+    path = directory / uuid4().hex
+    try:
+        with path.open("wb") as file:
+            file.writelines(chunks)
+            file.flush()
+            os.fsync(file.fileno())
+        yield path
+    finally:
+        path.unlink(missing_ok=True)
+
+
+def _build_original_path(media_id: UUID | str) -> Path:
+    return _build_sharded_path("originals", str(media_id))
+
+
+def _build_derived_path(media_id: UUID | str, size: str) -> Path:
+    return _build_sharded_path(f"derived/{size}", f"{media_id}.jpg")
+
+
+def _build_sharded_path(directory_name: str, file_name: str) -> Path:
+    return current_app.config["MEDIA_DIRECTORY"] / directory_name / file_name[:2] / file_name
+
+
+def _move_file(source_path: Path, target_path: Path) -> None:
+    target_path.parent.mkdir(parents=True, exist_ok=True)
+    source_path.replace(target_path)
+
+
+def _sync_directory(directory: Path) -> None:
+    descriptor = os.open(directory, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)

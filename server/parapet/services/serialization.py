@@ -1,0 +1,109 @@
+"""Converts rows to the API's records."""
+
+from collections.abc import Iterable
+from functools import cache
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, Text, cast, func, or_, select
+
+from parapet.models import Comment, JsonObject, Media, Project, Report, ReportSnapshot, User, db
+from parapet.report_types import REPORT_TYPES
+from parapet.schemas.accounts import AuthorSchema
+from parapet.schemas.fields import Timestamp, Uuid
+from parapet.schemas.media import EditablePhotoFieldsSchema, PhotoSchema, VoiceNoteSchema
+from parapet.schemas.projects import ProjectSchema
+from parapet.schemas.reports import CommentSchema, ReportEnvelopeSchema
+from parapet.sql import match_ids
+
+SQL_TIMESTAMP_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
+
+_author_schema = AuthorSchema()
+_comment_schema = CommentSchema()
+_editable_fields_schema = EditablePhotoFieldsSchema()
+_envelope_schema = ReportEnvelopeSchema()
+_photo_schema = PhotoSchema()
+_project_schema = ProjectSchema()
+_voice_note_schema = VoiceNoteSchema()
+
+
+def serialize_project(project: Project) -> JsonObject:
+    return _project_schema.dump(project)
+
+
+def serialize_report(report: Report) -> JsonObject:
+    return _envelope_schema.dump(report) | report.content
+
+
+def serialize_keyed_report(report: Report) -> JsonObject:
+    """Return report's record under the key of its type."""
+    return {REPORT_TYPES[report.report_type].record_key: serialize_report(report)}
+
+
+def serialize_snapshot(report: Report, snapshot: ReportSnapshot) -> JsonObject:
+    """Return the submitted record, with the state that the server has given it since."""
+    record = snapshot.record | {"isBeingRevised": report.is_being_revised}
+    if snapshot.number == report.snapshot_number and not report.is_being_revised:
+        record["state"] = report.state
+    return record
+
+
+def serialize_photo(photo: Media) -> JsonObject:
+    return _photo_schema.dump(photo)
+
+
+def get_photo_records(*conditions: ColumnElement[bool]) -> list[JsonObject]:
+    """Return serialize_photo's result for each photo that matches conditions.
+
+    PostgreSQL formats the values, which is several times faster for a page of photos.
+    """
+    query = _select_photo_records().where(*conditions).order_by(Media.change_sequence)
+    result = db.session.execute(query)
+    keys = list(result.keys())
+    return [dict(zip(keys, row, strict=True)) for row in result]
+
+
+@cache
+def _select_photo_records() -> Select[Any]:
+    columns = []
+    for name, field in _photo_schema.dump_fields.items():
+        column = getattr(Media, name)
+        if isinstance(field, Uuid):
+            column = cast(column, Text)
+        elif isinstance(field, Timestamp):
+            column = func.to_char(func.timezone("UTC", column), SQL_TIMESTAMP_FORMAT)
+        columns.append(column.label(field.data_key))
+    return select(*columns).where(Media.media_type == "photo")
+
+
+def serialize_editable_fields(photo: Media | None) -> JsonObject:
+    """Return photo's editable fields, or their defaults if photo is None."""
+    return _editable_fields_schema.dump(photo or _editable_fields_schema.load({}))
+
+
+def serialize_voice_note(voice_note: Media) -> JsonObject:
+    return _voice_note_schema.dump(voice_note)
+
+
+def get_voice_note_records(*conditions: ColumnElement[bool]) -> list[JsonObject]:
+    query = select(Media).where(Media.media_type == "voice_note", *conditions)
+    return _voice_note_schema.dump(db.session.scalars(query.order_by(Media.created_at)), many=True)
+
+
+def serialize_comment(comment: Comment) -> JsonObject:
+    return _comment_schema.dump(comment)
+
+
+def get_comment_records(*conditions: ColumnElement[bool]) -> list[JsonObject]:
+    query = select(Comment).where(*conditions).order_by(Comment.created_at, Comment.change_sequence)
+    return _comment_schema.dump(db.session.scalars(query), many=True)
+
+
+def get_authors(
+    records: Iterable[JsonObject], *other_user_filters: ColumnElement[bool]
+) -> list[JsonObject]:
+    """Return the current names of the authors of records and of users that match a filter."""
+    author_ids = map(UUID, {record["authorId"] for record in records})
+    condition = or_(match_ids(User.id, author_ids), *other_user_filters)
+    query = select(User).where(condition).order_by(User.id)
+    return _author_schema.dump(db.session.scalars(query), many=True)

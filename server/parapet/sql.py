@@ -1,0 +1,28 @@
+from collections.abc import Iterable
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    SQLColumnExpression,
+    Uuid,
+    any_,
+    func,
+    literal,
+    select,
+)
+from sqlalchemy.dialects.postgresql import ARRAY
+
+from parapet.models import db
+
+
+def match_ids(column: SQLColumnExpression[Any], ids: Iterable[UUID]) -> ColumnElement[bool]:
+    """Like column.in_(ids), but with one bound parameter however many IDs there are."""
+    return column == any_(literal(list(ids), ARRAY(Uuid)))
+
+
+def acquire_advisory_lock(key: UUID) -> None:
+    """Block until no other transaction holds key, then hold it until this one ends."""
+    lock_id = int.from_bytes(key.bytes[8:], signed=True)
+    db.session.execute(select(func.pg_advisory_xact_lock(literal(lock_id, BigInteger))))

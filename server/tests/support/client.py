@@ -1,0 +1,29 @@
+from io import BytesIO
+from uuid import uuid4
+
+from flask import has_app_context
+from flask.testing import FlaskClient
+
+from parapet.models import db
+
+
+class ApiClient(FlaskClient):
+    """Runs each request in its own application context and database session, as a server does."""
+
+    def open(self, *args, **kwargs):
+        if has_app_context():
+            db.session.commit()  # Publishes the test's writes and expires the rows that it holds.
+        with self.application.app_context():
+            return super().open(*args, **{"buffered": True, **kwargs})
+
+    def push(self, mutation_id=None, **record):
+        """POST /sync, as in push(inspection=record)."""
+        return self.post("/sync", json={"mutationId": str(mutation_id or uuid4()), **record})
+
+    def pull(self, project, since=0):
+        return self.get("/sync", query_string={"projectId": str(project.id), "since": since})
+
+    def upload(self, record, content):
+        """POST /media with the fields of record."""
+        form = {key: str(value) for key, value in record.items() if value is not None}
+        return self.post("/media", data={**form, "file": (BytesIO(content), "upload")})
