@@ -4,8 +4,8 @@ import { getPendingUploads } from "../database/uploads";
 import { summarizeUploads } from "../utils/uploadStatus";
 import { useAsyncAction } from "./useAsyncAction";
 import { useDatabaseQuery } from "./useDatabaseQuery";
+import { useIsOnline } from "./useIsOnline";
 import { useSession } from "./useSession";
-import { useSyncStatus } from "./useSyncStatus";
 import { useToast } from "./useToast";
 
 const TABLE_NAMES = ["uploads", "photos", "localMedia", "projects"];
@@ -13,7 +13,7 @@ const TABLE_NAMES = ["uploads", "photos", "localMedia", "projects"];
 /** Query the files that the server has not confirmed, with their `summary` and `retryUploads`. */
 export function useUploads() {
   const { media } = useSession();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const showToast = useToast();
   const query = useDatabaseQuery(getPendingUploads, TABLE_NAMES);
   const { subscribe, getSnapshot } = media.uploadProgress;

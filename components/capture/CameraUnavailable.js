@@ -15,9 +15,16 @@ const REASONS = {
     message: "Close other apps that use it and try again, or add photos from your library below.",
     actionLabel: "Try again",
   },
+  noProject: {
+    tone: "warning",
+    title: "This project isn't available",
+    message:
+      "You no longer have access to it. Photos that haven't uploaded are kept under Uploads.",
+    actionLabel: "Open Uploads",
+  },
 };
 
-/** `reason` is "denied" or "failed". */
+/** `reason` is "denied", "failed" or "noProject". */
 export default function CameraUnavailable({ reason, onAction }) {
   return (
     <ScrollView contentContainerStyle={styles.content}>

@@ -38,7 +38,7 @@ export default function UploadRow({ upload, imageUri, isOnline, nowMs, fraction,
             <Badge label={label} icon={icon} tone={tone} />
           </View>
           <AppText variant="small" color="textSecondary" numberOfLines={2}>
-            {joinDetails(formatByteCount(upload.byteCount), upload.projectName ?? "Problem report")}
+            {joinDetails(formatByteCount(upload.byteCount), upload.projectName)}
           </AppText>
           {isOnline && fraction !== null && (
             <ProgressBar progress={fraction} label="Sent" style={styles.progress} />

@@ -9,7 +9,7 @@ import {
   requeueInterruptedUploads,
   updateUpload,
 } from "../../database/uploads";
-import { createTaskQueue } from "../../utils/createTaskQueue";
+import { createTaskQueue } from "../../utils/concurrency";
 import { applyServerRecords } from "../applyServerRecords";
 import { createTransferPool } from "./createTransferPool";
 import { createUploadProgress } from "./createUploadProgress";
@@ -35,7 +35,7 @@ export function createUploadQueue({
   const { network, appState } = services;
   const progress = createUploadProgress();
   const pool = createTransferPool(services);
-  const dispatchQueue = createTaskQueue();
+  const enqueueTask = createTaskQueue();
   // Uploads whose next or running attempt does not count towards MAX_UPLOAD_ATTEMPT_COUNT.
   const uncountedIds = new Set();
   let unsubscribers = [];
@@ -120,20 +120,18 @@ export function createUploadQueue({
   }
 
   function requestDispatch() {
-    return dispatchQueue.enqueueTask(dispatchUploads).catch(pauseAfterError);
+    return enqueueTask(dispatchUploads).catch(pauseAfterError);
   }
 
   /** End a pause and attempt the queued uploads that match `filter` now, without counting it. */
   function resumeQueue(filter = {}) {
-    return dispatchQueue
-      .enqueueTask(async () => {
-        if (!isRunning) return;
-        await requeueInterruptedUploads(database, pool.getActiveIds());
-        for (const uploadId of await clearRetryDelays(database, filter)) uncountedIds.add(uploadId);
-        isPaused = false;
-        await dispatchUploads();
-      })
-      .catch(pauseAfterError);
+    return enqueueTask(async () => {
+      if (!isRunning) return;
+      await requeueInterruptedUploads(database, pool.getActiveIds());
+      for (const uploadId of await clearRetryDelays(database, filter)) uncountedIds.add(uploadId);
+      isPaused = false;
+      await dispatchUploads();
+    }).catch(pauseAfterError);
   }
 
   function handleNetworkChange(isNowOnline) {
@@ -148,18 +146,15 @@ export function createUploadQueue({
 
   function handleAppStateChange(isActive) {
     pool.restartStallTimer();
-    if (isActive) {
-      resumeQueue();
-    } else {
-      requestDispatch();
-    }
+    // No retry timer fires while iOS suspends the app, so waiting files are handed over as well.
+    if (isActive || services.files.hasBackgroundTransfer) resumeQueue();
   }
 
   /** Resolve when no transfer is running and none is due. */
   async function waitUntilIdle() {
     do {
       await pool.waitForTransfers();
-      await dispatchQueue.waitUntilIdle();
+      await requestDispatch();
     } while (pool.getActiveIds().length > 0);
   }
 

@@ -49,7 +49,7 @@ export default function CaptureScreen({ navigation, route }) {
 
   const cameraPermission = usePermission(camera);
   const isCameraGranted = cameraPermission?.status === "granted";
-  const isCameraOpen = isCameraGranted && isFocused && !hasMountError;
+  const isCameraOpen = isCameraGranted && isFocused && !hasMountError && project !== null;
   const liveLocation = useLiveLocation(isCameraOpen);
   const capture = usePhotoCapture({
     target,
@@ -66,6 +66,15 @@ export default function CaptureScreen({ navigation, route }) {
     [lastPhotoId, beforePhotoId],
   );
   const { data: photosById } = usePhotos(photoIds);
+
+  if (project === null) {
+    return (
+      <SafeAreaView style={styles.screen}>
+        <CaptureHeader title="Camera" onClose={navigation.goBack} />
+        <CameraUnavailable reason="noProject" onAction={() => navigation.replace("Uploads")} />
+      </SafeAreaView>
+    );
+  }
 
   return (
     <SafeAreaView style={styles.screen}>

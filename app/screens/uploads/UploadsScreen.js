@@ -1,0 +1,93 @@
+import { FlashList } from "@shopify/flash-list";
+import { useCallback, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import Banner from "../../../components/ui/Banner";
+import EmptyState from "../../../components/ui/EmptyState";
+import OfflineBanner from "../../../components/ui/OfflineBanner";
+import Screen from "../../../components/ui/Screen";
+import SectionTitle from "../../../components/ui/SectionTitle";
+import UploadSummary from "../../../components/uploads/UploadSummary";
+import { usePullToRefresh } from "../../../hooks/usePullToRefresh";
+import { useUnsyncedWork } from "../../../hooks/useUnsyncedWork";
+import { useUploads } from "../../../hooks/useUploads";
+import { SPACING } from "../../../styles/theme";
+import { useScreenHeader } from "../../navigation/useScreenHeader";
+import QueryFallback from "../QueryFallback";
+import UnsyncedWorkSection from "./UnsyncedWorkSection";
+import UploadActions from "./UploadActions";
+import UploadListItem from "./UploadListItem";
+
+export default function UploadsScreen() {
+  const insets = useSafeAreaInsets();
+  const uploadsQuery = useUploads();
+  const workQuery = useUnsyncedWork();
+  const refreshProps = usePullToRefresh();
+  const [selectedId, setSelectedId] = useState(null);
+  const renderItem = useCallback(
+    ({ item }) => <UploadListItem upload={item} onSelect={setSelectedId} />,
+    [],
+  );
+  useScreenHeader({ title: "Uploads" });
+
+  const { data: uploads, summary, isOnline, retryUploads } = uploadsQuery;
+  if (!uploads || !workQuery.data) {
+    return (
+      <Screen>
+        <QueryFallback query={uploads ? workQuery : uploadsQuery} />
+      </Screen>
+    );
+  }
+
+  const hasOtherWork = workQuery.data.totalCount > workQuery.data.uploadCount;
+  if (uploads.length === 0 && !hasOtherWork) {
+    return (
+      <Screen>
+        <EmptyState
+          icon="cloud-done-outline"
+          tone="success"
+          title="Everything is uploaded"
+          message="Your photos, voice notes and reports are safe with your organisation."
+        />
+      </Screen>
+    );
+  }
+
+  const header = (
+    <View style={styles.header}>
+      {!isOnline && <OfflineBanner />}
+      {uploads.length > 0 && <UploadSummary summary={summary} onRetry={() => retryUploads()} />}
+      {uploads.some((upload) => upload.isProjectRemoved) && (
+        <Banner
+          icon="lock-closed-outline"
+          title="You were taken off a project."
+          message="Its photos stay on this phone and upload if you're added back. Tap one to share it."
+        />
+      )}
+      {hasOtherWork && <UnsyncedWorkSection counts={workQuery.data} />}
+      {uploads.length > 0 && <SectionTitle>Saved on this phone</SectionTitle>}
+    </View>
+  );
+
+  return (
+    <Screen isScrollable={false}>
+      <FlashList
+        data={uploads}
+        keyExtractor={(upload) => upload.id}
+        renderItem={renderItem}
+        ListHeaderComponent={header}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ padding: SPACING.lg, paddingBottom: SPACING.lg + insets.bottom }}
+        {...refreshProps}
+      />
+      <UploadActions
+        upload={uploads.find((upload) => upload.id === selectedId)}
+        onRetry={(uploadId) => retryUploads([uploadId])}
+        onClose={() => setSelectedId(null)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: SPACING.md, paddingBottom: SPACING.md } });

@@ -1,0 +1,3 @@
+import UploadsScreen from "./UploadsScreen";
+
+export default [{ name: "Uploads", component: UploadsScreen }];

@@ -1,0 +1,342 @@
+import { updateLocalRecord } from "../../../database/localEdits";
+import { upsertRecords } from "../../../database/records";
+import { getPendingUploads } from "../../../database/uploads";
+import { advanceTime, createMediaHarness, PROJECT } from "../../support/createMediaHarness";
+
+const SECOND_MS = 1000;
+const DAY_MS = 86_400_000;
+const SERVER_ERROR = { status: 503, body: { error: { code: "unavailable" } } };
+
+let harness;
+let services;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  harness = await createMediaHarness();
+  ({ services } = harness);
+});
+
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
+
+async function queuePhotos(photoCount = 1) {
+  const results = await Promise.all(
+    Array.from({ length: photoCount }, () => harness.capturePhoto()),
+  );
+  await advanceTime();
+  return results.map((result) => result.photoId);
+}
+
+const failUploads = (response = SERVER_ERROR) => harness.setUploadHandler(() => response);
+const suspendUploads = () => harness.setUploadHandler(() => new Promise(() => {}));
+
+function setDeletedAt(photoId, deletedAt) {
+  return updateLocalRecord(harness.database, "photos", photoId, (photo) => {
+    photo.deletedAt = deletedAt;
+  });
+}
+
+describe("scheduling", () => {
+  test("sends the two oldest files at a time", async () => {
+    suspendUploads();
+
+    const photoIds = await queuePhotos(5);
+
+    expect(harness.getRequests().map(({ body }) => body.id)).toEqual(photoIds.slice(0, 2));
+  });
+
+  test("doubles the retry delay from 30 s up to 30 min", async () => {
+    const attemptTimes = [];
+    harness.setUploadHandler(() => {
+      attemptTimes.push(Date.now());
+      return SERVER_ERROR;
+    });
+
+    await queuePhotos();
+    await advanceTime(DAY_MS);
+
+    const delays = attemptTimes
+      .slice(1)
+      .map((time, index) => (time - attemptTimes[index]) / SECOND_MS);
+    expect(delays).toEqual([30, 60, 120, 240, 480, 960, 1800, 1800, 1800]);
+  });
+
+  test("marks the upload failed after 10 attempts", async () => {
+    failUploads();
+
+    const [photoId] = await queuePhotos();
+    await advanceTime(DAY_MS);
+
+    expect(await harness.getUpload(photoId)).toMatchObject({ state: "failed", attemptCount: 10 });
+  });
+
+  test("sends a new file while another waits for its retry", async () => {
+    failUploads();
+    await queuePhotos(2);
+    harness.acceptUploads();
+
+    const [photoId] = await queuePhotos();
+
+    expect(await harness.getUpload(photoId)).toBeNull();
+  });
+
+  test("makes and counts no attempt during a day offline", async () => {
+    const upload = jest.spyOn(services.files, "upload");
+    services.network.setIsOnline(false);
+
+    const [photoId] = await queuePhotos();
+    await advanceTime(DAY_MS);
+
+    expect(upload).not.toHaveBeenCalled();
+    expect(await harness.getUpload(photoId)).toMatchObject({ state: "queued", attemptCount: 0 });
+  });
+
+  test.each([
+    ["reconnecting", (value) => services.network.setIsOnline(value)],
+    ["returning to the foreground", (value) => services.appState.setIsActive(value)],
+  ])("%s retries at once without counting the attempt", async (_name, setState) => {
+    failUploads();
+    const [photoId] = await queuePhotos();
+
+    setState(false);
+    setState(true);
+    await advanceTime();
+
+    expect(harness.getRequests()).toHaveLength(2);
+    expect((await harness.getUpload(photoId)).attemptCount).toBe(1);
+  });
+
+  test("does not count an attempt during which the phone went offline", async () => {
+    harness.setUploadHandler(() => {
+      services.network.setIsOnline(false);
+      throw new Error("network connection was lost");
+    });
+
+    const [photoId] = await queuePhotos();
+
+    expect(await harness.getUpload(photoId)).toMatchObject({ state: "queued", attemptCount: 0 });
+  });
+
+  test("cancels and requeues a transfer that makes no progress for 2 min", async () => {
+    suspendUploads();
+    const [photoId] = await queuePhotos();
+
+    await advanceTime(120 * SECOND_MS);
+
+    expect(await harness.getUpload(photoId)).toMatchObject({
+      state: "queued",
+      errorCode: "timeout",
+    });
+  });
+
+  test("lets a slow transfer run while it makes progress", async () => {
+    suspendUploads();
+    const [photoId] = await queuePhotos();
+
+    await advanceTime(100 * SECOND_MS);
+    harness.getRequests()[0].onProgress(0.641);
+    await advanceTime(100 * SECOND_MS);
+
+    expect(harness.media.uploadProgress.getSnapshot().fractionsById).toEqual({ [photoId]: 0.64 });
+  });
+
+  test("holds a deleted photo's file until the photo is restored", async () => {
+    failUploads();
+    const [photoId] = await queuePhotos();
+    harness.acceptUploads();
+
+    await setDeletedAt(photoId, new Date().toISOString());
+    await advanceTime(DAY_MS);
+    expect(harness.getRequests()).toHaveLength(1);
+    expect(await getPendingUploads(harness.database)).toEqual([]);
+
+    await setDeletedAt(photoId, null);
+    await advanceTime();
+    expect(await harness.getUpload(photoId)).toBeNull();
+  });
+});
+
+describe("replies", () => {
+  const NOT_FOUND = { status: 404, body: { error: { code: "not_found" } } };
+
+  test("a 4xx other than 401 fails the upload at once, with the server's code", async () => {
+    failUploads(NOT_FOUND);
+
+    const [photoId] = await queuePhotos();
+
+    expect(await harness.getUpload(photoId)).toMatchObject({
+      state: "failed",
+      errorCode: "not_found",
+    });
+  });
+
+  test.each([
+    ["a manual retry", () => harness.media.retryUploads()],
+    ["regained project access", () => harness.media.requeueProject(PROJECT.id)],
+  ])("%s sends a failed upload again", async (_name, requeueUploads) => {
+    failUploads(NOT_FOUND);
+    const [photoId] = await queuePhotos();
+    harness.acceptUploads();
+
+    await requeueUploads();
+    await advanceTime();
+
+    expect(await harness.getUpload(photoId)).toBeNull();
+  });
+
+  test("a 401 pauses the queue, reports its code and counts no attempt", async () => {
+    const onUnauthorized = jest.fn();
+    harness = await createMediaHarness({ onUnauthorized });
+    failUploads({ status: 401, body: { error: { code: "token_expired" } } });
+
+    const [photoId] = await queuePhotos();
+    await queuePhotos();
+    await advanceTime(DAY_MS);
+
+    expect(harness.getRequests()).toHaveLength(1);
+    expect(onUnauthorized).toHaveBeenCalledWith("token_expired");
+    expect(await harness.getUpload(photoId)).toMatchObject({ state: "queued", attemptCount: 0 });
+  });
+
+  test("a 200 without a remoteKey, as from a captive portal, confirms nothing", async () => {
+    services.files.upload = async () => ({ status: 200, body: "<html>Hotel Wi-Fi</html>" });
+
+    const [photoId] = await queuePhotos();
+
+    expect((await harness.getUpload(photoId)).state).toBe("queued");
+  });
+
+  test("does not resend a file whose acknowledgement arrived with a pull", async () => {
+    failUploads();
+    const [photoId] = await queuePhotos();
+
+    await upsertRecords(harness.database, "photos", [
+      { ...(await harness.getPhoto(photoId)), remoteKey: "key" },
+    ]);
+    await advanceTime(30 * SECOND_MS);
+
+    expect(harness.getRequests()).toHaveLength(1);
+    expect(await harness.getUpload(photoId)).toBeNull();
+  });
+});
+
+describe("life cycle", () => {
+  test("failure case 11: an upload interrupted by process death completes at the next launch", async () => {
+    suspendUploads();
+    const [photoId] = await queuePhotos();
+    harness.acceptUploads();
+
+    await harness.restartProcess();
+    await advanceTime();
+
+    expect(await harness.getUpload(photoId)).toBeNull();
+  });
+
+  test("failure case 12: hands every file to the background transfer and awaits each reply", async () => {
+    services.files.hasBackgroundTransfer = true;
+    suspendUploads();
+    await queuePhotos(5);
+
+    services.appState.setIsActive(false);
+    await advanceTime(DAY_MS);
+
+    const uploads = await getPendingUploads(harness.database);
+    expect(harness.getRequests()).toHaveLength(5);
+    expect(uploads.map((upload) => upload.state)).toEqual(Array(5).fill("uploading"));
+  });
+
+  test("hands over a file that is waiting for its retry too", async () => {
+    services.files.hasBackgroundTransfer = true;
+    failUploads();
+    await queuePhotos();
+
+    services.appState.setIsActive(false);
+    await advanceTime();
+
+    expect(harness.getRequests()).toHaveLength(2);
+  });
+
+  test("keeps to two transfers in the background where the system has no background transfer", async () => {
+    suspendUploads();
+    await queuePhotos(5);
+
+    services.appState.setIsActive(false);
+    await advanceTime();
+
+    expect(harness.getRequests()).toHaveLength(2);
+  });
+
+  test("failure case 13: an unreadable token pauses the queue without a sign-out or an attempt", async () => {
+    jest.spyOn(console, "warn").mockImplementation();
+    const onUnauthorized = jest.fn();
+    const getAuthHeaders = jest.fn().mockRejectedValue(new Error("keychain is locked"));
+    harness = await createMediaHarness({ getAuthHeaders, onUnauthorized });
+
+    const [photoId] = await queuePhotos();
+    await advanceTime(600 * SECOND_MS);
+    expect(onUnauthorized).not.toHaveBeenCalled();
+    expect(await harness.getUpload(photoId)).toMatchObject({ state: "queued", attemptCount: 0 });
+
+    getAuthHeaders.mockResolvedValue({});
+    await advanceTime(30 * SECOND_MS);
+    expect(await harness.getUpload(photoId)).toBeNull();
+  });
+
+  test("resends a file whose confirmation could not be stored", async () => {
+    jest.spyOn(console, "warn").mockImplementation();
+    services.database.setStatementInterceptor((sql) => {
+      if (sql.startsWith("DELETE FROM uploads WHERE id"))
+        throw new Error("database or disk is full");
+    });
+    const [photoId] = await queuePhotos();
+
+    services.database.setStatementInterceptor(null);
+    await advanceTime(30 * SECOND_MS);
+
+    expect(harness.getRequests()).toHaveLength(2);
+    expect(await harness.getUpload(photoId)).toBeNull();
+  });
+
+  test("stop cancels the transfers and leaves their files queued", async () => {
+    suspendUploads();
+    const [photoId] = await queuePhotos();
+
+    await harness.media.stop();
+
+    expect(harness.getRequests()[0].signal.aborted).toBe(true);
+    expect(await harness.getUpload(photoId)).toMatchObject({ state: "queued", attemptCount: 0 });
+    expect(jest.getTimerCount()).toBe(0);
+  });
+});
+
+describe("queueFile", () => {
+  const createScreenshot = async () => ({
+    id: "screenshot-1",
+    mediaType: "screenshot",
+    uri: await services.images.captureScreen(),
+    extension: "jpg",
+    mimeType: "image/jpeg",
+  });
+
+  test("uploads a file that has no project", async () => {
+    await harness.media.queueFile(await createScreenshot());
+    await advanceTime();
+
+    expect(harness.getRequests()[0].body).toEqual({ id: "screenshot-1", mediaType: "screenshot" });
+  });
+
+  test("can be repeated after its transaction fails", async () => {
+    const screenshot = await createScreenshot();
+    const failedCall = harness.media.queueFile(screenshot, () =>
+      Promise.reject(new Error("disk I/O error")),
+    );
+    await expect(failedCall).rejects.toMatchObject({ code: "save_failed" });
+
+    await harness.media.queueFile(screenshot);
+    await advanceTime();
+
+    expect(harness.getRequests()).toHaveLength(1);
+  });
+});
