@@ -109,12 +109,13 @@ export function clearRetryDelays(database, filter) {
   });
 }
 
-/** Delete the uploads of photos deleted before deletedBefore (ISO 8601) that no report lists. */
+/** Delete the uploads of photos deleted before deletedBefore (ISO 8601) that nothing refers to. */
 export function deleteExpiredUploads(database, deletedBefore) {
   return database.run(
     `DELETE FROM uploads
      WHERE EXISTS (SELECT 1 FROM photos WHERE photos.id = uploads.id AND deletedAt < ?)
-       AND NOT EXISTS (SELECT 1 FROM reportPhotos WHERE photoId = uploads.id)`,
+       AND NOT EXISTS (SELECT 1 FROM reportPhotos WHERE photoId = uploads.id)
+       AND NOT EXISTS (SELECT 1 FROM conflictCopies WHERE instr(document, uploads.id))`,
     [deletedBefore],
   );
 }

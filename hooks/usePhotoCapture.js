@@ -1,6 +1,6 @@
 import { useRef, useState } from "react";
 
-import { createTaskQueue } from "../utils/concurrency";
+import { createTaskQueue } from "../utils/createTaskQueue";
 import { useServices } from "./useServices";
 import { useSession } from "./useSession";
 
@@ -12,7 +12,7 @@ export function usePhotoCapture({ target, getReading, onSaved }) {
   const { haptics } = useServices();
   const { media } = useSession();
   const cameraRef = useRef(null);
-  const [enqueueShot] = useState(createTaskQueue);
+  const [shotQueue] = useState(createTaskQueue);
   const [pendingCount, setPendingCount] = useState(0);
   // {code, count}. It outlasts later successes, so that a lost shot cannot go unnoticed.
   const [failure, setFailure] = useState(null);
@@ -31,7 +31,7 @@ export function usePhotoCapture({ target, getReading, onSaved }) {
   function takePhoto() {
     haptics.playImpact();
     setPendingCount((count) => count + 1);
-    enqueueShot(capturePhoto);
+    shotQueue.enqueueTask(capturePhoto);
   }
 
   return { cameraRef, takePhoto, pendingCount, failure, dismissFailure: () => setFailure(null) };

@@ -15,14 +15,14 @@ import {
 } from "../../database/localMedia";
 import { getRecord } from "../../database/records";
 import { deleteExpiredUploads } from "../../database/uploads";
-import { createTaskQueue } from "../../utils/concurrency";
+import { createTaskQueue } from "../../utils/createTaskQueue";
 
 const USAGE_RESOLUTION_MS = 60 * 60 * 1000;
 
 /** Create the cache of files that the server also holds. It never deletes a pending upload's file. */
 export function createMediaCache({ services, database, paths, getAuthHeaders, signal }) {
   const { files } = services;
-  const enqueueTask = createTaskQueue();
+  const cleanupQueue = createTaskQueue();
   const downloadingIds = new Set();
 
   // The file goes before its row: a full disk may refuse the write until the file is gone.
@@ -59,9 +59,9 @@ export function createMediaCache({ services, database, paths, getAuthHeaders, si
   }
 
   function enqueueCleanup(runCleanup) {
-    return enqueueTask(() => signal.aborted || runCleanup()).catch((error) =>
-      console.warn("media cache cleanup failed", error),
-    );
+    return cleanupQueue
+      .enqueueTask(() => signal.aborted || runCleanup())
+      .catch((error) => console.warn("media cache cleanup failed", error));
   }
 
   async function downloadFile(photoId, remoteSize, localSize, path) {
@@ -100,7 +100,7 @@ export function createMediaCache({ services, database, paths, getAuthHeaders, si
   return {
     evictFiles: () => enqueueCleanup(evictFiles),
     removeUnreferencedFiles: () => enqueueCleanup(removeUnreferencedFiles),
-    waitUntilIdle: () => enqueueTask(() => {}),
+    waitUntilIdle: cleanupQueue.waitUntilIdle,
 
     /** Store an opened photo for offline viewing. Never rejects: the next opening tries again. */
     async keepPhotoOffline(photoId) {

@@ -1,6 +1,6 @@
 import { setLocalFile } from "../../database/localMedia";
 import { deleteUpload, insertUpload } from "../../database/uploads";
-import { createTaskQueue } from "../../utils/concurrency";
+import { createTaskQueue } from "../../utils/createTaskQueue";
 import { createMediaCache } from "./createMediaCache";
 import { createPhotoProcessor } from "./createPhotoProcessor";
 import { createPhotoSources } from "./createPhotoSources";
@@ -22,12 +22,12 @@ export function createMediaManager(options) {
   const cache = createMediaCache(context);
   const queue = createUploadQueue({ ...context, onConfirmed: cache.evictFiles });
   // Saves take turns with recovery, which would otherwise adopt a save in progress.
-  const enqueueSave = createTaskQueue();
+  const saveQueue = createTaskQueue();
   let startPromise;
   let unsubscribeFromAppState;
 
   function savePhoto({ lateFix, ...photo }) {
-    return enqueueSave(async () => {
+    return saveQueue.enqueueTask(async () => {
       const result = await runMediaOperation(files, "save_failed", () => store.savePhoto(photo));
       processor.processPhoto(result.photoId, lateFix);
       return result;
@@ -37,7 +37,7 @@ export function createMediaManager(options) {
   // A step that fails, as on a full disk, runs again on the next return to the foreground.
   function recoverInterruptedWork() {
     const steps = [store.recoverPhotos, processor.resumeProcessing].map((runStep) =>
-      enqueueSave(runStep).catch((error) => console.warn("photo recovery failed", error)),
+      saveQueue.enqueueTask(runStep).catch((error) => console.warn("photo recovery failed", error)),
     );
     return Promise.all(steps);
   }
@@ -54,7 +54,7 @@ export function createMediaManager(options) {
   /** Resolve when no photo is being saved or resized and no upload is running or due. */
   async function waitUntilIdle() {
     await startPromise;
-    await enqueueSave(() => {});
+    await saveQueue.waitUntilIdle();
     await processor.waitUntilIdle();
     await queue.waitUntilIdle();
     await cache.waitUntilIdle();

@@ -2,7 +2,7 @@ import { PHOTO_RESIZE_OPTIONS, THUMBNAIL_RESIZE_OPTIONS } from "../../constants/
 import { markRecordReady, updateLocalRecord } from "../../database/localEdits";
 import { getLocalMedia, setLocalFile } from "../../database/localMedia";
 import { getPreparingUploadIds, getUpload, updateUpload } from "../../database/uploads";
-import { createTaskQueue } from "../../utils/concurrency";
+import { createTaskQueue } from "../../utils/createTaskQueue";
 import { getPositionFields } from "./fixTracking";
 
 function updatePhoto(transaction, photoId, changes) {
@@ -18,7 +18,7 @@ function updatePhoto(transaction, photoId, changes) {
 export function createPhotoProcessor({ services, database, paths, getPhotoQuality, signal }) {
   const { files, images } = services;
   // One decoded image at a time bounds the memory use.
-  const enqueueResize = createTaskQueue();
+  const resizeQueue = createTaskQueue();
   const tasksByPhotoId = new Map();
 
   // Resolves with null on failure: the original is a valid upload, and no thumbnail is required.
@@ -72,7 +72,7 @@ export function createPhotoProcessor({ services, database, paths, getPhotoQualit
     // Both branches settle before a failure is reported, so that a rerun overlaps neither.
     const results = await Promise.allSettled([
       storeLateFix(photoId, lateFix),
-      enqueueResize(async () => {
+      resizeQueue.enqueueTask(async () => {
         if (signal.aborted) return;
         await resizeOriginal(photoId);
         await createThumbnail(photoId);

@@ -9,7 +9,7 @@ import {
   requeueInterruptedUploads,
   updateUpload,
 } from "../../database/uploads";
-import { createTaskQueue } from "../../utils/concurrency";
+import { createTaskQueue } from "../../utils/createTaskQueue";
 import { applyServerRecords } from "../applyServerRecords";
 import { createTransferPool } from "./createTransferPool";
 import { createUploadProgress } from "./createUploadProgress";
@@ -35,7 +35,7 @@ export function createUploadQueue({
   const { network, appState } = services;
   const progress = createUploadProgress();
   const pool = createTransferPool(services);
-  const enqueueTask = createTaskQueue();
+  const dispatchQueue = createTaskQueue();
   // Uploads whose next or running attempt does not count towards MAX_UPLOAD_ATTEMPT_COUNT.
   const uncountedIds = new Set();
   let unsubscribers = [];
@@ -120,18 +120,20 @@ export function createUploadQueue({
   }
 
   function requestDispatch() {
-    return enqueueTask(dispatchUploads).catch(pauseAfterError);
+    return dispatchQueue.enqueueTask(dispatchUploads).catch(pauseAfterError);
   }
 
   /** End a pause and attempt the queued uploads that match `filter` now, without counting it. */
   function resumeQueue(filter = {}) {
-    return enqueueTask(async () => {
-      if (!isRunning) return;
-      await requeueInterruptedUploads(database, pool.getActiveIds());
-      for (const uploadId of await clearRetryDelays(database, filter)) uncountedIds.add(uploadId);
-      isPaused = false;
-      await dispatchUploads();
-    }).catch(pauseAfterError);
+    return dispatchQueue
+      .enqueueTask(async () => {
+        if (!isRunning) return;
+        await requeueInterruptedUploads(database, pool.getActiveIds());
+        for (const uploadId of await clearRetryDelays(database, filter)) uncountedIds.add(uploadId);
+        isPaused = false;
+        await dispatchUploads();
+      })
+      .catch(pauseAfterError);
   }
 
   function handleNetworkChange(isNowOnline) {
@@ -154,7 +156,7 @@ export function createUploadQueue({
   async function waitUntilIdle() {
     do {
       await pool.waitForTransfers();
-      await requestDispatch();
+      await dispatchQueue.waitUntilIdle();
     } while (pool.getActiveIds().length > 0);
   }
 
