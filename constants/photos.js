@@ -20,3 +20,20 @@ export const MARKUP_COLORS = [
   { value: "#3B82F6", label: "Blue" },
   { value: "#22C55E", label: "Green" },
 ];
+
+/** The grid's filters, by the key of their condition in database/photos.js. */
+export const PHOTO_FILTERS = {
+  all: { label: "All", emptyTitle: "No photos yet" },
+  unsorted: { label: "Unsorted", emptyTitle: "Every photo is sorted" },
+  inspection: { label: "Inspections", emptyTitle: "No inspection photos" },
+  daily_report: { label: "Daily", emptyTitle: "No daily report photos" },
+  takeoff: { label: "Takeoffs", emptyTitle: "No takeoff photos" },
+  no_location: { label: "No location", emptyTitle: "Every photo has a location" },
+  not_uploaded: { label: "Not uploaded", emptyTitle: "Every photo is uploaded" },
+};
+
+export const PHOTO_READ_ONLY_MESSAGES = {
+  viewer: "You can view and share this photo, but not change it.",
+  submitted: "This photo is in a submitted report, so it can't be changed.",
+  not_author: "Only the person who took this photo, or an admin, can change it.",
+};

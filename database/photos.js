@@ -4,6 +4,7 @@ import { createProjection } from "../utils/roofPlan";
 import { decodeRow, selectRecords } from "./records";
 
 const IN_PROJECT = "photos.projectId = ? AND photos.deletedAt IS NULL";
+const HAS_LISTED_ID = "photos.id IN (SELECT value FROM json_each(?))";
 // Matches the index photosByProject. Photos without a date come last.
 const NEWEST_FIRST = "ORDER BY photos.takenAt DESC, photos.id DESC";
 const POSITION_COLUMNS = "id, takenAt, lat, lng, accuracyM, planLat, planLng";
@@ -19,14 +20,32 @@ const FILTER_CONDITIONS = {
   inspection: buildReportCondition("reports.reportType = 'inspection'"),
   daily_report: buildReportCondition("reports.reportType = 'daily_report'"),
   takeoff: buildReportCondition("reports.reportType = 'takeoff'"),
-  unattached: `NOT ${buildReportCondition()}`,
+  // In no report, or in a draft inspection but outside its findings.
+  unsorted: `(NOT ${buildReportCondition()} OR photos.id IN (
+    SELECT value FROM reports, json_each(reports.document, '$.photoIds')
+    WHERE reportType = 'inspection' AND state = 'draft' AND reports.deletedAt IS NULL))`,
   no_location: "photos.lat IS NULL",
   not_uploaded: "photos.remoteKey IS NULL",
 };
 
-// A `scope` is {projectId, filter}, where filter is a key of FILTER_CONDITIONS.
-function buildScopeClauses({ filter }) {
-  return `FROM photos WHERE ${IN_PROJECT} AND ${FILTER_CONDITIONS[filter]}`;
+// A `scope` is {projectId, filter}, where filter is a key of FILTER_CONDITIONS, or {photoIds}.
+function buildScopeQuery({ projectId, filter = "all", photoIds }) {
+  return photoIds
+    ? { clauses: `FROM photos WHERE ${HAS_LISTED_ID}`, parameters: [JSON.stringify(photoIds)] }
+    : {
+        clauses: `FROM photos WHERE ${IN_PROJECT} AND ${FILTER_CONDITIONS[filter]}`,
+        parameters: [projectId],
+      };
+}
+
+function buildRangeQuery(scope, range) {
+  const { clauses, parameters } = buildScopeQuery(scope);
+  return range
+    ? {
+        clauses: `${clauses} AND takenAt >= ? AND takenAt < ?`,
+        parameters: [...parameters, range.start, range.end],
+      }
+    : { clauses: `${clauses} AND takenAt IS NULL`, parameters };
 }
 
 /**
@@ -46,7 +65,7 @@ export async function getPhotos(database, photoIds) {
      FROM photos
      LEFT JOIN uploads ON uploads.id = photos.id
      LEFT JOIN localMedia ON localMedia.id = photos.id
-     WHERE photos.id IN (SELECT value FROM json_each(?))`,
+     WHERE ${HAS_LISTED_ID}`,
     [JSON.stringify(photoIds)],
   );
   return rows.map((row) => ({ ...decodeRow("photos", row), isSubmitted: row.isSubmitted === 1 }));
@@ -54,8 +73,9 @@ export async function getPhotos(database, photoIds) {
 
 /** Get `{id, takenAt}` of the newest `limit` photos in `scope`, or of all of them. */
 export function getPhotoEntries(database, scope, limit = -1) {
-  return database.getAll(`SELECT id, takenAt ${buildScopeClauses(scope)} ${NEWEST_FIRST} LIMIT ?`, [
-    scope.projectId,
+  const { clauses, parameters } = buildScopeQuery(scope);
+  return database.getAll(`SELECT id, takenAt ${clauses} ${NEWEST_FIRST} LIMIT ?`, [
+    ...parameters,
     limit,
   ]);
 }
@@ -65,13 +85,6 @@ export async function getPhotoCount(database, projectId) {
     projectId,
   ]);
   return row?.photoCount ?? 0;
-}
-
-function buildRangeQuery(scope, range) {
-  return {
-    clauses: `${buildScopeClauses(scope)} AND ${range ? "takenAt >= ? AND takenAt < ?" : "takenAt IS NULL"}`,
-    parameters: range ? [scope.projectId, range.start, range.end] : [scope.projectId],
-  };
 }
 
 /** Count the photos in `scope` taken in `range` ({start, end}); with null, those without a date. */
