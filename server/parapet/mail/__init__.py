@@ -1,4 +1,4 @@
-from parapet.mail.messages import send_mail, send_sign_in_code
+from parapet.mail.messages import send_deletion_code, send_invitation, send_mail, send_sign_in_code
 from parapet.mail.rendering import MailContent, MailLink
 from parapet.mail.smtp import Mailer, MailError, SmtpMailer
 
@@ -8,6 +8,8 @@ __all__ = [
     "MailLink",
     "Mailer",
     "SmtpMailer",
+    "send_deletion_code",
+    "send_invitation",
     "send_mail",
     "send_sign_in_code",
 ]

@@ -1,16 +1,16 @@
-"""The account e-mails. Each function raises `MailError` if the message is not accepted."""
-
-from typing import TYPE_CHECKING
+"""The account e-mails. Each function raises MailError if the message is not accepted."""
 
 from flask import current_app
 
-from parapet.mail.rendering import MailContent, build_message
+from parapet.catalog import LABELS
+from parapet.mail.rendering import MailContent, MailLink, build_message
+from parapet.models import User
+from parapet.store_links import get_store_links
 
-if TYPE_CHECKING:
-    from parapet.models import User
+CODE_FOOTNOTE = "If you didn't ask for a code, you can ignore this e-mail. Never share it."
 
 
-def send_mail(user: "User", content: MailContent) -> None:
+def send_mail(user: User, content: MailContent) -> None:
     if user.email is None:
         raise ValueError(f"user {user.id} has no e-mail address")
     message = build_message(
@@ -22,12 +22,43 @@ def send_mail(user: "User", content: MailContent) -> None:
     current_app.extensions["mailer"].send(message)
 
 
-def send_sign_in_code(user: "User", code: str) -> None:
+def send_sign_in_code(user: User, code: str) -> None:
     content = MailContent(
         subject=f"{code} is your Parapet code",
         heading="Your sign-in code",
         paragraphs=["Enter this code in Parapet. It works once and expires in 10 minutes."],
         code=code,
-        footnote="If you didn't ask for a code, you can ignore this e-mail. Never share it.",
+        footnote=CODE_FOOTNOTE,
+    )
+    send_mail(user, content)
+
+
+def send_deletion_code(user: User, code: str) -> None:
+    content = MailContent(
+        subject=f"{code} is your code to delete your Parapet account",
+        heading="Delete your account",
+        paragraphs=["Enter this code to delete your account for good. It expires in 10 minutes."],
+        code=code,
+        footnote=CODE_FOOTNOTE,
+    )
+    send_mail(user, content)
+
+
+def send_invitation(user: User, inviter: User | None) -> None:
+    introduction = f"{inviter.name} added you" if inviter else "You've been added"
+    links = [MailLink(label, url) for label, url in get_store_links().items()]
+    if user.role == "admin":
+        console_url = f"{current_app.config['PUBLIC_URL']}/console"
+        links.insert(0, MailLink("Open the admin console", console_url))
+    content = MailContent(
+        subject=f"You're invited to {user.org.name} on Parapet",
+        heading=f"Welcome, {user.name}",
+        paragraphs=[
+            f"{introduction} to {user.org.name} on Parapet, the app for roof inspections, daily "
+            f"reports and takeoffs. Your role is {LABELS['role'][user.role]}.",
+            f"Sign in with {user.email}. We'll e-mail you a code, so you don't need a password.",
+        ],
+        links=links,
+        footnote="If you weren't expecting this, you can ignore this e-mail.",
     )
     send_mail(user, content)

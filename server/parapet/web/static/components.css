@@ -72,6 +72,10 @@ textarea.input { resize: vertical; }
 
 .choice input { flex: none; width: 20px; height: 20px; accent-color: var(--primary); }
 
+.no-choices { padding: 16px; }
+
+.choice:not([hidden]) ~ .no-choices { display: none; }
+
 .choice small { display: block; color: var(--text-secondary); font-size: 0.875rem; }
 
 @media (max-width: 600px) {

@@ -70,6 +70,17 @@ tbody tr:has(.row-link):hover { background: var(--background); }
 
 .pager { min-height: 56px; padding: 4px 8px 4px 16px; border-top: 1px solid var(--border); }
 
+.amount { color: var(--tone, var(--text)); }
+
+.credit-summary { display: flex; flex-wrap: wrap; gap: 16px 64px; }
+
+.credit-summary form { flex: 1 1 520px; align-items: start; }
+
+@media (min-width: 600px) {
+  /* Aligns the button with the inputs, below their labels. */
+  .credit-summary .button { margin-top: calc(0.875rem * 1.5 + 6px); }
+}
+
 .balance { color: var(--ai); font-size: 3rem; font-weight: 700; font-variant-numeric: tabular-nums; line-height: 1.1; }
 
 .screenshot { display: block; max-width: 100%; max-height: 640px; margin-inline: auto; border: 1px solid var(--border); border-radius: 8px; }

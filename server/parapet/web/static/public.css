@@ -20,6 +20,8 @@
 
 .button-group > * { flex: 1 1 auto; }
 
+.button-group:empty { display: none; }
+
 .divider { display: flex; align-items: center; gap: 12px; margin-block: 8px; color: var(--text-secondary); font-size: 0.875rem; font-weight: 400; }
 
 .divider::before, .divider::after { content: ""; flex: 1; border-top: 1px solid var(--border); }
@@ -50,7 +52,7 @@
 
 .finding { display: grid; grid-template-columns: auto minmax(0, 1fr) auto; align-items: start; gap: 12px; }
 
-.finding.linked { box-shadow: inset 0 0 0 2px var(--link); border-radius: 12px; }
+.shared-photo { max-width: 100%; max-height: 80dvh; margin-inline: auto; border-radius: 8px; }
 
 .finding-number { display: grid; place-items: center; min-width: 28px; height: 28px; padding-inline: 4px; border-radius: 14px; background: var(--tone); color: var(--surface); font-size: 0.8125rem; font-weight: 700; white-space: nowrap; }
 

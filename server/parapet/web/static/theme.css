@@ -38,7 +38,7 @@ body { background: var(--background); color: var(--text); font: 400 1rem/1.5 Int
 
 h1 { font-size: 1.875rem; line-height: 1.2; letter-spacing: -0.02em; }
 
-h2 { font-size: 1.0625rem; font-weight: 600; line-height: 1.4; }
+h2, h3 { font-size: 1.0625rem; font-weight: 600; line-height: 1.4; }
 
 strong { font-weight: 600; }
 
@@ -58,7 +58,7 @@ button, input, select, textarea { color: inherit; font: inherit; }
 
 .multiline { white-space: pre-line; }
 
-.visually-hidden { position: absolute; width: 1px; height: 1px; overflow: hidden; clip-path: inset(50%); white-space: nowrap; }
+.footnote { color: var(--text-secondary); font-size: 0.875rem; text-align: center; }
 
 .stack { display: grid; grid-template-columns: minmax(0, 1fr); align-content: start; gap: 16px; }
 

@@ -1,0 +1,93 @@
+"""The inbox, and who is notified of what. The notify functions do not commit."""
+
+from collections.abc import Iterable, Sequence
+from uuid import UUID, uuid4
+
+from sqlalchemy import Select, select, update
+from sqlalchemy.orm import contains_eager, defer, joinedload
+
+from parapet.clock import get_now
+from parapet.jobs.queue import enqueue_job
+from parapet.models import AnalysisJob, Comment, Notification, Report, User, db
+from parapet.services.permissions import build_report_filter, is_viewer
+
+DELIVERY_JOB_KIND = "deliver_notification"
+INBOX_SIZE = 100
+PREFERENCE_BY_KIND = {
+    "report_submitted": "reportSubmitted",
+    "report_commented": "reportCommented",
+    "analysis_done": "analysisDone",
+}
+
+
+def notify_report_submitted(report: Report, actor: User) -> None:
+    recipients = {*report.project.members, report.author} - {actor}
+    _create_notifications("report_submitted", recipients, report_id=report.id, actor_id=actor.id)
+
+
+def notify_report_commented(comment: Comment) -> None:
+    report = comment.report
+    commenter_ids = select(Comment.author_id).where(Comment.report_id == report.id)
+    commenters = db.session.scalars(select(User).where(User.id.in_(commenter_ids)))
+    recipients = {*report.project.members, report.author, *commenters} - {comment.author}
+    _create_notifications(
+        "report_commented",
+        [user for user in recipients if not (comment.is_on_draft and is_viewer(user))],
+        report_id=report.id,
+        actor_id=comment.author_id,
+        comment_id=comment.id,
+    )
+
+
+def notify_analysis_done(job: AnalysisJob) -> None:
+    _create_notifications(
+        "analysis_done",
+        [user for user in {job.author, job.inspection.author} if not is_viewer(user)],
+        report_id=job.inspection_id,
+        analysis_job_id=job.id,
+    )
+
+
+def accepts_notification(user: User, kind: str) -> bool:
+    is_active = user.status == "active" and user.org.status == "active"
+    return is_active and user.notify_prefs[PREFERENCE_BY_KIND[kind]]
+
+
+def build_inbox_query(user: User) -> Select[Notification]:
+    """Select the notifications of user whose report that user may still read."""
+    return (
+        select(Notification)
+        .join(Notification.report)
+        .where(Notification.user_id == user.id, build_report_filter(user))
+        .options(
+            contains_eager(Notification.report).options(
+                defer(Report.content), joinedload(Report.project)
+            ),
+            joinedload(Notification.actor),
+            joinedload(Notification.comment),
+            joinedload(Notification.analysis_job),
+        )
+    )
+
+
+def list_notifications(user: User) -> Sequence[Notification]:
+    query = build_inbox_query(user).order_by(Notification.created_at.desc()).limit(INBOX_SIZE)
+    return db.session.scalars(query).all()
+
+
+def mark_notifications_read(user: User, notification_ids: Sequence[UUID]) -> None:
+    db.session.execute(
+        update(Notification)
+        .where(Notification.id.in_(notification_ids))
+        .filter_by(user_id=user.id, read_at=None)
+        .values(read_at=get_now())
+    )
+    db.session.commit()
+
+
+def _create_notifications(kind: str, recipients: Iterable[User], **references: UUID) -> None:
+    for user in recipients:
+        if accepts_notification(user, kind):
+            notification = Notification(id=uuid4(), user_id=user.id, kind=kind, **references)
+            db.session.add(notification)
+            enqueue_job(DELIVERY_JOB_KIND, {"notificationId": str(notification.id)})

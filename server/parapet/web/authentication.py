@@ -1,0 +1,52 @@
+"""Browser sessions. The cookie names an AuthToken row, so it is revocable like an API token."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from flask import session
+from flask_login import LoginManager, UserMixin, current_user, login_user, logout_user
+
+from parapet.errors import ApiError
+from parapet.models import AuthToken, User
+from parapet.services.sessions import create_session, get_active_session, revoke_session
+
+BROWSER_SESSION_LIFETIME = timedelta(hours=12)
+
+login_manager = LoginManager()
+login_manager.login_view = "web.sign_in.enter_email"
+login_manager.login_message = None
+
+
+class BrowserSession(UserMixin):
+    def __init__(self, auth_token: AuthToken) -> None:
+        self.id = auth_token.id
+        self.user = auth_token.user
+
+
+@login_manager.user_loader
+def load_browser_session(auth_token_id: str) -> BrowserSession | None:
+    try:
+        return BrowserSession(get_active_session(UUID(auth_token_id)))
+    except ApiError:
+        return None
+
+
+def get_signed_in_user() -> User:
+    """Call this only after login_required or is_signed_in."""
+    return current_user.user
+
+
+def is_signed_in() -> bool:
+    return current_user.is_authenticated
+
+
+def start_browser_session(user: User) -> None:
+    end_browser_session()
+    login_user(BrowserSession(create_session(user, BROWSER_SESSION_LIFETIME)))
+
+
+def end_browser_session() -> None:
+    if is_signed_in():
+        revoke_session(current_user.id)
+    logout_user()
+    session.clear()

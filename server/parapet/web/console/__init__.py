@@ -1,0 +1,28 @@
+"""The admin console. Every route requires an admin, who is available as g.admin."""
+
+from flask import Blueprint, g, redirect, render_template, url_for
+from flask.typing import ResponseReturnValue
+from flask_login import login_required
+
+from parapet.services.permissions import is_admin
+from parapet.web.authentication import get_signed_in_user
+from parapet.web.console import activity, credits, deletions, problems, projects, reports, users
+
+blueprint = Blueprint("console", __name__, url_prefix="/console")
+for module in (activity, credits, deletions, problems, projects, reports, users):
+    blueprint.register_blueprint(module.blueprint)
+
+
+@blueprint.before_request
+@login_required
+def load_admin() -> ResponseReturnValue | None:
+    user = get_signed_in_user()
+    if not is_admin(user):
+        return render_template("console/admins_only.html", user=user), 403
+    g.admin = user
+    return None
+
+
+@blueprint.get("", strict_slashes=False)
+def redirect_to_projects() -> ResponseReturnValue:
+    return redirect(url_for(".projects.list_projects"))

@@ -1,0 +1,73 @@
+from uuid import UUID
+
+from flask import Blueprint, flash, g, redirect, render_template, url_for
+from flask.typing import ResponseReturnValue
+from flask_wtf import FlaskForm
+from sqlalchemy import select
+from sqlalchemy.orm import defer, selectinload
+from wtforms import TextAreaField
+from wtforms.validators import DataRequired
+
+from parapet.catalog import LABELS, LIMITS
+from parapet.models import Report, ReportSnapshot, db
+from parapet.services.permissions import get_visible_report
+from parapet.services.submissions import reopen_report
+from parapet.web.console.paging import load_page
+from parapet.web.console.search import Condition, SearchTerm
+from parapet.web.forms import limit_length, normalize_line
+
+FILTERS = {
+    "Submitted": Report.state != "draft",
+    "Being revised": (Report.state == "draft") & (Report.snapshot_number > 0),
+    "Drafts": Report.snapshot_number == 0,
+}
+
+blueprint = Blueprint("reports", __name__, url_prefix="/reports")
+
+
+class ReopenForm(FlaskForm):
+    reason = TextAreaField(
+        "Reason",
+        [DataRequired("Say why you're reopening it."), limit_length(LIMITS["maxCaptionLength"])],
+        filters=[normalize_line],
+        description="It's kept in the activity log.",
+    )
+
+
+def match_report(term: SearchTerm) -> Condition:
+    return (
+        term.match_project(Report.project_id)
+        | term.match_user(Report.author_id)
+        | term.match_label(Report.report_type, LABELS["reportType"])
+        | term.match_label(Report.content["inspectionPurpose"].astext, LABELS["inspectionPurpose"])
+        | term.match_text(Report.content["name"].astext)
+    )
+
+
+@blueprint.get("")
+def list_reports() -> str:
+    query = (
+        select(Report)
+        .filter_by(org_id=g.admin.org_id, deleted_at=None)
+        .options(selectinload(Report.project), selectinload(Report.author))
+        .order_by(Report.updated_at.desc(), Report.id)
+    )
+    return render_template("console/reports.html", page=load_page(query, match_report, FILTERS))
+
+
+@blueprint.route("/<uuid:report_id>", methods=["GET", "POST"])
+def manage_report(report_id: UUID) -> ResponseReturnValue:
+    report = get_visible_report(g.admin, report_id)
+    form = ReopenForm()
+    if form.validate_on_submit():
+        if report.state != "draft":
+            reopen_report(g.admin, report_id, form.reason.data)
+        flash("The report is a draft again, and can be edited in the app.", "success")
+        return redirect(url_for(".manage_report", report_id=report_id))
+    snapshots = db.session.scalars(
+        select(ReportSnapshot)
+        .filter_by(report_id=report_id)
+        .options(defer(ReportSnapshot.record))
+        .order_by(ReportSnapshot.number.desc())
+    ).all()
+    return render_template("console/report.html", report=report, snapshots=snapshots, form=form)

@@ -1,0 +1,38 @@
+"""The API's downloads for a browser session. They are outside /r/, whose URLs open the app."""
+
+from uuid import UUID
+
+from flask import Blueprint, Response, request
+from flask_login import login_required
+
+from parapet.api.documents import send_photo_archive, send_report_pdf, send_takeoff_export
+from parapet.api.media import download_media
+from parapet.web.authentication import get_signed_in_user
+from parapet.web.display_units import get_browser_units
+
+blueprint = Blueprint("files", __name__, url_prefix="/files")
+
+
+@blueprint.get("/reports/<uuid:report_id>/pdf")
+@login_required
+def download_pdf(report_id: UUID) -> Response:
+    snapshot_number = request.args.get("snapshot", type=int)
+    return send_report_pdf(get_signed_in_user(), report_id, snapshot_number, get_browser_units())
+
+
+@blueprint.get("/reports/<uuid:report_id>/photos.zip")
+@login_required
+def download_photos(report_id: UUID) -> Response:
+    return send_photo_archive(get_signed_in_user(), report_id)
+
+
+@blueprint.get("/reports/<uuid:report_id>/takeoff.xlsx")
+@login_required
+def download_takeoff(report_id: UUID) -> Response:
+    return send_takeoff_export(get_signed_in_user(), report_id, "xlsx", get_browser_units())
+
+
+@blueprint.get("/images/<uuid:media_id>/<any(thumbnail, preview, stamped):size>")
+@login_required
+def download_image(media_id: UUID, size: str) -> Response:
+    return download_media(get_signed_in_user(), media_id, {"size": size})

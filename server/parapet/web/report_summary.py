@@ -1,0 +1,59 @@
+"""The summary card of the report link page."""
+
+from typing import NamedTuple
+
+from parapet.catalog import LABELS
+from parapet.presentation.formatting import format_minutes, format_number, format_quantity
+from parapet.presentation.report_document import ReportDocument
+from parapet.services.takeoff_totals import calculate_takeoff_totals
+
+
+class Figure(NamedTuple):
+    label: str
+    value: str
+    severity: str | None = None
+
+
+class ReportSummary(NamedTuple):
+    heading: str
+    figures: list[Figure]
+    text: str = ""
+
+
+def build_report_summary(document: ReportDocument) -> ReportSummary:
+    if document.report_type == "inspection":
+        return _summarize_inspection(document)
+    if document.report_type == "daily_report":
+        return _summarize_daily_report(document)
+    return _summarize_takeoff(document)
+
+
+def _summarize_inspection(document: ReportDocument) -> ReportSummary:
+    condition = LABELS["overallCondition"].get(document.record["overallCondition"], "Not rated")
+    counts = document.severity_counts
+    figures = [
+        Figure(label, format_number(counts[severity]), severity if counts[severity] else None)
+        for severity, label in reversed(LABELS["severity"].items())
+    ]
+    figures.append(Figure("Photos", format_number(len(document.photo_numbers))))
+    return ReportSummary(f"Roof condition: {condition}", figures, document.record["summary"])
+
+
+def _summarize_daily_report(document: ReportDocument) -> ReportSummary:
+    record = document.record
+    headcount = sum(line["headcount"] or 0 for line in record["crew"])
+    delay_minutes = sum(delay["minutes"] or 0 for delay in record["delays"])
+    figures = [
+        Figure("People on site", format_number(headcount)),
+        Figure("Delays", format_minutes(delay_minutes) if delay_minutes else "None"),
+    ]
+    return ReportSummary("Summary", figures, record["workCompleted"])
+
+
+def _summarize_takeoff(document: ReportDocument) -> ReportSummary:
+    totals = calculate_takeoff_totals(document.record["items"], document.units)
+    figures = [
+        Figure(LABELS["takeoffKind"][kind], format_quantity(total.total, total.unit))
+        for kind, total in totals.items()
+    ]
+    return ReportSummary("Totals before waste", figures)

@@ -1,0 +1,33 @@
+from datetime import UTC, datetime
+
+from flask import Flask
+
+from parapet.catalog import LABELS
+from parapet.presentation import formatting
+from parapet.presentation.report_document import get_finding_title, get_report_title
+from parapet.store_links import get_store_links
+
+
+def format_utc_time(value: datetime) -> str:
+    return formatting.format_date_time(value.astimezone(UTC))
+
+
+def get_initials(name: str) -> str:
+    return "".join(word[0] for word in name.split()[:2]).upper()
+
+
+def register_template_helpers(app: Flask) -> None:
+    app.jinja_env.trim_blocks = True
+    app.jinja_env.lstrip_blocks = True
+    app.jinja_env.globals.update(LABELS=LABELS, get_store_links=get_store_links)
+    app.jinja_env.filters.update(
+        count_of=formatting.format_count,
+        date=formatting.format_date,
+        date_time=format_utc_time,
+        finding_title=get_finding_title,
+        initials=get_initials,
+        join_parts=formatting.join_parts,
+        number=formatting.format_number,
+        quantity=formatting.format_quantity,
+        report_title=lambda report: get_report_title(report.report_type, report.content),
+    )

@@ -1,0 +1,18 @@
+<!doctype html>
+<html lang="en">
+<head>
+  <meta charset="utf-8">
+  <meta name="viewport" content="width=device-width, initial-scale=1">
+  <meta name="theme-color" content="#14263f">
+  <title>{% block title %}{% endblock %} · Parapet</title>
+  <link rel="icon" href="{{ url_for('web.assets.static', filename='logo.svg') }}">
+  <link rel="apple-touch-icon" href="{{ url_for('web.assets.static', filename='logo.png') }}">
+  {% for name in ["theme.css", "components.css", layout_stylesheet] %}
+  <link rel="stylesheet" href="{{ url_for('web.static', filename=name) }}">
+  {% endfor %}
+  {% block head %}{% endblock %}
+</head>
+<body>
+{% block body %}{% endblock %}
+</body>
+</html>
