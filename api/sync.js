@@ -10,8 +10,8 @@ export async function fetchChanges(apiClient, { projectId, cursor, signal }) {
 }
 
 /**
- * @param {Schemas["PushRequest"]} mutation
- * @returns {Promise<Schemas["PushReply"]>}
+ * @param {Schemas["Mutation"]} mutation
+ * @returns {Promise<Schemas["MutationReply"]>}
  */
 export async function postMutation(apiClient, mutation, signal) {
   return (await apiClient.post("/sync", mutation, { timeout: SYNC_TIMEOUT_MS, signal })).data;

@@ -25,3 +25,11 @@ export async function insertComment(database, { id, reportId, authorId, text }) 
     createdAt,
   });
 }
+
+/** Move the unsent comments of a report that never reached the server to the one that replaced it. */
+export function moveComments(database, oldReportId, newReportId) {
+  return database.run("UPDATE comments SET reportId = ? WHERE reportId = ?", [
+    newReportId,
+    oldReportId,
+  ]);
+}

@@ -16,9 +16,7 @@ export function insertConflictCopy(database, { tableName, localRecord, serverRec
   ]);
 }
 
-/** Get a project's conflict copies, newest first. recordId names the server's record that won. */
-export function getConflictCopies(database, projectId) {
-  return selectRecords(database, "conflictCopies", "WHERE projectId = ? ORDER BY rowid DESC", [
-    projectId,
-  ]);
+/** Get the conflict copies, newest first. recordId names the server's record that won. */
+export function getConflictCopies(database) {
+  return selectRecords(database, "conflictCopies", "ORDER BY rowid DESC");
 }

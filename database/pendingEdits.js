@@ -65,8 +65,8 @@ export async function getPushableRecordIds(database) {
   return rows.map((row) => row.recordId);
 }
 
-export function getRejectedEdits(database, projectId) {
-  return selectPendingEdits(database, "projectId = ? AND rejection IS NOT NULL", [projectId]);
+export function getRejectedEdits(database) {
+  return selectPendingEdits(database, "rejection IS NOT NULL");
 }
 
 /** Store the request body that carries the record's current version, or null once it is answered. */

@@ -43,3 +43,12 @@ export async function getDailyReport(database, { projectId, authorId, date }) {
   );
   return report;
 }
+
+export async function isInSubmittedReport(database, photoId) {
+  const row = await database.getFirst(
+    `SELECT 1 FROM reportPhotos JOIN reports ON reports.id = reportId
+     WHERE photoId = ? AND state != 'draft'`,
+    [photoId],
+  );
+  return row !== null;
+}

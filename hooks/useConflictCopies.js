@@ -1,9 +1,16 @@
 import { useCallback } from "react";
 
-import { getConflictCopies } from "../database/conflictCopies";
+import { CONFLICT_TABLES, getConflicts } from "../database/conflicts";
 import { useDatabaseQuery } from "./useDatabaseQuery";
 
-export function useConflictCopies(projectId = null) {
-  const runQuery = useCallback((database) => getConflictCopies(database, projectId), [projectId]);
-  return useDatabaseQuery(runQuery, ["conflictCopies"]);
+/** Query the conflict copies and rejected records of projectId, or of all projects without it. */
+export function useConflictCopies(projectId) {
+  const runQuery = useCallback(
+    async (database) =>
+      (await getConflicts(database)).filter(
+        (conflict) => !projectId || conflict.projectId === projectId,
+      ),
+    [projectId],
+  );
+  return useDatabaseQuery(runQuery, CONFLICT_TABLES);
 }

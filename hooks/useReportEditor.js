@@ -31,7 +31,8 @@ export function useReportEditor(reportId) {
   );
 
   return {
-    report,
+    // Unsynced work of a project that the user has lost stays hidden until access returns.
+    report: report && projectQuery.data === null ? null : report,
     project: projectQuery.data,
     isLoading: isLoading || projectQuery.isLoading,
     error: error ?? projectQuery.error,

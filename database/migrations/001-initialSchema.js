@@ -23,8 +23,7 @@ CREATE TABLE syncCursors (
   changeSequence INTEGER NOT NULL,
   -- changeSequence at the end of the last complete pull, or NULL before the first.
   pulledSequence INTEGER,
-  -- The server's cursor, which is opaque and therefore has no column type.
-  cursor NOT NULL DEFAULT 0
+  cursor INTEGER NOT NULL DEFAULT 0
 );
 CREATE INDEX syncCursorsBehind ON syncCursors (projectId) WHERE pulledSequence IS NOT changeSequence;
 

@@ -1,3 +1,4 @@
+import { moveComments } from "../../database/comments";
 import { insertConflictCopy } from "../../database/conflictCopies";
 import { revertLocalRecord } from "../../database/localEdits";
 import {
@@ -56,6 +57,9 @@ export function applyAcknowledgement(database, recordId, body) {
 async function resolveDuplicate(transaction, { localRecord, serverRecord }, code) {
   await insertConflictCopy(transaction, { tableName: "reports", localRecord, serverRecord, code });
   await revertLocalRecord(transaction, localRecord.id);
+  if (localRecord.rev === 0) {
+    await moveComments(transaction, localRecord.id, serverRecord.id);
+  }
   await applyServerRecords(transaction, "reports", [serverRecord]);
 }
 

@@ -19,7 +19,7 @@ import {
 import { createSyncedClient, queuePhoto } from "./createSyncedClient";
 
 const report = buildInspection();
-const getCopies = ({ database }) => getConflictCopies(database, PROJECT_ID);
+const getCopies = ({ database }) => getConflictCopies(database);
 
 describe("a report changed on both sides", () => {
   async function syncConcurrentEdits(localChanges, serverChanges) {

@@ -3,13 +3,7 @@ import { insertLocalRecord, markRecordReady } from "../../../database/localEdits
 import { getReport } from "../../../database/reports";
 import { countUnsyncedWork } from "../../../database/unsyncedWork";
 import { buildErrorReply } from "../../support/createFakeServer";
-import {
-  buildComment,
-  buildInspection,
-  buildPhoto,
-  buildTakeoff,
-  PROJECT_ID,
-} from "../../support/factories";
+import { buildComment, buildInspection, buildPhoto, buildTakeoff } from "../../support/factories";
 import { createSyncedClient } from "./createSyncedClient";
 
 const report = buildInspection();
@@ -64,7 +58,7 @@ describe("a lost reply", () => {
     await client.syncOnce();
 
     expect(client.server.getRecord(report.id)).toMatchObject({ summary: "Second", rev: 3 });
-    expect(await getConflictCopies(client.database, PROJECT_ID)).toEqual([]);
+    expect(await getConflictCopies(client.database)).toEqual([]);
   });
 
   test("does not let a later edit overwrite what a colleague wrote meanwhile", async () => {
@@ -75,7 +69,7 @@ describe("a lost reply", () => {
     await client.syncOnce();
 
     expect(client.server.getRecord(report.id).summary).toBe("Colleague");
-    expect(await getConflictCopies(client.database, PROJECT_ID)).toMatchObject([
+    expect(await getConflictCopies(client.database)).toMatchObject([
       { record: { summary: "Second" } },
     ]);
   });

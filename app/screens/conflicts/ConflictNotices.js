@@ -1,0 +1,54 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import ConflictBanner from "../../../components/conflicts/ConflictBanner";
+import Button from "../../../components/ui/Button";
+import { useConflictCopies } from "../../../hooks/useConflictCopies";
+import { SPACING } from "../../../styles/theme";
+
+const COLLAPSED_NOTICE_COUNT = 2;
+
+function matchesScope(conflict, { reportId, reportType }) {
+  if (reportId) {
+    return conflict.recordId === reportId || conflict.reportId === reportId;
+  }
+  return conflict.reportType === (reportType ?? null);
+}
+
+/**
+ * A banner for each conflict copy and rejected record of one report (`reportId`), of one kind of
+ * report (`reportType`), or, with neither, of what belongs to no report: the project's photos.
+ */
+export default function ConflictNotices({ projectId, reportType, reportId, style }) {
+  const navigation = useNavigation();
+  const { data = [] } = useConflictCopies(projectId);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const conflicts = data.filter((conflict) => matchesScope(conflict, { reportId, reportType }));
+  if (conflicts.length === 0) {
+    return null;
+  }
+
+  const visibleConflicts = isExpanded ? conflicts : conflicts.slice(0, COLLAPSED_NOTICE_COUNT);
+  const hiddenCount = conflicts.length - visibleConflicts.length;
+  return (
+    <View style={[styles.notices, style]}>
+      {visibleConflicts.map((conflict) => (
+        <ConflictBanner
+          key={conflict.id}
+          conflict={conflict}
+          onReview={() => navigation.navigate("Conflict", { conflictId: conflict.id })}
+        />
+      ))}
+      {hiddenCount > 0 && (
+        <Button
+          variant="plain"
+          label={`Show ${hiddenCount} more`}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ notices: { gap: SPACING.sm } });

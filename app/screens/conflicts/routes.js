@@ -1,0 +1,3 @@
+import ConflictScreen from "./ConflictScreen";
+
+export default [{ name: "Conflict", component: ConflictScreen }];

@@ -1,0 +1,14 @@
+import { explainConflict } from "../../utils/conflictMessages";
+import Banner from "../ui/Banner";
+
+export default function ConflictBanner({ conflict, onReview }) {
+  return (
+    <Banner
+      tone={conflict.isRejection ? "error" : "warning"}
+      icon={conflict.isRejection ? "alert-circle-outline" : "copy-outline"}
+      {...explainConflict(conflict)}
+      actionLabel="Review"
+      onAction={onReview}
+    />
+  );
+}

@@ -1,0 +1,136 @@
+import { original } from "immer";
+
+import { getConflicts } from "../database/conflicts";
+import { insertLocalRecord, revertLocalRecord, updateLocalRecord } from "../database/localEdits";
+import { setRejection } from "../database/pendingEdits";
+import { deleteRecord, getRecord } from "../database/records";
+import { getDailyReport, isInSubmittedReport } from "../database/reports";
+import { deleteUpload } from "../database/uploads";
+import { mergeDailyReports } from "../utils/mergeDailyReports";
+import { buildDraft, getReadOnlyReason } from "../utils/reportRecords";
+import { RECORD_TYPES } from "./records/recordTypes";
+
+const DENIAL_CODES = ["forbidden", "not_found"];
+
+/** Get the daily report that already holds the date of a conflict's local version, or null. */
+async function getDailyReportForConflict(database, { record, recordId, isRejection }, user) {
+  const winningReport = await getRecord(database, "reports", recordId);
+  if (!isRejection && winningReport?.date === record.date && !winningReport.deletedAt) {
+    return winningReport;
+  }
+  const ownReport = await getDailyReport(database, { ...record, authorId: user.id });
+  return isRejection && ownReport?.id === recordId ? null : ownReport;
+}
+
+async function getReportResolutions(database, conflict, user) {
+  const dailyReport =
+    conflict.reportType === "daily_report" &&
+    (await getDailyReportForConflict(database, conflict, user));
+  if (!dailyReport) {
+    return ["keepAsDraft"];
+  }
+  return getReadOnlyReason(dailyReport, user) ? [] : ["mergeIntoDraft"];
+}
+
+/** Get the keys of RESOLUTIONS that apply besides "discard", the recommended one first. */
+async function getResolutions(database, conflict, user) {
+  const { tableName, recordId, isRejection, code } = conflict;
+  const canKeepReport = tableName === "reports" && user.role !== "viewer";
+  if (isRejection && canKeepReport && !DENIAL_CODES.includes(code)) {
+    return ["edit"];
+  }
+  const reportResolutions = canKeepReport
+    ? await getReportResolutions(database, conflict, user)
+    : [];
+  if (isRejection) {
+    return ["retry", ...reportResolutions];
+  }
+  const canEditPhoto =
+    tableName === "photos" &&
+    user.role !== "viewer" &&
+    !(await isInSubmittedReport(database, recordId));
+  return canEditPhoto ? ["applyToPhoto"] : reportResolutions;
+}
+
+/** Get one of getConflicts with serverRecord (or null) and resolutions. Null once it is resolved. */
+export function getConflictDetails(database, conflictId, user) {
+  return database.runTransaction(async (transaction) => {
+    const conflict = (await getConflicts(transaction)).find(({ id }) => id === conflictId);
+    if (!conflict) {
+      return null;
+    }
+    const serverRecord = conflict.isRejection
+      ? conflict.serverRecord
+      : await getRecord(transaction, conflict.tableName, conflict.recordId);
+    return {
+      ...conflict,
+      serverRecord,
+      resolutions: await getResolutions(transaction, conflict, user),
+    };
+  });
+}
+
+async function discardLocalVersion(transaction, { id, recordId, isRejection, serverRecord }) {
+  if (!isRejection) {
+    await deleteRecord(transaction, "conflictCopies", id);
+    return;
+  }
+  await revertLocalRecord(transaction, recordId);
+  if (!serverRecord) {
+    await deleteUpload(transaction, recordId);
+  }
+}
+
+// Each returns the ID of the draft that now holds the user's work, if there is one.
+const RESOLUTIONS = {
+  discard: discardLocalVersion,
+
+  async retry(transaction, { recordId }) {
+    await setRejection(transaction, recordId, null);
+  },
+
+  async edit(transaction, { recordId }) {
+    await updateLocalRecord(transaction, "reports", recordId, (report) => {
+      Object.assign(report, { state: "draft", submittedAt: null, deletedAt: null });
+    });
+    return recordId;
+  },
+
+  async keepAsDraft(transaction, conflict, { user, createId }) {
+    const draft = buildDraft(conflict.reportType, {
+      ...conflict.record,
+      id: createId(),
+      authorId: user.id,
+    });
+    await insertLocalRecord(transaction, "reports", draft);
+    await discardLocalVersion(transaction, conflict);
+    return draft.id;
+  },
+
+  async mergeIntoDraft(transaction, conflict, { user }) {
+    const { id } = await getDailyReportForConflict(transaction, conflict, user);
+    await updateLocalRecord(transaction, "reports", id, (draft) =>
+      mergeDailyReports(original(draft), conflict.record),
+    );
+    await discardLocalVersion(transaction, conflict);
+    return id;
+  },
+
+  async applyToPhoto(transaction, conflict) {
+    await updateLocalRecord(transaction, "photos", conflict.recordId, (photo) => {
+      Object.assign(photo, RECORD_TYPES.photos.getEditableFields(conflict.record));
+    });
+    await discardLocalVersion(transaction, conflict);
+  },
+};
+
+/** Apply resolution to a conflict, and return the ID of the draft to open, if any. */
+export function applyResolution(database, conflictId, resolution, { user, createId }) {
+  return database.runTransaction(async (transaction) => {
+    const conflict = await getConflictDetails(transaction, conflictId, user);
+    if (!conflict || !["discard", ...conflict.resolutions].includes(resolution)) {
+      throw new Error(`resolution ${resolution} does not apply to conflict ${conflictId}`);
+    }
+    return RESOLUTIONS[resolution](transaction, conflict, { user, createId });
+  });
+}
