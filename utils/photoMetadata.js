@@ -5,7 +5,10 @@ import { parseLocalTime } from "./formatDate";
 
 const EXIF_DATE_TIME_PATTERN = /^(\d{4})[:-](\d\d)[:-](\d\d)[ T](\d\d:\d\d:\d\d)/;
 const UTC_OFFSET_PATTERN = /^[+-](0\d|1[0-4]):[0-5]\d$/;
+// Values outside these limits are placeholders, such as the Unix epoch or 0xFFFFFFFF.
 const MIN_CAPTURE_YEAR = 1971;
+const MAX_CAPTURE_YEAR = 2200;
+const MAX_ACCURACY_M = 1_000_000;
 
 /**
  * Read the position and capture time from the EXIF block of a JPEG, HEIC, AVIF, PNG or WebP file.
@@ -17,13 +20,14 @@ export function readPhotoMetadata(bytes) {
   const tags = readExifTags(bytes);
   const position = parsePosition(tags);
   const accuracyM = parseRational(tags.GPSHPositioningError?.value);
+  const hasAccuracy = position && accuracyM > 0 && accuracyM <= MAX_ACCURACY_M;
   const headingDeg = parseRational(tags.GPSImgDirection?.value);
   const utcOffset = getTagText(tags.OffsetTimeOriginal);
 
   return {
     lat: position?.lat ?? null,
     lng: position?.lng ?? null,
-    accuracyM: position && accuracyM > 0 ? roundNumber(accuracyM, 3) : null,
+    accuracyM: hasAccuracy ? roundNumber(accuracyM, 3) : null,
     headingDeg: headingDeg >= 0 && headingDeg <= 360 ? roundNumber(headingDeg, 3) % 360 : null,
     takenAtLocal: parseDateTime(getTagText(tags.DateTimeOriginal)),
     utcOffset: UTC_OFFSET_PATTERN.test(utcOffset) ? utcOffset : null,
@@ -74,7 +78,8 @@ function parseDateTime(text) {
   if (!match) return null;
   const [, year, month, day, time] = match;
   const dateTime = `${year}-${month}-${day}T${time}`;
-  return Number(year) >= MIN_CAPTURE_YEAR && isValid(parseISO(dateTime)) ? dateTime : null;
+  const isYearInRange = Number(year) >= MIN_CAPTURE_YEAR && Number(year) <= MAX_CAPTURE_YEAR;
+  return isYearInRange && isValid(parseISO(dateTime)) ? dateTime : null;
 }
 
 function getTagText(tag) {

@@ -1,4 +1,3 @@
-import { LIMITS } from "../../constants/catalog";
 import {
   deleteIncomingPhoto,
   getIncomingPhotos,
@@ -8,21 +7,16 @@ import { insertLocalRecord, updateLocalRecord } from "../../database/localEdits"
 import { getLocalMedia, setLocalFile } from "../../database/localMedia";
 import { getRecord } from "../../database/records";
 import { insertUpload } from "../../database/uploads";
+import { attachPhotos, countExcessPhotos, getPhotoOwner } from "../../utils/reportPhotos";
 
 async function attachPhoto(transaction, report, findingId, photoId) {
-  const getParent = (record) =>
-    findingId ? record.findings.find((finding) => finding.id === findingId) : record;
-  if (report?.state !== "draft" || report.deletedAt || !getParent(report)) return false;
+  const isEditable = report?.state === "draft" && !report.deletedAt;
+  if (!isEditable || !getPhotoOwner(report, findingId)) return false;
+  if (countExcessPhotos(report, [photoId]) > 0) return false;
 
-  const { photoCount } = await transaction.getFirst(
-    "SELECT COUNT(*) AS photoCount FROM reportPhotos WHERE reportId = ?",
-    [report.id],
+  await updateLocalRecord(transaction, "reports", report.id, (draft) =>
+    attachPhotos(draft, findingId, [photoId]),
   );
-  if (photoCount >= LIMITS.maxReportPhotoCount) return false;
-
-  await updateLocalRecord(transaction, "reports", report.id, (draft) => {
-    getParent(draft).photoIds.push(photoId);
-  });
   return true;
 }
 

@@ -78,12 +78,15 @@ describe("readPhotoMetadata with generated files", () => {
     expect(readTags({ GPSImgDirection: [360, 1] }).headingDeg).toBe(0);
   });
 
-  test.each(["0000:00:00 00:00:00", "1970:01:01 00:00:00", "2026:02:30 10:00:00", "    :  :  "])(
-    "returns no time for %p",
-    (DateTimeOriginal) => {
-      expect(readTags({ DateTimeOriginal }).takenAtLocal).toBeNull();
-    },
-  );
+  test.each([
+    "0000:00:00 00:00:00",
+    "1970:01:01 00:00:00",
+    "9999:12:31 23:59:59",
+    "2026:02:30 10:00:00",
+    "    :  :  ",
+  ])("returns no time for %p", (DateTimeOriginal) => {
+    expect(readTags({ DateTimeOriginal }).takenAtLocal).toBeNull();
+  });
 
   test("returns no offset for a blank one", () => {
     expect(readTags({ OffsetTimeOriginal: "   :  " }).utcOffset).toBeNull();

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
@@ -61,11 +61,7 @@ export default function CaptureScreen({ navigation, route }) {
 
   const lastPhoto = savedPhotos.at(-1);
   const lastPhotoId = lastPhoto?.photoId;
-  const photoIds = useMemo(
-    () => [lastPhotoId, beforePhotoId].filter(Boolean),
-    [lastPhotoId, beforePhotoId],
-  );
-  const { data: photosById } = usePhotos(photoIds);
+  const { data: photosById } = usePhotos([lastPhotoId, beforePhotoId].filter(Boolean));
 
   if (project === null) {
     return (

@@ -4,6 +4,7 @@ import { useState } from "react";
 import ConfirmSheet from "../../../components/ui/ConfirmSheet";
 import MenuSheet from "../../../components/ui/MenuSheet";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
+import { usePhotoActions } from "../../../hooks/usePhotoActions";
 import { useServices } from "../../../hooks/useServices";
 import { useSession } from "../../../hooks/useSession";
 import { getUploadTitle } from "../../../utils/uploadStatus";
@@ -18,6 +19,7 @@ export default function UploadActions({ upload, onRetry, onClose }) {
   const { run: shareFile } = useAsyncAction(({ path, mimeType, projectName }) =>
     sharing.shareFile({ path, mimeType, title: projectName ?? "Parapet" }),
   );
+  const { run: deletePhotos } = useAsyncAction(usePhotoActions().deletePhotos);
   const removal = useAsyncAction(async () => {
     await media.discardUpload(removalId);
     setRemovalId(null);
@@ -25,6 +27,7 @@ export default function UploadActions({ upload, onRetry, onClose }) {
 
   function getMenuItems() {
     const { id, projectId, state, mediaType, errorCode, isProjectRemoved } = upload;
+    const isPhoto = mediaType === "photo";
     const hasFile = errorCode !== "file_missing";
     return [
       errorCode &&
@@ -33,7 +36,7 @@ export default function UploadActions({ upload, onRetry, onClose }) {
           icon: "refresh",
           onPress: () => onRetry(id),
         },
-      mediaType === "photo" &&
+      isPhoto &&
         !isProjectRemoved && {
           label: "View photo",
           icon: "image-outline",
@@ -41,10 +44,10 @@ export default function UploadActions({ upload, onRetry, onClose }) {
         },
       hasFile && { label: "Share a copy", icon: "share-outline", onPress: () => shareFile(upload) },
       state === "failed" && {
-        label: "Remove from this phone",
+        label: isPhoto ? "Delete photo" : "Remove from this phone",
         icon: "trash-outline",
         isDestructive: true,
-        onPress: () => setRemovalId(id),
+        onPress: () => (isPhoto ? deletePhotos([id]) : setRemovalId(id)),
       },
     ];
   }
