@@ -45,3 +45,48 @@ export function getSectionState(inspection, category) {
 export function getCategoriesInState(inspection, sectionState) {
   return CATEGORIES.filter((category) => getSectionState(inspection, category) === sectionState);
 }
+
+/** Tests whether the user has entered nothing in `finding`. */
+export function isBlankFinding(finding) {
+  const { defectType, severity, qty, note, roofSection, recommendation, photoIds, voiceNoteIds } =
+    finding;
+  return !(
+    defectType ||
+    severity ||
+    qty ||
+    note ||
+    roofSection ||
+    recommendation ||
+    photoIds.length ||
+    voiceNoteIds.length
+  );
+}
+
+/** The changes that select a defect type. Its recommendation never replaces the user's own. */
+export function getDefectTypeChanges(finding, defectTypeId) {
+  const previousDefault = findDefectType(finding.defectType)?.recommendation;
+  const hasOwnRecommendation =
+    finding.recommendation !== "" && finding.recommendation !== previousDefault;
+  return {
+    defectType: defectTypeId,
+    recommendation: hasOwnRecommendation
+      ? finding.recommendation
+      : (findDefectType(defectTypeId)?.recommendation ?? ""),
+  };
+}
+
+/** The editor's rows: each section followed by its findings, which keep their report-wide numbers. */
+export function buildChecklistRows(inspection) {
+  const findingRows = inspection.findings.map((finding, index) => ({
+    key: finding.id,
+    finding,
+    number: index + 1,
+  }));
+  return CATEGORIES.flatMap((category) => {
+    const rows = findingRows.filter(({ finding }) => finding.category === category);
+    return [
+      { key: category, category, sectionState: getSectionState(inspection, category) },
+      ...rows.map((row, index) => ({ ...row, isLast: index === rows.length - 1 })),
+    ];
+  });
+}

@@ -1,3 +1,5 @@
+import { getReportPhotoIds } from "./reportPhotos";
+
 const UUID_PATTERN = "[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}(?![0-9a-z])";
 
 // A mail scanner percent-encodes the link into its own URL, and a forwarded mail nests them.
@@ -43,4 +45,10 @@ export function buildReportLink({ reportId, findingId, photoId }, publicUrl) {
   const link = `${publicUrl.replace(/\/+$/, "")}/r/${reportId}`;
   if (photoId) return `${link}?photo=${photoId}`;
   return findingId ? `${link}?finding=${findingId}` : link;
+}
+
+/** Tests whether `report` contains the finding or photo that `link` names, if it names one. */
+export function hasLinkTarget(report, { findingId, photoId }) {
+  if (photoId) return getReportPhotoIds(report).includes(photoId);
+  return !findingId || Boolean(report.findings?.some((finding) => finding.id === findingId));
 }

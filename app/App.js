@@ -1,0 +1,39 @@
+import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
+import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
+import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
+import Ionicons from "@expo/vector-icons/Ionicons";
+import { useFonts } from "expo-font";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+
+import AppProviders from "../context/AppProviders";
+import { PendingLinkProvider } from "../context/PendingLinkContext";
+import { createStyles } from "../styles/theme";
+import RootNavigator from "./navigation/RootNavigator";
+import ToastProvider from "./ToastProvider";
+
+const FONT_SOURCES = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font };
+
+export default function App({ services }) {
+  const styles = useStyles();
+  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <PendingLinkProvider services={services}>
+            <AppProviders services={services}>
+              <ToastProvider>{(areFontsLoaded || fontError) && <RootNavigator />}</ToastProvider>
+            </AppProviders>
+          </PendingLinkProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  root: { flex: 1, backgroundColor: colors.background },
+}));

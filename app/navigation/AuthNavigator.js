@@ -1,0 +1,29 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+
+import { useStoredCodeRequest } from "../../hooks/useCodeRequest";
+import { useSchemeName } from "../../styles/theme";
+import SignInCodeScreen from "../screens/auth/SignInCodeScreen";
+import SignInScreen from "../screens/auth/SignInScreen";
+import { NAVIGATION_THEMES } from "./navigationTheme";
+
+const Stack = createNativeStackNavigator();
+
+export default function AuthNavigator() {
+  const schemeName = useSchemeName();
+  const { isLoading, codeRequest } = useStoredCodeRequest();
+  if (isLoading) return null;
+
+  const routes = [{ name: "SignIn" }, codeRequest && { name: "SignInCode", params: codeRequest }];
+  return (
+    <NavigationContainer
+      theme={NAVIGATION_THEMES[schemeName]}
+      initialState={{ routes: routes.filter(Boolean) }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false, title: "Sign in" }}>
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,32 @@
+const LINK_ROUTE_NAME = "ReportLink";
+
+// These screens hold no input, so a link replaces them. Every other screen stays beneath the
+// report, with whatever the user had entered.
+const REPLACEABLE_ROUTE_NAMES = ["Project", "Report", "PhotoViewer", LINK_ROUTE_NAME];
+
+function dropReplaceableRoutes(routes) {
+  const lastKeptIndex = routes.findLastIndex(
+    (route) => !REPLACEABLE_ROUTE_NAMES.includes(route.name),
+  );
+  return routes.slice(0, lastKeptIndex + 1);
+}
+
+export function isLinkRouteOpen(routes) {
+  return routes.at(-1).name === LINK_ROUTE_NAME;
+}
+
+/** The stack that shows the pending link's progress above `routes`. */
+export function appendLinkRoute(routes) {
+  const otherRoutes = routes.filter((route) => route.name !== LINK_ROUTE_NAME);
+  return [...dropReplaceableRoutes(otherRoutes), { name: LINK_ROUTE_NAME }];
+}
+
+/** The stack that shows the target of `link`, with its report's project one step back. */
+export function appendReportRoutes(routes, projectId, { reportId, findingId, photoId }) {
+  return [
+    ...dropReplaceableRoutes(routes),
+    { name: "Project", params: { projectId } },
+    { name: "Report", params: { reportId, findingId } },
+    ...(photoId ? [{ name: "PhotoViewer", params: { projectId, reportId, photoId } }] : []),
+  ];
+}

@@ -1,0 +1,112 @@
+import { StatusBar } from "expo-status-bar";
+import { useEffect, useEffectEvent, useState } from "react";
+import { ScrollView, View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+
+import AppText from "../../../components/ui/AppText";
+import Button from "../../../components/ui/Button";
+import Icon from "../../../components/ui/Icon";
+import Logo from "../../../components/ui/Logo";
+import { useAsyncAction } from "../../../hooks/useAsyncAction";
+import { useAuth } from "../../../hooks/useAuth";
+import { useBiometricKind } from "../../../hooks/useBiometricKind";
+import { usePendingLink } from "../../../hooks/usePendingLink";
+import { useServices } from "../../../hooks/useServices";
+import { useToast } from "../../../hooks/useToast";
+import { ColorSchemeContext, createStyles, LAYOUT, RADII, SPACING } from "../../../styles/theme";
+import { formatCount } from "../../../utils/formatQuantity";
+
+const MAX_FAILURE_COUNT = 3;
+
+export default function LockScreen() {
+  const styles = useStyles();
+  const { appState, biometrics } = useServices();
+  const { user, unlock, abandonLock } = useAuth();
+  const { pendingLink } = usePendingLink();
+  const biometricKind = useBiometricKind();
+  const showToast = useToast();
+  const [failureCount, setFailureCount] = useState(0);
+
+  const prompt = useAsyncAction(async () => {
+    const result = await biometrics.authenticate();
+    if (result === "success") return unlock();
+    if (result === "cancelled") return;
+    if (result === "failed" && failureCount + 1 < MAX_FAILURE_COUNT)
+      return setFailureCount(failureCount + 1);
+    showToast({ message: "Parapet couldn't be unlocked. Sign in with a code." });
+    await abandonLock();
+  });
+
+  // The system can launch the app in the background to upload, where a prompt would fail.
+  const runPrompt = useEffectEvent(prompt.run);
+  useEffect(() => {
+    if (appState.getIsActive()) {
+      runPrompt();
+      return;
+    }
+    const unsubscribe = appState.subscribe((isActive) => {
+      if (!isActive) return;
+      unsubscribe();
+      runPrompt();
+    });
+    return unsubscribe;
+  }, [appState]);
+
+  return (
+    <ColorSchemeContext value="dark">
+      <SafeAreaView style={styles.screen}>
+        <StatusBar style="light" />
+        <ScrollView contentContainerStyle={styles.content}>
+          <View style={styles.identity}>
+            <Logo size={84} />
+            <AppText role="heading" variant="title" color="onNavy" isCentered style={styles.title}>
+              Parapet is locked
+            </AppText>
+            <AppText color="onNavySecondary" isCentered>
+              {user.email}
+            </AppText>
+            {pendingLink && (
+              <View style={[LAYOUT.row, styles.notice]}>
+                <Icon name="document-text-outline" color="onNavy" />
+                <AppText color="onNavy" style={LAYOUT.shrink}>
+                  Unlock to open the report.
+                </AppText>
+              </View>
+            )}
+          </View>
+          {failureCount > 0 && (
+            <AppText role="alert" color="warning" isCentered>
+              {`Not recognised. ${formatCount(MAX_FAILURE_COUNT - failureCount, "try", "tries")} left.`}
+            </AppText>
+          )}
+          <Button
+            icon={biometricKind?.icon}
+            label={biometricKind ? `Unlock with ${biometricKind.name}` : "Unlock"}
+            onPress={prompt.run}
+          />
+          <Button variant="plain" label="Sign in with a code" onPress={() => abandonLock()} />
+        </ScrollView>
+      </SafeAreaView>
+    </ColorSchemeContext>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.navy },
+  content: {
+    flexGrow: 1,
+    width: "100%",
+    maxWidth: 480,
+    alignSelf: "center",
+    gap: SPACING.sm,
+    padding: SPACING.xl,
+  },
+  identity: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: SPACING.sm },
+  title: { marginTop: SPACING.lg },
+  notice: {
+    marginTop: SPACING.xl,
+    padding: SPACING.md,
+    borderRadius: RADII.card,
+    backgroundColor: colors.navyRaised,
+  },
+}));

@@ -1,0 +1,102 @@
+import { useState } from "react";
+import { useForm } from "react-hook-form";
+
+import AuthLayout from "../../../components/auth/AuthLayout";
+import ControlledTextField from "../../../components/form/ControlledTextField";
+import Banner from "../../../components/ui/Banner";
+import Button from "../../../components/ui/Button";
+import { useAsyncAction } from "../../../hooks/useAsyncAction";
+import { useAuth } from "../../../hooks/useAuth";
+import { usePendingLink } from "../../../hooks/usePendingLink";
+import { getErrorMessage } from "../../../utils/errorMessages";
+import { extractEmail } from "../../../utils/signInInput";
+
+const EMAIL_RULES = {
+  validate: (text) =>
+    Boolean(extractEmail(text)) || "Enter your work e-mail, like name@company.com.",
+};
+
+const FIELDS_BY_ERROR_CODE = {
+  unknown_email: "email",
+  validation_failed: "email",
+  invalid_password: "password",
+};
+
+export default function SignInScreen({ navigation }) {
+  const { lastEmail, signOutReason, requestCode, signInWithPassword } = useAuth();
+  const { pendingLink } = usePendingLink();
+  const [isUsingPassword, setIsUsingPassword] = useState(false);
+  const { control, formState, handleSubmit, setError, setFocus, getValues } = useForm({
+    defaultValues: { email: lastEmail ?? "", password: "" },
+  });
+  const requestError = formState.errors.root?.request;
+
+  function openCodeStep(isVerification) {
+    const email = extractEmail(getValues("email"));
+    navigation.navigate("SignInCode", { email, isVerification, requestedAt: Date.now() });
+  }
+
+  async function signIn({ email, password }) {
+    if (isUsingPassword) return signInWithPassword(extractEmail(email), password);
+    await requestCode(extractEmail(email));
+    openCodeStep(false);
+  }
+
+  function handleError(error) {
+    if (error.code === "email_unverified") return openCodeStep(true);
+    setError(FIELDS_BY_ERROR_CODE[error.code] ?? "root.request", {
+      message: getErrorMessage(error),
+    });
+  }
+
+  const { run, isRunning } = useAsyncAction(signIn, handleError);
+  const submitForm = handleSubmit(run);
+
+  return (
+    <AuthLayout title="Sign in">
+      {signOutReason && <Banner message={getErrorMessage({ code: signOutReason })} />}
+      {pendingLink && (
+        <Banner tone="link" icon="document-text-outline" message="Sign in to open the report." />
+      )}
+      <ControlledTextField
+        control={control}
+        name="email"
+        rules={EMAIL_RULES}
+        label="Work e-mail"
+        inputMode="email"
+        autoComplete="email"
+        textContentType="username"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint={isUsingPassword ? "next" : "send"}
+        onSubmitEditing={isUsingPassword ? () => setFocus("password") : submitForm}
+      />
+      {isUsingPassword && (
+        <ControlledTextField
+          control={control}
+          name="password"
+          rules={{ required: "Enter your password." }}
+          label="Password"
+          secureTextEntry
+          autoFocus={getValues("email") !== ""}
+          autoComplete="current-password"
+          autoCapitalize="none"
+          enterKeyHint="go"
+          onSubmitEditing={submitForm}
+        />
+      )}
+      {requestError && <Banner tone="error" message={requestError.message} />}
+      <Button
+        label={isUsingPassword ? "Sign in" : "E-mail me a code"}
+        isLoading={isRunning}
+        onPress={submitForm}
+      />
+      <Button
+        variant="secondary"
+        label={isUsingPassword ? "Use a code instead" : "Use my password"}
+        isDisabled={isRunning}
+        onPress={() => setIsUsingPassword(!isUsingPassword)}
+      />
+    </AuthLayout>
+  );
+}

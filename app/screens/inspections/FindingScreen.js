@@ -1,0 +1,141 @@
+import { useEffect } from "react";
+
+import ChipField from "../../../components/form/ChipField";
+import Field from "../../../components/form/Field";
+import TextField from "../../../components/form/TextField";
+import FindingDetails from "../../../components/inspections/FindingDetails";
+import SeverityField from "../../../components/inspections/SeverityField";
+import Badge from "../../../components/ui/Badge";
+import Button from "../../../components/ui/Button";
+import ButtonRow from "../../../components/ui/ButtonRow";
+import Card from "../../../components/ui/Card";
+import Screen from "../../../components/ui/Screen";
+import { DEFECT_TYPES, LABELS, LIMITS } from "../../../constants/catalog";
+import { useInspectionEditor } from "../../../hooks/useInspectionEditor";
+import { usePreferences } from "../../../hooks/usePreferences";
+import { useToast } from "../../../hooks/useToast";
+import { findDefectType, getDefectTypeChanges } from "../../../utils/findings";
+import MissingRecordScreen from "../MissingRecordScreen";
+import AttachedPhotos from "../photos/AttachedPhotos";
+import EditorGate from "../reports/EditorGate";
+import EditorNotices from "../reports/EditorNotices";
+
+const COMMON_DEFECT_TYPE_COUNT = 5;
+
+function getDefectTypeOptions(category) {
+  const defectTypes = DEFECT_TYPES.filter((defectType) => defectType.category === category);
+  return [
+    ...defectTypes.map(({ id, label }) => ({ value: id, label })),
+    { value: "other", label: "Other" },
+  ];
+}
+
+function FindingForm({ navigation, editor, index }) {
+  const { report: inspection, updateFinding, deleteFinding, insertFinding } = editor;
+  const { units } = usePreferences();
+  const showToast = useToast();
+  const finding = inspection.findings[index];
+  const roofSections = [
+    ...new Set(
+      inspection.findings
+        .filter((other) => other !== finding)
+        .map((other) => other.roofSection.trim()),
+    ),
+  ].filter(Boolean);
+  const changeFinding = (changes) => updateFinding(finding.id, changes);
+
+  function removeFinding() {
+    navigation.goBack();
+    deleteFinding(finding.id);
+    showToast({
+      message: "Finding deleted",
+      actionLabel: "Undo",
+      onAction: () => insertFinding(finding, index),
+    });
+  }
+
+  const footer = (
+    <ButtonRow>
+      <Button label="Done" onPress={navigation.goBack} />
+    </ButtonRow>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <EditorNotices editor={editor} />
+      {finding.source === "ai_accepted" && (
+        <Badge
+          tone="ai"
+          icon="sparkles"
+          label="From an AI suggestion"
+          style={{ alignSelf: "flex-start" }}
+        />
+      )}
+      <AttachedPhotos report={inspection} findingId={finding.id} />
+      <ChipField
+        label="What did you find?"
+        options={getDefectTypeOptions(finding.category)}
+        collapsedCount={COMMON_DEFECT_TYPE_COUNT}
+        value={finding.defectType}
+        onChange={(defectTypeId) => changeFinding(getDefectTypeChanges(finding, defectTypeId))}
+      />
+      <SeverityField
+        value={finding.severity}
+        defectType={findDefectType(finding.defectType)}
+        onChange={(severity) => changeFinding({ severity })}
+      />
+      <Field label="Note">
+        <Card layout="rows">
+          <TextField
+            isBare
+            multiline
+            label="Note"
+            placeholder="Where is it, and what did you see?"
+            value={finding.note}
+            maxLength={LIMITS.maxNoteLength}
+            onChangeText={(note) => changeFinding({ note })}
+          />
+        </Card>
+      </Field>
+      <FindingDetails
+        finding={finding}
+        roofSections={roofSections}
+        units={units}
+        onChange={changeFinding}
+      />
+      <Button
+        variant="plainDanger"
+        icon="trash-outline"
+        label="Delete finding"
+        onPress={removeFinding}
+      />
+    </Screen>
+  );
+}
+
+export default function FindingScreen({ navigation, route }) {
+  const { reportId, findingId } = route.params;
+  const editor = useInspectionEditor(reportId);
+  const { report: inspection, deleteFindingIfBlank } = editor;
+  const index = inspection?.findings.findIndex((finding) => finding.id === findingId);
+  const finding = inspection?.findings[index];
+
+  useEffect(
+    () => navigation.addListener("beforeRemove", () => deleteFindingIfBlank(findingId)),
+    [navigation, deleteFindingIfBlank, findingId],
+  );
+
+  return (
+    <EditorGate
+      editor={editor}
+      title={finding ? `Finding ${index + 1}` : "Finding"}
+      subtitle={LABELS.category[finding?.category]}
+    >
+      {finding ? (
+        <FindingForm navigation={navigation} editor={editor} index={index} />
+      ) : (
+        <MissingRecordScreen query={editor} recordName="finding" />
+      )}
+    </EditorGate>
+  );
+}

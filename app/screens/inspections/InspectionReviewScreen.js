@@ -1,0 +1,33 @@
+import ConditionCard from "../../../components/inspections/ConditionCard";
+import { useInspectionEditor } from "../../../hooks/useInspectionEditor";
+import { getInspectionIssues } from "../../../utils/inspectionReview";
+import { getReportPhotoIds } from "../../../utils/reportPhotos";
+import EditorGate from "../reports/EditorGate";
+import ReviewLayout from "../reports/ReviewLayout";
+import InspectionDetailsForm from "./InspectionDetailsForm";
+
+function InspectionReview({ navigation, editor }) {
+  const { report: inspection } = editor;
+  const issues = getInspectionIssues(inspection).map(({ findingId, ...issue }) => ({
+    ...issue,
+    onPress: findingId
+      ? () => navigation.navigate("Finding", { reportId: inspection.id, findingId })
+      : navigation.goBack,
+  }));
+
+  return (
+    <ReviewLayout editor={editor} issues={issues} submitLabel="Submit inspection">
+      <ConditionCard inspection={inspection} photoCount={getReportPhotoIds(inspection).length} />
+      <InspectionDetailsForm editor={editor} />
+    </ReviewLayout>
+  );
+}
+
+export default function InspectionReviewScreen({ navigation, route }) {
+  const editor = useInspectionEditor(route.params.reportId);
+  return (
+    <EditorGate editor={editor} title="Review">
+      <InspectionReview navigation={navigation} editor={editor} />
+    </EditorGate>
+  );
+}

@@ -1,0 +1,43 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+
+import Banner from "../../../components/ui/Banner";
+import OfflineBanner from "../../../components/ui/OfflineBanner";
+import { useSyncStatus } from "../../../hooks/useSyncStatus";
+import { useUnsyncedWork } from "../../../hooks/useUnsyncedWork";
+import { SPACING } from "../../../styles/theme";
+import { formatCount } from "../../../utils/formatQuantity";
+
+/** Says that the phone is offline, that sync is failing, or that work needs a decision. */
+export default function SyncNotice() {
+  const navigation = useNavigation();
+  const { isOnline, lastError, syncNow } = useSyncStatus();
+  const { data: unsyncedWork } = useUnsyncedWork();
+  const problemCount = unsyncedWork ? unsyncedWork.conflictCount + unsyncedWork.rejectedCount : 0;
+  if (isOnline && !lastError && problemCount === 0) return null;
+
+  return (
+    <View style={styles.notices}>
+      {!isOnline && <OfflineBanner />}
+      {isOnline && lastError && (
+        <Banner
+          icon="cloud-offline-outline"
+          title="Can't reach Parapet."
+          message="Your work is saved on this phone."
+          actionLabel="Retry"
+          onAction={() => syncNow()}
+        />
+      )}
+      {problemCount > 0 && (
+        <Banner
+          icon="git-compare-outline"
+          title={`${formatCount(problemCount, "change needs", "changes need")} your attention.`}
+          actionLabel="Show"
+          onAction={() => navigation.navigate("Uploads")}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ notices: { gap: SPACING.md, paddingBottom: SPACING.md } });

@@ -1,0 +1,22 @@
+import Banner from "../../../components/ui/Banner";
+import ConflictNotices from "../conflicts/ConflictNotices";
+
+/** A failed save, a conflict or a rejection of the report that `editor` holds. */
+export default function EditorNotices({ editor, style }) {
+  const { report, saveState, retrySave } = editor;
+  return (
+    <>
+      {saveState === "failed" && (
+        <Banner
+          tone="error"
+          title="Your last change isn't saved."
+          message="Free some space on this phone, then try again."
+          actionLabel="Try again"
+          onAction={retrySave}
+          style={style}
+        />
+      )}
+      <ConflictNotices projectId={report.projectId} reportId={report.id} style={style} />
+    </>
+  );
+}

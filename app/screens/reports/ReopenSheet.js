@@ -1,0 +1,42 @@
+import { useForm } from "react-hook-form";
+
+import ControlledTextField from "../../../components/form/ControlledTextField";
+import ConfirmSheet from "../../../components/ui/ConfirmSheet";
+import { LIMITS } from "../../../constants/catalog";
+import { useAsyncAction } from "../../../hooks/useAsyncAction";
+import { useReportActions } from "../../../hooks/useReportActions";
+import { getErrorMessage } from "../../../utils/errorMessages";
+
+const REASON_RULES = { validate: (text) => text.trim() !== "" || "Say what needs to change." };
+
+export default function ReopenSheet({ reportId, onClose }) {
+  const { reopenReport } = useReportActions();
+  const { control, handleSubmit, setError } = useForm({ defaultValues: { reason: "" } });
+
+  const reopen = useAsyncAction(
+    async ({ reason }) => {
+      await reopenReport(reportId, reason.trim());
+      onClose();
+    },
+    (error) => setError("reason", { message: getErrorMessage(error) }),
+  );
+
+  return (
+    <ConfirmSheet
+      title="Reopen this report?"
+      message="It goes back to its author as a draft. Links already sent keep showing this version until it is submitted again."
+      confirmLabel="Reopen"
+      isLoading={reopen.isRunning}
+      onConfirm={handleSubmit(reopen.run)}
+      onClose={onClose}
+    >
+      <ControlledTextField
+        control={control}
+        name="reason"
+        rules={REASON_RULES}
+        label="Reason"
+        maxLength={LIMITS.maxRecommendationLength}
+      />
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,129 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
+
+import Button from "../../../components/ui/Button";
+import ButtonRow from "../../../components/ui/ButtonRow";
+import Card from "../../../components/ui/Card";
+import EmptyState from "../../../components/ui/EmptyState";
+import ListRow from "../../../components/ui/ListRow";
+import Screen from "../../../components/ui/Screen";
+import SkeletonList from "../../../components/ui/SkeletonList";
+import { useAsyncAction } from "../../../hooks/useAsyncAction";
+import { useAuth } from "../../../hooks/useAuth";
+import { useIsOnline } from "../../../hooks/useIsOnline";
+import { useLinkedReport } from "../../../hooks/useLinkedReport";
+import { usePendingLink } from "../../../hooks/usePendingLink";
+import { useToast } from "../../../hooks/useToast";
+import { hasLinkTarget } from "../../../utils/reportLinks";
+import { appendReportRoutes } from "../../navigation/linkRoutes";
+import { useScreenHeader } from "../../navigation/useScreenHeader";
+
+const FAILURE_STATES = {
+  offline: {
+    icon: "cloud-offline-outline",
+    title: "This report isn't on your phone yet",
+    message: "It will open here as soon as you're back online.",
+  },
+  unreachable: {
+    icon: "cloud-offline-outline",
+    title: "Can't reach Parapet",
+    message: "We'll keep trying, and the report will open here by itself.",
+  },
+  not_found: {
+    icon: "hourglass-outline",
+    title: "This report isn't available",
+    message:
+      "It may not have been uploaded yet, so we'll keep trying. If it doesn't open, ask the sender to have you added to the project.",
+  },
+  malformed: {
+    icon: "unlink-outline",
+    tone: "warning",
+    title: "This link is damaged",
+    message:
+      "Part of it is missing. Ask the sender to share it again, or paste the whole link into the Projects search.",
+  },
+};
+
+function ProjectsButton({ variant }) {
+  const navigation = useNavigation();
+  return <Button variant={variant} label="Go to projects" onPress={() => navigation.popToTop()} />;
+}
+
+function AccountCard() {
+  const { user, signOut } = useAuth();
+  const switchAccount = useAsyncAction(() => signOut());
+  return (
+    <Card layout="rows">
+      <ListRow
+        icon="person-circle-outline"
+        title={`Signed in as ${user.name}`}
+        subtitle={user.email}
+      />
+      <ListRow
+        icon="swap-horizontal"
+        color="link"
+        title="Switch account"
+        subtitle="The link and your unsent work are kept."
+        onPress={switchAccount.run}
+      />
+    </Card>
+  );
+}
+
+function LinkProgress({ link }) {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const showToast = useToast();
+  const { report, error, isFetching, retry } = useLinkedReport(link);
+
+  useEffect(() => {
+    if (!report) return;
+    const hasTarget = hasLinkTarget(report, link);
+    if (!hasTarget)
+      showToast({
+        message: `That ${link.photoId ? "photo" : "finding"} isn't in this version of the report.`,
+      });
+    const target = hasTarget ? link : { reportId: link.reportId };
+    navigation.reset({
+      routes: appendReportRoutes(navigation.getState().routes, report.projectId, target),
+    });
+  }, [link, navigation, report, showToast]);
+
+  if (!error) {
+    return (
+      <Screen>
+        <SkeletonList />
+      </Screen>
+    );
+  }
+
+  const onlineFailure = error.code === "not_found" ? "not_found" : "unreachable";
+  const failure = isOnline ? onlineFailure : "offline";
+  const footer = (
+    <ButtonRow>
+      <Button icon="refresh" label="Try again" isLoading={isFetching} onPress={retry} />
+      <ProjectsButton variant="secondary" />
+    </ButtonRow>
+  );
+  return (
+    <Screen footer={footer}>
+      <EmptyState {...FAILURE_STATES[failure]} />
+      {failure === "not_found" && <AccountCard />}
+    </Screen>
+  );
+}
+
+/** Opens the pending link's report, or says why it cannot yet. Leaving the screen consumes the link. */
+export default function ReportLinkScreen({ navigation }) {
+  const { pendingLink, consumeLink } = usePendingLink();
+  useScreenHeader({ title: "Report" });
+  useEffect(() => navigation.addListener("beforeRemove", consumeLink), [navigation, consumeLink]);
+
+  if (!pendingLink) return <Screen />;
+  if (!pendingLink.error) return <LinkProgress key={pendingLink.reportId} link={pendingLink} />;
+  return (
+    <Screen footer={<ProjectsButton />}>
+      <EmptyState {...FAILURE_STATES.malformed} />
+    </Screen>
+  );
+}

@@ -1,0 +1,164 @@
+import { useNavigation } from "@react-navigation/native";
+import { useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+
+import PhotoPreviewRow, { PREVIEW_PHOTO_COUNT } from "../../../components/reports/PhotoPreviewRow";
+import ReportCard from "../../../components/reports/ReportCard";
+import Banner from "../../../components/ui/Banner";
+import CardList from "../../../components/ui/CardList";
+import EmptyState from "../../../components/ui/EmptyState";
+import FloatingButton, { FLOATING_BUTTON_CLEARANCE } from "../../../components/ui/FloatingButton";
+import Screen from "../../../components/ui/Screen";
+import SectionTitle from "../../../components/ui/SectionTitle";
+import SkeletonList from "../../../components/ui/SkeletonList";
+import { LABELS } from "../../../constants/catalog";
+import { EDITOR_ROUTE_NAMES } from "../../../constants/reports";
+import { useAsyncAction } from "../../../hooks/useAsyncAction";
+import { useAuthorName } from "../../../hooks/useAuthorName";
+import { usePhotos } from "../../../hooks/usePhotos";
+import { usePullToRefresh } from "../../../hooks/usePullToRefresh";
+import { useReports } from "../../../hooks/useReports";
+import { useSession } from "../../../hooks/useSession";
+import { useSyncStatus } from "../../../hooks/useSyncStatus";
+import { SPACING } from "../../../styles/theme";
+import { formatRelativeDateTime } from "../../../utils/formatDate";
+import { joinDetails } from "../../../utils/formatQuantity";
+import { getReportTitle } from "../../../utils/formatReport";
+import { getReportPhotoIds } from "../../../utils/reportPhotos";
+import { getReadOnlyReason } from "../../../utils/reportRecords";
+import ConflictNotices from "../conflicts/ConflictNotices";
+import QueryFallback from "../QueryFallback";
+
+function NoReports({ query, project, emptyState, canCreate }) {
+  const { isOnline, lastError } = useSyncStatus();
+  if (!query.data) return <QueryFallback query={query} />;
+  if (project.hasSynced) {
+    return (
+      <EmptyState
+        {...emptyState}
+        message={canCreate ? emptyState.message : "They appear here once they are submitted."}
+      />
+    );
+  }
+  if (isOnline && !lastError) return <SkeletonList />;
+  return (
+    <EmptyState
+      icon="cloud-offline-outline"
+      title="This project isn't on your phone yet"
+      message="Its reports will load as soon as you're connected."
+    />
+  );
+}
+
+/**
+ * A project tab that lists the reports of one type, drafts first. `createReport(reports)` resolves
+ * to the ID of the report to open, and `renderSummary(report, canEdit)` fills a card.
+ */
+export default function ReportListTab({
+  project,
+  reportType,
+  emptyState,
+  submittedTitle = "Submitted",
+  getCardTitle = getReportTitle,
+  renderSummary,
+  createReport,
+}) {
+  const navigation = useNavigation();
+  const { user } = useSession();
+  const query = useReports(reportType, project.id);
+  const getAuthorName = useAuthorName();
+  const refreshProps = usePullToRefresh();
+  const canCreate = user.role !== "viewer" && project.status !== "closed";
+
+  const reports = useMemo(() => {
+    const allReports = query.data ?? [];
+    return [
+      ...allReports.filter(({ state }) => state === "draft"),
+      ...allReports.filter(({ state }) => state !== "draft"),
+    ];
+  }, [query.data]);
+  const { data: photosById } = usePhotos(
+    reports.flatMap((report) => getReportPhotoIds(report).slice(0, PREVIEW_PHOTO_COUNT)),
+  );
+
+  function openReport(reportId) {
+    const report = reports.find(({ id }) => id === reportId);
+    const isReadOnly = report && getReadOnlyReason(report, user);
+    navigation.navigate(isReadOnly ? "Report" : EDITOR_ROUTE_NAMES[reportType], { reportId });
+  }
+
+  const create = useAsyncAction(async () => openReport(await createReport(reports)));
+
+  function renderItem({ item: report, index }) {
+    const isDraft = report.state === "draft";
+    const startsSection = index === 0 || (!isDraft && reports[index - 1].state === "draft");
+    const time = formatRelativeDateTime(
+      report.startedAt ?? report.submittedAt ?? report.createdAt,
+      project.timeZone,
+    );
+    const authorName = report.authorId === user.id ? "You" : getAuthorName(report.authorId);
+    return (
+      <View style={styles.item}>
+        {startsSection && <SectionTitle>{isDraft ? "In progress" : submittedTitle}</SectionTitle>}
+        <ReportCard
+          report={report}
+          title={getCardTitle(report)}
+          subtitle={joinDetails(time, authorName)}
+          onPress={() => openReport(report.id)}
+        >
+          {!isDraft && (
+            <PhotoPreviewRow photoIds={getReportPhotoIds(report)} photosById={photosById} />
+          )}
+          {renderSummary(report, !getReadOnlyReason(report, user))}
+        </ReportCard>
+      </View>
+    );
+  }
+
+  const header = (
+    <>
+      {project.status === "closed" && (
+        <Banner
+          tone="neutral"
+          icon="archive-outline"
+          title="This project is closed."
+          message="You can read it, but not add to it."
+          style={styles.notice}
+        />
+      )}
+      <ConflictNotices projectId={project.id} reportType={reportType} style={styles.notice} />
+    </>
+  );
+
+  return (
+    <Screen isScrollable={false}>
+      <CardList
+        data={reports}
+        renderItem={renderItem}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <NoReports
+            query={query}
+            project={project}
+            emptyState={emptyState}
+            canCreate={canCreate}
+          />
+        }
+        paddingTop={SPACING.md}
+        paddingBottom={FLOATING_BUTTON_CLEARANCE}
+        {...refreshProps}
+      />
+      {canCreate && query.data && (
+        <FloatingButton
+          label={`New ${LABELS.reportType[reportType].toLowerCase()}`}
+          onPress={create.run}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { gap: SPACING.md },
+  notice: { marginBottom: SPACING.md },
+});

@@ -1,0 +1,50 @@
+import { useState } from "react";
+
+import MenuSheet from "../../../components/ui/MenuSheet";
+import { useSession } from "../../../hooks/useSession";
+import { getReportTitle } from "../../../utils/formatReport";
+import ReopenSheet from "./ReopenSheet";
+
+export default function ReportMenu({ report, hasPhotos, sharing, isOpen, onClose }) {
+  const { user } = useSession();
+  const [isReopening, setIsReopening] = useState(false);
+  const isTakeoff = report.reportType === "takeoff";
+  const canReopen = user.role === "admin" && report.state !== "draft" && report.isOnServer;
+
+  const items = [
+    { label: "Copy link", icon: "copy-outline", onPress: sharing.copyLink },
+    isTakeoff && {
+      label: "Excel workbook",
+      icon: "grid-outline",
+      onPress: () => sharing.shareDocument("xlsx"),
+    },
+    isTakeoff && {
+      label: "CSV file",
+      icon: "document-outline",
+      onPress: () => sharing.shareDocument("csv"),
+    },
+    hasPhotos && {
+      label: "Photos for the insurer",
+      description: "A ZIP of the photos with their positions and times",
+      icon: "archive-outline",
+      onPress: () => sharing.shareDocument("zip"),
+    },
+    canReopen && {
+      label: "Reopen for changes",
+      icon: "lock-open-outline",
+      onPress: () => setIsReopening(true),
+    },
+  ];
+
+  return (
+    <>
+      <MenuSheet
+        isVisible={isOpen}
+        title={getReportTitle(report)}
+        items={items}
+        onClose={onClose}
+      />
+      {isReopening && <ReopenSheet reportId={report.id} onClose={() => setIsReopening(false)} />}
+    </>
+  );
+}

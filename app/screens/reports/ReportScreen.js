@@ -1,0 +1,149 @@
+import { useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import ReportCover from "../../../components/reports/ReportCover";
+import ReportNotices from "../../../components/reports/ReportNotices";
+import Button from "../../../components/ui/Button";
+import ButtonRow from "../../../components/ui/ButtonRow";
+import IconButton from "../../../components/ui/IconButton";
+import Screen from "../../../components/ui/Screen";
+import { EDITOR_ROUTE_NAMES } from "../../../constants/reports";
+import { useAuthorName } from "../../../hooks/useAuthorName";
+import { useComments } from "../../../hooks/useComments";
+import { useOpenProject } from "../../../hooks/useOpenProject";
+import { usePhotos } from "../../../hooks/usePhotos";
+import { useProject } from "../../../hooks/useProject";
+import { useReport } from "../../../hooks/useReport";
+import { useReportSharing } from "../../../hooks/useReportSharing";
+import { useSession } from "../../../hooks/useSession";
+import { SPACING } from "../../../styles/theme";
+import { formatCount, joinDetails } from "../../../utils/formatQuantity";
+import { formatReportDate, getReportTitle } from "../../../utils/formatReport";
+import { getReportPhotoIds } from "../../../utils/reportPhotos";
+import { getReadOnlyReason } from "../../../utils/reportRecords";
+import { useScreenHeader } from "../../navigation/useScreenHeader";
+import ConflictNotices from "../conflicts/ConflictNotices";
+import MissingRecordScreen from "../MissingRecordScreen";
+import ReportMenu from "./ReportMenu";
+import { REPORT_VIEWS } from "./reportViews";
+
+function ReportContent({ navigation, report, project, findingId, isMenuOpen, onCloseMenu }) {
+  const { user } = useSession();
+  const getAuthorName = useAuthorName();
+  const { data: comments = [] } = useComments(report.id);
+  const sharing = useReportSharing(report, project);
+  const photoIds = useMemo(() => getReportPhotoIds(report), [report]);
+  const photosQuery = usePhotos(photoIds);
+  const { data: photosById } = photosQuery;
+  if (!photosById) return <MissingRecordScreen query={photosQuery} recordName="report" />;
+
+  const { Body } = REPORT_VIEWS[report.reportType];
+  const openEditor = () =>
+    navigation.replace(EDITOR_ROUTE_NAMES[report.reportType], { reportId: report.id });
+  const openPhoto = (photo) =>
+    navigation.navigate("PhotoViewer", {
+      projectId: project.id,
+      reportId: report.id,
+      photoId: photo.id,
+    });
+
+  const header = (
+    <>
+      <View style={styles.cover}>
+        <ReportCover
+          title={project.name}
+          subtitle={joinDetails(
+            getReportTitle(report),
+            formatReportDate(report, project.timeZone),
+            getAuthorName(report.authorId),
+          )}
+          photo={photosById.get(photoIds[0])}
+        />
+      </View>
+      <ConflictNotices projectId={project.id} reportId={report.id} />
+      <ReportNotices
+        report={report}
+        photoCount={photoIds.length}
+        pendingPhotoCount={photoIds.filter((photoId) => !photosById.get(photoId)?.remoteKey).length}
+        onEdit={getReadOnlyReason(report, user) ? undefined : openEditor}
+      />
+    </>
+  );
+
+  const footer = (
+    <ButtonRow>
+      <Button icon="link-outline" label="Share link" onPress={() => sharing.shareLink()} />
+      <Button
+        variant="secondary"
+        icon="document-text-outline"
+        label="PDF"
+        isLoading={sharing.isDownloading}
+        onPress={() => sharing.shareDocument("pdf")}
+      />
+      <Button
+        variant="secondary"
+        icon="chatbubble-outline"
+        label={String(comments.length)}
+        aria-label={formatCount(comments.length, "comment")}
+        onPress={() => navigation.navigate("Comments", { reportId: report.id })}
+      />
+    </ButtonRow>
+  );
+
+  return (
+    <Screen isScrollable={false} footer={footer}>
+      <Body
+        report={report}
+        project={project}
+        photosById={photosById}
+        findingId={findingId}
+        header={header}
+        onPressPhoto={openPhoto}
+        onShareLink={sharing.shareLink}
+      />
+      <ReportMenu
+        report={report}
+        hasPhotos={photoIds.length > 0}
+        sharing={sharing}
+        isOpen={isMenuOpen}
+        onClose={onCloseMenu}
+      />
+    </Screen>
+  );
+}
+
+export default function ReportScreen({ navigation, route }) {
+  const reportQuery = useReport(route.params.reportId);
+  const report = reportQuery.data?.deletedAt ? null : reportQuery.data;
+  const projectQuery = useProject(report?.projectId);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  useOpenProject(report?.projectId);
+
+  useScreenHeader({
+    title: report ? REPORT_VIEWS[report.reportType].title : "Report",
+    right: report && (
+      <IconButton
+        icon="ellipsis-horizontal"
+        label="More actions"
+        onPress={() => setIsMenuOpen(true)}
+      />
+    ),
+  });
+
+  if (!report || !projectQuery.data)
+    return <MissingRecordScreen query={report ? projectQuery : reportQuery} recordName="report" />;
+  return (
+    <ReportContent
+      navigation={navigation}
+      report={report}
+      project={projectQuery.data}
+      findingId={route.params.findingId}
+      isMenuOpen={isMenuOpen}
+      onCloseMenu={() => setIsMenuOpen(false)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { marginHorizontal: -SPACING.lg, marginTop: -SPACING.lg },
+});

@@ -1,0 +1,53 @@
+import { useNavigation } from "@react-navigation/native";
+
+import ReviewIssues from "../../../components/reports/ReviewIssues";
+import AppText from "../../../components/ui/AppText";
+import Button from "../../../components/ui/Button";
+import Screen from "../../../components/ui/Screen";
+import { useAsyncAction } from "../../../hooks/useAsyncAction";
+import { useReportActions } from "../../../hooks/useReportActions";
+import { useServices } from "../../../hooks/useServices";
+import { formatCount } from "../../../utils/formatQuantity";
+import { replaceEditorRoutes } from "../../navigation/editorRoutes";
+import EditorNotices from "./EditorNotices";
+
+/** The last step of every editor. A blocking entry of `issues` (see ReviewIssues) disables submitting. */
+export default function ReviewLayout({ editor, issues, submitLabel, children }) {
+  const navigation = useNavigation();
+  const { haptics } = useServices();
+  const { submitReport } = useReportActions();
+  const blockingIssues = issues.filter((issue) => issue.isBlocking);
+  const isBlocked = blockingIssues.length > 0;
+
+  const submit = useAsyncAction(async () => {
+    await submitReport(editor.report.id);
+    haptics.playSuccess();
+    replaceEditorRoutes(navigation, editor.report.id);
+  });
+
+  const footer = (
+    <>
+      <AppText variant="small" color={isBlocked ? "error" : "textSecondary"} isCentered>
+        {isBlocked
+          ? `Finish ${formatCount(blockingIssues.length, "item")} first.`
+          : "After this, only an admin can reopen it."}
+      </AppText>
+      <Button
+        icon="checkmark"
+        label={submitLabel}
+        isDisabled={isBlocked}
+        isLoading={submit.isRunning}
+        onPress={submit.run}
+      />
+    </>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <EditorNotices editor={editor} />
+      <ReviewIssues title="To finish" issues={blockingIssues} />
+      <ReviewIssues title="Worth a look" issues={issues.filter((issue) => !issue.isBlocking)} />
+      {children}
+    </Screen>
+  );
+}

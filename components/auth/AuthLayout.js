@@ -1,0 +1,61 @@
+import { StatusBar } from "expo-status-bar";
+import { View } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { createStyles, SIZES, SPACING } from "../../styles/theme";
+import AppText from "../ui/AppText";
+import Logo from "../ui/Logo";
+
+// Keeps the two buttons below the focused field above the keyboard.
+const KEYBOARD_OFFSET = 2 * (SIZES.button + SPACING.lg);
+
+export default function AuthLayout({ title, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <StatusBar style="light" />
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_OFFSET}
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrollView}
+        contentContainerStyle={styles.scrollContent}
+      >
+        <View style={styles.header}>
+          <View style={[styles.column, styles.brand]}>
+            <Logo />
+            <AppText role="heading" variant="display" color="onNavy" style={styles.name}>
+              Parapet
+            </AppText>
+            <AppText color="onNavySecondary">
+              Inspections, daily reports and takeoffs for commercial roofs.
+            </AppText>
+          </View>
+        </View>
+        <View style={[styles.column, styles.form, { paddingBottom: insets.bottom + SPACING.lg }]}>
+          <AppText role="heading" variant="title">
+            {title}
+          </AppText>
+          {children}
+          <AppText variant="small" color="textSecondary" isCentered style={styles.footnote}>
+            Your organisation creates your account.
+          </AppText>
+        </View>
+      </KeyboardAwareScrollView>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.navy },
+  scrollView: { backgroundColor: colors.background },
+  scrollContent: { flexGrow: 1 },
+  header: { backgroundColor: colors.navy },
+  column: { width: "100%", maxWidth: 480, alignSelf: "center", padding: SPACING.xl },
+  brand: { gap: SPACING.sm, paddingTop: 48, paddingBottom: 40 },
+  name: { marginTop: SPACING.md },
+  form: { flexGrow: 1, gap: SPACING.card },
+  footnote: { marginTop: "auto", paddingTop: SPACING.lg },
+}));

@@ -1,0 +1,87 @@
+import { StyleSheet, View } from "react-native";
+
+import { LABELS } from "../../constants/catalog";
+import { LAYOUT, SPACING, useColors } from "../../styles/theme";
+import { getFindingTitle } from "../../utils/findings";
+import { formatQuantity, joinDetails } from "../../utils/formatQuantity";
+import AppText from "../ui/AppText";
+import Badge from "../ui/Badge";
+import Card from "../ui/Card";
+import FindingNumber from "../ui/FindingNumber";
+import Icon from "../ui/Icon";
+import IconButton from "../ui/IconButton";
+import ListRow from "../ui/ListRow";
+import SeverityBadge from "../ui/SeverityBadge";
+
+/** A finding in the report view. `photos` and `voiceNotes` are elements. */
+export default function FindingReportCard({
+  finding,
+  number,
+  isHighlighted,
+  photos,
+  voiceNotes,
+  onShare,
+}) {
+  const colors = useColors();
+  const isFromAi = finding.source === "ai_accepted";
+  const hasText = Boolean(isFromAi || finding.note || finding.recommendation);
+  return (
+    <Card
+      layout="flush"
+      role="group"
+      aria-label={`Finding ${number}${isHighlighted ? ", opened from the link" : ""}`}
+      style={isHighlighted && { borderWidth: 2, borderColor: colors.primary }}
+    >
+      <ListRow
+        leading={<FindingNumber number={number} severity={finding.severity} />}
+        title={getFindingTitle(finding)}
+        subtitle={joinDetails(
+          LABELS.category[finding.category],
+          finding.roofSection,
+          finding.qty && formatQuantity(finding.qty, finding.unit),
+        )}
+        trailing={<SeverityBadge severity={finding.severity} />}
+        action={
+          <IconButton
+            icon="link-outline"
+            size={20}
+            label={`Share finding ${number}`}
+            onPress={onShare}
+          />
+        }
+      />
+      {photos}
+      {hasText && (
+        <View style={styles.texts}>
+          {isFromAi && (
+            <Badge
+              tone="ai"
+              icon="sparkles"
+              label="AI suggestion, accepted by the inspector"
+              style={styles.aiBadge}
+            />
+          )}
+          {finding.note ? (
+            <AppText selectable variant="small">
+              {finding.note}
+            </AppText>
+          ) : null}
+          {finding.recommendation ? (
+            <View style={LAYOUT.row}>
+              <Icon name="construct-outline" size={17} color="textSecondary" />
+              <AppText variant="small" weight="semibold" style={LAYOUT.shrink}>
+                {finding.recommendation}
+              </AppText>
+            </View>
+          ) : null}
+        </View>
+      )}
+      {voiceNotes}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  texts: { gap: SPACING.sm, padding: SPACING.card },
+  aiBadge: { alignSelf: "flex-start" },
+});

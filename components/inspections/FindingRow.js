@@ -1,0 +1,44 @@
+import { memo } from "react";
+
+import { LABELS } from "../../constants/catalog";
+import { SEVERITY_TONES } from "../../constants/severity";
+import { getFindingTitle } from "../../utils/findings";
+import { formatCount, formatQuantity, joinDetails } from "../../utils/formatQuantity";
+import PhotoThumbnail from "../photos/PhotoThumbnail";
+import AppText from "../ui/AppText";
+import FindingNumber from "../ui/FindingNumber";
+import ListRow from "../ui/ListRow";
+import ChecklistCell from "./ChecklistCell";
+
+function FindingRow({ finding, number, photo, isLast, onPress }) {
+  const details = joinDetails(
+    finding.qty && formatQuantity(finding.qty, finding.unit),
+    finding.photoIds.length > 0 ? formatCount(finding.photoIds.length, "photo") : "no photos",
+    finding.voiceNoteIds.length > 0 && "voice note",
+    finding.source === "ai_accepted" && "from AI",
+  );
+  const subtitle = (
+    <>
+      <AppText variant="small" weight="semibold" color={SEVERITY_TONES[finding.severity] ?? "link"}>
+        {LABELS.severity[finding.severity] ?? "No severity"}
+      </AppText>
+      {` · ${details}`}
+    </>
+  );
+
+  return (
+    <ChecklistCell isLast={isLast}>
+      <ListRow
+        leading={<FindingNumber number={number} severity={finding.severity} />}
+        title={getFindingTitle(finding)}
+        subtitle={subtitle}
+        trailing={
+          finding.photoIds.length > 0 ? <PhotoThumbnail photo={photo} size={48} /> : undefined
+        }
+        onPress={() => onPress(finding.id)}
+      />
+    </ChecklistCell>
+  );
+}
+
+export default memo(FindingRow);

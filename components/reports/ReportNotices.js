@@ -1,0 +1,50 @@
+import { formatCount } from "../../utils/formatQuantity";
+import Banner from "../ui/Banner";
+
+/** Says what is not final about a report. `onEdit` is given when the user may edit it. */
+export default function ReportNotices({ report, photoCount, pendingPhotoCount, onEdit }) {
+  const isDraft = report.state === "draft";
+  const isAwaitingUpload = !isDraft && !report.isOnServer;
+  return (
+    <>
+      {report.isBeingRevised && !isAwaitingUpload && (
+        <Banner
+          icon="create-outline"
+          title="Being revised."
+          message={
+            isDraft
+              ? "Viewers and the PDF keep the last submitted version."
+              : "This is the last submitted version."
+          }
+          actionLabel="Edit"
+          onAction={onEdit}
+        />
+      )}
+      {isDraft && !report.isBeingRevised && (
+        <Banner
+          tone="link"
+          icon="create-outline"
+          title="Draft."
+          message="This hasn't been submitted yet."
+          actionLabel="Edit"
+          onAction={onEdit}
+        />
+      )}
+      {isAwaitingUpload && !report.rejection && (
+        <Banner
+          tone="link"
+          icon="phone-portrait-outline"
+          title="Saved on this phone."
+          message="It uploads by itself when you have signal. Its link works from then on."
+        />
+      )}
+      {pendingPhotoCount > 0 && (
+        <Banner
+          tone="link"
+          icon="cloud-upload-outline"
+          message={`${pendingPhotoCount} of ${formatCount(photoCount, "photo")} still uploading`}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { useMemo } from "react";
+
+import { createFinding, isBlankFinding } from "../utils/findings";
+import { useReportEditor } from "./useReportEditor";
+import { useServices } from "./useServices";
+
+function createInspectionActions(updateReport, createId) {
+  function setNoIssues(category, hasNoIssues) {
+    updateReport((inspection) => {
+      const otherCategories = inspection.noIssueCategories.filter((other) => other !== category);
+      inspection.noIssueCategories = hasNoIssues ? [...otherCategories, category] : otherCategories;
+    });
+  }
+
+  function removeFirstMatch(shouldRemove) {
+    updateReport(({ findings }) => {
+      const index = findings.findIndex(shouldRemove);
+      if (index >= 0) findings.splice(index, 1);
+    });
+  }
+
+  function insertFinding(finding, index = Infinity) {
+    updateReport(({ findings }) => {
+      findings.splice(index, 0, finding);
+    });
+  }
+
+  return {
+    setNoIssues,
+    insertFinding,
+    addFinding(category) {
+      const finding = createFinding({ id: createId(), category });
+      insertFinding(finding);
+      setNoIssues(category, false);
+      return finding.id;
+    },
+    updateFinding(findingId, changes) {
+      updateReport(({ findings }) => {
+        const finding = findings.find(({ id }) => id === findingId);
+        if (finding) Object.assign(finding, changes);
+      });
+    },
+    deleteFinding: (findingId) => removeFirstMatch(({ id }) => id === findingId),
+    deleteFindingIfBlank: (findingId) =>
+      removeFirstMatch((finding) => finding.id === findingId && isBlankFinding(finding)),
+    updateFields(changes) {
+      updateReport((inspection) => {
+        Object.assign(inspection, changes);
+      });
+    },
+  };
+}
+
+/** useReportEditor with the edits of an inspection, whose identities are stable. */
+export function useInspectionEditor(reportId) {
+  const editor = useReportEditor(reportId);
+  const { createId } = useServices();
+  const { updateReport } = editor;
+  const actions = useMemo(
+    () => createInspectionActions(updateReport, createId),
+    [updateReport, createId],
+  );
+  return { ...editor, ...actions };
+}

@@ -1,0 +1,39 @@
+import { useEffect, useState } from "react";
+
+import { hasRouteRecords } from "../database/routeRecords";
+import { useServices } from "./useServices";
+import { useSession } from "./useSession";
+
+const DEFAULT_ROUTES = [{ name: "Projects" }];
+
+function serializeRoute({ name, params, state }) {
+  const tabName = state?.routes[state.index ?? 0].name;
+  return { name, params: tabName ? { ...params, screen: tabName } : params };
+}
+
+/** Stores the user's navigation stack. `lastRoutes` is the stack to reopen, or null while it loads. */
+export function useLastRoutes(restorableRouteNames) {
+  const { keyValueStore } = useServices();
+  const { database, user } = useSession();
+  const [lastRoutes, setLastRoutes] = useState(null);
+  const storageKey = `lastRoutes:${user.id}`;
+
+  useEffect(() => {
+    async function loadRoutes() {
+      const storedRoutes = JSON.parse(await keyValueStore.getItem(storageKey)) ?? DEFAULT_ROUTES;
+      const routes = storedRoutes.filter((route) => restorableRouteNames.includes(route.name));
+      const checks = await Promise.all(
+        routes.map((route) => hasRouteRecords(database, route.params)),
+      );
+      return checks.every(Boolean) ? routes : DEFAULT_ROUTES;
+    }
+    // An unreadable stack must not keep the app from opening.
+    loadRoutes().then(setLastRoutes, () => setLastRoutes(DEFAULT_ROUTES));
+  }, [database, keyValueStore, restorableRouteNames, storageKey]);
+
+  function saveNavigationState(state) {
+    keyValueStore.setItem(storageKey, JSON.stringify(state.routes.map(serializeRoute)));
+  }
+
+  return { lastRoutes, saveNavigationState };
+}
