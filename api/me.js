@@ -8,3 +8,7 @@ export async function fetchProfile(apiClient, signal) {
 export async function deleteOwnAccount(apiClient, email) {
   await apiClient.delete("/me", { data: { email } });
 }
+
+export async function updatePassword(apiClient, password) {
+  await apiClient.put("/me/password", { password });
+}

@@ -12,3 +12,9 @@ blueprint = Blueprint("devices", __name__)
 def register_device(user: User, body: JsonObject) -> None:
     """Register the phone's push token until this session ends."""
     devices.register_device(get_current_auth_token(), body["platform"], body["token"])
+
+
+@api_route(blueprint, "DELETE", "/devices")
+def unregister_device(user: User) -> None:
+    """Remove this session's push token, so that notifications are sent by e-mail."""
+    devices.unregister_device(get_current_auth_token())

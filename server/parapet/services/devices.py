@@ -11,7 +11,7 @@ from parapet.models import AuthToken, Device, User, db
 
 
 def register_device(auth_token: AuthToken, platform: str, token: str) -> None:
-    """Assign token to the session, replacing the token's last owner and the session's last token."""
+    """Make token the session's only token, taking it from any other session."""
     db.session.execute(
         delete(Device).where(Device.auth_token_id == auth_token.id, Device.token != token)
     )
@@ -26,6 +26,11 @@ def register_device(auth_token: AuthToken, platform: str, token: str) -> None:
         .values(token=token, **values)
         .on_conflict_do_update(index_elements=[Device.token], set_=values)
     )
+    db.session.commit()
+
+
+def unregister_device(auth_token: AuthToken) -> None:
+    db.session.execute(delete(Device).filter_by(auth_token_id=auth_token.id))
     db.session.commit()
 
 

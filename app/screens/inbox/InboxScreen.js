@@ -1,0 +1,92 @@
+import { FlashList } from "@shopify/flash-list";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import NotificationCard from "../../../components/inbox/NotificationCard";
+import EmptyState from "../../../components/ui/EmptyState";
+import IconButton from "../../../components/ui/IconButton";
+import OfflineBanner from "../../../components/ui/OfflineBanner";
+import Screen from "../../../components/ui/Screen";
+import { useAsyncAction } from "../../../hooks/useAsyncAction";
+import { useInbox } from "../../../hooks/useInbox";
+import { useIsOnline } from "../../../hooks/useIsOnline";
+import { usePendingLink } from "../../../hooks/usePendingLink";
+import { usePullToRefresh } from "../../../hooks/usePullToRefresh";
+import { SPACING } from "../../../styles/theme";
+import { useScreenHeader } from "../../navigation/useScreenHeader";
+import QueryFallback from "../QueryFallback";
+import PushPermissionBanner from "./PushPermissionBanner";
+
+function InboxBanners() {
+  const isOnline = useIsOnline();
+  if (isOnline) return <PushPermissionBanner style={styles.banner} />;
+  return (
+    <View style={styles.banner}>
+      <OfflineBanner message="New updates will show when you're back online." />
+    </View>
+  );
+}
+
+export default function InboxScreen() {
+  const inbox = useInbox();
+  const { openLink } = usePendingLink();
+  const { refreshing, onRefresh } = usePullToRefresh();
+  const insets = useSafeAreaInsets();
+  const markRead = useAsyncAction(inbox.markRead);
+  const notifications = inbox.data ?? [];
+  const unreadIds = notifications.filter(({ isRead }) => !isRead).map(({ id }) => id);
+  const hasUnread = unreadIds.length > 0;
+
+  useScreenHeader({
+    title: "Notifications",
+    subtitle: hasUnread ? `${unreadIds.length} unread` : null,
+    right: hasUnread && (
+      <IconButton
+        icon="checkmark-done"
+        label="Mark all as read"
+        onPress={() => markRead.run(unreadIds)}
+      />
+    ),
+  });
+
+  function openNotification({ id, url }) {
+    markRead.run([id]);
+    openLink(url);
+  }
+
+  if (notifications.length === 0) {
+    return (
+      <Screen isRefreshing={refreshing} onRefresh={onRefresh}>
+        <InboxBanners />
+        {inbox.data ? (
+          <EmptyState
+            icon="notifications-outline"
+            title="No notifications yet"
+            message="New reports and comments from your projects will show here."
+          />
+        ) : (
+          <QueryFallback query={inbox} />
+        )}
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen isScrollable={false}>
+      <FlashList
+        data={notifications}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <NotificationCard notification={item} onPress={() => openNotification(item)} />
+        )}
+        ListHeaderComponent={InboxBanners}
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshing={refreshing}
+        onRefresh={onRefresh}
+        contentContainerStyle={{ padding: SPACING.lg, paddingBottom: insets.bottom }}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ banner: { marginBottom: SPACING.md } });

@@ -1,0 +1,69 @@
+import { useState } from "react";
+
+import TextField from "../../../components/form/TextField";
+import ScreenshotField from "../../../components/problems/ScreenshotField";
+import AppText from "../../../components/ui/AppText";
+import Button from "../../../components/ui/Button";
+import OfflineBanner from "../../../components/ui/OfflineBanner";
+import Screen from "../../../components/ui/Screen";
+import { LIMITS } from "../../../constants/catalog";
+import { useAsyncAction } from "../../../hooks/useAsyncAction";
+import { useIsOnline } from "../../../hooks/useIsOnline";
+import { useProblemDraft } from "../../../hooks/useProblemDraft";
+import { useToast } from "../../../hooks/useToast";
+import { useScreenHeader } from "../../navigation/useScreenHeader";
+
+export default function ReportProblemScreen({ navigation }) {
+  const { draft, appVersion, device, updateDraft, startScreenSelection, sendDraft } =
+    useProblemDraft();
+  const isOnline = useIsOnline();
+  const showToast = useToast();
+  const [textError, setTextError] = useState(null);
+  useScreenHeader({ title: "Report a problem" });
+
+  function changeText(text) {
+    setTextError(null);
+    updateDraft({ text });
+  }
+
+  const sendReport = useAsyncAction(async () => {
+    if (!draft.text.trim()) {
+      setTextError("Describe what went wrong.");
+      return;
+    }
+    await sendDraft();
+    showToast({
+      message: isOnline
+        ? "Thanks. It's on its way to your admin."
+        : "Saved. It will be sent when you're back online.",
+    });
+    navigation.goBack();
+  });
+
+  return (
+    <Screen
+      footer={
+        <Button label="Send report" isLoading={sendReport.isRunning} onPress={sendReport.run} />
+      }
+    >
+      {!isOnline && <OfflineBanner message="Your report will be sent when you're back online." />}
+      <TextField
+        label="What went wrong?"
+        placeholder="What were you doing, and what did you expect?"
+        multiline
+        maxLength={LIMITS.maxNoteLength}
+        value={draft.text}
+        error={textError}
+        onChangeText={changeText}
+      />
+      <ScreenshotField
+        uri={draft.screenshotUri}
+        onSelectScreen={startScreenSelection}
+        onRemove={() => updateDraft({ screenshotUri: null })}
+      />
+      <AppText variant="small" color="textSecondary">
+        {`It goes to your organisation's admins, with your phone's details: ${device.model}, ${device.os} ${device.osVersion}, Parapet ${appVersion}.`}
+      </AppText>
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import SwitchRow from "../../../components/form/SwitchRow";
+import OptionRow from "../../../components/settings/OptionRow";
+import Card from "../../../components/ui/Card";
+import ListRow from "../../../components/ui/ListRow";
+import { useBiometricKind } from "../../../hooks/useBiometricKind";
+import { usePreferences } from "../../../hooks/usePreferences";
+import { useServices } from "../../../hooks/useServices";
+import { useSaveSetting } from "./useSaveSetting";
+
+const UNIT_OPTIONS = [
+  { value: "imperial", label: "Feet, °F", description: "Square feet, feet and miles per hour" },
+  {
+    value: "metric",
+    label: "Metres, °C",
+    description: "Square metres, metres and kilometres per hour",
+  },
+];
+const PHOTO_QUALITY_OPTIONS = [
+  {
+    value: "standard",
+    label: "Standard",
+    description: "5 megapixels. Sharp in reports, and quick on a weak signal.",
+  },
+  {
+    value: "full",
+    label: "Full resolution",
+    description: "Up to 50 megapixels. Uses more storage and mobile data.",
+  },
+];
+
+export default function PhoneSettings({ isViewer, onReportProblem }) {
+  const { biometrics } = useServices();
+  const { units, photoQuality, isBiometricEnabled, setPreference } = usePreferences();
+  const biometricKind = useBiometricKind();
+  const savePreference = useSaveSetting(setPreference);
+
+  const saveBiometricPreference = useSaveSetting(async (name, isEnabled) => {
+    if (isEnabled && (await biometrics.authenticate()) !== "success") return;
+    await setPreference(name, isEnabled);
+    await setPreference("hasSeenBiometricOffer", true);
+  });
+
+  return (
+    <Card layout="rows">
+      <SwitchRow
+        title={`Unlock with ${biometricKind?.name ?? "face or fingerprint"}`}
+        subtitle={biometricKind ? null : "Set it up in your phone's settings first"}
+        value={isBiometricEnabled}
+        isDisabled={!biometricKind && !isBiometricEnabled}
+        onChange={(isEnabled) => saveBiometricPreference("isBiometricEnabled", isEnabled)}
+      />
+      <OptionRow
+        title="Units"
+        options={UNIT_OPTIONS}
+        value={units}
+        onChange={(value) => savePreference("units", value)}
+      />
+      {!isViewer && (
+        <OptionRow
+          title="Photo quality"
+          options={PHOTO_QUALITY_OPTIONS}
+          value={photoQuality}
+          onChange={(value) => savePreference("photoQuality", value)}
+        />
+      )}
+      <ListRow aria-label="Report a problem" title="Report a problem" onPress={onReportProblem} />
+    </Card>
+  );
+}

@@ -1,0 +1,69 @@
+import { useState } from "react";
+
+import ProfileCard from "../../../components/settings/ProfileCard";
+import AppText from "../../../components/ui/AppText";
+import Card from "../../../components/ui/Card";
+import ListRow from "../../../components/ui/ListRow";
+import Screen from "../../../components/ui/Screen";
+import SectionTitle from "../../../components/ui/SectionTitle";
+import { useServices } from "../../../hooks/useServices";
+import { useSession } from "../../../hooks/useSession";
+import { useScreenHeader } from "../../navigation/useScreenHeader";
+import UploadSummaryCard from "../uploads/UploadSummaryCard";
+import NotificationSettings from "./NotificationSettings";
+import PhoneSettings from "./PhoneSettings";
+import SignOutSheet from "./SignOutSheet";
+
+export default function SettingsScreen({ navigation }) {
+  const { system } = useServices();
+  const { user, org } = useSession();
+  const [isSignOutOpen, setIsSignOutOpen] = useState(false);
+  const { appVersion, buildNumber } = system.getDeviceInfo();
+  const isViewer = user.role === "viewer";
+  const passwordTitle = user.hasPassword ? "Change password" : "Set a password";
+  useScreenHeader({ title: "Settings" });
+
+  return (
+    <Screen>
+      <ProfileCard user={user} org={org} />
+      <UploadSummaryCard />
+
+      <SectionTitle>Notify me when</SectionTitle>
+      <NotificationSettings isViewer={isViewer} />
+
+      <SectionTitle>This phone</SectionTitle>
+      <PhoneSettings
+        isViewer={isViewer}
+        onReportProblem={() => navigation.navigate("ReportProblem")}
+      />
+
+      <SectionTitle>Account</SectionTitle>
+      <Card layout="rows">
+        <ListRow
+          aria-label={passwordTitle}
+          title={passwordTitle}
+          onPress={() => navigation.navigate("Password")}
+        />
+        <ListRow
+          aria-label="Sign out"
+          title="Sign out"
+          color="link"
+          trailing={null}
+          onPress={() => setIsSignOutOpen(true)}
+        />
+        <ListRow
+          aria-label="Delete account"
+          title="Delete account"
+          color="error"
+          trailing={null}
+          onPress={() => navigation.navigate("DeleteAccount")}
+        />
+      </Card>
+
+      <AppText variant="small" color="textSecondary" isCentered>
+        {`Signed in as ${user.email}\nParapet ${appVersion} (${buildNumber})`}
+      </AppText>
+      <SignOutSheet isVisible={isSignOutOpen} onClose={() => setIsSignOutOpen(false)} />
+    </Screen>
+  );
+}
