@@ -1,13 +1,48 @@
 """Demo data for development: one contractor with its projects and reports, and a second one."""
 
+from datetime import timedelta
+
+import time_machine
 from sqlalchemy import select
 
-from dev.server.seed.accounts import seed_accounts
-from parapet.models import Org, db
+from dev.server.seed.accounts import seed_projects, seed_users
+from dev.server.seed.daily_reports import seed_daily_reports
+from dev.server.seed.inspections import seed_inspections
+from dev.server.seed.takeoffs import seed_takeoffs
+from parapet.clock import get_now
+from parapet.models import Org, User, db
+from parapet.schemas.problems import ProblemReportSchema
+from parapet.services.account_deletion import delete_account
+from parapet.services.notifications import list_notifications, mark_notifications_read
+from parapet.services.problems import create_problem_report
+
+ORG_AGE = timedelta(days=300)
+MAX_UNREAD_AGE = timedelta(days=2)
+PROBLEM_REPORT = {
+    "text": "The compass arrow in Find this spot spins when I stand next to a rooftop unit.",
+    "appVersion": "1.0.0",
+    "deviceInfo": {"model": "Pixel 8", "os": "Android", "osVersion": "15", "buildNumber": "1"},
+}
 
 
 def seed_database() -> None:
-    """Fill an empty database. Requires an application context."""
+    """Fill the database unless it has an organisation. Requires an application context."""
     if db.session.scalar(select(Org.id).limit(1)):
         return
-    seed_accounts()
+    with time_machine.travel(get_now() - ORG_AGE):
+        users = seed_users()
+        projects = seed_projects(users)
+    seed_inspections(users, projects)
+    seed_daily_reports(users, projects["northgate"])
+    seed_takeoffs(users["estimator"], projects)
+    create_problem_report(users["foreman"], ProblemReportSchema().load(PROBLEM_REPORT))
+    former_user = users.pop("former")
+    delete_account(former_user, former_user.email, "app")
+    for user in users.values():
+        _mark_old_notifications_read(user)
+
+
+def _mark_old_notifications_read(user: User) -> None:
+    cutoff = get_now() - MAX_UNREAD_AGE
+    old_ids = [entry.id for entry in list_notifications(user) if entry.created_at < cutoff]
+    mark_notifications_read(user, old_ids)

@@ -1,13 +1,20 @@
 """The seed's organisations, test logins and projects."""
 
-from parapet.models import CreditEntry, Org, Project, User, db
+import json
+from pathlib import Path
+from uuid import uuid4
+
+from parapet.models import Project, User, db
+from parapet.services.orgs import add_credits, create_org
 from parapet.services.passwords import hash_password
+from parapet.services.project_admin import ProjectFields, create_project
+from parapet.services.users import create_user
 
-PASSWORD = "parapet-dev"
+TEST_LOGINS_PATH = Path(__file__).parents[2] / "testLogins.json"
+CHICAGO = "America/Chicago"
 
-# The local part of each address at example.com, with the user's name and role.
-SUMMIT_USERS = {
-    "admin": ("Alex Morgan", "admin"),
+# The name and role of each user, by the local part of their address at example.com.
+INVITED_USERS = {
     "inspector": ("Dana Ortiz", "inspector"),
     "foreman": ("José Ramírez", "foreman"),
     "estimator": ("Priya Shah", "estimator"),
@@ -15,55 +22,70 @@ SUMMIT_USERS = {
     "former": ("Tom Becker", "inspector"),
 }
 SUMMIT_PROJECTS = {
-    "northgate": ("Northgate Distribution", "4100 Commerce Pkwy", 41.87811, -87.6298, "low_slope", "active"),
-    "harbor": ("Harbor Point Medical", "88 Wharf Street", 41.88562, -87.61492, "flat", "active"),
-    "lakeside": ("Lakeside Middle School", "1250 Shoreline Drive", 41.96524, -87.65013, "flat", "on_hold"),
-    "elm": ("Elm Street Retail", "310 Elm Street", 41.90311, -87.63688, "low_slope", "closed"),
-}  # fmt: skip
+    "northgate": ProjectFields(
+        "Northgate Distribution",
+        "4100 Commerce Pkwy",
+        41.87811,
+        -87.6298,
+        "low_slope",
+        "active",
+        CHICAGO,
+    ),
+    "harbor": ProjectFields(
+        "Harbor Point Medical", "88 Wharf Street", 41.88562, -87.61492, "flat", "active", CHICAGO
+    ),
+    "lakeside": ProjectFields(
+        "Lakeside Middle School",
+        "1250 Shoreline Drive",
+        41.96524,
+        -87.65013,
+        "flat",
+        "on_hold",
+        CHICAGO,
+    ),
+    "elm": ProjectFields(
+        "Elm Street Retail", "310 Elm Street", 41.90311, -87.63688, "low_slope", "closed", CHICAGO
+    ),
+}
+OTHER_PROJECT = ProjectFields(
+    "Front Range Storage",
+    "720 Brighton Blvd",
+    39.77452,
+    -104.97213,
+    "flat",
+    "active",
+    "America/Denver",
+)
 
 
-def seed_accounts() -> tuple[dict[str, User], dict[str, Project]]:
-    password_hash = hash_password(PASSWORD)
-
-    def build_user(org: Org, login: str, name: str, role: str) -> User:
-        email = f"{login}@example.com"
-        return User(
-            org=org,
-            email=email,
-            name=name,
-            role=role,
-            email_verified=True,
-            password_hash=password_hash,
-        )
-
-    summit, other = Org(name="Summit Roofing"), Org(name="Redline Roof Systems")
-    users = {login: build_user(summit, login, *fields) for login, fields in SUMMIT_USERS.items()}
-    projects = {
-        key: Project(
-            org=summit,
-            name=name,
-            site_address_label=address,
-            lat=lat,
-            lng=lng,
-            roof_type=roof_type,
-            status=status,
-            time_zone="America/Chicago",
-            members=list(users.values()),
-        )
-        for key, (name, address, lat, lng, roof_type, status) in SUMMIT_PROJECTS.items()
-    }
-    other_admin = build_user(other, "other-admin", "Chris Novak", "admin")
-    other_project = Project(
-        org=other,
-        name="Front Range Cold Storage",
-        site_address_label="720 Brighton Blvd",
-        lat=39.77452,
-        lng=-104.97213,
-        time_zone="America/Denver",
-        members=[other_admin],
+def seed_users() -> dict[str, User]:
+    admin = create_org("Summit Roofing", admin_email="admin@example.com", admin_name="Alex Morgan")
+    other_admin = create_org(
+        "Redline Roof Systems", admin_email="other-admin@example.com", admin_name="Chris Novak"
     )
-    db.session.add_all([*projects.values(), other_project])
-    db.session.flush()
-    db.session.add(CreditEntry(org_id=summit.id, kind="grant", amount=100))
-    db.session.commit()
-    return users, projects
+    users = {"admin": admin, "other-admin": other_admin}
+    for login, (name, role) in INVITED_USERS.items():
+        users[login] = create_user(
+            admin, admin.org, email=f"{login}@example.com", name=name, role=role
+        )
+    password_hash = hash_password(json.loads(TEST_LOGINS_PATH.read_text())["password"])
+    for user in users.values():
+        user.password_hash = password_hash
+        user.email_verified = True
+    add_credits(admin, entry_id=uuid4(), amount=100, note="Annual plan")
+    return users
+
+
+def seed_projects(users: dict[str, User]) -> dict[str, Project]:
+    members = [users[login] for login in INVITED_USERS]
+    projects = {
+        key: _seed_project(users["admin"], fields, members)
+        for key, fields in SUMMIT_PROJECTS.items()
+    }
+    return projects | {"other": _seed_project(users["other-admin"], OTHER_PROJECT, [])}
+
+
+def _seed_project(admin: User, fields: ProjectFields, members: list[User]) -> Project:
+    project_id = uuid4()
+    create_project(admin, project_id, fields, members)
+    return db.session.get_one(Project, project_id)
