@@ -5,6 +5,8 @@ from decimal import Decimal
 from typing import NamedTuple
 
 import xlsxwriter
+from xlsxwriter.format import Format
+from xlsxwriter.worksheet import Worksheet
 
 from parapet.catalog import LABELS
 from parapet.exports.csv_writer import write_csv
@@ -119,19 +121,18 @@ def _write_sheet(
     rows: list[Row],
     columns: list[str],
 ) -> None:
-    """Text is written with `write_string`, because `write` turns "=1+1" into a formula."""
     sheet = workbook.add_worksheet(name)
     project = document.project
-    sheet.write_string(0, 0, document.title, workbook.add_format({"bold": True, "font_size": 16}))
-    sheet.write_string(1, 0, join_parts([project["name"], project["siteAddressLabel"]]))
+    _write_text(sheet, 0, 0, document.title, workbook.add_format({"bold": True, "font_size": 16}))
+    _write_text(sheet, 1, 0, join_parts([project["name"], project["siteAddressLabel"]]))
     byline = [document.org_name, document.author_name, format_date(document.date)]
-    sheet.write_string(2, 0, join_parts([*byline, document.revision_label]))
+    _write_text(sheet, 2, 0, join_parts([*byline, document.revision_label]))
 
     for column_index, heading in enumerate(columns):
         alignment = {"align": "right" if heading in NUMERIC_COLUMNS else "left", "indent": 1}
         heading_format = workbook.add_format(HEADING_FORMAT | alignment)
         sheet.set_column(column_index, column_index, COLUMN_WIDTHS[heading] + 2)
-        sheet.write_string(HEADING_ROW_INDEX, column_index, heading, heading_format)
+        _write_text(sheet, HEADING_ROW_INDEX, column_index, heading, heading_format)
         field_index = list(COLUMN_WIDTHS).index(heading)
         for row_index, row in enumerate(rows, start=HEADING_ROW_INDEX + 1):
             value = row[field_index]
@@ -141,7 +142,7 @@ def _write_sheet(
                 cell_format.set_num_format("#,##0.00")
                 sheet.write_number(row_index, column_index, value, cell_format)
             elif value:
-                sheet.write_string(row_index, column_index, value, cell_format)
+                _write_text(sheet, row_index, column_index, value, cell_format)
             else:
                 sheet.write_blank(row_index, column_index, None, cell_format)
 
@@ -149,3 +150,17 @@ def _write_sheet(
     sheet.repeat_rows(HEADING_ROW_INDEX)
     sheet.set_landscape()
     sheet.fit_to_pages(1, 0)
+
+
+def _write_text(
+    sheet: Worksheet, row_index: int, column_index: int, text: str, *formats: Format
+) -> None:
+    """Write `text` literally.
+
+    `write` turns "=1+1" into a formula, and even `write_string` copies "<r>...</r>" into the file
+    as XML. The fragments of a rich string, of which there must be three, are always escaped.
+    """
+    if text.startswith("<r>"):
+        sheet.write_rich_string(row_index, column_index, text[0], text[1], text[2:], *formats)
+    else:
+        sheet.write_string(row_index, column_index, text, *formats)

@@ -5,13 +5,13 @@ from typing import NamedTuple
 
 from reportlab.lib.enums import TA_CENTER
 from reportlab.pdfbase.pdfmetrics import stringWidth
-from reportlab.platypus import CondPageBreak, Flowable, KeepInFrame, Paragraph, Spacer
+from reportlab.platypus import CondPageBreak, Flowable, Paragraph, Spacer
 
 from parapet.catalog import LABELS
 from parapet.pdf import theme
 from parapet.pdf.graphics import Bookmark, QrLink
 from parapet.pdf.tables import build_layout, build_panel
-from parapet.pdf.text import build_text, format_strong
+from parapet.pdf.text import build_cell_text, build_fitted, build_text, format_strong
 from parapet.presentation.formatting import (
     format_count,
     format_date,
@@ -39,15 +39,10 @@ def build_heading(title: str, content_height: float = 60) -> list[Flowable]:
     ]
 
 
-def build_fitted(content: list[Flowable], width: float, max_height: float) -> Flowable:
-    """Scale `content` down if it is taller than `max_height`, for a place that cannot split."""
-    return KeepInFrame(width, max_height, content, mode="shrink")
-
-
 def build_facts(facts: Mapping[str, str | None], width: float, column_count: int) -> Flowable:
     """Lay out labelled values in a grid, omitting the empty ones."""
     cells = [
-        [build_text(label, theme.CAPTION), build_text(value, theme.VALUE)]
+        [build_text(label, theme.CAPTION), build_cell_text(value, theme.VALUE)]
         for label, value in facts.items()
         if value
     ]
@@ -102,7 +97,7 @@ def build_title_block(document: ReportDocument, title: str) -> list[Flowable]:
         build_text(site, theme.LEAD, textColor=theme.SECONDARY_TEXT, spaceAfter=12),
         build_facts(facts, text_width, column_count=3),
     ]
-    cells = [build_fitted(text, text_width, 300), "", build_qr_block(document)]
+    cells = [build_fitted(text, max_height=300), "", build_qr_block(document)]
     return [
         build_layout([cells], [text_width, 2 * theme.GUTTER, QR_SIZE]),
         Spacer(0, 18),

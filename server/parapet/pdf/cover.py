@@ -7,7 +7,6 @@ from parapet.pdf import theme
 from parapet.pdf.blocks import (
     QR_SIZE,
     build_facts,
-    build_fitted,
     build_qr_block,
     format_submission_date,
 )
@@ -15,7 +14,7 @@ from parapet.pdf.graphics import draw_logo
 from parapet.pdf.images import ImagePaths
 from parapet.pdf.page import FOOTER_BASELINE, RIGHT_EDGE
 from parapet.pdf.tables import build_layout
-from parapet.pdf.text import build_text
+from parapet.pdf.text import build_fitted, build_text
 from parapet.presentation.fonts import REGULAR_FONT, SEMIBOLD_FONT
 from parapet.presentation.formatting import format_date
 from parapet.presentation.report_document import ReportDocument
@@ -61,7 +60,7 @@ class Cover(Flowable):
         self, content: list[Flowable], left: float, width: float, bottom: float, top: float
     ) -> None:
         """Draw `content` midway between `bottom` and `top`, scaled down if it is too tall."""
-        block = build_fitted(content, width, top - bottom - 24)
+        block = build_fitted(content, max_height=top - bottom - 24)
         _, height = block.wrapOn(self.canv, width, top - bottom)
         block.drawOn(self.canv, left, (bottom + top - height) / 2)
 

@@ -11,7 +11,7 @@ from parapet.pdf.graphics import Badge, Bookmark, Pin
 from parapet.pdf.images import ImagePaths
 from parapet.pdf.photo_rows import ROW_HEIGHT, build_photo_cell, build_photo_rows
 from parapet.pdf.tables import ALL_CELLS, build_layout, build_padding, build_panel
-from parapet.pdf.text import build_text, format_link
+from parapet.pdf.text import build_cell_text, build_text, format_link
 from parapet.presentation.fonts import REGULAR_FONT
 from parapet.presentation.formatting import format_quantity, join_parts
 from parapet.presentation.report_document import ReportDocument, get_finding_title
@@ -88,7 +88,7 @@ def _build_header(document: ReportDocument, number: int, finding: JsonObject) ->
     ]
     title = [
         build_text(get_finding_title(finding), theme.SUBHEADING),
-        build_text(join_parts(details), theme.CELL, textColor=theme.SECONDARY_TEXT),
+        build_cell_text(join_parts(details), theme.CELL, textColor=theme.SECONDARY_TEXT),
     ]
     link = format_link("Open in Parapet", f"{document.link}?finding={finding['id']}")
     badge = build_severity_badge(finding)

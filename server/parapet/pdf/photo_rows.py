@@ -4,11 +4,11 @@ from reportlab.platypus import Flowable, Paragraph, Spacer
 
 from parapet.models import JsonObject
 from parapet.pdf import theme
-from parapet.pdf.blocks import build_fitted, build_heading
+from parapet.pdf.blocks import build_heading
 from parapet.pdf.images import ImagePaths
 from parapet.pdf.photo import StampedPhoto
 from parapet.pdf.tables import ALL_CELLS, build_layout
-from parapet.pdf.text import escape_text, format_strong
+from parapet.pdf.text import build_fitted, escape_text, format_strong
 from parapet.presentation.fonts import to_printable_line
 from parapet.presentation.formatting import join_parts
 from parapet.presentation.photo_stamp import format_photo_flags
@@ -65,7 +65,7 @@ def build_photo_cell(
     return [
         StampedPhoto(document, photo_id, images.get(photo_id), (width, height), own_region),
         Spacer(0, 4),
-        build_fitted([_build_caption(document, photo_id)], width, MAX_CAPTION_HEIGHT),
+        build_fitted([_build_caption(document, photo_id)], MAX_CAPTION_HEIGHT, width),
     ]
 
 

@@ -18,7 +18,7 @@ from parapet.pdf.findings import (
 )
 from parapet.pdf.graphics import Pin
 from parapet.pdf.tables import Cell, Column, build_data_table
-from parapet.pdf.text import build_text, format_link
+from parapet.pdf.text import build_cell_text, build_text, format_link
 from parapet.presentation.formatting import format_quantity
 from parapet.presentation.report_document import ReportDocument, get_finding_title
 
@@ -61,7 +61,7 @@ def _build_priority_row(number: int, finding: JsonObject, units: str) -> list[Ce
     title = format_link(get_finding_title(finding), f"#{get_finding_bookmark(number)}", theme.TEXT)
     return [
         Pin(number, get_severity_tone(finding), 17),
-        [Paragraph(title, theme.CELL), build_text(finding["roofSection"], theme.CAPTION)],
+        [Paragraph(title, theme.CELL), build_cell_text(finding["roofSection"], theme.CAPTION)],
         build_severity_badge(finding),
         finding["recommendation"],
         format_extent(finding, units),

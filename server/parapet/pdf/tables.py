@@ -8,7 +8,7 @@ from reportlab.lib.styles import ParagraphStyle
 from reportlab.platypus import Flowable, LongTable, Table
 
 from parapet.pdf import theme
-from parapet.pdf.text import build_text
+from parapet.pdf.text import build_cell_text
 from parapet.presentation.fonts import REGULAR_FONT
 
 Cell = str | Flowable | list[Flowable]
@@ -83,8 +83,6 @@ def build_data_table(
         [column.width or flexible_width for column in columns],
         style=commands,
         repeatRows=1,
-        # Only a row that is taller than this many points may continue on the next page.
-        splitInRow=100,
     )
 
 
@@ -92,7 +90,7 @@ def _build_row(
     columns: Sequence[Column], cells: Sequence[Cell], style: ParagraphStyle | None = None
 ) -> list[Cell]:
     return [
-        build_text(
+        build_cell_text(
             cell, style or column.style, alignment=TA_RIGHT if column.is_numeric else TA_LEFT
         )
         if isinstance(cell, str) and cell

@@ -5,10 +5,14 @@ from html import escape
 from reportlab.lib.colors import Color
 from reportlab.lib.styles import ParagraphStyle
 from reportlab.pdfbase.pdfmetrics import stringWidth
-from reportlab.platypus import Paragraph
+from reportlab.platypus import Flowable, KeepInFrame, Paragraph
 
 from parapet.pdf import theme
 from parapet.presentation.fonts import SEMIBOLD_FONT, to_printable_line
+
+MAX_CELL_HEIGHT = 560
+# Markup of up to this many characters cannot exceed MAX_CELL_HEIGHT, so it is not measured.
+MAX_SHORT_MARKUP_LENGTH = 160
 
 
 def escape_text(text: str) -> str:
@@ -22,6 +26,21 @@ def build_text(text: str, style: ParagraphStyle = theme.BODY, **overrides: objec
     if overrides:
         style = ParagraphStyle(style.name, parent=style, **overrides)
     return Paragraph(escape_text(text), style)
+
+
+def build_cell_text(text: str, style: ParagraphStyle, **overrides: object) -> Flowable:
+    """Like `build_text`, for a table cell, which cannot continue on the next page."""
+    paragraph = build_text(text, style, **overrides)
+    if len(paragraph.text) <= MAX_SHORT_MARKUP_LENGTH:
+        return paragraph
+    return build_fitted([paragraph], MAX_CELL_HEIGHT)
+
+
+def build_fitted(
+    content: list[Flowable], max_height: float, max_width: float = theme.CONTENT_WIDTH
+) -> Flowable:
+    """Scale `content` down if it is taller than `max_height`."""
+    return KeepInFrame(max_width, max_height, content, mode="shrink")
 
 
 def format_strong(text: str, color: Color = theme.TEXT) -> str:
