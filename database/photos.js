@@ -101,12 +101,10 @@ export async function getPhotoIdsInRange(database, scope, range) {
   return rows.map(({ id }) => id);
 }
 
-/** Get the position fields of every photo of a project. */
-export function getPhotoPositions(database, projectId) {
-  return database.getAll(
-    `SELECT ${POSITION_COLUMNS} FROM photos WHERE ${IN_PROJECT} ${NEWEST_FIRST}`,
-    [projectId],
-  );
+/** Get the position fields of the photos in `scope`, newest first. */
+export function getPhotoPositions(database, scope) {
+  const { clauses, parameters } = buildScopeQuery(scope);
+  return database.getAll(`SELECT ${POSITION_COLUMNS} ${clauses} ${NEWEST_FIRST}`, parameters);
 }
 
 /** Get the position fields of the photos at the same spot as `photo`, newest first. */

@@ -1,7 +1,13 @@
 import { UPLOAD_STATES } from "../constants/photos";
-import { formatDateTime } from "./formatDate";
-import { formatAccuracy, formatCompassPoint, formatSignedCoordinates } from "./formatLocation";
+import { formatDateTime, formatDay } from "./formatDate";
+import {
+  formatAccuracy,
+  formatCompassPoint,
+  formatCoordinates,
+  formatSignedCoordinates,
+} from "./formatLocation";
 import { formatCount, joinDetails } from "./formatQuantity";
+import { groupPhotosByDay } from "./photoGrid";
 import { hasRecordedFix } from "./photoPosition";
 
 /** "41.87811, -87.62980" or "No location". */
@@ -22,6 +28,21 @@ export function formatFixDetails({ accuracyM, headingDeg }, units) {
   );
 }
 
+/** Returns the lines of a stamped copy. They state the recorded fix, never a moved pin. */
+export function getStampLines(photo, project) {
+  return [
+    project.name,
+    hasRecordedFix(photo)
+      ? joinDetails(formatCoordinates(photo), formatFixDetails({ headingDeg: photo.headingDeg }))
+      : "No location",
+    joinDetails(
+      formatPhotoTime(photo, project.timeZone),
+      photo.source === "library" && "From library",
+      photo.isLocationMocked && "Simulated position",
+    ),
+  ];
+}
+
 /** Returns a photo's accessibility label. It includes the capture time if `timeZone` is given. */
 export function describePhoto(photo, timeZone) {
   return [
@@ -34,26 +55,6 @@ export function describePhoto(photo, timeZone) {
   ]
     .filter(Boolean)
     .join(", ");
-}
-
-/** Says which photos a roof plan does not draw to scale; "" if there are none. */
-export function describePlanOmissions({ unlocatedCount, outlierCount }) {
-  return [
-    unlocatedCount > 0 &&
-      formatCount(
-        unlocatedCount,
-        "photo has no location and isn't shown.",
-        "photos have no location and aren't shown.",
-      ),
-    outlierCount > 0 &&
-      formatCount(
-        outlierCount,
-        "far-away photo is marked at the edge.",
-        "far-away photos are marked at the edge.",
-      ),
-  ]
-    .filter(Boolean)
-    .join(" ");
 }
 
 const REFUSAL_PHRASES = {
@@ -70,4 +71,13 @@ export function describeDeletion({ deletedIds, refusalReasons }) {
   });
   const result = deletedIds.length > 0 && `${formatCount(deletedIds.length, "photo")} deleted.`;
   return [result, ...refusals].filter(Boolean).join(" ");
+}
+
+/** "Oct 14, 2026 and Apr 2, 2026", or the latest date and a count, for dated photos newest first. */
+export function describeVisits(photos, timeZone) {
+  const [latestDate, ...otherDates] = groupPhotosByDay(photos, timeZone).map(({ day }) =>
+    formatDay(day),
+  );
+  if (otherDates.length === 0) return latestDate;
+  return `${latestDate} and ${otherDates.length === 1 ? otherDates[0] : `${otherDates.length} more visits`}`;
 }

@@ -7,6 +7,7 @@ const ARROW_HEAD_RATIO = 0.045;
 const ARROW_HEAD_ANGLE_RAD = Math.PI / 6;
 
 const MIN_SHAPE_EXTENT = 0.015;
+const TAP_SHAPE_RATIO = 0.1;
 const COORDINATE_PRECISION = 10000;
 // Mean advance width of Inter Bold in ems, rounded up.
 const GLYPH_WIDTH_EM = 0.62;
@@ -80,6 +81,19 @@ export function createStrokeShape(type, color, points) {
     return null;
   }
   return { type, color, points: resamplePoints(points, LIMITS.maxMarkupPointCount) };
+}
+
+/** Returns an arrow that points at `point`, or a circle around it, for a tap without a drag. */
+export function createTapShape({ type, color, point, size }) {
+  const [x, y] = [point[0] * size.width, point[1] * size.height];
+  const radius = Math.min(size.width, size.height) * TAP_SHAPE_RATIO;
+  if (type === "circle") {
+    const corners = [-radius, radius].map((delta) => normalizePoint(x + delta, y + delta, size));
+    return { type, color, points: corners };
+  }
+  // The tail lies toward the image's centre, where it is never cut off.
+  const [deltaX, deltaY] = point.map((fraction) => (fraction < 0.5 ? 2 : -2) * radius);
+  return { type, color, points: [normalizePoint(x + deltaX, y + deltaY, size), point] };
 }
 
 /** Returns how many characters fit on one line of an image of `size`. */

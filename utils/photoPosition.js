@@ -54,6 +54,7 @@ export function calculateGuidance(fix, photo) {
     bearingDeg: getGreatCircleBearing(fix, target),
     uncertaintyM,
     isWithinUncertainty: distanceM <= uncertaintyM,
+    hasArrived: distanceM <= uncertaintyM && uncertaintyM <= MAX_PRECISE_ACCURACY_M,
   };
 }
 

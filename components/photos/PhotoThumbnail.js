@@ -60,6 +60,7 @@ function SelectionMark({ isSelected }) {
 export default function PhotoThumbnail({
   photo,
   size,
+  hasLabels = !size || size >= MIN_LABELLED_SIZE,
   timeZone,
   uploadProgress,
   isSelected,
@@ -71,7 +72,6 @@ export default function PhotoThumbnail({
   const tileStyle = [styles.tile, size ? { width: size, height: size } : styles.fluid, style];
   if (!photo) return <View style={tileStyle} />;
 
-  const hasLabels = !size || size >= MIN_LABELLED_SIZE;
   const isSelectable = isSelected !== undefined;
   const content = (
     <>

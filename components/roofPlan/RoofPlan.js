@@ -3,15 +3,14 @@ import { StyleSheet, View } from "react-native";
 
 import { SEVERITY_TONES } from "../../constants/severity";
 import { SPACING } from "../../styles/theme";
-import { describePlanOmissions } from "../../utils/formatPhoto";
 import { formatCount } from "../../utils/formatQuantity";
 import { buildRoofPlan } from "../../utils/roofPlan";
 import { calculatePinOffsets, fitViewport, toScreenPoint } from "../../utils/roofPlanViewport";
-import AppText from "../ui/AppText";
 import Touchable from "../ui/Touchable";
 import PlanDrawing from "./PlanDrawing";
 import PlanFrame from "./PlanFrame";
 import PlanLegend from "./PlanLegend";
+import PlanOmissions from "./PlanOmissions";
 import PlanPin, { PIN_FRAME } from "./PlanPin";
 
 function FittedPlan({ plan, size, units }) {
@@ -56,7 +55,6 @@ export default function RoofPlan({ photos, findings, site, units, height = 200, 
 
   const Container = onPress ? Touchable : View;
   const contents = `${formatCount(plan.pins.length, "finding")}, ${formatCount(plan.points.length, "photo")}`;
-  const omissions = describePlanOmissions(plan);
 
   return (
     <View style={styles.plan}>
@@ -70,11 +68,7 @@ export default function RoofPlan({ photos, findings, site, units, height = 200, 
           {(size) => <FittedPlan plan={plan} size={size} units={units} />}
         </PlanFrame>
       </Container>
-      {omissions ? (
-        <AppText variant="caption" color="textSecondary" isCentered>
-          {omissions}
-        </AppText>
-      ) : null}
+      <PlanOmissions plan={plan} />
     </View>
   );
 }

@@ -1,0 +1,155 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { View } from "react-native";
+
+import MarkupCanvas from "../../../components/photos/MarkupCanvas";
+import MarkupColorPicker from "../../../components/photos/MarkupColorPicker";
+import MeasuredView from "../../../components/photos/MeasuredView";
+import TextEntrySheet from "../../../components/photos/TextEntrySheet";
+import ActionBar from "../../../components/photos/ActionBar";
+import AppText from "../../../components/ui/AppText";
+import Button from "../../../components/ui/Button";
+import ButtonRow from "../../../components/ui/ButtonRow";
+import Footer from "../../../components/ui/Footer";
+import IconButton from "../../../components/ui/IconButton";
+import SaveIndicator from "../../../components/ui/SaveIndicator";
+import { LIMITS } from "../../../constants/catalog";
+import { MARKUP_COLORS, MARKUP_TOOLS } from "../../../constants/photos";
+import { useMarkupEditor } from "../../../hooks/useMarkupEditor";
+import { usePhoto } from "../../../hooks/usePhotos";
+import { useToast } from "../../../hooks/useToast";
+import { createStyles, LAYOUT, SPACING } from "../../../styles/theme";
+import { fitSize, getAspectRatio } from "../../../utils/imageFrame";
+import {
+  createStrokeShape,
+  createTapShape,
+  createTextShape,
+  getMaxTextLength,
+} from "../../../utils/markup";
+import { useScreenHeader } from "../../navigation/useScreenHeader";
+import RecordsFallback from "./RecordsFallback";
+
+function MarkupEditor({ photo }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const editor = useMarkupEditor(photo);
+  const [tool, setTool] = useState(MARKUP_TOOLS[0]);
+  const [color, setColor] = useState(MARKUP_COLORS[0].value);
+  const [textPoint, setTextPoint] = useState(null);
+  useScreenHeader({
+    title: "Mark up",
+    right: <SaveIndicator saveState={editor.saveState} onRetry={editor.retrySave} />,
+  });
+
+  function addShape(shape) {
+    if (!shape) return;
+    if (editor.markup.length < LIMITS.maxMarkupShapeCount) {
+      editor.changeMarkup([...editor.markup, shape]);
+    } else {
+      showToast({ message: `A photo holds up to ${LIMITS.maxMarkupShapeCount} marks.` });
+    }
+  }
+
+  function handleTap(point) {
+    if (tool.type === "text") {
+      setTextPoint(point);
+    } else if (tool.type !== "freehand") {
+      addShape(createTapShape({ type: tool.type, color, point, size: photo }));
+    }
+  }
+
+  function addText(text) {
+    addShape(createTextShape({ text, color, point: textPoint, size: photo }));
+    setTextPoint(null);
+  }
+
+  return (
+    <View style={styles.screen}>
+      <AppText variant="small" color="textSecondary" isCentered style={styles.hint}>
+        {tool.hint}
+      </AppText>
+      <MeasuredView testID="markup-stage" style={styles.stage}>
+        {(size) => (
+          <MarkupCanvas
+            photo={photo}
+            markup={editor.markup}
+            size={fitSize(getAspectRatio(photo), size)}
+            tool={tool.type}
+            color={color}
+            onStroke={(points) => addShape(createStrokeShape(tool.type, color, points))}
+            onTap={handleTap}
+          />
+        )}
+      </MeasuredView>
+      <View style={[LAYOUT.contentWidth, styles.options]}>
+        <MarkupColorPicker value={color} onChange={setColor} />
+        <View style={LAYOUT.fill} />
+        <IconButton
+          icon="arrow-undo"
+          label="Undo"
+          color="text"
+          isDisabled={!editor.canUndo}
+          onPress={editor.undoChange}
+        />
+        <IconButton
+          icon="arrow-redo"
+          label="Redo"
+          color="text"
+          isDisabled={!editor.canRedo}
+          onPress={editor.redoChange}
+        />
+      </View>
+      <ActionBar
+        role="radiogroup"
+        aria-label="Tool"
+        actions={MARKUP_TOOLS.map((option) => ({
+          label: option.label,
+          icon: option.icon,
+          isSelected: option === tool,
+          onPress: () => setTool(option),
+        }))}
+      />
+      <Footer>
+        <ButtonRow>
+          <Button
+            variant="neutral"
+            label="Clear all"
+            isDisabled={editor.markup.length === 0}
+            onPress={() => editor.changeMarkup([])}
+          />
+          <Button
+            label="Done"
+            isDisabled={editor.saveState === "failed"}
+            onPress={navigation.goBack}
+          />
+        </ButtonRow>
+      </Footer>
+      {textPoint && (
+        <TextEntrySheet
+          title="Add text"
+          label="Text on the photo"
+          maxLength={getMaxTextLength(photo)}
+          submitLabel="Add to photo"
+          onSubmit={addText}
+        />
+      )}
+    </View>
+  );
+}
+
+export default function PhotoMarkupScreen({ route }) {
+  const photoQuery = usePhoto(route.params.photoId);
+  return photoQuery.data ? (
+    <MarkupEditor photo={photoQuery.data} />
+  ) : (
+    <RecordsFallback queries={[photoQuery]} />
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.black },
+  hint: { padding: SPACING.sm },
+  stage: { flex: 1, alignItems: "center", justifyContent: "center" },
+  options: { flexDirection: "row", paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs },
+}));

@@ -1,0 +1,55 @@
+import { useState } from "react";
+
+import MenuSheet from "../../../components/ui/MenuSheet";
+import { PHOTO_READ_ONLY_MESSAGES } from "../../../constants/photos";
+import { useAsyncAction } from "../../../hooks/useAsyncAction";
+import { usePhotoActions } from "../../../hooks/usePhotoActions";
+import { useSession } from "../../../hooks/useSession";
+import { getPhotoReadOnlyReason } from "../../../utils/photoPermissions";
+import { getReadOnlyReason } from "../../../utils/reportRecords";
+import SortPhotosSheet from "./SortPhotosSheet";
+
+/** The viewer's menu. `report` and `findingId` (both optional) are where it was opened from. */
+export default function PhotoMenu({ photo, project, report, findingId, isVisible, onClose }) {
+  const { user } = useSession();
+  const { deletePhotos, detachPhoto } = usePhotoActions();
+  const { run: deletePhoto } = useAsyncAction(() => deletePhotos([photo.id]));
+  const { run: removePhoto } = useAsyncAction(() => detachPhoto(report, findingId, photo.id));
+  const [sortMode, setSortMode] = useState(null);
+  const readOnlyReason = getPhotoReadOnlyReason(photo, user);
+  const draft = report && !getReadOnlyReason(report, user) ? report : null;
+
+  const items = [
+    { label: "Make a finding", icon: "add-circle-outline", onPress: () => setSortMode("create") },
+    { label: "Add to a finding", icon: "albums-outline", onPress: () => setSortMode("add") },
+    draft && {
+      label: findingId ? "Remove from this finding" : "Remove from this report",
+      icon: "remove-circle-outline",
+      description: "The photo stays in the project",
+      onPress: removePhoto,
+    },
+    {
+      label: "Delete photo",
+      icon: "trash-outline",
+      description: PHOTO_READ_ONLY_MESSAGES[readOnlyReason],
+      isDestructive: true,
+      isDisabled: Boolean(readOnlyReason),
+      onPress: deletePhoto,
+    },
+  ];
+
+  return (
+    <>
+      {isVisible && <MenuSheet title="Photo" items={items} onClose={onClose} />}
+      {sortMode && (
+        <SortPhotosSheet
+          initialMode={sortMode}
+          project={project}
+          reportId={draft?.reportType === "inspection" ? draft.id : undefined}
+          photoIds={[photo.id]}
+          onClose={() => setSortMode(null)}
+        />
+      )}
+    </>
+  );
+}

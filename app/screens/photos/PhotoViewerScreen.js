@@ -1,0 +1,133 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useCallback, useEffect, useMemo, useState } from "react";
+import { View } from "react-native";
+
+import PhotoGallery, { ADJACENT_PHOTO_COUNT } from "../../../components/photos/PhotoGallery";
+import StampedCopyCanvas from "../../../components/photos/StampedCopyCanvas";
+import IconButton from "../../../components/ui/IconButton";
+import { useKeepPhotoOffline } from "../../../hooks/useKeepPhotoOffline";
+import { usePhotos } from "../../../hooks/usePhotos";
+import { useProject } from "../../../hooks/useProject";
+import { usePhotoSequence } from "../../../hooks/useRelatedPhotos";
+import { useReport } from "../../../hooks/useReport";
+import { useSession } from "../../../hooks/useSession";
+import { useStampedCopy } from "../../../hooks/useStampedCopy";
+import { createStyles, LAYOUT } from "../../../styles/theme";
+import { formatNumber } from "../../../utils/formatQuantity";
+import { useScreenHeader } from "../../navigation/useScreenHeader";
+import PhotoDetails from "./PhotoDetails";
+import PhotoMenu from "./PhotoMenu";
+import PhotoToolbar from "./PhotoToolbar";
+import RecordsFallback from "./RecordsFallback";
+import { useSequenceCursor } from "./useSequenceCursor";
+
+function PhotoViewer({ project, report, photoIds, params }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const { user } = useSession();
+  const { index, sequenceKey, setIndex } = useSequenceCursor(photoIds, params.photoId);
+  const photosQuery = usePhotos(
+    photoIds.slice(Math.max(0, index - ADJACENT_PHOTO_COUNT), index + ADJACENT_PHOTO_COUNT + 1),
+  );
+  const photoId = photoIds[index];
+  const photo = photosQuery.data?.get(photoId);
+  const { shareCopy, isSharing, canvasProps } = useStampedCopy(project);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const toggleExpanded = useCallback(() => setIsExpanded((previous) => !previous), []);
+  useKeepPhotoOffline(photo);
+
+  const menuButton = useMemo(
+    () => (
+      <IconButton
+        icon="ellipsis-horizontal"
+        label="Photo options"
+        color="text"
+        onPress={() => setIsMenuOpen(true)}
+      />
+    ),
+    [],
+  );
+  useScreenHeader({
+    title: photoId ? `${formatNumber(index + 1)} of ${formatNumber(photoIds.length)}` : "Photo",
+    right: user.role === "viewer" ? null : menuButton,
+  });
+
+  // The route holds the current photo so that the app reopens on it.
+  useEffect(() => {
+    if (photoId) navigation.setParams({ photoId });
+    else if (isFocused) navigation.goBack();
+  }, [navigation, photoId, isFocused]);
+
+  function getRegion(regionPhotoId) {
+    const findings = report?.findings?.filter(
+      ({ id }) => !params.findingId || id === params.findingId,
+    );
+    return findings?.find(({ aiRegion }) => aiRegion?.photoId === regionPhotoId)?.aiRegion;
+  }
+
+  if (!photosQuery.data) return <RecordsFallback queries={[photosQuery]} />;
+
+  const context = { photo, project, report, findingId: params.findingId };
+  return (
+    <View style={LAYOUT.fill}>
+      {canvasProps && <StampedCopyCanvas {...canvasProps} />}
+      <View style={styles.screen}>
+        <PhotoGallery
+          photoIds={photoIds}
+          photosById={photosQuery.data}
+          sequenceKey={sequenceKey}
+          index={index}
+          isExpanded={isExpanded}
+          getRegion={getRegion}
+          onChangeIndex={setIndex}
+          onToggleExpanded={toggleExpanded}
+          style={styles.gallery}
+        />
+        {!isExpanded && (
+          <View style={styles.details}>
+            {photo && <PhotoDetails key={photo.id} {...context} spotPhotoId={params.spotPhotoId} />}
+            {photo && (
+              <PhotoToolbar
+                {...context}
+                isSharing={isSharing}
+                onShareCopy={() => shareCopy(photo)}
+              />
+            )}
+          </View>
+        )}
+      </View>
+      {photo && (
+        <PhotoMenu {...context} isVisible={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
+      )}
+    </View>
+  );
+}
+
+export default function PhotoViewerScreen({ route: { params } }) {
+  const projectQuery = useProject(params.projectId);
+  const { data: report } = useReport(params.reportId);
+  const sequenceQuery = usePhotoSequence(params);
+  // A link to a photo that its report no longer has must not show another photo in its place.
+  const [hasFoundPhoto, setHasFoundPhoto] = useState(false);
+  if (!hasFoundPhoto && sequenceQuery.data?.includes(params.photoId)) setHasFoundPhoto(true);
+
+  if (!projectQuery.data || !sequenceQuery.data || !hasFoundPhoto) {
+    return <RecordsFallback queries={[projectQuery, sequenceQuery]} />;
+  }
+  return (
+    <PhotoViewer
+      project={projectQuery.data}
+      report={report}
+      photoIds={sequenceQuery.data}
+      params={params}
+    />
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  gallery: { flex: 45 },
+  details: { flex: 55 },
+}));

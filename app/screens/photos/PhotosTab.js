@@ -1,0 +1,168 @@
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
+import { useCallback, useMemo, useState } from "react";
+import { BackHandler, StyleSheet, View } from "react-native";
+
+import AppText from "../../../components/ui/AppText";
+import Button from "../../../components/ui/Button";
+import EmptyState from "../../../components/ui/EmptyState";
+import FloatingButton from "../../../components/ui/FloatingButton";
+import OfflineBanner from "../../../components/ui/OfflineBanner";
+import Screen from "../../../components/ui/Screen";
+import SegmentedControl from "../../../components/ui/SegmentedControl";
+import { PHOTO_FILTERS } from "../../../constants/photos";
+import { useIsOnline } from "../../../hooks/useIsOnline";
+import { usePhotoCount } from "../../../hooks/usePhotoGrid";
+import { useSession } from "../../../hooks/useSession";
+import { useSyncStatus } from "../../../hooks/useSyncStatus";
+import { LAYOUT, SIZES, SPACING } from "../../../styles/theme";
+import { formatNumber } from "../../../utils/formatQuantity";
+import { canTakePhotos } from "../../../utils/photoPermissions";
+import ConflictNotices from "../conflicts/ConflictNotices";
+import PhotoFilterChips from "./PhotoFilterChips";
+import PhotoGrid, { PhotoGridSkeleton } from "./PhotoGrid";
+import ProjectRoofPlan from "./ProjectRoofPlan";
+import SelectionActions from "./SelectionActions";
+import { usePhotoSelection } from "./usePhotoSelection";
+
+const VIEW_OPTIONS = [
+  { value: "grid", label: "Grid", icon: "grid-outline" },
+  { value: "plan", label: "Roof plan", icon: "navigate-outline" },
+];
+
+function EmptyGrid({ project, filter, onClearFilter }) {
+  const { user } = useSession();
+  const { isOnline, lastError } = useSyncStatus();
+
+  if (!project.hasSynced) {
+    return isOnline && !lastError ? (
+      <PhotoGridSkeleton />
+    ) : (
+      <EmptyState
+        icon="cloud-offline-outline"
+        title="No photos on this phone yet"
+        message="They will appear here as soon as Parapet can be reached."
+      />
+    );
+  }
+  const emptyProps = { icon: "images-outline", title: PHOTO_FILTERS[filter].emptyTitle };
+  if (filter !== "all") {
+    return <EmptyState {...emptyProps} actionLabel="Show all photos" onAction={onClearFilter} />;
+  }
+  return (
+    <EmptyState
+      {...emptyProps}
+      message={
+        canTakePhotos(project, user)
+          ? "Shoot now and sort later. Each photo is saved with its location and time."
+          : "Photos from this project's reports appear here."
+      }
+    />
+  );
+}
+
+export default function PhotosTab({ project }) {
+  const projectId = project.id;
+  const navigation = useNavigation();
+  const { user, media } = useSession();
+  const isOnline = useIsOnline();
+  const { data: photoCount } = usePhotoCount(projectId);
+  const [view, setView] = useState("grid");
+  const [filter, setFilter] = useState("all");
+  const [isSelecting, setIsSelecting] = useState(false);
+  const selection = usePhotoSelection();
+  const { selectedIds, togglePhotos, clearSelection } = selection;
+  const scope = useMemo(() => ({ projectId, filter }), [projectId, filter]);
+
+  const stopSelection = useCallback(() => {
+    setIsSelecting(false);
+    clearSelection();
+  }, [clearSelection]);
+
+  // Android's back button ends the selection before it leaves the project.
+  useFocusEffect(
+    useCallback(() => {
+      if (!isSelecting) return undefined;
+      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+        stopSelection();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [isSelecting, stopSelection]),
+  );
+
+  function startSelection(photoIds) {
+    setIsSelecting(true);
+    togglePhotos(photoIds);
+  }
+
+  function openPhoto(photo) {
+    // The tile of a failed upload is labelled "Retry".
+    if (photo.uploadState === "failed") media.retryUploads([photo.id]);
+    navigation.navigate("PhotoViewer", { projectId, photoId: photo.id, filter });
+  }
+
+  return (
+    <Screen isScrollable={false}>
+      <View style={styles.toolbar}>
+        {isSelecting ? (
+          <View style={[LAYOUT.row, styles.selectionHeader]}>
+            <AppText role="status" variant="heading" style={LAYOUT.fill}>
+              {selectedIds.size > 0
+                ? `${formatNumber(selectedIds.size)} selected`
+                : "Select photos"}
+            </AppText>
+            <Button variant="plain" label="Cancel" onPress={stopSelection} />
+          </View>
+        ) : (
+          <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
+        )}
+        {view === "grid" && photoCount !== 0 && (
+          <PhotoFilterChips photoCount={photoCount} value={filter} onChange={setFilter} />
+        )}
+      </View>
+
+      {view === "plan" ? (
+        <ProjectRoofPlan project={project} />
+      ) : (
+        <PhotoGrid
+          key={filter}
+          scope={scope}
+          timeZone={project.timeZone}
+          selection={isSelecting ? selection : undefined}
+          header={
+            <>
+              {!isOnline && (
+                <View style={styles.notice}>
+                  <OfflineBanner />
+                </View>
+              )}
+              <ConflictNotices projectId={projectId} style={styles.notice} />
+            </>
+          }
+          emptyState={
+            <EmptyGrid project={project} filter={filter} onClearFilter={() => setFilter("all")} />
+          }
+          onOpenPhoto={openPhoto}
+          onStartSelection={user.role === "viewer" ? undefined : startSelection}
+        />
+      )}
+
+      {isSelecting && (
+        <SelectionActions project={project} photoIds={[...selectedIds]} onDone={stopSelection} />
+      )}
+      {view === "grid" && !isSelecting && canTakePhotos(project, user) && (
+        <FloatingButton
+          icon="camera"
+          label="Take photos"
+          onPress={() => navigation.navigate("Capture", { projectId })}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
+  notice: { marginTop: SPACING.sm },
+  selectionHeader: { minHeight: SIZES.touchTarget },
+});

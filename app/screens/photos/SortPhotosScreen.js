@@ -1,0 +1,63 @@
+import { useMemo } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import EmptyState from "../../../components/ui/EmptyState";
+import Screen from "../../../components/ui/Screen";
+import { useProject } from "../../../hooks/useProject";
+import { useReport } from "../../../hooks/useReport";
+import { formatNumber } from "../../../utils/formatQuantity";
+import { useScreenHeader } from "../../navigation/useScreenHeader";
+import PhotoGrid from "./PhotoGrid";
+import RecordsFallback from "./RecordsFallback";
+import SelectionActions from "./SelectionActions";
+import { usePhotoSelection } from "./usePhotoSelection";
+
+/** Sorts the photos of a draft inspection that are outside its findings. */
+export default function SortPhotosScreen({ navigation, route }) {
+  const { projectId, reportId } = route.params;
+  const insets = useSafeAreaInsets();
+  const projectQuery = useProject(projectId);
+  const reportQuery = useReport(reportId);
+  const selection = usePhotoSelection();
+  const photoIds = reportQuery.data?.photoIds;
+  const scope = useMemo(() => ({ photoIds }), [photoIds]);
+  const selectedCount = selection.selectedIds.size;
+  useScreenHeader({
+    title: "Sort into findings",
+    subtitle:
+      selectedCount > 0
+        ? `${formatNumber(selectedCount)} selected`
+        : "Select the photos of one defect",
+  });
+
+  if (!projectQuery.data || !reportQuery.data) {
+    return <RecordsFallback subject="inspection" queries={[projectQuery, reportQuery]} />;
+  }
+  return (
+    <>
+      <Screen isScrollable={false}>
+        <PhotoGrid
+          scope={scope}
+          timeZone={projectQuery.data.timeZone}
+          selection={selection}
+          emptyState={
+            <EmptyState
+              icon="checkmark-done"
+              tone="success"
+              title="Every photo is sorted"
+              actionLabel="Back to the inspection"
+              onAction={navigation.goBack}
+            />
+          }
+        />
+      </Screen>
+      <SelectionActions
+        project={projectQuery.data}
+        reportId={reportId}
+        photoIds={[...selection.selectedIds]}
+        bottomInset={insets.bottom}
+        onDone={selection.clearSelection}
+      />
+    </>
+  );
+}

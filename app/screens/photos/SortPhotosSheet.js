@@ -1,0 +1,188 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+
+import ChipField from "../../../components/form/ChipField";
+import AppText from "../../../components/ui/AppText";
+import Banner from "../../../components/ui/Banner";
+import Button from "../../../components/ui/Button";
+import Card from "../../../components/ui/Card";
+import FindingNumber from "../../../components/ui/FindingNumber";
+import ListRow from "../../../components/ui/ListRow";
+import Sheet from "../../../components/ui/Sheet";
+import { LABELS, LIMITS } from "../../../constants/catalog";
+import { useAsyncAction } from "../../../hooks/useAsyncAction";
+import { usePhotoActions } from "../../../hooks/usePhotoActions";
+import { useReportActions } from "../../../hooks/useReportActions";
+import { useReports } from "../../../hooks/useReports";
+import { useServices } from "../../../hooks/useServices";
+import { useSession } from "../../../hooks/useSession";
+import { useToast } from "../../../hooks/useToast";
+import { getErrorMessage } from "../../../utils/errorMessages";
+import { CATEGORIES, createFinding, getFindingTitle } from "../../../utils/findings";
+import { formatRelativeDateTime } from "../../../utils/formatDate";
+import { formatCount, joinDetails } from "../../../utils/formatQuantity";
+import { getReportTitle } from "../../../utils/formatReport";
+import { canTakePhotos } from "../../../utils/photoPermissions";
+import { attachPhotos } from "../../../utils/reportPhotos";
+import { getReadOnlyReason } from "../../../utils/reportRecords";
+
+import QueryFallback from "../QueryFallback";
+
+const NEW_INSPECTION = { id: "new", findings: [], photoIds: [] };
+
+/** Returns the inspections that can take the photos: the user's own drafts first. */
+function getTargets(inspections, { project, reportId, user }) {
+  const drafts = inspections.filter((inspection) => !getReadOnlyReason(inspection, user));
+  if (reportId) return drafts.filter((draft) => draft.id === reportId);
+  return [
+    ...drafts.filter((draft) => draft.authorId === user.id),
+    ...(canTakePhotos(project, user) ? [NEW_INSPECTION] : []),
+    ...drafts.filter((draft) => draft.authorId !== user.id),
+  ];
+}
+
+function getTargetLabel(target, timeZone) {
+  return target === NEW_INSPECTION
+    ? "New inspection"
+    : joinDetails(getReportTitle(target), formatRelativeDateTime(target.startedAt, timeZone));
+}
+
+function CategoryList({ onSelect }) {
+  return (
+    <Card layout="rows">
+      {CATEGORIES.map((category) => (
+        <ListRow
+          key={category}
+          title={LABELS.category[category]}
+          onPress={() => onSelect(category)}
+        />
+      ))}
+    </Card>
+  );
+}
+
+function FindingList({ findings, onSelect, onCreate }) {
+  if (findings.length === 0) {
+    return (
+      <>
+        <AppText color="textSecondary">This inspection has no findings yet.</AppText>
+        <Button variant="secondary" label="Make the first finding" onPress={onCreate} />
+      </>
+    );
+  }
+  return (
+    <Card layout="rows">
+      {findings.map((finding, index) => (
+        <ListRow
+          key={finding.id}
+          leading={<FindingNumber number={index + 1} severity={finding.severity} />}
+          title={getFindingTitle(finding)}
+          subtitle={joinDetails(finding.roofSection, formatCount(finding.photoIds.length, "photo"))}
+          onPress={() => onSelect(finding, index + 1)}
+        />
+      ))}
+    </Card>
+  );
+}
+
+/** Puts `photoIds` in a new finding (`initialMode` "create") or in an existing one ("add"). */
+export default function SortPhotosSheet({
+  initialMode,
+  project,
+  reportId,
+  photoIds,
+  onSorted,
+  onClose,
+}) {
+  const navigation = useNavigation();
+  const { createId } = useServices();
+  const { user } = useSession();
+  const showToast = useToast();
+  const { createReport, updateReport } = useReportActions();
+  const { findAttachmentProblem } = usePhotoActions();
+  const inspectionsQuery = useReports("inspection", project.id);
+  const [mode, setMode] = useState(initialMode);
+  const [targetId, setTargetId] = useState(null);
+  const [problem, setProblem] = useState(null);
+
+  const targets = getTargets(inspectionsQuery.data ?? [], { project, reportId, user });
+  const target = targets.find(({ id }) => id === targetId) ?? targets[0];
+  const photoCountText = formatCount(photoIds.length, "photo");
+
+  const { run: sortPhotos } = useAsyncAction(
+    async (saveChanges) => {
+      const isFull = mode === "create" && target.findings.length >= LIMITS.maxLineCount;
+      const currentProblem = isFull
+        ? `An inspection holds up to ${formatCount(LIMITS.maxLineCount, "finding")}.`
+        : await findAttachmentProblem(target, photoIds);
+      setProblem(currentProblem);
+      if (currentProblem) return;
+      await saveChanges();
+      onClose();
+      onSorted?.();
+    },
+    (error) => setProblem(getErrorMessage(error)),
+  );
+
+  async function saveNewFinding(category) {
+    const finding = createFinding({ id: createId(), category });
+    const inspectionId =
+      target === NEW_INSPECTION
+        ? await createReport("inspection", { projectId: project.id })
+        : target.id;
+    await updateReport(inspectionId, (draft) => {
+      draft.findings.push(finding);
+      attachPhotos(draft, finding.id, photoIds);
+    });
+    navigation.push("Finding", { reportId: inspectionId, findingId: finding.id });
+  }
+
+  async function saveToFinding(finding, number) {
+    await updateReport(target.id, (draft) => attachPhotos(draft, finding.id, photoIds));
+    showToast({ message: `${photoCountText} added to finding ${number}` });
+  }
+
+  function renderChoices() {
+    if (!inspectionsQuery.data) return <QueryFallback query={inspectionsQuery} />;
+    if (!target) {
+      return (
+        <AppText color="textSecondary">There is no draft inspection that you can edit.</AppText>
+      );
+    }
+    return (
+      <>
+        {!reportId && (
+          <ChipField
+            label="Inspection"
+            options={targets.map((option) => ({
+              value: option.id,
+              label: getTargetLabel(option, project.timeZone),
+            }))}
+            value={target.id}
+            collapsedCount={3}
+            onChange={setTargetId}
+          />
+        )}
+        {mode === "create" ? (
+          <CategoryList onSelect={(category) => sortPhotos(() => saveNewFinding(category))} />
+        ) : (
+          <FindingList
+            findings={target.findings}
+            onSelect={(finding, number) => sortPhotos(() => saveToFinding(finding, number))}
+            onCreate={() => setMode("create")}
+          />
+        )}
+      </>
+    );
+  }
+
+  return (
+    <Sheet
+      title={mode === "create" ? `New finding with ${photoCountText}` : `Add ${photoCountText} to`}
+      onClose={onClose}
+    >
+      {problem && <Banner tone="error" message={problem} />}
+      {renderChoices()}
+    </Sheet>
+  );
+}

@@ -1,0 +1,32 @@
+import ComparePhotosScreen from "./ComparePhotosScreen";
+import EarlierPhotosScreen from "./EarlierPhotosScreen";
+import FindSpotScreen from "./FindSpotScreen";
+import PhotoMarkupScreen from "./PhotoMarkupScreen";
+import PhotoPickerScreen from "./PhotoPickerScreen";
+import PhotoViewerScreen from "./PhotoViewerScreen";
+import RoofPlanScreen from "./RoofPlanScreen";
+import SortPhotosScreen from "./SortPhotosScreen";
+
+// From iOS 26, a swipe anywhere on a screen goes back, which would take these screens' own drags.
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
+
+export default [
+  {
+    name: "PhotoViewer",
+    component: PhotoViewerScreen,
+    options: { title: "Photo", ...EDGE_SWIPE_ONLY },
+    isDark: true,
+  },
+  {
+    name: "PhotoMarkup",
+    component: PhotoMarkupScreen,
+    options: { title: "Mark up", gestureEnabled: false },
+    isDark: true,
+  },
+  { name: "ComparePhotos", component: ComparePhotosScreen, options: EDGE_SWIPE_ONLY, isDark: true },
+  { name: "EarlierPhotos", component: EarlierPhotosScreen, isDark: true },
+  { name: "PhotoPicker", component: PhotoPickerScreen, isRestorable: false },
+  { name: "SortPhotos", component: SortPhotosScreen },
+  { name: "RoofPlan", component: RoofPlanScreen, options: EDGE_SWIPE_ONLY },
+  { name: "FindSpot", component: FindSpotScreen },
+];

@@ -1,0 +1,64 @@
+import { Image } from "expo-image";
+import { PixelRatio, StyleSheet, Text, View } from "react-native";
+
+import { createStyles, FONTS } from "../../styles/theme";
+import { getStampLines } from "../../utils/formatPhoto";
+import { fitSize, getAspectRatio } from "../../utils/imageFrame";
+import MarkupLayer from "./MarkupLayer";
+
+const MAX_SIDE_PX = 2048;
+const FONT_SIZE_RATIO = 0.03;
+
+/**
+ * The view from which a stamped copy is captured, laid out like the server's. It has one device
+ * pixel per image pixel, so it is larger than the screen: mount it behind an opaque view.
+ */
+export default function StampedCopyCanvas({ ref, photo, project, onDisplay, onError }) {
+  const styles = useStyles();
+  const aspectRatio = getAspectRatio(photo);
+  const sidePx = Math.min(MAX_SIDE_PX, Math.max(photo.width, photo.height) || MAX_SIDE_PX);
+  const side = sidePx / PixelRatio.get();
+  const size = fitSize(aspectRatio, { width: side, height: side });
+  const fontSize = FONT_SIZE_RATIO * Math.min(size.width, size.height);
+  const padding = 0.7 * fontSize;
+
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.container]}>
+      <View ref={ref} collapsable={false} style={[styles.canvas, size]}>
+        <Image
+          testID="stamped-copy-image"
+          alt=""
+          source={photo.previewSource}
+          contentFit="contain"
+          onDisplay={onDisplay}
+          onError={onError}
+          style={StyleSheet.absoluteFill}
+        />
+        <MarkupLayer markup={photo.markup} aspectRatio={aspectRatio} />
+        <View style={[styles.stamp, { margin: padding, padding, borderRadius: 0.7 * padding }]}>
+          {getStampLines(photo, project).map((line, index) => (
+            <Text
+              key={index}
+              allowFontScaling={false}
+              style={[
+                styles.line,
+                index === 0 && styles.title,
+                { fontSize, lineHeight: 1.35 * fontSize },
+              ]}
+            >
+              {line}
+            </Text>
+          ))}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  container: { overflow: "hidden", pointerEvents: "none" },
+  canvas: { alignItems: "flex-start", justifyContent: "flex-end", backgroundColor: colors.black },
+  stamp: { maxWidth: "94%", backgroundColor: colors.photoOverlay },
+  line: { fontFamily: FONTS.regular, color: colors.white },
+  title: { fontFamily: FONTS.bold },
+}));

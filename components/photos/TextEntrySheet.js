@@ -1,0 +1,35 @@
+import { useState } from "react";
+
+import TextField from "../form/TextField";
+import Button from "../ui/Button";
+import Sheet from "../ui/Sheet";
+
+/** A sheet with one text field. Closing it also calls `onSubmit(text)`, so no typing is lost. */
+export default function TextEntrySheet({
+  title,
+  initialText = "",
+  submitLabel,
+  onSubmit,
+  ...fieldProps
+}) {
+  const [text, setText] = useState(initialText);
+  const submitText = () => onSubmit(text.trim());
+
+  return (
+    <Sheet
+      title={title}
+      onClose={submitText}
+      footer={<Button label={submitLabel} onPress={submitText} />}
+    >
+      <TextField
+        autoFocus
+        enterKeyHint="done"
+        submitBehavior="blurAndSubmit"
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={submitText}
+        {...fieldProps}
+      />
+    </Sheet>
+  );
+}
