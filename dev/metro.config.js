@@ -1,0 +1,12 @@
+const path = require("node:path");
+const { getDefaultConfig } = require("expo/metro-config");
+const appConfig = require("../metro.config");
+
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders = [path.resolve(__dirname, "..")];
+config.resolver.blockList = appConfig.resolver.blockList;
+// expo-sqlite runs as WebAssembly in the browser.
+config.resolver.assetExts.push("wasm");
+
+module.exports = config;

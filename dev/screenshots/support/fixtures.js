@@ -1,0 +1,74 @@
+import path from "node:path";
+import { AxeBuilder } from "@axe-core/playwright";
+import { test as e2eTest, expect } from "../../../tests/e2e/support/fixtures";
+import { ROOT_DIRECTORY } from "../../scripts/environment";
+import testLogins from "../../testLogins.json";
+import { scaleText, waitUntilRendered } from "./pageScripts";
+
+export { expect, getDemoPhotoPath } from "../../../tests/e2e/support/fixtures";
+
+const SCREENS_BY_WIDTH = {
+  390: { height: 844, insets: { top: 47, bottom: 34 } },
+  320: { height: 568, insets: { top: 20, bottom: 0 } },
+  820: { height: 1180, insets: { top: 24, bottom: 20 } },
+  1280: { height: 800, insets: { top: 0, bottom: 0 } },
+};
+const DEFAULT_VARIANTS = (
+  process.env.SCREENSHOT_VARIANTS ?? "light-390,dark-390,light-320,dark-320"
+).split(",");
+
+/** Returns the `{email, password}` of a seeded user: "inspector", "viewer", "other-admin", ... */
+export function getTestLogin(name) {
+  return { email: `${name}@example.com`, password: testLogins.password };
+}
+
+async function applyVariant(page, session, variant) {
+  const [colorScheme, width] = variant.split("-");
+  const { height, insets } = SCREENS_BY_WIDTH[width];
+  await page.emulateMedia({ colorScheme });
+  await page.setViewportSize({ width: Number(width), height });
+  await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
+}
+
+async function findSeriousViolations(page) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  return violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .flatMap(({ id, nodes }) =>
+      nodes.map(
+        ({ html, failureSummary }) =>
+          `${id}: ${html.replace(/ (class|style)="[^"]*"/g, "")} ${failureSummary}`,
+      ),
+    );
+}
+
+export const test = e2eTest.extend({
+  // Playwright reads a fixture's dependencies from its destructuring pattern.
+  // eslint-disable-next-line no-empty-pattern
+  outputDirectory: ({}, use, { file }) =>
+    use(path.join(ROOT_DIRECTORY, "screenshots", path.basename(file, ".shots.js"))),
+
+  /** `captureState(name, {variants, textScale, fullPage})` saves and checks the page in each variant. */
+  async captureState({ page, outputDirectory }, use) {
+    const session = await page.context().newCDPSession(page);
+    await applyVariant(page, session, DEFAULT_VARIANTS[0]);
+
+    await use(async (name, { variants = DEFAULT_VARIANTS, textScale = 1, fullPage } = {}) => {
+      for (const variant of variants) {
+        await applyVariant(page, session, variant);
+        if (textScale !== 1) {
+          await page.evaluate(waitUntilRendered);
+          await page.evaluate(scaleText, textScale);
+        }
+        await page.evaluate(waitUntilRendered);
+        await page.screenshot({
+          path: path.join(outputDirectory, `${name}.${variant}.png`),
+          fullPage,
+        });
+        expect.soft(await findSeriousViolations(page), `axe: ${name}.${variant}`).toEqual([]);
+        await page.evaluate(scaleText, 1);
+      }
+      await applyVariant(page, session, DEFAULT_VARIANTS[0]);
+    });
+  },
+});

@@ -1,0 +1,38 @@
+// Functions that run inside the page.
+
+/** Resolves once fonts and images have loaded and the DOM has stopped changing, or after 5 s. */
+export async function waitUntilRendered() {
+  const deadline = performance.now() + 5000;
+  let hasChanged = true;
+  const observer = new MutationObserver(() => {
+    hasChanged = true;
+  });
+  observer.observe(document.body, { childList: true, subtree: true, attributeFilter: ["src"] });
+  await document.fonts.ready;
+  while (hasChanged && performance.now() < deadline) {
+    hasChanged = [...document.images].some((image) => !image.complete && image.checkVisibility());
+    await new Promise((resolve) => setTimeout(() => requestAnimationFrame(resolve), 350));
+  }
+  observer.disconnect();
+}
+
+/** Multiplies the size of the rendered text, not of icons, as the phone's text size setting does. */
+export function scaleText(textScale) {
+  const textElements = [
+    ...document.querySelectorAll("[dir=auto], [dir=auto] span, input, textarea"),
+  ];
+  textElements.forEach((element) =>
+    element.getAnimations().forEach((animation) => animation.cancel()),
+  );
+  if (textScale === 1) return;
+
+  const scaleLength = (length) => length.replace(/[\d.]+/, (value) => value * textScale);
+  const styles = textElements.map((element) => {
+    const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+    return /ionicons/i.test(fontFamily)
+      ? {}
+      : { fontSize: scaleLength(fontSize), lineHeight: scaleLength(lineHeight) };
+  });
+  // An animation overrides styles without changing the attributes that React owns.
+  textElements.forEach((element, index) => element.animate(styles[index], { fill: "forwards" }));
+}

@@ -1,0 +1,70 @@
+import axios from "axios";
+import * as indexedDb from "idb-keyval";
+import { getSettings } from "../settings";
+import { sendHttpRequest } from "./network";
+
+export async function readBlob(uri) {
+  const response = await fetch(uri);
+  return response.blob();
+}
+
+/** The document directory in IndexedDB. A file's URI is an object URL. */
+export async function createFileService() {
+  const filesByPath = new Map();
+  const registerFile = (path, blob) =>
+    filesByPath.set(path, { blob, uri: URL.createObjectURL(blob) });
+  for (const [path, blob] of await indexedDb.entries()) registerFile(path, blob);
+
+  async function writeBlob(path, blob) {
+    if (blob.size > getSettings().freeBytes) throw new Error("ENOSPC (No space left on device)");
+    await indexedDb.set(path, blob);
+    registerFile(path, blob);
+  }
+
+  const copyIn = async (uri, path) => writeBlob(path, await readBlob(uri));
+  const listPaths = (directory) =>
+    [...filesByPath.keys()].filter((path) => path.startsWith(`${directory}/`));
+
+  return {
+    hasBackgroundTransfer: false,
+    getUri: (path) => filesByPath.get(path)?.uri ?? `blob:missing/${path}`,
+    copyIn,
+    moveIn: copyIn,
+    readBytes: async (uri) => new Uint8Array(await (await readBlob(uri)).arrayBuffer()),
+    writeBytes: (path, bytes) => writeBlob(path, new Blob([bytes])),
+    getSize: async (path) => filesByPath.get(path)?.blob.size ?? null,
+    async list(directory) {
+      const getChildName = (path) => path.slice(directory.length + 1).split("/")[0];
+      return [...new Set(listPaths(directory).map(getChildName))];
+    },
+    async remove(path) {
+      const paths = [path, ...listPaths(path)];
+      await indexedDb.delMany(paths);
+      paths.forEach((removedPath) => filesByPath.delete(removedPath));
+    },
+    getFreeBytes: async () => getSettings().freeBytes,
+    async upload({ path, url, headers, fields, mimeType, onProgress, signal }) {
+      const file = new File([filesByPath.get(path).blob], path.split("/").pop(), {
+        type: mimeType,
+      });
+      const response = await axios.postForm(
+        url,
+        { ...fields, file },
+        {
+          adapter: sendHttpRequest,
+          headers,
+          signal,
+          responseType: "text",
+          validateStatus: null,
+          onUploadProgress: ({ progress }) => onProgress?.(progress),
+        },
+      );
+      return { status: response.status, body: response.data };
+    },
+    async download({ url, headers, path, signal }) {
+      const options = { adapter: sendHttpRequest, headers, signal, responseType: "blob" };
+      const response = await axios.get(url, options);
+      await writeBlob(path, response.data);
+    },
+  };
+}

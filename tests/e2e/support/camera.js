@@ -1,0 +1,15 @@
+import { expect } from "@playwright/test";
+
+export const getButton = (page, name) => page.getByRole("button", { name, exact: true });
+
+/** From Projects, open the Photos tab of `project`. */
+export async function openPhotosTab(page, project) {
+  await page.getByText(project.name).click();
+  await page.getByRole("tab", { name: "Photos" }).click();
+}
+
+/** In a camera that was just opened, tap the shutter `photoCount` times and wait for "saved". */
+export async function takePhotos(page, photoCount) {
+  for (let index = 0; index < photoCount; index += 1) await getButton(page, "Take photo").click();
+  await expect(page.getByText(new RegExp(`^${photoCount} photos? saved$`))).toBeVisible();
+}
