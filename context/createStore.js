@@ -6,7 +6,11 @@ import { preferencesSlice, updatePreferences } from "./slices/preferencesSlice";
 import { syncSlice } from "./slices/syncSlice";
 
 export function createStore(services) {
-  const store = configureStore({ reducer: combineSlices(authSlice, preferencesSlice, syncSlice) });
+  const store = configureStore({
+    reducer: combineSlices(authSlice, preferencesSlice, syncSlice),
+    // The default middleware is thunks, which nothing uses, and checks that warn on a slow machine.
+    middleware: () => [],
+  });
   store.dispatch(updatePreferences(getDefaultPreferences(services)));
   return store;
 }

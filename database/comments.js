@@ -1,4 +1,4 @@
-import { insertLocalRecord } from "./localEdits";
+import { discardLocalRecord, insertLocalRecord } from "./localEdits";
 import { decodeSyncState, SYNC_STATE_COLUMNS } from "./pendingEdits";
 import { getRecord } from "./records";
 
@@ -32,4 +32,10 @@ export function moveComments(database, oldReportId, newReportId) {
     newReportId,
     oldReportId,
   ]);
+}
+
+export async function discardComments(database, reportId) {
+  for (const { id } of await getComments(database, reportId)) {
+    await discardLocalRecord(database, "comments", id);
+  }
 }

@@ -1,9 +1,13 @@
 // An edit waits while a record that it refers to still has to be pushed: a report for its photos,
 // so that their captions and markup are in its snapshot; a comment or an analysis job for its
-// report; an after photo for its before photo. A rejected record makes no other wait.
+// report; an after photo for its before photo. A rejected record makes no other wait, except a
+// report that the server does not have.
 const HAS_PENDING_DEPENDENCY = `EXISTS (
   SELECT 1 FROM pendingEdits AS dependency
-  WHERE dependency.rejection IS NULL AND dependency.recordId IN (
+  WHERE (
+    dependency.rejection IS NULL
+    OR (dependency.tableName = 'reports' AND dependency.serverRecord IS NULL)
+  ) AND dependency.recordId IN (
     SELECT photoId FROM reportPhotos WHERE reportId = edit.recordId
     UNION ALL SELECT reportId FROM comments WHERE id = edit.recordId
     UNION ALL SELECT inspectionId FROM analysisJobs WHERE id = edit.recordId

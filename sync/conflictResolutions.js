@@ -1,5 +1,6 @@
 import { original } from "immer";
 
+import { discardComments, moveComments } from "../database/comments";
 import { getConflicts } from "../database/conflicts";
 import { insertLocalRecord, revertLocalRecord, updateLocalRecord } from "../database/localEdits";
 import { setRejection } from "../database/pendingEdits";
@@ -70,7 +71,9 @@ export function getConflictDetails(database, conflictId, user) {
   });
 }
 
-async function discardLocalVersion(transaction, { id, recordId, isRejection, serverRecord }) {
+/** Delete the local version. The comments of an unsent report follow it to draftId, if given. */
+async function discardLocalVersion(transaction, conflict, draftId) {
+  const { id, recordId, isRejection, serverRecord } = conflict;
   if (!isRejection) {
     await deleteRecord(transaction, "conflictCopies", id);
     return;
@@ -78,12 +81,15 @@ async function discardLocalVersion(transaction, { id, recordId, isRejection, ser
   await revertLocalRecord(transaction, recordId);
   if (!serverRecord) {
     await deleteUpload(transaction, recordId);
+    await (draftId
+      ? moveComments(transaction, recordId, draftId)
+      : discardComments(transaction, recordId));
   }
 }
 
 // Each returns the ID of the draft that now holds the user's work, if there is one.
 const RESOLUTIONS = {
-  discard: discardLocalVersion,
+  discard: (transaction, conflict) => discardLocalVersion(transaction, conflict),
 
   async retry(transaction, { recordId }) {
     await setRejection(transaction, recordId, null);
@@ -103,7 +109,7 @@ const RESOLUTIONS = {
       authorId: user.id,
     });
     await insertLocalRecord(transaction, "reports", draft);
-    await discardLocalVersion(transaction, conflict);
+    await discardLocalVersion(transaction, conflict, draft.id);
     return draft.id;
   },
 
@@ -112,7 +118,7 @@ const RESOLUTIONS = {
     await updateLocalRecord(transaction, "reports", id, (draft) =>
       mergeDailyReports(original(draft), conflict.record),
     );
-    await discardLocalVersion(transaction, conflict);
+    await discardLocalVersion(transaction, conflict, id);
     return id;
   },
 

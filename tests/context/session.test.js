@@ -1,0 +1,207 @@
+import { act, renderHook, waitFor } from "@testing-library/react-native";
+
+import AppProviders from "../../context/AppProviders";
+import { getProjects } from "../../database/projects";
+import { getReport } from "../../database/reports";
+import { useAuth } from "../../hooks/useAuth";
+import { usePreferences } from "../../hooks/usePreferences";
+import { useSession } from "../../hooks/useSession";
+import { runWithStoredSession } from "../../sync/session/runWithStoredSession";
+import { saveProfile } from "../../sync/session/storedAccount";
+import { createFakeServer, PASSWORD, SIGN_IN_CODE } from "../support/createFakeServer";
+import { createFakeServices } from "../support/createFakeServices";
+import { createSignedInPhone } from "../support/createSignedInPhone";
+import { buildUser, COLLEAGUE_ID, PROJECT_ID, USER_ID } from "../support/factories";
+
+const { email } = buildUser();
+
+async function startApp({ services }, expectedStatus) {
+  const { result, unmount } = renderHook(
+    () => ({ ...useAuth(), preferences: usePreferences(), session: useSession() }),
+    { wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders> },
+  );
+  const waitForStatus = (status) => waitFor(() => expect(result.current.status).toBe(status));
+  await waitForStatus(expectedStatus);
+  return { result, unmount, waitForStatus };
+}
+
+describe("start-up", () => {
+  test("opens the stored data offline", async () => {
+    const phone = await createSignedInPhone();
+    phone.services.network.setIsOnline(false);
+
+    const { result } = await startApp(phone, "signed_in");
+
+    expect(await getProjects(result.current.session.database)).toHaveLength(1);
+  });
+
+  test("asks for a new sign-in once the token has expired", async () => {
+    const phone = await createSignedInPhone();
+    await saveProfile(phone.services, {
+      ...phone.server.createAccount(),
+      expiresAt: new Date().toISOString(),
+    });
+
+    const { result } = await startApp(phone, "signed_out");
+
+    expect(result.current).toMatchObject({ signOutReason: "token_expired", lastEmail: email });
+  });
+
+  test("stays signed in while the keychain cannot be read", async () => {
+    const phone = await createSignedInPhone();
+    const readItem = jest
+      .spyOn(phone.services.secureStorage, "getItem")
+      .mockRejectedValue(new Error("keychain is locked"));
+    const { result } = await startApp(phone, "signed_in");
+    readItem.mockRestore();
+
+    await act(() => result.current.session.syncEngine.syncNow());
+
+    expect(result.current.session.getAuthHeaders()).toEqual({
+      Authorization: `Bearer token-of-${USER_ID}`,
+    });
+  });
+});
+
+describe("lock", () => {
+  const createLockedPhone = () =>
+    createSignedInPhone({ preferences: { isBiometricEnabled: true } });
+
+  test("opens no database and reads no token before unlock", async () => {
+    const phone = await createLockedPhone();
+    const openDatabase = jest.spyOn(phone.services.database, "open");
+    const readItem = jest.spyOn(phone.services.secureStorage, "getItem");
+
+    await startApp(phone, "locked");
+
+    expect(openDatabase).not.toHaveBeenCalled();
+    expect(readItem).not.toHaveBeenCalledWith(`token.${USER_ID}`);
+  });
+
+  test("shares the background task's session after unlock", async () => {
+    const phone = await createLockedPhone();
+    const { result } = await startApp(phone, "locked");
+
+    await runWithStoredSession(phone.services, async (backgroundSession) => {
+      await act(() => result.current.unlock());
+      expect(result.current.session.media).toBe(backgroundSession.media);
+    });
+
+    expect(await getProjects(result.current.session.database)).toHaveLength(1);
+  });
+
+  test("keeps the data when the user falls back to a code", async () => {
+    const phone = await createLockedPhone();
+    const { result } = await startApp(phone, "locked");
+
+    await act(() => result.current.abandonLock());
+
+    expect(result.current).toMatchObject({ status: "signed_out", lastEmail: email });
+    expect(phone.services.database.listNames()).toHaveLength(1);
+  });
+});
+
+test("signs in with an address and a code as they were pasted", async () => {
+  const services = createFakeServices();
+  createFakeServer().connectPhone(services);
+  const { result } = await startApp({ services }, "signed_out");
+
+  await act(() => result.current.signInWithCode(` ${email.toUpperCase()} `, ` ${SIGN_IN_CODE}\n`));
+
+  await waitFor(() => expect(result.current.org.name).toBe("Summit Roofing"));
+});
+
+describe("sign-out", () => {
+  async function signOutWithUnsyncedDraft() {
+    const phone = await createSignedInPhone();
+    phone.services.network.setIsOnline(false);
+    const { result } = await startApp(phone, "signed_in");
+    const reportId = await result.current.session.reportActions.createReport("inspection", {
+      projectId: PROJECT_ID,
+    });
+    await act(() => result.current.signOut());
+    act(() => phone.services.network.setIsOnline(true));
+    return { ...phone, result, reportId };
+  }
+
+  test("deletes the data and the token when nothing is unsynced", async () => {
+    const { services } = await createSignedInPhone();
+    const { result } = await startApp({ services }, "signed_in");
+
+    await act(() => result.current.signOut());
+
+    expect(services.database.listNames()).toEqual([]);
+    await waitFor(() => expect(services.secureStorage.listKeys()).toEqual([]));
+  });
+
+  test("revokes the token of an offline sign-out on reconnecting", async () => {
+    const { services } = await signOutWithUnsyncedDraft();
+
+    await waitFor(() => expect(services.http.getRequests("POST /auth/signout")).toHaveLength(1));
+  });
+
+  test("uploads the unsynced work when the same user returns", async () => {
+    const { result, server, reportId } = await signOutWithUnsyncedDraft();
+
+    await act(() => result.current.signInWithPassword(email, PASSWORD));
+
+    await waitFor(() => expect(server.getRecord(reportId)).toBeDefined());
+  });
+
+  test("neither shows nor uploads the unsynced work for another user", async () => {
+    const { result, server, reportId } = await signOutWithUnsyncedDraft();
+    server.setState({ user: buildUser({ id: COLLEAGUE_ID, email: "sam@example.com" }) });
+
+    await act(() => result.current.signInWithPassword("sam@example.com", PASSWORD));
+    await act(() => result.current.session.syncEngine.syncNow());
+
+    expect(await getReport(result.current.session.database, reportId)).toBeNull();
+    expect(server.getRecord(reportId)).toBeUndefined();
+  });
+
+  test.each(["user_disabled", "org_suspended"])(
+    "follows a 401 with the reason %s",
+    async (code) => {
+      const phone = await createSignedInPhone();
+      const { result, waitForStatus } = await startApp(phone, "signed_in");
+
+      phone.server.setState({ unauthorizedCode: code });
+
+      await waitForStatus("signed_out");
+      expect(result.current.signOutReason).toBe(code);
+    },
+  );
+});
+
+test("erases everything about a deleted account, unsynced work included", async () => {
+  const { services } = await createSignedInPhone();
+  const { result } = await startApp({ services }, "signed_in");
+  await act(() =>
+    result.current.session.reportActions.createReport("inspection", { projectId: PROJECT_ID }),
+  );
+
+  await act(() => result.current.deleteAccount(email));
+
+  expect(result.current).toMatchObject({ status: "signed_out", lastEmail: null });
+  expect([
+    ...services.database.listNames(),
+    ...services.keyValueStore.listKeys(),
+    ...services.secureStorage.listKeys(),
+  ]).toEqual([]);
+});
+
+test("keeps preferences that were changed offline across a restart", async () => {
+  const phone = await createSignedInPhone();
+  phone.services.network.setIsOnline(false);
+  const firstRun = await startApp(phone, "signed_in");
+  await act(() => firstRun.result.current.preferences.setPreference("units", "metric"));
+  await act(() => firstRun.result.current.preferences.setNotifyPref("analysisDone", false));
+  firstRun.unmount();
+
+  const { result } = await startApp(phone, "signed_in");
+
+  expect(result.current.preferences).toMatchObject({
+    units: "metric",
+    notifyPrefs: { analysisDone: false },
+  });
+});

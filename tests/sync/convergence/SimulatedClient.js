@@ -1,0 +1,64 @@
+import axios, { AxiosError } from "axios";
+
+import { verifyCredentials } from "../../../api/auth";
+import { createApiClient } from "../../../api/createApiClient";
+import { createReportStore } from "../../../database/createReportStore";
+import { createReportActions } from "../../../sync/reportActions";
+import { createFakeServices } from "../../support/createFakeServices";
+import { createSyncClient } from "../../support/createSyncClient";
+
+const sendHttpRequest = axios.getAdapter("http");
+
+export function createNetworkError() {
+  return new AxiosError("Network Error", AxiosError.ERR_NETWORK);
+}
+
+/** One phone that runs the app's sync code against a real server. */
+export class SimulatedClient {
+  isOnline = true;
+  /** If set, it is awaited after the server has handled a request and before the reply arrives. */
+  onReply = null;
+
+  static async signIn(serverUrl, { email, password }) {
+    const client = new SimulatedClient();
+    client.services = createFakeServices({
+      serverUrl,
+      httpAdapter: (config) => client.sendRequest(config),
+    });
+    const { token, user } = await verifyCredentials(createApiClient(client.services), {
+      email,
+      password,
+    });
+    Object.assign(client, { token, user });
+    await client.restart();
+    await client.sync();
+    return client;
+  }
+
+  async sendRequest(config) {
+    if (!this.isOnline) throw createNetworkError();
+    const reply = sendHttpRequest({ ...config, proxy: false });
+    await Promise.allSettled([reply]);
+    await this.onReply?.();
+    return reply;
+  }
+
+  /** Kill the process, which loses all that is not committed, and start it again. */
+  async restart() {
+    this.services.database.terminateConnections();
+    const { database, apiClient, syncOnce } = await createSyncClient(this.services, this);
+    Object.assign(this, {
+      database,
+      apiClient,
+      syncOnce,
+      reportStore: createReportStore(database),
+    });
+    // The test decides when to sync, so that a seed reproduces a run.
+    const syncEngine = { requestSync() {} };
+    this.reportActions = createReportActions({ ...this, syncEngine, userId: this.user.id });
+  }
+
+  sync() {
+    return this.syncOnce({ onProfile: ({ user }) => Object.assign(this, { user }) });
+  }
+}

@@ -1,0 +1,136 @@
+// SYNC_OPERATION_COUNT and SYNC_SEED select a longer or a different run.
+import axios from "axios";
+import fc from "fast-check";
+
+import { fetchChanges } from "../../../api/sync";
+import { getConflictCopies } from "../../../database/conflictCopies";
+import { getConflicts } from "../../../database/conflicts";
+import { revertLocalRecord } from "../../../database/localEdits";
+import { requeueDeniedEdits } from "../../../database/pendingEdits";
+import { selectRecords } from "../../../database/records";
+import { startPythonServer } from "../../support/startPythonServer";
+import { OPERATIONS, stepArbitrary } from "./operations";
+import { SimulatedClient } from "./SimulatedClient";
+
+const STEPS_PER_RUN = 200;
+const OPERATION_COUNT = Number(process.env.SYNC_OPERATION_COUNT ?? 400);
+const SEED = Number(process.env.SYNC_SEED ?? 1);
+const TIMEOUT_MS = 120_000 + OPERATION_COUNT * 1000;
+// One round to regain access, one to push, and one to pull what the other clients pushed.
+const FINAL_SYNC_ROUND_COUNT = 3;
+
+let server;
+
+beforeAll(async () => {
+  server = await startPythonServer([`${__dirname}/convergence_server.py`], ["tests/e2e/support"]);
+});
+
+afterAll(() => server.stop());
+
+/** Create an organisation with two projects, two phones of one inspector and an admin's phone. */
+async function createSimulation() {
+  const http = axios.create({ baseURL: server.url, proxy: false });
+  const { users, projects } = (
+    await http.post("/test/orgs", { projects: [{ name: "A" }, { name: "B" }] })
+  ).data;
+  const clients = await Promise.all(
+    [users.admin, users.inspector, users.inspector].map((user) =>
+      SimulatedClient.signIn(server.url, user),
+    ),
+  );
+  const projectIds = projects.map(({ id }) => id);
+  const access = { role: "inspector", projectIds };
+  const markers = [];
+  return {
+    clients,
+    adminClient: clients[0],
+    projectIds,
+    markers,
+    setAccess: (changes) =>
+      http.put(`/test/users/${users.inspector.id}/access`, Object.assign(access, changes)),
+    createMarker() {
+      markers.push(`<${markers.length}>`);
+      return markers.at(-1);
+    },
+  };
+}
+
+async function restoreAccessAndSync({ clients, projectIds, setAccess }) {
+  await setAccess({ role: "inspector", projectIds });
+  for (let round = 0; round < FINAL_SYNC_ROUND_COUNT; round += 1) {
+    for (const client of clients) {
+      client.isOnline = true;
+      await requeueDeniedEdits(client.database);
+      await client.sync();
+    }
+  }
+}
+
+function indexRecords(records) {
+  return Object.fromEntries(records.map(({ reportType, ...record }) => [record.id, record]));
+}
+
+async function getServerRecords({ adminClient, projectIds }) {
+  const records = [];
+  for (const projectId of projectIds) {
+    let page = { cursor: 0, hasMore: true };
+    while (page.hasMore) {
+      page = await fetchChanges(adminClient.apiClient, { projectId, cursor: page.cursor });
+      records.push(page.inspections, page.dailyReports, page.takeoffs, page.photos, page.comments);
+    }
+  }
+  return indexRecords(records.flat());
+}
+
+async function getClientRecords({ database }) {
+  const tables = ["reports", "photos", "comments"].map((tableName) =>
+    selectRecords(database, tableName),
+  );
+  return indexRecords((await Promise.all(tables)).flat());
+}
+
+/** Discard and return the comments on drafts that were deleted, the one rejection that remains. */
+async function discardRejectedComments({ database }, serverRecords) {
+  const conflicts = (await getConflicts(database)).filter(
+    ({ tableName, record }) => tableName === "comments" && serverRecords[record.reportId].deletedAt,
+  );
+  await Promise.all(conflicts.map(({ recordId }) => revertLocalRecord(database, recordId)));
+  return conflicts;
+}
+
+async function checkConvergence(steps) {
+  const simulation = await createSimulation();
+
+  for (const { name, clientIndex, choice } of steps) {
+    await OPERATIONS[name]({ simulation, client: simulation.clients[clientIndex], choice });
+  }
+  await restoreAccessAndSync(simulation);
+
+  const serverRecords = await getServerRecords(simulation);
+  const rejectedComments = [];
+  for (const client of simulation.clients) {
+    rejectedComments.push(await discardRejectedComments(client, serverRecords));
+    expect(await client.database.getAll("SELECT * FROM pendingEdits")).toEqual([]);
+    expect(await getClientRecords(client)).toEqual(serverRecords);
+  }
+  const copies = await Promise.all(
+    simulation.clients.map(({ database }) => getConflictCopies(database)),
+  );
+  const storedText = JSON.stringify([serverRecords, copies, rejectedComments]);
+  expect(simulation.markers).not.toHaveLength(0);
+  expect(simulation.markers.filter((marker) => !storedText.includes(marker))).toEqual([]);
+}
+
+test(
+  "three clients converge, with every edit on the server or in a conflict copy",
+  async () => {
+    const steps = fc.array(stepArbitrary, { minLength: STEPS_PER_RUN, maxLength: STEPS_PER_RUN });
+    await fc.assert(fc.asyncProperty(steps, checkConvergence), {
+      seed: SEED,
+      numRuns: Math.ceil(OPERATION_COUNT / STEPS_PER_RUN),
+      endOnFailure: true,
+      includeErrorInReport: true,
+    });
+  },
+  TIMEOUT_MS,
+);

@@ -1,0 +1,227 @@
+import { randomUUID } from "node:crypto";
+import fc from "fast-check";
+
+import { insertComment } from "../../../database/comments";
+import { getConflictCopies } from "../../../database/conflictCopies";
+import { insertLocalRecord, updateLocalRecord } from "../../../database/localEdits";
+import { getProjects } from "../../../database/projects";
+import { selectRecords } from "../../../database/records";
+import { isInSubmittedReport } from "../../../database/reports";
+import { applyResolution, getConflictDetails } from "../../../sync/conflictResolutions";
+import { getReadOnlyReason, REPORT_KEYS } from "../../../utils/reportRecords";
+import { buildPhoto } from "../../support/factories";
+import { createNetworkError } from "./SimulatedClient";
+
+// Operations pick among the newest few records, so that clients often collide.
+const NEWEST_VISIBLE_ROWS = `WHERE projectId IN (SELECT id FROM projects WHERE NOT isRemoved)
+  AND deletedAt IS NULL ORDER BY rowid DESC LIMIT 4`;
+
+const pickItem = (items, choice) => items[choice % items.length];
+
+/** Run a call that may fail with one of codes, as the app would let it. */
+async function allowFailure(pendingCall, ...codes) {
+  try {
+    await pendingCall;
+  } catch (error) {
+    if (!["offline", ...codes].includes(error.code)) throw error;
+  }
+}
+
+async function pickReport({ client, choice }, isEligible = () => true) {
+  const reports = await selectRecords(client.database, "reports", NEWEST_VISIBLE_ROWS);
+  return pickItem(reports.filter(isEligible), choice);
+}
+
+const pickDraft = (step) =>
+  pickReport(step, (report) => !getReadOnlyReason(report, step.client.user));
+
+/** Build a recipe that adds marker to a report. No later operation removes a marker. */
+const appendMarker = (marker) => (report) => {
+  if (report.reportType === "inspection") report.summary += marker;
+  else if (report.reportType === "daily_report") report.workCompleted += marker;
+  else report.items.push({ kind: "count", label: marker, qty: 1, unit: "each" });
+};
+
+/** Sync, and await interrupt() before the reply to one of the first requests arrives. */
+async function syncWithInterruption({ client, choice }, interrupt) {
+  let remainingCount = pickItem([0, 0, 0, 1, 1, 2, 3], choice);
+  client.onReply = async () => {
+    remainingCount -= 1;
+    if (remainingCount === -1) await interrupt();
+  };
+  await allowFailure(client.sync());
+  client.onReply = null;
+}
+
+// Each operation gets {simulation, client, choice}, and does nothing if it has no record to work on.
+export const OPERATIONS = {
+  async createReport({ client, choice }) {
+    const project = pickItem(await getProjects(client.database), choice);
+    if (!project || client.user.role === "viewer") return;
+    const reportType = pickItem(Object.keys(REPORT_KEYS), choice);
+    const fields = reportType === "daily_report" ? { date: `2026-06-1${choice % 5}` } : {};
+    await client.reportActions.createReport(reportType, { projectId: project.id, ...fields });
+  },
+
+  async editReport(step) {
+    const draft = await pickDraft(step);
+    if (draft)
+      await step.client.reportStore.updateReport(
+        draft.id,
+        appendMarker(step.simulation.createMarker()),
+      );
+  },
+
+  async submitReport(step) {
+    const draft = await pickDraft(step);
+    if (draft) await step.client.reportActions.submitReport(draft.id);
+  },
+
+  async deleteDraft(step) {
+    const draft = await pickDraft(step);
+    if (draft) await step.client.reportActions.deleteDraft(draft.id);
+  },
+
+  async reopenReport({ simulation: { adminClient }, choice }) {
+    const report = await pickReport(
+      { client: adminClient, choice },
+      ({ state }) => state !== "draft",
+    );
+    if (report)
+      await allowFailure(
+        adminClient.reportActions.reopenReport(report.id, ""),
+        "invalid_state",
+        "not_found",
+      );
+  },
+
+  async openLink({ simulation: { adminClient }, client, choice }) {
+    const report = await pickReport({ client: adminClient, choice });
+    if (report) await allowFailure(client.reportActions.fetchReport(report.id), "not_found");
+  },
+
+  async addPhoto(step) {
+    const { database, user, reportStore } = step.client;
+    const draft = await pickDraft(step);
+    if (!draft) return;
+    const caption = step.simulation.createMarker();
+    const photo = buildPhoto({
+      projectId: draft.projectId,
+      parentId: draft.projectId,
+      authorId: user.id,
+      remoteKey: null,
+      caption,
+    });
+    await insertLocalRecord(database, "photos", photo);
+    await reportStore.updateReport(draft.id, ({ photoIds }) => {
+      photoIds.push(photo.id);
+    });
+  },
+
+  async editPhoto({ simulation, client: { database, user }, choice }) {
+    const photo = pickItem(await selectRecords(database, "photos", NEWEST_VISIBLE_ROWS), choice);
+    if (
+      !photo ||
+      getReadOnlyReason({ ...photo, state: "draft" }, user) ||
+      (await isInSubmittedReport(database, photo.id))
+    )
+      return;
+    const marker = simulation.createMarker();
+    await updateLocalRecord(database, "photos", photo.id, (draft) => {
+      draft.caption += marker;
+    });
+  },
+
+  async addComment(step) {
+    const { database, user } = step.client;
+    const report = await pickReport(step);
+    if (report)
+      await insertComment(database, {
+        id: randomUUID(),
+        reportId: report.id,
+        authorId: user.id,
+        text: step.simulation.createMarker(),
+      });
+  },
+
+  async keepConflictCopy({ client: { database, user }, choice }) {
+    const copy = pickItem(await getConflictCopies(database), choice);
+    if (copy?.tableName !== "reports") return;
+    const [resolution] = (await getConflictDetails(database, copy.id, user)).resolutions;
+    if (resolution)
+      await applyResolution(database, copy.id, resolution, { user, createId: randomUUID });
+  },
+
+  sync: ({ client }) => allowFailure(client.sync()),
+  syncWithLostReply: (step) =>
+    syncWithInterruption(step, () => Promise.reject(createNetworkError())),
+  syncWithEdit: (step) => syncWithInterruption(step, () => OPERATIONS.editReport(step)),
+  syncWithLink: (step) => syncWithInterruption(step, () => OPERATIONS.openLink(step)),
+  syncWithMembershipChange: (step) =>
+    syncWithInterruption(step, () => OPERATIONS.changeMembership(step)),
+
+  syncWithOtherClient(step) {
+    const otherClients = step.simulation.clients.filter((client) => client !== step.client);
+    return syncWithInterruption(step, () =>
+      allowFailure(pickItem(otherClients, step.choice).sync()),
+    );
+  },
+
+  /** Kill the process before one of a sync's SQL statements. */
+  async syncWithRestart({ client, choice }) {
+    const databaseService = client.services.database;
+    let remainingCount = choice % 80;
+    const termination = new Promise((resolve) => {
+      databaseService.setStatementInterceptor(() => {
+        remainingCount -= 1;
+        if (remainingCount === -1) resolve(databaseService.terminateConnections());
+      });
+    });
+    await Promise.race([allowFailure(client.sync()), termination]);
+    databaseService.setStatementInterceptor(null);
+    await client.restart();
+  },
+
+  changeConnectivity({ client, choice }) {
+    client.isOnline = choice % 3 !== 0;
+  },
+
+  changeMembership({ simulation, choice }) {
+    return simulation.setAccess({
+      projectIds: simulation.projectIds.filter((_, index) => index !== choice % 5),
+    });
+  },
+
+  changeRole({ simulation, choice }) {
+    return simulation.setAccess({
+      role: pickItem(["inspector", "foreman", "inspector", "viewer"], choice),
+    });
+  },
+};
+
+const WEIGHTS = {
+  createReport: 3,
+  editReport: 10,
+  submitReport: 2,
+  reopenReport: 2,
+  addPhoto: 2,
+  editPhoto: 3,
+  sync: 6,
+  syncWithLostReply: 4,
+  syncWithEdit: 2,
+  syncWithRestart: 2,
+  changeConnectivity: 2,
+};
+
+export const stepArbitrary = fc.noBias(
+  fc.record({
+    name: fc.oneof(
+      ...Object.keys(OPERATIONS).map((name) => ({
+        arbitrary: fc.constant(name),
+        weight: WEIGHTS[name] ?? 1,
+      })),
+    ),
+    clientIndex: fc.nat(2),
+    choice: fc.nat(1679),
+  }),
+);

@@ -1,0 +1,153 @@
+import { getReport } from "../../database/reports";
+import { createSyncEngine, EDIT_DEBOUNCE_MS, MAX_EDIT_DELAY_MS } from "../../sync/createSyncEngine";
+import { buildErrorReply } from "../support/createFakeServer";
+import { buildInspection, buildProject, PROJECT_ID } from "../support/factories";
+import { createSyncedClient } from "./records/createSyncedClient";
+
+const report = buildInspection();
+const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
+let engine;
+
+beforeEach(() => jest.useFakeTimers());
+
+afterEach(async () => {
+  await engine.stop();
+  jest.useRealTimers();
+});
+
+async function startEngine(options) {
+  const client = await createSyncedClient({ reports: [report], ...options });
+  const { http } = client.services;
+  engine = createSyncEngine(client);
+  engine.start();
+  await advanceTime();
+  return {
+    ...client,
+    http,
+    typeSummary: (summary) => client.editRecord("reports", report.id, { summary }),
+    getPolls: () => http.getRequests("GET /projects").filter(({ query }) => query.timeoutSeconds),
+    countSyncs: () => http.getRequests("GET /me").length,
+  };
+}
+
+async function typeForDuration(client, durationMs) {
+  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += 200) {
+    await client.typeSummary(`Typed at ${elapsedMs}`);
+    await advanceTime(200);
+  }
+}
+
+test("sends one request for a burst of keystrokes", async () => {
+  const client = await startEngine();
+
+  await typeForDuration(client, 4000);
+  await advanceTime(EDIT_DEBOUNCE_MS);
+
+  expect(client.getPushedBodies()).toMatchObject([{ inspection: { summary: "Typed at 3800" } }]);
+});
+
+test("pushes during continuous typing once the maximum delay has passed", async () => {
+  const client = await startEngine();
+
+  await typeForDuration(client, MAX_EDIT_DELAY_MS + 400);
+
+  expect(client.getPushedBodies()).toHaveLength(1);
+});
+
+test("does not sync a second time for its own push", async () => {
+  const client = await startEngine();
+  const initialSyncCount = client.countSyncs();
+
+  await client.typeSummary("Ponding");
+  await advanceTime(20_000);
+
+  expect(client.countSyncs()).toBe(initialSyncCount + 1);
+});
+
+test("pushes at once on going to the background", async () => {
+  const client = await startEngine();
+  await client.typeSummary("Ponding");
+
+  client.services.appState.setIsActive(false);
+  await advanceTime();
+
+  expect(client.server.getRecord(report.id).summary).toBe("Ponding");
+});
+
+test("pushes offline edits on reconnecting", async () => {
+  const client = await startEngine();
+  client.services.network.setIsOnline(false);
+  await client.typeSummary("Ponding");
+  await advanceTime(3_600_000);
+  expect(engine.getStatus()).toMatchObject({ isOnline: false, lastError: null });
+
+  client.services.network.setIsOnline(true);
+  await advanceTime();
+
+  expect(client.server.getRecord(report.id).summary).toBe("Ponding");
+});
+
+test("doubles the delay after each failure", async () => {
+  const client = await startEngine();
+  client.http.addRoute("POST /sync", () => buildErrorReply(503, "unavailable"));
+  await client.typeSummary("Ponding");
+
+  await advanceTime(EDIT_DEBOUNCE_MS + 2000 + 4000 + 8000);
+
+  expect(client.getPushedBodies()).toHaveLength(4);
+  expect(engine.getStatus().lastError).toMatchObject({ code: "unavailable" });
+});
+
+test("pulls a closed project when it is opened", async () => {
+  const client = await startEngine({ projects: [buildProject({ status: "closed" })] });
+
+  engine.setOpenProject(PROJECT_ID);
+  await advanceTime();
+
+  expect(await getReport(client.database, report.id)).not.toBeNull();
+});
+
+test("leaves no timer after stop", async () => {
+  const client = await startEngine();
+  await client.typeSummary("Ponding");
+
+  await engine.stop();
+  await advanceTime();
+
+  expect(jest.getTimerCount()).toBe(0);
+});
+
+describe("long poll", () => {
+  test("brings a colleague's change without delay", async () => {
+    const client = await startEngine();
+
+    client.server.updateRecord(report.id, { summary: "Colleague" });
+    await advanceTime();
+
+    expect((await getReport(client.database, report.id)).summary).toBe("Colleague");
+  });
+
+  test("waits for Retry-After before the next request", async () => {
+    const client = await startEngine();
+    client.http.addRoute("GET /projects", () => ({
+      status: 304,
+      headers: { "retry-after": "10" },
+    }));
+    client.server.setState({});
+
+    await advanceTime(9999);
+    const pollCount = client.getPolls().length;
+    await advanceTime(1);
+
+    expect([pollCount, client.getPolls().length]).toEqual([2, 3]);
+  });
+
+  test("ends in the background", async () => {
+    const client = await startEngine();
+
+    client.services.appState.setIsActive(false);
+    await advanceTime(120_000);
+
+    expect(client.getPolls().map(({ signal }) => signal.aborted)).toEqual([true]);
+  });
+});
