@@ -8,7 +8,12 @@ from flask_jwt_extended import JWTManager
 from parapet.api.registration import register_api
 from parapet.cli import register_commands
 from parapet.config import load_config
-from parapet.jobs import analysis, notifications, transcription  # noqa: F401 (registers handlers)
+from parapet.jobs import (  # noqa: F401 (registers handlers)
+    analysis,
+    notifications,
+    print_images,
+    transcription,
+)
 from parapet.jobs.worker import run_worker_command
 from parapet.mail import Mailer, SmtpMailer
 from parapet.models import db

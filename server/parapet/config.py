@@ -34,6 +34,7 @@ INTERNAL_SETTINGS = {
     "BCRYPT_ROUNDS": 12,
     "MAX_WAITING_REQUEST_COUNT": 100,
     "MAX_CONTENT_LENGTH": 4 * 1024 * 1024,
+    "JWT_DECODE_LEEWAY": 300,  # Seconds by which the clocks of two servers may differ.
 }
 MIN_SECRET_KEY_LENGTH = 32
 CONNECT_TIMEOUT_SECONDS = 10

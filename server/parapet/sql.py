@@ -26,3 +26,13 @@ def acquire_advisory_lock(key: UUID) -> None:
     """Block until no other transaction holds key, then hold it until this one ends."""
     lock_id = int.from_bytes(key.bytes[8:], signed=True)
     db.session.execute(select(func.pg_advisory_xact_lock(literal(lock_id, BigInteger))))
+
+
+def release_connection() -> None:
+    """Commit and return the connection to the pool before slow work. Loaded rows stay readable."""
+    session = db.session()
+    session.expire_on_commit = False
+    try:
+        session.commit()
+    finally:
+        session.expire_on_commit = True

@@ -52,7 +52,12 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["org_id"], ["org.id"], name=op.f("fk_project_org_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_project")),
     )
-    op.create_index(op.f("ix_project_org_id_name"), "project", ["org_id", "name"], unique=False)
+    op.create_index(
+        "ix_project_name",
+        "project",
+        ["org_id", sa.literal_column("lower(name)"), "id"],
+        unique=False,
+    )
     op.create_table(
         "user_account",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -70,7 +75,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_user_account")),
         sa.UniqueConstraint("email", name=op.f("uq_user_account_email")),
     )
-    op.create_index(op.f("ix_user_account_org_id"), "user_account", ["org_id"], unique=False)
+    op.create_index(
+        "ix_user_account_name",
+        "user_account",
+        ["org_id", sa.literal_column("lower(name)"), "id"],
+        unique=False,
+    )
     op.create_table(
         "applied_mutation",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -507,9 +517,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_auth_token_user_id"), table_name="auth_token")
     op.drop_table("auth_token")
     op.drop_table("applied_mutation")
-    op.drop_index(op.f("ix_user_account_org_id"), table_name="user_account")
+    op.drop_index("ix_user_account_name", table_name="user_account")
     op.drop_table("user_account")
-    op.drop_index(op.f("ix_project_org_id_name"), table_name="project")
+    op.drop_index("ix_project_name", table_name="project")
     op.drop_table("project")
     op.drop_table("org")
     op.drop_index(

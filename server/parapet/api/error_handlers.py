@@ -1,7 +1,6 @@
 """Turns every failure into the API's error body."""
 
 from collections.abc import Iterator
-from itertools import islice
 from typing import Any
 
 from flask import Flask, Response, current_app, jsonify, request
@@ -12,7 +11,6 @@ from werkzeug.exceptions import ClientDisconnected, HTTPException, RequestEntity
 
 from parapet.errors import ApiError, InvalidFieldsError
 
-MAX_REPORTED_FIELD_COUNT = 100
 UNAVAILABLE_RETRY_SECONDS = 5
 ERROR_CODE_BY_HTTP_STATUS = {
     403: "forbidden",
@@ -25,6 +23,7 @@ TRANSIENT_ERROR_TYPES = (
     database_errors.InterfaceError,
     database_errors.TimeoutError,
     ClientDisconnected,
+    MemoryError,
     OSError,
 )
 
@@ -41,7 +40,7 @@ def register_error_handlers(app: Flask) -> None:
 def build_error_response(error: ApiError) -> Response:
     details: dict[str, Any] = {"code": error.code, "message": error.message}
     if error.fields:
-        details["fields"] = dict(islice(error.fields.items(), MAX_REPORTED_FIELD_COUNT))
+        details["fields"] = error.fields
     response = jsonify({"error": details, **error.extra})
     response.status_code = error.status
     if error.status == 401:

@@ -6,12 +6,13 @@ from flask import Blueprint, Response, request, send_file
 from parapet.api.routing import api_route
 from parapet.errors import InvalidFieldError
 from parapet.exports.stamped_photo import render_stamped_photo
-from parapet.models import Media, User, db
+from parapet.models import Media, User
 from parapet.schemas.media import MediaQuerySchema, MediaUploadReplySchema, MediaUploadSchema
 from parapet.services.media import get_uploaded_media, get_visible_photo_record
 from parapet.services.media_storage import get_media_path
 from parapet.services.serialization import serialize_project
 from parapet.services.uploads import MAX_UPLOAD_BYTE_COUNT, receive_upload
+from parapet.sql import release_connection
 
 CACHE_SECONDS = 365 * 24 * 60 * 60
 
@@ -48,15 +49,16 @@ def download_media(user: User, media_id: UUID, query: dict[str, Any]) -> Respons
         return _send_stored_file(media, size, "image/jpeg")
     if media.media_type == "photo" and media.project:
         photo = get_visible_photo_record(user, media)
-        jpeg = render_stamped_photo(photo, serialize_project(media.project))
-        return Response(jpeg, mimetype="image/jpeg")
+        project = serialize_project(media.project)
+        release_connection()
+        return Response(render_stamped_photo(photo, project), mimetype="image/jpeg")
     raise InvalidFieldError("size", f"{size} is not available for mediaType {media.media_type}")
 
 
 def _send_stored_file(media: Media, size: str, content_type: str | None) -> Response:
-    media_id, etag = media.id, f"{media.sha256}-{size}"
-    db.session.rollback()  # Hold no connection while a missing copy is scaled.
-    response = send_file(get_media_path(media_id, size), mimetype=content_type, etag=etag)
+    release_connection()
+    path = get_media_path(media.id, size)
+    response = send_file(path, mimetype=content_type, etag=f"{media.sha256}-{size}")
     response.headers["Cache-Control"] = f"private, max-age={CACHE_SECONDS}, immutable"
     response.vary.add("Authorization")
     return response

@@ -10,9 +10,10 @@ from flask import Blueprint, Response, g, jsonify, request
 from marshmallow import Schema
 
 from parapet.errors import ApiError
-from parapet.models import AuthToken, db
+from parapet.models import AuthToken
 from parapet.schemas.fields import Boolean, Number
 from parapet.services.sessions import authenticate_token
+from parapet.sql import release_connection
 
 View = Callable[..., Any]
 
@@ -97,8 +98,7 @@ def _load_arguments(operation: Operation) -> dict[str, Any]:
     if operation.query:
         arguments["query"] = operation.query.load(_decode_strings(operation.query, request.args))
     if operation.body or operation.form:
-        # Return the connection to the pool: over a weak link the body takes minutes to arrive.
-        db.session.commit()
+        release_connection()  # Over a weak link the body takes minutes to arrive.
     if operation.body:
         arguments["body"] = operation.body.load(_read_json_body())
     if operation.form:
@@ -115,8 +115,10 @@ def _get_bearer_token() -> str:
 
 
 def _read_json_body() -> Any:
+    content = request.get_data()
+    request.stream.read(1)  # Raises 413 if get_data() cut a chunked body off at the limit.
     try:
-        return json.loads(request.get_data() or b"{}")
+        return json.loads(content or b"{}")
     except (ValueError, RecursionError) as error:
         raise ApiError("malformed_json", f"Request body is not valid JSON: {error}") from error
 

@@ -1,10 +1,14 @@
 from datetime import datetime
+from typing import TYPE_CHECKING
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from parapet.models.base import Base, Entity, JsonObject
+
+if TYPE_CHECKING:
+    from parapet.models.reports import AnalysisJob
 
 FORMER_USER_NAME = "Former user"
 DEFAULT_NOTIFY_PREFS = {"reportSubmitted": True, "reportCommented": True, "analysisDone": True}
@@ -19,8 +23,9 @@ class Org(Entity):
 
 class User(Entity):
     __tablename__ = "user_account"
+    __table_args__ = (Index("ix_user_account_name", "org_id", text("lower(name)"), "id"),)
 
-    org_id: Mapped[UUID] = mapped_column(ForeignKey("org.id"), index=True)
+    org_id: Mapped[UUID] = mapped_column(ForeignKey("org.id"))
     email: Mapped[str | None] = mapped_column(unique=True)  # Normalised; None once deleted.
     name: Mapped[str] = mapped_column(default="")
     role: Mapped[str]
@@ -87,3 +92,4 @@ class CreditEntry(Entity):
     note: Mapped[str] = mapped_column(default="")
 
     user: Mapped[User | None] = relationship()
+    analysis_job: Mapped["AnalysisJob | None"] = relationship()

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Index
+from sqlalchemy import BigInteger, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from parapet.models.accounts import Org, User
@@ -9,7 +9,7 @@ from parapet.models.base import Base, Entity
 
 class Project(Entity):
     __tablename__ = "project"
-    __table_args__ = (Index(None, "org_id", "name"),)
+    __table_args__ = (Index("ix_project_name", "org_id", text("lower(name)"), "id"),)
 
     org_id: Mapped[UUID] = mapped_column(ForeignKey("org.id"))
     name: Mapped[str]

@@ -152,7 +152,10 @@ def _parse_iso_value(value_type: type[date], value: Any, requirement: str) -> An
 
 
 class BoundedList(fields.List[Any]):
-    """A list whose length is checked before its items are. It loads as [] unless required."""
+    """A list that loads as [] unless required.
+
+    Checking the length first, and stopping at the first invalid item, keeps a refusal cheap.
+    """
 
     def __init__(self, item_field: fields.Field[Any], max_length: int, **options: Any) -> None:
         if not options.get("required"):
@@ -160,12 +163,18 @@ class BoundedList(fields.List[Any]):
         super().__init__(item_field, metadata={"maxItems": max_length}, **options)
         self.max_length = max_length
 
-    def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> list[Any]:
+    def _deserialize(self, value: Any, *_args: Any, **_kwargs: Any) -> list[Any]:
         if not isinstance(value, list):
             _reject_value("a list", value)
         if len(value) > self.max_length:
             _reject_value(f"at most {self.max_length} items long", len(value))
-        return super()._deserialize(value, *args, **kwargs)
+        items: list[Any] = []
+        try:
+            for item in value:
+                items.append(self.inner.deserialize(item))
+        except ValidationError as error:
+            raise ValidationError({len(items): error.messages}) from error
+        return items
 
 
 class File(fields.Field[FileStorage]):

@@ -17,6 +17,7 @@ from parapet.mail import MailError, send_sign_in_code
 from parapet.models import SignInAttempt, SignInCode, User, db
 from parapet.services.passwords import verify_password
 from parapet.services.sessions import require_active_org
+from parapet.sql import release_connection
 
 CODE_DIGIT_COUNT = 6
 CODE_TTL_MINUTES = 10
@@ -38,13 +39,12 @@ def request_code(email: str, send_code: Callable[[User, str], None] = send_sign_
             attempt_count=0,
         )
     )
+    release_connection()
     try:
         send_code(user, code)
     except MailError as error:
-        db.session.rollback()
         current_app.logger.error("Sign-in code was not sent: %s", error)
         raise ApiError("unavailable", "The mail server did not accept the message") from error
-    db.session.commit()
 
 
 def authenticate_with_code(email: str, code: str) -> User:

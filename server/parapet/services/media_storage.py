@@ -1,4 +1,4 @@
-"""The files in MEDIA_DIRECTORY. originals/ never changes; derived/ is a cache. No database access."""
+"""The files in MEDIA_DIRECTORY: originals/ never changes, and derived/ is a cache."""
 
 import os
 from collections.abc import Iterable, Iterator

@@ -10,7 +10,7 @@ def serialize_preferences(user: User) -> JsonObject:
 
 
 def apply_preferences_mutation(user: User, values: dict[str, Any]) -> User:
-    db.session.refresh(user, with_for_update={"key_share": True})
+    db.session.refresh(user, with_for_update={"key_share": True, "of": User})
     require_current_rev(values["rev"], "preferences", serialize_preferences(user))
     user.notify_prefs = user.notify_prefs | values["notify_prefs"]
     user.rev += 1

@@ -9,6 +9,7 @@ from sqlalchemy.orm import selectinload
 from parapet.models import AuthToken, Project, User, db
 from parapet.services.permissions import build_project_filter
 from parapet.services.sessions import get_active_session
+from parapet.sql import release_connection
 
 
 def get_visible_projects(user: User) -> list[Project]:
@@ -47,6 +48,6 @@ def wait_for_projects_change(auth_token: AuthToken, known_etag: str, timeout_sec
             etag = calculate_projects_etag(get_active_session(auth_token_id).user)
             if etag != known_etag:
                 return etag
-            db.session.rollback()  # Hold no connection while waiting.
+            release_connection()
             if not subscription.change_event.wait(max(0, deadline - time.monotonic())):
                 return etag

@@ -23,7 +23,7 @@ from parapet.services.media_storage import (
 )
 from parapet.services.permissions import get_visible_project, require_field_role
 from parapet.services.submissions import lock_completed_inspections
-from parapet.sql import acquire_advisory_lock
+from parapet.sql import acquire_advisory_lock, release_connection
 
 MEGABYTE = 2**20
 MAX_FILE_MB_BY_MEDIA_TYPE = {"photo": 40, "screenshot": 40, "voice_note": 15}
@@ -45,7 +45,7 @@ def receive_upload(user: User, upload: dict[str, Any], stream: IO[bytes]) -> Med
     if media and media.remote_key:
         return media
     _validate_file_size(stream, upload["media_type"])
-    db.session.rollback()  # Hold no connection while the file is written and decoded.
+    release_connection()
 
     with stage_file(iter(partial(stream.read, MEGABYTE), b"")) as staged_path:
         if upload["media_type"] == "voice_note":
@@ -61,7 +61,9 @@ def _receive_image(author_id: UUID, upload: dict[str, Any], staged_path: Path) -
         "height": scaled.height,
     }
     media, is_attached = _attach_file(author_id, upload, staged_path, file_fields)
-    db.session.commit()
+    if is_attached and media.media_type == "photo":
+        enqueue_job("print_image", {"photoId": str(media.id)})
+    release_connection()
     if is_attached:
         store_derived_image(upload["id"], "thumbnail", scaled.image)
     return media

@@ -1,0 +1,82 @@
+from sqlalchemy import event
+
+from parapet.models import Media, db
+from tests.support.assertions import get_ids
+from tests.support.factories import (
+    build_finding,
+    create_comment,
+    create_id,
+    create_photo,
+    create_project,
+    create_report,
+    create_voice_note,
+    sign_in,
+)
+
+
+def count_queries(client, path):
+    statements = []
+
+    def record_statement(_connection, _cursor, statement, *_arguments):
+        statements.append(statement)
+
+    event.listen(db.engine, "before_cursor_execute", record_statement)
+    response = client.get(path)
+    event.remove(db.engine, "before_cursor_execute", record_statement)
+    assert response.status_code == 200
+    return len(statements)
+
+
+def create_report_with_photos(author, project, photo_count):
+    photo_ids = [create_id() for _ in range(photo_count)]
+    db.session.add_all(
+        Media(id=photo_id, media_type="photo", project_id=project.id, author_id=author.id)
+        for photo_id in photo_ids
+    )
+    findings = [build_finding(photoIds=[photo_id]) for photo_id in photo_ids]
+    return create_report(author, project, is_submitted=True, findings=findings)
+
+
+def test_one_request_returns_everything_the_report_shows(project, inspector, foreman, viewer):
+    overview, close_up = create_photo(foreman, project), create_photo(inspector, project)
+    create_photo(inspector, project)
+    voice_note = create_voice_note(inspector, project)
+    finding = build_finding(photoIds=[str(close_up.id)], voiceNoteIds=[str(voice_note.id)])
+    report = create_report(
+        inspector, project, is_submitted=True, findings=[finding], photoIds=[str(overview.id)]
+    )
+    comment = create_comment(viewer, report)
+
+    view = sign_in(viewer).get(f"/reports/{report.id}").json
+
+    assert (view["reportType"], view["project"]["name"]) == ("inspection", project.name)
+    assert get_ids(view["inspection"]["findings"]) == [finding["id"]]
+    assert get_ids(view["photos"]) == [str(close_up.id), str(overview.id)]
+    assert get_ids(view["voiceNotes"] + view["comments"]) == [str(voice_note.id), str(comment.id)]
+    assert set(get_ids(view["authors"])) == {str(user.id) for user in (inspector, foreman, viewer)}
+
+
+def test_query_count_is_equal_for_5_and_500_photos(project, inspector, viewer):
+    paths = [
+        f"/reports/{create_report_with_photos(inspector, project, count).id}" for count in (5, 500)
+    ]
+
+    for client in (sign_in(viewer), sign_in(inspector)):
+        assert count_queries(client, paths[0]) == count_queries(client, paths[1])
+
+
+def test_photo_of_another_project_is_not_resolved(org, project, inspector, viewer):
+    other_project = create_project(org, [inspector, viewer])
+    photo = create_photo(inspector, other_project)
+    report = create_report(inspector, project, is_submitted=True, photoIds=[str(photo.id)])
+    client = sign_in(viewer)
+
+    assert client.get(f"/reports/{report.id}").json["photos"] == []
+    assert client.pull(other_project).json["photos"] == []
+    assert client.get(f"/media/{photo.id}").status_code == 404
+
+
+def test_upper_case_id_opens_the_report(project, inspector):
+    report = create_report(inspector, project)
+
+    assert sign_in(inspector).get(f"/reports/{str(report.id).upper()}").status_code == 200
