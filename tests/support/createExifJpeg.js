@@ -1,7 +1,9 @@
 const ASCII = 2;
+const SHORT = 3;
 const LONG = 4;
 const RATIONAL = 5;
 const SIGNED_RATIONAL = 10;
+const ORIENTATION_TAG = 0x0112;
 const EXIF_POINTER_TAG = 0x8769;
 const GPS_POINTER_TAG = 0x8825;
 const EXIF_TAGS = { DateTimeOriginal: 0x9003, OffsetTimeOriginal: 0x9011 };
@@ -16,16 +18,17 @@ const GPS_TAGS = {
 
 /**
  * Builds a JPEG container, without pixels, whose EXIF block holds `tags`. A value is a string or a
- * flat list of numerators and denominators.
+ * flat list of numerators and denominators; Orientation is a number.
  */
 export function createExifJpeg(tags) {
   const tiffHeader = Buffer.from("4d4d002a00000008", "hex");
-  const exifOffset = tiffHeader.length + getDirectorySize(2);
+  const exifOffset = tiffHeader.length + getDirectorySize(3);
   const exifDirectory = encodeDirectory(selectEntries(tags, EXIF_TAGS), exifOffset);
   const gpsOffset = exifOffset + exifDirectory.length;
   const gpsDirectory = encodeDirectory(selectEntries(tags, GPS_TAGS), gpsOffset);
   const rootDirectory = encodeDirectory(
     [
+      { tag: ORIENTATION_TAG, type: SHORT, count: 1, data: Buffer.of(0, tags.Orientation ?? 1) },
       { tag: EXIF_POINTER_TAG, type: LONG, count: 1, data: encodeIntegers([exifOffset]) },
       { tag: GPS_POINTER_TAG, type: LONG, count: 1, data: encodeIntegers([gpsOffset]) },
     ],

@@ -1,0 +1,97 @@
+import { getButton, openPhotosTab, takePhotos } from "../../tests/e2e/support/camera";
+import { expect, getDemoPhotoPath, test } from "./support/fixtures";
+
+// The camera is dark in both colour schemes.
+const CAMERA_OPTIONS = { variants: ["light-390", "light-320"] };
+const REPLY_HEADERS = { "access-control-allow-origin": "*" };
+
+async function openCamera(phone, org) {
+  await phone.updateSettings({ lat: org.project.lat, lng: org.project.lng });
+  await phone.signIn(org.users.inspector);
+  await openPhotosTab(phone.page, org.project);
+  await getButton(phone.page, "Take photos").click();
+}
+
+async function changeSystemSettings(phone, changes) {
+  await phone.updateSettings({ ...changes, isInBackground: true });
+  await phone.updateSettings({ isInBackground: false });
+}
+
+test("camera", async ({ page, phone, org, captureState }) => {
+  async function captureWhenVisible(text, name, options) {
+    await expect(page.getByText(text).first()).toBeVisible();
+    await captureState(name, { ...CAMERA_OPTIONS, ...options });
+  }
+
+  await phone.updateSettings({ hasGpsSignal: false });
+  await openCamera(phone, org);
+  await captureWhenVisible("Finding location…", "searching");
+
+  await phone.updateSettings({ hasGpsSignal: true });
+  await takePhotos(page, 3);
+  await captureWhenVisible("GPS ±", "saved", { variants: ["light-390", "light-320", "light-820"] });
+
+  await phone.updateSettings({ lat: org.project.lat + 0.02, accuracyM: 35 });
+  await captureWhenVisible("from this site", "far-from-site");
+  await captureWhenVisible("from this site", "large-text", { textScale: 2 });
+
+  await changeSystemSettings(phone, { locationPermission: "denied" });
+  await captureWhenVisible("Location is off.", "location-denied");
+
+  await phone.updateSettings({ freeBytes: 0 });
+  await getButton(page, "Take photo").click();
+  await captureWhenVisible("1 photo not saved.", "disk-full");
+
+  await changeSystemSettings(phone, { freeBytes: 1e10, cameraPermission: "denied" });
+  await captureWhenVisible("Camera access is off", "camera-denied");
+
+  const unreadableFile = {
+    name: "IMG_0412.HEIC",
+    mimeType: "image/heic",
+    buffer: Buffer.from("0"),
+  };
+  await phone.pickPhotos([getDemoPhotoPath("split.jpg"), unreadableFile], () =>
+    getButton(page, "Choose from library").click(),
+  );
+  await captureWhenVisible("1 of 2 photos added", "import-result");
+});
+
+test("after photo", async ({ page, phone, org, captureState }) => {
+  await openCamera(phone, org);
+  await takePhotos(page, 1);
+  await getButton(page, "View last photo").click();
+  await getButton(page, "After photo").click();
+  await expect(getButton(page, "Hide earlier photo")).toBeVisible();
+  await captureState("after-photo", CAMERA_OPTIONS);
+});
+
+test("uploads", async ({ page, phone, org, captureState }) => {
+  await openCamera(phone, org);
+  await phone.setOffline(true);
+  await takePhotos(page, 6);
+  await getButton(page, "Done").click();
+  await page.getByLabel(/back$/i).click();
+  await page.getByRole("button", { name: /^6 to upload/ }).click();
+  await expect(page.getByText("Saved on this phone", { exact: true })).toBeVisible();
+  await captureState("uploads-offline");
+
+  // One file is accepted, one refused and one deferred; the rest stay in flight.
+  const replyWithError = (status, code) => (route) =>
+    route.fulfill({ status, headers: REPLY_HEADERS, json: { error: { code } } });
+  const handlers = [
+    (route) => route.continue(),
+    replyWithError(415, "unsupported_media"),
+    replyWithError(503, "unavailable"),
+  ];
+  await page.route("**/media", (route) => handlers.shift()?.(route));
+  await phone.setOffline(false);
+  await expect(page.getByText("Next try in")).toBeVisible();
+  await captureState("uploads-in-progress");
+  await captureState("uploads-large-text", { variants: ["light-320"], textScale: 2 });
+
+  await page.unrouteAll({ behavior: "ignoreErrors" });
+  await phone.launchApp();
+  await getButton(page, "Retry now").click();
+  await expect(page.getByText("Everything is uploaded")).toBeVisible();
+  await captureState("uploads-empty");
+});
