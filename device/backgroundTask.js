@@ -1,0 +1,21 @@
+import { BackgroundTaskResult, registerTaskAsync } from "expo-background-task";
+import { defineTask } from "expo-task-manager";
+
+// The shortest interval that Android allows. iOS chooses its own times.
+const MINIMUM_INTERVAL_MINUTES = 15;
+
+/** Must be called while the bundle loads: the OS can run the task without mounting the app. */
+export function registerBackgroundTask(taskName, runTask) {
+  defineTask(taskName, async () => {
+    try {
+      await runTask();
+      return BackgroundTaskResult.Success;
+    } catch (error) {
+      console.warn(`background task ${taskName} failed`, error);
+      return BackgroundTaskResult.Failed;
+    }
+  });
+  registerTaskAsync(taskName, { minimumInterval: MINIMUM_INTERVAL_MINUTES }).catch((error) =>
+    console.warn(`background task ${taskName} could not be registered`, error),
+  );
+}

@@ -1,0 +1,35 @@
+import { Camera, CameraView as NativeCameraView } from "expo-camera";
+import { useImperativeHandle, useRef } from "react";
+import { createTaskQueue } from "../utils/createTaskQueue";
+import { convertPermission } from "./permissions";
+
+// The photo is encoded again after it is resized. Quality 1 would only slow the shutter.
+const PICTURE_OPTIONS = { quality: 0.95 };
+
+function CameraView({ ref, ...props }) {
+  const nativeRef = useRef(null);
+
+  useImperativeHandle(ref, () => {
+    // iOS rejects a capture that starts before the previous one has finished.
+    const { enqueueTask } = createTaskQueue();
+    return {
+      takePictureAsync: () =>
+        enqueueTask(() => nativeRef.current.takePictureAsync(PICTURE_OPTIONS)),
+    };
+  }, []);
+
+  return (
+    <NativeCameraView
+      ref={nativeRef}
+      facing="back"
+      responsiveOrientationWhenOrientationLocked
+      {...props}
+    />
+  );
+}
+
+export const camera = {
+  CameraView,
+  getPermission: () => Camera.getCameraPermissionsAsync().then(convertPermission),
+  requestPermission: () => Camera.requestCameraPermissionsAsync().then(convertPermission),
+};

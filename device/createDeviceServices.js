@@ -1,0 +1,73 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { setStringAsync } from "expo-clipboard";
+import Constants from "expo-constants";
+import { randomUUID } from "expo-crypto";
+import * as Haptics from "expo-haptics";
+import * as Linking from "expo-linking";
+import { shareAsync } from "expo-sharing";
+import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
+import { Share } from "react-native";
+import { appState } from "./appState";
+import { biometrics } from "./biometrics";
+import { camera } from "./camera";
+import DatePicker from "./DatePicker";
+import { files } from "./files";
+import { images } from "./images";
+import { location } from "./location";
+import { createNetworkService } from "./network";
+import { createNotificationService } from "./notifications";
+import { photoLibrary } from "./photoLibrary";
+import { secureStorage } from "./secureStorage";
+import { system } from "./system";
+
+const database = {
+  // By default expo-sqlite shares one connection per file, which would mix the transactions of the
+  // app and the background task.
+  open: (name) => openDatabaseAsync(name, { useNewConnection: true }),
+  remove: (name) => deleteDatabaseAsync(name),
+};
+
+const links = {
+  getInitialUrl: Linking.getInitialURL,
+  subscribe(listener) {
+    const subscription = Linking.addEventListener("url", ({ url }) => listener(url));
+    return () => subscription.remove();
+  },
+};
+
+const sharing = {
+  shareText: ({ message, title }) => Share.share({ message, title }, { subject: title }),
+  shareFile: ({ path, mimeType, title }) =>
+    shareAsync(files.getUri(path), { mimeType, dialogTitle: title }),
+};
+
+const haptics = {
+  playImpact: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
+  playSuccess: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+};
+
+export function createDeviceServices() {
+  const { serverUrl } = Constants.expoConfig.extra;
+  return {
+    serverUrl,
+    createId: randomUUID,
+    database,
+    keyValueStore: AsyncStorage,
+    secureStorage,
+    files,
+    images,
+    camera,
+    photoLibrary,
+    location,
+    biometrics,
+    network: createNetworkService(serverUrl),
+    appState,
+    links,
+    notifications: createNotificationService(),
+    sharing,
+    clipboard: { setText: setStringAsync },
+    haptics,
+    DatePicker,
+    system,
+  };
+}

@@ -1,0 +1,3 @@
+export function convertPermission({ status, canAskAgain }) {
+  return { status, canAskAgain };
+}

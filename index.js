@@ -1,0 +1,12 @@
+import { registerRootComponent } from "expo";
+import { preventAutoHideAsync } from "expo-splash-screen";
+import App from "./app/App";
+import { registerBackgroundTask } from "./device/backgroundTask";
+import { createDeviceServices } from "./device/createDeviceServices";
+import { runBackgroundUploads } from "./sync/media/runBackgroundUploads";
+
+const services = createDeviceServices();
+
+preventAutoHideAsync();
+registerBackgroundTask("upload-media", () => runBackgroundUploads(services));
+registerRootComponent(() => <App services={services} />);
