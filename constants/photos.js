@@ -1,3 +1,5 @@
+export const GRID_PAGE_SIZE = 60;
+
 export const UPLOAD_STATES = {
   queued: { label: "Queued", icon: "time-outline", tone: "neutral" },
   uploading: { label: "Uploading", icon: "arrow-up", tone: "link" },

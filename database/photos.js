@@ -1,4 +1,5 @@
 import { MAX_PRECISE_ACCURACY_M } from "../constants/media";
+import { groupPhotosByDay } from "../utils/photoGrid";
 import { getPhotoPosition, isSameSpot } from "../utils/photoPosition";
 import { createProjection } from "../utils/roofPlan";
 import { decodeRow, selectRecords } from "./records";
@@ -88,7 +89,7 @@ export async function getPhotoCount(database, projectId) {
 }
 
 /** Count the photos in `scope` taken in `range` ({start, end}); with null, those without a date. */
-export async function countPhotosInRange(database, scope, range) {
+async function countPhotosInRange(database, scope, range) {
   const { clauses, parameters } = buildRangeQuery(scope, range);
   const row = await database.getFirst(`SELECT COUNT(*) AS photoCount ${clauses}`, parameters);
   return row.photoCount;
@@ -99,6 +100,21 @@ export async function getPhotoIdsInRange(database, scope, range) {
   const { clauses, parameters } = buildRangeQuery(scope, range);
   const rows = await database.getAll(`SELECT id ${clauses} ORDER BY takenAt, id`, parameters);
   return rows.map(({ id }) => id);
+}
+
+/** Get the day groups of the newest `limit` photos in `scope`, each with its whole photoCount. */
+export async function getPhotoGridPage(database, scope, timeZone, limit) {
+  const entries = await getPhotoEntries(database, scope, limit);
+  const hasMore = entries.length === limit;
+  const groups = groupPhotosByDay(entries, timeZone).map((group) => ({
+    ...group,
+    photoCount: group.photoIds.length,
+  }));
+  if (hasMore) {
+    const lastGroup = groups.at(-1);
+    lastGroup.photoCount = await countPhotosInRange(database, scope, lastGroup.range);
+  }
+  return { groups, hasMore };
 }
 
 /** Get the position fields of the photos in `scope`, newest first. */

@@ -7,6 +7,35 @@ import { fitViewport, panViewport, zoomViewport } from "../../utils/roofPlanView
 
 const REDRAW_INTERVAL_MS = 120;
 
+function createViewportGesture(liveViewport, lastRedrawTime, onRedraw) {
+  function redrawPlan() {
+    "worklet";
+    lastRedrawTime.set(Date.now());
+    scheduleOnRN(onRedraw, liveViewport.get());
+  }
+
+  function moveViewport(nextViewport) {
+    "worklet";
+    liveViewport.set(nextViewport);
+    if (Date.now() - lastRedrawTime.get() >= REDRAW_INTERVAL_MS) redrawPlan();
+  }
+
+  const pan = Gesture.Pan()
+    .withTestId("plan-pan")
+    .averageTouches(true)
+    .onChange(({ changeX, changeY }) =>
+      moveViewport(panViewport(liveViewport.get(), changeX, changeY)),
+    )
+    .onEnd(redrawPlan);
+  const pinch = Gesture.Pinch()
+    .withTestId("plan-pinch")
+    .onChange(({ scaleChange, focalX, focalY }) =>
+      moveViewport(zoomViewport(liveViewport.get(), scaleChange, { x: focalX, y: focalY })),
+    )
+    .onEnd(redrawPlan);
+  return Gesture.Simultaneous(pan, pinch);
+}
+
 /**
  * Holds the plan's viewport, which fits `bounds` until the user moves it.
  *
@@ -24,34 +53,10 @@ export function usePlanViewport(bounds, size) {
     if (isFitted) liveViewport.set(fittedViewport);
   }, [isFitted, fittedViewport, liveViewport]);
 
-  const gesture = useMemo(() => {
-    function redrawPlan() {
-      "worklet";
-      lastRedrawTime.set(Date.now());
-      scheduleOnRN(setMovedViewport, liveViewport.get());
-    }
-
-    function moveViewport(nextViewport) {
-      "worklet";
-      liveViewport.set(nextViewport);
-      if (Date.now() - lastRedrawTime.get() >= REDRAW_INTERVAL_MS) redrawPlan();
-    }
-
-    const pan = Gesture.Pan()
-      .withTestId("plan-pan")
-      .averageTouches(true)
-      .onChange(({ changeX, changeY }) =>
-        moveViewport(panViewport(liveViewport.get(), changeX, changeY)),
-      )
-      .onEnd(redrawPlan);
-    const pinch = Gesture.Pinch()
-      .withTestId("plan-pinch")
-      .onChange(({ scaleChange, focalX, focalY }) =>
-        moveViewport(zoomViewport(liveViewport.get(), scaleChange, { x: focalX, y: focalY })),
-      )
-      .onEnd(redrawPlan);
-    return Gesture.Simultaneous(pan, pinch);
-  }, [liveViewport, lastRedrawTime]);
+  const gesture = useMemo(
+    () => createViewportGesture(liveViewport, lastRedrawTime, setMovedViewport),
+    [liveViewport, lastRedrawTime],
+  );
 
   return {
     viewport: movedViewport ?? fittedViewport,

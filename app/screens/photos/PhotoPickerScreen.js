@@ -44,7 +44,7 @@ export default function PhotoPickerScreen({ navigation, route }) {
   });
 
   if (!projectQuery.data || !reportQuery.data) {
-    return <RecordsFallback subject="report" queries={[projectQuery, reportQuery]} />;
+    return <RecordsFallback recordName="report" queries={[projectQuery, reportQuery]} />;
   }
   return (
     <Screen

@@ -91,8 +91,8 @@ export default function PhotoToolbar({
     {
       label: isSharing ? "Preparing…" : "Share",
       icon: "share-outline",
-      isDisabled: isSharing || !(hasImage || submittedReport),
-      onPress: submittedReport ? () => setIsShareMenuOpen(true) : onShareCopy,
+      isDisabled: isSharing || !(hasImage || photo.isSubmitted),
+      onPress: photo.isSubmitted ? () => setIsShareMenuOpen(true) : onShareCopy,
     },
   ];
 

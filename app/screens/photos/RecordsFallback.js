@@ -1,26 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
+import MissingRecordScreen from "../MissingRecordScreen";
 
-import EmptyState from "../../../components/ui/EmptyState";
-import Screen from "../../../components/ui/Screen";
-import QueryFallback from "../QueryFallback";
-
-/** The screen for when one of `queries` is loading, has failed or found no record. */
-export default function RecordsFallback({ subject = "photo", queries }) {
-  const navigation = useNavigation();
-  const unsettledQuery = queries.find((query) => query.data === undefined);
-  return (
-    <Screen>
-      {unsettledQuery ? (
-        <QueryFallback query={unsettledQuery} />
-      ) : (
-        <EmptyState
-          icon="image-outline"
-          title={`This ${subject} is no longer here`}
-          message="It was removed, or you no longer have access to it."
-          actionLabel="Go back"
-          onAction={navigation.goBack}
-        />
-      )}
-    </Screen>
-  );
+/** MissingRecordScreen for a screen that needs the results of several `queries`. */
+export default function RecordsFallback({ recordName = "photo", queries }) {
+  const query = queries.find(({ isLoading, error }) => isLoading || error) ?? queries[0];
+  return <MissingRecordScreen query={query} recordName={recordName} />;
 }

@@ -29,7 +29,7 @@ export default function RoofPlanScreen({ route }) {
   });
 
   if (!project || (reportId && !report)) {
-    return <RecordsFallback subject="roof plan" queries={[projectQuery, reportQuery]} />;
+    return <RecordsFallback recordName="roof plan" queries={[projectQuery, reportQuery]} />;
   }
   return (
     <Screen isScrollable={false} contentStyle={{ paddingBottom: insets.bottom }}>

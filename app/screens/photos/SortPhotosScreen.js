@@ -31,7 +31,7 @@ export default function SortPhotosScreen({ navigation, route }) {
   });
 
   if (!projectQuery.data || !reportQuery.data) {
-    return <RecordsFallback subject="inspection" queries={[projectQuery, reportQuery]} />;
+    return <RecordsFallback recordName="inspection" queries={[projectQuery, reportQuery]} />;
   }
   return (
     <>

@@ -125,16 +125,17 @@ export default function SortPhotosSheet({
   );
 
   async function saveNewFinding(category) {
-    const finding = createFinding({ id: createId(), category });
+    const findingId = createId();
     const inspectionId =
       target === NEW_INSPECTION
         ? await createReport("inspection", { projectId: project.id })
         : target.id;
     await updateReport(inspectionId, (draft) => {
-      draft.findings.push(finding);
-      attachPhotos(draft, finding.id, photoIds);
+      draft.findings.push(createFinding({ id: findingId, category }));
+      draft.noIssueCategories = draft.noIssueCategories.filter((other) => other !== category);
+      attachPhotos(draft, findingId, photoIds);
     });
-    navigation.push("Finding", { reportId: inspectionId, findingId: finding.id });
+    navigation.push("Finding", { reportId: inspectionId, findingId });
   }
 
   async function saveToFinding(finding, number) {
