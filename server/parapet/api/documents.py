@@ -10,7 +10,7 @@ from parapet.errors import NotFoundError
 from parapet.exports.file_names import build_download_name
 from parapet.exports.photo_archive import stream_photo_archive
 from parapet.exports.takeoff_export import render_takeoff_csv, render_takeoff_xlsx
-from parapet.models import JsonObject, User, db
+from parapet.models import JsonObject, User
 from parapet.pdf import render_report_pdf
 from parapet.presentation.report_document import ReportDocument
 from parapet.presentation.units import DEFAULT_UNITS
@@ -21,6 +21,7 @@ from parapet.schemas.documents import (
 )
 from parapet.services.media_storage import get_media_path
 from parapet.services.reports import get_report_view
+from parapet.sql import release_connection
 
 MIME_TYPES = {
     "pdf": "application/pdf",
@@ -102,8 +103,7 @@ def _load_document(
 ) -> ReportDocument:
     view = get_report_view(user, report_id, snapshot_number, prefer_snapshot=True)
     document = ReportDocument(view, user.org.name, current_app.config["PUBLIC_URL"], units)
-    # Return the connection to the pool: rendering 1,000 photos takes seconds.
-    db.session.commit()
+    release_connection()
     return document
 
 

@@ -25,7 +25,7 @@ from parapet.services.media_storage import get_media_path, open_upright_image
 
 MAX_SIDE_PX = 2600
 JPEG_QUALITY = 88
-STAMP_FONT_SIZE_RATIO = 0.03
+STAMP_FONT_SIZE_RATIO = 0.025
 STAMP_BACKGROUND = (14, 21, 29, 190)
 TEXT_OUTLINE_COLOR = (14, 21, 29)
 

@@ -3,15 +3,13 @@
 from collections.abc import Mapping, Sequence
 from typing import NamedTuple
 
-from reportlab.lib.enums import TA_CENTER
-from reportlab.pdfbase.pdfmetrics import stringWidth
-from reportlab.platypus import CondPageBreak, Flowable, Paragraph, Spacer
+from reportlab.platypus import CondPageBreak, Flowable, Spacer
 
 from parapet.catalog import LABELS
 from parapet.pdf import theme
 from parapet.pdf.graphics import Bookmark, QrLink
 from parapet.pdf.tables import build_layout, build_panel
-from parapet.pdf.text import build_cell_text, build_fitted, build_text, format_strong
+from parapet.pdf.text import Prefix, build_cell_text, build_fitted, build_text
 from parapet.presentation.formatting import (
     format_count,
     format_date,
@@ -58,11 +56,11 @@ def build_facts(facts: Mapping[str, str | None], width: float, column_count: int
 def build_figures(figures: Sequence[Figure]) -> Flowable:
     """Return a strip of large values, sized so that the longest fits its cell."""
     width = theme.CONTENT_WIDTH / len(figures)
-    longest_width = max(stringWidth(figure.value, theme.FIGURE.fontName, 1) for figure in figures)
-    font_size = min(theme.FIGURE.fontSize, (width - 26) / longest_width)
+    longest_width = max(theme.FIGURE.measure_width(figure.value) for figure in figures)
+    font_size = theme.FIGURE.size * min(1, (width - 26) / longest_width)
     cells = [
         [
-            build_text(value, theme.FIGURE, textColor=theme.TONES[tone][0], fontSize=font_size),
+            build_text(value, theme.FIGURE, color=theme.TONES[tone][0], size=font_size),
             build_text(label, theme.CAPTION),
         ]
         for label, value, tone in figures
@@ -72,7 +70,7 @@ def build_figures(figures: Sequence[Figure]) -> Flowable:
 
 
 def build_qr_block(document: ReportDocument) -> list[Flowable]:
-    caption = build_text("Open in Parapet", theme.CAPTION, alignment=TA_CENTER)
+    caption = build_text("Open in Parapet", theme.CAPTION, alignment=theme.CENTER)
     return [QrLink(document.link, QR_SIZE), Spacer(0, 8), caption]
 
 
@@ -92,9 +90,9 @@ def build_title_block(document: ReportDocument, title: str) -> list[Flowable]:
         "Version": document.revision_label,
     }
     text = [
-        build_text(LABELS["reportType"][document.report_type], theme.VALUE, textColor=theme.LINK),
-        build_text(title, theme.TITLE, spaceAfter=3),
-        build_text(site, theme.LEAD, textColor=theme.SECONDARY_TEXT, spaceAfter=12),
+        build_text(LABELS["reportType"][document.report_type], theme.VALUE, color=theme.LINK),
+        build_text(title, theme.TITLE, space_after=3),
+        build_text(site, theme.LEAD, color=theme.SECONDARY_TEXT, space_after=12),
         build_facts(facts, text_width, column_count=3),
     ]
     cells = [build_fitted(text, max_height=300), "", build_qr_block(document)]
@@ -122,18 +120,20 @@ def build_notices(document: ReportDocument) -> list[Flowable]:
     color = theme.TONES["medium"][0]
     story: list[Flowable] = []
     for title, detail in notices.items():
-        text = Paragraph(f"{format_strong(title, color)} {detail}", theme.CELL)
+        text = build_text(detail, theme.CELL, Prefix(title, color))
         story += [build_panel([text], [theme.CONTENT_WIDTH], "medium"), Spacer(0, 8)]
     return story
 
 
 def build_note(document: ReportDocument, note: str, voice_note_ids: list[str]) -> list[Flowable]:
     """Return `note`, followed by the transcripts that it does not contain."""
-    story = [build_text(note, spaceAfter=8)] if note.strip() else []
+    story = [build_text(note, space_after=8)] if note.strip() else []
     for transcript in document.get_extra_transcripts(voice_note_ids, note):
         story += build_labelled_text("Voice note, transcribed automatically", f"“{transcript}”")
     return story
 
 
 def build_labelled_text(label: str, text: str) -> list[Flowable]:
-    return [build_text(label, theme.LABEL, keepWithNext=True), build_text(text, spaceAfter=8)]
+    heading = build_text(label, theme.LABEL)
+    heading.keepWithNext = True
+    return [heading, build_text(text, space_after=8)]

@@ -67,7 +67,7 @@ class Cover(Flowable):
     def _draw_letterhead(self) -> None:
         middle = (PHOTO_TOP + self.height) / 2
         draw_logo(self.canv, theme.MARGIN, middle - 15, 30)
-        org_name = build_text(self.document.org_name, theme.TITLE, fontSize=16, leading=20)
+        org_name = build_text(self.document.org_name, theme.TITLE, size=16, leading=20)
         self._draw_centered([org_name], theme.MARGIN + 41, 340, PHOTO_TOP, self.height)
         self.canv.setFont(SEMIBOLD_FONT, 10)
         self.canv.setFillColor(theme.SECONDARY_TEXT)
@@ -91,23 +91,22 @@ class Cover(Flowable):
             offsets = list(range(0, int(self.width) + 1, GRID_SPACING))
             self.canv.setStrokeColor(theme.WHITE, alpha=0.1)
             self.canv.grid(offsets, offsets)
+            draw_logo(self.canv, self.width / 2 - 48, height / 2 - 48, 96)
         self.canv.restoreState()
 
     def _draw_title(self) -> None:
         project = self.document.project
         lines = [
-            build_text(self.document.title, theme.SUBHEADING, textColor=theme.AMBER, spaceAfter=3),
+            build_text(self.document.title, theme.SUBHEADING, color=theme.AMBER, space_after=3),
             build_text(
                 project["name"],
                 theme.TITLE,
-                textColor=theme.WHITE,
-                fontSize=30,
+                color=theme.WHITE,
+                size=30,
                 leading=36,
-                spaceAfter=5,
+                space_after=5,
             ),
-            build_text(
-                project["siteAddressLabel"], theme.LEAD, textColor=theme.TEXT_ON_NAVY, fontSize=13
-            ),
+            build_text(project["siteAddressLabel"], theme.LEAD, color=theme.TEXT_ON_NAVY, size=13),
         ]
         self._draw_centered(lines, theme.MARGIN, theme.CONTENT_WIDTH, TITLE_BOTTOM, TITLE_TOP)
 

@@ -1,7 +1,6 @@
 """The numbered findings of an inspection."""
 
-from reportlab.lib.enums import TA_RIGHT
-from reportlab.platypus import CondPageBreak, Flowable, Paragraph, Spacer
+from reportlab.platypus import CondPageBreak, Flowable, Spacer
 
 from parapet.catalog import DEFECT_TYPES, LABELS
 from parapet.models import JsonObject
@@ -11,14 +10,14 @@ from parapet.pdf.graphics import Badge, Bookmark, Pin
 from parapet.pdf.images import ImagePaths
 from parapet.pdf.photo_rows import ROW_HEIGHT, build_photo_cell, build_photo_rows
 from parapet.pdf.tables import ALL_CELLS, build_layout, build_padding, build_panel
-from parapet.pdf.text import build_cell_text, build_text, format_link
-from parapet.presentation.fonts import REGULAR_FONT
+from parapet.pdf.text import build_cell_text, build_text
+from parapet.presentation.fonts import SEMIBOLD_FONT
 from parapet.presentation.formatting import format_quantity, join_parts
 from parapet.presentation.report_document import ReportDocument, get_finding_title
 from parapet.presentation.units import convert_quantity, get_display_unit
 
 AI_LABEL = "AI suggestion, accepted by the inspector"
-HEADER_LINK = theme.create_style(REGULAR_FONT, 8, 10, alignment=TA_RIGHT)
+HEADER_LINK = theme.TextStyle(SEMIBOLD_FONT, 8, 10, theme.LINK, alignment=theme.RIGHT)
 # A finding starts a new page to keep its text with its first photos, unless they are taller.
 MAX_UNBROKEN_HEIGHT = 460
 MIN_OPENING_HEIGHT = 130
@@ -88,13 +87,15 @@ def _build_header(document: ReportDocument, number: int, finding: JsonObject) ->
     ]
     title = [
         build_text(get_finding_title(finding), theme.SUBHEADING),
-        build_cell_text(join_parts(details), theme.CELL, textColor=theme.SECONDARY_TEXT),
+        build_cell_text(join_parts(details), theme.CELL, color=theme.SECONDARY_TEXT),
     ]
-    link = format_link("Open in Parapet", f"{document.link}?finding={finding['id']}")
+    link = build_text(
+        "Open in Parapet", HEADER_LINK, link=f"{document.link}?finding={finding['id']}"
+    )
     badge = build_severity_badge(finding)
     badge_width = badge.width + 20
     header = build_panel(
-        [Pin(number, get_severity_tone(finding), 24), title, Paragraph(link, HEADER_LINK), badge],
+        [Pin(number, get_severity_tone(finding), 24), title, link, badge],
         [41, theme.CONTENT_WIDTH - 41 - 80 - badge_width, 80, badge_width],
         "neutral",
         *build_padding(0, 6),

@@ -75,7 +75,7 @@ def _build_section_results(document: ReportDocument) -> Flowable:
             result, tone = "✓ No issues", "success"
         else:
             result, tone = "Not inspected", "medium"
-        result_text = build_text(result, theme.VALUE, textColor=theme.TONES[tone][0])
+        result_text = build_text(result, theme.VALUE, color=theme.TONES[tone][0])
         cells.append([build_text(label, theme.CAPTION), result_text])
     return build_layout(
         [cells],

@@ -17,7 +17,7 @@ from parapet.presentation.report_document import ReportDocument
 RIGHT_EDGE = theme.PAGE_WIDTH - theme.MARGIN
 HEADER_BASELINE = theme.PAGE_HEIGHT - 43
 FOOTER_BASELINE = 32
-FONT_SIZE = 8
+FONT_SIZE = theme.CAPTION.size
 
 # reportlab subsets a font through one read position that all documents share.
 _save_lock = threading.Lock()
@@ -80,17 +80,15 @@ def render_story(document: ReportDocument, story: list[Flowable], has_cover: boo
 
 def _draw_header(canvas: Canvas, document: ReportDocument) -> None:
     draw_logo(canvas, theme.MARGIN, HEADER_BASELINE - 5, 16)
-    canvas.setFont(SEMIBOLD_FONT, 9)
+    canvas.setFont(theme.STRONG_CELL.font_name, theme.STRONG_CELL.size)
     canvas.setFillColor(theme.TEXT)
-    org_name = truncate_text(document.org_name, SEMIBOLD_FONT, 9, 190)
+    org_name = truncate_text(document.org_name, theme.STRONG_CELL, 190)
     canvas.drawString(theme.MARGIN + 23, HEADER_BASELINE, org_name)
 
     canvas.setFont(REGULAR_FONT, FONT_SIZE)
     canvas.setFillColor(theme.SECONDARY_TEXT)
     subject = join_parts([document.project["name"], document.title])
-    canvas.drawRightString(
-        RIGHT_EDGE, HEADER_BASELINE, truncate_text(subject, REGULAR_FONT, FONT_SIZE, 285)
-    )
+    canvas.drawRightString(RIGHT_EDGE, HEADER_BASELINE, truncate_text(subject, theme.CAPTION, 285))
 
     canvas.setStrokeColor(theme.BORDER)
     canvas.setLineWidth(theme.HAIRLINE)

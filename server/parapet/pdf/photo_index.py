@@ -1,12 +1,12 @@
 """The table of every photo's time, position and hash."""
 
-from reportlab.platypus import Flowable, Paragraph
+from reportlab.platypus import Flowable
 
 from parapet.pdf import theme
 from parapet.pdf.blocks import build_heading
 from parapet.pdf.tables import Cell, Column, build_data_table
-from parapet.pdf.text import build_text, format_link
-from parapet.presentation.fonts import REGULAR_FONT
+from parapet.pdf.text import build_cell_text, build_text
+from parapet.presentation.fonts import REGULAR_FONT, SEMIBOLD_FONT
 from parapet.presentation.formatting import format_distance, join_parts
 from parapet.presentation.photo_stamp import (
     format_photo_flags,
@@ -15,7 +15,8 @@ from parapet.presentation.photo_stamp import (
 )
 from parapet.presentation.report_document import ReportDocument
 
-ENTRY = theme.create_style(REGULAR_FONT, 7.5, 11)
+ENTRY = theme.TextStyle(REGULAR_FONT, 7.5, 11)
+ENTRY_LINK = theme.TextStyle(SEMIBOLD_FONT, 7.5, 11, theme.LINK)
 COLUMNS = [
     Column("Photo", 70),
     Column("Taken", 128, style=ENTRY),
@@ -34,19 +35,20 @@ def build_photo_index(document: ReportDocument) -> list[Flowable]:
     rows = [_build_row(document, photo_id) for photo_id in document.photo_numbers]
     return [
         *build_heading("Photo index", content_height=110),
-        build_text(INTRODUCTION, theme.CAPTION, spaceAfter=4),
+        build_text(INTRODUCTION, theme.CAPTION, space_after=4),
         build_data_table(COLUMNS, rows),
     ]
 
 
 def _build_row(document: ReportDocument, photo_id: str) -> list[Cell]:
     title = f"Photo {document.photo_numbers[photo_id]}"
-    reference = format_link(title, document.get_photo_link(photo_id))
-    if finding_numbers := document.finding_numbers_by_photo[photo_id]:
-        reference += f"<br/>Finding {', '.join(map(str, finding_numbers))}"
+    reference = [
+        build_text(title, ENTRY_LINK, link=document.get_photo_link(photo_id)),
+        build_cell_text(document.format_finding_reference(photo_id), ENTRY),
+    ]
     photo = document.photos.get(photo_id)
     if photo is None:
-        return [Paragraph(reference, ENTRY), "", "", "Still uploading"]
+        return [reference, "", "", "Still uploading"]
 
     accuracy, sha256 = photo["accuracyM"], photo["sha256"]
     remarks = [
@@ -56,7 +58,7 @@ def _build_row(document: ReportDocument, photo_id: str) -> list[Cell]:
     ]
     author_name = document.author_names[photo["authorId"]]
     return [
-        Paragraph(reference, ENTRY),
+        reference,
         f"{format_photo_time(photo, document.time_zone)}\n{author_name}",
         f"{format_photo_position(photo)}\n{join_parts(remarks)}",
         f"{sha256[:32]}\n{sha256[32:]}" if sha256 else "Still uploading",

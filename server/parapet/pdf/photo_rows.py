@@ -1,6 +1,6 @@
 """Photos in justified rows with their captions."""
 
-from reportlab.platypus import Flowable, Paragraph, Spacer
+from reportlab.platypus import Flowable, Spacer
 
 from parapet.models import JsonObject
 from parapet.pdf import theme
@@ -8,7 +8,7 @@ from parapet.pdf.blocks import build_heading
 from parapet.pdf.images import ImagePaths
 from parapet.pdf.photo import StampedPhoto
 from parapet.pdf.tables import ALL_CELLS, build_layout
-from parapet.pdf.text import build_fitted, escape_text, format_strong
+from parapet.pdf.text import Prefix, build_fitted, build_text
 from parapet.presentation.fonts import to_printable_line
 from parapet.presentation.formatting import join_parts
 from parapet.presentation.photo_stamp import format_photo_flags
@@ -95,14 +95,12 @@ def _get_aspect_ratio(document: ReportDocument, photo_id: str) -> float:
     return min(max(photo["width"] / photo["height"], MIN_ASPECT_RATIO), MAX_ASPECT_RATIO)
 
 
-def _build_caption(document: ReportDocument, photo_id: str) -> Paragraph:
-    text = ""
+def _build_caption(document: ReportDocument, photo_id: str) -> Flowable:
+    parts: list[str | None] = [document.format_finding_reference(photo_id)]
     if photo := document.photos.get(photo_id):
-        text = join_parts(
-            [photo["caption"], _format_pairing(document, photo), format_photo_flags(photo)]
-        )
-    title = format_strong(f"Photo {document.photo_numbers[photo_id]}")
-    return Paragraph(f"{title}&nbsp; {escape_text(to_printable_line(text))}", theme.CAPTION)
+        parts += [photo["caption"], _format_pairing(document, photo), format_photo_flags(photo)]
+    title = Prefix(f"Photo {document.photo_numbers[photo_id]}")
+    return build_text(to_printable_line(join_parts(parts)), theme.CAPTION, title)
 
 
 def _format_pairing(document: ReportDocument, photo: JsonObject) -> str | None:

@@ -3,7 +3,7 @@
 import math
 from collections import defaultdict
 
-from reportlab.platypus import Flowable, Paragraph
+from reportlab.platypus import Flowable
 
 from parapet.catalog import DEFECT_TYPES, LABELS
 from parapet.models import JsonObject
@@ -18,7 +18,7 @@ from parapet.pdf.findings import (
 )
 from parapet.pdf.graphics import Pin
 from parapet.pdf.tables import Cell, Column, build_data_table
-from parapet.pdf.text import build_cell_text, build_text, format_link
+from parapet.pdf.text import build_cell_text, build_text
 from parapet.presentation.formatting import format_quantity
 from parapet.presentation.report_document import ReportDocument, get_finding_title
 
@@ -52,16 +52,17 @@ def build_priorities(document: ReportDocument) -> list[Flowable]:
     rows = [_build_priority_row(number, finding, document.units) for number, finding in ranked]
     return [
         *build_heading("Priorities", content_height=100),
-        build_text(SEVERITY_GUIDE, theme.CAPTION, spaceAfter=4),
+        build_text(SEVERITY_GUIDE, theme.CAPTION, space_after=4),
         build_data_table(PRIORITY_COLUMNS, rows),
     ]
 
 
 def _build_priority_row(number: int, finding: JsonObject, units: str) -> list[Cell]:
-    title = format_link(get_finding_title(finding), f"#{get_finding_bookmark(number)}", theme.TEXT)
+    link = f"#{get_finding_bookmark(number)}"
+    title = build_text(get_finding_title(finding), theme.STRONG_CELL, link=link)
     return [
         Pin(number, get_severity_tone(finding), 17),
-        [Paragraph(title, theme.CELL), build_cell_text(finding["roofSection"], theme.CAPTION)],
+        [title, build_cell_text(finding["roofSection"], theme.CAPTION)],
         build_severity_badge(finding),
         finding["recommendation"],
         format_extent(finding, units),

@@ -2,7 +2,7 @@
 
 import math
 
-from reportlab.platypus import Flowable, Paragraph, Spacer
+from reportlab.platypus import Flowable, Spacer
 
 from parapet.catalog import LABELS
 from parapet.pdf import theme
@@ -11,7 +11,8 @@ from parapet.pdf.findings import get_finding_bookmark, get_severity_tone
 from parapet.pdf.graphics import draw_pin
 from parapet.pdf.photo import clip_to_rounded_box
 from parapet.pdf.plan_geometry import PlanGeometry, build_plan_geometry
-from parapet.pdf.text import build_text, format_strong
+from parapet.pdf.tables import build_layout
+from parapet.pdf.text import Prefix, build_text
 from parapet.presentation.fonts import BOLD_FONT, REGULAR_FONT
 from parapet.presentation.formatting import format_count, format_quantity
 from parapet.presentation.markup import Point
@@ -20,7 +21,6 @@ from parapet.presentation.units import DISPLAY_UNITS, convert_quantity
 
 MIN_PLAN_HEIGHT, MAX_PLAN_HEIGHT = 230, 420
 LEGEND_HEIGHT = 36
-PHOTO_LEGEND = "• Photo and its number"
 PADDING = 42
 MIN_EXTENT_M = 20
 PIN_RADIUS = 9
@@ -40,18 +40,24 @@ def build_roof_plan(document: ReportDocument) -> list[Flowable]:
     geometry = build_plan_geometry(document)
     if geometry is None:
         return []
-    pin_legend = [
-        f"{format_strong('●', theme.TONES[severity][0])} {label}"
-        for severity, label in reversed(LABELS["severity"].items())
-    ] + ["○ GPS accuracy"]
-    legend = [*pin_legend, PHOTO_LEGEND] if geometry.pin_photo_ids else [PHOTO_LEGEND]
     return [
         *build_heading("Roof plan", MIN_PLAN_HEIGHT + LEGEND_HEIGHT),
         RoofPlan(document, geometry),
         Spacer(0, 6),
-        Paragraph(" &nbsp; &nbsp; ".join(legend), theme.CAPTION),
+        _build_legend(has_pins=bool(geometry.pin_photo_ids)),
         build_text(_describe_omissions(document, geometry), theme.CAPTION),
     ]
+
+
+def _build_legend(has_pins: bool) -> Flowable:
+    symbols = {}
+    if has_pins:
+        for severity, label in reversed(LABELS["severity"].items()):
+            symbols[label] = Prefix("●", theme.TONES[severity][0])
+        symbols["GPS accuracy"] = Prefix("○", theme.SECONDARY_TEXT)
+    symbols["Photo and its number"] = Prefix("•", theme.SECONDARY_TEXT)
+    cells = [build_text(label, theme.CAPTION, symbol) for label, symbol in symbols.items()]
+    return build_layout([cells], [theme.CAPTION.measure_width(label) + 26 for label in symbols])
 
 
 def _describe_omissions(document: ReportDocument, geometry: PlanGeometry) -> str:

@@ -3,8 +3,6 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from reportlab.lib.enums import TA_LEFT, TA_RIGHT
-from reportlab.lib.styles import ParagraphStyle
 from reportlab.platypus import Flowable, LongTable, Table
 
 from parapet.pdf import theme
@@ -24,7 +22,7 @@ class Column:
     heading: str
     width: float | None = None
     is_numeric: bool = False
-    style: ParagraphStyle = theme.CELL
+    style: theme.TextStyle = theme.CELL
 
 
 def build_padding(horizontal: float, vertical: float) -> list[tuple]:
@@ -87,11 +85,11 @@ def build_data_table(
 
 
 def _build_row(
-    columns: Sequence[Column], cells: Sequence[Cell], style: ParagraphStyle | None = None
+    columns: Sequence[Column], cells: Sequence[Cell], style: theme.TextStyle | None = None
 ) -> list[Cell]:
     return [
         build_cell_text(
-            cell, style or column.style, alignment=TA_RIGHT if column.is_numeric else TA_LEFT
+            cell, style or column.style, alignment=theme.RIGHT if column.is_numeric else theme.LEFT
         )
         if isinstance(cell, str) and cell
         else cell

@@ -1,10 +1,11 @@
 """Page geometry, colours and paragraph styles. Lengths are in points."""
 
+from dataclasses import dataclass
+
 from reportlab import rl_config
 from reportlab.lib.colors import Color, HexColor
 from reportlab.lib.pagesizes import LETTER
-from reportlab.lib.styles import ParagraphStyle
-from reportlab.pdfbase.pdfmetrics import registerFont
+from reportlab.pdfbase.pdfmetrics import registerFont, stringWidth
 from reportlab.pdfbase.ttfonts import TTFont
 
 from parapet.presentation.fonts import BOLD_FONT, REGULAR_FONT, SEMIBOLD_FONT, get_font_path
@@ -45,30 +46,33 @@ TONES = {
     "neutral": (TEXT, BACKGROUND),
 }
 
-
-def create_style(
-    font_name: str, size: float, leading: float, color: Color = TEXT, **options: object
-) -> ParagraphStyle:
-    return ParagraphStyle(
-        f"{font_name}-{size}",
-        fontName=font_name,
-        fontSize=size,
-        leading=leading,
-        textColor=color,
-        allowWidows=0,
-        **options,
-    )
+# Alignments, as the fraction of a line's spare width that goes before it.
+LEFT, CENTER, RIGHT = 0, 0.5, 1
 
 
-TITLE = create_style(BOLD_FONT, 24, 29)
-HEADING = create_style(BOLD_FONT, 15, 19, spaceBefore=22, spaceAfter=9)
-SUBHEADING = create_style(SEMIBOLD_FONT, 12, 15)
-LEAD = create_style(REGULAR_FONT, 11, 16.5)
-BODY = create_style(REGULAR_FONT, 10, 15)
-VALUE = create_style(SEMIBOLD_FONT, 10.5, 14.5)
-FIGURE = create_style(BOLD_FONT, 20, 25)
-CELL = create_style(REGULAR_FONT, 9, 12.5)
-STRONG_CELL = create_style(SEMIBOLD_FONT, 9, 12.5)
-CAPTION = create_style(REGULAR_FONT, 8, 11.5, SECONDARY_TEXT)
-FINE_PRINT = create_style(REGULAR_FONT, 7, 11, SECONDARY_TEXT)
-LABEL = create_style(SEMIBOLD_FONT, 8, 12, SECONDARY_TEXT)
+@dataclass(frozen=True)
+class TextStyle:
+    font_name: str
+    size: float
+    leading: float
+    color: Color = TEXT
+    alignment: float = LEFT
+    space_before: float = 0
+    space_after: float = 0
+
+    def measure_width(self, text: str) -> float:
+        return stringWidth(text, self.font_name, self.size)
+
+
+TITLE = TextStyle(BOLD_FONT, 24, 29)
+HEADING = TextStyle(BOLD_FONT, 15, 19, space_before=22, space_after=9)
+SUBHEADING = TextStyle(SEMIBOLD_FONT, 12, 15)
+LEAD = TextStyle(REGULAR_FONT, 11, 16.5)
+BODY = TextStyle(REGULAR_FONT, 10, 15)
+VALUE = TextStyle(SEMIBOLD_FONT, 10.5, 14.5)
+FIGURE = TextStyle(BOLD_FONT, 20, 25)
+CELL = TextStyle(REGULAR_FONT, 9, 12.5)
+STRONG_CELL = TextStyle(SEMIBOLD_FONT, 9, 12.5)
+CAPTION = TextStyle(REGULAR_FONT, 8, 11.5, SECONDARY_TEXT)
+FINE_PRINT = TextStyle(REGULAR_FONT, 7, 11, SECONDARY_TEXT)
+LABEL = TextStyle(SEMIBOLD_FONT, 8, 12, SECONDARY_TEXT)

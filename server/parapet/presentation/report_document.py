@@ -133,6 +133,10 @@ class ReportDocument:
                 numbers[photo_id].append(number)
         return numbers
 
+    def format_finding_reference(self, photo_id: str) -> str:
+        numbers = self.finding_numbers_by_photo[photo_id]
+        return f"Finding {', '.join(map(str, numbers))}" if numbers else ""
+
     def get_extra_transcripts(self, voice_note_ids: list[str], note: str) -> list[str]:
         """Return the transcripts of `voice_note_ids` that `note` does not already contain."""
         transcripts = (self._transcripts.get(voice_note_id) for voice_note_id in voice_note_ids)

@@ -2,15 +2,26 @@ import cv2
 import numpy as np
 import pytest
 
+from parapet.services.media_storage import get_media_path
 from parapet.services.submissions import reopen_report
 from tests.documents.downloads import download_pdf, download_pdf_text, extract_text, get_ids
-from tests.support.factories import build_finding, create_id, create_voice_note, update_report
+from tests.support.factories import (
+    build_finding,
+    create_id,
+    create_voice_note,
+    run_due_jobs,
+    update_report,
+)
 from tests.support.files import build_image
 
 
 def get_link_urls(pdf):
     annotations = [annotation.get_object() for page in pdf.pages for annotation in page["/Annots"]]
     return {annotation["/A"]["/URI"] for annotation in annotations if "/A" in annotation}
+
+
+def count_images(pdf):
+    return len({image.name for page in pdf.pages for image in page.images})
 
 
 def get_rectangles(page):
@@ -124,7 +135,17 @@ def test_photos_of_any_shape_are_embedded_once(submit_report, add_photo):
 
     pdf = download_pdf(submit_report(photoIds=photo_ids, findings=findings))
 
-    assert len({image.name for page in pdf.pages for image in page.images}) == len(sizes)
+    assert count_images(pdf) == len(sizes)
+
+
+def test_pdf_reuses_copy_that_worker_scaled(submit_report, add_photo):
+    cover_photo, photo = add_photo(), add_photo()
+    run_due_jobs()
+    get_media_path(photo.id, "full").unlink()
+
+    pdf = download_pdf(submit_report(photoIds=get_ids(cover_photo, photo)))
+
+    assert count_images(pdf) == 2
 
 
 def test_photos_without_file_or_record_are_still_uploading(submit_report, add_photo):

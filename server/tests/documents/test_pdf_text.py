@@ -1,6 +1,8 @@
 import pytest
 
 from parapet.catalog import LIMITS
+from parapet.pdf.text import build_text
+from parapet.pdf.theme import BODY
 from parapet.presentation.fonts import to_printable_line
 from tests.documents.downloads import download_pdf_text, get_ids
 from tests.support.factories import build_finding
@@ -39,6 +41,23 @@ def test_note_prints_literally(submit_report, note):
 )
 def test_character_without_glyph_is_spelled_out_unless_invisible(text, expected):
     assert to_printable_line(text) == expected
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_lines"),
+    [
+        ("aaa aaa aa", ["aaa", "aaa", "aa"]),
+        ("aaaa a a", ["aaaa", "a a"]),
+        ("aaaaaaaaaa", ["aaaa", "aaaa", "aa"]),
+        ("a\r\n\r\na", ["a", "", "a"]),
+    ],
+)
+def test_text_wraps_within_width(text, expected_lines):
+    flowable = build_text(text)
+
+    flowable.wrap(BODY.measure_width("aaaa") + 0.1, 100)
+
+    assert flowable.lines == expected_lines
 
 
 @pytest.mark.parametrize("filler", FILLERS)
