@@ -22,6 +22,7 @@ const UNUSED_ANDROID_PERMISSIONS = [
 
 const PLUGINS = [
   "./plugins/withCurrentLaunchIntent",
+  "./plugins/withoutBackgroundFetch",
   ["expo-audio", { microphonePermission, enableBackgroundPlayback: false }],
   "expo-background-task",
   ["expo-camera", { cameraPermission, microphonePermission, barcodeScannerEnabled: false }],

@@ -27,6 +27,12 @@ const database = {
   remove: (name) => deleteDatabaseAsync(name),
 };
 
+const keyValueStore = {
+  getItem: AsyncStorage.getItem,
+  setItem: AsyncStorage.setItem,
+  removeItem: AsyncStorage.removeItem,
+};
+
 const links = {
   getInitialUrl: Linking.getInitialURL,
   subscribe(listener) {
@@ -52,7 +58,7 @@ export function createDeviceServices() {
     serverUrl,
     createId: randomUUID,
     database,
-    keyValueStore: AsyncStorage,
+    keyValueStore,
     secureStorage,
     files,
     images,

@@ -8,6 +8,6 @@ test("desktop preview", async ({ phone, captureState }) => {
   await page.getByRole("button", { name: "Inspector" }).click();
 
   const app = page.getByTitle("Parapet app").contentFrame();
-  await expect(app.getByText("Northgate Distribution")).toBeVisible();
+  await expect(app.locator("img").nth(1)).toBeVisible();
   await captureState("desktop", { variants: ["light-1280", "dark-1280"] });
 });

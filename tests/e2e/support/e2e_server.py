@@ -7,17 +7,18 @@ import sys
 from multiprocessing import get_context
 from tempfile import TemporaryDirectory
 from threading import Event
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import click
-from flask import request
+from flask import current_app, request
 from werkzeug.serving import make_server
 
 from dev.server.app import create_dev_app
 from dev.server.databases import create_temporary_database, migrate_database
 from dev.server.seed import seed_database
+from parapet.analysis.detector import OnnxDetector
 from parapet.jobs.worker import run_worker
-from parapet.models import Org, Project, User, db
+from parapet.models import Media, Org, Project, User, db
 from parapet.services.credits import grant_credits
 from parapet.services.passwords import hash_password
 
@@ -36,6 +37,21 @@ PROJECT_COLUMNS = {
     "lng": -87.6298,
     "time_zone": "America/Chicago",
 }
+
+
+class FallibleDetector(OnnxDetector):
+    """The real detector, except that it fails for organisations created with isDetectorFailing."""
+
+    def detect_defects(self, photo_path):
+        org_id = db.session.get(Media, UUID(photo_path.stem)).project.org_id
+        if get_failure_flag_path(org_id).exists():
+            raise RuntimeError(f"isDetectorFailing is set for org {org_id}")
+        return super().detect_defects(photo_path)
+
+
+def get_failure_flag_path(org_id):
+    # A file, because the API and the worker are separate processes.
+    return current_app.config["MEDIA_DIRECTORY"].with_name(f"{org_id}.failing-detector")
 
 
 def create_org():
@@ -60,6 +76,8 @@ def create_org():
     if credit_balance := options.get("creditBalance", 100):
         grant_credits(org.id, credit_balance)
     db.session.commit()
+    if options.get("isDetectorFailing"):
+        get_failure_flag_path(org.id).touch()
     return {
         "id": org.id,
         "name": org.name,

@@ -1,0 +1,33 @@
+import { getButton } from "./camera";
+
+/** Opens AI analysis on a draft inspection with the demo photos `fileNames`, in a new organisation. */
+export async function openAnalysis({ server, phone, fileNames, ...orgOptions }) {
+  const { project, users } = await server.createOrg(orgOptions);
+  const apiClient = await server.createApiClient(users.inspector);
+  const photoIds = [];
+  for (const fileName of fileNames) {
+    photoIds.push((await apiClient.uploadPhoto(project, { fileName })).id);
+  }
+  const inspection = await apiClient.createInspection(project, {
+    state: "draft",
+    findings: [],
+    photoIds,
+  });
+
+  await phone.signIn(users.inspector);
+  await getButton(phone.page, new RegExp(project.name)).click();
+  await getButton(phone.page, /Roof inspection/).click();
+  await getButton(phone.page, /Check photos with AI/).click();
+  return { apiClient, inspection };
+}
+
+export async function analyzeAllPhotos(page) {
+  await getButton(page, "Select all").click();
+  await getButton(page, /^Start for/).click();
+}
+
+export async function acceptSuggestion(page, severityLabel) {
+  await getButton(page, "Accept").click();
+  await page.getByRole("radio", { name: severityLabel }).click();
+  await getButton(page, "Add finding").click();
+}
