@@ -1,5 +1,5 @@
 import { isValid, parseISO } from "date-fns";
-import ExifReader from "exifreader";
+import { loadView } from "exifreader";
 
 import { parseLocalTime } from "./formatDate";
 
@@ -45,7 +45,7 @@ function readExifTags(bytes) {
     : new DataView(bytes);
   try {
     const options = { expanded: true, includeTags: { exif: true, gps: true } };
-    return ExifReader.loadView(view, options).exif ?? {};
+    return loadView(view, options).exif ?? {};
   } catch {
     // An unknown container or a corrupt EXIF block has no metadata; its pixels may still decode.
     return {};

@@ -28,12 +28,8 @@ export default function LiveStamp({ fix, headingDeg, nowMs, timeZone }) {
 
 const styles = StyleSheet.create({
   stamp: {
-    position: "absolute",
-    right: 0,
-    bottom: 0,
-    left: 0,
     paddingHorizontal: SPACING.lg,
-    paddingTop: 44,
+    paddingTop: SPACING.xxl,
     paddingBottom: SPACING.card,
     pointerEvents: "none",
   },

@@ -43,7 +43,12 @@ export default function ShutterBar({
               onPress={onOpenLastPhoto}
               style={styles.thumbnail}
             >
-              <Image source={thumbnailSource} alt="" contentFit="cover" style={LAYOUT.fill} />
+              <Image
+                source={thumbnailSource}
+                accessibilityLabel=""
+                contentFit="cover"
+                style={LAYOUT.fill}
+              />
             </Touchable>
           )}
           <IconButton
@@ -106,8 +111,9 @@ const useStyles = createStyles((colors) => ({
   shutter: { flex: 1, borderRadius: RADII.pill, backgroundColor: colors.white },
   doneButton: {
     justifyContent: "center",
+    alignItems: "center",
+    width: 92,
     minHeight: SIZES.button,
-    paddingHorizontal: SPACING.xl,
     borderRadius: RADII.pill,
     backgroundColor: colors.primary,
   },

@@ -13,7 +13,7 @@ const ZOOM_PER_PINCH_DOUBLING = 0.15;
 
 const clampZoom = (zoom) => Math.min(Math.max(zoom, 0), MAX_ZOOM);
 
-/** The camera preview with its zoom and overlay controls. `children` are drawn over it. */
+/** The camera preview with its zoom and overlay controls. `stamp` and `notices` are elements. */
 export default function Viewfinder({
   CameraView,
   cameraRef,
@@ -21,7 +21,8 @@ export default function Viewfinder({
   beforePhoto,
   onChangeIsReady,
   onError,
-  children,
+  stamp,
+  notices,
 }) {
   const styles = useStyles();
   const [zoom, setZoom] = useState(0);
@@ -53,7 +54,6 @@ export default function Viewfinder({
           style={StyleSheet.absoluteFill}
         />
         {beforePhoto && isOverlayVisible && <BeforePhotoOverlay photo={beforePhoto} />}
-        {children}
         <View style={styles.controls}>
           {beforePhoto && (
             <IconButton
@@ -79,17 +79,23 @@ export default function Viewfinder({
             onPress={() => setZoom(clampZoom(zoom - ZOOM_STEP))}
           />
         </View>
+        {stamp}
+        {notices}
       </View>
     </GestureDetector>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  viewfinder: { flex: 1, overflow: "hidden", backgroundColor: colors.background },
+  viewfinder: {
+    flex: 1,
+    justifyContent: "flex-end",
+    overflow: "hidden",
+    backgroundColor: colors.background,
+  },
   controls: {
-    position: "absolute",
-    right: SPACING.md,
-    bottom: 88,
+    alignSelf: "flex-end",
+    marginRight: SPACING.md,
     borderRadius: RADII.pill,
     backgroundColor: colors.photoOverlay,
   },

@@ -23,7 +23,7 @@ export default function UploadRow({ upload, imageUri, isOnline, nowMs, fraction,
           <Image
             source={{ uri: imageUri }}
             recyclingKey={upload.id}
-            alt=""
+            accessibilityLabel=""
             contentFit="cover"
             style={styles.thumbnail}
           />

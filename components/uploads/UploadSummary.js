@@ -1,11 +1,10 @@
 import { StyleSheet } from "react-native";
 
 import { SPACING } from "../../styles/theme";
-import Button from "../ui/Button";
 import Card from "../ui/Card";
 import IconTile from "../ui/IconTile";
-import ListRow from "../ui/ListRow";
 import ProgressBar from "../ui/ProgressBar";
+import RetryRow from "./RetryRow";
 
 /** `summary` comes from summarizeUploads. */
 export default function UploadSummary({ summary, onPress, onRetry }) {
@@ -13,13 +12,12 @@ export default function UploadSummary({ summary, onPress, onRetry }) {
 
   return (
     <Card layout="flush">
-      <ListRow
+      <RetryRow
         title={title}
         subtitle={detail}
         leading={<IconTile icon={icon} tone={tone} />}
-        action={
-          canRetry ? <Button variant="plain" label="Retry now" onPress={onRetry} /> : undefined
-        }
+        retryLabel="Retry now"
+        onRetry={canRetry ? onRetry : undefined}
         onPress={onPress}
       />
       {fraction !== undefined && (

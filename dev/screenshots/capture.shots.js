@@ -1,5 +1,10 @@
-import { getButton, openPhotosTab, takePhotos } from "../../tests/e2e/support/camera";
-import { expect, getDemoPhotoPath, test } from "./support/fixtures";
+import {
+  createLibraryFile,
+  getButton,
+  openPhotosTab,
+  takePhotos,
+} from "../../tests/e2e/support/camera";
+import { expect, test } from "./support/fixtures";
 
 // The camera is dark in both colour schemes.
 const CAMERA_OPTIONS = { variants: ["light-390", "light-320"] };
@@ -50,7 +55,7 @@ test("camera", async ({ page, phone, org, captureState }) => {
     mimeType: "image/heic",
     buffer: Buffer.from("0"),
   };
-  await phone.pickPhotos([getDemoPhotoPath("split.jpg"), unreadableFile], () =>
+  await phone.pickPhotos([await createLibraryFile("IMG_0411.JPG", {}), unreadableFile], () =>
     getButton(page, "Choose from library").click(),
   );
   await captureWhenVisible("1 of 2 photos added", "import-result");
@@ -71,7 +76,7 @@ test("uploads", async ({ page, phone, org, captureState }) => {
   await takePhotos(page, 6);
   await getButton(page, "Done").click();
   await page.getByLabel(/back$/i).click();
-  await page.getByRole("button", { name: /^6 to upload/ }).click();
+  await getButton(page, "Show uploads").click();
   await expect(page.getByText("Saved on this phone", { exact: true })).toBeVisible();
   await captureState("uploads-offline");
 
@@ -86,8 +91,12 @@ test("uploads", async ({ page, phone, org, captureState }) => {
   await page.route("**/media", (route) => handlers.shift()?.(route));
   await phone.setOffline(false);
   await expect(page.getByText("Next try in")).toBeVisible();
+  await expect(page.getByRole("progressbar", { name: "Sent" })).toHaveCount(2);
   await captureState("uploads-in-progress");
   await captureState("uploads-large-text", { variants: ["light-320"], textScale: 2 });
+
+  await page.getByText("The server couldn't read this file.").click();
+  await captureState("uploads-menu");
 
   await page.unrouteAll({ behavior: "ignoreErrors" });
   await phone.launchApp();

@@ -66,12 +66,7 @@ export function createMediaCache({ services, database, paths, getAuthHeaders, si
 
   async function downloadFile(photoId, remoteSize, localSize, path) {
     const url = `${services.serverUrl}/media/${photoId}?size=${remoteSize}`;
-    await files.download({ url, headers: await getAuthHeaders(), path });
-    if (signal.aborted) {
-      // Sign-out may have deleted the media directory during the download.
-      await files.remove(path);
-      return;
-    }
+    await files.download({ url, headers: await getAuthHeaders(), path, signal });
     await setLocalFile(database, photoId, localSize, {
       path,
       byteCount: await files.getSize(path),
@@ -91,7 +86,7 @@ export function createMediaCache({ services, database, paths, getAuthHeaders, si
     if (!localMedia?.path) {
       await downloadFile(photoId, "preview", "full", paths.getPhotoPath(photoId));
     }
-    if (!localMedia?.thumbnailPath && !signal.aborted) {
+    if (!localMedia?.thumbnailPath) {
       await downloadFile(photoId, "thumbnail", "thumbnail", paths.getThumbnailPath(photoId));
     }
     await enqueueCleanup(evictFiles);

@@ -30,6 +30,8 @@ export function createMediaManager(options) {
     return saveQueue.enqueueTask(async () => {
       const result = await runMediaOperation(files, "save_failed", () => store.savePhoto(photo));
       processor.processPhoto(result.photoId, lateFix);
+      // This makes room for the next photo even while the phone is offline.
+      cache.evictFiles();
       return result;
     });
   }

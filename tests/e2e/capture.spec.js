@@ -1,8 +1,5 @@
-import { readFile } from "node:fs/promises";
-
-import { createExifJpeg } from "../support/createExifJpeg";
-import { getButton, openPhotosTab, takePhotos } from "./support/camera";
-import { expect, getDemoPhotoPath, test } from "./support/fixtures";
+import { createLibraryFile, getButton, openPhotosTab, takePhotos } from "./support/camera";
+import { expect, test } from "./support/fixtures";
 
 const getPhotoTiles = (page, pattern) =>
   page.getByRole("button", { name: new RegExp(`^Photo, .*${pattern}`) });
@@ -13,13 +10,6 @@ async function waitForUploadedPhotos(server, org, photoCount) {
     (await api.pullProject(org.project.id)).photos.filter((photo) => photo.remoteKey);
   await expect.poll(getPhotos).toHaveLength(photoCount);
   return getPhotos();
-}
-
-/** A landscape demo photo with `tags` as its EXIF block. */
-async function createLibraryFile(name, tags) {
-  const jpeg = await readFile(getDemoPhotoPath("ponding.jpg"));
-  const buffer = Buffer.concat([createExifJpeg(tags).subarray(0, -2), jpeg.subarray(2)]);
-  return { name, mimeType: "image/jpeg", buffer };
 }
 
 async function openProjectCamera(phone, org) {
@@ -106,8 +96,9 @@ test("an import keeps each photo's own position and time, and names an unreadabl
   });
   const unreadableFile = { name: "notes.jpg", mimeType: "image/jpeg", buffer: Buffer.from("text") };
 
-  await phone.pickPhotos([locatedFile, unreadableFile, getDemoPhotoPath("split.jpg")], () =>
-    getButton(page, "Choose from library").click(),
+  await phone.pickPhotos(
+    [locatedFile, unreadableFile, await createLibraryFile("scan.jpg", {})],
+    () => getButton(page, "Choose from library").click(),
   );
 
   await expect(page.getByText("2 of 3 photos added")).toBeVisible();

@@ -5,10 +5,12 @@ import { SafeAreaView } from "react-native-safe-area-context";
 
 import CameraUnavailable from "../../../components/capture/CameraUnavailable";
 import CaptureHeader from "../../../components/capture/CaptureHeader";
+import LiveStamp from "../../../components/capture/LiveStamp";
 import PhotoImportSheet from "../../../components/capture/PhotoImportSheet";
 import ShutterBar from "../../../components/capture/ShutterBar";
 import Viewfinder from "../../../components/capture/Viewfinder";
 import { LABELS } from "../../../constants/catalog";
+import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { useLiveLocation } from "../../../hooks/useLiveLocation";
 import { usePermission } from "../../../hooks/usePermission";
 import { usePhotoCapture } from "../../../hooks/usePhotoCapture";
@@ -19,7 +21,7 @@ import { useReport } from "../../../hooks/useReport";
 import { useServices } from "../../../hooks/useServices";
 import { createStyles } from "../../../styles/theme";
 import { getFindingTitle } from "../../../utils/findings";
-import CaptureOverlay from "./CaptureOverlay";
+import CaptureNotices from "./CaptureNotices";
 import { useLeaveWhenSaved } from "./useLeaveWhenSaved";
 
 const PICTURE_ASPECT_RATIO = 4 / 3;
@@ -36,6 +38,7 @@ export default function CaptureScreen({ navigation, route }) {
   const target = { projectId, reportId, findingId, beforePhotoId };
   const styles = useStyles();
   const { width } = useWindowDimensions();
+  const nowMs = useCurrentTime();
   const isFocused = useIsFocused();
   const { camera, system } = useServices();
   const { data: project } = useProject(projectId);
@@ -90,17 +93,28 @@ export default function CaptureScreen({ navigation, route }) {
             beforePhoto={photosById?.get(beforePhotoId)}
             onChangeIsReady={setIsCameraReady}
             onError={() => setHasMountError(true)}
-          >
-            {project && (
-              <CaptureOverlay
-                project={project}
-                liveLocation={liveLocation}
-                isUnattached={lastPhoto?.isAttached === false}
-                failure={capture.failure}
-                onDismissFailure={capture.dismissFailure}
-              />
-            )}
-          </Viewfinder>
+            stamp={
+              project && (
+                <LiveStamp
+                  fix={liveLocation.fix}
+                  headingDeg={liveLocation.headingDeg}
+                  nowMs={nowMs}
+                  timeZone={project.timeZone}
+                />
+              )
+            }
+            notices={
+              project && (
+                <CaptureNotices
+                  project={project}
+                  liveLocation={liveLocation}
+                  isUnattached={lastPhoto?.isAttached === false}
+                  failure={capture.failure}
+                  onDismissFailure={capture.dismissFailure}
+                />
+              )
+            }
+          />
         )}
         {hasMountError && (
           <CameraUnavailable reason="failed" onAction={() => setHasMountError(false)} />

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 
-import Button from "../../../components/ui/Button";
 import Card from "../../../components/ui/Card";
 import IconTile from "../../../components/ui/IconTile";
 import ListRow from "../../../components/ui/ListRow";
 import SectionTitle from "../../../components/ui/SectionTitle";
+import RetryRow from "../../../components/uploads/RetryRow";
 import { useBlockedProjects } from "../../../hooks/useBlockedProjects";
 import { useSyncStatus } from "../../../hooks/useSyncStatus";
 import { getErrorMessage } from "../../../utils/errorMessages";
@@ -30,15 +30,12 @@ export default function UnsyncedWorkSection({ counts }) {
       <SectionTitle>Reports and notes</SectionTitle>
       <Card layout="rows">
         {waitingCount > 0 && (
-          <ListRow
+          <RetryRow
             title={`${formatCount(waitingCount, "change")} to send`}
             subtitle={describeSync(syncStatus)}
             leading={<IconTile icon="document-text" />}
-            action={
-              canRetry ? (
-                <Button variant="plain" label="Send now" onPress={() => syncStatus.syncNow()} />
-              ) : undefined
-            }
+            retryLabel="Send now"
+            onRetry={canRetry ? () => syncStatus.syncNow() : undefined}
           />
         )}
         {projects.map(({ id, name, isRemoved, blockedCount }) => (

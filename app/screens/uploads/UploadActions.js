@@ -1,20 +1,28 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
+import StampedCopyCanvas from "../../../components/photos/StampedCopyCanvas";
 import ConfirmSheet from "../../../components/ui/ConfirmSheet";
 import MenuSheet from "../../../components/ui/MenuSheet";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { usePhotoActions } from "../../../hooks/usePhotoActions";
+import { usePhoto } from "../../../hooks/usePhotos";
 import { useServices } from "../../../hooks/useServices";
 import { useSession } from "../../../hooks/useSession";
+import { useStampedCopy } from "../../../hooks/useStampedCopy";
 import { getUploadTitle } from "../../../utils/uploadStatus";
 
-/** The menu of the selected `upload`, if there is one, and the sheets that it leads to. */
+/** The menu of the selected `upload`, if any. Render it beneath the screen, which hides its canvas. */
 export default function UploadActions({ upload, onRetry, onClose }) {
   const navigation = useNavigation();
   const { sharing } = useServices();
   const { media } = useSession();
   const [removalId, setRemovalId] = useState(null);
+  const { data: photo } = usePhoto(upload?.id);
+  const { shareCopy, canvasProps } = useStampedCopy({
+    name: upload?.projectName,
+    timeZone: upload?.timeZone,
+  });
 
   const { run: shareFile } = useAsyncAction(({ path, mimeType, projectName }) =>
     sharing.shareFile({ path, mimeType, title: projectName ?? "Parapet" }),
@@ -42,7 +50,11 @@ export default function UploadActions({ upload, onRetry, onClose }) {
           icon: "image-outline",
           onPress: () => navigation.navigate("PhotoViewer", { projectId, photoId: id }),
         },
-      hasFile && { label: "Share a copy", icon: "share-outline", onPress: () => shareFile(upload) },
+      hasFile && {
+        label: "Share a copy",
+        icon: "share-outline",
+        onPress: () => (photo && upload.timeZone ? shareCopy(photo) : shareFile(upload)),
+      },
       state === "failed" && {
         label: isPhoto ? "Delete photo" : "Remove from this phone",
         icon: "trash-outline",
@@ -54,6 +66,7 @@ export default function UploadActions({ upload, onRetry, onClose }) {
 
   return (
     <>
+      {canvasProps && <StampedCopyCanvas {...canvasProps} />}
       {upload && (
         <MenuSheet title={getUploadTitle(upload)} items={getMenuItems()} onClose={onClose} />
       )}

@@ -1,11 +1,8 @@
-import { StyleSheet, View } from "react-native";
-
 import UploadRow from "../../../components/uploads/UploadRow";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { useIsOnline } from "../../../hooks/useIsOnline";
 import { useServices } from "../../../hooks/useServices";
 import { useUploadProgress } from "../../../hooks/useUploadProgress";
-import { SPACING } from "../../../styles/theme";
 
 /** One row of the queue. It follows its own progress and countdown, so the list does not re-render. */
 export default function UploadListItem({ upload, onSelect }) {
@@ -16,17 +13,13 @@ export default function UploadListItem({ upload, onSelect }) {
   const isImage = upload.mediaType !== "voice_note";
 
   return (
-    <View style={styles.item}>
-      <UploadRow
-        upload={upload}
-        imageUri={isImage ? files.getUri(upload.thumbnailPath ?? upload.path) : null}
-        isOnline={isOnline}
-        nowMs={nowMs}
-        fraction={fraction}
-        onPress={() => onSelect(upload.id)}
-      />
-    </View>
+    <UploadRow
+      upload={upload}
+      imageUri={isImage ? files.getUri(upload.thumbnailPath ?? upload.path) : null}
+      isOnline={isOnline}
+      nowMs={nowMs}
+      fraction={fraction}
+      onPress={() => onSelect(upload.id)}
+    />
   );
 }
-
-const styles = StyleSheet.create({ item: { paddingBottom: SPACING.sm } });

@@ -1,9 +1,9 @@
-import { FlashList } from "@shopify/flash-list";
 import { useCallback, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import Banner from "../../../components/ui/Banner";
+import CardList from "../../../components/ui/CardList";
 import EmptyState from "../../../components/ui/EmptyState";
 import OfflineBanner from "../../../components/ui/OfflineBanner";
 import Screen from "../../../components/ui/Screen";
@@ -12,7 +12,7 @@ import UploadSummary from "../../../components/uploads/UploadSummary";
 import { usePullToRefresh } from "../../../hooks/usePullToRefresh";
 import { useUnsyncedWork } from "../../../hooks/useUnsyncedWork";
 import { useUploads } from "../../../hooks/useUploads";
-import { SPACING } from "../../../styles/theme";
+import { LAYOUT, SPACING } from "../../../styles/theme";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
 import QueryFallback from "../QueryFallback";
 import UnsyncedWorkSection from "./UnsyncedWorkSection";
@@ -71,22 +71,22 @@ export default function UploadsScreen() {
   );
 
   return (
-    <Screen isScrollable={false}>
-      <FlashList
-        data={uploads}
-        keyExtractor={(upload) => upload.id}
-        renderItem={renderItem}
-        ListHeaderComponent={header}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ padding: SPACING.lg, paddingBottom: SPACING.lg + insets.bottom }}
-        {...refreshProps}
-      />
+    <View style={LAYOUT.fill}>
       <UploadActions
         upload={uploads.find((upload) => upload.id === selectedId)}
         onRetry={(uploadId) => retryUploads([uploadId])}
         onClose={() => setSelectedId(null)}
       />
-    </Screen>
+      <Screen isScrollable={false}>
+        <CardList
+          data={uploads}
+          renderItem={renderItem}
+          ListHeaderComponent={header}
+          paddingBottom={SPACING.lg + insets.bottom}
+          {...refreshProps}
+        />
+      </Screen>
+    </View>
   );
 }
 

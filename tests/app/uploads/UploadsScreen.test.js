@@ -19,7 +19,12 @@ beforeEach(async () => {
   ({ services, server } = await createSignedInPhone({ reports: [inspection] }));
 });
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
+// An asynchronous act also covers the database writes that the press starts.
+async function pressButton(name) {
+  const button = await screen.findByRole("button", { name });
+  await act(async () => fireEvent.press(button));
+}
+
 const failUploads = (status, code) =>
   services.http.addRoute("POST /media", () => buildErrorReply(status, code));
 

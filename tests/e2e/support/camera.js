@@ -1,6 +1,17 @@
+import { readFile } from "node:fs/promises";
 import { expect } from "@playwright/test";
 
+import { createExifJpeg } from "../../support/createExifJpeg";
+import { getDemoPhotoPath } from "./ApiClient";
+
 export const getButton = (page, name) => page.getByRole("button", { name, exact: true });
+
+/** Create a landscape demo photo with `tags` as its EXIF block. */
+export async function createLibraryFile(name, tags) {
+  const jpeg = await readFile(getDemoPhotoPath("ponding.jpg"));
+  const buffer = Buffer.concat([createExifJpeg(tags).subarray(0, -2), jpeg.subarray(2)]);
+  return { name, mimeType: "image/jpeg", buffer };
+}
 
 /** From Projects, open the Photos tab of `project`. */
 export async function openPhotosTab(page, project) {

@@ -1,28 +1,25 @@
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 
 import GpsBadge from "../../../components/capture/GpsBadge";
-import LiveStamp from "../../../components/capture/LiveStamp";
 import LocationNotice from "../../../components/capture/LocationNotice";
 import Banner from "../../../components/ui/Banner";
-import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { usePreferences } from "../../../hooks/usePreferences";
 import { useServices } from "../../../hooks/useServices";
 import { SPACING } from "../../../styles/theme";
 import { getSaveFailureMessage, UNATTACHED_MESSAGE } from "../../../utils/captureMessages";
 import { formatCount } from "../../../utils/formatQuantity";
 
-/** Everything drawn over the camera preview: the GPS state, the most urgent notice and the stamp. */
-export default function CaptureOverlay({
+/** The GPS state and the most urgent notice, drawn over the top of the camera preview. */
+export default function CaptureNotices({
   project,
   liveLocation,
   isUnattached,
   failure,
   onDismissFailure,
 }) {
-  const { permission, gpsState, fix, headingDeg } = liveLocation;
+  const { permission, gpsState, fix } = liveLocation;
   const { system } = useServices();
   const { units } = usePreferences();
-  const nowMs = useCurrentTime();
 
   function renderNotice() {
     if (failure) {
@@ -48,17 +45,21 @@ export default function CaptureOverlay({
     );
   }
 
+  // It scrolls, because large text on a small phone is taller than the viewfinder.
   return (
-    <>
-      <LiveStamp fix={fix} headingDeg={headingDeg} nowMs={nowMs} timeZone={project.timeZone} />
-      <View style={styles.notices}>
-        <GpsBadge gpsState={gpsState} accuracyM={fix?.accuracyM} units={units} />
-        {renderNotice()}
-      </View>
-    </>
+    <ScrollView
+      tabIndex={0}
+      bounces={false}
+      style={styles.notices}
+      contentContainerStyle={styles.content}
+    >
+      <GpsBadge gpsState={gpsState} accuracyM={fix?.accuracyM} units={units} />
+      {renderNotice()}
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  notices: { gap: SPACING.sm, padding: SPACING.md, pointerEvents: "box-none" },
+  notices: { position: "absolute", top: 0, right: 0, left: 0, maxHeight: "100%" },
+  content: { gap: SPACING.sm, padding: SPACING.md },
 });
