@@ -48,7 +48,7 @@ export default function NotificationCard({ notification, onPress }) {
 }
 
 const useStyles = createStyles((colors) => ({
-  card: { flexDirection: "row", gap: SPACING.md, marginBottom: SPACING.md },
+  card: { flexDirection: "row", gap: SPACING.md },
   texts: { flex: 1, gap: 2 },
   age: { marginTop: 2 },
   unreadDot: { width: 10, height: 10, borderRadius: RADII.pill, backgroundColor: colors.link },

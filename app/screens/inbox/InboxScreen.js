@@ -1,8 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import NotificationCard from "../../../components/inbox/NotificationCard";
+import CardList from "../../../components/ui/CardList";
 import EmptyState from "../../../components/ui/EmptyState";
 import IconButton from "../../../components/ui/IconButton";
 import OfflineBanner from "../../../components/ui/OfflineBanner";
@@ -73,17 +73,15 @@ export default function InboxScreen() {
 
   return (
     <Screen isScrollable={false}>
-      <FlashList
+      <CardList
         data={notifications}
-        keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <NotificationCard notification={item} onPress={() => openNotification(item)} />
         )}
         ListHeaderComponent={InboxBanners}
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshing={refreshing}
         onRefresh={onRefresh}
-        contentContainerStyle={{ padding: SPACING.lg, paddingBottom: insets.bottom }}
+        paddingBottom={SPACING.lg + insets.bottom}
       />
     </Screen>
   );

@@ -7,7 +7,7 @@ from dataclasses import dataclass
 
 from flask import current_app
 
-from parapet.models import Notification
+from parapet.models import AnalysisJob, Notification
 from parapet.presentation.formatting import format_count
 
 MAX_EXCERPT_LENGTH = 140
@@ -46,10 +46,16 @@ def build_notification_text(notification: Notification) -> NotificationText:
 
 def _describe_event(notification: Notification) -> str:
     if notification.analysis_job:
-        count = len(notification.analysis_job.observations)
-        outcome = f"{format_count(count, 'suggestion')} to review" if count else "no suggestions"
-        return f"AI analysis is done, with {outcome}"
+        return _describe_analysis(notification.analysis_job)
     assert notification.actor is not None
     verb = "commented on" if notification.comment else "submitted"
     noun = REPORT_NOUNS[notification.report.report_type]
     return f"{notification.actor.display_name} {verb} {noun}"
+
+
+def _describe_analysis(job: AnalysisJob) -> str:
+    if job.state == "refunded":
+        return "AI analysis didn't finish. Your credits were refunded"
+    count = len(job.observations)
+    outcome = f"{format_count(count, 'suggestion')} to review" if count else "no suggestions"
+    return f"AI analysis is done, with {outcome}"

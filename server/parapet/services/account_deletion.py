@@ -24,7 +24,7 @@ PERSONAL_MODELS = (AuthToken, Notification, ProjectMember, SignInAttempt, SignIn
 
 def delete_account(user: User, confirmed_email: str, source: str) -> None:
     """source is "app" or "web". confirmed_email must be the user's normalised address."""
-    db.session.refresh(user, with_for_update={"key_share": True})
+    db.session.refresh(user, with_for_update={"key_share": True, "of": User})
     if confirmed_email != user.email:
         raise InvalidFieldError("email", "must be the address of the signed-in user")
 

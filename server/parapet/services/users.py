@@ -112,7 +112,7 @@ def enable_user(actor: User | None, user: User) -> None:
 
 def _lock_user(user: User) -> None:
     """Serialise with account deletion, so that an edit cannot restore erased data."""
-    db.session.refresh(user, with_for_update={"key_share": True})
+    db.session.refresh(user, with_for_update={"key_share": True, "of": User})
     if user.status == "deleted":
         raise NotFoundError("user")
 

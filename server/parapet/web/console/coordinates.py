@@ -6,9 +6,9 @@ CHARACTER_REPLACEMENTS = str.maketrans("−–—º˚′‘’″“”", "---°
 MAP_URL_POSITION = re.compile(r"HTTPS?://\S*?[@=](-?\d+\.\d+)(?:,|%2C)\+?(-?\d+\.\d+)\S*")
 NUMBER = r"\d+(?:[.,]\d+)?"
 ANGLE = re.compile(
-    rf"""(?P<prefix>[-+NSEW])?\ ?(?P<degrees>{NUMBER})
+    rf"""(?P<prefix>[NSEW])?(?P<sign>[-+])?\ ?(?P<degrees>{NUMBER})
     (?:\ ?°(?:\ ?(?P<minutes>{NUMBER})\ ?'(?:\ ?(?P<seconds>{NUMBER})\ ?(?:"|''))?)?)?
-    \ ?(?P<suffix>[NSEW])?""",
+    (?(prefix)|\ ?(?P<suffix>[NSEW])?)""",
     re.VERBOSE,
 )
 SEPARATOR = re.compile(r" ?[,;/] ?| ")
@@ -39,7 +39,7 @@ def _convert_angle(angle: re.Match[str], hemispheres: str, max_degrees: int) -> 
         float((angle[name] or "0").replace(",", ".")) for name in ("degrees", "minutes", "seconds")
     )
     magnitude = round(degrees + minutes / 60 + seconds / 3600, 7)
-    markers = {angle["prefix"], angle["suffix"]} - {None, "+"}
+    markers = {angle["prefix"], angle["sign"], angle["suffix"]} - {None, "+"}
     is_negative = bool(markers & {"-", hemispheres[1]})
     allowed_markers = {"-", hemispheres[1]} if is_negative else {hemispheres[0]}
     if magnitude > max_degrees or max(minutes, seconds) >= 60 or not markers <= allowed_markers:

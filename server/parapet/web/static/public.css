@@ -74,9 +74,7 @@
   .cover { grid-column: 1 / -1; }
 
   .report-actions { grid-area: 2 / 2; position: sticky; top: 16px; }
-}
 
-@media (min-width: 900px) and (hover: hover) {
   .qr-code { display: grid; justify-items: center; gap: 12px; text-align: center; }
 
   .qr-code svg { width: 176px; height: 176px; border-radius: 12px; background: #ffffff; }
