@@ -10,6 +10,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import AppProviders from "../context/AppProviders";
 import { PendingLinkProvider } from "../context/PendingLinkContext";
 import { createStyles } from "../styles/theme";
+import ErrorBoundary from "./ErrorBoundary";
 import RootNavigator from "./navigation/RootNavigator";
 import ToastProvider from "./ToastProvider";
 
@@ -25,7 +26,9 @@ export default function App({ services }) {
         <KeyboardProvider>
           <PendingLinkProvider services={services}>
             <AppProviders services={services}>
-              <ToastProvider>{(areFontsLoaded || fontError) && <RootNavigator />}</ToastProvider>
+              <ToastProvider>
+                <ErrorBoundary>{(areFontsLoaded || fontError) && <RootNavigator />}</ErrorBoundary>
+              </ToastProvider>
             </AppProviders>
           </PendingLinkProvider>
         </KeyboardProvider>

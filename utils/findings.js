@@ -90,3 +90,11 @@ export function buildChecklistRows(inspection) {
     ];
   });
 }
+
+export function getDefectTypeOptions(category) {
+  const defectTypes = DEFECT_TYPES.filter((defectType) => defectType.category === category);
+  return [
+    ...defectTypes.map(({ id, label }) => ({ value: id, label })),
+    { value: "other", label: "Other" },
+  ];
+}

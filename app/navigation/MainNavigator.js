@@ -7,9 +7,12 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
 
+import { PushProvider } from "../../context/PushContext";
 import { useLastRoutes } from "../../hooks/useLastRoutes";
 import { usePendingLink } from "../../hooks/usePendingLink";
 import { ColorSchemeContext, PALETTES, useSchemeName } from "../../styles/theme";
+import ErrorBoundary from "../ErrorBoundary";
+import ProblemReportProvider from "../screens/problems/ProblemReportProvider";
 import { appendLinkRoute, isLinkRouteOpen } from "./linkRoutes";
 import { getScreenOptions, NAVIGATION_THEMES } from "./navigationTheme";
 import { ROUTES } from "./routes";
@@ -28,6 +31,14 @@ function DarkLayout({ children }) {
       {children}
     </ColorSchemeContext>
   );
+}
+
+function renderScreen({ children }) {
+  return <ErrorBoundary>{children}</ErrorBoundary>;
+}
+
+function renderDarkScreen(screen) {
+  return <DarkLayout>{renderScreen(screen)}</DarkLayout>;
 }
 
 /** Start-up order: pending link, last route, Projects. */
@@ -55,17 +66,21 @@ export default function MainNavigator() {
       onStateChange={saveNavigationState}
     >
       <StatusBar style="auto" />
-      <Stack.Navigator screenOptions={getScreenOptions(PALETTES[schemeName])}>
-        {ROUTES.map(({ name, component, options, isDark }) => (
-          <Stack.Screen
-            key={name}
-            name={name}
-            component={component}
-            options={isDark ? { ...getScreenOptions(PALETTES.dark), ...options } : options}
-            layout={isDark ? ({ children }) => <DarkLayout>{children}</DarkLayout> : undefined}
-          />
-        ))}
-      </Stack.Navigator>
+      <PushProvider>
+        <ProblemReportProvider navigationRef={navigationRef}>
+          <Stack.Navigator screenOptions={getScreenOptions(PALETTES[schemeName])}>
+            {ROUTES.map(({ name, component, options, isDark }) => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                component={component}
+                options={isDark ? { ...getScreenOptions(PALETTES.dark), ...options } : options}
+                layout={isDark ? renderDarkScreen : renderScreen}
+              />
+            ))}
+          </Stack.Navigator>
+        </ProblemReportProvider>
+      </PushProvider>
     </NavigationContainer>
   );
 }

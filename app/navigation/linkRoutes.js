@@ -1,3 +1,5 @@
+import { EDITOR_ROUTE_NAMES } from "../../constants/reports";
+
 const LINK_ROUTE_NAME = "ReportLink";
 
 // These screens hold no input, so a link replaces them. Every other screen stays beneath the
@@ -21,12 +23,20 @@ export function appendLinkRoute(routes) {
   return [...dropReplaceableRoutes(otherRoutes), { name: LINK_ROUTE_NAME }];
 }
 
-/** The stack that shows the target of `link`, with its report's project one step back. */
-export function appendReportRoutes(routes, projectId, { reportId, findingId, photoId }) {
+/**
+ * The stack that shows `report`, or its finding or photo, with its project one step back. A link to
+ * a whole draft that the user can edit opens its editor.
+ */
+export function appendReportRoutes(routes, report, { findingId, photoId, canEdit }) {
+  const { id: reportId, projectId, reportType } = report;
+  const opensEditor = canEdit && !findingId && !photoId;
   return [
     ...dropReplaceableRoutes(routes),
     { name: "Project", params: { projectId } },
-    { name: "Report", params: { reportId, findingId } },
+    {
+      name: opensEditor ? EDITOR_ROUTE_NAMES[reportType] : "Report",
+      params: { reportId, findingId },
+    },
     ...(photoId ? [{ name: "PhotoViewer", params: { projectId, reportId, photoId } }] : []),
   ];
 }

@@ -1,7 +1,13 @@
 import ErrorState from "../../components/ui/ErrorState";
 import SkeletonList from "../../components/ui/SkeletonList";
+import { useReportProblem } from "../../hooks/useReportProblem";
 
 /** What a screen shows while `query` has no data: its error with a retry, or a skeleton. */
 export default function QueryFallback({ query }) {
-  return query.error ? <ErrorState onRetry={query.retry} /> : <SkeletonList />;
+  const reportProblem = useReportProblem(query.error);
+  return query.error ? (
+    <ErrorState onRetry={query.retry} onReportProblem={reportProblem} />
+  ) : (
+    <SkeletonList />
+  );
 }

@@ -10,25 +10,21 @@ import Button from "../../../components/ui/Button";
 import ButtonRow from "../../../components/ui/ButtonRow";
 import Card from "../../../components/ui/Card";
 import Screen from "../../../components/ui/Screen";
-import { DEFECT_TYPES, LABELS, LIMITS } from "../../../constants/catalog";
+import { LABELS, LIMITS } from "../../../constants/catalog";
 import { useInspectionEditor } from "../../../hooks/useInspectionEditor";
 import { usePreferences } from "../../../hooks/usePreferences";
 import { useToast } from "../../../hooks/useToast";
-import { findDefectType, getDefectTypeChanges } from "../../../utils/findings";
+import {
+  findDefectType,
+  getDefectTypeChanges,
+  getDefectTypeOptions,
+} from "../../../utils/findings";
 import MissingRecordScreen from "../MissingRecordScreen";
 import AttachedPhotos from "../photos/AttachedPhotos";
 import EditorGate from "../reports/EditorGate";
 import EditorNotices from "../reports/EditorNotices";
 
 const COMMON_DEFECT_TYPE_COUNT = 5;
-
-function getDefectTypeOptions(category) {
-  const defectTypes = DEFECT_TYPES.filter((defectType) => defectType.category === category);
-  return [
-    ...defectTypes.map(({ id, label }) => ({ value: id, label })),
-    { value: "other", label: "Other" },
-  ];
-}
 
 function FindingForm({ navigation, editor, index }) {
   const { report: inspection, updateFinding, deleteFinding, insertFinding } = editor;

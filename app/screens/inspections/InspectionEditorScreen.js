@@ -20,6 +20,7 @@ import { SPACING } from "../../../styles/theme";
 import { buildChecklistRows } from "../../../utils/findings";
 import { joinDetails } from "../../../utils/formatQuantity";
 import { getReportTitle } from "../../../utils/formatReport";
+import AnalysisEntryCard from "../analysis/AnalysisEntryCard";
 import AttachedPhotos from "../photos/AttachedPhotos";
 import DeleteDraftButton from "../reports/DeleteDraftButton";
 import EditorGate from "../reports/EditorGate";
@@ -34,6 +35,7 @@ function ChecklistFooter({ navigation, inspection }) {
   );
   return (
     <View style={styles.listFooter}>
+      <AnalysisEntryCard report={inspection} />
       <Card layout="rows">
         <ListRow
           leading={<IconTile icon="document-text" />}

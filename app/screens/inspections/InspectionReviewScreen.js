@@ -1,5 +1,8 @@
 import ConditionCard from "../../../components/inspections/ConditionCard";
+import { useAnalysisJobs } from "../../../hooks/useAnalysisJobs";
 import { useInspectionEditor } from "../../../hooks/useInspectionEditor";
+import { getPendingSuggestions, getSuggestions } from "../../../utils/analysis";
+import { formatCount } from "../../../utils/formatQuantity";
 import { getInspectionIssues } from "../../../utils/inspectionReview";
 import { getReportPhotoIds } from "../../../utils/reportPhotos";
 import EditorGate from "../reports/EditorGate";
@@ -14,6 +17,16 @@ function InspectionReview({ navigation, editor }) {
       ? () => navigation.navigate("Finding", { reportId: inspection.id, findingId })
       : navigation.goBack,
   }));
+
+  const { data: analysisJobs = [] } = useAnalysisJobs(inspection.id);
+  const suggestionCount = getPendingSuggestions(getSuggestions(analysisJobs, inspection)).length;
+  if (suggestionCount > 0) {
+    issues.push({
+      key: "suggestions",
+      title: `${formatCount(suggestionCount, "AI suggestion")} not reviewed`,
+      onPress: () => navigation.navigate("AnalysisReview", { reportId: inspection.id }),
+    });
+  }
 
   return (
     <ReviewLayout editor={editor} issues={issues} submitLabel="Submit inspection">

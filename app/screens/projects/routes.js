@@ -7,5 +7,6 @@ export default [
     component: ProjectsScreen,
     options: { headerShown: false, title: "Projects" },
   },
-  { name: "Project", component: ProjectScreen },
+  // On iOS 26 a swipe anywhere goes back, which would compete with panning the roof plan.
+  { name: "Project", component: ProjectScreen, options: { fullScreenGestureEnabled: false } },
 ];

@@ -15,6 +15,7 @@ import { useLinkedReport } from "../../../hooks/useLinkedReport";
 import { usePendingLink } from "../../../hooks/usePendingLink";
 import { useToast } from "../../../hooks/useToast";
 import { hasLinkTarget } from "../../../utils/reportLinks";
+import { getReadOnlyReason } from "../../../utils/reportRecords";
 import { appendReportRoutes } from "../../navigation/linkRoutes";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
 
@@ -72,6 +73,7 @@ function AccountCard() {
 
 function LinkProgress({ link }) {
   const navigation = useNavigation();
+  const { user } = useAuth();
   const isOnline = useIsOnline();
   const showToast = useToast();
   const { report, error, isFetching, retry } = useLinkedReport(link);
@@ -83,11 +85,11 @@ function LinkProgress({ link }) {
       showToast({
         message: `That ${link.photoId ? "photo" : "finding"} isn't in this version of the report.`,
       });
-    const target = hasTarget ? link : { reportId: link.reportId };
+    const target = { ...(hasTarget && link), canEdit: !getReadOnlyReason(report, user) };
     navigation.reset({
-      routes: appendReportRoutes(navigation.getState().routes, report.projectId, target),
+      routes: appendReportRoutes(navigation.getState().routes, report, target),
     });
-  }, [link, navigation, report, showToast]);
+  }, [link, navigation, report, showToast, user]);
 
   if (!error) {
     return (
