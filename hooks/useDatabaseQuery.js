@@ -1,10 +1,47 @@
-import { useCallback, useEffect, useState } from "react";
+import { NavigationContext } from "@react-navigation/native";
+import { useCallback, useContext, useEffect, useState } from "react";
 
 import { coalesceCalls } from "../utils/concurrency";
 import { reuseUnchangedValues } from "../utils/structuralSharing";
 import { useSession } from "./useSession";
 
 const EMPTY_RESULT = { runQuery: null, data: undefined, error: null };
+const UNFOCUSED_DEBOUNCE_MS = 700;
+
+async function settleQuery(runQuery, database) {
+  try {
+    return { data: await runQuery(database), error: null };
+  } catch (error) {
+    return { data: undefined, error };
+  }
+}
+
+/**
+ * Subscribe listener to tableNames. Each keystroke in an editor is a commit, so a screen that lies
+ * beneath another waits for a pause or for focus.
+ */
+function subscribeScreen(database, tableNames, navigation, listener) {
+  let timer = null;
+  function notifyListener() {
+    clearTimeout(timer);
+    timer = null;
+    listener();
+  }
+  const unsubscribeFromFocus = navigation?.addListener("focus", () => timer && notifyListener());
+  const unsubscribeFromTables = database.subscribe(tableNames, () => {
+    if (navigation && !navigation.isFocused()) {
+      clearTimeout(timer);
+      timer = setTimeout(notifyListener, UNFOCUSED_DEBOUNCE_MS);
+    } else {
+      notifyListener();
+    }
+  });
+  return () => {
+    clearTimeout(timer);
+    unsubscribeFromFocus?.();
+    unsubscribeFromTables();
+  };
+}
 
 /**
  * Run the memoised runQuery(database), and again after each change to one of tableNames.
@@ -14,6 +51,7 @@ const EMPTY_RESULT = { runQuery: null, data: undefined, error: null };
  */
 export function useDatabaseQuery(runQuery, tableNames, { shouldKeepPreviousData = false } = {}) {
   const { database } = useSession();
+  const navigation = useContext(NavigationContext);
   const [result, setResult] = useState(EMPTY_RESULT);
   const [retryCount, setRetryCount] = useState(0);
   const tableList = tableNames.join();
@@ -31,13 +69,13 @@ export function useDatabaseQuery(runQuery, tableNames, { shouldKeepPreviousData 
         setResult((previous) => reuseUnchangedValues(previous, { ...outcome, runQuery }));
       }
     });
-    const unsubscribe = database.subscribe(tableList.split(","), refreshResult);
+    const unsubscribe = subscribeScreen(database, tableList.split(","), navigation, refreshResult);
     refreshResult();
     return () => {
       isCurrent = false;
       unsubscribe();
     };
-  }, [database, runQuery, tableList, retryCount]);
+  }, [database, navigation, runQuery, tableList, retryCount]);
 
   const retry = useCallback(() => setRetryCount((count) => count + 1), []);
   const isLoading = result.runQuery !== runQuery;
@@ -47,12 +85,4 @@ export function useDatabaseQuery(runQuery, tableNames, { shouldKeepPreviousData 
     error: isLoading ? null : result.error,
     retry,
   };
-}
-
-async function settleQuery(runQuery, database) {
-  try {
-    return { data: await runQuery(database), error: null };
-  } catch (error) {
-    return { data: undefined, error };
-  }
 }

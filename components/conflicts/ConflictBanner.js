@@ -7,7 +7,7 @@ export default function ConflictBanner({ conflict, onReview }) {
       tone={conflict.isRejection ? "error" : "warning"}
       icon={conflict.isRejection ? "alert-circle-outline" : "copy-outline"}
       {...explainConflict(conflict)}
-      actionLabel="Review"
+      actionLabel="View"
       onAction={onReview}
     />
   );

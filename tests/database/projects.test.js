@@ -1,6 +1,6 @@
 import { getProjects } from "../../database/projects";
 import { buildFinding, buildInspection, buildPhoto, RECORD_TIME } from "../support/factories";
-import { createSyncedClient, queuePhoto } from "../sync/records/createSyncedClient";
+import { createSyncedClient, queuePhoto } from "../support/createSyncedClient";
 
 const buildFindings = (...severities) => severities.map((severity) => buildFinding({ severity }));
 

@@ -14,7 +14,7 @@ import {
   buildUser,
   RECORD_TIME,
 } from "../support/factories";
-import { createSyncedClient } from "./records/createSyncedClient";
+import { createSyncedClient } from "../support/createSyncedClient";
 
 const user = buildUser();
 

@@ -2,7 +2,7 @@ import { getReport } from "../../database/reports";
 import { createSyncEngine, EDIT_DEBOUNCE_MS, MAX_EDIT_DELAY_MS } from "../../sync/createSyncEngine";
 import { buildErrorReply } from "../support/createFakeServer";
 import { buildInspection, buildProject, PROJECT_ID } from "../support/factories";
-import { createSyncedClient } from "./records/createSyncedClient";
+import { createSyncedClient } from "../support/createSyncedClient";
 
 const report = buildInspection();
 const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);

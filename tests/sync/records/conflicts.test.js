@@ -16,7 +16,7 @@ import {
   RECORD_TIME,
   USER_ID,
 } from "../../support/factories";
-import { createSyncedClient, queuePhoto } from "./createSyncedClient";
+import { createSyncedClient, queuePhoto } from "../../support/createSyncedClient";
 
 const report = buildInspection();
 const getCopies = ({ database }) => getConflictCopies(database);

@@ -16,7 +16,7 @@ import {
   PROJECT_ID,
   RECORD_TIME,
 } from "../../support/factories";
-import { createSyncedClient, queuePhoto } from "./createSyncedClient";
+import { createSyncedClient, queuePhoto } from "../../support/createSyncedClient";
 
 async function getStoredIds({ database }, tableName) {
   return (await selectRecords(database, tableName, "ORDER BY rowid")).map(({ id }) => id);

@@ -4,7 +4,7 @@ import { getReport } from "../../../database/reports";
 import { countUnsyncedWork } from "../../../database/unsyncedWork";
 import { buildErrorReply } from "../../support/createFakeServer";
 import { buildComment, buildInspection, buildPhoto, buildTakeoff } from "../../support/factories";
-import { createSyncedClient } from "./createSyncedClient";
+import { createSyncedClient } from "../../support/createSyncedClient";
 
 const report = buildInspection();
 

@@ -4,7 +4,7 @@ import { insertLocalRecord } from "../../../../database/localEdits";
 import { buildErrorReply } from "../../../support/createFakeServer";
 import { buildFinding, buildInspection, buildPhoto } from "../../../support/factories";
 import { renderApp } from "../../../support/renderApp";
-import { createSyncedClient } from "../../../sync/records/createSyncedClient";
+import { createSyncedClient } from "../../../support/createSyncedClient";
 
 async function pressButton(name) {
   fireEvent.press(await screen.findByRole("button", { name }));
@@ -15,7 +15,7 @@ async function openConflict(client) {
   client.server.connectPhone(client.services);
   renderApp(client);
   await pressButton(/Harbor Warehouse/);
-  await pressButton("Review");
+  await pressButton("View");
   await screen.findByRole("button", { name: "Discard" });
   return client;
 }

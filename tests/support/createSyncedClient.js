@@ -1,8 +1,8 @@
-import { insertLocalRecord, updateLocalRecord } from "../../../database/localEdits";
-import { insertUpload } from "../../../database/uploads";
-import { createSignedInPhone } from "../../support/createSignedInPhone";
-import { createSyncClient } from "../../support/createSyncClient";
-import { buildPhoto } from "../../support/factories";
+import { insertLocalRecord, updateLocalRecord } from "../../database/localEdits";
+import { insertUpload } from "../../database/uploads";
+import { createSignedInPhone } from "./createSignedInPhone";
+import { createSyncClient } from "./createSyncClient";
+import { buildPhoto } from "./factories";
 
 /** Create a sync client of a fake server. The options are createSignedInPhone's. */
 export async function createSyncedClient(options) {

@@ -1,0 +1,83 @@
+import { readdirSync, readFileSync } from "node:fs";
+import path from "node:path";
+
+import { getConflicts } from "../../database/conflicts";
+import { MIGRATIONS } from "../../database/migrations";
+import { openDatabase } from "../../database/openDatabase";
+import { countUnsyncedWork } from "../../database/unsyncedWork";
+import { getDatabaseName } from "../../sync/session/openSession";
+import { createFakeServices } from "../support/createFakeServices";
+import { createSyncedClient } from "../support/createSyncedClient";
+import { USER_ID } from "../support/factories";
+import { createFakeDatabaseService } from "../support/fakes/database";
+
+// dev/scripts/dumpPhoneDatabase.js writes one dump per release.
+const DUMP_DIRECTORY = path.join(__dirname, "../fixtures/phoneDatabases");
+const NEXT_MIGRATIONS = [...MIGRATIONS, "CREATE TABLE warranties (id TEXT)"];
+
+const getSchema = (database) => database.getAll("SELECT sql FROM sqlite_schema ORDER BY name");
+
+test("applies only the migrations that a database lacks", async () => {
+  const databaseService = createFakeDatabaseService();
+  await openDatabase(databaseService, "test.db");
+
+  const database = await openDatabase(databaseService, "test.db", NEXT_MIGRATIONS);
+
+  expect(await database.getAll("SELECT * FROM warranties")).toEqual([]);
+});
+
+test("runs a migration that failed halfway again from its start", async () => {
+  const databaseService = createFakeDatabaseService();
+  const failingMigrations = [...MIGRATIONS, `${NEXT_MIGRATIONS.at(-1)}; DROP TABLE missing`];
+  await expect(openDatabase(databaseService, "test.db", failingMigrations)).rejects.toThrow(
+    "no such table",
+  );
+  databaseService.terminateConnections();
+
+  const database = await openDatabase(databaseService, "test.db", NEXT_MIGRATIONS);
+
+  expect(await database.getAll("SELECT * FROM warranties")).toEqual([]);
+});
+
+test("refuses a database of a newer release", async () => {
+  const databaseService = createFakeDatabaseService();
+  await openDatabase(databaseService, "test.db", NEXT_MIGRATIONS);
+
+  await expect(openDatabase(databaseService, "test.db")).rejects.toThrow("is newer");
+});
+
+describe.each(readdirSync(DUMP_DIRECTORY))("the stored database %s", (fileName) => {
+  async function openStoredDatabase() {
+    const services = createFakeServices();
+    const connection = await services.database.open(getDatabaseName(USER_ID));
+    await connection.execAsync(readFileSync(path.join(DUMP_DIRECTORY, fileName), "utf8"));
+    return createSyncedClient({ services, hasSynced: false });
+  }
+
+  test("migrates to the schema of a new install", async () => {
+    const { database } = await openStoredDatabase();
+
+    const newDatabase = await openDatabase(createFakeDatabaseService(), "new.db");
+    expect(await getSchema(database)).toEqual(await getSchema(newDatabase));
+  });
+
+  test("keeps its unsynced work", async () => {
+    const { database } = await openStoredDatabase();
+
+    expect(await countUnsyncedWork(database)).toMatchObject({
+      editCount: 1,
+      uploadCount: 1,
+      problemCount: 1,
+    });
+    expect(await getConflicts(database)).toMatchObject([{ record: { name: "Conflict copy" } }]);
+  });
+
+  test("pushes its pending edits", async () => {
+    const { server, syncOnce } = await openStoredDatabase();
+
+    await syncOnce();
+
+    expect(server.listRecords("inspection")).toMatchObject([{ summary: "Pending edit" }]);
+    expect(server.listRecords("photo")).toMatchObject([{ caption: "Queued photo" }]);
+  });
+});

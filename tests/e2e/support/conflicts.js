@@ -1,0 +1,32 @@
+import { expect } from "@playwright/test";
+
+export const LOCAL_NOTE =
+  "Lap is open for six feet east of RTU-3. The insulation is soft underfoot.";
+export const SERVER_NOTE = "Open lap at the north drain. Repair is scheduled for Friday.";
+
+/** Type in a finding offline while an admin changes it on the server. The phone stays offline. */
+export async function editFindingOnBothSides({ phone, server, org }) {
+  const { page } = phone;
+  const inspector = await server.createApiClient(org.users.inspector);
+  const admin = await server.createApiClient(org.users.admin);
+  const photo = await inspector.uploadPhoto(org.project);
+  const draft = await inspector.createInspection(org.project, {
+    state: "draft",
+    inspectionPurpose: "storm",
+    findings: [{ defectType: "open_seam", photoIds: [photo.id] }],
+  });
+
+  await phone.signIn(org.users.inspector);
+  for (const name of [org.project.name, "Storm inspection", "Open lap"]) {
+    await page.getByRole("button", { name }).click();
+  }
+  await phone.setOffline(true);
+  await page.getByRole("textbox", { name: "Note" }).fill(LOCAL_NOTE);
+  await page.getByRole("button", { name: "Done" }).click();
+  await expect(page.getByRole("button", { name: "Take photos" })).toBeVisible();
+  await admin.pushRecord("inspection", {
+    ...draft,
+    findings: [{ ...draft.findings[0], note: SERVER_NOTE }],
+  });
+  return { admin };
+}
