@@ -5,7 +5,7 @@ export async function requestSignInCode(apiClient, email) {
 }
 
 /**
- * @param {Schemas["Credentials"]} credentials
+ * @param {Schemas["CredentialsInput"]} credentials
  * @returns {Promise<Schemas["Session"]>}
  */
 export async function verifyCredentials(apiClient, credentials) {

@@ -1,4 +1,4 @@
-import axios, { AxiosError } from "axios";
+import { AxiosError, create as createAxios } from "axios";
 
 import { ApiError } from "./errors";
 
@@ -43,7 +43,7 @@ function rejectHtmlReply(response) {
  * bearer token of each request, and onUnauthorized gets the error code when the API refuses it.
  */
 export function createApiClient(services, { loadToken, onUnauthorized } = {}) {
-  const apiClient = axios.create({
+  const apiClient = createAxios({
     baseURL: services.serverUrl,
     timeout: DEFAULT_TIMEOUT_MS,
     adapter: services.httpAdapter,

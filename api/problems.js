@@ -1,6 +1,6 @@
 /** @typedef {import("./schema").components["schemas"]} Schemas */
 
-/** @param {Schemas["ProblemRequest"]} problemReport */
+/** @param {Schemas["ProblemReportInput"]} problemReport */
 export async function postProblemReport(apiClient, problemReport, signal) {
   await apiClient.post("/problems", problemReport, { signal });
 }

@@ -10,7 +10,7 @@ export async function fetchChanges(apiClient, { projectId, cursor, signal }) {
 }
 
 /**
- * @param {Schemas["Mutation"]} mutation
+ * @param {Schemas["MutationInput"]} mutation
  * @returns {Promise<Schemas["MutationReply"]>}
  */
 export async function postMutation(apiClient, mutation, signal) {

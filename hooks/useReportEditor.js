@@ -19,11 +19,12 @@ export function useReportEditor(reportId) {
   const updateReport = useCallback(
     async (recipe) => {
       const currentReport = reportStore.getState(reportId).report;
-      // An Undo toast can outlive the editor, after which the report is no longer loaded.
-      if (
-        currentReport === undefined ||
-        (currentReport && !getReadOnlyReason(currentReport, user))
-      ) {
+      if (currentReport === undefined) {
+        // An Undo toast can outlive the editor, after which only the stored version can be checked.
+        await reportStore.updateReport(reportId, (draft) =>
+          getReadOnlyReason(draft, user) ? undefined : recipe(draft),
+        );
+      } else if (currentReport && !getReadOnlyReason(currentReport, user)) {
         await reportStore.updateReport(reportId, recipe);
       }
     },

@@ -1,7 +1,7 @@
 import { getPendingEdits } from "../database/pendingEdits";
 import { getRecords, upsertRecords } from "../database/records";
 import { reconcilePendingEdit } from "./records/reconcilePendingEdit";
-import { RECORD_TYPES } from "./records/recordTypes";
+import { addProvisionalFields, RECORD_TYPES } from "./records/recordTypes";
 
 /** Check whether serverRecord comes from a reply that a newer one has overtaken. */
 function isOutdated(tableName, serverRecord, storedRecord) {
@@ -27,8 +27,10 @@ export async function applyServerRecords(database, tableName, serverRecords) {
     const editsById = new Map(edits.map((edit) => [edit.recordId, edit]));
 
     const uneditedRecords = [];
-    for (const serverRecord of serverRecords) {
-      if (isOutdated(tableName, serverRecord, storedRecordsById.get(serverRecord.id))) {
+    for (const receivedRecord of serverRecords) {
+      const storedRecord = storedRecordsById.get(receivedRecord.id);
+      const serverRecord = addProvisionalFields(tableName, receivedRecord, storedRecord);
+      if (isOutdated(tableName, serverRecord, storedRecord)) {
         continue;
       }
       if (editsById.has(serverRecord.id)) {

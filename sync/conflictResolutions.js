@@ -56,7 +56,11 @@ async function getResolutions(database, conflict, user) {
 /** Get one of getConflicts with serverRecord (or null) and resolutions. Null once it is resolved. */
 export function getConflictDetails(database, conflictId, user) {
   return database.runTransaction(async (transaction) => {
-    const conflict = (await getConflicts(transaction)).find(({ id }) => id === conflictId);
+    // A rejection's id is its recordId, which still matches once a pull has turned it into a copy.
+    const conflicts = await getConflicts(transaction);
+    const conflict =
+      conflicts.find(({ id }) => id === conflictId) ??
+      conflicts.find(({ recordId }) => recordId === conflictId);
     if (!conflict) {
       return null;
     }

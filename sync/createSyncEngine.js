@@ -30,7 +30,7 @@ export function createSyncEngine({ services, database, apiClient, onProfile, onA
   let status = INITIAL_SYNC_STATUS;
   let onStatusChange = null;
   let isStarted = false;
-  let unsubscribers = [];
+  const unsubscribers = [];
   let openProjectId = null;
   let shouldRequeueDeniedEdits = true;
   let failureCount = 0;
@@ -190,11 +190,11 @@ export function createSyncEngine({ services, database, apiClient, onProfile, onA
     start(statusListener) {
       isStarted = true;
       onStatusChange = statusListener;
-      unsubscribers = [
+      unsubscribers.push(
         database.subscribe(OUTGOING_TABLES, scheduleOutgoingChanges),
         services.network.subscribe(handleNetworkChange),
         services.appState.subscribe(handleAppStateChange),
-      ];
+      );
       requestSync();
     },
 

@@ -60,7 +60,7 @@ export function explainConflict(conflict) {
         title: `Your ${getConflictNoun(conflict)} wasn't sent.`,
         message: explainRejection(conflict),
       }
-    : { title: getCopyTitle(conflict), message: "Your version is saved on this phone." };
+    : { title: getCopyTitle(conflict), message: "Your version was kept." };
 }
 
 const HINTS_BY_RESOLUTION = {

@@ -1,10 +1,11 @@
-import { editFindingOnBothSides } from "../../tests/e2e/support/conflicts";
+import { editFindingOffline } from "../../tests/e2e/support/conflicts";
 import { expect, test } from "./support/fixtures";
 
 const getButton = (page, name) => page.getByRole("button", { name, exact: true });
 
 test("conflict copy", async ({ page, phone, server, org, captureState }) => {
-  await editFindingOnBothSides({ phone, server, org });
+  const { editOnServer } = await editFindingOffline({ phone, server, org });
+  await editOnServer();
   await phone.setOffline(false);
   await expect(getButton(page, "View")).toBeVisible();
   await captureState("notice");
@@ -20,7 +21,7 @@ test("conflict copy", async ({ page, phone, server, org, captureState }) => {
 });
 
 test("rejected record", async ({ page, phone, server, org, captureState }) => {
-  await editFindingOnBothSides({ phone, server, org });
+  await editFindingOffline({ phone, server, org });
   const error = { code: "validation_failed", fields: { "inspection.findings.0.note": [] } };
   await page.route("**/sync", (route) => route.fulfill({ status: 422, json: { error } }));
   await phone.setOffline(false);

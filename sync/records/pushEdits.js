@@ -2,6 +2,7 @@ import { isRejection } from "../../api/errors";
 import { postMutation } from "../../api/sync";
 import { getPushableEdit, getPushableRecordIds, setMutation } from "../../database/pendingEdits";
 import { getRecord } from "../../database/records";
+import { removeInvalidCharacters } from "../../utils/removeInvalidCharacters";
 import { applyAcknowledgement, applyRefusal } from "./pushReplies";
 import { RECORD_TYPES } from "./recordTypes";
 
@@ -14,7 +15,7 @@ function prepareMutation({ database, services }, recordId) {
     }
     const record = await getRecord(transaction, edit.tableName, recordId);
     const key = RECORD_TYPES[edit.tableName].getKey(record);
-    const mutation = { mutationId: services.createId(), [key]: record };
+    const mutation = { mutationId: services.createId(), [key]: removeInvalidCharacters(record) };
     await setMutation(transaction, recordId, mutation);
     return mutation;
   });

@@ -2,12 +2,13 @@ import { isRejection } from "../../api/errors";
 import { postProblemReport } from "../../api/problems";
 import { getQueuedProblemReports } from "../../database/problemReports";
 import { deleteRecord } from "../../database/records";
+import { removeInvalidCharacters } from "../../utils/removeInvalidCharacters";
 
 /** Send the queued problem reports. The server ignores a repeated id, so a lost reply is safe. */
 export async function pushProblemReports({ database, apiClient, signal }) {
   for (const problemReport of await getQueuedProblemReports(database)) {
     try {
-      await postProblemReport(apiClient, problemReport, signal);
+      await postProblemReport(apiClient, removeInvalidCharacters(problemReport), signal);
     } catch (error) {
       if (!isRejection(error)) {
         throw error;

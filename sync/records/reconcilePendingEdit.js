@@ -2,7 +2,7 @@ import { insertConflictCopy } from "../../database/conflictCopies";
 import { deletePendingEdit, setServerRecord } from "../../database/pendingEdits";
 import { getRecord, upsertRecords } from "../../database/records";
 import { isDeepEqual } from "../../utils/structuralSharing";
-import { RECORD_TYPES } from "./recordTypes";
+import { addProvisionalFields, RECORD_TYPES } from "./recordTypes";
 
 /** Get the version on which the local edit was made, or null if it is no longer known. */
 function getBaseRecord(edit, localRecord) {
@@ -44,7 +44,9 @@ export async function resolveConflict(transaction, edit, serverRecord, code) {
     await insertConflictCopy(transaction, { tableName, localRecord, serverRecord, code });
   }
   await deletePendingEdit(transaction, recordId);
-  await upsertRecords(transaction, tableName, [serverRecord]);
+  await upsertRecords(transaction, tableName, [
+    addProvisionalFields(tableName, serverRecord, localRecord),
+  ]);
 }
 
 /** Combine a record's pending edit with the version that the server has sent. */

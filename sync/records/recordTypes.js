@@ -52,6 +52,7 @@ function mergeNotifyPrefs({ localRecord, serverRecord, baseRecord }) {
  * - getEditableFields: the fields that a push can change.
  * - newRecordFields: the editable fields of a record that the server created without a push.
  * - mergeFields: resolves a conflict without a copy, for records that hold only switches.
+ * - provisionalKeys: server-set fields whose local value stands until the server has one.
  * - isComplete: whether the server has finished the work that it does without changing rev.
  */
 export const RECORD_TYPES = {
@@ -64,6 +65,7 @@ export const RECORD_TYPES = {
     getKey: () => "photo",
     getEditableFields: (photo) => filterFields(photo, (key) => key in NEW_PHOTO_FIELDS),
     newRecordFields: NEW_PHOTO_FIELDS,
+    provisionalKeys: ["width", "height"],
     isComplete: (photo) => Boolean(photo.remoteKey),
   },
   voiceNotes: {
@@ -85,3 +87,12 @@ export const RECORD_TYPES = {
     mergeFields: mergeNotifyPrefs,
   },
 };
+
+/** Fill the provisionalKeys that serverRecord lacks from storedRecord, which may be absent. */
+export function addProvisionalFields(tableName, serverRecord, storedRecord) {
+  const { provisionalKeys = [] } = RECORD_TYPES[tableName];
+  const isMissing = (key) => provisionalKeys.includes(key) && serverRecord[key] === null;
+  return storedRecord
+    ? { ...serverRecord, ...filterFields(storedRecord, isMissing) }
+    : serverRecord;
+}

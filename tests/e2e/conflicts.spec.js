@@ -1,4 +1,4 @@
-import { editFindingOnBothSides, LOCAL_NOTE, SERVER_NOTE } from "./support/conflicts";
+import { editFindingOffline, LOCAL_NOTE, SERVER_NOTE } from "./support/conflicts";
 import { expect, test } from "./support/fixtures";
 
 test("keeps an offline edit that conflicts as a new draft", async ({
@@ -7,7 +7,8 @@ test("keeps an offline edit that conflicts as a new draft", async ({
   server,
   org,
 }) => {
-  const { admin } = await editFindingOnBothSides({ phone, server, org });
+  const { admin, editOnServer } = await editFindingOffline({ phone, server, org });
+  await editOnServer();
   await phone.setOffline(false);
 
   await page.getByRole("button", { name: "View", exact: true }).click();

@@ -4,8 +4,8 @@ export const LOCAL_NOTE =
   "Lap is open for six feet east of RTU-3. The insulation is soft underfoot.";
 export const SERVER_NOTE = "Open lap at the north drain. Repair is scheduled for Friday.";
 
-/** Type in a finding offline while an admin changes it on the server. The phone stays offline. */
-export async function editFindingOnBothSides({ phone, server, org }) {
+/** Type in a finding and stay offline. editOnServer() changes the same note as an admin. */
+export async function editFindingOffline({ phone, server, org }) {
   const { page } = phone;
   const inspector = await server.createApiClient(org.users.inspector);
   const admin = await server.createApiClient(org.users.admin);
@@ -24,9 +24,10 @@ export async function editFindingOnBothSides({ phone, server, org }) {
   await page.getByRole("textbox", { name: "Note" }).fill(LOCAL_NOTE);
   await page.getByRole("button", { name: "Done" }).click();
   await expect(page.getByRole("button", { name: "Take photos" })).toBeVisible();
-  await admin.pushRecord("inspection", {
-    ...draft,
-    findings: [{ ...draft.findings[0], note: SERVER_NOTE }],
-  });
-  return { admin };
+  const editOnServer = () =>
+    admin.pushRecord("inspection", {
+      ...draft,
+      findings: [{ ...draft.findings[0], note: SERVER_NOTE }],
+    });
+  return { admin, editOnServer };
 }

@@ -1,4 +1,4 @@
-import axios, { AxiosError } from "axios";
+import { AxiosError, getAdapter } from "axios";
 
 import { verifyCredentials } from "../../../api/auth";
 import { createApiClient } from "../../../api/createApiClient";
@@ -7,7 +7,7 @@ import { createReportActions } from "../../../sync/reportActions";
 import { createFakeServices } from "../../support/createFakeServices";
 import { createSyncClient } from "../../support/createSyncClient";
 
-const sendHttpRequest = axios.getAdapter("http");
+const sendHttpRequest = getAdapter("http");
 
 export function createNetworkError() {
   return new AxiosError("Network Error", AxiosError.ERR_NETWORK);

@@ -1,6 +1,6 @@
 // SYNC_OPERATION_COUNT and SYNC_SEED select a longer or a different run.
-import axios from "axios";
-import fc from "fast-check";
+import { create as createAxios } from "axios";
+import * as fc from "fast-check";
 
 import { fetchChanges } from "../../../api/sync";
 import { getConflictCopies } from "../../../database/conflictCopies";
@@ -29,7 +29,7 @@ afterAll(() => server.stop());
 
 /** Create an organisation with two projects, two phones of one inspector and an admin's phone. */
 async function createSimulation() {
-  const http = axios.create({ baseURL: server.url, proxy: false });
+  const http = createAxios({ baseURL: server.url, proxy: false });
   const { users, projects } = (
     await http.post("/test/orgs", { projects: [{ name: "A" }, { name: "B" }] })
   ).data;

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { insertComment } from "../../../database/comments";
 import { getConflictCopies } from "../../../database/conflictCopies";
@@ -110,6 +110,8 @@ export const OPERATIONS = {
       parentId: draft.projectId,
       authorId: user.id,
       remoteKey: null,
+      width: null,
+      height: null,
       caption,
     });
     await insertLocalRecord(database, "photos", photo);

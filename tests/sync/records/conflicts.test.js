@@ -170,6 +170,15 @@ describe("photos", () => {
     });
   });
 
+  test("keeps the local size of a photo until the server has its file", async () => {
+    const client = await createSyncedClient();
+    const photo = await queuePhoto(client.database);
+
+    await applyServerRecords(client.database, "photos", [{ ...photo, width: null, height: null }]);
+
+    expect(await getRecord(client.database, "photos", photo.id)).toEqual(photo);
+  });
+
   test("ignores a late reply from before the upload", async () => {
     const photo = buildPhoto();
     const client = await createSyncedClient({ photos: [photo] });

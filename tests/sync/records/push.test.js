@@ -33,6 +33,15 @@ test("pushes an edit and stores the acknowledged revision", async () => {
   expect(await getReport(client.database, report.id)).toMatchObject({ rev: 2, isPending: false });
 });
 
+test("drops the NUL characters and half emoji of pasted text, which the server refuses", async () => {
+  const client = await createSyncedClient({ reports: [report] });
+  await client.editRecord("reports", report.id, { summary: "Le\0ak 💧 \ud83d" });
+
+  await client.syncOnce();
+
+  expect(client.server.getRecord(report.id).summary).toBe("Leak 💧 ");
+});
+
 describe("a lost reply", () => {
   async function losePushReply() {
     const client = await createClientWithEdit();
