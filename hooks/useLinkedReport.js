@@ -8,6 +8,11 @@ import { useReportActions } from "./useReportActions";
 
 const RETRY_INTERVAL_MS = 5000;
 
+/** An outdated copy is fetched once, and opens as it is if that fails. */
+function mayBeOutdated(report, link) {
+  return (report.state === "draft" && !report.isPending) || !hasLinkTarget(report, link);
+}
+
 /**
  * Finds the report of `link` on the phone, or fetches it, retrying until it arrives. `report` is
  * null until it can be opened, and `error` is the last failure.
@@ -22,8 +27,7 @@ export function useLinkedReport(link) {
 
   const isLoading = reportQuery.isLoading || (Boolean(reportQuery.data) && projectQuery.isLoading);
   const storedReport = projectQuery.data && !reportQuery.data.deletedAt ? reportQuery.data : null;
-  // A stored report that lacks the link's finding or photo may be outdated, so it is fetched once.
-  const isReady = Boolean(storedReport && (lastAttempt || hasLinkTarget(storedReport, link)));
+  const isReady = Boolean(storedReport && (lastAttempt || !mayBeOutdated(storedReport, link)));
   const shouldFetch = !isLoading && !isReady;
 
   useEffect(() => {

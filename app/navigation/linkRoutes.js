@@ -25,11 +25,11 @@ export function appendLinkRoute(routes) {
 
 /**
  * The stack that shows `report`, or its finding or photo, with its project one step back. A link to
- * a whole draft that the user can edit opens its editor.
+ * the user's own draft, such as that of a finished analysis, opens its editor.
  */
-export function appendReportRoutes(routes, report, { findingId, photoId, canEdit }) {
+export function appendReportRoutes(routes, report, { findingId, photoId, isOwnDraft }) {
   const { id: reportId, projectId, reportType } = report;
-  const opensEditor = canEdit && !findingId && !photoId;
+  const opensEditor = isOwnDraft && !findingId && !photoId;
   return [
     ...dropReplaceableRoutes(routes),
     { name: "Project", params: { projectId } },

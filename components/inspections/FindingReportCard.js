@@ -6,6 +6,7 @@ import { getFindingTitle } from "../../utils/findings";
 import { formatQuantity, joinDetails } from "../../utils/formatQuantity";
 import AppText from "../ui/AppText";
 import Badge from "../ui/Badge";
+import Button from "../ui/Button";
 import Card from "../ui/Card";
 import FindingNumber from "../ui/FindingNumber";
 import Icon from "../ui/Icon";
@@ -20,6 +21,7 @@ export default function FindingReportCard({
   isHighlighted,
   photos,
   voiceNotes,
+  onFindSpot,
   onShare,
 }) {
   const colors = useColors();
@@ -77,11 +79,21 @@ export default function FindingReportCard({
         </View>
       )}
       {voiceNotes}
+      {onFindSpot && (
+        <Button
+          variant="plain"
+          icon="navigate-outline"
+          label="Find this spot"
+          onPress={onFindSpot}
+          style={[styles.action, { borderTopColor: colors.border }]}
+        />
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   texts: { gap: SPACING.sm, padding: SPACING.card },
+  action: { borderTopWidth: 1, borderRadius: 0 },
   aiBadge: { alignSelf: "flex-start" },
 });

@@ -36,6 +36,7 @@ export default function EmptyState({
 const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
+    minHeight: 360,
     alignItems: "center",
     justifyContent: "center",
     gap: SPACING.sm,

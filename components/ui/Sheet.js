@@ -44,7 +44,7 @@ export default function Sheet({ isVisible = true, title, onClose, onDismiss, foo
           ]}
         >
           <View style={styles.header}>
-            <AppText role="heading" variant="heading" style={LAYOUT.fill}>
+            <AppText role="heading" variant="heading" style={styles.title}>
               {title}
             </AppText>
             <IconButton icon="close" label="Close" color="textSecondary" onPress={onClose} />
@@ -73,5 +73,6 @@ const useStyles = createStyles((colors) => ({
     paddingLeft: SPACING.lg,
     padding: SPACING.xs,
   },
+  title: { flex: 1, paddingVertical: SPACING.md },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
 }));

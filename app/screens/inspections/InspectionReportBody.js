@@ -12,6 +12,7 @@ import AppText from "../../../components/ui/AppText";
 import CardList from "../../../components/ui/CardList";
 import { usePreferences } from "../../../hooks/usePreferences";
 import { SPACING } from "../../../styles/theme";
+import { getPhotoPosition } from "../../../utils/photoPosition";
 
 export default function InspectionReportBody({
   report: inspection,
@@ -31,6 +32,13 @@ export default function InspectionReportBody({
   function scrollToLinkedFinding() {
     const index = inspection.findings.findIndex((finding) => finding.id === findingId);
     if (index >= 0) listRef.current.scrollToIndex({ index, viewOffset: -SPACING.md });
+  }
+
+  function createFindSpotHandler(finding) {
+    const photoId = finding.photoIds.find(
+      (id) => photosById.has(id) && getPhotoPosition(photosById.get(id)),
+    );
+    return photoId && (() => navigation.navigate("FindSpot", { projectId: project.id, photoId }));
   }
 
   const listHeader = (
@@ -87,6 +95,7 @@ export default function InspectionReportBody({
               {...photoProps}
             />
           }
+          onFindSpot={createFindSpotHandler(finding)}
           onShare={() => onShareLink({ findingId: finding.id })}
         />
       )}

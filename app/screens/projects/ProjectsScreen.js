@@ -13,6 +13,7 @@ import { usePendingLink } from "../../../hooks/usePendingLink";
 import { usePhotos } from "../../../hooks/usePhotos";
 import { useProjects } from "../../../hooks/useProjects";
 import { usePullToRefresh } from "../../../hooks/usePullToRefresh";
+import { useUnreadCount } from "../../../hooks/useUnreadCount";
 import { SPACING } from "../../../styles/theme";
 import { createOptions } from "../../../utils/formatReport";
 import { filterProjects } from "../../../utils/projectSearch";
@@ -27,6 +28,7 @@ export default function ProjectsScreen({ navigation }) {
   const insets = useSafeAreaInsets();
   const projectsQuery = useProjects();
   const { openLink } = usePendingLink();
+  const unreadCount = useUnreadCount();
   const refreshProps = usePullToRefresh();
   const [filter, setFilter] = useState(NO_FILTER);
 
@@ -47,7 +49,7 @@ export default function ProjectsScreen({ navigation }) {
     <Screen isScrollable={false}>
       <View style={[styles.header, { paddingTop: insets.top + SPACING.sm }]}>
         <ProjectsHeader
-          unreadCount={0}
+          unreadCount={unreadCount}
           onPressInbox={() => navigation.navigate("Inbox")}
           onPressSettings={() => navigation.navigate("Settings")}
         />

@@ -85,7 +85,11 @@ function LinkProgress({ link }) {
       showToast({
         message: `That ${link.photoId ? "photo" : "finding"} isn't in this version of the report.`,
       });
-    const target = { ...(hasTarget && link), canEdit: !getReadOnlyReason(report, user) };
+    const isOwnDraft =
+      report.authorId === user.id &&
+      report.snapshotNumber === 0 &&
+      !getReadOnlyReason(report, user);
+    const target = { ...(hasTarget && link), isOwnDraft };
     navigation.reset({
       routes: appendReportRoutes(navigation.getState().routes, report, target),
     });

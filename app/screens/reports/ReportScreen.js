@@ -57,7 +57,7 @@ function ReportContent({ navigation, report, project, findingId, isMenuOpen, onC
             formatReportDate(report, project.timeZone),
             getAuthorName(report.authorId),
           )}
-          photo={photosById.get(photoIds[0])}
+          photo={photosById.get(report.photoIds[0] ?? photoIds[0])}
         />
       </View>
       <ConflictNotices projectId={project.id} reportId={report.id} />
