@@ -17,10 +17,10 @@ export const MARKUP_TOOLS = [
 
 /** Stored in markup, so they do not follow the theme. Each stands out on white and black roofs. */
 export const MARKUP_COLORS = [
-  { value: "#FBBF24", label: "Yellow" },
-  { value: "#EF4444", label: "Red" },
-  { value: "#3B82F6", label: "Blue" },
-  { value: "#22C55E", label: "Green" },
+  { hex: "#FBBF24", label: "Yellow" },
+  { hex: "#EF4444", label: "Red" },
+  { hex: "#3B82F6", label: "Blue" },
+  { hex: "#22C55E", label: "Green" },
 ];
 
 /** The grid's filters, by the key of their condition in database/photos.js. */

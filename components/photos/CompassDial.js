@@ -82,7 +82,7 @@ export default function CompassDial({ headingDeg, bearingDeg, children }) {
       ) : (
         <RotatingLayer angleDeg={bearingDeg - headingDeg}>
           <Path
-            d="M0 -72L44 50L0 26L-44 50Z"
+            d="M0 -74L38 54L0 34L-38 54Z"
             fill={colors.primary}
             stroke={colors.primary}
             strokeWidth={10}

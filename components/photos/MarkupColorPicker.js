@@ -10,15 +10,15 @@ export default function MarkupColorPicker({ value, onChange }) {
     <View role="radiogroup" aria-label="Colour" style={styles.options}>
       {MARKUP_COLORS.map((color) => (
         <Touchable
-          key={color.value}
+          key={color.hex}
           role="radio"
           aria-label={color.label}
-          aria-checked={color.value === value}
-          onPress={() => onChange(color.value)}
+          aria-checked={color.hex === value}
+          onPress={() => onChange(color.hex)}
           style={styles.option}
         >
-          <View style={[styles.ring, color.value === value && styles.selectedRing]}>
-            <View style={[styles.swatch, { backgroundColor: color.value }]} />
+          <View style={[styles.ring, color.hex === value && styles.selectedRing]}>
+            <View style={[styles.swatch, { backgroundColor: color.hex }]} />
           </View>
         </Touchable>
       ))}

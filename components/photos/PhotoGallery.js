@@ -55,8 +55,8 @@ export default function PhotoGallery({
   }
 
   return (
-    <View style={[styles.stage, style]}>
-      <MeasuredView testID="photo-gallery" collapsable={false} style={styles.gallery}>
+    <View style={style}>
+      <MeasuredView testID="photo-gallery" style={styles.gallery}>
         {(size) => (
           <Gallery
             key={sequenceKey}
@@ -99,7 +99,6 @@ export default function PhotoGallery({
 }
 
 const useStyles = createStyles((colors) => ({
-  stage: { backgroundColor: colors.black },
   gallery: { flex: 1 },
   paging: {
     flexDirection: "row",

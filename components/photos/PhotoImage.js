@@ -23,7 +23,7 @@ export default function PhotoImage({ source, fallback = null, ...imageProps }) {
     <>
       <Image
         key={attemptCount}
-        alt=""
+        accessibilityLabel=""
         source={stableSource}
         cachePolicy="memory-disk"
         onError={() => setFailure({ uri })}

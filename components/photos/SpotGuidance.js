@@ -21,7 +21,7 @@ function describeGuidance({ guidance, headingDeg, isSearching, units }) {
       ? { title: "Finding you…", detail: "This is quickest under open sky." }
       : {
           title: "No GPS signal",
-          detail: "Move into the open, and check that location is on.",
+          detail: "Check that location is on, and move into the open.",
           icon: "locate-outline",
           tone: "neutral",
         };
@@ -82,5 +82,5 @@ export default function SpotGuidance(props) {
 
 const styles = StyleSheet.create({
   guidance: { alignItems: "center", gap: SPACING.lg, paddingVertical: SPACING.sm },
-  texts: { alignSelf: "stretch", gap: SPACING.xs },
+  texts: { maxWidth: 300, gap: SPACING.xs },
 });

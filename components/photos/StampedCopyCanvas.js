@@ -27,7 +27,7 @@ export default function StampedCopyCanvas({ ref, photo, project, onDisplay, onEr
       <View ref={ref} collapsable={false} style={[styles.canvas, size]}>
         <Image
           testID="stamped-copy-image"
-          alt=""
+          accessibilityLabel=""
           source={photo.previewSource}
           contentFit="contain"
           onDisplay={onDisplay}

@@ -5,7 +5,7 @@ import Svg, { Circle, Path } from "react-native-svg";
 import { useColors } from "../../styles/theme";
 import { calculateScaleBar, getVisibleDots, toScreenPoint } from "../../utils/roofPlanViewport";
 
-const DOT_RADIUS = 4.5;
+const DOT_RADIUS = 4;
 
 function buildDotsPath(dots) {
   const arc = `a${DOT_RADIUS} ${DOT_RADIUS} 0 1 0`;
@@ -38,6 +38,7 @@ function buildGridPath(viewport, size, margin, spacing) {
 function PlanDrawing({ points, accuracyCircles, viewport, size, units, margin = 0 }) {
   const colors = useColors();
   const dots = getVisibleDots(points, viewport, size, margin);
+  const dotsPath = buildDotsPath(dots.filter((dot) => !dot.isOutlier));
   const gridSpacing = calculateScaleBar(viewport.scale, units).width / 2;
   const width = size.width + 2 * margin;
   const height = size.height + 2 * margin;
@@ -53,7 +54,6 @@ function PlanDrawing({ points, accuracyCircles, viewport, size, units, margin = 
             return (
               <Circle
                 key={index}
-                testID="accuracy-circle"
                 cx={center.x}
                 cy={center.y}
                 r={point.accuracyM * viewport.scale}
@@ -62,13 +62,9 @@ function PlanDrawing({ points, accuracyCircles, viewport, size, units, margin = 
               />
             );
           })}
-        <Path
-          testID="photo-dots"
-          d={buildDotsPath(dots.filter((dot) => !dot.isOutlier))}
-          fill={colors.control}
-          stroke={colors.surface}
-          strokeWidth={1.5}
-        />
+        {/* The outlines lie beneath all fills, so that overlapping dots merge. */}
+        <Path d={dotsPath} stroke={colors.surface} strokeWidth={3} />
+        <Path d={dotsPath} fill={colors.control} />
         <Path
           d={buildDotsPath(dots.filter((dot) => dot.isOutlier))}
           fill={colors.surface}

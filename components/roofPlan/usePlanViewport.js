@@ -6,6 +6,8 @@ import { scheduleOnRN } from "react-native-worklets";
 import { fitViewport, panViewport, zoomViewport } from "../../utils/roofPlanViewport";
 
 const REDRAW_INTERVAL_MS = 120;
+// Keeps the fitted pins above the zoom buttons.
+const CONTROLS_CLEARANCE = 32;
 
 function createViewportGesture(liveViewport, lastRedrawTime, onRedraw) {
   function redrawPlan() {
@@ -43,7 +45,10 @@ function createViewportGesture(liveViewport, lastRedrawTime, onRedraw) {
  * is updated every REDRAW_INTERVAL_MS during a gesture, because redrawing visits every photo.
  */
 export function usePlanViewport(bounds, size) {
-  const fittedViewport = useMemo(() => fitViewport(bounds, size), [bounds, size]);
+  const fittedViewport = useMemo(
+    () => fitViewport(bounds, { ...size, height: size.height - CONTROLS_CLEARANCE }),
+    [bounds, size],
+  );
   const [movedViewport, setMovedViewport] = useState(null);
   const liveViewport = useSharedValue(fittedViewport);
   const lastRedrawTime = useSharedValue(0);

@@ -73,7 +73,7 @@ function LiveGuidance({ photo }) {
   );
 }
 
-export default function FindSpotScreen({ route }) {
+export default function FindSpotScreen({ navigation, route }) {
   const projectQuery = useProject(route.params.projectId);
   const photoQuery = usePhoto(route.params.photoId);
   const project = projectQuery.data;
@@ -90,7 +90,18 @@ export default function FindSpotScreen({ route }) {
         <EmptyState icon="navigate-outline" title="This photo has no location" />
       )}
       <Card layout="flush">
-        <StampedPhoto photo={photo} timeZone={project.timeZone} />
+        <StampedPhoto
+          photo={photo}
+          timeZone={project.timeZone}
+          onPress={() =>
+            navigation.push("PhotoViewer", {
+              projectId: project.id,
+              photoId: photo.id,
+              spotPhotoId: photo.id,
+              filter: "nearby",
+            })
+          }
+        />
       </Card>
     </Screen>
   );

@@ -69,5 +69,5 @@ export default function PhotoCaption({ photo, isReadOnly }) {
 }
 
 const styles = StyleSheet.create({
-  caption: { flexGrow: 1, flexShrink: 1, flexBasis: 180, minHeight: SIZES.touchTarget },
+  caption: { flex: 1, minHeight: SIZES.touchTarget },
 });

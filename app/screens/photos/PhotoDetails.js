@@ -82,8 +82,8 @@ export default function PhotoDetails({ photo, project, spotPhotoId }) {
   }
 
   return (
-    <ScrollView contentContainerStyle={[LAYOUT.contentWidth, styles.content]}>
-      <View style={[LAYOUT.wrapRow, styles.captionRow]}>
+    <ScrollView tabIndex={0} contentContainerStyle={[LAYOUT.contentWidth, styles.content]}>
+      <View style={[LAYOUT.row, styles.captionRow]}>
         <PhotoCaption photo={photo} isReadOnly={Boolean(readOnlyReason)} />
         <Badge {...UPLOAD_STATES[photo.uploadState]} style={styles.badge} />
       </View>
@@ -160,5 +160,5 @@ export default function PhotoDetails({ photo, project, spotPhotoId }) {
 const styles = StyleSheet.create({
   content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
   captionRow: { marginBottom: -SPACING.sm },
-  badge: { alignSelf: "center" },
+  badge: { alignSelf: "center", maxWidth: "50%" },
 });

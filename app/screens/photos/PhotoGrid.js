@@ -126,7 +126,7 @@ export default function PhotoGrid({
       getItemType={(item) => item.type}
       maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
       ListHeaderComponent={header}
-      ListEmptyComponent={emptyState}
+      ListEmptyComponent={<View style={styles.empty}>{emptyState}</View>}
       onEndReached={loadMore}
       onEndReachedThreshold={2}
       contentContainerStyle={styles.content}
@@ -138,6 +138,7 @@ export default function PhotoGrid({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingBottom: FLOATING_BUTTON_CLEARANCE },
   skeleton: { flexGrow: 1, paddingTop: SIZES.touchTarget },
+  empty: { minHeight: 420 },
   dayHeader: { minHeight: SIZES.touchTarget },
   dayTitle: {
     flexDirection: "row",

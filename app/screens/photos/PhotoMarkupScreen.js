@@ -35,7 +35,7 @@ function MarkupEditor({ photo }) {
   const showToast = useToast();
   const editor = useMarkupEditor(photo);
   const [tool, setTool] = useState(MARKUP_TOOLS[0]);
-  const [color, setColor] = useState(MARKUP_COLORS[0].value);
+  const [color, setColor] = useState(MARKUP_COLORS[0].hex);
   const [textPoint, setTextPoint] = useState(null);
   useScreenHeader({
     title: "Mark up",

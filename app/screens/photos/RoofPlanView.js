@@ -134,7 +134,7 @@ export default function RoofPlanView({ project, scope, report, initialSelection 
         <EmptyState
           icon="navigate-outline"
           title="Nothing to draw yet"
-          message="Photos with a location appear here, to scale."
+          message="Photos and findings with a location are drawn here to scale."
         />
       )}
       {plan && (

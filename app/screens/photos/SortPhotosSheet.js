@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import ChipField from "../../../components/form/ChipField";
+import Field from "../../../components/form/Field";
 import AppText from "../../../components/ui/AppText";
 import Banner from "../../../components/ui/Banner";
 import Button from "../../../components/ui/Button";
@@ -49,15 +50,18 @@ function getTargetLabel(target, timeZone) {
 
 function CategoryList({ onSelect }) {
   return (
-    <Card layout="rows">
-      {CATEGORIES.map((category) => (
-        <ListRow
-          key={category}
-          title={LABELS.category[category]}
-          onPress={() => onSelect(category)}
-        />
-      ))}
-    </Card>
+    <Field label="Section">
+      {" "}
+      <Card layout="rows">
+        {CATEGORIES.map((category) => (
+          <ListRow
+            key={category}
+            title={LABELS.category[category]}
+            onPress={() => onSelect(category)}
+          />
+        ))}
+      </Card>
+    </Field>
   );
 }
 
@@ -179,7 +183,11 @@ export default function SortPhotosSheet({
 
   return (
     <Sheet
-      title={mode === "create" ? `New finding with ${photoCountText}` : `Add ${photoCountText} to`}
+      title={
+        mode === "create"
+          ? `New finding with ${photoCountText}`
+          : `Add ${photoCountText} to a finding`
+      }
       onClose={onClose}
     >
       {problem && <Banner tone="error" message={problem} />}
