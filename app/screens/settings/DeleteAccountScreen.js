@@ -63,7 +63,7 @@ export default function DeleteAccountScreen({ navigation }) {
         <ListRow
           leading={<IconTile icon="documents" tone="neutral" />}
           title="What your organisation keeps"
-          subtitle="Your reports, photos, voice notes and comments, shown as by “Former user”."
+          subtitle="Your reports, photos, voice notes and comments, under the name “Former user”."
         />
       </Card>
       <ControlledTextField

@@ -1,6 +1,7 @@
 """The server-rendered pages: admin console, report link, sign-in and account deletion."""
 
-from flask import Blueprint, Flask
+from flask import Blueprint, Flask, redirect, url_for
+from flask.typing import ResponseReturnValue
 
 from parapet.web import association_files, console, delete_account, files, report_link, sign_in
 from parapet.web.authentication import login_manager
@@ -18,6 +19,11 @@ register_error_pages(blueprint)
 blueprint.register_blueprint(Blueprint("assets", "parapet", static_folder="assets"))
 for module in (association_files, console, delete_account, files, report_link, sign_in):
     blueprint.register_blueprint(module.blueprint)
+
+
+@blueprint.get("/")
+def redirect_to_console() -> ResponseReturnValue:
+    return redirect(url_for(".console.redirect_to_projects"))
 
 
 def register_web(app: Flask) -> None:

@@ -3,7 +3,8 @@
 from datetime import timedelta
 from uuid import UUID
 
-from flask import session
+from flask import redirect, request, session, url_for
+from flask.typing import ResponseReturnValue
 from flask_login import LoginManager, UserMixin, current_user, login_user, logout_user
 
 from parapet.errors import ApiError
@@ -13,8 +14,6 @@ from parapet.services.sessions import create_session, get_active_session, revoke
 BROWSER_SESSION_LIFETIME = timedelta(hours=12)
 
 login_manager = LoginManager()
-login_manager.login_view = "web.sign_in.enter_email"
-login_manager.login_message = None
 
 
 class BrowserSession(UserMixin):
@@ -29,6 +28,13 @@ def load_browser_session(auth_token_id: str) -> BrowserSession | None:
         return BrowserSession(get_active_session(UUID(auth_token_id)))
     except ApiError:
         return None
+
+
+@login_manager.unauthorized_handler
+def redirect_to_sign_in() -> ResponseReturnValue:
+    # The redirect after sign-in is a GET, which the URL of a POST may not accept.
+    next_path = request.full_path.removesuffix("?") if request.method == "GET" else None
+    return redirect(url_for("web.sign_in.enter_email", next=next_path))
 
 
 def get_signed_in_user() -> User:

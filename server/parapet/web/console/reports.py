@@ -18,7 +18,7 @@ from parapet.web.forms import limit_length, normalize_line
 
 FILTERS = {
     "Submitted": Report.state != "draft",
-    "Being revised": (Report.state == "draft") & (Report.snapshot_number > 0),
+    "Reopened": (Report.state == "draft") & (Report.snapshot_number > 0),
     "Drafts": Report.snapshot_number == 0,
 }
 

@@ -1,83 +1,275 @@
 /* Components shared by the public pages and the console. */
 
-.icon { flex: none; width: 1.25em; height: 1.25em; fill: none; stroke: currentColor; stroke-width: 1.8; stroke-linecap: round; stroke-linejoin: round; }
+.icon {
+  flex: none;
+  width: 1.25em;
+  height: 1.25em;
+  fill: none;
+  stroke: currentColor;
+  stroke-width: 1.8;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
 
-.card { border: 1px solid var(--border); border-radius: 12px; background: var(--surface); }
+.card {
+  border: 1px solid var(--border);
+  border-radius: 12px;
+  background: var(--surface);
+}
 
-.card.padded, .card-section { padding: 20px; }
+.card.padded,
+.card-section {
+  padding: 20px;
+}
 
-.card-section + .card-section { border-top: 1px solid var(--border); }
+.card-section + .card-section {
+  border-top: 1px solid var(--border);
+}
 
-.button { display: inline-flex; align-items: center; justify-content: center; gap: 8px; min-height: 48px; padding: 8px 20px; border: 0; border-radius: 12px; background: var(--link-tint); color: var(--link); font-weight: 600; text-align: center; overflow-wrap: normal; cursor: pointer; }
+.button {
+  display: inline-flex;
+  align-items: center;
+  justify-content: center;
+  gap: 8px;
+  min-height: 48px;
+  padding: 8px 20px;
+  border: 0;
+  border-radius: 12px;
+  background: var(--link-tint);
+  color: var(--link);
+  font-weight: 600;
+  text-align: center;
+  overflow-wrap: normal;
+  cursor: pointer;
+}
 
-.button:hover { filter: brightness(0.96); text-decoration: none; }
+.button:hover {
+  filter: brightness(0.96);
+  text-decoration: none;
+}
 
-.button:active { filter: brightness(0.9); }
+.button:active {
+  filter: brightness(0.9);
+}
 
-.button.primary { background: var(--primary); color: #ffffff; }
+.button.primary {
+  background: var(--primary);
+  color: #ffffff;
+}
 
-.button.danger { background: var(--error-tint); color: var(--error); }
+.button.danger {
+  background: var(--error-tint);
+  color: var(--error);
+}
 
-.button.plain { padding-inline: 12px; background: none; }
+.button.plain {
+  padding-inline: 12px;
+  background: none;
+}
 
-.badge { display: inline-flex; flex: none; align-items: center; gap: 4px; padding: 3px 8px; border-radius: 6px; background: var(--tone-tint); color: var(--tone); font-size: 0.75rem; font-weight: 600; white-space: nowrap; }
+.badge {
+  display: inline-flex;
+  flex: none;
+  align-items: center;
+  gap: 4px;
+  padding: 3px 8px;
+  border-radius: 6px;
+  background: var(--tone-tint);
+  color: var(--tone);
+  font-size: 0.75rem;
+  font-weight: 600;
+  white-space: nowrap;
+}
 
-.banner { display: flex; gap: 12px; padding: 12px 16px; border-radius: 12px; background: var(--tone-tint); color: var(--tone); font-size: 0.9375rem; }
+.banner {
+  display: flex;
+  gap: 12px;
+  padding: 12px 16px;
+  border-radius: 12px;
+  background: var(--tone-tint);
+  color: var(--tone);
+  font-size: 0.9375rem;
+}
 
-.banner .icon { margin-top: 2px; }
+.banner .icon {
+  margin-top: 2px;
+}
 
-.avatar { display: grid; flex: none; place-items: center; width: 40px; height: 40px; border-radius: 50%; background: var(--navy-raised); color: var(--on-navy); font-size: 0.875rem; font-weight: 700; white-space: nowrap; }
+.avatar {
+  display: grid;
+  flex: none;
+  place-items: center;
+  width: 40px;
+  height: 40px;
+  border-radius: 50%;
+  background: var(--navy-raised);
+  color: var(--on-navy);
+  font-size: 0.875rem;
+  font-weight: 700;
+  white-space: nowrap;
+}
 
-.empty-state { display: grid; justify-items: center; gap: 8px; padding: 48px 16px; text-align: center; }
+.empty-state {
+  display: grid;
+  justify-items: center;
+  gap: 8px;
+  padding: 48px 16px;
+  text-align: center;
+}
 
-.empty-state > .icon { width: 80px; height: 80px; margin-bottom: 12px; padding: 22px; border-radius: 50%; background: var(--link-tint); color: var(--link); stroke-width: 1.5; overflow: visible; }
+.empty-state > .icon {
+  width: 80px;
+  height: 80px;
+  margin-bottom: 12px;
+  padding: 22px;
+  border-radius: 50%;
+  background: var(--link-tint);
+  color: var(--link);
+  stroke-width: 1.5;
+  overflow: visible;
+}
 
-.empty-state p { max-width: 40ch; margin-bottom: 12px; }
+.empty-state p {
+  max-width: 40ch;
+  margin-bottom: 12px;
+}
 
-.facts { display: grid; grid-template-columns: fit-content(50%) minmax(0, 1fr); gap: 8px 20px; font-size: 0.9375rem; }
+.facts {
+  display: grid;
+  grid-template-columns: fit-content(50%) minmax(0, 1fr);
+  gap: 8px 20px;
+  font-size: 0.9375rem;
+}
 
-.facts dt { color: var(--text-secondary); }
+.facts dt {
+  color: var(--text-secondary);
+}
 
-.facts dd { font-variant-numeric: tabular-nums; text-align: right; }
+.facts dd {
+  text-align: right;
+}
 
-.field { display: grid; grid-template-columns: minmax(0, 1fr); align-content: start; gap: 6px; min-width: 0; padding: 0; border: 0; }
+.field {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  align-content: start;
+  gap: 6px;
+  min-width: 0;
+  padding: 0;
+  border: 0;
+}
 
-.field-label { padding: 0; color: var(--text-secondary); font-size: 0.875rem; font-weight: 600; }
+.field-label {
+  padding: 0;
+  color: var(--text-secondary);
+  font-size: 0.875rem;
+  font-weight: 600;
+}
 
-legend.field-label { margin-bottom: 6px; }
+legend.field-label {
+  margin-bottom: 6px;
+}
 
-.field-error { display: flex; gap: 6px; color: var(--error); font-size: 0.875rem; font-weight: 600; }
+.field-error {
+  display: flex;
+  gap: 6px;
+  color: var(--error);
+  font-size: 0.875rem;
+  font-weight: 600;
+}
 
-.field-error .icon { margin-top: 2px; }
+.field-error .icon {
+  margin-top: 2px;
+}
 
-.input { width: 100%; min-height: 48px; padding: 10px 14px; border: 1px solid var(--border); border-radius: 10px; background: var(--surface); }
+.input {
+  width: 100%;
+  min-height: 48px;
+  padding: 10px 14px;
+  text-overflow: ellipsis;
+  border: 1px solid var(--border);
+  border-radius: 10px;
+  background: var(--surface);
+}
 
-.input::placeholder { color: var(--text-secondary); }
+.input::placeholder {
+  color: var(--text-secondary);
+}
 
-.input:focus-visible { outline-offset: -1px; }
+.input:focus-visible {
+  outline-offset: -1px;
+}
 
-.input[aria-invalid] { outline: 2px solid var(--error); outline-offset: -1px; }
+.input[aria-invalid] {
+  outline: 2px solid var(--error);
+  outline-offset: -1px;
+}
 
-.input[autocomplete="one-time-code"] { font-size: 1.5rem; font-weight: 600; letter-spacing: 0.3em; text-align: center; }
+.input[autocomplete="one-time-code"] {
+  font-size: 1.5rem;
+  font-weight: 600;
+  letter-spacing: 0.3em;
+  text-align: center;
+}
 
-textarea.input { resize: vertical; }
+select.input {
+  padding-right: 44px;
+  background: var(--surface) url("chevron-down.svg") no-repeat right 14px center / 18px;
+  appearance: none;
+}
 
-.choices { max-height: 420px; overflow-y: auto; border: 1px solid var(--border); border-radius: 10px; }
+textarea.input {
+  resize: vertical;
+}
 
-.choice { display: flex; align-items: center; gap: 14px; min-height: 48px; padding: 8px 14px; cursor: pointer; }
+.choices {
+  max-height: 420px;
+  overflow-y: auto;
+  border: 1px solid var(--border);
+  border-radius: 10px;
+}
 
-.choice:not([hidden]) ~ .choice { border-top: 1px solid var(--border); }
+.choice {
+  display: flex;
+  align-items: center;
+  gap: 14px;
+  min-height: 48px;
+  padding: 8px 14px;
+  cursor: pointer;
+}
 
-.choice:has(:checked) { background: var(--link-tint); }
+.choice:not([hidden]) ~ .choice {
+  border-top: 1px solid var(--border);
+}
 
-.choice input { flex: none; width: 20px; height: 20px; accent-color: var(--primary); }
+.choice:has(:checked) {
+  background: var(--link-tint);
+}
 
-.no-choices { padding: 16px; }
+.choice input {
+  flex: none;
+  width: 20px;
+  height: 20px;
+  accent-color: var(--primary);
+}
 
-.choice:not([hidden]) ~ .no-choices { display: none; }
+.no-choices {
+  padding: 16px;
+}
 
-.choice small { display: block; color: var(--text-secondary); font-size: 0.875rem; }
+.choice:not([hidden]) ~ .no-choices {
+  display: none;
+}
+
+.choice small {
+  display: block;
+  color: var(--text-secondary);
+  font-size: 0.875rem;
+}
 
 @media (max-width: 600px) {
-  .card.padded, .card-section { padding: 16px; }
+  .card.padded,
+  .card-section {
+    padding: 16px;
+  }
 }

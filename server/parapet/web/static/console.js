@@ -15,7 +15,10 @@ function selectBrowserTimeZone(select) {
 }
 
 function foldText(text) {
-  return text.normalize("NFD").replace(/[\p{Mark}'‘’]/gu, "").toLowerCase();
+  return text
+    .normalize("NFD")
+    .replace(/[\p{Mark}'‘’]/gu, "")
+    .toLowerCase();
 }
 
 function enableChoiceFilter(input) {

@@ -7,7 +7,7 @@
   <title>{% block title %}{% endblock %} · Parapet</title>
   <link rel="icon" href="{{ url_for('web.assets.static', filename='logo.svg') }}">
   <link rel="apple-touch-icon" href="{{ url_for('web.assets.static', filename='logo.png') }}">
-  {% for name in ["theme.css", "components.css", layout_stylesheet] %}
+  {% for name in ["theme.css", "components.css"] + layout_stylesheets %}
   <link rel="stylesheet" href="{{ url_for('web.static', filename=name) }}">
   {% endfor %}
   {% block head %}{% endblock %}

@@ -3,4 +3,7 @@
 
 {% block title %}{{ message.title }}{% endblock %}
 
-{% block content %}{{ ui.empty_state(*message, heading="h1") }}{% endblock %}
+{% block content %}
+{{ ui.empty_state(*message, heading="h1") }}
+{% if request.path.startswith("/console") %}<a class="button" href="/console">Back to the console</a>{% endif %}
+{% endblock %}

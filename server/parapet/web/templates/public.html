@@ -1,6 +1,6 @@
 {% extends "base.html" %}
 {% import "macros/ui.html" as ui %}
-{% set layout_stylesheet = "public.css" %}
+{% set layout_stylesheets = ["public.css"] %}
 
 {% block body %}
 <div class="split">

@@ -1,7 +1,7 @@
 {% extends "base.html" %}
 {% import "macros/forms.html" as forms %}
 {% import "macros/ui.html" as ui %}
-{% set layout_stylesheet = "console.css" %}
+{% set layout_stylesheets = ["console.css", "lists.css"] %}
 {% set sections = [
   ("projects", "list_projects", "building", "Projects"),
   ("reports", "list_reports", "document", "Reports"),

@@ -12,7 +12,7 @@
   </div>
   <div class="card-section">
     <h2>What your organisation keeps</h2>
-    <p class="secondary">Your reports, photos, voice notes and comments, shown as by “Former user”.</p>
+    <p class="secondary">Your reports, photos, voice notes and comments, under the name “Former user”.</p>
   </div>
 </div>
 {% call forms.post() %}

@@ -20,7 +20,7 @@
 <div class="thumbnails">
   {% for photo_id in uploaded_ids %}
   <a href="{{ image_url(photo_id, 'stamped') }}">
-    <img src="{{ image_url(photo_id, 'thumbnail') }}" width="88" height="88" loading="lazy" alt="{{ document.photos[photo_id].caption or 'Photo %d' % document.photo_numbers[photo_id] }}">
+    <img src="{{ image_url(photo_id, 'thumbnail') }}" loading="lazy" alt="{{ document.photos[photo_id].caption or 'Photo %d' % document.photo_numbers[photo_id] }}">
   </a>
   {% endfor %}
 </div>
@@ -33,10 +33,12 @@
   <header class="finding">
     <span class="finding-number tone-{{ tone }}">{{ number }}</span>
     <div>
-      <h3>{{ finding | finding_title }}</h3>
+      <div class="row spread">
+        <h3>{{ finding | finding_title }}</h3>
+        {% if finding.severity %}{{ ui.badge(LABELS.severity[finding.severity], tone) }}{% endif %}
+      </div>
       <p class="secondary small">{{ [LABELS.category[finding.category], finding.roofSection, finding.qty and finding.qty | quantity(finding.unit)] | join_parts }}</p>
     </div>
-    {% if finding.severity %}{{ ui.badge(LABELS.severity[finding.severity], tone) }}{% endif %}
   </header>
   {% if finding.source == "ai_accepted" %}<p>{{ ui.badge("AI suggestion, accepted by the inspector", "ai") }}</p>{% endif %}
   {% if finding.note %}<p class="multiline">{{ finding.note }}</p>{% endif %}

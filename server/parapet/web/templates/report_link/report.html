@@ -2,7 +2,7 @@
 {% import "macros/forms.html" as forms %}
 {% import "macros/ui.html" as ui %}
 {% import "report_link/macros.html" as parts %}
-{% set layout_stylesheet = "public.css" %}
+{% set layout_stylesheets = ["public.css"] %}
 {% set record = document.record %}
 
 {% block title %}{{ document.project.name }} · {{ document.title }}{% endblock %}

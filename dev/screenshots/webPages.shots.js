@@ -1,0 +1,93 @@
+import { randomUUID } from "node:crypto";
+
+import { getButton } from "../../tests/e2e/support/camera";
+import { enterMailedCode, signInWithPassword } from "../../tests/e2e/support/webPages";
+import { expect, getTestLogin, test } from "./support/fixtures";
+import { WEB_PAGE } from "./support/webPageOptions";
+
+test("report link page", async ({ server, page, captureState }) => {
+  const viewer = await server.createApiClient(getTestLogin("viewer"));
+  const { projects } = await viewer.http.get("/projects");
+  const records = await viewer.pullProject(
+    projects.find(({ name }) => name.startsWith("Northgate")).id,
+  );
+  const inspection = records.inspections.find(
+    ({ inspectionPurpose }) => inspectionPurpose === "storm",
+  );
+  await page.goto(server.getReportUrl(inspection.id));
+  await captureState("link-signed-out", WEB_PAGE);
+
+  await signInWithPassword(page, getTestLogin("viewer"));
+  const paths = {
+    "link-inspection": `/r/${inspection.id}`,
+    "link-photo": `/r/${inspection.id}?photo=${inspection.findings[0].photoIds[0]}`,
+    "link-daily-report": `/r/${records.dailyReports[0].id}`,
+    "link-takeoff": `/r/${records.takeoffs[0].id}`,
+    "link-unavailable": `/r/${randomUUID()}`,
+    "link-damaged": "/r/3f2b8c1e",
+    "admins-only": "/console",
+    "not-found": "/missing",
+  };
+  for (const [name, path] of Object.entries(paths)) {
+    await page.goto(server.url + path);
+    await page
+      .locator("img")
+      .evaluateAll((images) => images.forEach((image) => image.removeAttribute("loading")));
+    await captureState(name, WEB_PAGE);
+  }
+});
+
+test("sign-in pages", async ({ server, org, page, captureState }) => {
+  await page.goto(`${server.url}/console`);
+  await page.getByLabel("Work e-mail").fill("sam@example.com");
+  await getButton(page, "E-mail me a code").click();
+  await page.getByRole("alert").waitFor();
+  await captureState("sign-in-unknown", WEB_PAGE);
+
+  await getButton(page, "Use my password").click();
+  await page.getByLabel("Password").waitFor();
+  await captureState("sign-in-password", WEB_PAGE);
+
+  await enterMailedCode(page, server, org.users.admin.email);
+  await captureState("sign-in-code", WEB_PAGE);
+});
+
+test("account deletion pages", async ({ server, org, page, captureState }) => {
+  await page.goto(`${server.url}/delete-account`);
+  await captureState("delete-request", WEB_PAGE);
+
+  await enterMailedCode(page, server, org.users.foreman.email);
+  await captureState("delete-confirm", WEB_PAGE);
+
+  await getButton(page, "Delete my account").click();
+  await page.waitForURL("**/done");
+  await captureState("delete-done", WEB_PAGE);
+});
+
+test("e-mails", async ({ server, org, page, captureState }) => {
+  const invitedEmail = `sam-${randomUUID().slice(0, 8)}@example.com`;
+  await page.goto(`${server.url}/console/users/new`);
+  await enterMailedCode(page, server, org.users.admin.email);
+  await getButton(page, "Sign in").click();
+  await page.getByLabel("Full name").fill("Sam Lee");
+  await page.getByLabel("Work e-mail").fill(invitedEmail);
+  await page.getByRole("radio", { name: /^Admin/ }).check();
+  await getButton(page, "Send invitation").click();
+  await page.getByRole("status").waitFor();
+  const inspector = await server.createApiClient(org.users.inspector);
+  const report = await inspector.createInspection(org.project);
+  await inspector.pushRecord("comment", {
+    reportId: report.id,
+    text: "The gap is < 2 in & still dry.\nWe can patch it on Monday.",
+  });
+  await expect.poll(() => server.getMail(org.users.admin.email)).toHaveLength(3);
+
+  const [comment, submission, code] = await server.getMail(org.users.admin.email);
+  const [invitation] = await server.getMail(invitedEmail);
+  // The console's content security policy would block the messages' inline styles.
+  await page.goto(`${server.url}/dev/mailbox?to=none`);
+  for (const [name, { html }] of Object.entries({ code, invitation, submission, comment })) {
+    await page.setContent(html);
+    await captureState(`mail-${name}`, WEB_PAGE);
+  }
+});
