@@ -1,6 +1,5 @@
 import { Camera, CameraView as NativeCameraView } from "expo-camera";
 import { useImperativeHandle, useRef } from "react";
-import { createTaskQueue } from "../utils/createTaskQueue";
 import { convertPermission } from "./permissions";
 
 // The photo is encoded again after it is resized. Quality 1 would only slow the shutter.
@@ -9,14 +8,9 @@ const PICTURE_OPTIONS = { quality: 0.95 };
 function CameraView({ ref, ...props }) {
   const nativeRef = useRef(null);
 
-  useImperativeHandle(ref, () => {
-    // iOS rejects a capture that starts before the previous one has finished.
-    const { enqueueTask } = createTaskQueue();
-    return {
-      takePictureAsync: () =>
-        enqueueTask(() => nativeRef.current.takePictureAsync(PICTURE_OPTIONS)),
-    };
-  }, []);
+  useImperativeHandle(ref, () => ({
+    takePictureAsync: () => nativeRef.current.takePictureAsync(PICTURE_OPTIONS),
+  }));
 
   return (
     <NativeCameraView

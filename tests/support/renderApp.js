@@ -13,5 +13,6 @@ export function renderApp({ services = createFakeServices(), initialUrl = null }
 export function restartApp({ services, initialUrl }) {
   services.database.terminateConnections();
   screen.unmount();
-  return renderApp({ services, initialUrl });
+  // A new process has a new services object, and so none of the old one's open sessions.
+  return renderApp({ services: { ...services }, initialUrl });
 }
