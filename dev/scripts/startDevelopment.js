@@ -13,7 +13,7 @@ const METRO_PORT = 8081;
 const PREVIEW_PORT = 8082;
 
 // A phone needs this computer's address on the network; everything else works on loopback.
-const { DEV_HOST } = process.env;
+const DEV_HOST = process.env.DEV_HOST;
 const host = DEV_HOST ?? "localhost";
 const publicUrl = process.env.PUBLIC_URL ?? `http://${host}:${API_PORT}`;
 

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { readFile } from "node:fs/promises";
 import path from "node:path";
-import axios from "axios";
+import { create as createAxios, toFormData } from "axios";
 
 export function getDemoPhotoPath(fileName) {
   return path.resolve(__dirname, "../../../dev/demo-photos", fileName);
@@ -9,7 +9,7 @@ export function getDemoPhotoPath(fileName) {
 
 /** Returns an axios client that resolves with the reply's body and puts it in error messages. */
 export function createHttpClient(baseURL, headers) {
-  const http = axios.create({ baseURL, headers, proxy: false });
+  const http = createAxios({ baseURL, headers, proxy: false });
   http.interceptors.response.use(
     (response) => response.data,
     ({ config, response, message }) => {
@@ -40,7 +40,7 @@ export class ApiClient {
   /** Uploads a file of dev/demo-photos, located on the project, and returns the stored photo. */
   async uploadPhoto(project, { fileName = "open-lap-1.jpg", ...fields } = {}) {
     const bytes = await readFile(getDemoPhotoPath(fileName));
-    const form = axios.toFormData(
+    const form = toFormData(
       {
         id: randomUUID(),
         projectId: project.id,

@@ -37,18 +37,17 @@ function createWebServers({ name, apiPort, previewPort, isSeeded }) {
  * E2E_PREVIEW_URL and E2E_SERVER_URL set, it uses those running servers instead.
  */
 export function createPlaywrightConfig(servers, overrides) {
-  const { E2E_PREVIEW_URL, E2E_SERVER_URL, CI } = process.env;
   return defineConfig(
     {
       outputDir: `${ROOT_DIRECTORY}/test-results/${servers.name}`,
       fullyParallel: true,
-      forbidOnly: Boolean(CI),
+      forbidOnly: Boolean(process.env.CI),
       reporter: "list",
       timeout: 240_000,
       expect: { timeout: 40_000 },
       use: {
-        baseURL: E2E_PREVIEW_URL ?? `http://localhost:${servers.previewPort}`,
-        serverUrl: E2E_SERVER_URL ?? `http://localhost:${servers.apiPort}`,
+        baseURL: process.env.E2E_PREVIEW_URL ?? `http://localhost:${servers.previewPort}`,
+        serverUrl: process.env.E2E_SERVER_URL ?? `http://localhost:${servers.apiPort}`,
         actionTimeout: 40_000,
         navigationTimeout: 180_000,
         viewport: { width: 390, height: 844 },
@@ -67,7 +66,7 @@ export function createPlaywrightConfig(servers, overrides) {
           ],
         },
       },
-      webServer: E2E_PREVIEW_URL ? [] : createWebServers(servers),
+      webServer: process.env.E2E_PREVIEW_URL ? [] : createWebServers(servers),
     },
     overrides,
   );
