@@ -2,16 +2,22 @@ import { useNavigation } from "@react-navigation/native";
 import { useLayoutEffect } from "react";
 
 import HeaderTitle from "../../components/ui/HeaderTitle";
+import { ColorSchemeContext, useSchemeName } from "../../styles/theme";
 
 /** Sets the native header. `right` is an element, such as an IconButton or a SaveIndicator. */
 export function useScreenHeader({ title, subtitle, right }) {
   const navigation = useNavigation();
+  const schemeName = useSchemeName();
 
   useLayoutEffect(() => {
+    // The header renders outside the screen, so it does not inherit a forced colour scheme.
+    const applyScheme = (element) => (
+      <ColorSchemeContext value={schemeName}>{element}</ColorSchemeContext>
+    );
     navigation.setOptions({
       title,
-      headerTitle: () => <HeaderTitle title={title} subtitle={subtitle} />,
-      headerRight: right ? () => right : undefined,
+      headerTitle: () => applyScheme(<HeaderTitle title={title} subtitle={subtitle} />),
+      headerRight: right ? () => applyScheme(right) : undefined,
     });
-  }, [navigation, title, subtitle, right]);
+  }, [navigation, schemeName, title, subtitle, right]);
 }

@@ -10,7 +10,6 @@ import Button from "../ui/Button";
 import Card from "../ui/Card";
 import FindingNumber from "../ui/FindingNumber";
 import Icon from "../ui/Icon";
-import IconButton from "../ui/IconButton";
 import ListRow from "../ui/ListRow";
 import SeverityBadge from "../ui/SeverityBadge";
 
@@ -43,14 +42,6 @@ export default function FindingReportCard({
           finding.qty && formatQuantity(finding.qty, finding.unit),
         )}
         trailing={<SeverityBadge severity={finding.severity} />}
-        action={
-          <IconButton
-            icon="link-outline"
-            size={20}
-            label={`Share finding ${number}`}
-            onPress={onShare}
-          />
-        }
       />
       {photos}
       {hasText && (
@@ -79,21 +70,34 @@ export default function FindingReportCard({
         </View>
       )}
       {voiceNotes}
-      {onFindSpot && (
+      <View style={[styles.actions, { borderTopColor: colors.border }]}>
+        {onFindSpot && (
+          <Button
+            variant="plain"
+            icon="navigate-outline"
+            label="Find this spot"
+            onPress={onFindSpot}
+          />
+        )}
         <Button
           variant="plain"
-          icon="navigate-outline"
-          label="Find this spot"
-          onPress={onFindSpot}
-          style={[styles.action, { borderTopColor: colors.border }]}
+          icon="link-outline"
+          label="Share"
+          aria-label={`Share finding ${number}`}
+          onPress={onShare}
         />
-      )}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   texts: { gap: SPACING.sm, padding: SPACING.card },
-  action: { borderTopWidth: 1, borderRadius: 0 },
+  actions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    borderTopWidth: 1,
+  },
   aiBadge: { alignSelf: "flex-start" },
 });

@@ -1,5 +1,5 @@
 import { useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 
 import TextField from "../../../components/form/TextField";
 import CommentRow from "../../../components/reports/CommentRow";
@@ -36,7 +36,7 @@ export default function CommentsScreen({ route }) {
   const send = useAsyncAction(async () => {
     await commentsQuery.addComment(text);
     setText("");
-    listRef.current?.scrollToOffset({ offset: 0 });
+    Keyboard.dismiss();
   });
 
   if (!projectQuery.data)
@@ -58,12 +58,12 @@ export default function CommentsScreen({ route }) {
     </View>
   );
 
-  // The newest comment comes first, where the keyboard cannot cover it.
   return (
     <Screen isScrollable={false} footer={footer}>
       <CardList
         ref={listRef}
-        data={[...(commentsQuery.data ?? [])].reverse()}
+        data={commentsQuery.data}
+        onContentSizeChange={() => listRef.current?.scrollToEnd({ animated: false })}
         renderItem={({ item: comment }) => (
           <CommentRow
             comment={comment}

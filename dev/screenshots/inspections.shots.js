@@ -1,0 +1,82 @@
+import { getButton } from "../../tests/e2e/support/camera";
+import { expect, getTestLogin, test } from "./support/fixtures";
+
+test("projects and the inspection editor", async ({ page, phone, captureState }) => {
+  await phone.signIn(getTestLogin("inspector"));
+  await expect(page.getByText("2 high")).toHaveCount(2);
+  await captureState("projects");
+
+  await page.getByText("Northgate Distribution").click();
+  await expect(page.getByText("Storm inspection")).toBeVisible();
+  await captureState("tab");
+
+  await page.getByText("Leak inspection").click();
+  await expect(getButton(page, "Review")).toBeVisible();
+  await captureState("editor");
+  await captureState("editor-large-text", { textScale: 2 });
+
+  await page.getByRole("button", { name: /^1 / }).click();
+  await expect(page.getByText("What did you find?")).toBeVisible();
+  await captureState("finding");
+
+  await phone.setOffline(true);
+  await page.getByRole("button", { name: "Extent" }).click();
+  await page.getByRole("radio", { name: "sq ft" }).click();
+  await page.getByLabel("How much?").fill(`12'6" x 8`);
+  await captureState("extent");
+  await getButton(page, "Save extent").click();
+  await getButton(page, "Done").click();
+
+  await getButton(page, "Add finding to Repairs").click();
+  await page.getByRole("radio", { name: "Patch lifting" }).click();
+  await getButton(page, "Done").click();
+  await getButton(page, "Review").click();
+  await expect(page.getByText("needs a severity")).toBeVisible();
+  await captureState("review");
+
+  await page.getByText("needs a severity").click();
+  await page.getByRole("radio", { name: "Low" }).click();
+  await getButton(page, "Done").click();
+  await getButton(page, "Submit inspection").click();
+  await expect(getButton(page, "Share link")).toBeVisible();
+  await captureState("submitted-offline");
+});
+
+test("a new project with a long name", async ({ page, phone, server, captureState }) => {
+  const name = "Saint Bartholomew's Regional Medical Center, East Pavilion and Parking Structure";
+  const org = await server.createOrg({ projects: [{ name }] });
+  await phone.signIn(org.users.inspector);
+  await expect(page.getByText(name)).toBeVisible();
+  await captureState("projects-large-text", { textScale: 2 });
+
+  await page.getByRole("searchbox").fill("stadium");
+  await captureState("projects-no-match");
+  await getButton(page, "Show all projects").click();
+  await phone.setOffline(true);
+  await captureState("projects-offline");
+  await phone.setOffline(false);
+
+  await page.getByText(name).click();
+  await expect(page.getByText("No inspections yet")).toBeVisible();
+  await captureState("tab-empty");
+  await getButton(page, "Project details").click();
+  await captureState("project-details");
+  await getButton(page, "Close").click();
+
+  await getButton(page, "New inspection").click();
+  await expect(getButton(page, "Review")).toBeVisible();
+  await captureState("editor-empty");
+});
+
+test("no projects", async ({ page, phone, server, captureState }) => {
+  const org = await server.createOrg({ projects: [] });
+  await page.route("**/projects", () => {});
+  await phone.signIn(org.users.inspector);
+  await expect(page.getByLabel("Loading")).toBeVisible();
+  await captureState("projects-loading");
+
+  await page.unrouteAll();
+  await phone.launchApp();
+  await expect(page.getByText("No projects assigned yet")).toBeVisible();
+  await captureState("projects-empty");
+});
