@@ -17,6 +17,8 @@ from parapet.presentation.report_document import ReportDocument
 RIGHT_EDGE = theme.PAGE_WIDTH - theme.MARGIN
 HEADER_BASELINE = theme.PAGE_HEIGHT - 43
 FOOTER_BASELINE = 32
+PAGE_CENTER = theme.PAGE_WIDTH / 2
+FOOTER_LINK_BOX = (PAGE_CENTER - 36, FOOTER_BASELINE - 6, PAGE_CENTER + 36, FOOTER_BASELINE + 12)
 FONT_SIZE = theme.CAPTION.size
 
 # reportlab subsets a font through one read position that all documents share.
@@ -55,10 +57,14 @@ def render_story(document: ReportDocument, story: list[Flowable], has_cover: boo
     cover_frame = Frame(0, 0, theme.PAGE_WIDTH, theme.PAGE_HEIGHT, 0, 0, 0, 0)
 
     def decorate_page(canvas: NumberedCanvas, _template: BaseDocTemplate) -> None:
-        canvas.saveState()
-        _draw_header(canvas, document)
-        _draw_footer(canvas, document)
-        canvas.restoreState()
+        if not canvas.hasForm("margins"):
+            canvas.beginForm("margins")
+            _draw_header(canvas, document)
+            _draw_footer(canvas, document)
+            canvas.endForm()
+        canvas.doForm("margins")
+        canvas.linkURL(document.link, FOOTER_LINK_BOX)
+        canvas.draw_page_number()
 
     body = PageTemplate("body", [body_frame], onPage=decorate_page)
     cover = PageTemplate("cover", [cover_frame], autoNextPageTemplate="body")
@@ -95,16 +101,12 @@ def _draw_header(canvas: Canvas, document: ReportDocument) -> None:
     canvas.line(theme.MARGIN, HEADER_BASELINE - 14, RIGHT_EDGE, HEADER_BASELINE - 14)
 
 
-def _draw_footer(canvas: NumberedCanvas, document: ReportDocument) -> None:
+def _draw_footer(canvas: Canvas, document: ReportDocument) -> None:
     canvas.setFont(REGULAR_FONT, FONT_SIZE)
     canvas.setFillColor(theme.SECONDARY_TEXT)
     revision = join_parts([format_date(document.date), document.revision_label])
     canvas.drawString(theme.MARGIN, FOOTER_BASELINE, revision)
 
-    center = theme.PAGE_WIDTH / 2
     canvas.setFont(SEMIBOLD_FONT, FONT_SIZE)
     canvas.setFillColor(theme.LINK)
-    canvas.drawCentredString(center, FOOTER_BASELINE, "Open in Parapet")
-    link_box = (center - 36, FOOTER_BASELINE - 6, center + 36, FOOTER_BASELINE + 12)
-    canvas.linkURL(document.link, link_box)
-    canvas.draw_page_number()
+    canvas.drawCentredString(PAGE_CENTER, FOOTER_BASELINE, "Open in Parapet")

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from typing import TypeAlias
 
 from reportlab.platypus import Flowable, LongTable, Table
 
@@ -9,7 +10,7 @@ from parapet.pdf import theme
 from parapet.pdf.text import build_cell_text
 from parapet.presentation.fonts import REGULAR_FONT
 
-Cell = str | Flowable | list[Flowable]
+Cell: TypeAlias = str | Flowable | list[Flowable]
 
 ALL_CELLS = ((0, 0), (-1, -1))
 BASE_COMMANDS = [("FONTNAME", *ALL_CELLS, REGULAR_FONT), ("VALIGN", *ALL_CELLS, "TOP")]

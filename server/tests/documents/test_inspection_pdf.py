@@ -44,7 +44,7 @@ def test_cover_names_contractor_site_and_inspector(submit_report):
 
 
 def test_qr_code_decodes_to_report_link(submit_report):
-    report = submit_report()
+    report = submit_report(id="3f2b8c1e-5d47-4a96-8e0b-7c1d2a9f6e45")
     pixels = np.full((60, 60), 255, np.uint8)
 
     for x, y, width, height in get_rectangles(download_pdf(report).pages[0]):
