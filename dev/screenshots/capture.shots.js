@@ -1,6 +1,7 @@
 import {
   createLibraryFile,
   getButton,
+  openDraftInspection,
   openPhotosTab,
   takePhotos,
 } from "../../tests/e2e/support/camera";
@@ -70,12 +71,14 @@ test("after photo", async ({ page, phone, org, captureState }) => {
   await captureState("after-photo", CAMERA_OPTIONS);
 });
 
-test("uploads", async ({ page, phone, org, captureState }) => {
-  await openCamera(phone, org);
+test("uploads", async ({ page, phone, org, server, captureState }) => {
+  await openDraftInspection(phone, server, org);
   await phone.setOffline(true);
+  await getButton(page, "Take photos").click();
   await takePhotos(page, 6);
   await getButton(page, "Done").click();
-  await page.getByLabel(/back$/i).click();
+  await page.getByRole("link", { name: `${org.project.name}, back` }).click();
+  await page.getByRole("link", { name: "Projects, back" }).click();
   await getButton(page, "Show uploads").click();
   await expect(page.getByText("Saved on this phone", { exact: true })).toBeVisible();
   await captureState("uploads-offline");

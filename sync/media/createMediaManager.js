@@ -66,7 +66,6 @@ export function createMediaManager(options) {
     ...createPhotoSources({ ...context, savePhoto }),
     uploadProgress: queue.progress,
     keepPhotoOffline: cache.keepPhotoOffline,
-    evictFiles: cache.evictFiles,
     waitUntilIdle,
 
     start() {

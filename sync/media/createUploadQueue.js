@@ -9,6 +9,7 @@ import {
   requeueInterruptedUploads,
   updateUpload,
 } from "../../database/uploads";
+import { coalesceCalls } from "../../utils/concurrency";
 import { createTaskQueue } from "../../utils/createTaskQueue";
 import { applyServerRecords } from "../applyServerRecords";
 import { createTransferPool } from "./createTransferPool";
@@ -119,9 +120,9 @@ export function createUploadQueue({
     await dispatchUploads();
   }
 
-  function requestDispatch() {
-    return dispatchQueue.enqueueTask(dispatchUploads).catch(pauseAfterError);
-  }
+  const requestDispatch = coalesceCalls(() =>
+    dispatchQueue.enqueueTask(dispatchUploads).catch(pauseAfterError),
+  );
 
   /** End a pause and attempt the queued uploads that match `filter` now, without counting it. */
   function resumeQueue(filter = {}) {
@@ -156,7 +157,7 @@ export function createUploadQueue({
   async function waitUntilIdle() {
     do {
       await pool.waitForTransfers();
-      await dispatchQueue.waitUntilIdle();
+      await requestDispatch();
     } while (pool.getActiveIds().length > 0);
   }
 

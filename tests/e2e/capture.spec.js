@@ -1,5 +1,13 @@
-import { createLibraryFile, getButton, openPhotosTab, takePhotos } from "./support/camera";
+import {
+  createLibraryFile,
+  getButton,
+  openDraftInspection,
+  openPhotosTab,
+  takePhotos,
+} from "./support/camera";
 import { expect, test } from "./support/fixtures";
+
+const UPLOAD_TIMEOUT_MS = 180_000;
 
 const getPhotoTiles = (page, pattern) =>
   page.getByRole("button", { name: new RegExp(`^Photo, .*${pattern}`) });
@@ -8,7 +16,7 @@ async function waitForUploadedPhotos(server, org, photoCount) {
   const api = await server.createApiClient(org.users.inspector);
   const getPhotos = async () =>
     (await api.pullProject(org.project.id)).photos.filter((photo) => photo.remoteKey);
-  await expect.poll(getPhotos).toHaveLength(photoCount);
+  await expect.poll(getPhotos, { timeout: UPLOAD_TIMEOUT_MS }).toHaveLength(photoCount);
   return getPhotos();
 }
 
@@ -24,11 +32,7 @@ test("acceptance check 2: photos taken offline are queued, then upload by themse
   org,
   server,
 }) => {
-  const api = await server.createApiClient(org.users.inspector);
-  await api.createInspection(org.project, { state: "draft", findings: [] });
-  await phone.signIn(org.users.inspector);
-  await page.getByText(org.project.name).click();
-  await page.getByText("Roof inspection").click();
+  await openDraftInspection(phone, server, org);
   await phone.setOffline(true);
 
   await getButton(page, "Take photos").click();

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { updateLocalRecord } from "../../../database/localEdits";
 import { runWithStoredSession } from "../../../sync/session/runWithStoredSession";
+import { readPhotoMetadata } from "../../../utils/photoMetadata";
 import { acceptUploads } from "../../support/acceptUploads";
 import { buildErrorReply } from "../../support/createFakeServer";
 import { createFix } from "../../support/createMediaHarness";
@@ -99,7 +100,7 @@ test("deleting a photo that the server refuses empties the queue", async () => {
   expect(await screen.findByText("Everything is uploaded")).toBeOnTheScreen();
 });
 
-test("shares a photo of a project that was taken away", async () => {
+test("shares a stamped copy of a photo whose project was taken away", async () => {
   failUploads(404, "not_found");
   server.setState({ projects: [] });
   await renderWithQueuedPhoto();
@@ -107,10 +108,14 @@ test("shares a photo of a project that was taken away", async () => {
 
   await pressButton(/no longer have access/);
   await pressButton("Share a copy");
+  const canvasImage = await screen.findByTestId("stamped-copy-image", {
+    includeHiddenElements: true,
+  });
+  await act(async () => canvasImage.props.onDisplay());
 
-  await waitFor(() =>
-    expect(services.sharing.shareFile.calls).toMatchObject([{ mimeType: "image/jpeg" }]),
-  );
+  await waitFor(() => expect(services.sharing.shareFile.calls).toHaveLength(1));
+  const sharedUri = services.files.getUri(services.sharing.shareFile.calls[0].path);
+  expect(readPhotoMetadata(await services.files.readBytes(sharedUri)).lat).toBeCloseTo(41.87811, 5);
 });
 
 test("lists an edit that waits for a connection", async () => {

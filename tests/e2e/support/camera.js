@@ -19,6 +19,15 @@ export async function openPhotosTab(page, project) {
   await page.getByRole("tab", { name: "Photos" }).click();
 }
 
+/** Sign in as the inspector and open an empty draft inspection. */
+export async function openDraftInspection(phone, server, org) {
+  const api = await server.createApiClient(org.users.inspector);
+  await api.createInspection(org.project, { state: "draft", findings: [] });
+  await phone.signIn(org.users.inspector);
+  await phone.page.getByText(org.project.name).click();
+  await phone.page.getByText("Roof inspection").click();
+}
+
 /** In a camera that was just opened, tap the shutter `photoCount` times and wait for "saved". */
 export async function takePhotos(page, photoCount) {
   for (let index = 0; index < photoCount; index += 1) await getButton(page, "Take photo").click();

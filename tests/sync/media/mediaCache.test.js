@@ -36,6 +36,11 @@ async function captureDailyPhotos(photoCount) {
   return photoIds;
 }
 
+async function restartApp() {
+  await harness.restartProcess();
+  await harness.media.waitUntilIdle();
+}
+
 function setByteCounts(columnName, byteCount) {
   return harness.database.run(`UPDATE localMedia SET ${columnName} = ?`, [byteCount]);
 }
@@ -45,7 +50,7 @@ describe("eviction", () => {
     const photoIds = await captureDailyPhotos(3);
     await setByteCounts("byteCount", MAX_FULL_SIZE_BYTES / 2);
 
-    await harness.media.evictFiles();
+    await restartApp();
 
     expect(listStoredIds("photos")).toEqual(photoIds.slice(1));
     expect(listStoredIds("thumbnails")).toEqual(photoIds);
@@ -57,7 +62,7 @@ describe("eviction", () => {
     await harness.media.keepPhotoOffline(photoIds[0]);
     await setByteCounts("byteCount", MAX_FULL_SIZE_BYTES);
 
-    await harness.media.evictFiles();
+    await restartApp();
 
     expect(listStoredIds("photos")).toEqual([photoIds[0]]);
   });
@@ -66,7 +71,7 @@ describe("eviction", () => {
     const photoIds = await captureDailyPhotos(2);
     await setByteCounts("thumbnailByteCount", MAX_THUMBNAIL_BYTES);
 
-    await harness.media.evictFiles();
+    await restartApp();
 
     expect(listStoredIds("thumbnails")).toEqual([photoIds[1]]);
   });
@@ -91,8 +96,7 @@ describe("start-up cleanup", () => {
     const [photoId] = await captureDailyPhotos(1);
     await deleteRecord(harness.database, "photos", photoId);
 
-    await harness.restartProcess();
-    await advanceTime();
+    await restartApp();
 
     expect(services.files.listPaths(MEDIA_DIRECTORY)).toEqual([]);
   });
@@ -110,8 +114,7 @@ describe("start-up cleanup", () => {
       });
       await advanceTime(dayCount * DAY_MS);
 
-      await harness.restartProcess();
-      await advanceTime();
+      await restartApp();
 
       expect(listStoredIds("photos")).toHaveLength(expectedCount);
     },
