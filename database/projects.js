@@ -1,20 +1,29 @@
 import { decodeRow, upsertRecords } from "./records";
 
-/** Get the user's projects by name, each with the counts and the photo that its card shows. */
+const IS_VIEWABLE_PHOTO = `photos.projectId = projects.id AND photos.deletedAt IS NULL
+  AND (remoteKey IS NOT NULL OR photos.id IN (SELECT id FROM uploads))`;
+
+/**
+ * Get the user's projects by status and name, each with the counts and the photo that its card
+ * shows. The cover is the last submitted inspection's first overview photo, else the newest photo.
+ */
 export async function getProjects(database) {
   const rows = await database.getAll(
-    `SELECT document,
+    `SELECT projects.document,
        (SELECT count(*) FROM pendingUploads WHERE projectId = projects.id) AS pendingUploadCount,
-       (SELECT count(*) FROM json_each((
-          SELECT reports.document FROM reports
-          WHERE projectId = projects.id AND reportType = 'inspection' AND state != 'draft'
-          ORDER BY submittedAt DESC LIMIT 1
-        ), '$.findings') WHERE value ->> 'severity' = 'high') AS highFindingCount,
-       (SELECT id FROM photos
-        WHERE projectId = projects.id AND deletedAt IS NULL
-          AND (remoteKey IS NOT NULL OR id IN (SELECT id FROM uploads))
-        ORDER BY takenAt DESC, id DESC LIMIT 1) AS coverPhotoId
-     FROM projects WHERE NOT isRemoved ORDER BY name COLLATE NOCASE`,
+       (SELECT count(*) FROM json_each(inspection.document, '$.findings')
+        WHERE value ->> 'severity' = 'high') AS highFindingCount,
+       coalesce(
+         (SELECT id FROM photos
+          WHERE id = inspection.document ->> '$.photoIds[0]' AND ${IS_VIEWABLE_PHOTO}),
+         (SELECT id FROM photos WHERE ${IS_VIEWABLE_PHOTO} ORDER BY takenAt DESC, id DESC LIMIT 1)
+       ) AS coverPhotoId
+     FROM projects LEFT JOIN reports AS inspection ON inspection.rowid = (
+       SELECT rowid FROM reports
+       WHERE projectId = projects.id AND reportType = 'inspection' AND state != 'draft'
+       ORDER BY submittedAt DESC LIMIT 1
+     )
+     WHERE NOT isRemoved ORDER BY status = 'closed', status = 'on_hold', name COLLATE NOCASE`,
   );
   return rows.map((row) => ({
     ...decodeRow("projects", row),

@@ -1,5 +1,11 @@
 import { getProjects } from "../../database/projects";
-import { buildFinding, buildInspection, buildPhoto, RECORD_TIME } from "../support/factories";
+import {
+  buildFinding,
+  buildInspection,
+  buildPhoto,
+  buildProject,
+  RECORD_TIME,
+} from "../support/factories";
 import { createSyncedClient, queuePhoto } from "../support/createSyncedClient";
 
 const buildFindings = (...severities) => severities.map((severity) => buildFinding({ severity }));
@@ -34,4 +40,24 @@ test("uses the newest photo that has a file as the cover", async () => {
   const { database } = await createSyncedClient({ photos: [uploadedPhoto, pendingPhoto] });
 
   expect(await getProjects(database)).toMatchObject([{ coverPhotoId: uploadedPhoto.id }]);
+});
+
+test("prefers the overview photo of the last submitted inspection as the cover", async () => {
+  const overviewPhoto = buildPhoto({ takenAt: "2026-01-01T00:00:00.000Z" });
+  const { database } = await createSyncedClient({
+    reports: [buildInspection({ state: "locked", photoIds: [overviewPhoto.id] })],
+    photos: [overviewPhoto, buildPhoto()],
+  });
+
+  expect(await getProjects(database)).toMatchObject([{ coverPhotoId: overviewPhoto.id }]);
+});
+
+test("orders projects by status, then by name", async () => {
+  const statusesByName = { A: "closed", B: "on_hold", D: "active", c: "active" };
+  const projects = Object.entries(statusesByName).map(([name, status]) =>
+    buildProject({ id: name, name, status }),
+  );
+  const { database } = await createSyncedClient({ projects });
+
+  expect((await getProjects(database)).map(({ name }) => name)).toEqual(["c", "D", "B", "A"]);
 });
