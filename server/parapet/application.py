@@ -5,6 +5,7 @@ from flask import Flask
 from flask.json.provider import DefaultJSONProvider
 from flask_jwt_extended import JWTManager
 
+from parapet.analysis.detector import Detector, OnnxDetector
 from parapet.api.registration import register_api
 from parapet.cli import register_commands
 from parapet.config import load_config
@@ -32,7 +33,7 @@ def create_app(
     config: Mapping[str, Any] | None = None,
     mailer: Mailer | None = None,
     push_sender: PushSender | None = None,
-    detector: Any = None,
+    detector: Detector | None = None,
     transcriber: Any = None,
 ) -> Flask:
     """Build the server. config overrides the environment; the other arguments replace services.
@@ -46,7 +47,7 @@ def create_app(
     app.extensions.update(
         mailer=mailer or SmtpMailer(app.config["SMTP_URL"]),
         push_sender=push_sender or create_push_sender(app.config),
-        detector=detector,
+        detector=detector or OnnxDetector(),
         transcriber=transcriber,
         change_listener=ChangeListener(app.config["DATABASE_URL"]),
     )

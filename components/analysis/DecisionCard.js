@@ -1,0 +1,31 @@
+import { describeObservation } from "../../utils/analysis";
+import { getFindingTitle } from "../../utils/findings";
+import Button from "../ui/Button";
+import Card from "../ui/Card";
+import Icon from "../ui/Icon";
+import ListRow from "../ui/ListRow";
+
+/** An accepted or dismissed suggestion. */
+export default function DecisionCard({ suggestion, onOpenFinding, onUndo }) {
+  const { finding, findingIndex } = suggestion;
+  const title = finding ? getFindingTitle(finding) : describeObservation(suggestion).title;
+  return (
+    <Card layout="rows">
+      <ListRow
+        leading={
+          <Icon
+            name={finding ? "checkmark-circle" : "close-circle-outline"}
+            color={finding ? "success" : "textSecondary"}
+            size={28}
+          />
+        }
+        title={title}
+        subtitle={finding ? `Added as finding ${findingIndex + 1}` : "Dismissed"}
+        onPress={finding && (() => onOpenFinding(finding.id))}
+        action={
+          <Button variant="plain" label="Undo" aria-label={`Undo: ${title}`} onPress={onUndo} />
+        }
+      />
+    </Card>
+  );
+}

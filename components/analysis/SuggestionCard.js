@@ -1,0 +1,86 @@
+import { StyleSheet, View } from "react-native";
+
+import { LABELS } from "../../constants/catalog";
+import { LAYOUT, SPACING } from "../../styles/theme";
+import { describeObservation, formatConfidence } from "../../utils/analysis";
+import { joinDetails } from "../../utils/formatQuantity";
+import PhotoThumbnail from "../photos/PhotoThumbnail";
+import StampedPhoto from "../photos/StampedPhoto";
+import AppText from "../ui/AppText";
+import Badge from "../ui/Badge";
+import Button from "../ui/Button";
+import Card from "../ui/Card";
+
+function SuggestionHeading({ title, details }) {
+  return (
+    <View style={styles.heading}>
+      <AppText variant="heading">{title}</AppText>
+      <View style={[LAYOUT.wrapRow, styles.details]}>
+        <AppText variant="small" color="textSecondary" style={LAYOUT.shrink}>
+          {details}
+        </AppText>
+        <Badge tone="ai" icon="sparkles" label="Suggestion" />
+      </View>
+    </View>
+  );
+}
+
+/** A pending suggestion: a row that calls `onExpand`, or its region on the photo with the decisions. */
+export default function SuggestionCard({
+  suggestion,
+  photo,
+  timeZone,
+  isExpanded,
+  onExpand,
+  onOpenPhoto,
+  onDismiss,
+  onEdit,
+  onAccept,
+}) {
+  const { title, category } = describeObservation(suggestion);
+  const confidence = formatConfidence(suggestion);
+
+  if (!isExpanded) {
+    return (
+      <Card onPress={onExpand} style={styles.collapsed}>
+        <PhotoThumbnail photo={photo} size={48} />
+        <View style={LAYOUT.fill}>
+          <SuggestionHeading title={title} details={confidence} />
+        </View>
+      </Card>
+    );
+  }
+  return (
+    <Card layout="flush">
+      {photo && (
+        <StampedPhoto
+          photo={photo}
+          region={suggestion.region}
+          timeZone={timeZone}
+          onPress={onOpenPhoto}
+        />
+      )}
+      <View style={styles.body}>
+        <SuggestionHeading
+          title={title}
+          details={joinDetails(confidence, LABELS.category[category])}
+        />
+        <View style={styles.buttons}>
+          <Button variant="neutral" label="Dismiss" onPress={onDismiss} style={styles.button} />
+          <Button variant="secondary" label="Edit" onPress={onEdit} style={styles.button} />
+          <Button icon="checkmark" label="Accept" onPress={onAccept} style={styles.mainButton} />
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  collapsed: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  body: { gap: SPACING.md, padding: SPACING.card },
+  heading: { gap: 2 },
+  details: { justifyContent: "space-between" },
+  buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+  button: { flexGrow: 1 },
+  mainButton: { flexGrow: 5 },
+});

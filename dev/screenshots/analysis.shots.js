@@ -1,0 +1,74 @@
+import { analyzeAllPhotos, openAnalysis } from "../../tests/e2e/support/analysis";
+import { getButton } from "../../tests/e2e/support/camera";
+import { expect, test } from "./support/fixtures";
+
+const FILE_NAMES = [
+  "rusted-coping.jpg",
+  "blocked-drain.jpg",
+  "open-lap-1.jpg",
+  "ponding.jpg",
+  "split.jpg",
+  "puncture.jpg",
+  "overview-1.jpg",
+];
+const LARGE_TEXT = { textScale: 2, variants: ["light-320"] };
+
+test("selection and review", async ({ page, phone, server, captureState }) => {
+  await openAnalysis({ server, phone, fileNames: FILE_NAMES, creditBalance: 5 });
+  await getButton(page, "Select all").click();
+  await captureState("not-enough-credits");
+  await captureState("not-enough-credits-large-text", LARGE_TEXT);
+
+  for (const index of [4, 5, 6]) await page.getByRole("checkbox").nth(index).click();
+  await captureState("price");
+  await phone.setOffline(true);
+  await captureState("offline");
+  await phone.setOffline(false);
+
+  // Without pulls, the job stays in the state of the confirmation's reply.
+  let resumePulls;
+  const pullsResumed = new Promise((resolve) => {
+    resumePulls = resolve;
+  });
+  await page.route(/\/sync\?/, (route) => pullsResumed.then(() => route.continue()));
+  await getButton(page, "Start for 4 credits").click();
+  await expect(page.getByText("Checking 4 photos")).toBeVisible();
+  await captureState("progress");
+  resumePulls();
+
+  await getButton(page, "Accept").click();
+  await page.getByRole("radio", { name: "Medium" }).click();
+  await captureState("accept");
+  await getButton(page, "Add finding").click();
+  await getButton(page, "Dismiss").click();
+  await captureState("review");
+  await captureState("review-large-text", LARGE_TEXT);
+
+  await getButton(page, "Check more photos").click();
+  await page.getByRole("checkbox").nth(1).click();
+  await captureState("partly-checked");
+  await getButton(page, "Start for 1 credit").click();
+  await page.getByRole("heading", { name: /· 1 photo/ }).scrollIntoViewIfNeeded();
+  await captureState("earlier-jobs");
+  await getButton(page, "Edit").click();
+  await captureState("edit");
+});
+
+test("failure", async ({ page, phone, server, captureState }) => {
+  await openAnalysis({ server, phone, fileNames: FILE_NAMES.slice(0, 2), isDetectorFailing: true });
+  await analyzeAllPhotos(page);
+  await expect(getButton(page, "Try again")).toBeVisible({ timeout: 90_000 });
+  await captureState("refunded");
+});
+
+test("empty result", async ({ page, phone, server, captureState }) => {
+  await openAnalysis({ server, phone, fileNames: ["split-repaired.jpg"] });
+  await analyzeAllPhotos(page);
+  await expect(page.getByText("Nothing was flagged")).toBeVisible();
+  await captureState("nothing-flagged");
+});
+
+test("no photos", async ({ phone, server, captureState }) => {
+  await openAnalysis({ server, phone, fileNames: [] });
+  await captureState("no-photos");
+});

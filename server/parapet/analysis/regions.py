@@ -1,0 +1,91 @@
+"""Converts the network's probability maps to a few rectangular regions."""
+
+from collections.abc import Iterable, Mapping
+from dataclasses import dataclass
+from typing import NamedTuple
+
+import cv2
+import numpy as np
+
+MAX_DETECTIONS_PER_PHOTO = 3
+CELL_PROBABILITY_THRESHOLD = 0.45
+MIN_ROOF_PROBABILITY = 0.5
+# Cells of one class that are at most this many cells apart belong to one region.
+MERGE_DISTANCE_CELLS = 7
+MIN_CELL_COUNTS = {"ponding_water": 40}
+DEFAULT_MIN_CELL_COUNT = 8
+MAX_SAME_CLASS_OVERLAP = 0.5
+
+
+class Region(NamedTuple):
+    """A rectangle in fractions of the upright photo; (x, y) is its top left corner."""
+
+    x: float
+    y: float
+    w: float
+    h: float
+
+    @property
+    def area(self) -> float:
+        return self.w * self.h
+
+    def calculate_intersection_area(self, other: "Region") -> float:
+        width = min(self.x + self.w, other.x + other.w) - max(self.x, other.x)
+        height = min(self.y + self.h, other.y + other.h) - max(self.y, other.y)
+        return max(width, 0) * max(height, 0)
+
+
+@dataclass(frozen=True)
+class Detection:
+    label: str
+    confidence: float
+    region: Region
+
+
+def find_candidates(probabilities: Mapping[str, np.ndarray]) -> list[Detection]:
+    """Return every region on the roof. probabilities has one map per class and one for "roof"."""
+    return [
+        detection
+        for label, class_map in probabilities.items()
+        if label != "roof"
+        for detection in _find_class_candidates(label, class_map, probabilities["roof"])
+    ]
+
+
+def select_detections(
+    candidates: Iterable[Detection], thresholds: Mapping[str, float]
+) -> list[Detection]:
+    """Keep the most confident candidates. A class that is absent from thresholds is dropped."""
+    selected: list[Detection] = []
+    for candidate in sorted(candidates, key=lambda detection: -detection.confidence):
+        is_confident = candidate.confidence >= thresholds.get(candidate.label, np.inf)
+        if is_confident and not any(_is_duplicate(candidate, other) for other in selected):
+            selected.append(candidate)
+    return selected[:MAX_DETECTIONS_PER_PHOTO]
+
+
+def _find_class_candidates(
+    label: str, class_map: np.ndarray, roof_map: np.ndarray
+) -> Iterable[Detection]:
+    is_positive = class_map >= CELL_PROBABILITY_THRESHOLD
+    kernel = np.ones((MERGE_DISTANCE_CELLS, MERGE_DISTANCE_CELLS), np.uint8)
+    component_count, components = cv2.connectedComponents(
+        cv2.dilate(is_positive.astype(np.uint8), kernel)
+    )
+    row_count, column_count = class_map.shape
+    for component_index in range(1, component_count):
+        is_nearby = components == component_index
+        is_member = is_nearby & is_positive
+        if is_member.sum() < MIN_CELL_COUNTS.get(label, DEFAULT_MIN_CELL_COUNT):
+            continue
+        if roof_map[is_nearby].mean() < MIN_ROOF_PROBABILITY:
+            continue
+        x, y, width, height = cv2.boundingRect(is_member.astype(np.uint8))
+        region = Region(x / column_count, y / row_count, width / column_count, height / row_count)
+        yield Detection(label, float((class_map * roof_map)[is_member].mean()), region)
+
+
+def _is_duplicate(first: Detection, second: Detection) -> bool:
+    shared_area = first.region.calculate_intersection_area(second.region)
+    smaller_area = min(first.region.area, second.region.area)
+    return first.label == second.label and shared_area > MAX_SAME_CLASS_OVERLAP * smaller_area

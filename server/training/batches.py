@@ -1,0 +1,76 @@
+"""Draws training batches from the weighted sources."""
+
+import compositing
+import cv2
+import numpy as np
+import torch
+from augmentation import apply_camera_effects, crop_sample
+from network import OUTPUT_STRIDE
+from samples import CLASS_INDICES, IGNORE_INDEX, SOURCES, Sample
+
+# An output cell is fully positive at this coverage, so that thin cracks survive downsampling.
+FULL_COVERAGE = {"crack": 0.15, "membrane_break": 0.2}
+DEFAULT_FULL_COVERAGE = 0.5
+# Rows of (probability, function, source of the second crop), applied in order to renders.
+COMPOSITING_STEPS = [
+    (0.35, compositing.add_surface_texture, "concrete-cracks"),
+    (0.15, compositing.add_puddle, "scenery"),
+    (0.05, compositing.paste_litter, "taco-debris"),
+    (0.7, compositing.replace_background, "scenery"),
+    (0.1, compositing.paste_obstacle, "scenery"),
+]
+SHADOW_PROBABILITY = 0.15
+
+
+def compute_coverage(selection: np.ndarray) -> np.ndarray:
+    scale = 1 / OUTPUT_STRIDE
+    return cv2.resize(
+        selection.astype(np.float32), None, fx=scale, fy=scale, interpolation=cv2.INTER_AREA
+    )
+
+
+def create_targets(sample: Sample) -> tuple[np.ndarray, np.ndarray]:
+    """Return (targets, weights) per channel and output cell; unknown labels have weight 0."""
+    targets, weights = [], []
+    known_coverage = compute_coverage(sample.mask != IGNORE_INDEX)
+    for name, class_index in CLASS_INDICES.items():
+        coverage = compute_coverage(sample.mask == class_index)
+        targets.append(np.minimum(coverage / FULL_COVERAGE.get(name, DEFAULT_FULL_COVERAGE), 1))
+        weights.append(coverage if name in sample.source.unlabelled_classes else known_coverage)
+    targets.append(compute_coverage(sample.roof_mask == 1))
+    weights.append(np.floor(compute_coverage(sample.roof_mask != IGNORE_INDEX)))
+    return np.stack(targets), np.stack(weights)
+
+
+class BatchSampler:
+    def __init__(
+        self, samples_by_source: dict[str, list[Sample]], rng: np.random.Generator
+    ) -> None:
+        self.samples_by_source = samples_by_source
+        self.rng = rng
+
+    def draw_crop(self, source_names: list[str]) -> Sample:
+        weights = np.array([SOURCES[name].sampling_weight for name in source_names])
+        samples = self.samples_by_source[self.rng.choice(source_names, p=weights / weights.sum())]
+        return crop_sample(self.rng, samples[self.rng.integers(len(samples))])
+
+    def draw_sample(self) -> Sample:
+        sample = self.draw_crop(list(SOURCES))
+        for probability, composite, source_name in COMPOSITING_STEPS:
+            if sample.source.is_rendered and self.rng.random() < probability:
+                composite(self.rng, sample, self.draw_crop([source_name]))
+        if self.rng.random() < SHADOW_PROBABILITY:
+            compositing.add_shadow(self.rng, sample)
+        sample.image = apply_camera_effects(self.rng, sample.image)
+        return sample
+
+    def draw_batch(self, batch_size: int) -> tuple[torch.Tensor, torch.Tensor, torch.Tensor]:
+        """Return (images, targets, weights), each with shape (batch, channel, row, column)."""
+        samples = [self.draw_sample() for _ in range(batch_size)]
+        targets, weights = zip(*map(create_targets, samples), strict=True)
+        images = (
+            torch.from_numpy(np.stack([sample.image for sample in samples]))
+            .permute(0, 3, 1, 2)
+            .float()
+        )
+        return images, torch.from_numpy(np.stack(targets)), torch.from_numpy(np.stack(weights))
