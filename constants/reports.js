@@ -3,3 +3,9 @@ export const EDITOR_ROUTE_NAMES = {
   daily_report: "DailyReportEditor",
   takeoff: "TakeoffEditor",
 };
+
+export const TAKEOFF_KIND_ICONS = {
+  area: "square-outline",
+  length: "resize-outline",
+  count: "disc-outline",
+};

@@ -1,6 +1,7 @@
 import { useMemo } from "react";
 
 import { createFinding, isBlankFinding } from "../utils/findings";
+import { createFieldsRecipe } from "../utils/recipes";
 import { useReportEditor } from "./useReportEditor";
 import { useServices } from "./useServices";
 
@@ -43,11 +44,7 @@ function createInspectionActions(updateReport, createId) {
     deleteFinding: (findingId) => removeFirstMatch(({ id }) => id === findingId),
     deleteFindingIfBlank: (findingId) =>
       removeFirstMatch((finding) => finding.id === findingId && isBlankFinding(finding)),
-    updateFields(changes) {
-      updateReport((inspection) => {
-        Object.assign(inspection, changes);
-      });
-    },
+    updateFields: (changes) => updateReport(createFieldsRecipe(changes)),
   };
 }
 

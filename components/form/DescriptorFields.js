@@ -1,22 +1,35 @@
 import SegmentedControl from "../ui/SegmentedControl";
 import ChipField from "./ChipField";
 import Field from "./Field";
+import MeasurementField from "./MeasurementField";
+import NumberField from "./NumberField";
+import SuggestionField from "./SuggestionField";
 import TextField from "./TextField";
 
 function DescriptorField({ type, onChange, ...fieldProps }) {
-  if (type === "chips") return <ChipField onChange={onChange} {...fieldProps} />;
-  if (type === "text") return <TextField onChangeText={onChange} {...fieldProps} />;
-  return (
-    <Field label={fieldProps.label}>
-      <SegmentedControl onChange={onChange} {...fieldProps} />
-    </Field>
-  );
+  switch (type) {
+    case "chips":
+      return <ChipField onChange={onChange} {...fieldProps} />;
+    case "measurement":
+      return <MeasurementField onChangeText={onChange} {...fieldProps} />;
+    case "number":
+      return <NumberField onChange={onChange} {...fieldProps} />;
+    case "segments":
+      return (
+        <Field label={fieldProps.label}>
+          <SegmentedControl onChange={onChange} {...fieldProps} />
+        </Field>
+      );
+    case "suggestions":
+      return <SuggestionField onChange={onChange} {...fieldProps} />;
+    case "text":
+      return <TextField onChangeText={onChange} {...fieldProps} />;
+    default:
+      throw new Error(`descriptor "${fieldProps.label}" has the unknown type ${type}`);
+  }
 }
 
-/**
- * Renders a table of `{name, type, ...props}` descriptors, where `type` is "chips", "text" or
- * "segments". `onChange` receives `{[name]: value}`.
- */
+/** Renders a table of `{name, type, ...props}` descriptors. `onChange` receives `{[name]: value}`. */
 export default function DescriptorFields({ descriptors, values, onChange }) {
   return descriptors.map(({ name, ...descriptor }) => (
     <DescriptorField

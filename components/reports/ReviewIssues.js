@@ -4,7 +4,7 @@ import ListRow from "../ui/ListRow";
 import SectionTitle from "../ui/SectionTitle";
 
 /** `issues` are `{key, title, subtitle?, isBlocking?, onPress?}`. */
-export default function ReviewIssues({ title, issues }) {
+export default function ReviewIssues({ title, issues, onPressIssue }) {
   if (issues.length === 0) return null;
   return (
     <>
@@ -22,7 +22,7 @@ export default function ReviewIssues({ title, issues }) {
             }
             title={issue.title}
             subtitle={issue.subtitle}
-            onPress={issue.onPress}
+            onPress={issue.onPress ?? (() => onPressIssue(issue))}
           />
         ))}
       </Card>

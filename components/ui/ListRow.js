@@ -7,7 +7,7 @@ import Touchable from "./Touchable";
 
 /**
  * A row of a card. A pressable row ends in a chevron unless `trailing` is given (null for none).
- * `action` is a separate control beside the pressable area.
+ * `action` (a plain button) or `control` (a stepper or an input) sits beside the pressable area.
  */
 export default function ListRow({
   title,
@@ -17,6 +17,7 @@ export default function ListRow({
   leading,
   trailing,
   action,
+  control,
   color = "text",
   onPress,
   ...touchableProps
@@ -36,14 +37,14 @@ export default function ListRow({
         ) : null}
       </View>
       {value ? (
-        <AppText numberOfLines={2} style={styles.value}>
+        <AppText isTabular style={styles.value}>
           {value}
         </AppText>
       ) : null}
       {trailing === undefined && !action ? chevron : trailing}
     </>
   );
-  const bodyStyle = [styles.body, action && styles.bodyBesideAction];
+  const bodyStyle = [styles.body, (action || control) && styles.bodyBesideAction];
 
   return (
     <View style={styles.row}>
@@ -55,6 +56,7 @@ export default function ListRow({
         <View style={bodyStyle}>{content}</View>
       )}
       {action && <View style={styles.action}>{action}</View>}
+      {control && <View style={styles.control}>{control}</View>}
     </View>
   );
 }
@@ -72,6 +74,7 @@ const styles = StyleSheet.create({
   },
   bodyBesideAction: { paddingRight: 0 },
   texts: { flexGrow: 1, flexShrink: 1 },
-  value: { flexShrink: 100, maxWidth: "55%", minWidth: "20%", textAlign: "right" },
+  value: { flexShrink: 0, maxWidth: "50%", textAlign: "right" },
   action: { paddingRight: 2 },
+  control: { paddingVertical: SPACING.sm, paddingLeft: SPACING.sm, paddingRight: SPACING.card },
 });

@@ -29,9 +29,9 @@ export default function MenuSheet({ isVisible = true, title, items, onClose }) {
       onDismiss={() => selectedItem && runItem(selectedItem)}
     >
       <Card layout="rows">
-        {items.filter(Boolean).map((item) => (
+        {items.filter(Boolean).map((item, index) => (
           <ListRow
-            key={item.label}
+            key={index}
             aria-label={item.label}
             accessibilityHint={item.description}
             icon={item.icon}

@@ -13,9 +13,8 @@ function InspectionReview({ navigation, editor }) {
   const { report: inspection } = editor;
   const issues = getInspectionIssues(inspection).map(({ findingId, ...issue }) => ({
     ...issue,
-    onPress: findingId
-      ? () => navigation.navigate("Finding", { reportId: inspection.id, findingId })
-      : navigation.goBack,
+    onPress:
+      findingId && (() => navigation.navigate("Finding", { reportId: inspection.id, findingId })),
   }));
 
   const { data: analysisJobs = [] } = useAnalysisJobs(inspection.id);

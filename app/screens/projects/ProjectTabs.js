@@ -4,8 +4,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Icon from "../../../components/ui/Icon";
 import { useSession } from "../../../hooks/useSession";
 import { FONTS, useColors } from "../../../styles/theme";
+import DailyReportsTab from "../dailyReports/DailyReportsTab";
 import InspectionsTab from "../inspections/InspectionsTab";
 import PhotosTab from "../photos/PhotosTab";
+import TakeoffsTab from "../takeoffs/TakeoffsTab";
 
 const Tab = createBottomTabNavigator();
 
@@ -13,10 +15,12 @@ const TAB_BAR_HEIGHT = 58;
 
 const TABS = [
   { name: "Inspections", label: "Inspections", icon: "clipboard", Component: InspectionsTab },
+  { name: "DailyReports", label: "Daily reports", icon: "calendar", Component: DailyReportsTab },
+  { name: "Takeoffs", label: "Takeoffs", icon: "calculator", Component: TakeoffsTab },
   { name: "Photos", label: "Photos", icon: "images", Component: PhotosTab },
 ];
 
-const FIRST_TABS_BY_ROLE = {};
+const FIRST_TABS_BY_ROLE = { foreman: "DailyReports", estimator: "Takeoffs" };
 
 export default function ProjectTabs({ project }) {
   const colors = useColors();

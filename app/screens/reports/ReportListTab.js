@@ -51,8 +51,9 @@ function NoReports({ query, project, emptyState, canCreate }) {
 }
 
 /**
- * A project tab that lists the reports of one type, drafts first. `createReport(reports)` resolves
- * to the ID of the report to open, and `renderSummary(report, canEdit)` fills a card.
+ * A project tab that lists the reports of one type, drafts first. `renderSummary(report, canEdit)`
+ * fills a card. `createReport(reports, option)` resolves to the ID of the report to open; `option`
+ * comes from the controls of `renderCreateOptions(createAndOpen)`.
  */
 export default function ReportListTab({
   project,
@@ -61,6 +62,7 @@ export default function ReportListTab({
   submittedTitle = "Submitted",
   getCardTitle = getReportTitle,
   renderSummary,
+  renderCreateOptions,
   createReport,
 }) {
   const navigation = useNavigation();
@@ -87,7 +89,7 @@ export default function ReportListTab({
     navigation.navigate(isReadOnly ? "Report" : EDITOR_ROUTE_NAMES[reportType], { reportId });
   }
 
-  const create = useAsyncAction(async () => openReport(await createReport(reports)));
+  const create = useAsyncAction(async (option) => openReport(await createReport(reports, option)));
 
   function renderItem({ item: report, index }) {
     const isDraft = report.state === "draft";
@@ -127,6 +129,7 @@ export default function ReportListTab({
         />
       )}
       <ConflictNotices projectId={project.id} reportType={reportType} style={styles.notice} />
+      {canCreate && reports.length > 0 && renderCreateOptions?.(create.run)}
     </>
   );
 
@@ -151,7 +154,7 @@ export default function ReportListTab({
       {canCreate && query.data && (
         <FloatingButton
           label={`New ${LABELS.reportType[reportType].toLowerCase()}`}
-          onPress={create.run}
+          onPress={() => create.run()}
         />
       )}
     </Screen>

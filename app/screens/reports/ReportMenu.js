@@ -5,6 +5,14 @@ import { useSession } from "../../../hooks/useSession";
 import { getReportTitle } from "../../../utils/formatReport";
 import ReopenSheet from "./ReopenSheet";
 
+/** `sharing` is the result of useReportSharing for a takeoff. */
+export function getSpreadsheetMenuItems(sharing) {
+  return [
+    { label: "Excel workbook", icon: "grid-outline", onPress: () => sharing.shareDocument("xlsx") },
+    { label: "CSV file", icon: "document-outline", onPress: () => sharing.shareDocument("csv") },
+  ];
+}
+
 export default function ReportMenu({ report, hasPhotos, sharing, isOpen, onClose }) {
   const { user } = useSession();
   const [isReopening, setIsReopening] = useState(false);
@@ -13,16 +21,7 @@ export default function ReportMenu({ report, hasPhotos, sharing, isOpen, onClose
 
   const items = [
     { label: "Copy link", icon: "copy-outline", onPress: sharing.copyLink },
-    isTakeoff && {
-      label: "Excel workbook",
-      icon: "grid-outline",
-      onPress: () => sharing.shareDocument("xlsx"),
-    },
-    isTakeoff && {
-      label: "CSV file",
-      icon: "document-outline",
-      onPress: () => sharing.shareDocument("csv"),
-    },
+    ...(isTakeoff ? getSpreadsheetMenuItems(sharing) : []),
     hasPhotos && {
       label: "Photos for the insurer",
       description: "A ZIP of the photos with their positions and times",

@@ -4,6 +4,7 @@ import ReviewIssues from "../../../components/reports/ReviewIssues";
 import AppText from "../../../components/ui/AppText";
 import Button from "../../../components/ui/Button";
 import Screen from "../../../components/ui/Screen";
+import { EDITOR_ROUTE_NAMES } from "../../../constants/reports";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { useReportActions } from "../../../hooks/useReportActions";
 import { useServices } from "../../../hooks/useServices";
@@ -11,8 +12,11 @@ import { formatCount } from "../../../utils/formatQuantity";
 import { replaceEditorRoutes } from "../../navigation/editorRoutes";
 import EditorNotices from "./EditorNotices";
 
-/** The last step of every editor. A blocking entry of `issues` (see ReviewIssues) disables submitting. */
-export default function ReviewLayout({ editor, issues, submitLabel, children }) {
+/**
+ * The last step of every editor. A blocking entry of `issues` (see ReviewIssues) disables
+ * submitting. An issue without `onPress` returns to the editor, with its `line` open.
+ */
+export default function ReviewLayout({ editor, issues, submitLabel, onBeforeSubmit, children }) {
   const navigation = useNavigation();
   const { haptics } = useServices();
   const { submitReport } = useReportActions();
@@ -20,10 +24,16 @@ export default function ReviewLayout({ editor, issues, submitLabel, children }) 
   const isBlocked = blockingIssues.length > 0;
 
   const submit = useAsyncAction(async () => {
+    await onBeforeSubmit?.();
     await submitReport(editor.report.id);
     haptics.playSuccess();
     replaceEditorRoutes(navigation, editor.report.id);
   });
+
+  function openEditor({ line }) {
+    const { id: reportId, reportType } = editor.report;
+    navigation.popTo(EDITOR_ROUTE_NAMES[reportType], { reportId, openLine: line });
+  }
 
   const footer = (
     <>
@@ -45,8 +55,12 @@ export default function ReviewLayout({ editor, issues, submitLabel, children }) 
   return (
     <Screen footer={footer}>
       <EditorNotices editor={editor} />
-      <ReviewIssues title="To finish" issues={blockingIssues} />
-      <ReviewIssues title="Worth a look" issues={issues.filter((issue) => !issue.isBlocking)} />
+      <ReviewIssues title="To finish" issues={blockingIssues} onPressIssue={openEditor} />
+      <ReviewIssues
+        title="Worth a look"
+        issues={issues.filter((issue) => !issue.isBlocking)}
+        onPressIssue={openEditor}
+      />
       {children}
     </Screen>
   );

@@ -1,4 +1,6 @@
+import DailyReportBody from "../dailyReports/DailyReportBody";
 import InspectionReportBody from "../inspections/InspectionReportBody";
+import TakeoffBody from "../takeoffs/TakeoffBody";
 
 /**
  * The report view of each report type. `Body` is a padded scrolling view that starts with its
@@ -6,4 +8,6 @@ import InspectionReportBody from "../inspections/InspectionReportBody";
  */
 export const REPORT_VIEWS = {
   inspection: { title: "Inspection report", Body: InspectionReportBody },
+  daily_report: { title: "Daily report", Body: DailyReportBody },
+  takeoff: { title: "Takeoff", Body: TakeoffBody },
 };

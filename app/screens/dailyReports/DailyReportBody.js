@@ -1,0 +1,20 @@
+import DailyReportDetails from "../../../components/dailyReports/DailyReportDetails";
+import ReportPhotos from "../../../components/reports/ReportPhotos";
+import Screen from "../../../components/ui/Screen";
+import { usePreferences } from "../../../hooks/usePreferences";
+
+export default function DailyReportBody({ report, project, photosById, header, onPressPhoto }) {
+  const { units } = usePreferences();
+  return (
+    <Screen>
+      {header}
+      <DailyReportDetails report={report} units={units} />
+      <ReportPhotos
+        photoIds={report.photoIds}
+        photosById={photosById}
+        timeZone={project.timeZone}
+        onPressPhoto={onPressPhoto}
+      />
+    </Screen>
+  );
+}

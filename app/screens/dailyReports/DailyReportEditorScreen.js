@@ -1,0 +1,96 @@
+import WeatherCard from "../../../components/dailyReports/WeatherCard";
+import DescriptorFields from "../../../components/form/DescriptorFields";
+import TextField from "../../../components/form/TextField";
+import Button from "../../../components/ui/Button";
+import ButtonRow from "../../../components/ui/ButtonRow";
+import Card from "../../../components/ui/Card";
+import CardHeader from "../../../components/ui/CardHeader";
+import Screen from "../../../components/ui/Screen";
+import SectionTitle from "../../../components/ui/SectionTitle";
+import { LIMITS } from "../../../constants/catalog";
+import { usePreferences } from "../../../hooks/usePreferences";
+import { useReportEditor } from "../../../hooks/useReportEditor";
+import { useReports } from "../../../hooks/useReports";
+import { createFieldsRecipe } from "../../../utils/recipes";
+import AttachedPhotos from "../photos/AttachedPhotos";
+import DeleteDraftButton from "../reports/DeleteDraftButton";
+import EditorGate from "../reports/EditorGate";
+import EditorNotices from "../reports/EditorNotices";
+import { CrewLines, DelayLines, MaterialLines } from "./DailyReportLines";
+import DailyReportToolbar from "./DailyReportToolbar";
+
+const WATERTIGHT_FIELDS = [
+  {
+    name: "isRoofWatertight",
+    type: "segments",
+    label: "Roof left watertight",
+    options: [
+      { value: true, label: "Yes", icon: "shield-checkmark-outline", tone: "success" },
+      { value: false, label: "No", icon: "warning-outline", tone: "error" },
+    ],
+  },
+];
+
+function DailyReportForm({ navigation, editor }) {
+  const { report, updateReport } = editor;
+  const { id: reportId, projectId } = report;
+  const { units } = usePreferences();
+  const { data: projectReports = [] } = useReports("daily_report", projectId);
+  const otherReports = projectReports.filter(({ id }) => id !== reportId);
+  const updateFields = (changes) => updateReport(createFieldsRecipe(changes));
+
+  const footer = (
+    <ButtonRow>
+      <Button
+        variant="secondary"
+        icon="camera"
+        label="Take photos"
+        onPress={() => navigation.navigate("Capture", { projectId, reportId })}
+      />
+      <Button
+        label="Review"
+        onPress={() => navigation.navigate("DailyReportReview", { reportId })}
+      />
+    </ButtonRow>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <EditorNotices editor={editor} />
+      <DailyReportToolbar editor={editor} projectReports={projectReports} />
+      <CrewLines editor={editor} otherReports={otherReports} />
+      <Card layout="rows">
+        <CardHeader icon="hammer-outline" title="Work completed" />
+        <TextField
+          isBare
+          multiline
+          label="Work completed"
+          placeholder="What was done, and where?"
+          value={report.workCompleted}
+          maxLength={LIMITS.maxSummaryLength}
+          onChangeText={(workCompleted) => updateFields({ workCompleted })}
+        />
+      </Card>
+      <MaterialLines editor={editor} otherReports={otherReports} />
+      <WeatherCard
+        weather={report.weather}
+        units={units}
+        onChange={(changes) => updateFields({ weather: { ...report.weather, ...changes } })}
+      />
+      <DelayLines editor={editor} />
+      <DescriptorFields descriptors={WATERTIGHT_FIELDS} values={report} onChange={updateFields} />
+      <SectionTitle>Photos</SectionTitle>
+      <AttachedPhotos report={report} />
+      <DeleteDraftButton report={report} />
+    </Screen>
+  );
+}
+
+export default function DailyReportEditorScreen({ navigation, route }) {
+  const editor = useReportEditor(route.params.reportId);
+  return (
+    <EditorGate editor={editor} title="Daily report">
+      <DailyReportForm navigation={navigation} editor={editor} />
+    </EditorGate>
+  );
+}

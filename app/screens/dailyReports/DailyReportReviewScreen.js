@@ -1,0 +1,32 @@
+import DailyReportDetails from "../../../components/dailyReports/DailyReportDetails";
+import { usePreferences } from "../../../hooks/usePreferences";
+import { useReportEditor } from "../../../hooks/useReportEditor";
+import { getDailyReportIssues, removeUnusedMaterials } from "../../../utils/dailyReports";
+import AttachedPhotos from "../photos/AttachedPhotos";
+import EditorGate from "../reports/EditorGate";
+import ReviewLayout from "../reports/ReviewLayout";
+
+function DailyReportReview({ editor }) {
+  const { report, updateReport } = editor;
+  const { units } = usePreferences();
+  return (
+    <ReviewLayout
+      editor={editor}
+      issues={getDailyReportIssues(report)}
+      submitLabel="Submit report"
+      onBeforeSubmit={() => updateReport(removeUnusedMaterials)}
+    >
+      <DailyReportDetails report={report} units={units} />
+      <AttachedPhotos report={report} isReadOnly />
+    </ReviewLayout>
+  );
+}
+
+export default function DailyReportReviewScreen({ route }) {
+  const editor = useReportEditor(route.params.reportId);
+  return (
+    <EditorGate editor={editor} title="Review">
+      <DailyReportReview editor={editor} />
+    </EditorGate>
+  );
+}

@@ -1,0 +1,71 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { View } from "react-native";
+
+import Chip from "../../../components/ui/Chip";
+import { LIMITS } from "../../../constants/catalog";
+import { useServices } from "../../../hooks/useServices";
+import { useToast } from "../../../hooks/useToast";
+import { LAYOUT } from "../../../styles/theme";
+import { findPreviousReport, getLinesToCopy } from "../../../utils/dailyReports";
+import { getErrorMessage } from "../../../utils/errorMessages";
+import { formatDay, getToday } from "../../../utils/formatDate";
+import { createFieldsRecipe } from "../../../utils/recipes";
+
+/** The report's date and "Copy last report". `projectReports` are the project's daily reports. */
+export default function DailyReportToolbar({ editor, projectReports }) {
+  const { report, project, updateReport } = editor;
+  const navigation = useNavigation();
+  const { createId, DatePicker } = useServices();
+  const showToast = useToast();
+  const [isPickingDate, setIsPickingDate] = useState(false);
+  const today = getToday(project.timeZone);
+  const previousReport = findPreviousReport(projectReports, report);
+  const linesToCopy = previousReport ? getLinesToCopy(report, previousReport) : {};
+
+  function changeDate(date) {
+    const existingReport = projectReports.find(
+      (other) =>
+        other.id !== report.id && other.authorId === report.authorId && other.date === date,
+    );
+    if (existingReport) {
+      showToast({ message: getErrorMessage({ code: "duplicate_daily_report" }) });
+      navigation.replace(existingReport.state === "draft" ? "DailyReportEditor" : "Report", {
+        reportId: existingReport.id,
+      });
+    } else {
+      updateReport(createFieldsRecipe({ date }));
+    }
+  }
+
+  function copyLastReport() {
+    for (const [listName, lines] of Object.entries(linesToCopy)) {
+      const copies = lines.map((line) => ({ ...line, id: createId() }));
+      updateReport((draft) => {
+        draft[listName] = [...draft[listName], ...copies].slice(0, LIMITS.maxLineCount);
+      });
+    }
+  }
+
+  return (
+    <View style={LAYOUT.wrapRow}>
+      <Chip
+        icon="calendar-outline"
+        label={formatDay(report.date, report.date === today ? "[Today], MMM D" : "ddd, MMM D")}
+        accessibilityHint="Changes the date"
+        onPress={() => setIsPickingDate(true)}
+      />
+      {Object.values(linesToCopy).flat().length > 0 && (
+        <Chip icon="copy-outline" color="link" label="Copy last report" onPress={copyLastReport} />
+      )}
+      {isPickingDate && (
+        <DatePicker
+          value={report.date}
+          maximumDate={today}
+          onChange={changeDate}
+          onClose={() => setIsPickingDate(false)}
+        />
+      )}
+    </View>
+  );
+}

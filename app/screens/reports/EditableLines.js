@@ -1,0 +1,150 @@
+import { useNavigation, useRoute } from "@react-navigation/native";
+import { memo, useCallback } from "react";
+
+import DescriptorFields from "../../../components/form/DescriptorFields";
+import Button from "../../../components/ui/Button";
+import ButtonRow from "../../../components/ui/ButtonRow";
+import Card from "../../../components/ui/Card";
+import CardHeader from "../../../components/ui/CardHeader";
+import ListRow from "../../../components/ui/ListRow";
+import Sheet from "../../../components/ui/Sheet";
+import { LIMITS } from "../../../constants/catalog";
+import { useServices } from "../../../hooks/useServices";
+import { useToast } from "../../../hooks/useToast";
+
+const LineRow = memo(function LineRow({
+  line,
+  index,
+  describeLine,
+  renderControl,
+  onOpen,
+  onChange,
+}) {
+  const { title, subtitle, value } = describeLine(line);
+  const control = renderControl?.(line, title, (changes) => onChange(index, changes));
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      value={control ? null : value}
+      control={control}
+      trailing={null}
+      onPress={() => onOpen(index)}
+    />
+  );
+});
+
+/**
+ * A card of the lines in the report's list `listName` that `includesLine` accepts. A line is edited
+ * in a sheet of the descriptors from `getFields(line)`, and saved as it is typed. The route's
+ * `openLine` parameter names the open line, so that the review step can open one.
+ */
+export default function EditableLines({
+  editor,
+  listName,
+  noun,
+  emptyLine,
+  describeLine,
+  getFields,
+  renderControl,
+  includesLine = () => true,
+  completeChanges = (line, changes) => changes,
+  ...headerProps
+}) {
+  const { report, updateReport } = editor;
+  const navigation = useNavigation();
+  const { openLine } = useRoute().params;
+  const { createId } = useServices();
+  const showToast = useToast();
+  const lines = report[listName];
+  const line = openLine?.listName === listName && lines[openLine.index];
+
+  const openSheet = useCallback(
+    (index) => navigation.setParams({ openLine: { listName, index } }),
+    [navigation, listName],
+  );
+  const changeLine = useCallback(
+    (index, changes) =>
+      updateReport((draft) => {
+        Object.assign(draft[listName][index], changes);
+      }),
+    [listName, updateReport],
+  );
+
+  function spliceLines(...spliceArguments) {
+    updateReport((draft) => {
+      draft[listName].splice(...spliceArguments);
+    });
+  }
+
+  function addLine() {
+    spliceLines(lines.length, 0, { id: createId(), ...emptyLine });
+    openSheet(lines.length);
+  }
+
+  function closeSheet({ shouldRemoveLine }) {
+    navigation.setParams({ openLine: undefined });
+    if (shouldRemoveLine) spliceLines(openLine.index, 1);
+  }
+
+  function finishLine() {
+    const isUntouched = Object.entries(emptyLine).every(([name, value]) => line[name] === value);
+    closeSheet({ shouldRemoveLine: isUntouched });
+  }
+
+  function deleteLine() {
+    closeSheet({ shouldRemoveLine: true });
+    showToast({
+      message: "Line deleted",
+      actionLabel: "Undo",
+      onAction: () => spliceLines(openLine.index, 0, line),
+    });
+  }
+
+  const addButton = (
+    <Button
+      variant="plain"
+      label="Add"
+      aria-label={`Add ${noun}`}
+      isDisabled={lines.length >= LIMITS.maxLineCount}
+      onPress={addLine}
+    />
+  );
+  const sheetFooter = (
+    <ButtonRow>
+      <Button variant="plainDanger" icon="trash-outline" label="Delete line" onPress={deleteLine} />
+      <Button label="Done" onPress={finishLine} />
+    </ButtonRow>
+  );
+
+  return (
+    <>
+      <Card layout="rows">
+        <CardHeader action={addButton} {...headerProps} />
+        {lines.map(
+          (rowLine, index) =>
+            includesLine(rowLine) && (
+              <LineRow
+                key={rowLine.id ?? index}
+                line={rowLine}
+                index={index}
+                describeLine={describeLine}
+                renderControl={renderControl}
+                onOpen={openSheet}
+                onChange={changeLine}
+              />
+            ),
+        )}
+      </Card>
+      {line && includesLine(line) && (
+        <Sheet title={headerProps.title} footer={sheetFooter} onClose={finishLine}>
+          <DescriptorFields
+            descriptors={getFields(line)}
+            values={line}
+            onChange={(changes) => changeLine(openLine.index, completeChanges(line, changes))}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

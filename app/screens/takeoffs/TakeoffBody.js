@@ -1,0 +1,38 @@
+import { View } from "react-native";
+
+import ReportPhotos from "../../../components/reports/ReportPhotos";
+import ReportStateBadge from "../../../components/reports/ReportStateBadge";
+import TakeoffDetails from "../../../components/takeoffs/TakeoffDetails";
+import AppText from "../../../components/ui/AppText";
+import Screen from "../../../components/ui/Screen";
+import { usePreferences } from "../../../hooks/usePreferences";
+import { LAYOUT } from "../../../styles/theme";
+import { calculateTakeoffTotals } from "../../../utils/takeoffTotals";
+
+export default function TakeoffBody({
+  report: takeoff,
+  project,
+  photosById,
+  header,
+  onPressPhoto,
+}) {
+  const { units } = usePreferences();
+  return (
+    <Screen>
+      {header}
+      <View style={LAYOUT.row}>
+        <AppText role="heading" variant="heading" style={LAYOUT.fill}>
+          Totals
+        </AppText>
+        <ReportStateBadge report={takeoff} />
+      </View>
+      <TakeoffDetails takeoff={takeoff} totals={calculateTakeoffTotals(takeoff.items, units)} />
+      <ReportPhotos
+        photoIds={takeoff.photoIds}
+        photosById={photosById}
+        timeZone={project.timeZone}
+        onPressPhoto={onPressPhoto}
+      />
+    </Screen>
+  );
+}

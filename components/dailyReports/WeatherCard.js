@@ -1,0 +1,79 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { WEATHER_CONDITIONS } from "../../constants/suggestions";
+import { SPACING } from "../../styles/theme";
+import { formatWeather, WEATHER_RULES } from "../../utils/formatWeather";
+import ChipField from "../form/ChipField";
+import DescriptorFields from "../form/DescriptorFields";
+import Button from "../ui/Button";
+import Card from "../ui/Card";
+import ListRow from "../ui/ListRow";
+import Sheet from "../ui/Sheet";
+
+const CONDITION_OPTIONS = WEATHER_CONDITIONS.map(({ summary, icon }) => ({
+  value: summary,
+  label: summary,
+  icon,
+}));
+const PRECIPITATION_OPTIONS = [
+  { value: false, label: "Dry" },
+  { value: true, label: "Rain or snow fell" },
+];
+
+function getWeatherFields({ tempC, windKph }) {
+  return [
+    {
+      name: "tempC",
+      type: "number",
+      label: `Temperature (${tempC.unitLabel})`,
+      rule: tempC,
+      autoFocus: true,
+    },
+    { name: "windKph", type: "number", label: `Wind (${windKph.unitLabel})`, rule: windKph },
+    { name: "precip", type: "segments", label: "Precipitation", options: PRECIPITATION_OPTIONS },
+  ];
+}
+
+export default function WeatherCard({ weather, units, onChange }) {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const closeSheet = () => setIsSheetOpen(false);
+
+  function selectCondition(summary) {
+    onChange({
+      summary,
+      precip: WEATHER_CONDITIONS.find((condition) => condition.summary === summary).precip,
+    });
+  }
+
+  return (
+    <Card layout="flush">
+      <ListRow
+        icon="partly-sunny-outline"
+        title="Weather"
+        subtitle={formatWeather(weather, units) || "Temperature, wind, precipitation"}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <View style={styles.chips}>
+        <ChipField options={CONDITION_OPTIONS} value={weather.summary} onChange={selectCondition} />
+      </View>
+      {isSheetOpen && (
+        <Sheet
+          title="Weather"
+          onClose={closeSheet}
+          footer={<Button label="Done" onPress={closeSheet} />}
+        >
+          <DescriptorFields
+            descriptors={getWeatherFields(WEATHER_RULES[units])}
+            values={weather}
+            onChange={onChange}
+          />
+        </Sheet>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { paddingHorizontal: SPACING.card, paddingBottom: SPACING.md },
+});
