@@ -60,7 +60,7 @@ export function explainConflict(conflict) {
         title: `Your ${getConflictNoun(conflict)} wasn't sent.`,
         message: explainRejection(conflict),
       }
-    : { title: getCopyTitle(conflict), message: "Your version was kept." };
+    : { title: getCopyTitle(conflict), message: "Your version is saved as a copy." };
 }
 
 const HINTS_BY_RESOLUTION = {

@@ -37,7 +37,7 @@ export class SimulatedClient {
 
   async sendRequest(config) {
     if (!this.isOnline) throw createNetworkError();
-    const reply = sendHttpRequest({ ...config, proxy: false });
+    const reply = sendHttpRequest({ ...config, proxy: false, timeout: 0 });
     await Promise.allSettled([reply]);
     await this.onReply?.();
     return reply;
