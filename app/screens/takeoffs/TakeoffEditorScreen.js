@@ -70,7 +70,7 @@ function TakeoffForm({ navigation, editor }) {
       <DeleteDraftButton report={takeoff} />
       <MenuSheet
         isVisible={isExportOpen}
-        title="Export"
+        title={takeoff.isBeingRevised ? "Export the last final version" : "Export"}
         items={exportItems}
         onClose={() => setIsExportOpen(false)}
       />
