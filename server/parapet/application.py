@@ -43,7 +43,7 @@ def create_app(
     app = Flask("parapet", static_folder=None)
     app.json = CompactJsonProvider(app)
     app.config.update(load_config(config or {}))
-    app.config["MEDIA_DIRECTORY"].mkdir(parents=True, exist_ok=True)
+    (app.config["MEDIA_DIRECTORY"] / "originals").mkdir(parents=True, exist_ok=True)
     app.extensions.update(
         mailer=mailer or SmtpMailer(app.config["SMTP_URL"]),
         push_sender=push_sender or create_push_sender(app.config),

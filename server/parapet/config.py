@@ -6,6 +6,7 @@ from pathlib import Path
 from typing import Any
 from urllib.parse import urlsplit
 
+from click import ClickException
 from sqlalchemy import URL, make_url
 
 REQUIRED_SETTINGS = (
@@ -40,8 +41,8 @@ MIN_SECRET_KEY_LENGTH = 32
 CONNECT_TIMEOUT_SECONDS = 10
 
 
-class ConfigError(Exception):
-    pass
+class ConfigError(ClickException):
+    """An unusable setting. The flask command prints it as one line, without a traceback."""
 
 
 def build_engine_url(database_url: str) -> URL:

@@ -49,7 +49,7 @@ def session_app(settings):
 def app(session_app, tmp_path):
     """The app, with its context pushed. A test may change app.config and app.extensions."""
     media_directory = tmp_path / "media"
-    media_directory.mkdir()
+    (media_directory / "originals").mkdir(parents=True)
     services = {"mailer": FakeMailer(), "push_sender": FakePushSender()}
     with (
         patch.dict(session_app.config, MEDIA_DIRECTORY=media_directory),

@@ -17,7 +17,7 @@ from parapet.api import (
     voice,
 )
 from parapet.api.error_handlers import register_error_handlers
-from parapet.api.response_headers import add_security_headers, compress_json
+from parapet.api.response_hooks import add_security_headers, compress_json, discard_unread_body
 
 ROUTE_MODULES = (
     account,
@@ -41,5 +41,6 @@ def register_api(app: Flask) -> None:
     for module in ROUTE_MODULES:
         app.register_blueprint(module.blueprint)
     register_error_handlers(app)
+    app.after_request(discard_unread_body)
     app.after_request(compress_json)
     app.after_request(add_security_headers)

@@ -10,9 +10,11 @@ from threading import BoundedSemaphore
 from PIL import ExifTags, Image, ImageCms
 
 from parapet.errors import ApiError
+from parapet.services.jpeg import strip_scan_data
 
 MAX_MEGAPIXELS = 120
 MAX_PIXEL_COUNT = MAX_MEGAPIXELS * 1_000_000
+TRIAL_SIDE_PX = 64  # An upload is scaled to this size to prove that it can be decoded.
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "AVIF")
 TRANSPOSITION_BY_ORIENTATION = {
     2: Image.Transpose.FLIP_LEFT_RIGHT,
@@ -36,17 +38,17 @@ _reduced_decode_slots = BoundedSemaphore(8)
 
 
 @dataclass(frozen=True)
-class ScaledImage:
-    image: Image.Image  # Upright, in sRGB.
-    content_type: str  # Of the file.
-    width: int  # Of the file, once upright.
+class ImageDetails:
+    content_type: str
+    width: int  # Once upright.
     height: int
 
 
-def decode_uploaded_image(path: Path, max_side_px: int) -> ScaledImage:
-    """Decode an untrusted file, or raise an ApiError that says why it is not acceptable."""
+def inspect_uploaded_image(path: Path) -> ImageDetails:
+    """Measure an untrusted file, or raise an ApiError that says why it is not acceptable."""
+    stripped_jpeg = strip_scan_data(path)
     try:
-        return _decode_image(path, max_side_px)
+        _, details = _decode_image(BytesIO(stripped_jpeg) if stripped_jpeg else path, TRIAL_SIDE_PX)
     except Image.DecompressionBombError as error:
         message = f"file must be at most {MAX_MEGAPIXELS} megapixels"
         raise ApiError("payload_too_large", message) from error
@@ -57,11 +59,13 @@ def decode_uploaded_image(path: Path, max_side_px: int) -> ScaledImage:
         if getattr(error, "errno", None):  # The disk failed, not the decoder.
             raise
         raise ApiError("unsupported_media", "file is a truncated or damaged image") from error
+    return details
 
 
 def open_upright_image(path: Path, max_side_px: int) -> Image.Image:
     """Return the image at path upright, in sRGB, and with no side longer than max_side_px."""
-    return _decode_image(path, max_side_px).image
+    image, _ = _decode_image(path, max_side_px)
+    return image
 
 
 def encode_jpeg(image: Image.Image, quality: int) -> bytes:
@@ -70,8 +74,8 @@ def encode_jpeg(image: Image.Image, quality: int) -> bytes:
     return output.getvalue()
 
 
-def _decode_image(path: Path, max_side_px: int) -> ScaledImage:
-    with Image.open(path, formats=ACCEPTED_FORMATS) as source:
+def _decode_image(file: Path | BytesIO, max_side_px: int) -> tuple[Image.Image, ImageDetails]:
+    with Image.open(file, formats=ACCEPTED_FORMATS) as source:
         width, height = source.size
         if width * height > MAX_PIXEL_COUNT:
             raise Image.DecompressionBombError
@@ -89,7 +93,7 @@ def _decode_image(path: Path, max_side_px: int) -> ScaledImage:
     if orientation in SIDEWAYS_ORIENTATIONS:
         width, height = height, width
     image.info.clear()
-    return ScaledImage(image, content_type, width, height)
+    return image, ImageDetails(content_type, width, height)
 
 
 def _scale_image(source: Image.Image, max_side_px: int) -> Image.Image:

@@ -8,7 +8,6 @@ from typing import NamedTuple
 from uuid import UUID, uuid4
 
 from flask import current_app
-from PIL import Image
 
 from parapet.services.images import encode_jpeg, open_upright_image
 
@@ -16,10 +15,12 @@ from parapet.services.images import encode_jpeg, open_upright_image
 class DerivedSize(NamedTuple):
     max_side_px: int
     jpeg_quality: int
+    source_size: str = "full"
 
 
 DERIVED_SIZES = {
-    "thumbnail": DerivedSize(400, 78),
+    # The worker creates "print" after each upload, so a thumbnail rarely has to wait for a decode.
+    "thumbnail": DerivedSize(400, 78, source_size="print"),
     "print": DerivedSize(840, 68),
     "preview": DerivedSize(1280, 82),
 }
@@ -27,19 +28,15 @@ DERIVED_SIZES = {
 
 def get_media_path(media_id: UUID | str, size: str = "full") -> Path:
     """Return the uploaded file for size "full", else the upright JPEG, creating it if needed."""
-    original_path = _build_original_path(media_id)
     if size == "full":
-        return original_path
+        return _build_original_path(media_id)
     path = _build_derived_path(media_id, size)
     if not path.exists():
-        image = open_upright_image(original_path, DERIVED_SIZES[size].max_side_px)
-        store_derived_image(media_id, size, image)
+        max_side_px, jpeg_quality, source_size = DERIVED_SIZES[size]
+        image = open_upright_image(get_media_path(media_id, source_size), max_side_px)
+        with stage_file([encode_jpeg(image, jpeg_quality)]) as staged_path:
+            _move_file(staged_path, path)
     return path
-
-
-def store_derived_image(media_id: UUID | str, size: str, image: Image.Image) -> None:
-    with stage_file([encode_jpeg(image, DERIVED_SIZES[size].jpeg_quality)]) as staged_path:
-        _move_file(staged_path, _build_derived_path(media_id, size))
 
 
 def store_original(media_id: UUID, staged_path: Path) -> None:

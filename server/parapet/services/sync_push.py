@@ -60,7 +60,7 @@ def push_mutation(
     acquire_advisory_lock(mutation_id)
     mutation = db.session.get(AppliedMutation, (user.id, mutation_id))
     if mutation:
-        row = _get_mutated_row(user, mutation, handler.model, record_id)
+        row = _get_mutated_row(user, mutation, record_key, record_id)
     else:
         row = handler.apply(user, values)
         db.session.flush()
@@ -74,14 +74,17 @@ def push_mutation(
 
 
 def _get_mutated_row(
-    user: User, mutation: AppliedMutation, model: type[Any], record_id: UUID
+    user: User, mutation: AppliedMutation, record_key: str, record_id: UUID
 ) -> Any:
     """Return the row in its present state, if user may still read it."""
-    row = db.session.get(model, record_id) if record_id == mutation.record_id else None
-    if row is None:
+    row = db.session.get(HANDLERS_BY_RECORD_KEY[record_key].model, record_id)
+    is_other_type = (
+        isinstance(row, Report) and REPORT_TYPES[row.report_type].record_key != record_key
+    )
+    if row is None or is_other_type or record_id != mutation.record_id:
         raise InvalidFieldError("mutationId", "has already been used for another record")
-    if model is not User:
+    if not isinstance(row, User):
         get_visible_project(user, row.project_id)
-    if model not in (User, Comment):
+    if not isinstance(row, User | Comment):
         require_field_role(user)
     return row

@@ -2,6 +2,7 @@
 
 import hashlib
 import os
+from dataclasses import asdict
 from functools import partial
 from pathlib import Path
 from typing import IO, Any
@@ -13,12 +14,10 @@ from parapet.jobs.queue import enqueue_job
 from parapet.models import Media, User, db
 from parapet.services.audio import inspect_uploaded_audio
 from parapet.services.changes import record_project_change
-from parapet.services.images import decode_uploaded_image
+from parapet.services.images import inspect_uploaded_image
 from parapet.services.media import create_media, get_project_media
 from parapet.services.media_storage import (
-    DERIVED_SIZES,
     stage_file,
-    store_derived_image,
     store_original,
 )
 from parapet.services.permissions import get_visible_project, require_field_role
@@ -40,74 +39,51 @@ def receive_upload(user: User, upload: dict[str, Any], stream: IO[bytes]) -> Med
     else:
         get_visible_project(user, upload["project_id"])
         require_field_role(user)
-    author_id = user.id
-    media = _get_own_media(author_id, upload)
+    media = _get_own_media(user.id, upload)
     if media and media.remote_key:
         return media
     _validate_file_size(stream, upload["media_type"])
     release_connection()
 
+    is_audio = upload["media_type"] == "voice_note"
+    inspect_file = inspect_uploaded_audio if is_audio else inspect_uploaded_image
     with stage_file(iter(partial(stream.read, MEGABYTE), b"")) as staged_path:
-        if upload["media_type"] == "voice_note":
-            return _receive_recording(author_id, upload, staged_path)
-        return _receive_image(author_id, upload, staged_path)
-
-
-def _receive_image(author_id: UUID, upload: dict[str, Any], staged_path: Path) -> Media:
-    scaled = decode_uploaded_image(staged_path, DERIVED_SIZES["thumbnail"].max_side_px)
-    file_fields = {
-        "content_type": scaled.content_type,
-        "width": scaled.width,
-        "height": scaled.height,
-    }
-    media, is_attached = _attach_file(author_id, upload, staged_path, file_fields)
-    if is_attached and media.media_type == "photo":
-        enqueue_job("print_image", {"photoId": str(media.id)})
+        file_fields = asdict(inspect_file(staged_path)) | {"sha256": _calculate_sha256(staged_path)}
+        media = _attach_file(user.id, upload, staged_path, file_fields)
     release_connection()
-    if is_attached:
-        store_derived_image(upload["id"], "thumbnail", scaled.image)
-    return media
-
-
-def _receive_recording(author_id: UUID, upload: dict[str, Any], staged_path: Path) -> Media:
-    audio = inspect_uploaded_audio(staged_path)
-    file_fields = {
-        "content_type": audio.content_type,
-        "duration_sec": audio.duration_sec,
-        "transcript_state": "pending",
-    }
-    media, is_attached = _attach_file(author_id, upload, staged_path, file_fields)
-    if is_attached:
-        enqueue_job("transcription", {"voiceNoteId": str(media.id)})
-    db.session.commit()
     return media
 
 
 def _attach_file(
     author_id: UUID, upload: dict[str, Any], staged_path: Path, file_fields: dict[str, Any]
-) -> tuple[Media, bool]:
-    """Return the record, and False if a concurrent request has attached its file first."""
-    with staged_path.open("rb") as file:
-        sha256 = hashlib.file_digest(file, "sha256").hexdigest()
-
+) -> Media:
     acquire_advisory_lock(upload["id"])
     change_sequence = record_project_change(upload["project_id"]) if upload["project_id"] else 0
-    media = _get_own_media(author_id, upload) or create_media(
-        author_id, upload["media_type"], upload
-    )
-    if media.remote_key:
-        return media, False
+    media = _get_own_media(author_id, upload)
+    if media is None:
+        media = create_media(author_id, upload["media_type"], upload)
+    elif media.remote_key:  # A concurrent request has attached its file first.
+        return media
 
     for name, value in file_fields.items():
         setattr(media, name, value)
     media.remote_key = str(media.id)
-    media.sha256 = sha256
     media.received_at = get_now()
     media.change_sequence = change_sequence
+    if media.media_type == "photo":
+        enqueue_job("print_image", {"photoId": str(media.id)})
+    elif media.media_type == "voice_note":
+        media.transcript_state = "pending"
+        enqueue_job("transcription", {"voiceNoteId": str(media.id)})
     db.session.flush()
     store_original(media.id, staged_path)
     lock_completed_inspections(media)
-    return media, True
+    return media
+
+
+def _calculate_sha256(path: Path) -> str:
+    with path.open("rb") as file:
+        return hashlib.file_digest(file, "sha256").hexdigest()
 
 
 def _get_own_media(author_id: UUID, upload: dict[str, Any]) -> Media | None:

@@ -1,3 +1,5 @@
+import shutil
+
 import pytest
 
 from parapet import create_app
@@ -57,7 +59,7 @@ def test_health_reports_ready_server(client):
 
 
 def test_health_fails_without_media_directory(app, client):
-    app.config["MEDIA_DIRECTORY"].rmdir()
+    shutil.rmtree(app.config["MEDIA_DIRECTORY"])
 
     assert_error(client.get("/health"), 503, "unavailable")
 

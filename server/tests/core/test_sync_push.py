@@ -143,6 +143,13 @@ def test_mutation_id_cannot_be_reused_for_another_record(project, inspector):
     assert list(response.json["error"]["fields"]) == ["mutationId"]
 
 
+def test_mutation_id_cannot_be_reused_for_another_report_type(project, inspector):
+    client, mutation_id, record = sign_in(inspector), uuid4(), build_report(project)
+    client.push(mutation_id, inspection=record)
+
+    assert list(client.push(mutation_id, takeoff=record).json["error"]["fields"]) == ["mutationId"]
+
+
 def test_refused_mutation_applies_once_access_returns(project, inspector):
     mutation_id, record = uuid4(), build_report(project)
     project.members.remove(inspector)

@@ -5,6 +5,7 @@ from flask import has_app_context
 from flask.testing import FlaskClient
 
 from parapet.models import db
+from tests.support.files import build_image
 
 
 class ApiClient(FlaskClient):
@@ -27,3 +28,9 @@ class ApiClient(FlaskClient):
         """POST /media with the fields of record."""
         form = {key: str(value) for key, value in record.items() if value is not None}
         return self.post("/media", data={**form, "file": (BytesIO(content), "upload")})
+
+    def send_request(self, method, path, body=None):
+        """Send body as JSON or, to POST /media, as the form that accompanies a photo."""
+        if (method, path) == ("POST", "/media"):
+            return self.upload(body, build_image((160, 120)))
+        return self.open(path, method=method, json=body)

@@ -61,11 +61,25 @@ def create_member(project, role="inspector", **fields):
     return user
 
 
+def create_auth_headers(user):
+    return {"Authorization": f"Bearer {encode_token(create_session(user))}"}
+
+
 def sign_in(user):
     """Return an ApiClient that sends a new token of user."""
     client = current_app.test_client()
-    client.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {encode_token(create_session(user))}"
+    client.environ_base["HTTP_AUTHORIZATION"] = create_auth_headers(user)["Authorization"]
     return client
+
+
+def create_browser(user=None):
+    """Return a client that has the session cookie of user, without going through the forms."""
+    browser = current_app.test_client()
+    if user:
+        auth_token_id = create_session(user).id
+        with browser.session_transaction() as session:
+            session["_user_id"] = str(auth_token_id)
+    return browser
 
 
 def build_finding(**fields):

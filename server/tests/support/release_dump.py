@@ -1,0 +1,62 @@
+"""Writes the database dump that later releases must be able to migrate.
+
+Run it once per release, in server/: PYTHONPATH=.. python -m tests.support.release_dump 1.0.0
+"""
+
+import subprocess
+import sys
+from pathlib import Path
+
+from dev.benchmarks.api.environment import create_installation
+from parapet.services.submissions import reopen_report
+from tests.support import factories
+from tests.support.route_cases import API_CASES
+from tests.support.scenario import PASSWORD, Scenario
+
+DUMP_DIRECTORY = Path(__file__).parents[1] / "release_dumps"
+ADMIN_EMAIL = "admin@example.com"
+VIEWER_EMAIL = "viewer@example.com"
+
+
+def populate_every_table():
+    """Create an organisation and use every API route that writes."""
+    project = factories.create_project(factories.create_org(credit_balance=10))
+    admin = factories.create_user(project.org, "admin", PASSWORD, email=ADMIN_EMAIL)
+    factories.create_member(project, "viewer", password=PASSWORD, email=VIEWER_EMAIL)
+    inspector = factories.create_member(project)
+
+    finding = factories.build_finding(
+        note="Zoë’s “north” lap, 6' long",
+        photoIds=[str(factories.create_photo(inspector, project, caption="North drain").id)],
+        voiceNoteIds=[str(factories.create_voice_note(inspector, project).id)],
+    )
+    report = factories.create_report(inspector, project, is_submitted=True, findings=[finding])
+    reopen_report(admin, report.id, "Wrong section")
+
+    for case in API_CASES:
+        if case.method != "GET":
+            is_deletion = case.name == "DELETE /me"
+            scenario = Scenario(
+                project, inspector, factories.create_user(project.org) if is_deletion else admin
+            )
+            path, body = case.build_path(scenario), case.build_body(scenario)
+            assert (
+                factories.sign_in(scenario.user).send_request(case.method, path, body).status_code
+                < 300
+            )
+
+
+def write_release_dump(version):
+    with create_installation() as environment:
+        populate_every_table()
+        options = ["--inserts", "--rows-per-insert=1000", "--no-owner", "--no-privileges"]
+        dump = subprocess.check_output(
+            ["pg_dump", *options, environment["DATABASE_URL"]], encoding="utf-8"
+        )
+    # Without comments and psql's own commands, any client can run the file.
+    lines = [line for line in dump.splitlines() if line and not line.startswith(("--", "\\"))]
+    (DUMP_DIRECTORY / f"{version}.sql").write_text("\n".join(lines) + "\n", encoding="utf-8")
+
+
+if __name__ == "__main__":
+    write_release_dump(sys.argv[1])
