@@ -108,6 +108,18 @@ export function requeueDeniedEdits(database) {
   );
 }
 
+/** Push again the reports that were refused for listing one of photoIds before its upload. */
+export function requeueReportsWithPhotos(database, photoIds) {
+  return database.run(
+    `UPDATE pendingEdits SET rejection = NULL
+     WHERE instr(rejection ->> 'fields', '.photoIds') AND EXISTS (
+       SELECT 1 FROM reportPhotos
+       WHERE reportId = recordId AND photoId IN (SELECT value FROM json_each(?))
+     )`,
+    [JSON.stringify(photoIds)],
+  );
+}
+
 /** SQL columns for decodeSyncState, from a LEFT JOIN of pendingEdits. */
 export const SYNC_STATE_COLUMNS = `pendingEdits.recordId IS NOT NULL AS isPending, pendingEdits.rejection`;
 

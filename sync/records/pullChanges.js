@@ -1,4 +1,5 @@
 import { fetchChanges } from "../../api/sync";
+import { requeueReportsWithPhotos } from "../../database/pendingEdits";
 import { upsertRecords } from "../../database/records";
 import { advanceCursor, getNextOutdatedCursor } from "../../database/syncCursors";
 import { removeProject } from "../../database/unsyncedWork";
@@ -18,6 +19,10 @@ export async function applyChanges(transaction, changes) {
   for (const tableName of PULLED_TABLES) {
     await applyServerRecords(transaction, tableName, changes[tableName] ?? []);
   }
+  const uploadedPhotoIds = (changes.photos ?? [])
+    .filter(({ remoteKey }) => remoteKey)
+    .map(({ id }) => id);
+  await requeueReportsWithPhotos(transaction, uploadedPhotoIds);
 }
 
 async function pullPage({ database, apiClient, signal }, { projectId, cursor }) {

@@ -3,11 +3,16 @@ import { AxiosError, getAdapter } from "axios";
 import { verifyCredentials } from "../../../api/auth";
 import { createApiClient } from "../../../api/createApiClient";
 import { createReportStore } from "../../../database/createReportStore";
+import { applyServerRecords } from "../../../sync/applyServerRecords";
 import { createReportActions } from "../../../sync/reportActions";
 import { createFakeServices } from "../../support/createFakeServices";
 import { createSyncClient } from "../../support/createSyncClient";
 
 const sendHttpRequest = getAdapter("http");
+const ONE_PIXEL_PNG = Buffer.from(
+  "iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAAAAAA6fptVAAAACklEQVR4nGNgAAAAAgABSK+kcQAAAABJRU5ErkJggg==",
+  "base64",
+);
 
 export function createNetworkError() {
   return new AxiosError("Network Error", AxiosError.ERR_NETWORK);
@@ -18,6 +23,7 @@ export class SimulatedClient {
   isOnline = true;
   /** If set, it is awaited after the server has handled a request and before the reply arrives. */
   onReply = null;
+  queuedPhotos = new Set();
 
   static async signIn(serverUrl, { email, password }) {
     const client = new SimulatedClient();
@@ -56,6 +62,17 @@ export class SimulatedClient {
     // The test decides when to sync, so that a seed reproduces a run.
     const syncEngine = { requestSync() {} };
     this.reportActions = createReportActions({ ...this, syncEngine, userId: this.user.id });
+  }
+
+  async uploadPhoto(photo) {
+    const form = new FormData();
+    for (const key of ["id", "projectId", "parentType", "parentId", "source", "lat", "lng"]) {
+      form.append(key, photo[key]);
+    }
+    form.append("file", new Blob([ONE_PIXEL_PNG]), "photo.png");
+    const { data } = await this.apiClient.post("/media", form);
+    await applyServerRecords(this.database, "photos", [data.photo]);
+    this.queuedPhotos.delete(photo);
   }
 
   sync() {

@@ -16,8 +16,8 @@ const STEPS_PER_RUN = 200;
 const OPERATION_COUNT = Number(process.env.SYNC_OPERATION_COUNT ?? 400);
 const SEED = Number(process.env.SYNC_SEED ?? 1);
 const TIMEOUT_MS = 120_000 + OPERATION_COUNT * 1000;
-// One round to regain access, one to push, and one to pull what the other clients pushed.
-const FINAL_SYNC_ROUND_COUNT = 3;
+// One round each to regain access, learn of the others' uploads, push, and pull the others' pushes.
+const FINAL_SYNC_ROUND_COUNT = 4;
 
 let server;
 
@@ -60,6 +60,7 @@ async function restoreAccessAndSync({ clients, projectIds, setAccess }) {
   for (let round = 0; round < FINAL_SYNC_ROUND_COUNT; round += 1) {
     for (const client of clients) {
       client.isOnline = true;
+      for (const photo of client.queuedPhotos) await client.uploadPhoto(photo);
       await requeueDeniedEdits(client.database);
       await client.sync();
     }

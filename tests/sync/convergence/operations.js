@@ -110,14 +110,18 @@ export const OPERATIONS = {
       parentId: draft.projectId,
       authorId: user.id,
       remoteKey: null,
-      width: null,
-      height: null,
       caption,
     });
     await insertLocalRecord(database, "photos", photo);
+    step.client.queuedPhotos.add(photo);
     await reportStore.updateReport(draft.id, ({ photoIds }) => {
       photoIds.push(photo.id);
     });
+  },
+
+  async uploadPhoto({ client, choice }) {
+    const photo = pickItem([...client.queuedPhotos], choice);
+    if (photo) await allowFailure(client.uploadPhoto(photo), "not_found", "forbidden");
   },
 
   async editPhoto({ simulation, client: { database, user }, choice }) {

@@ -168,6 +168,23 @@ describe("a rejected record", () => {
   });
 });
 
+test("pushes a report again once the colleague's photo that it lists is uploaded", async () => {
+  const photo = buildPhoto({ remoteKey: null });
+  const client = await createSyncedClient({ reports: [report], photos: [photo] });
+  const fields = { "inspection.photoIds": ["must not contain another user's photo"] };
+  await client.editRecord("reports", report.id, { photoIds: [photo.id] });
+  failInspectionPushes(client, buildErrorReply(422, "validation_failed", { fields }));
+  await client.syncOnce();
+  client.server.updateRecord(photo.id, { remoteKey: photo.id });
+
+  await client.syncOnce();
+
+  expect(await getReport(client.database, report.id)).toMatchObject({
+    isPending: true,
+    rejection: null,
+  });
+});
+
 test("keeps syncing other records while one gets a 500", async () => {
   const client = await createClientWithEdit();
   const pulledReport = buildTakeoff();
