@@ -60,6 +60,7 @@ const TABLES = {
       "createdAt",
     ],
   },
+  incomingRecordings: { columnNames: ["id", "document"] },
   comments: {
     columnNames: ["id", "projectId", "reportId", "authorId", "text", "createdAt", "rev"],
     defaults: { rev: 0 },

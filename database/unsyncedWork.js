@@ -4,6 +4,7 @@ export const UNSYNCED_WORK_TABLES = [
   "pendingEdits",
   "uploads",
   "incomingPhotos",
+  "incomingRecordings",
   "conflictCopies",
   "problemReports",
 ];
@@ -33,8 +34,8 @@ export async function countUnsyncedWork(database) {
        (SELECT count(*) FROM pendingEdits
         WHERE rejection IS NOT NULL AND recordId NOT IN (SELECT id FROM pendingUploads))
          AS rejectedCount,
-       (SELECT count(*) FROM (SELECT id FROM pendingUploads UNION SELECT id FROM incomingPhotos))
-         AS uploadCount,
+       (SELECT count(*) FROM (SELECT id FROM pendingUploads UNION SELECT id FROM incomingPhotos
+        UNION SELECT id FROM incomingRecordings)) AS uploadCount,
        (SELECT count(*) FROM conflictCopies) AS conflictCount,
        (SELECT count(*) FROM problemReports) AS problemCount`,
   );

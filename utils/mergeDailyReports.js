@@ -33,5 +33,6 @@ export function mergeDailyReports(draft, copy) {
     isRoofWatertight: copy.isRoofWatertight ?? draft.isRoofWatertight,
     photoIds: mergeIds(draft.photoIds, copy.photoIds),
     voiceNoteIds: mergeIds(draft.voiceNoteIds, copy.voiceNoteIds),
+    appendedVoiceNoteIds: mergeIds(draft.appendedVoiceNoteIds, copy.appendedVoiceNoteIds),
   };
 }

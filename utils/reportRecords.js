@@ -17,6 +17,7 @@ function createEmptyContent(reportType, createdAt) {
         claimNumber: "",
         noIssueCategories: [],
         voiceNoteIds: [],
+        appendedVoiceNoteIds: [],
         findings: [],
       };
     case "daily_report":
@@ -28,6 +29,7 @@ function createEmptyContent(reportType, createdAt) {
         delays: [],
         isRoofWatertight: null,
         voiceNoteIds: [],
+        appendedVoiceNoteIds: [],
       };
     case "takeoff":
       return { name: "", items: [] };

@@ -160,6 +160,20 @@ CREATE TABLE voiceNotes (
 );
 CREATE INDEX voiceNotesByProject ON voiceNotes (projectId);
 
+-- One row per recording that has started and is not yet in uploads.
+CREATE TABLE incomingRecordings (
+  id TEXT PRIMARY KEY NOT NULL,
+  document TEXT NOT NULL
+);
+
+CREATE TABLE transcriptFlags (
+  voiceNoteId TEXT PRIMARY KEY NOT NULL,
+  -- 1 on the phone that recorded the voice note, until its transcription has ended.
+  isAwaited INTEGER NOT NULL DEFAULT 0,
+  -- 1 once the user has confirmed the transcript on this phone.
+  isChecked INTEGER NOT NULL DEFAULT 0
+);
+
 CREATE TABLE comments (
   id TEXT PRIMARY KEY NOT NULL,
   projectId TEXT NOT NULL,

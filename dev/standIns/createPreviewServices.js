@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 import { version } from "../../package.json";
 import { getSettings, watchValue } from "../settings";
+import { createAudioService } from "./audio";
 import { createCameraService } from "./camera";
 import DatePicker from "./DatePicker";
 import { createFileService } from "./files";
@@ -70,6 +71,7 @@ export async function createPreviewServices({ url, notificationUrl }) {
     camera,
     photoLibrary,
     location,
+    audio: createAudioService(files),
     biometrics,
     network,
     appState,

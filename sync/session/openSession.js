@@ -7,6 +7,7 @@ import { createSyncEngine } from "../createSyncEngine";
 import { createMediaManager } from "../media/createMediaManager";
 import { applyUser } from "../records/pullProfile";
 import { createReportActions } from "../reportActions";
+import { createVoiceManager } from "../voice/createVoiceManager";
 import { loadPreferences, readToken } from "./storedAccount";
 
 export const getDatabaseName = (userId) => `parapet-${userId}.db`;
@@ -39,6 +40,7 @@ export async function openSession(services, user) {
     return token;
   }
 
+  const loadAuthHeaders = () => loadToken().then(() => authHeaders);
   const apiClient = createApiClient(services, { loadToken, onUnauthorized });
   const reportStore = createReportStore(database);
   const syncEngine = createSyncEngine({
@@ -53,11 +55,20 @@ export async function openSession(services, user) {
     database,
     user,
     mediaDirectory,
-    getAuthHeaders: () => loadToken().then(() => authHeaders),
+    getAuthHeaders: loadAuthHeaders,
     getPhotoQuality: async () => (await loadPreferences(services, user.id)).photoQuality,
     requestSync: syncEngine.requestSync,
     // The sync's own 401 carries the reason for the sign-out.
     onUnauthorized: syncEngine.requestSync,
+  });
+  const voice = createVoiceManager({
+    services,
+    database,
+    user,
+    media,
+    mediaDirectory,
+    reportStore,
+    getAuthHeaders: loadAuthHeaders,
   });
 
   return {
@@ -66,6 +77,7 @@ export async function openSession(services, user) {
     apiClient,
     syncEngine,
     media,
+    voice,
     mediaDirectory,
     reportStore,
     reportActions: createReportActions({
@@ -88,6 +100,7 @@ export async function openSession(services, user) {
       await Promise.allSettled([loadToken()]);
       syncEngine.start(listeners.onSyncStatus);
       await media.start();
+      await voice.start();
       await Promise.all(resetProjectIds.map((projectId) => media.requeueProject(projectId)));
     },
 
@@ -95,7 +108,7 @@ export async function openSession(services, user) {
     async close() {
       listeners = {};
       try {
-        await Promise.all([syncEngine.stop(), media.stop()]);
+        await Promise.all([syncEngine.stop(), media.stop(), voice.stop()]);
         return (await countUnsyncedWork(database)).totalCount > 0;
       } finally {
         await database.close();

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { createElement } from "react";
+import { createFakeAudioService } from "./fakes/audio";
 import { createFakeBiometricsService } from "./fakes/biometrics";
 import { createFakeDatabaseService } from "./fakes/database";
 import { createFakeFileService } from "./fakes/files";
@@ -57,6 +58,7 @@ export function createFakeServices({ serverUrl = SERVER_URL, ...overrides } = {}
     camera: createFakeCameraService({ images }),
     photoLibrary: createFakePhotoLibraryService({ files }),
     location: createFakeLocationService(),
+    audio: createFakeAudioService({ files }),
     biometrics: createFakeBiometricsService(),
     network,
     appState: createFakeAppStateService(),

@@ -2,13 +2,18 @@ import DailyReportDetails from "../../../components/dailyReports/DailyReportDeta
 import ReportPhotos from "../../../components/reports/ReportPhotos";
 import Screen from "../../../components/ui/Screen";
 import { usePreferences } from "../../../hooks/usePreferences";
+import VoiceNoteList from "../voice/VoiceNoteList";
 
 export default function DailyReportBody({ report, project, photosById, header, onPressPhoto }) {
   const { units } = usePreferences();
   return (
     <Screen>
       {header}
-      <DailyReportDetails report={report} units={units} />
+      <DailyReportDetails
+        report={report}
+        units={units}
+        voiceNotes={<VoiceNoteList report={report} />}
+      />
       <ReportPhotos
         photoIds={report.photoIds}
         photosById={photosById}

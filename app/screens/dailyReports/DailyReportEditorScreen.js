@@ -1,13 +1,9 @@
 import WeatherCard from "../../../components/dailyReports/WeatherCard";
 import DescriptorFields from "../../../components/form/DescriptorFields";
-import TextField from "../../../components/form/TextField";
 import Button from "../../../components/ui/Button";
 import ButtonRow from "../../../components/ui/ButtonRow";
-import Card from "../../../components/ui/Card";
-import CardHeader from "../../../components/ui/CardHeader";
 import Screen from "../../../components/ui/Screen";
 import SectionTitle from "../../../components/ui/SectionTitle";
-import { LIMITS } from "../../../constants/catalog";
 import { usePreferences } from "../../../hooks/usePreferences";
 import { useReportEditor } from "../../../hooks/useReportEditor";
 import { useReports } from "../../../hooks/useReports";
@@ -16,6 +12,7 @@ import AttachedPhotos from "../photos/AttachedPhotos";
 import DeleteDraftButton from "../reports/DeleteDraftButton";
 import EditorGate from "../reports/EditorGate";
 import EditorNotices from "../reports/EditorNotices";
+import ReportNoteCard from "../voice/ReportNoteCard";
 import { CrewLines, DelayLines, MaterialLines } from "./DailyReportLines";
 import DailyReportToolbar from "./DailyReportToolbar";
 
@@ -59,18 +56,12 @@ function DailyReportForm({ navigation, editor }) {
       <EditorNotices editor={editor} />
       <DailyReportToolbar editor={editor} projectReports={projectReports} />
       <CrewLines editor={editor} otherReports={otherReports} />
-      <Card layout="rows">
-        <CardHeader icon="hammer-outline" title="Work completed" />
-        <TextField
-          isBare
-          multiline
-          label="Work completed"
-          placeholder="What was done, and where?"
-          value={report.workCompleted}
-          maxLength={LIMITS.maxSummaryLength}
-          onChangeText={(workCompleted) => updateFields({ workCompleted })}
-        />
-      </Card>
+      <ReportNoteCard
+        editor={editor}
+        icon="hammer-outline"
+        title="Work completed"
+        placeholder="What was done, and where?"
+      />
       <MaterialLines editor={editor} otherReports={otherReports} />
       <WeatherCard
         weather={report.weather}

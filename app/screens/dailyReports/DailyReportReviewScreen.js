@@ -1,22 +1,29 @@
 import DailyReportDetails from "../../../components/dailyReports/DailyReportDetails";
 import { usePreferences } from "../../../hooks/usePreferences";
 import { useReportEditor } from "../../../hooks/useReportEditor";
+import { useTranscriptIssues } from "../../../hooks/useTranscriptIssues";
 import { getDailyReportIssues, removeUnusedMaterials } from "../../../utils/dailyReports";
 import AttachedPhotos from "../photos/AttachedPhotos";
 import EditorGate from "../reports/EditorGate";
 import ReviewLayout from "../reports/ReviewLayout";
+import VoiceNoteList from "../voice/VoiceNoteList";
 
 function DailyReportReview({ editor }) {
   const { report, updateReport } = editor;
   const { units } = usePreferences();
+  const transcriptIssues = useTranscriptIssues(report);
   return (
     <ReviewLayout
       editor={editor}
-      issues={getDailyReportIssues(report)}
+      issues={[...getDailyReportIssues(report), ...transcriptIssues]}
       submitLabel="Submit report"
       onBeforeSubmit={() => updateReport(removeUnusedMaterials)}
     >
-      <DailyReportDetails report={report} units={units} />
+      <DailyReportDetails
+        report={report}
+        units={units}
+        voiceNotes={<VoiceNoteList report={report} editor={editor} />}
+      />
       <AttachedPhotos report={report} isReadOnly />
     </ReviewLayout>
   );

@@ -2,17 +2,18 @@ import { useEffect } from "react";
 
 import ChipField from "../../../components/form/ChipField";
 import Field from "../../../components/form/Field";
-import TextField from "../../../components/form/TextField";
 import FindingDetails from "../../../components/inspections/FindingDetails";
 import SeverityField from "../../../components/inspections/SeverityField";
 import Badge from "../../../components/ui/Badge";
 import Button from "../../../components/ui/Button";
 import ButtonRow from "../../../components/ui/ButtonRow";
-import Card from "../../../components/ui/Card";
 import Screen from "../../../components/ui/Screen";
-import { LABELS, LIMITS } from "../../../constants/catalog";
+import DictateButton from "../../../components/voice/DictateButton";
+import { LABELS } from "../../../constants/catalog";
+import { useDictation } from "../../../hooks/useDictation";
 import { useInspectionEditor } from "../../../hooks/useInspectionEditor";
 import { usePreferences } from "../../../hooks/usePreferences";
+import { useSession } from "../../../hooks/useSession";
 import { useToast } from "../../../hooks/useToast";
 import {
   findDefectType,
@@ -23,6 +24,8 @@ import MissingRecordScreen from "../MissingRecordScreen";
 import AttachedPhotos from "../photos/AttachedPhotos";
 import EditorGate from "../reports/EditorGate";
 import EditorNotices from "../reports/EditorNotices";
+import ActiveRecording from "../voice/ActiveRecording";
+import NoteCard from "../voice/NoteCard";
 
 const COMMON_DEFECT_TYPE_COUNT = 5;
 
@@ -31,6 +34,7 @@ function FindingForm({ navigation, editor, index }) {
   const { units } = usePreferences();
   const showToast = useToast();
   const finding = inspection.findings[index];
+  const dictation = useDictation(inspection, finding.id);
   const roofSections = [
     ...new Set(
       inspection.findings
@@ -51,9 +55,13 @@ function FindingForm({ navigation, editor, index }) {
   }
 
   const footer = (
-    <ButtonRow>
-      <Button label="Done" onPress={navigation.goBack} />
-    </ButtonRow>
+    <>
+      {dictation.isRecording && <ActiveRecording />}
+      <ButtonRow>
+        <DictateButton dictation={dictation} />
+        <Button label="Done" onPress={navigation.goBack} />
+      </ButtonRow>
+    </>
   );
 
   return (
@@ -81,17 +89,12 @@ function FindingForm({ navigation, editor, index }) {
         onChange={(severity) => changeFinding({ severity })}
       />
       <Field label="Note">
-        <Card layout="rows">
-          <TextField
-            isBare
-            multiline
-            label="Note"
-            placeholder="Where is it, and what did you see?"
-            value={finding.note}
-            maxLength={LIMITS.maxNoteLength}
-            onChangeText={(note) => changeFinding({ note })}
-          />
-        </Card>
+        <NoteCard
+          editor={editor}
+          dictation={dictation}
+          label="Note"
+          placeholder="Where is it, and what did you see?"
+        />
       </Field>
       <FindingDetails
         finding={finding}
@@ -112,13 +115,18 @@ function FindingForm({ navigation, editor, index }) {
 export default function FindingScreen({ navigation, route }) {
   const { reportId, findingId } = route.params;
   const editor = useInspectionEditor(reportId);
+  const { recorder } = useSession().voice;
   const { report: inspection, deleteFindingIfBlank } = editor;
   const index = inspection?.findings.findIndex((finding) => finding.id === findingId);
   const finding = inspection?.findings[index];
 
   useEffect(
-    () => navigation.addListener("beforeRemove", () => deleteFindingIfBlank(findingId)),
-    [navigation, deleteFindingIfBlank, findingId],
+    () =>
+      navigation.addListener("beforeRemove", () => {
+        // A recording in progress is about to be saved to this finding.
+        if (!recorder.getSnapshot().target) deleteFindingIfBlank(findingId);
+      }),
+    [navigation, recorder, deleteFindingIfBlank, findingId],
   );
 
   return (

@@ -1,9 +1,7 @@
 import DescriptorFields from "../../../components/form/DescriptorFields";
-import Field from "../../../components/form/Field";
-import TextField from "../../../components/form/TextField";
-import Card from "../../../components/ui/Card";
 import { LABELS, LIMITS } from "../../../constants/catalog";
 import { createOptions } from "../../../utils/formatReport";
+import ReportNoteCard from "../voice/ReportNoteCard";
 
 const CONDITION_FIELDS = [
   {
@@ -48,19 +46,12 @@ export default function InspectionDetailsForm({ editor }) {
         values={inspection}
         onChange={updateFields}
       />
-      <Field label="Summary">
-        <Card layout="rows">
-          <TextField
-            isBare
-            multiline
-            label="Summary"
-            placeholder="What should the owner know first?"
-            value={inspection.summary}
-            maxLength={LIMITS.maxSummaryLength}
-            onChangeText={(summary) => updateFields({ summary })}
-          />
-        </Card>
-      </Field>
+      <ReportNoteCard
+        editor={editor}
+        icon="document-text-outline"
+        title="Summary"
+        placeholder="What should the owner know first?"
+      />
       <DescriptorFields descriptors={ROOF_FIELDS} values={inspection} onChange={updateFields} />
     </>
   );

@@ -13,6 +13,7 @@ import CardList from "../../../components/ui/CardList";
 import { usePreferences } from "../../../hooks/usePreferences";
 import { SPACING } from "../../../styles/theme";
 import { getPhotoPosition } from "../../../utils/photoPosition";
+import VoiceNoteList from "../voice/VoiceNoteList";
 
 export default function InspectionReportBody({
   report: inspection,
@@ -50,6 +51,7 @@ export default function InspectionReportBody({
             {inspection.summary}
           </AppText>
         ) : null}
+        <VoiceNoteList report={inspection} />
       </ConditionCard>
       <RoofPlan
         photos={photos}
@@ -95,6 +97,7 @@ export default function InspectionReportBody({
               {...photoProps}
             />
           }
+          voiceNotes={<VoiceNoteList report={inspection} findingId={finding.id} />}
           onFindSpot={createFindSpotHandler(finding)}
           onShare={() => onShareLink({ findingId: finding.id })}
         />

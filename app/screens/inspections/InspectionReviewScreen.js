@@ -1,6 +1,8 @@
 import ConditionCard from "../../../components/inspections/ConditionCard";
 import { useAnalysisJobs } from "../../../hooks/useAnalysisJobs";
 import { useInspectionEditor } from "../../../hooks/useInspectionEditor";
+import { useSession } from "../../../hooks/useSession";
+import { useTranscriptIssues } from "../../../hooks/useTranscriptIssues";
 import { getPendingSuggestions, getSuggestions } from "../../../utils/analysis";
 import { formatCount } from "../../../utils/formatQuantity";
 import { getInspectionIssues } from "../../../utils/inspectionReview";
@@ -11,11 +13,20 @@ import InspectionDetailsForm from "./InspectionDetailsForm";
 
 function InspectionReview({ navigation, editor }) {
   const { report: inspection } = editor;
-  const issues = getInspectionIssues(inspection).map(({ findingId, ...issue }) => ({
-    ...issue,
-    onPress:
-      findingId && (() => navigation.navigate("Finding", { reportId: inspection.id, findingId })),
-  }));
+  const { recorder } = useSession().voice;
+  const reportId = inspection.id;
+  const openFinding = (findingId) => navigation.navigate("Finding", { reportId, findingId });
+  const openSummary = () => navigation.navigate("InspectionDetails", { reportId });
+  const issues = [
+    ...getInspectionIssues(inspection).map(({ findingId, ...issue }) => ({
+      ...issue,
+      onPress: findingId && (() => openFinding(findingId)),
+    })),
+    ...useTranscriptIssues(inspection).map(({ findingId, ...issue }) => ({
+      ...issue,
+      onPress: findingId ? () => openFinding(findingId) : openSummary,
+    })),
+  ];
 
   const { data: analysisJobs = [] } = useAnalysisJobs(inspection.id);
   const suggestionCount = getPendingSuggestions(getSuggestions(analysisJobs, inspection)).length;
@@ -23,12 +34,17 @@ function InspectionReview({ navigation, editor }) {
     issues.push({
       key: "suggestions",
       title: `${formatCount(suggestionCount, "AI suggestion")} not reviewed`,
-      onPress: () => navigation.navigate("AnalysisReview", { reportId: inspection.id }),
+      onPress: () => navigation.navigate("AnalysisReview", { reportId }),
     });
   }
 
   return (
-    <ReviewLayout editor={editor} issues={issues} submitLabel="Submit inspection">
+    <ReviewLayout
+      editor={editor}
+      issues={issues}
+      submitLabel="Submit inspection"
+      onBeforeSubmit={() => recorder.stopRecording("finished")}
+    >
       <ConditionCard inspection={inspection} photoCount={getReportPhotoIds(inspection).length} />
       <InspectionDetailsForm editor={editor} />
     </ReviewLayout>

@@ -138,8 +138,12 @@ class ReportDocument:
         return f"Finding {', '.join(map(str, numbers))}" if numbers else ""
 
     def get_extra_transcripts(self, voice_note_ids: list[str], note: str) -> list[str]:
-        """Return the transcripts of `voice_note_ids` that `note` does not already contain."""
-        transcripts = (self._transcripts.get(voice_note_id) for voice_note_id in voice_note_ids)
+        """Return the transcripts of `voice_note_ids` that never went into `note`."""
+        transcripts = (
+            self._transcripts.get(voice_note_id)
+            for voice_note_id in voice_note_ids
+            if voice_note_id not in self.record["appendedVoiceNoteIds"]
+        )
         return [text for text in transcripts if text and text.casefold() not in note.casefold()]
 
     @cached_property

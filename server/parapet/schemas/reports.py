@@ -24,6 +24,11 @@ MAX_LABEL_LENGTH = LIMITS["maxLabelLength"]
 UNITS_BY_TAKEOFF_KIND = {"area": ("sq_m", "sq_ft"), "length": ("m", "ft"), "count": ("each",)}
 
 
+def _create_appended_ids_field() -> BoundedList:
+    """The voice notes whose transcript went into a note, where the author may have corrected it."""
+    return BoundedList(Uuid(), MAX_VOICE_NOTE_COUNT * LIMITS["maxLineCount"])
+
+
 def _create_photo_ids_field() -> BoundedList:
     return BoundedList(Uuid(), LIMITS["maxReportPhotoCount"])
 
@@ -91,6 +96,7 @@ class InspectionSchema(ReportEnvelopeSchema):
     no_issue_categories = BoundedList(Choice(LABELS["category"]), len(LABELS["category"]))
     photo_ids = _create_photo_ids_field()
     voice_note_ids = BoundedList(Uuid(), MAX_VOICE_NOTE_COUNT)
+    appended_voice_note_ids = _create_appended_ids_field()
     findings = _create_lines_field(FindingSchema)
 
     @validates_schema
@@ -149,6 +155,7 @@ class DailyReportSchema(ReportEnvelopeSchema):
     is_roof_watertight = Boolean(load_default=None)
     photo_ids = _create_photo_ids_field()
     voice_note_ids = BoundedList(Uuid(), MAX_VOICE_NOTE_COUNT)
+    appended_voice_note_ids = _create_appended_ids_field()
 
 
 class TakeoffItemSchema(LineSchema):

@@ -177,6 +177,16 @@ def test_transcript_prints_once(submit_report, inspector, project, note):
     assert download_pdf_text(submit_report(findings=[finding])).count("The drain is slow") == 1
 
 
+def test_corrected_transcript_is_not_printed(submit_report, inspector, project):
+    voice_note = create_voice_note(inspector, project)
+    voice_note.transcript = "The train is slow"
+    finding = build_finding(note="The drain is slow", voiceNoteIds=get_ids(voice_note))
+
+    report = submit_report(findings=[finding], appendedVoiceNoteIds=get_ids(voice_note))
+
+    assert "train" not in download_pdf_text(report)
+
+
 @pytest.mark.parametrize(
     ("extents", "units", "expected"),
     [

@@ -1,0 +1,57 @@
+import { View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+
+import Button from "../ui/Button";
+import IconButton from "../ui/IconButton";
+
+const HOLD_DELAY_MS = 220;
+const LOCK_DISTANCE = 48;
+
+const APPEARANCES = {
+  idle: { label: "Hold to dictate", icon: "mic", variant: "secondary", color: "link" },
+  denied: { label: "Hold to dictate", icon: "mic-off", variant: "secondary", color: "link" },
+  held: { label: "Release to save", icon: "mic", variant: "danger", color: "error" },
+  locked: { label: "Stop and save", icon: "stop-circle", variant: "danger", color: "error" },
+};
+
+/**
+ * Records while it is held, and hands-free after a slide or a tap. The tap is also what a screen
+ * reader, a switch or a keyboard sends. `dictation` is the result of useDictation.
+ */
+export default function DictateButton({ dictation, isCompact = false }) {
+  const { mode, startHold, endHold, lockRecording, toggleRecording } = dictation;
+  const { label, icon, variant, color } = APPEARANCES[mode];
+
+  const holdGesture = Gesture.Pan()
+    .withTestId("dictate-hold")
+    .enabled(mode !== "denied")
+    .activateAfterLongPress(HOLD_DELAY_MS)
+    .runOnJS(true)
+    // A slow press on "Stop and save" also activates the gesture, which cancels onPress.
+    .onStart(mode === "locked" ? toggleRecording : startHold)
+    // Any direction locks, because a gloved thumb is not precise.
+    .onUpdate(({ translationX, translationY }) => {
+      if (Math.hypot(translationX, translationY) >= LOCK_DISTANCE) lockRecording();
+    })
+    .onEnd(endHold);
+
+  const buttonProps = {
+    label,
+    icon,
+    isDisabled: mode === "denied",
+    accessibilityHint: mode === "idle" ? "Starts recording. Activate again to save." : undefined,
+    onPress: toggleRecording,
+  };
+
+  return (
+    <GestureDetector gesture={holdGesture}>
+      <View collapsable={false}>
+        {isCompact ? (
+          <IconButton color={color} {...buttonProps} />
+        ) : (
+          <Button variant={variant} {...buttonProps} />
+        )}
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,49 @@
+import { coalesceCalls } from "../../utils/concurrency";
+import { appendArrivedTranscripts } from "./appendArrivedTranscripts";
+import { createRecordingStore } from "./createRecordingStore";
+import { createVoicePlayer } from "./createVoicePlayer";
+import { createVoiceRecorder } from "./createVoiceRecorder";
+
+/** Create one user's recorder and player, and append transcripts whichever screen is open. */
+export function createVoiceManager(options) {
+  const { services, database } = options;
+  const player = createVoicePlayer(options);
+  const recordingStore = createRecordingStore(options);
+  const recorder = createVoiceRecorder({ services, recordingStore, player });
+  let unsubscribers = [];
+
+  // Work that fails, as on a full disk, runs again on the next return to the foreground.
+  const logFailure = (error) => console.warn("voice note processing failed", error);
+  const appendTranscripts = coalesceCalls(() =>
+    appendArrivedTranscripts(options).catch(logFailure),
+  );
+
+  function resumeWork() {
+    return Promise.all([recorder.handleForeground().catch(logFailure), appendTranscripts()]);
+  }
+
+  function suspendAudio() {
+    recorder.handleBackground();
+    player.stopPlayback();
+  }
+
+  return {
+    recorder,
+    player,
+
+    async start() {
+      unsubscribers = [
+        database.subscribe(["voiceNotes"], appendTranscripts),
+        services.appState.subscribe((isActive) => (isActive ? resumeWork() : suspendAudio())),
+      ];
+      await resumeWork();
+    },
+
+    /** Resolve once a recording in progress is saved. */
+    async stop() {
+      unsubscribers.forEach((unsubscribe) => unsubscribe());
+      player.stopPlayback();
+      await recorder.stopRecording("interrupted");
+    },
+  };
+}

@@ -1,0 +1,133 @@
+import { LIMITS } from "../../constants/catalog";
+import {
+  METER_BAR_COUNT,
+  METER_FLOOR_DB,
+  MIN_RECORDING_DURATION_SEC,
+  RECORDER_POLL_INTERVAL_MS,
+} from "../../constants/voiceNotes";
+import { createSnapshotStore } from "../../utils/createSnapshotStore";
+import { createTaskQueue } from "../../utils/createTaskQueue";
+
+const IDLE_STATE = {
+  target: null,
+  isLocked: false,
+  durationSec: 0,
+  levels: Array(METER_BAR_COUNT).fill(0),
+};
+
+const convertLevel = (levelDb) => Math.min(Math.max(1 - levelDb / METER_FLOOR_DB, 0), 1);
+
+/**
+ * Create the recorder of a session. Its snapshot is {permission, target, isLocked, durationSec,
+ * levels}: target is null while idle, and levels are the latest input levels from 0 to 1.
+ */
+export function createVoiceRecorder({ services, recordingStore, player }) {
+  const { audio, haptics } = services;
+  const state = createSnapshotStore({ ...IDLE_STATE, permission: null });
+  // A release of the button may precede the start of the native recorder, so operations take turns.
+  const { enqueueTask } = createTaskQueue();
+  let activeRecording = null;
+
+  async function requestPermission() {
+    let permission = await audio.getPermission();
+    if (permission.status !== "granted") permission = await audio.requestPermission();
+    state.updateSnapshot({ permission });
+    return permission.status === "granted";
+  }
+
+  function readStatus(recorder) {
+    const { isRecording, durationSec, levelDb } = recorder.getStatus();
+    const previous = state.getSnapshot();
+    state.updateSnapshot({
+      // A native recorder that has stopped by itself reports a duration of 0.
+      durationSec: Math.max(durationSec, previous.durationSec),
+      levels: [...previous.levels.slice(1), convertLevel(levelDb)],
+    });
+    return { isRecording, durationSec: state.getSnapshot().durationSec };
+  }
+
+  function pollRecorder(recorder) {
+    const { isRecording, durationSec } = readStatus(recorder);
+    if (Math.round(durationSec) >= LIMITS.maxVoiceNoteSeconds) stopRecording("time_limit");
+    else if (!isRecording) stopRecording("interrupted");
+  }
+
+  async function beginRecording(target, onEnd) {
+    let recorder;
+    try {
+      if (await requestPermission()) {
+        player.stopPlayback();
+        // iOS mutes haptics once the microphone is open.
+        haptics.playImpact();
+        recorder = await audio.prepareRecorder();
+        const recording = await recordingStore.registerRecording(target, recorder.path);
+        await recorder.start(LIMITS.maxVoiceNoteSeconds);
+        const timer = setInterval(() => pollRecorder(recorder), RECORDER_POLL_INTERVAL_MS);
+        activeRecording = { recorder, recording, timer, onEnd };
+      }
+    } catch (error) {
+      console.warn("recording failed to start", error);
+      await Promise.allSettled([recorder?.stop()]);
+      onEnd("start_failed");
+    }
+    if (!activeRecording) state.updateSnapshot(IDLE_STATE);
+  }
+
+  async function storeRecording({ recorder, recording }, reason) {
+    const { durationSec } = readStatus(recorder);
+    // The file holds what was recorded even if the recorder fails to stop.
+    await Promise.allSettled([recorder.stop()]);
+    if (reason === "cancelled" || durationSec < MIN_RECORDING_DURATION_SEC) {
+      await recordingStore.discardRecording(recording);
+      return reason === "finished" ? "too_short" : "cancelled";
+    }
+    await recordingStore.saveRecording(recording, durationSec);
+    haptics.playSuccess();
+    return reason;
+  }
+
+  async function endRecording(reason) {
+    if (!activeRecording) return;
+    const { timer, onEnd } = activeRecording;
+    clearInterval(timer);
+    const outcome = await storeRecording(activeRecording, reason).catch((error) => {
+      console.warn("recording failed to save", error);
+      return "save_failed";
+    });
+    activeRecording = null;
+    state.updateSnapshot(IDLE_STATE);
+    onEnd(outcome);
+  }
+
+  /** End the recording, if there is one. Every reason but "cancelled" keeps it. Never rejects. */
+  function stopRecording(reason) {
+    return enqueueTask(() => endRecording(reason));
+  }
+
+  return {
+    getSnapshot: state.getSnapshot,
+    subscribe: state.subscribe,
+    stopRecording,
+
+    /** onEnd receives "finished" or a key of RECORDING_END_MESSAGES. */
+    startRecording(target, { isLocked, onEnd }) {
+      if (state.getSnapshot().target) return;
+      state.updateSnapshot({ target, isLocked });
+      enqueueTask(() => beginRecording(target, onEnd));
+    },
+
+    lockRecording() {
+      if (state.getSnapshot().target) state.updateSnapshot({ isLocked: true });
+    },
+
+    handleBackground() {
+      // Android also reports the background under the permission prompt, before a recording starts.
+      if (activeRecording) stopRecording("interrupted");
+    },
+
+    async handleForeground() {
+      await enqueueTask(() => activeRecording ?? recordingStore.recoverRecordings());
+      state.updateSnapshot({ permission: await audio.getPermission() });
+    },
+  };
+}

@@ -1,0 +1,64 @@
+import { createFakePermission } from "./permission";
+
+const recordingFormat = { extension: "aac", mimeType: "audio/aac", bitRate: 800 };
+
+/** A recorder that writes its file as recordAudio supplies it, and players that report on demand. */
+export function createFakeAudioService({ files }) {
+  const recorders = [];
+  const players = [];
+
+  async function prepareRecorder() {
+    const status = { isRecording: false, durationSec: 0, levelDb: -160 };
+    const recorder = {
+      path: `Audio/recording-${recorders.length}.aac`,
+      status,
+      async start() {
+        status.isRecording = true;
+      },
+      getStatus: () => ({ ...status }),
+      async stop() {
+        status.isRecording = false;
+      },
+    };
+    recorders.push(recorder);
+    return recorder;
+  }
+
+  async function createPlayer(source, onStatus) {
+    const player = {
+      source,
+      isReleased: false,
+      status: { positionSec: 0, isPlaying: false, isBuffering: false, isFinished: false },
+      play: () => player.emitStatus({ isPlaying: true }),
+      pause: () => player.emitStatus({ isPlaying: false }),
+      release() {
+        player.isReleased = true;
+      },
+      emitStatus: (changes) => onStatus(Object.assign(player.status, changes)),
+    };
+    players.push(player);
+    return player;
+  }
+
+  return {
+    recordingFormat,
+    ...createFakePermission(),
+    prepareRecorder,
+    createPlayer,
+
+    /** Every player so far: `{source, status, isReleased, emitStatus(changes)}`. */
+    players,
+    getIsRecording: () => recorders.some(({ status }) => status.isRecording),
+    /** Adds durationSec of audio to the newest recording. */
+    recordAudio(durationSec, levelDb = -20) {
+      const { path, status } = recorders.at(-1);
+      Object.assign(status, { durationSec: status.durationSec + durationSec, levelDb });
+      const byteCount = (status.durationSec * recordingFormat.bitRate) / 8;
+      return files.writeBytes(path, new Uint8Array(byteCount));
+    },
+    /** Pauses the recorder, as an incoming call does. */
+    interruptRecording() {
+      recorders.at(-1).status.isRecording = false;
+    },
+  };
+}
