@@ -6,6 +6,8 @@ const POSITION_OPTIONS = {
   timeInterval: 1000,
   // Without this, a phone that stands still gets no new fix.
   distanceInterval: 0,
+  // With location turned off, Android would otherwise show a dialog at each shutter press.
+  mayShowUserSettingsDialog: false,
 };
 const UNKNOWN_HEADING = -1;
 
