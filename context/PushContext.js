@@ -4,43 +4,45 @@ import { useSelector } from "react-redux";
 import { registerDevice, unregisterDevice } from "../api/devices";
 import { ServicesContext, SessionContext } from "./contexts";
 
+const REGISTRATION_KEY = "isPushRegistered";
+
 export const PushContext = createContext(null);
 
-async function updateRegistration(notifications, apiClient, permissionStatus) {
-  if (permissionStatus === "denied") {
-    // APNs and FCM still accept a push that the phone will not show, which would suppress the e-mail.
-    await unregisterDevice(apiClient);
-  } else if (permissionStatus === "granted") {
+async function updateRegistration({ keyValueStore, notifications }, apiClient, isGranted) {
+  if (isGranted) {
     const device = await notifications.getDeviceToken();
-    if (device) await registerDevice(apiClient, device);
+    if (!device) return;
+    await keyValueStore.setItem(REGISTRATION_KEY, "true");
+    await registerDevice(apiClient, device);
+  } else if (await keyValueStore.getItem(REGISTRATION_KEY)) {
+    // APNs and FCM accept a push that the phone will not show, which would suppress the e-mail.
+    await unregisterDevice(apiClient);
+    await keyValueStore.removeItem(REGISTRATION_KEY);
   }
 }
 
-/** Keeps the session's push registration in step with the OS permission. It never prompts by itself. */
+/** Synchronises the session's push registration with the OS permission, without prompting. */
 export function PushProvider({ children }) {
-  const { appState, notifications } = useContext(ServicesContext);
+  const services = useContext(ServicesContext);
+  const { appState, notifications } = services;
   const { apiClient } = useContext(SessionContext);
   const isOnline = useSelector((state) => state.sync.isOnline);
   const [permission, setPermission] = useState(null);
-  const [activationCount, setActivationCount] = useState(0);
-  const permissionStatus = permission?.status;
-
-  useEffect(
-    () => appState.subscribe((isActive) => isActive && setActivationCount((count) => count + 1)),
-    [appState],
-  );
 
   useEffect(() => {
-    notifications.getPermission().then(setPermission);
-  }, [activationCount, notifications]);
+    // The copy makes every read a state change, which repeats the registration below.
+    const readPermission = async () => setPermission({ ...(await notifications.getPermission()) });
+    readPermission();
+    return appState.subscribe((isActive) => isActive && readPermission());
+  }, [appState, notifications]);
 
   // Repeating it on each activation and reconnection covers a failed request and a rotated token.
   useEffect(() => {
-    if (!isOnline) return;
-    updateRegistration(notifications, apiClient, permissionStatus).catch((error) =>
+    if (!isOnline || !permission) return;
+    updateRegistration(services, apiClient, permission.status === "granted").catch((error) =>
       console.warn("push registration failed", error),
     );
-  }, [activationCount, apiClient, isOnline, notifications, permissionStatus]);
+  }, [apiClient, isOnline, permission, services]);
 
   const value = useMemo(
     () => ({

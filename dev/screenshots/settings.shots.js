@@ -1,0 +1,94 @@
+import { getButton } from "../../tests/e2e/support/camera";
+import { getTestLogin, test } from "./support/fixtures";
+
+async function openProjects(phone, login) {
+  await phone.signIn(login);
+  await phone.page.getByText("Northgate Distribution").waitFor();
+}
+
+test("settings", async ({ phone, page, captureState }) => {
+  await openProjects(phone, getTestLogin("admin"));
+  await phone.updateSettings({ biometricKind: "face" });
+  await getButton(page, "Settings").click();
+  await page.getByText("Unlock with your face").waitFor();
+  await page.getByText("Checking…").waitFor({ state: "hidden" });
+  await captureState("settings");
+  await captureState("settings-large-text", { textScale: 2 });
+
+  await page.getByRole("button", { name: /^Photo quality/ }).click();
+  await captureState("photo-quality");
+  await getButton(page, "Close").click();
+
+  await getButton(page, "Change password").click();
+  await getButton(page, "Save password").click();
+  await captureState("password-error");
+});
+
+test("problem report, sign-out and account deletion", async ({
+  org,
+  phone,
+  page,
+  captureState,
+}) => {
+  await phone.updateSettings({ notificationPermission: "denied" });
+  await openProjects(phone, org.users.inspector);
+  await getButton(page, "Settings").click();
+  await captureState("settings-notifications-denied");
+
+  await getButton(page, "Report a problem").click();
+  await getButton(page, "Send report").click();
+  await captureState("problem-error");
+  await page
+    .getByLabel("What went wrong?")
+    .fill("Harbor Point is missing from my projects since this morning.");
+  await getButton(page, "Add a screenshot").click();
+  await captureState("problem-screen-selection");
+  await getButton(page, "Capture this screen").click();
+  await getButton(page, "Remove screenshot").waitFor();
+  await phone.setOffline(true);
+  await captureState("problem-offline");
+  await getButton(page, "Send report").click();
+
+  await getButton(page, "Settings").click();
+  await page.getByText("Saved. It will be sent").waitFor({ state: "hidden" });
+  await getButton(page, "Sign out").click();
+  await captureState("sign-out-unsynced");
+  await getButton(page, "Cancel").click();
+
+  await getButton(page, "Delete account").click();
+  await captureState("delete-account-unsynced");
+  await phone.setOffline(false);
+  await getButton(page, "Review").waitFor({ state: "hidden" });
+  await captureState("delete-account");
+});
+
+test("inbox", async ({ phone, page, captureState }) => {
+  await openProjects(phone, getTestLogin("inspector"));
+  await page.getByRole("button", { name: /^Notifications, \d+ unread/ }).click();
+  await getButton(page, "Mark all as read").waitFor();
+  await captureState("inbox");
+  await captureState("inbox-large-text", { textScale: 2 });
+
+  await phone.setOffline(true);
+  await getButton(page, "Mark all as read").click();
+  await captureState("inbox-read-offline");
+});
+
+test("empty inbox", async ({ org, phone, page, captureState }) => {
+  await phone.updateSettings({ notificationPermission: "undetermined" });
+  await openProjects(phone, org.users.viewer);
+  await getButton(page, "Notifications").click();
+  await page.getByText("No notifications yet").waitFor();
+  await captureState("inbox-empty");
+});
+
+test("error boundary", async ({ org, phone, page, captureState }) => {
+  const unrenderableNotification = { id: "1", kind: "report_submitted", createdAt: "invalid" };
+  await page.route("**/notifications", (route) =>
+    route.fulfill({ json: { notifications: [unrenderableNotification] } }),
+  );
+  await openProjects(phone, org.users.viewer);
+  await getButton(page, "Notifications, 1 unread").click();
+  await getButton(page, "Report a problem").waitFor();
+  await captureState("error-boundary");
+});
