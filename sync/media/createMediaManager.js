@@ -29,9 +29,8 @@ export function createMediaManager(options) {
   function savePhoto({ lateFix, ...photo }) {
     return saveQueue.enqueueTask(async () => {
       const result = await runMediaOperation(files, "save_failed", () => store.savePhoto(photo));
-      processor.processPhoto(result.photoId, lateFix);
-      // This makes room for the next photo even while the phone is offline.
-      cache.evictFiles();
+      // Eviction frees space for later photos even while the phone is offline.
+      processor.processPhoto(result.photoId, lateFix).then(cache.evictFiles);
       return result;
     });
   }

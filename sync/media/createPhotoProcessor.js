@@ -88,14 +88,15 @@ export function createPhotoProcessor({ services, database, paths, getPhotoQualit
     });
   }
 
-  /** Start processing a saved photo. `lateFix` is an optional promise of a fix or null. */
+  /** Process a saved photo. Never rejects. `lateFix` is an optional promise of a fix or null. */
   function processPhoto(photoId, lateFix) {
-    if (tasksByPhotoId.has(photoId)) return;
+    if (tasksByPhotoId.has(photoId)) return tasksByPhotoId.get(photoId);
     const task = runSteps(photoId, lateFix)
       // The row stays in state preparing, and resumeProcessing picks it up again.
       .catch((error) => console.warn(`processing photo ${photoId} failed`, error))
       .finally(() => tasksByPhotoId.delete(photoId));
     tasksByPhotoId.set(photoId, task);
+    return task;
   }
 
   return {
