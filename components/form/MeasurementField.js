@@ -62,7 +62,13 @@ export default function MeasurementField({ unit, value, onChangeText, ...textFie
         onChangeText={changeText}
         onSelectionChange={trackSelection}
         error={error}
-        hint={qty ? `= ${formatQuantity(qty, unit)}` : `For example ${EXAMPLES[unit]}`}
+        hint={
+          qty ? (
+            <AppText weight="semibold" color="link">{`= ${formatQuantity(qty, unit)}`}</AppText>
+          ) : (
+            `For example ${EXAMPLES[unit]}`
+          )
+        }
         inputMode="decimal"
         autoCapitalize="none"
         autoCorrect={false}

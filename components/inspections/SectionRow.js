@@ -2,7 +2,7 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { LABELS } from "../../constants/catalog";
-import { LAYOUT, SIZES, SPACING } from "../../styles/theme";
+import { SIZES, SPACING } from "../../styles/theme";
 import AppText from "../ui/AppText";
 import Icon from "../ui/Icon";
 import IconButton from "../ui/IconButton";
@@ -22,12 +22,12 @@ function SectionRow({ category, sectionState, onToggleNoIssues, onAddFinding }) 
         size={26}
         color={isChecked ? "success" : "textSecondary"}
       />
-      <AppText variant="heading" style={LAYOUT.fill}>
-        {title}
-      </AppText>
-      <AppText variant="small" color="textSecondary" maxFontSizeMultiplier={1.3}>
-        {STATE_LABELS[sectionState]}
-      </AppText>
+      <View style={styles.texts}>
+        <AppText variant="heading">{title}</AppText>
+        <AppText variant="small" color="textSecondary">
+          {STATE_LABELS[sectionState]}
+        </AppText>
+      </View>
     </>
   );
 
@@ -62,6 +62,14 @@ export default memo(SectionRow);
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", paddingRight: 2 },
+  texts: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: SPACING.xs,
+  },
   body: {
     flex: 1,
     flexDirection: "row",

@@ -19,15 +19,16 @@ export default function TakeoffTotalsCard({ totals }) {
         <AppText variant="caption" color="onNavySecondary">
           Roof area
         </AppText>
-        <AppText variant="display" color="onNavy" maxFontSizeMultiplier={1.5}>
-          {formatNumber(area.total)}
-          <AppText color="onNavy" style={styles.inline}>{` ${LABELS.unit[area.unit]}`}</AppText>
+        <View style={styles.area}>
+          <AppText variant="display" color="onNavy" maxFontSizeMultiplier={1.5}>
+            {formatNumber(area.total)}
+          </AppText>
+          <AppText color="onNavy">{LABELS.unit[area.unit]}</AppText>
           <AppText
             variant="small"
             color="onNavySecondary"
-            style={styles.inline}
-          >{` · ${formatCount(area.squares, "square")}`}</AppText>
-        </AppText>
+          >{`· ${formatCount(area.squares, "square")}`}</AppText>
+        </View>
       </View>
       <View style={LAYOUT.wrapRow}>
         <Statistic
@@ -61,6 +62,6 @@ const useStyles = createStyles((colors) => ({
     borderRadius: RADII.card,
     backgroundColor: colors.navy,
   },
-  inline: { lineHeight: 36, letterSpacing: 0 },
+  area: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: SPACING.xs },
   waste: { paddingTop: SPACING.sm, borderTopWidth: 1, borderTopColor: colors.navyRaised },
 }));

@@ -20,6 +20,7 @@ export default function CardList({
 }) {
   return (
     <FlashList
+      tabIndex={0}
       keyExtractor={getItemKey}
       ItemSeparatorComponent={CardSeparator}
       keyboardShouldPersistTaps="handled"

@@ -29,6 +29,7 @@ export default function Screen({
       {isScrollable ? (
         <KeyboardAwareScrollView
           ref={scrollRef}
+          tabIndex={0}
           bottomOffset={(footer ? footerHeight : 0) + SPACING.xxl}
           keyboardShouldPersistTaps="handled"
           refreshControl={

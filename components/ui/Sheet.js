@@ -54,7 +54,11 @@ export default function Sheet({ isVisible = true, title, onClose, onDismiss, foo
             </AppText>
             <IconButton icon="close" label="Close" color="textSecondary" onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
           {footer && <View style={styles.content}>{footer}</View>}

@@ -1,0 +1,46 @@
+import { getButton } from "../../tests/e2e/support/camera";
+import { expect, getTestLogin, test } from "./support/fixtures";
+
+test("final takeoff", async ({ page, phone, captureState }) => {
+  await phone.signIn(getTestLogin("estimator"));
+  await page.getByText("Northgate Distribution").click();
+  await expect(page.getByText("Section B re-roof")).toBeVisible();
+  await captureState("tab");
+
+  await page.getByText("Section B re-roof").click();
+  await expect(getButton(page, "Share link")).toBeVisible();
+  await captureState("report");
+});
+
+test("takeoff editor", async ({ page, phone, captureState }) => {
+  await phone.signIn(getTestLogin("estimator"));
+  await page.getByText("Northgate Distribution").click();
+  await expect(page.getByText("Section B re-roof")).toBeVisible();
+  await phone.setOffline(true);
+  await getButton(page, "New takeoff").click();
+  await expect(page.getByText("Start from an inspection")).toBeVisible();
+  await captureState("editor-empty");
+
+  await page.getByRole("textbox", { name: "Name" }).fill("Storm repairs");
+  await page.getByText("Start from an inspection").click();
+  await page.getByRole("button", { name: "Storm inspection" }).click();
+  await getButton(page, "Add area").click();
+  await page.getByRole("radio", { name: "Main field" }).click();
+  await page.getByLabel("Quantity").fill(`150' x 86' 6"`);
+  await captureState("line");
+  await getButton(page, "Done").click();
+  await expect(getButton(page, "Undo")).toBeHidden();
+  await page
+    .getByText("Roof area", { exact: true })
+    .evaluate((label) => label.scrollIntoView(false));
+  await captureState("editor");
+  await captureState("editor-large-text", { textScale: 2 });
+
+  await getButton(page, "Add length").click();
+  await page.getByLabel("Quantity").fill("42'-6");
+  await captureState("line-ambiguous");
+  await getButton(page, "Done").click();
+  await getButton(page, "Mark final").click();
+  await expect(getButton(page, "Confirm as final")).toBeVisible();
+  await captureState("review");
+});
