@@ -6,8 +6,8 @@ import { useDatabaseQuery } from "./useDatabaseQuery";
 import { useSession } from "./useSession";
 
 /**
- * Query the photo IDs of the memoised `scope` by day. Only IDs are held: each visible row queries
- * its own photos. loadMore doubles the limit, so reading to the end takes linear time in total.
+ * Query the photo IDs of the memoised `scope` by day. loadMore doubles the limit, so reading to the
+ * end takes linear time in total.
  */
 export function usePhotoGrid(scope, timeZone) {
   const { database } = useSession();

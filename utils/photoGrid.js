@@ -1,5 +1,7 @@
 import { addDays, getLocalDay, parseLocalTime } from "./formatDate";
 
+const WINDOW_STEP = 10;
+
 /** Returns the ISO 8601 UTC instants at which `day` starts and ends in `timeZone`. */
 export function getDayRange(day, timeZone) {
   return { start: parseLocalTime(day, timeZone), end: parseLocalTime(addDays(day, 1), timeZone) };
@@ -33,4 +35,16 @@ export function buildGridItems(groups, columnCount) {
       photoIds: group.photoIds.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
     })),
   ]);
+}
+
+/** Rounds the first visible item's index down, so that the window moves every WINDOW_STEP items. */
+export function getWindowIndex(itemIndex) {
+  return itemIndex - (itemIndex % WINDOW_STEP);
+}
+
+/** Returns the photo IDs of the items from about two screens before `windowIndex` to four after. */
+export function getWindowPhotoIds(items, windowIndex) {
+  return items
+    .slice(Math.max(0, windowIndex - WINDOW_STEP), windowIndex + 3 * WINDOW_STEP)
+    .flatMap((item) => item.photoIds ?? []);
 }

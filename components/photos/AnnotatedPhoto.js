@@ -1,3 +1,5 @@
+import { StyleSheet } from "react-native";
+
 import { getAspectRatio } from "../../utils/imageFrame";
 import MarkupLayer from "./MarkupLayer";
 import PhotoImage from "./PhotoImage";
@@ -29,9 +31,21 @@ export default function AnnotatedPhoto({
         source={photo.previewSource}
         recyclingKey={photo.id}
         contentFit="contain"
-        allowDownscaling={!isZoomable}
+        style={isZoomable && styles.oversampled}
       />
       <MarkupLayer markup={markup} region={region} aspectRatio={getAspectRatio(photo)} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // expo-image downscales to the view's layout size. Tripling that size keeps a zoomed photo sharp,
+  // whereas turning downscaling off would hold 200 MB for a 50-megapixel photo.
+  oversampled: {
+    top: "-100%",
+    right: "-100%",
+    bottom: "-100%",
+    left: "-100%",
+    transform: [{ scale: 1 / 3 }],
+  },
+});

@@ -15,7 +15,7 @@ function MarkupText({ shape, size }) {
   const textProps = { x: x * size.width, y: y * size.height, fontSize, fontFamily: FONTS.bold };
   return (
     <>
-      <Text {...textProps} stroke={TEXT_OUTLINE_COLOR} strokeWidth={strokeWidth * 0.75}>
+      <Text {...textProps} stroke={TEXT_OUTLINE_COLOR} strokeWidth={strokeWidth / 2}>
         {shape.text}
       </Text>
       <Text {...textProps} fill={shape.color}>

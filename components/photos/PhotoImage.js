@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 const RETRY_DELAY_MS = 8000;
 
 /** An image that fills its parent. After a failed load it shows `fallback` and retries. */
-export default function PhotoImage({ source, fallback = null, ...imageProps }) {
+export default function PhotoImage({ source, fallback = null, style, ...imageProps }) {
   const { uri, headers } = source;
   // Each query result has new source objects, and a new object would reload the image.
   const stableSource = useMemo(() => ({ uri, headers }), [uri, headers]);
@@ -28,10 +28,14 @@ export default function PhotoImage({ source, fallback = null, ...imageProps }) {
         cachePolicy="memory-disk"
         onError={() => setFailure({ uri })}
         onLoad={() => setFailure(null)}
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, styles.image, style]}
         {...imageProps}
       />
       {currentFailure && fallback}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  image: { pointerEvents: "none" },
+});

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
-import { createStyles, SPACING, useColors } from "../../styles/theme";
+import { createStyles, RADII, SPACING, useColors } from "../../styles/theme";
 import { calculateScaleBar } from "../../utils/roofPlanViewport";
 import AppText from "../ui/AppText";
 
@@ -13,7 +13,7 @@ export default function PlanLegend({ scale, units }) {
 
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.legend]}>
-      <View style={styles.northArrow}>
+      <View style={[styles.backing, styles.northArrow]}>
         <Svg width={16} height={18} viewBox="0 0 16 18">
           <Path d="M8 0l8 18-8-4.5L0 18z" fill={colors.text} />
         </Svg>
@@ -21,19 +21,25 @@ export default function PlanLegend({ scale, units }) {
           N
         </AppText>
       </View>
-      <View style={styles.scale}>
+      <View style={[styles.backing, styles.scale]}>
         <AppText variant="caption" weight="semibold" maxFontSizeMultiplier={1.3}>
           {scaleBar.label}
         </AppText>
-        <View testID="scale-bar" style={[styles.scaleBar, { width: scaleBar.width }]} />
+        <View style={[styles.scaleBar, { width: scaleBar.width }]} />
       </View>
     </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  legend: { justifyContent: "space-between", padding: SPACING.card, pointerEvents: "none" },
-  northArrow: { alignSelf: "flex-end", alignItems: "center", gap: 2 },
-  scale: { alignSelf: "flex-start", alignItems: "center" },
+  legend: { justifyContent: "space-between", padding: SPACING.sm, pointerEvents: "none" },
+  backing: {
+    alignItems: "center",
+    padding: SPACING.xs,
+    borderRadius: RADII.badge,
+    backgroundColor: colors.muted,
+  },
+  northArrow: { alignSelf: "flex-end", gap: 2 },
+  scale: { alignSelf: "flex-start" },
   scaleBar: { height: 7, borderWidth: 2, borderTopWidth: 0, borderColor: colors.text },
 }));

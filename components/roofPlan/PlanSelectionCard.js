@@ -21,7 +21,7 @@ function describeCapture(photo, point, timeZone, units) {
   );
 }
 
-/** Describes the plan's `selection`. `photo` is undefined while it loads. */
+/** Describes the plan's `selection`. `photo` and `photoCount` are undefined while they load. */
 export default function PlanSelectionCard({
   selection: { point, pin },
   photo,
@@ -38,12 +38,12 @@ export default function PlanSelectionCard({
     : photo?.caption || "Photo";
   const surroundings = point.isOutlier
     ? `${formatDistance(Math.hypot(point.x, point.y), units)} from the other photos`
-    : `${formatCount(photoCount, "photo")} here`;
+    : photoCount > 0 && `${formatCount(photoCount, "photo")} here`;
 
   return (
     <Card>
       <View aria-live="polite" style={[LAYOUT.row, styles.summary]}>
-        <PhotoThumbnail photo={photo} size={64} timeZone={timeZone} onPress={onOpenPhoto} />
+        <PhotoThumbnail photo={photo} size={68} timeZone={timeZone} onPress={onOpenPhoto} />
         <View style={LAYOUT.fill}>
           <View style={[LAYOUT.wrapRow, styles.titleRow]}>
             <AppText variant="heading" numberOfLines={2} style={LAYOUT.shrink}>

@@ -5,11 +5,13 @@ import { scheduleOnRN } from "react-native-worklets";
 
 import { fitViewport, panViewport, zoomViewport } from "../../utils/roofPlanViewport";
 
+// Below the enclosing scroll view's threshold, so that a drag on the plan activates first.
+const PAN_THRESHOLD = 7;
 const REDRAW_INTERVAL_MS = 120;
 // Keeps the fitted pins above the zoom buttons.
 const CONTROLS_CLEARANCE = 32;
 
-function createViewportGesture(liveViewport, lastRedrawTime, onRedraw) {
+function createViewportGesture(liveViewport, focalPoint, lastRedrawTime, onRedraw) {
   function redrawPlan() {
     "worklet";
     lastRedrawTime.set(Date.now());
@@ -24,15 +26,23 @@ function createViewportGesture(liveViewport, lastRedrawTime, onRedraw) {
 
   const pan = Gesture.Pan()
     .withTestId("plan-pan")
+    .minDistance(PAN_THRESHOLD)
     .averageTouches(true)
+    .onTouchesDown(({ numberOfTouches }, stateManager) => {
+      // Activating cancels the drag of a pin on which one finger of a pinch has landed.
+      if (numberOfTouches > 1) stateManager.activate();
+    })
     .onChange(({ changeX, changeY }) =>
       moveViewport(panViewport(liveViewport.get(), changeX, changeY)),
     )
     .onEnd(redrawPlan);
   const pinch = Gesture.Pinch()
     .withTestId("plan-pinch")
-    .onChange(({ scaleChange, focalX, focalY }) =>
-      moveViewport(zoomViewport(liveViewport.get(), scaleChange, { x: focalX, y: focalY })),
+    .onTouchesMove(({ allTouches: [first, second] }) => {
+      if (second) focalPoint.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
+    })
+    .onChange(({ scaleChange }) =>
+      moveViewport(zoomViewport(liveViewport.get(), scaleChange, focalPoint.get())),
     )
     .onEnd(redrawPlan);
   return Gesture.Simultaneous(pan, pinch);
@@ -51,6 +61,7 @@ export function usePlanViewport(bounds, size) {
   );
   const [movedViewport, setMovedViewport] = useState(null);
   const liveViewport = useSharedValue(fittedViewport);
+  const focalPoint = useSharedValue({ x: 0, y: 0 });
   const lastRedrawTime = useSharedValue(0);
   const isFitted = movedViewport === null;
 
@@ -59,8 +70,8 @@ export function usePlanViewport(bounds, size) {
   }, [isFitted, fittedViewport, liveViewport]);
 
   const gesture = useMemo(
-    () => createViewportGesture(liveViewport, lastRedrawTime, setMovedViewport),
-    [liveViewport, lastRedrawTime],
+    () => createViewportGesture(liveViewport, focalPoint, lastRedrawTime, setMovedViewport),
+    [liveViewport, focalPoint, lastRedrawTime],
   );
 
   return {

@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { useMemo } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import PhotoThumbnail from "../../../components/photos/PhotoThumbnail";
@@ -9,17 +9,19 @@ import { FLOATING_BUTTON_CLEARANCE } from "../../../components/ui/FloatingButton
 import Touchable from "../../../components/ui/Touchable";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { usePhotoGrid } from "../../../hooks/usePhotoGrid";
+import { usePhotos } from "../../../hooks/usePhotos";
 import { usePullToRefresh } from "../../../hooks/usePullToRefresh";
 import { LAYOUT, SIZES, SPACING } from "../../../styles/theme";
 import { formatRelativeDay } from "../../../utils/formatDate";
 import { formatCount } from "../../../utils/formatQuantity";
-import { buildGridItems } from "../../../utils/photoGrid";
+import { buildGridItems, getWindowIndex, getWindowPhotoIds } from "../../../utils/photoGrid";
 import PhotoGridRow, { GridColumns } from "./PhotoGridRow";
 
 const MIN_COLUMN_COUNT = 3;
 const TARGET_TILE_SIZE = 140;
 // New photos appear at the top, where the list must reveal them instead of holding its position.
 const VISIBLE_CONTENT_POSITION = { disabled: true };
+const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
 
 function DayHeader({ group, timeZone, actionLabel, onAction }) {
   const title = group.day ? formatRelativeDay(group.day, timeZone) : "No date";
@@ -47,6 +49,16 @@ function DayHeader({ group, timeZone, actionLabel, onAction }) {
 function useColumnCount() {
   const width = Math.min(useWindowDimensions().width, SIZES.maxContentWidth);
   return Math.max(MIN_COLUMN_COUNT, Math.floor(width / TARGET_TILE_SIZE));
+}
+
+/** Queries the photos around the visible `items`, so that memory does not grow with scrolling. */
+function usePhotoWindow(items = []) {
+  const [windowIndex, setWindowIndex] = useState(0);
+  const { data: photosById } = usePhotos(getWindowPhotoIds(items, windowIndex));
+  const updateWindow = useCallback(({ viewableItems }) => {
+    if (viewableItems.length > 0) setWindowIndex(getWindowIndex(viewableItems[0].index));
+  }, []);
+  return { photosById, updateWindow };
 }
 
 export function PhotoGridSkeleton({ style }) {
@@ -84,6 +96,7 @@ export default function PhotoGrid({
     () => data && buildGridItems(data.groups, columnCount),
     [data, columnCount],
   );
+  const { photosById, updateWindow } = usePhotoWindow(items);
   const { run: toggleDay } = useAsyncAction(async (group) =>
     selection.togglePhotos(await getDayPhotoIds(group)),
   );
@@ -106,6 +119,7 @@ export default function PhotoGrid({
     return (
       <PhotoGridRow
         photoIds={item.photoIds}
+        photosById={photosById}
         columnCount={columnCount}
         timeZone={timeZone}
         selectedIds={selection?.selectedIds}
@@ -127,6 +141,8 @@ export default function PhotoGrid({
       maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
       ListHeaderComponent={header}
       ListEmptyComponent={<View style={styles.empty}>{emptyState}</View>}
+      viewabilityConfig={VIEWABILITY_CONFIG}
+      onViewableItemsChanged={updateWindow}
       onEndReached={loadMore}
       onEndReachedThreshold={2}
       contentContainerStyle={styles.content}

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
 import PhotoThumbnail from "../../../components/photos/PhotoThumbnail";
-import { usePhotos } from "../../../hooks/usePhotos";
 import { useUploadProgress } from "../../../hooks/useUploadProgress";
 import { LAYOUT, SPACING } from "../../../styles/theme";
 
@@ -24,14 +23,13 @@ export function GridColumns({ columnCount, renderCell }) {
 
 export default function PhotoGridRow({
   photoIds,
+  photosById,
   columnCount,
   timeZone,
   selectedIds,
   onPressPhoto,
   onLongPressPhoto,
 }) {
-  const { data: photosById } = usePhotos(photoIds);
-
   function renderCell(index) {
     const photoId = photoIds[index];
     const photo = photosById?.get(photoId);

@@ -98,7 +98,9 @@ export default function PhotosTab({ project }) {
   function openPhoto(photo) {
     // The tile of a failed upload is labelled "Retry".
     if (photo.uploadState === "failed") media.retryUploads([photo.id]);
-    navigation.navigate("PhotoViewer", { projectId, photoId: photo.id, filter });
+    // The open photo must not leave the viewer when its upload finishes.
+    const viewerFilter = filter === "not_uploaded" ? "all" : filter;
+    navigation.navigate("PhotoViewer", { projectId, photoId: photo.id, filter: viewerFilter });
   }
 
   return (

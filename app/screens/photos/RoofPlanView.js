@@ -96,7 +96,7 @@ function PlanWithSelection({ plan, project, report, initialSelection }) {
         <PlanSelectionCard
           selection={selection}
           photo={photo}
-          photoCount={(pin?.finding.photoIds ?? nearbyPhotos)?.length ?? 1}
+          photoCount={(pin?.finding.photoIds ?? nearbyPhotos)?.length}
           timeZone={project.timeZone}
           units={units}
           onOpenPhoto={openPhoto}
