@@ -8,6 +8,7 @@ import { shareAsync } from "expo-sharing";
 import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 import { Share } from "react-native";
 import { appState } from "./appState";
+import { audio } from "./audio";
 import { biometrics } from "./biometrics";
 import { camera } from "./camera";
 import DatePicker from "./DatePicker";
@@ -65,6 +66,7 @@ export function createDeviceServices() {
     camera,
     photoLibrary,
     location,
+    audio,
     biometrics,
     network: createNetworkService(serverUrl),
     appState,

@@ -7,7 +7,7 @@ const STATUSES_BY_TRANSCRIPT_STATE = {
     label: "Not transcribed",
     hint: "This recording couldn't be made out. The audio stays with the report.",
   },
-  silent: { label: "No speech", hint: "Nothing could be heard in this recording." },
+  silent: { label: "No speech", hint: "No speech was heard in this recording." },
   failed: {
     label: "Not transcribed",
     hint: "This recording couldn't be transcribed. It may be damaged.",

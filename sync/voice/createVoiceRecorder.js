@@ -7,6 +7,7 @@ import {
 } from "../../constants/voiceNotes";
 import { createSnapshotStore } from "../../utils/createSnapshotStore";
 import { createTaskQueue } from "../../utils/createTaskQueue";
+import { reuseUnchangedValues } from "../../utils/structuralSharing";
 
 const IDLE_STATE = {
   target: null,
@@ -38,10 +39,11 @@ export function createVoiceRecorder({ services, recordingStore, player }) {
   function readStatus(recorder) {
     const { isRecording, durationSec, levelDb } = recorder.getStatus();
     const previous = state.getSnapshot();
+    const levels = [...previous.levels.slice(1), convertLevel(levelDb)];
     state.updateSnapshot({
       // A native recorder that has stopped by itself reports a duration of 0.
       durationSec: Math.max(durationSec, previous.durationSec),
-      levels: [...previous.levels.slice(1), convertLevel(levelDb)],
+      levels: reuseUnchangedValues(previous.levels, levels),
     });
     return { isRecording, durationSec: state.getSnapshot().durationSec };
   }

@@ -1,5 +1,6 @@
 import { createFakePermission } from "./permission";
 
+const SILENCE_DB = -160;
 const recordingFormat = { extension: "aac", mimeType: "audio/aac", bitRate: 800 };
 
 /** A recorder that writes its file as recordAudio supplies it, and players that report on demand. */
@@ -8,7 +9,7 @@ export function createFakeAudioService({ files }) {
   const players = [];
 
   async function prepareRecorder() {
-    const status = { isRecording: false, durationSec: 0, levelDb: -160 };
+    const status = { isRecording: false, durationSec: 0, levelDb: SILENCE_DB };
     const recorder = {
       path: `Audio/recording-${recorders.length}.aac`,
       status,
@@ -50,7 +51,7 @@ export function createFakeAudioService({ files }) {
     players,
     getIsRecording: () => recorders.some(({ status }) => status.isRecording),
     /** Adds durationSec of audio to the newest recording. */
-    recordAudio(durationSec, levelDb = -20) {
+    recordAudio(durationSec, levelDb = SILENCE_DB) {
       const { path, status } = recorders.at(-1);
       Object.assign(status, { durationSec: status.durationSec + durationSec, levelDb });
       const byteCount = (status.durationSec * recordingFormat.bitRate) / 8;
