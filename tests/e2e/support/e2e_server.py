@@ -93,7 +93,7 @@ def create_org():
 
 
 def create_app():
-    app = create_dev_app({"BCRYPT_ROUNDS": 4})
+    app = create_dev_app({"BCRYPT_ROUNDS": 4}, detector=FallibleDetector())
     app.add_url_rule("/test/orgs", view_func=create_org, methods=["POST"])
     return app
 
