@@ -21,6 +21,7 @@ from parapet.models import db
 from parapet.openapi import generate_openapi_command
 from parapet.push import PushSender, create_push_sender
 from parapet.services.change_listener import ChangeListener
+from parapet.transcription.transcriber import SphinxTranscriber, Transcriber
 from parapet.web import register_web
 
 
@@ -34,7 +35,7 @@ def create_app(
     mailer: Mailer | None = None,
     push_sender: PushSender | None = None,
     detector: Detector | None = None,
-    transcriber: Any = None,
+    transcriber: Transcriber | None = None,
 ) -> Flask:
     """Build the server. config overrides the environment; the other arguments replace services.
 
@@ -48,7 +49,7 @@ def create_app(
         mailer=mailer or SmtpMailer(app.config["SMTP_URL"]),
         push_sender=push_sender or create_push_sender(app.config),
         detector=detector or OnnxDetector(),
-        transcriber=transcriber,
+        transcriber=transcriber or SphinxTranscriber(),
         change_listener=ChangeListener(app.config["DATABASE_URL"]),
     )
     db.init_app(app)

@@ -130,6 +130,7 @@ def _seed_northgate_storm(users: dict[str, User], project: Project) -> None:
             *visit.take_survey_photos("overview-1", NORTHGATE_SIZE, 3),
         ]
         coping_id = visit.take_photo("rusted-coping", COPING_OFFSET, "North coping")
+        voice_note_ids = [visit.record_voice_note()]
         findings = [
             build_finding(
                 "open_seam",
@@ -143,6 +144,7 @@ def _seed_northgate_storm(users: dict[str, User], project: Project) -> None:
                 ),
                 visit.take_photo("rooftop-unit", UNIT_OFFSET, "RTU-3, for reference"),
                 recommendation="Dry out, replace wet insulation and weld a cover strip",
+                voiceNoteIds=voice_note_ids,
             ),
             build_finding(
                 "damaged_pipe_boot",
@@ -188,6 +190,7 @@ def _seed_northgate_storm(users: dict[str, User], project: Project) -> None:
             membraneType="tpo",
             overallCondition="fair",
             claimNumber="CLM-48213",
+            appendedVoiceNoteIds=voice_note_ids,
             summary=(
                 "The membrane is serviceable, but the storm left two openings. Repair the open lap "
                 "at RTU-3 and the puncture above aisle 14 before the next rain. The other items "

@@ -6,6 +6,7 @@ import random
 from collections.abc import Iterator
 from contextlib import contextmanager
 from datetime import UTC, date, datetime, time, timedelta
+from pathlib import Path
 from typing import Any
 from uuid import uuid4
 from zoneinfo import ZoneInfo
@@ -22,6 +23,7 @@ from parapet.schemas.sync import MutationSchema
 from parapet.services.sync_push import push_mutation
 from parapet.services.uploads import receive_upload
 
+DEMO_RECORDING_PATH = Path(__file__).parents[2] / "demo-recordings" / "open-lap.mp3"
 METERS_PER_DEGREE = 111_200
 PHOTO_INTERVAL = timedelta(minutes=3, seconds=20)
 MAX_VISIT_DURATION = timedelta(minutes=90)
@@ -106,6 +108,11 @@ class Visit:
         """Save a library photo that has neither a position nor a time."""
         return self._save_photo(name, None, {"caption": caption, "source": "library"})
 
+    def record_voice_note(self) -> str:
+        """Upload the demo recording, which the worker then transcribes."""
+        voice_note = self._build_media({"mediaType": "voice_note"})
+        return self._upload_file(voice_note, DEMO_RECORDING_PATH.read_bytes())
+
     def save_draft(self, **fields: Any) -> str:
         report_type = REPORT_TYPES[self.report_type]
         record = {
@@ -131,22 +138,24 @@ class Visit:
         )
 
     def _save_photo(self, name: str, crop: Crop | None, fields: JsonObject) -> str:
-        photo = {
+        photo = self._build_media({"rev": 0, **fields})
+        _push_record(self.user, "photo", photo)
+        return self._upload_file(photo, render_demo_photo(name, crop, photo["id"]))
+
+    def _build_media(self, fields: JsonObject) -> JsonObject:
+        return {
             "id": str(uuid4()),
             "projectId": str(self.project.id),
             "parentType": self.report_type,
             "parentId": self.report_id,
-            "rev": 0,
             **fields,
         }
-        _push_record(self.user, "photo", photo)
-        file = io.BytesIO(render_demo_photo(name, crop, photo["id"]))
-        receive_upload(
-            self.user,
-            MediaUploadSchema().load({**photo, "file": FileStorage(file, f"{name}.jpg")}),
-            file,
-        )
-        return photo["id"]
+
+    def _upload_file(self, media: JsonObject, content: bytes) -> str:
+        file = io.BytesIO(content)
+        upload = MediaUploadSchema().load({**media, "file": FileStorage(file, media["id"])})
+        receive_upload(self.user, upload, file)
+        return media["id"]
 
 
 def _push_record(user: User, record_key: str, record: JsonObject) -> None:

@@ -1,5 +1,7 @@
 """Validates uploaded recordings."""
 
+from collections.abc import Iterator
+from contextlib import suppress
 from dataclasses import dataclass
 from pathlib import Path
 
@@ -31,11 +33,21 @@ class AudioDetails:
     duration_sec: int
 
 
+def open_recording(path: Path) -> InputContainer:
+    options = {"format_whitelist": ",".join(CONTENT_TYPE_BY_FORMAT)}
+    return av.open(str(path), "r", options=options, metadata_errors="replace")
+
+
+def read_packets(container: InputContainer) -> Iterator[av.Packet]:
+    """Yield the audio packets up to the first broken one, in which a crash ends a recording."""
+    with suppress(av.InvalidDataError):
+        yield from container.demux(audio=0)
+
+
 def inspect_uploaded_audio(path: Path) -> AudioDetails:
     """Measure an untrusted file, or raise an ApiError that says why it is not acceptable."""
-    options = {"format_whitelist": ",".join(CONTENT_TYPE_BY_FORMAT)}
     try:
-        with av.open(str(path), "r", options=options, metadata_errors="replace") as container:
+        with open_recording(path) as container:
             format_name = container.format.name.split(",")[0]
             seconds = _measure_duration(container) if container.streams.audio else 0
     except av.FFmpegError as error:
@@ -55,5 +67,5 @@ def inspect_uploaded_audio(path: Path) -> AudioDetails:
 def _measure_duration(container: InputContainer) -> float:
     """Add up the packets, because a recording that was streamed to disk declares no duration."""
     stream = container.streams.audio[0]
-    tick_count = sum(packet.duration or 0 for packet in container.demux(stream))
+    tick_count = sum(packet.duration or 0 for packet in read_packets(container))
     return float(tick_count * (stream.time_base or 0))
