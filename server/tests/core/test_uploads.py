@@ -3,7 +3,9 @@ import hashlib
 import os
 import shutil
 from functools import partial
+from io import BytesIO
 
+import av
 import pytest
 from sqlalchemy import select
 
@@ -24,6 +26,15 @@ from tests.support.files import build_image, build_recording
 
 def raise_disk_full(*_arguments):
     raise OSError(errno.ENOSPC, "No space left on device")
+
+
+def compress_recording(content, container_format, codec):
+    output = BytesIO()
+    with av.open(BytesIO(content)) as source, av.open(output, "w", container_format) as target:
+        stream = target.add_stream(codec, rate=48_000)
+        for frame in [*source.decode(audio=0), None]:
+            target.mux(stream.encode(frame))
+    return output.getvalue()
 
 
 def test_upload_stores_position_time_and_hash(project, inspector):
@@ -132,6 +143,20 @@ def test_voice_note_is_measured_and_queued_for_transcription_once(project, inspe
 
     assert (voice_note["durationSec"], voice_note["transcriptState"]) == (3, "pending")
     assert db.session.scalars(select(Job.payload)).all() == [{"voiceNoteId": record["id"]}]
+
+
+@pytest.mark.parametrize(
+    ("container_format", "codec", "expected_type"),
+    [("mp4", "aac", "audio/mp4"), ("adts", "aac", "audio/aac"), ("webm", "libopus", "audio/webm")],
+)
+def test_compressed_recording_is_measured_and_typed_by_content(
+    project, inspector, container_format, codec, expected_type
+):
+    voice_note = create_voice_note(
+        inspector, project, compress_recording(build_recording(3), container_format, codec)
+    )
+
+    assert (voice_note.duration_sec, voice_note.content_type) == (3, expected_type)
 
 
 def test_voice_note_supports_range_requests(project, inspector):
