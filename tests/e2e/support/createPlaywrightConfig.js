@@ -16,7 +16,7 @@ function createWebServers({ name, apiPort, previewPort, isSeeded }) {
       ...commonOptions,
       name: "Preview",
       command:
-        `npx expo export dev --platform web --no-minify --output-dir ${exportDirectory} && ` +
+        `(cd dev && npx expo export -p web --no-minify --output-dir ${exportDirectory}) && ` +
         `node tests/e2e/support/servePreview.js dev/${exportDirectory} ${previewPort}`,
       env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
       url: `http://127.0.0.1:${previewPort}`,
