@@ -21,6 +21,7 @@ from parapet.models import db
 from parapet.openapi import generate_openapi_command
 from parapet.push import PushSender, create_push_sender
 from parapet.services.change_listener import ChangeListener
+from parapet.sql import close_session
 from parapet.transcription.transcriber import SphinxTranscriber, Transcriber
 from parapet.web import register_web
 
@@ -53,6 +54,7 @@ def create_app(
         change_listener=ChangeListener(app.config["DATABASE_URL"]),
     )
     db.init_app(app)
+    app.teardown_appcontext(close_session)  # Registered after db's own teardown, so it runs first.
     JWTManager(app)
 
     register_api(app)

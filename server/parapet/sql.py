@@ -1,4 +1,5 @@
 from collections.abc import Iterable
+from contextlib import suppress
 from typing import Any
 from uuid import UUID
 
@@ -13,6 +14,7 @@ from sqlalchemy import (
     select,
 )
 from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.exc import OperationalError
 
 from parapet.models import db
 
@@ -36,3 +38,9 @@ def release_connection() -> None:
         session.commit()
     finally:
         session.expire_on_commit = True
+
+
+def close_session(_error: BaseException | None) -> None:
+    """Close the session at teardown, where an exception would replace the reply with a 500."""
+    with suppress(OperationalError):  # The connection was lost, which also ended its transaction.
+        db.session.close()

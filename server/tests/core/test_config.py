@@ -1,10 +1,14 @@
 import shutil
 
 import pytest
+from flask import request_finished
+from sqlalchemy import func, select
 
 from parapet import create_app
 from parapet.config import REQUIRED_SETTINGS, ConfigError, load_config
+from parapet.models import db
 from tests.support.assertions import assert_error
+from tests.support.concurrency import TIMEOUT_SECONDS
 
 
 @pytest.mark.parametrize("name", REQUIRED_SETTINGS)
@@ -68,3 +72,14 @@ def test_health_fails_without_database(settings, tmp_path):
     app = create_app(settings | {"DATABASE_URL": f"postgresql:///parapet?host={tmp_path}"})
 
     assert_error(app.test_client().get("/health"), 503, "unavailable")
+
+
+def test_reply_is_sent_when_the_database_disconnects_after_the_last_query(app, client):
+    def terminate_connection(_app, response):
+        backend_pid = db.session.scalar(select(func.pg_backend_pid()))
+        statement = select(func.pg_terminate_backend(backend_pid, TIMEOUT_SECONDS * 1000))
+        with db.engine.connect() as connection:
+            connection.execute(statement)
+
+    with request_finished.connected_to(terminate_connection, app):
+        assert client.get("/health").status_code == 200
