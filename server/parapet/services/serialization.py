@@ -7,11 +7,17 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, Text, cast, func, or_, select
 
+from parapet.clock import get_now
 from parapet.models import Comment, JsonObject, Media, Project, Report, ReportSnapshot, User, db
 from parapet.report_types import REPORT_TYPES
 from parapet.schemas.accounts import AuthorSchema
-from parapet.schemas.fields import Timestamp, Uuid
-from parapet.schemas.media import EditablePhotoFieldsSchema, PhotoSchema, VoiceNoteSchema
+from parapet.schemas.fields import Timestamp, Uuid, format_timestamp
+from parapet.schemas.media import (
+    CaptureFieldsSchema,
+    EditablePhotoFieldsSchema,
+    PhotoSchema,
+    VoiceNoteSchema,
+)
 from parapet.schemas.projects import ProjectSchema
 from parapet.schemas.reports import CommentSchema, ReportEnvelopeSchema
 from parapet.sql import match_ids
@@ -19,6 +25,7 @@ from parapet.sql import match_ids
 SQL_TIMESTAMP_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
 
 _author_schema = AuthorSchema()
+_capture_fields_schema = CaptureFieldsSchema()
 _comment_schema = CommentSchema()
 _editable_fields_schema = EditablePhotoFieldsSchema()
 _envelope_schema = ReportEnvelopeSchema()
@@ -81,8 +88,14 @@ def serialize_editable_fields(photo: Media | None) -> JsonObject:
     return _editable_fields_schema.dump(photo or _editable_fields_schema.load({}))
 
 
-def serialize_voice_note(voice_note: Media) -> JsonObject:
-    return _voice_note_schema.dump(voice_note)
+def build_photo_tombstone(photo: JsonObject) -> JsonObject:
+    """Return photo's record as a deletion, without its position, time, caption or markup."""
+    return {
+        **photo,
+        **_capture_fields_schema.dump(_capture_fields_schema.load({})),
+        **serialize_editable_fields(None),
+        "deletedAt": format_timestamp(get_now()),
+    }
 
 
 def get_voice_note_records(*conditions: ColumnElement[bool]) -> list[JsonObject]:

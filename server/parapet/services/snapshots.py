@@ -76,10 +76,14 @@ def get_submitted_reports(media: Media) -> list[Report]:
     return list(db.session.scalars(query))
 
 
-def is_in_any_snapshot(media: Media) -> bool:
+def get_ids_in_any_snapshot(project_id: UUID | None, media_ids: Iterable[UUID]) -> set[UUID]:
     query = (
         select(SnapshotMedia.media_id)
         .join(Report, Report.id == SnapshotMedia.report_id)
-        .where(SnapshotMedia.media_id == media.id, Report.project_id == media.project_id)
+        .where(match_ids(SnapshotMedia.media_id, media_ids), Report.project_id == project_id)
     )
-    return db.session.scalar(query.limit(1)) is not None
+    return set(db.session.scalars(query))
+
+
+def is_in_any_snapshot(media: Media) -> bool:
+    return bool(get_ids_in_any_snapshot(media.project_id, [media.id]))

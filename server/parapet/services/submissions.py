@@ -7,7 +7,7 @@ from sqlalchemy import func, select
 
 from parapet.clock import get_now
 from parapet.errors import ApiError, InvalidFieldsError
-from parapet.models import AdminAction, Media, Report, User, db
+from parapet.models import AdminAction, Media, Report, SnapshotMedia, User, db
 from parapet.report_types import REPORT_TYPES, get_referenced_media_ids
 from parapet.services.changes import record_project_change
 from parapet.services.media import get_media_by_id
@@ -32,6 +32,7 @@ def submit_report(report: Report, actor: User, submitted_at: datetime) -> None:
     report.submitted_at = submitted_at
     if _is_ready_to_lock(report):
         report.state = "locked"
+    _mark_published_media_changed(report)
     create_snapshot(report, media_by_id)
     notify_report_submitted(report, actor)
 
@@ -72,6 +73,15 @@ def reopen_report(user: User, report_id: UUID, reason: str = "") -> Report:
     )
     db.session.commit()
     return report
+
+
+def _mark_published_media_changed(report: Report) -> None:
+    """Make viewers pull the latest snapshot's media again, because the next one may drop some."""
+    media_ids = select(SnapshotMedia.media_id).filter_by(
+        report_id=report.id, snapshot_number=report.snapshot_number
+    )
+    for media in get_media_by_id(report.project_id, db.session.scalars(media_ids)).values():
+        media.change_sequence = report.change_sequence
 
 
 def _validate_lines_complete(report: Report) -> None:

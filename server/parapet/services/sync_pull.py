@@ -21,6 +21,7 @@ from parapet.report_types import REPORT_TYPES
 from parapet.schemas.analysis import AnalysisJobSchema
 from parapet.services.permissions import build_comment_filter, get_visible_project, is_viewer
 from parapet.services.serialization import (
+    build_photo_tombstone,
     get_authors,
     get_comment_records,
     get_photo_records,
@@ -28,7 +29,11 @@ from parapet.services.serialization import (
     serialize_report,
     serialize_snapshot,
 )
-from parapet.services.snapshots import IS_LATEST_SNAPSHOT, get_published_photo_fields
+from parapet.services.snapshots import (
+    IS_LATEST_SNAPSHOT,
+    get_ids_in_any_snapshot,
+    get_published_photo_fields,
+)
 
 SyncedModel = type[Report | Media | Comment | AnalysisJob]
 
@@ -114,6 +119,7 @@ def _get_published_records(page: SequenceRange) -> dict[str, list[JsonObject]]:
         str(media_id): photo_fields
         for media_id, photo_fields in get_published_photo_fields(page.project_id, media_ids).items()
     }
+    unpublished_photos = [photo for photo in photos if photo["id"] not in published_fields]
     return {
         **_group_by_type(
             [(report, serialize_snapshot(report, snapshot)) for report, snapshot in rows]
@@ -122,10 +128,24 @@ def _get_published_records(page: SequenceRange) -> dict[str, list[JsonObject]]:
             photo | published_fields[photo["id"]]
             for photo in photos
             if photo["id"] in published_fields
-        ],
+        ]
+        + _build_tombstones(page, unpublished_photos),
         "voiceNotes": [note for note in voice_notes if note["id"] in published_fields],
         "analysisJobs": [],
     }
+
+
+def _build_tombstones(
+    page: SequenceRange, unpublished_photos: list[JsonObject]
+) -> list[JsonObject]:
+    """Return a deletion for each photo that a viewer may hold from an earlier snapshot."""
+    if page.start == 0:
+        return []
+    photos_by_id = {UUID(photo["id"]): photo for photo in unpublished_photos}
+    return [
+        build_photo_tombstone(photos_by_id[photo_id])
+        for photo_id in get_ids_in_any_snapshot(page.project_id, photos_by_id)
+    ]
 
 
 def _group_by_type(pairs: list[tuple[Report, JsonObject]]) -> dict[str, list[JsonObject]]:

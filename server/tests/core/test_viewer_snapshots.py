@@ -157,6 +157,39 @@ def test_photo_dropped_by_resubmission_is_withdrawn_from_viewer(
     assert_error(client.get(f"/media/{photo.id}"), 404, "not_found")
 
 
+def test_synced_viewer_receives_a_tombstone_for_a_dropped_photo(
+    project, viewer, revised_report, photo
+):
+    cursor = sign_in(viewer).pull(project).json["cursor"]
+
+    update_report(revised_report, state="submitted", photoIds=[])
+
+    [tombstone] = sign_in(viewer).pull(project, cursor).json["photos"]
+    assert tombstone["id"] == str(photo.id) and tombstone["deletedAt"] is not None
+    assert (tombstone["caption"], tombstone["lat"], tombstone["takenAt"]) == ("", None, None)
+
+
+def test_dropped_photo_stays_published_by_another_report(
+    project, inspector, viewer, revised_report, photo
+):
+    create_report(inspector, project, is_submitted=True, photoIds=[str(photo.id)])
+    cursor = sign_in(viewer).pull(project).json["cursor"]
+
+    update_report(revised_report, state="submitted", photoIds=[])
+
+    assert sign_in(viewer).pull(project, cursor).json["photos"] == [serialize_photo(photo)]
+
+
+def test_viewer_receives_no_tombstone_for_a_photo_that_was_never_published(
+    project, inspector, viewer, report
+):
+    cursor = sign_in(viewer).pull(project).json["cursor"]
+
+    create_photo(inspector, project)
+
+    assert sign_in(viewer).pull(project, cursor).json["photos"] == []
+
+
 def test_earlier_snapshot_stays_unchanged(admin, revised_report):
     update_report(revised_report, state="submitted")
 
