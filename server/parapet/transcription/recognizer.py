@@ -14,6 +14,8 @@ from parapet.transcription.language_model import build_arpa_model
 PRONUNCIATIONS_PATH = Path(__file__).with_name("pronunciations.dict")
 ROOFING_SEARCH = "roofing"
 FRAMES_PER_SECOND = 100
+# Active states and word ends per frame. With the defaults, noise makes the search much slower.
+SEARCH_LIMITS = {"maxhmmpf": 4000, "maxwpf": 15}
 # The general model never won above this confidence on the development set, so it is skipped.
 DECISIVE_CONFIDENCE = 0.8
 
@@ -68,7 +70,7 @@ class Recognizer:
     """Building the roofing model takes seconds, so a process keeps one instance."""
 
     def __init__(self) -> None:
-        self._decoder = Decoder(loglevel="FATAL")
+        self._decoder = Decoder(loglevel="FATAL", **SEARCH_LIMITS)
         self._general_search = self._decoder.current_search()
         _add_pronunciations(self._decoder)
         _add_roofing_search(self._decoder)
