@@ -57,7 +57,6 @@ export async function openSession(services, user) {
     mediaDirectory,
     getAuthHeaders: loadAuthHeaders,
     getPhotoQuality: async () => (await loadPreferences(services, user.id)).photoQuality,
-    requestSync: syncEngine.requestSync,
     // The sync's own 401 carries the reason for the sign-out.
     onUnauthorized: syncEngine.requestSync,
   });
