@@ -7,6 +7,7 @@ import Button from "../../../components/ui/Button";
 import CardList from "../../../components/ui/CardList";
 import EmptyState from "../../../components/ui/EmptyState";
 import Screen from "../../../components/ui/Screen";
+import { useKeyboardHeight } from "../../../components/ui/useKeyboardHeight";
 import { LIMITS } from "../../../constants/catalog";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { useAuthorName } from "../../../hooks/useAuthorName";
@@ -30,6 +31,7 @@ export default function CommentsScreen({ route }) {
   const getAuthorName = useAuthorName();
   const refreshProps = usePullToRefresh();
   const [text, setText] = useCommentDraft(reportId);
+  const keyboardHeight = useKeyboardHeight();
   const listRef = useRef(null);
   useScreenHeader({ title: "Comments", subtitle: report && getReportTitle(report) });
 
@@ -82,6 +84,7 @@ export default function CommentsScreen({ route }) {
             <QueryFallback query={commentsQuery} />
           )
         }
+        paddingBottom={SPACING.lg + keyboardHeight}
         {...refreshProps}
       />
     </Screen>
