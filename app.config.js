@@ -14,6 +14,7 @@ const locationWhenInUsePermission =
 
 // Libraries and Expo's template declare these for features that the app does not use.
 const UNUSED_ANDROID_PERMISSIONS = [
+  "android.permission.ACTIVITY_RECOGNITION",
   "android.permission.READ_EXTERNAL_STORAGE",
   "android.permission.WRITE_EXTERNAL_STORAGE",
   "android.permission.SYSTEM_ALERT_WINDOW",
@@ -52,6 +53,7 @@ const PLUGINS = [
     { icon: "./assets/notification-icon.png", color: PRIMARY_COLOR, defaultChannel: "default" },
   ],
   ["expo-secure-store", { faceIDPermission }],
+  ["expo-sensors", { motionPermission: false }],
   [
     "expo-splash-screen",
     { image: "./assets/splash-icon.png", imageWidth: 112, backgroundColor: NAVY_COLOR },

@@ -1,4 +1,7 @@
 import * as Location from "expo-location";
+import { DeviceMotion } from "expo-sensors";
+import { Platform } from "react-native";
+import { calculateCameraAzimuthDeg } from "../utils/cameraHeading";
 import { convertPermission } from "./permissions";
 
 const POSITION_OPTIONS = {
@@ -10,6 +13,12 @@ const POSITION_OPTIONS = {
   mayShowUserSettingsDialog: false,
 };
 const UNKNOWN_HEADING = -1;
+const UNRELIABLE_HEADING_ACCURACY = 0;
+const MOTION_INTERVAL_MS = 100;
+// The y axis of DeviceMotion's reference frame points to magnetic west on iOS and north on Android.
+const REFERENCE_HEADING_DEG = Platform.select({ ios: 270, android: 0 });
+
+const normalizeDegrees = (degrees) => ((degrees % 360) + 360) % 360;
 
 function convertLocationPermission(response) {
   const isApproximate =
@@ -26,6 +35,12 @@ function createUnsubscribe(subscriptionPromise, onError) {
   return () => {
     settledPromise.then((subscription) => subscription?.remove());
   };
+}
+
+function watchCompass(onHeading) {
+  return createUnsubscribe(Location.watchHeadingAsync(onHeading), (error) =>
+    console.warn("compass is unavailable", error),
+  );
 }
 
 export const location = {
@@ -52,14 +67,37 @@ export const location = {
     );
   },
 
-  watchHeading(onDegrees) {
-    function handleHeading({ trueHeading, magHeading }) {
+  /** Watch the direction of the phone's top edge, for a phone that is held like a compass. */
+  watchHeading: (onDegrees) =>
+    watchCompass(({ trueHeading, magHeading }) => {
       const degrees = trueHeading === UNKNOWN_HEADING ? magHeading : trueHeading;
       // Android adds the magnetic declination without wrapping a negative sum.
-      if (degrees !== UNKNOWN_HEADING) onDegrees((degrees + 360) % 360);
-    }
-    return createUnsubscribe(Location.watchHeadingAsync(handleHeading), (error) =>
-      console.warn("compass is unavailable", error),
-    );
+      if (degrees !== UNKNOWN_HEADING) onDegrees(normalizeDegrees(degrees));
+    }),
+
+  /**
+   * Watch the back camera's direction from true north, or null while it is unknown. The compass
+   * supplies only the declination: its heading is 90° off in landscape, and on Android it is
+   * undefined for an upright phone.
+   */
+  watchCameraHeading(onDegrees) {
+    let declinationDeg = null;
+    const unsubscribeFromCompass = watchCompass(({ trueHeading, magHeading, accuracy }) => {
+      const isKnown = trueHeading !== UNKNOWN_HEADING && accuracy > UNRELIABLE_HEADING_ACCURACY;
+      declinationDeg = isKnown ? trueHeading - magHeading : null;
+    });
+
+    DeviceMotion.setUpdateInterval(MOTION_INTERVAL_MS);
+    const motionSubscription = DeviceMotion.addListener(({ rotation }) => {
+      // An Android phone without a rotation vector sensor reports no rotation.
+      const azimuthDeg = rotation ? calculateCameraAzimuthDeg(rotation) : null;
+      if (azimuthDeg === null || declinationDeg === null) onDegrees(null);
+      else onDegrees(normalizeDegrees(REFERENCE_HEADING_DEG + azimuthDeg + declinationDeg));
+    });
+
+    return () => {
+      motionSubscription.remove();
+      unsubscribeFromCompass();
+    };
   },
 };

@@ -7,11 +7,15 @@ import { useServices } from "./useServices";
 /**
  * Watch the phone's position and compass while `isActive`, asking for permission first. `fix` is
  * null unless it is fresh. `getReading` returns the values at call time, for the shutter.
+ * See createFixTracker for the optional `headingSource`.
  */
-export function useLiveLocation(isActive = true) {
+export function useLiveLocation(isActive, headingSource) {
   const { location } = useServices();
   const permission = usePermission(location, isActive);
-  const tracker = useMemo(() => createFixTracker(location), [location]);
+  const tracker = useMemo(
+    () => createFixTracker(location, headingSource),
+    [location, headingSource],
+  );
   const snapshot = useSyncExternalStore(tracker.subscribe, tracker.getSnapshot);
   const isLocationPermitted = permission?.status === "granted";
 

@@ -31,6 +31,7 @@ function watchSensor(emitReading) {
   };
 }
 
+const watchHeading = (onDegrees) => watchSensor(() => onDegrees(getSettings().headingDeg));
 const addPrecision = (result) => ({ ...result, isPrecise: getSettings().isLocationPrecise });
 
 export const location = {
@@ -41,5 +42,6 @@ export const location = {
       const { hasGpsSignal, locationPermission } = getSettings();
       if (hasGpsSignal && locationPermission === "granted") onFix(getFix());
     }),
-  watchHeading: (onDegrees) => watchSensor(() => onDegrees(getSettings().headingDeg)),
+  watchHeading,
+  watchCameraHeading: watchHeading,
 };

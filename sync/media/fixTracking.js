@@ -40,8 +40,13 @@ export function getPositionFields(fix) {
   };
 }
 
-/** Create a store of the newest fresh fix and compass heading: {fix, headingDeg, isSearching}. */
-export function createFixTracker(location) {
+/**
+ * Create a store of the newest fresh fix and heading: {fix, headingDeg, isSearching}.
+ * `headingSource` is "camera" for the camera's direction, or "compass" for the phone's top edge.
+ */
+export function createFixTracker(location, headingSource = "compass") {
+  const watchHeading =
+    headingSource === "camera" ? location.watchCameraHeading : location.watchHeading;
   const { getSnapshot, subscribe, updateSnapshot } = createSnapshotStore(INITIAL_READING);
   let timer;
 
@@ -67,8 +72,8 @@ export function createFixTracker(location) {
       startSearch();
       const unsubscribers = [
         location.watchPosition(handleFix, () => updateSnapshot({ isSearching: false })),
-        location.watchHeading((degrees) =>
-          updateSnapshot({ headingDeg: Math.round(degrees) % 360 }),
+        watchHeading((degrees) =>
+          updateSnapshot({ headingDeg: degrees === null ? null : Math.round(degrees) % 360 }),
         ),
       ];
       return () => {

@@ -53,7 +53,7 @@ export default function CaptureScreen({ navigation, route }) {
   const cameraPermission = usePermission(camera);
   const isCameraGranted = cameraPermission?.status === "granted";
   const isCameraOpen = isCameraGranted && isFocused && !hasMountError && project !== null;
-  const liveLocation = useLiveLocation(isCameraOpen);
+  const liveLocation = useLiveLocation(isCameraOpen, "camera");
   const capture = usePhotoCapture({
     target,
     getReading: liveLocation.getReading,

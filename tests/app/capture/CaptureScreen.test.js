@@ -130,10 +130,21 @@ describe("location", () => {
     await openCamera();
 
     emitFix();
-    act(() => services.location.emitHeading(44));
+    act(() => services.location.emitCameraHeading(44));
 
     expect(screen.getByText("GPS ±13 ft")).toBeOnTheScreen();
     expect(screen.getByText("41.87811° N, 87.62980° W · facing NE")).toBeOnTheScreen();
+  });
+
+  test("stores no heading once the camera's direction is unknown", async () => {
+    await openCamera();
+    emitFix();
+
+    act(() => [44, null].forEach((degrees) => services.location.emitCameraHeading(degrees)));
+    pressButton("Take photo");
+
+    await waitFor(() => expect(getUploadedFields()).toHaveLength(1));
+    expect(getUploadedFields()[0]).not.toHaveProperty("headingDeg");
   });
 
   test.each([

@@ -9,6 +9,7 @@ export function createFakeLocationService() {
   const fixes = createEmitter();
   const errors = createEmitter();
   const headings = createEmitter();
+  const cameraHeadings = createEmitter();
   let isPrecise = true;
 
   return {
@@ -20,10 +21,12 @@ export function createFakeLocationService() {
       return () => subscriptions.forEach((unsubscribe) => unsubscribe());
     },
     watchHeading: headings.subscribe,
+    watchCameraHeading: cameraHeadings.subscribe,
 
     emitFix: (fix) => fixes.emit({ ...DEFAULT_FIX, timestamp: Date.now(), ...fix }),
     emitError: errors.emit,
     emitHeading: headings.emit,
+    emitCameraHeading: cameraHeadings.emit,
     getWatcherCount: fixes.getListenerCount,
     setIsPrecise(value) {
       isPrecise = value;

@@ -1,0 +1,14 @@
+// Closer than this to vertical, a slight tilt of the hand changes the direction completely.
+const MIN_ANGLE_FROM_VERTICAL_RAD = (20 * Math.PI) / 180;
+
+/**
+ * Get the direction of the back camera's axis in degrees, clockwise from the reference frame's
+ * y axis and not normalised, or null if the camera points nearly straight down or up.
+ * alpha, beta and gamma are the phone's intrinsic rotations about z, x and y, in radians.
+ */
+export function calculateCameraAzimuthDeg({ alpha, beta, gamma }) {
+  const right = -Math.sin(gamma);
+  const forward = Math.sin(beta) * Math.cos(gamma);
+  if (Math.hypot(right, forward) < Math.sin(MIN_ANGLE_FROM_VERTICAL_RAD)) return null;
+  return ((Math.atan2(right, forward) - alpha) * 180) / Math.PI;
+}
