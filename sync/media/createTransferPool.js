@@ -23,6 +23,7 @@ export function createTransferPool({ files, appState }) {
 
   return {
     abortTransfers,
+    isManagedBySystem,
     restartStallTimer,
     getActiveIds: () => [...transfersById.keys()],
 

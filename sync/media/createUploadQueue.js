@@ -78,7 +78,7 @@ export function createUploadQueue({
     let isConfirmed = false;
     try {
       const result = await attemptUpload(upload, headers, signal);
-      const isCounted = !uncountedIds.delete(upload.id) && isRunning;
+      const isCounted = !uncountedIds.delete(upload.id) && isRunning && isOnline;
       if (result.outcome === "confirmed") {
         await confirmUpload(database, upload.id, result.reply);
         isConfirmed = true;
@@ -96,7 +96,9 @@ export function createUploadQueue({
   }
 
   async function dispatchUploads() {
-    if (!isRunning || isPaused || !isOnline || pool.getFreeSlotCount() === 0) return;
+    // The system's background transfer waits for a connection, which a suspended app cannot do.
+    const canTransfer = isOnline || pool.isManagedBySystem();
+    if (!isRunning || isPaused || !canTransfer || pool.getFreeSlotCount() === 0) return;
 
     const nextAttemptAt = await getNextAttemptTime(database);
     if (nextAttemptAt === null) {
@@ -149,6 +151,8 @@ export function createUploadQueue({
 
   function handleAppStateChange(isActive) {
     pool.restartStallTimer();
+    // Transfers that were handed over offline would otherwise be shown as sending.
+    if (isActive && !isOnline) pool.abortTransfers();
     // No retry timer fires while iOS suspends the app, so waiting files are handed over as well.
     if (isActive || services.files.hasBackgroundTransfer) resumeQueue();
   }

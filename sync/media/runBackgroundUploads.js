@@ -4,6 +4,7 @@ import { runWithStoredSession } from "../session/runWithStoredSession";
 /** Continue the signed-in user's upload queue from the operating system's background task. */
 export function runBackgroundUploads(services) {
   return runWithStoredSession(services, async ({ media }) => {
+    await services.network.refreshStatus();
     await media.start();
     await media.resumeUploads();
 

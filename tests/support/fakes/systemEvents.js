@@ -7,6 +7,7 @@ export function createFakeNetworkService() {
   return {
     getIsOnline: async () => isOnline,
     subscribe,
+    refreshStatus: async () => {},
 
     setIsOnline(value) {
       isOnline = value;

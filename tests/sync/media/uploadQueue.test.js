@@ -32,6 +32,15 @@ async function queuePhotos(photoCount = 1) {
 const failUploads = (response = SERVER_ERROR) => harness.setUploadHandler(() => response);
 const suspendUploads = () => harness.setUploadHandler(() => new Promise(() => {}));
 
+/** Make uploads wait until they are aborted, as iOS's background transfer does while offline. */
+function stubWaitingTransfer() {
+  return jest
+    .spyOn(services.files, "upload")
+    .mockImplementation(
+      ({ signal }) => new Promise((_, reject) => signal.addEventListener("abort", reject)),
+    );
+}
+
 function setDeletedAt(photoId, deletedAt) {
   return updateLocalRecord(harness.database, "photos", photoId, (photo) => {
     photo.deletedAt = deletedAt;
@@ -256,6 +265,32 @@ describe("life cycle", () => {
     await advanceTime();
 
     expect(harness.getRequests()).toHaveLength(2);
+  });
+
+  test("hands files over while offline, for the system to send on reconnecting", async () => {
+    services.files.hasBackgroundTransfer = true;
+    services.network.setIsOnline(false);
+    const upload = stubWaitingTransfer();
+    await queuePhotos(3);
+
+    services.appState.setIsActive(false);
+    await advanceTime(DAY_MS);
+
+    expect(upload).toHaveBeenCalledTimes(3);
+  });
+
+  test("requeues a handed-over file without an attempt when the app returns offline", async () => {
+    services.files.hasBackgroundTransfer = true;
+    services.network.setIsOnline(false);
+    stubWaitingTransfer();
+    const [photoId] = await queuePhotos();
+    services.appState.setIsActive(false);
+    await advanceTime();
+
+    services.appState.setIsActive(true);
+    await advanceTime();
+
+    expect(await harness.getUpload(photoId)).toMatchObject({ state: "queued", attemptCount: 0 });
   });
 
   test("keeps to two transfers in the background where the system has no background transfer", async () => {
