@@ -1,5 +1,6 @@
 import json
 from datetime import UTC, datetime, timedelta
+from socketserver import BaseRequestHandler
 
 import jwt
 import pytest
@@ -113,8 +114,7 @@ def test_error_reply_is_classified(apns_server, send_push, status_code, reason, 
     assert send_push().status is expected_status
 
 
-def test_refused_connection_is_transient(apns_server, send_push):
-    apns_server.shutdown()
-    apns_server.server_close()
+def test_dropped_connection_is_transient(apns_server, send_push):
+    apns_server.RequestHandlerClass = BaseRequestHandler
 
     assert send_push().status is PushStatus.UNAVAILABLE
