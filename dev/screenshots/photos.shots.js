@@ -65,7 +65,7 @@ test("empty, offline and failed", async ({ page, phone, org, server, captureStat
   await getButton(page, "Take photos").click();
   await takePhotos(page, 2);
   await getButton(page, "Done").click();
-  await waitForText(page, "Queued");
+  await expect(page.getByRole("button", { name: /Queued/ })).toHaveCount(2);
   await captureState("grid-offline");
 
   await getRadio(page, "Daily").click();

@@ -19,6 +19,8 @@ import PhotoGridRow, { GridColumns } from "./PhotoGridRow";
 
 const MIN_COLUMN_COUNT = 3;
 const TARGET_TILE_SIZE = 140;
+// The approximate height of the bars around the list. FlashList does not stretch its empty state.
+const SURROUNDING_HEIGHT = 400;
 // New photos appear at the top, where the list must reveal them instead of holding its position.
 const VISIBLE_CONTENT_POSITION = { disabled: true };
 const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
@@ -90,6 +92,7 @@ export default function PhotoGrid({
   onStartSelection,
 }) {
   const columnCount = useColumnCount();
+  const { height } = useWindowDimensions();
   const refreshProps = usePullToRefresh();
   const { data, error, retry, loadMore, getDayPhotoIds } = usePhotoGrid(scope, timeZone);
   const items = useMemo(
@@ -140,7 +143,9 @@ export default function PhotoGrid({
       getItemType={(item) => item.type}
       maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
       ListHeaderComponent={header}
-      ListEmptyComponent={<View style={styles.empty}>{emptyState}</View>}
+      ListEmptyComponent={
+        <View style={{ minHeight: height - SURROUNDING_HEIGHT }}>{emptyState}</View>
+      }
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={updateWindow}
       onEndReached={loadMore}
@@ -154,7 +159,6 @@ export default function PhotoGrid({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingBottom: FLOATING_BUTTON_CLEARANCE },
   skeleton: { flexGrow: 1, paddingTop: SIZES.touchTarget },
-  empty: { minHeight: 420 },
   dayHeader: { minHeight: SIZES.touchTarget },
   dayTitle: {
     flexDirection: "row",

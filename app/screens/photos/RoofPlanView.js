@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useMemo, useState } from "react";
+import { useMemo, useRef, useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import InteractiveRoofPlan from "../../../components/roofPlan/InteractiveRoofPlan";
@@ -30,7 +30,7 @@ function resolveSelection(plan, { photoId, findingId }) {
     : { point: plan.points.find(({ isOutlier }) => !isOutlier) };
 }
 
-function PlanWithSelection({ plan, project, report, initialSelection }) {
+function PlanWithSelection({ plan, project, report, initialSelection, onStartMove }) {
   const navigation = useNavigation();
   const { user } = useSession();
   const { units } = usePreferences();
@@ -55,6 +55,7 @@ function PlanWithSelection({ plan, project, report, initialSelection }) {
     // A default selection would change if a newer photo arrived during the move.
     setSelectedIds(findingParams ?? photoParams);
     setMovedPoint({ x, y });
+    if (!movedPoint) onStartMove();
   }
 
   function openPhoto() {
@@ -117,6 +118,7 @@ function PlanWithSelection({ plan, project, report, initialSelection }) {
  * `initialSelection` is `{photoId?, findingId?}`.
  */
 export default function RoofPlanView({ project, scope, report, initialSelection = {} }) {
+  const scrollRef = useRef(null);
   const positionsQuery = usePhotoPositions(scope);
   const photos = positionsQuery.data;
   const findings = report?.findings;
@@ -126,9 +128,9 @@ export default function RoofPlanView({ project, scope, report, initialSelection 
     [photos, findings, lat, lng],
   );
 
-  // The content scrolls only when large text leaves the plan less than its minimum height.
+  // The content scrolls only on a small phone or with large text.
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+    <ScrollView ref={scrollRef} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
       {!photos && <QueryFallback query={positionsQuery} />}
       {photos && !plan && (
         <EmptyState
@@ -144,6 +146,7 @@ export default function RoofPlanView({ project, scope, report, initialSelection 
           project={project}
           report={report}
           initialSelection={initialSelection}
+          onStartMove={() => scrollRef.current.scrollToEnd()}
         />
       )}
     </ScrollView>
