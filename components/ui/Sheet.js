@@ -1,18 +1,43 @@
 import { NavigationContext } from "@react-navigation/native";
-import { useContext, useEffect } from "react";
-import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { useCallback, useContext, useEffect, useSyncExternalStore } from "react";
+import { Modal, Platform, Pressable, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStyles, LAYOUT, RADII, SPACING } from "../../styles/theme";
 import AppText from "./AppText";
 import IconButton from "./IconButton";
+import SheetScrollView from "./SheetScrollView";
+
+// UIKit ignores a dismissal or presentation during another one's animation. A sheet that closed
+// early would stay as an empty layer that blocks all touches, so on iOS the content fades instead.
+const ANIMATION = Platform.select({
+  ios: { modal: "none", content: FadeIn.duration(150) },
+  default: { modal: "fade" },
+});
+
+/** Like useIsFocused, but true outside a screen, where `navigation` is undefined. */
+function useIsScreenFocused(navigation) {
+  const subscribe = useCallback(
+    (listener) => {
+      const unsubscribers = ["focus", "blur"].map((type) =>
+        navigation?.addListener(type, listener),
+      );
+      return () => unsubscribers.forEach((unsubscribe) => unsubscribe?.());
+    },
+    [navigation],
+  );
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+}
 
 /** A bottom sheet for a short task. `onDismiss` fires on iOS only, once the sheet is gone. */
 export default function Sheet({ isVisible = true, title, onClose, onDismiss, footer, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useContext(NavigationContext);
+  // Android also shows the modal of a covered screen, such as an editor restored beneath a link.
+  const isFocused = useIsScreenFocused(navigation);
 
   // A modal covers every screen, so it would hide a report that a link opens meanwhile.
   useEffect(() => {
@@ -21,49 +46,45 @@ export default function Sheet({ isVisible = true, title, onClose, onDismiss, foo
 
   return (
     <Modal
-      visible={isVisible}
+      visible={isVisible && isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={ANIMATION.modal}
       aria-label={title}
       onRequestClose={onClose}
       onDismiss={onDismiss}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={styles.backdrop}
-      >
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          style={[StyleSheet.absoluteFill, styles.dismissArea]}
-        />
-        <View
-          style={[
-            LAYOUT.contentWidth,
-            styles.sheet,
-            { marginTop: insets.top + SPACING.lg, paddingBottom: insets.bottom },
-          ]}
+      <Animated.View entering={ANIMATION.content} style={LAYOUT.fill}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={styles.backdrop}
         >
-          <View style={styles.header}>
-            <AppText role="heading" variant="heading" style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton icon="close" label="Close" color="textSecondary" onPress={onClose} />
-          </View>
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            style={[StyleSheet.absoluteFill, styles.dismissArea]}
+          />
+          <View
+            style={[
+              LAYOUT.contentWidth,
+              styles.sheet,
+              { marginTop: insets.top + SPACING.lg, paddingBottom: insets.bottom },
+            ]}
           >
-            {children}
-          </ScrollView>
-          {footer && <View style={styles.content}>{footer}</View>}
-        </View>
-      </KeyboardAvoidingView>
+            <View style={styles.header}>
+              <AppText role="heading" variant="heading" style={styles.title}>
+                {title}
+              </AppText>
+              <IconButton icon="close" label="Close" color="textSecondary" onPress={onClose} />
+            </View>
+            <SheetScrollView contentContainerStyle={styles.content}>{children}</SheetScrollView>
+            {footer && <View style={styles.content}>{footer}</View>}
+          </View>
+        </KeyboardAvoidingView>
+      </Animated.View>
     </Modal>
   );
 }

@@ -4,16 +4,17 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ColorSchemeContext, createStyles, RADII, SIZES, SPACING } from "../../styles/theme";
 import AppText from "./AppText";
 import Button from "./Button";
+import { useKeyboardHeight } from "./useKeyboardHeight";
 
 // Keeps the toast above a footer or a tab bar.
 const BOTTOM_OFFSET = 88;
 
 export default function Toast({ message, actionLabel, onAction }) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const bottom = Math.max(useSafeAreaInsets().bottom, useKeyboardHeight()) + BOTTOM_OFFSET;
   return (
     <ColorSchemeContext value="dark">
-      <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+      <View style={[styles.container, { bottom }]}>
         <View role="status" style={[styles.toast, !actionLabel && styles.passive]}>
           <AppText variant="small" color="onNavy" style={styles.message}>
             {message}
