@@ -2,7 +2,9 @@ import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths, UploadType } from "expo-file-system";
 import { Platform } from "react-native";
 
-const getFile = (path) => new File(Paths.document, path);
+// Paths.join leaves these characters unescaped, and java.net.URI rejects them on Android.
+const buildUri = (path) => Paths.join(Paths.document, path).replace(/[[\]^|]/g, encodeURIComponent);
+const getFile = (path) => new File(buildUri(path));
 
 function prepareDestination(path) {
   const file = getFile(path);
@@ -29,12 +31,12 @@ export const files = {
   },
 
   async list(path) {
-    const directory = new Directory(Paths.document, path);
+    const directory = new Directory(buildUri(path));
     return directory.exists ? directory.list().map((entry) => entry.name) : [];
   },
 
   async remove(path) {
-    const uri = Paths.join(Paths.document, path);
+    const uri = buildUri(path);
     const { exists, isDirectory } = Paths.info(uri);
     if (exists) (isDirectory ? new Directory(uri) : new File(uri)).delete();
   },
@@ -58,7 +60,10 @@ export const files = {
     // Android streams straight into the destination, so an interruption would leave a partial file.
     const temporaryFile = new File(Paths.cache, randomUUID());
     try {
-      await File.downloadFileAsync(url, temporaryFile, { headers, signal });
+      // A task waits 60 s for data and bypasses iOS's URL cache. downloadFileAsync waits only 10 s
+      // on Android, which a weak signal or a large PDF exceeds.
+      const options = { headers, signal, sessionType: "foreground" };
+      await File.createDownloadTask(url, temporaryFile, options).downloadAsync();
       await moveIn(temporaryFile.uri, path);
     } finally {
       if (temporaryFile.exists) temporaryFile.delete();
