@@ -1,3 +1,4 @@
+import { Image } from "expo-image";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { captureRef, captureScreen } from "react-native-view-shot";
 
@@ -29,6 +30,7 @@ async function resize(uri, { maxPixelCount, quality }) {
 
 export const images = {
   resize,
+  clearCache: () => Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]),
   captureView: (ref, options) => captureRef(ref, options).then(convertToFileUri),
   captureScreen: () => captureScreen({ format: "jpg", quality: 0.8 }).then(convertToFileUri),
 };

@@ -1,5 +1,6 @@
 import { captureRef, captureScreen } from "react-native-view-shot";
 import { readBlob } from "./files";
+import { clearImageCache } from "./network";
 
 export const images = {
   // expo-image-manipulator's web version resamples in JavaScript, which blocks the shutter.
@@ -16,6 +17,7 @@ export const images = {
     const blob = await context.canvas.convertToBlob({ type: "image/jpeg", quality });
     return { uri: URL.createObjectURL(blob), width, height };
   },
+  clearCache: clearImageCache,
   captureView: (ref, options) => captureRef(ref, { ...options, result: "data-uri" }),
   captureScreen: () => captureScreen({ format: "jpg", quality: 0.8, result: "data-uri" }),
 };

@@ -1,6 +1,8 @@
 import { AxiosError, getAdapter } from "axios";
 import { getSettings, watchValue } from "../settings";
 
+const IMAGE_CACHE_NAME = "images";
+
 const getIsOnline = () => navigator.onLine && !getSettings().isOffline;
 
 export const network = {
@@ -30,7 +32,7 @@ export async function sendHttpRequest(config) {
  * that it has on a phone, and makes uncached photos fail while the phone is offline.
  */
 export async function installImageCache(serverUrl) {
-  const cache = await caches.open("images");
+  const cache = await caches.open(IMAGE_CACHE_NAME);
   const fetchFromNetwork = window.fetch;
 
   window.fetch = async (url, options) => {
@@ -42,4 +44,9 @@ export async function installImageCache(serverUrl) {
     if (response.ok) await cache.put(url, response.clone());
     return response;
   };
+}
+
+export async function clearImageCache() {
+  const cache = await caches.open(IMAGE_CACHE_NAME);
+  await Promise.all((await cache.keys()).map((request) => cache.delete(request)));
 }

@@ -13,6 +13,7 @@ const ONE_PIXEL_JPEG = Buffer.from(
 export function createFakeImageService({ files }) {
   const sizesByBytes = new WeakMap();
   let imageCount = 0;
+  let cacheClearCount = 0;
 
   function createImage(size = CAMERA_SIZE) {
     imageCount += 1;
@@ -28,11 +29,15 @@ export function createFakeImageService({ files }) {
       const scale = Math.min(1, Math.sqrt(maxPixelCount / (width * height)));
       return createImage({ width: Math.floor(width * scale), height: Math.floor(height * scale) });
     },
+    async clearCache() {
+      cacheClearCount += 1;
+    },
     captureView: async () => createImage(SCREEN_SIZE).uri,
     captureScreen: async () => createImage(SCREEN_SIZE).uri,
 
     /** Stores an image of `size` in the cache directory and returns `{uri, width, height}`. */
     createImage,
+    getCacheClearCount: () => cacheClearCount,
   };
 }
 
