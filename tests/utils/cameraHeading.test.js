@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { calculateCameraAzimuthDeg } from "../../utils/cameraHeading";
 
 const { sin, cos, asin, atan2, PI } = Math;
