@@ -17,6 +17,7 @@ from parapet.models import (
 )
 from parapet.services.changes import record_user_change
 from parapet.services.media_storage import delete_media_files
+from parapet.services.notifications import delete_delivery_jobs
 
 # Deleting an AuthToken cascades to its Device.
 PERSONAL_MODELS = (AuthToken, Notification, ProjectMember, SignInAttempt, SignInCode)
@@ -28,12 +29,13 @@ def delete_account(user: User, confirmed_email: str, source: str) -> None:
     if confirmed_email != user.email:
         raise InvalidFieldError("email", "must be the address of the signed-in user")
 
-    record_user_change(user)
     user.status = "deleted"
+    record_user_change(user)
     user.name = ""
     user.email = None
     user.email_verified = False
     user.password_hash = None
+    delete_delivery_jobs(user)
     for model in PERSONAL_MODELS:
         db.session.execute(delete(model).filter_by(user_id=user.id))
 

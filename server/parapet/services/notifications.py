@@ -3,13 +3,13 @@
 from collections.abc import Iterable, Sequence
 from uuid import UUID, uuid4
 
-from sqlalchemy import Select, select, update
+from sqlalchemy import Select, Text, delete, select, update
 from sqlalchemy.orm import contains_eager, defer, joinedload
 
 from parapet.clock import get_now
 from parapet.jobs.queue import enqueue_job
-from parapet.models import AnalysisJob, Comment, Notification, Report, User, db
-from parapet.services.permissions import build_report_filter, is_viewer
+from parapet.models import AnalysisJob, Comment, Job, Notification, Report, User, db
+from parapet.services.permissions import build_notification_filter, is_viewer
 
 DELIVERY_JOB_KIND = "deliver_notification"
 INBOX_SIZE = 100
@@ -54,11 +54,11 @@ def accepts_notification(user: User, kind: str) -> bool:
 
 
 def build_inbox_query(user: User) -> Select[Notification]:
-    """Select the notifications of user whose report that user may still read."""
+    """Select the notifications that user may still read."""
     return (
         select(Notification)
         .join(Notification.report)
-        .where(Notification.user_id == user.id, build_report_filter(user))
+        .where(build_notification_filter(user))
         .options(
             contains_eager(Notification.report).options(
                 defer(Report.content), joinedload(Report.project)
@@ -83,6 +83,14 @@ def mark_notifications_read(user: User, notification_ids: Sequence[UUID]) -> Non
         .values(read_at=get_now())
     )
     db.session.commit()
+
+
+def delete_delivery_jobs(user: User) -> None:
+    """Delete failed jobs too, whose last_error can quote user's address. The caller commits."""
+    notification_ids = select(Notification.id.cast(Text)).where(Notification.user_id == user.id)
+    db.session.execute(
+        delete(Job).where(Job.payload["notificationId"].astext.in_(notification_ids))
+    )
 
 
 def _create_notifications(kind: str, recipients: Iterable[User], **references: UUID) -> None:

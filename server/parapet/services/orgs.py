@@ -2,9 +2,9 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
-from parapet.models import Org, User, db
+from parapet.models import AuthToken, Org, User, db
 from parapet.services.admin_log import record_admin_action
 from parapet.services.changes import publish_org_change
 from parapet.services.credits import grant_credits
@@ -24,6 +24,9 @@ def set_org_status(org: Org, status: str) -> None:
     if org.status == status:
         return
     org.status = status
+    if status == "active":
+        # A phone that the suspension signed out could not revoke its session or push token.
+        db.session.execute(delete(AuthToken).where(AuthToken.user.has(org_id=org.id)))
     record_admin_action(org, None, "org_reactivated" if status == "active" else "org_suspended")
     publish_org_change(org.id)
     db.session.commit()
@@ -43,5 +46,4 @@ def add_credits(admin: User, *, entry_id: UUID, amount: int, note: str) -> None:
     """Idempotent on entry_id, so that a form submitted twice adds the credits once."""
     if grant_credits(admin.org_id, amount, admin, note, entry_id):
         record_admin_action(admin.org, admin, "credits_added", detail=str(amount))
-        publish_org_change(admin.org_id)
     db.session.commit()

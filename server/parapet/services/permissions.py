@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select, true
 
 from parapet.errors import ApiError, NotFoundError
-from parapet.models import Comment, Media, Project, ProjectMember, Report, User, db
+from parapet.models import Comment, Media, Notification, Project, ProjectMember, Report, User, db
 from parapet.services.snapshots import get_published_photo_fields
 
 
@@ -70,6 +70,14 @@ def get_visible_report(user: User, report_id: UUID) -> Report:
 def build_comment_filter(user: User) -> ColumnElement[bool]:
     """Return the condition on Comment that selects what user may read within a visible project."""
     return ~Comment.is_on_draft if is_viewer(user) else true()
+
+
+def build_notification_filter(user: User) -> ColumnElement[bool]:
+    """Return the condition on Notification, joined to its Report, for those that user may read."""
+    condition = (Notification.user_id == user.id) & build_report_filter(user)
+    # A viewer can have such notifications from an earlier role.
+    is_about_draft = Notification.analysis_job.has() | Notification.comment.has(is_on_draft=True)
+    return condition & ~is_about_draft if is_viewer(user) else condition
 
 
 def get_visible_media(user: User, media_id: UUID) -> Media:

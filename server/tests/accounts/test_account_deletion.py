@@ -4,7 +4,8 @@ import pytest
 from pypdf import PdfReader
 from sqlalchemy import select
 
-from parapet.models import Base, Device, db
+from parapet.mail import MailError
+from parapet.models import Base, Device, Job, db
 from parapet.services.media_storage import get_media_path
 from tests.support.factories import (
     count_rows,
@@ -13,6 +14,7 @@ from tests.support.factories import (
     create_photo,
     create_report,
     create_screenshot,
+    run_due_jobs,
     sign_in,
 )
 from tests.web.support import follow_redirect, get_text, sign_in_browser, submit_form
@@ -63,6 +65,19 @@ def test_no_table_keeps_the_name_address_or_password(user, project, admin, viewe
     assert [value for value in (NAME, EMAIL, password_hash) if value in rows] == []
 
 
+def test_deletion_removes_only_the_users_own_failed_deliveries(
+    user, project, admin, viewer, mailer
+):
+    mailer.error = MailError(f"550 No such user: {EMAIL}")
+    create_report(admin, project, is_submitted=True)
+    run_due_jobs()
+
+    delete_account(user)
+
+    [notification] = sign_in(viewer).get("/notifications").json["notifications"]
+    assert db.session.scalars(select(Job.payload)).all() == [{"notificationId": notification["id"]}]
+
+
 def test_report_stays_under_former_user(user, project, viewer):
     report = create_report(user, project, is_submitted=True)
 
@@ -91,9 +106,9 @@ def test_synced_phone_receives_former_user_for_an_author_who_was_no_member(admin
 
     delete_account(admin, admin.email)
 
-    assert {"id": str(admin.id), "name": "Former user"} in phone.pull(project, cursor).json[
-        "authors"
-    ]
+    authors = phone.pull(project, cursor).json["authors"]
+    assert phone.get("/projects").json["projects"][0]["changeSequence"] > cursor
+    assert {"id": str(admin.id), "name": "Former user"} in authors
 
 
 def test_inbox_of_a_colleague_names_former_user(user, project, viewer):

@@ -7,6 +7,7 @@ from parapet.clock import get_now
 from parapet.mail import MailError
 from parapet.models import Device
 from parapet.push import PushResult, PushStatus
+from parapet.services.orgs import set_org_status
 from tests.support.factories import count_rows, create_report, run_due_jobs, sign_in
 
 
@@ -124,6 +125,15 @@ def test_device_of_an_expired_session_gets_no_push(phone, push_sender, mailer):
     run_jobs_after(timedelta(days=31))
 
     assert (len(push_sender.deliveries), len(mailer.messages)) == (0, 1)
+
+
+def test_phone_signed_out_by_a_suspension_gets_no_push_afterwards(phone, org, push_sender, mailer):
+    set_org_status(org, "suspended")
+    set_org_status(org, "active")
+
+    run_due_jobs()
+
+    assert (push_sender.deliveries, len(mailer.messages)) == ([], 1)
 
 
 def test_phone_handed_to_another_user_gets_no_push_of_the_first(phone, inspector, push_sender):

@@ -2,7 +2,14 @@ import pytest
 
 from parapet.models import AnalysisJob
 from parapet.services.notifications import notify_analysis_done
-from tests.support.factories import create_comment, create_report, create_user, save_row, sign_in
+from tests.support.factories import (
+    create_comment,
+    create_report,
+    create_user,
+    save_row,
+    sign_in,
+    update_report,
+)
 
 
 def get_inbox(user):
@@ -80,6 +87,19 @@ def test_viewer_is_never_notified_of_a_comment_on_a_draft(project, inspector, vi
     report.snapshot_number = 1
 
     assert get_inbox(viewer) == []
+
+
+def test_inbox_hides_notifications_about_a_draft_after_a_change_to_viewer(
+    project, inspector, foreman
+):
+    draft = create_report(inspector, project)
+    create_comment(inspector, draft)
+    finish_analysis(foreman, draft)
+    update_report(draft, state="submitted")
+
+    foreman.role = "viewer"
+
+    assert get_kinds(foreman) == ["report_submitted"]
 
 
 def test_analysis_notifies_only_the_inspector_concerned(project, inspector, foreman):
