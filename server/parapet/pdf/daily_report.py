@@ -45,19 +45,15 @@ def build_daily_report_story(document: ReportDocument, images: ImagePaths) -> li
     sections = {
         "Work completed": build_note(document, report["workCompleted"], report["voiceNoteIds"]),
         "Weather": _build_weather(report["weather"], document.units),
-        "Crew": _build_crew(report["crew"]),
+        "Crew": _build_crew(document),
         "Materials": _build_materials(report["materials"]),
         "Delays": _build_delays(report["delays"]),
     }
-    story = [*build_title_block(document, title), _build_key_figures(report)]
+    story = [*build_title_block(document, title), _build_key_figures(document)]
     for heading, content in sections.items():
         if content:
             story += [*build_heading(heading), *content]
     return [*story, *build_photo_section(document, images, "Photos"), *build_photo_index(document)]
-
-
-def _count_people(crew: list[JsonObject]) -> int:
-    return sum(line["headcount"] or 0 for line in crew)
 
 
 def _sum_labor_hours(crew: list[JsonObject]) -> float:
@@ -68,13 +64,13 @@ def _format_optional(value: float | None) -> str:
     return "" if value is None else format_number(value)
 
 
-def _build_key_figures(report: JsonObject) -> Flowable:
-    delay_minutes = sum(delay["minutes"] or 0 for delay in report["delays"])
+def _build_key_figures(document: ReportDocument) -> Flowable:
+    report = document.record
     return build_figures(
         [
-            Figure("People on site", format_number(_count_people(report["crew"]))),
+            Figure("People on site", format_number(document.total_headcount)),
             Figure("Labor hours", format_number(_sum_labor_hours(report["crew"]))),
-            Figure("Delays", format_minutes(delay_minutes) if report["delays"] else "None"),
+            Figure("Delays", document.format_total_delay()),
             Figure("Roof left watertight", *WATERTIGHT_RESULTS[report["isRoofWatertight"]]),
         ]
     )
@@ -94,7 +90,8 @@ def _build_weather(weather: JsonObject, units: str) -> list[Flowable]:
     return [build_facts(facts, theme.CONTENT_WIDTH, column_count=4)]
 
 
-def _build_crew(crew: list[JsonObject]) -> list[Flowable]:
+def _build_crew(document: ReportDocument) -> list[Flowable]:
+    crew = document.record["crew"]
     rows = [
         [
             line["trade"],
@@ -104,7 +101,12 @@ def _build_crew(crew: list[JsonObject]) -> list[Flowable]:
         ]
         for line in crew
     ]
-    total = ["Total", format_number(_count_people(crew)), "", format_number(_sum_labor_hours(crew))]
+    total = [
+        "Total",
+        format_number(document.total_headcount),
+        "",
+        format_number(_sum_labor_hours(crew)),
+    ]
     return [build_data_table(CREW_COLUMNS, rows, [total])] if rows else []
 
 

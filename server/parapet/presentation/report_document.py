@@ -7,7 +7,7 @@ from functools import cached_property
 
 from parapet.catalog import DEFECT_TYPES, LABELS
 from parapet.models import JsonObject
-from parapet.presentation.formatting import join_parts, to_project_time
+from parapet.presentation.formatting import format_minutes, join_parts, to_project_time
 from parapet.presentation.units import DEFAULT_UNITS
 from parapet.report_types import REPORT_TYPES
 
@@ -100,6 +100,14 @@ class ReportDocument:
     @property
     def severity_counts(self) -> Counter[str]:
         return Counter(finding["severity"] for finding in self.findings)
+
+    @property
+    def total_headcount(self) -> int:
+        return sum(line["headcount"] or 0 for line in self.record["crew"])
+
+    def format_total_delay(self) -> str:
+        delays = self.record["delays"]
+        return format_minutes(sum(delay["minutes"] or 0 for delay in delays)) if delays else "None"
 
     @cached_property
     def photo_numbers(self) -> dict[str, int]:

@@ -3,7 +3,7 @@
 from typing import NamedTuple
 
 from parapet.catalog import LABELS
-from parapet.presentation.formatting import format_minutes, format_number, format_quantity
+from parapet.presentation.formatting import format_number, format_quantity
 from parapet.presentation.report_document import ReportDocument
 from parapet.services.takeoff_totals import calculate_takeoff_totals
 
@@ -40,14 +40,11 @@ def _summarize_inspection(document: ReportDocument) -> ReportSummary:
 
 
 def _summarize_daily_report(document: ReportDocument) -> ReportSummary:
-    record = document.record
-    headcount = sum(line["headcount"] or 0 for line in record["crew"])
-    delay_minutes = sum(delay["minutes"] or 0 for delay in record["delays"])
     figures = [
-        Figure("People on site", format_number(headcount)),
-        Figure("Delays", format_minutes(delay_minutes) if delay_minutes else "None"),
+        Figure("People on site", format_number(document.total_headcount)),
+        Figure("Delays", document.format_total_delay()),
     ]
-    return ReportSummary("Summary", figures, record["workCompleted"])
+    return ReportSummary("Summary", figures, document.record["workCompleted"])
 
 
 def _summarize_takeoff(document: ReportDocument) -> ReportSummary:
