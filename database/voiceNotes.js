@@ -8,8 +8,10 @@ export const VOICE_NOTE_TABLES = ["voiceNotes", "transcriptFlags", "uploads", "l
  */
 export async function getVoiceNotes(database, voiceNoteIds) {
   const rows = await database.getAll(
-    `SELECT list.value AS id, durationSec, remoteKey, transcript, transcriptState, isChecked,
-       localMedia.path, uploads.state AS uploadState
+    `SELECT list.value AS id, durationSec, remoteKey, transcript, isChecked, localMedia.path,
+       uploads.state AS uploadState,
+       -- A file that the server refuses as unreadable will never be transcribed.
+       iif(uploads.errorCode = 'unsupported_media', 'failed', transcriptState) AS transcriptState
      FROM json_each(?) AS list
      LEFT JOIN voiceNotes ON voiceNotes.id = list.value
      LEFT JOIN transcriptFlags ON transcriptFlags.voiceNoteId = list.value

@@ -22,6 +22,7 @@ const recordingFormat = { extension: "aac", mimeType: "audio/aac", bitRate: 64_0
 
 // useAudioRecorder would release the recorder when its screen unmounts, before it can be stopped.
 function createNativeRecorder() {
+  // eslint-disable-next-line import/namespace -- AudioModule is a native object, not a namespace.
   return new AudioModule.AudioRecorder({
     directory: "document",
     extension: `.${recordingFormat.extension}`,

@@ -32,7 +32,7 @@ export const RECORDING_END_MESSAGES = {
 
 /** Get `{label, hint?}` for a voice note of getVoiceNotes. */
 export function getVoiceNoteStatus({ remoteKey, transcriptState, uploadState }) {
-  return remoteKey
+  return remoteKey || transcriptState === "failed"
     ? STATUSES_BY_TRANSCRIPT_STATE[transcriptState]
     : { label: LABELS_BY_UPLOAD_STATE[uploadState] ?? "Still uploading" };
 }

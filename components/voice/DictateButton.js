@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
@@ -21,14 +22,27 @@ const APPEARANCES = {
 export default function DictateButton({ dictation, isCompact = false }) {
   const { mode, startHold, endHold, lockRecording, toggleRecording } = dictation;
   const { label, icon, variant, color } = APPEARANCES[mode];
+  const [wasHeld, setWasHeld] = useState(false);
+
+  function handleHoldStart() {
+    setWasHeld(true);
+    // A slow press on "Stop and save" also counts as a hold.
+    if (mode === "locked") toggleRecording();
+    else startHold();
+  }
+
+  // The release of a hold must not also count as a tap.
+  function handlePress() {
+    if (!wasHeld) toggleRecording();
+    setWasHeld(false);
+  }
 
   const holdGesture = Gesture.Pan()
     .withTestId("dictate-hold")
     .enabled(mode !== "denied")
     .activateAfterLongPress(HOLD_DELAY_MS)
     .runOnJS(true)
-    // A slow press on "Stop and save" also activates the gesture, which cancels onPress.
-    .onStart(mode === "locked" ? toggleRecording : startHold)
+    .onStart(handleHoldStart)
     // Any direction locks, because a gloved thumb is not precise.
     .onUpdate(({ translationX, translationY }) => {
       if (Math.hypot(translationX, translationY) >= LOCK_DISTANCE) lockRecording();
@@ -40,7 +54,8 @@ export default function DictateButton({ dictation, isCompact = false }) {
     icon,
     isDisabled: mode === "denied",
     accessibilityHint: mode === "idle" ? "Starts recording. Activate again to save." : undefined,
-    onPress: toggleRecording,
+    onPressIn: () => setWasHeld(false),
+    onPress: handlePress,
   };
 
   return (

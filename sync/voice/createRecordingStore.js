@@ -14,9 +14,9 @@ export function createRecordingStore({ services, database, user, media, mediaDir
   const { extension, mimeType, bitRate } = audio.recordingFormat;
   const { getAttachmentPath } = createMediaPaths(mediaDirectory);
 
-  async function attachToDraft(transaction, { id, reportId, findingId }) {
-    const report = await getRecord(transaction, "reports", reportId);
-    if (report?.state === "draft") {
+  // If the report was submitted elsewhere meanwhile, the refused push leaves a conflict copy.
+  async function attachToReport(transaction, { id, reportId, findingId }) {
+    if (await getRecord(transaction, "reports", reportId)) {
       await updateLocalRecord(transaction, "reports", reportId, (draft) =>
         attachVoiceNote(draft, findingId, id),
       );
@@ -41,7 +41,7 @@ export function createRecordingStore({ services, database, user, media, mediaDir
       async (transaction) => {
         await upsertRecords(transaction, "voiceNotes", [voiceNote]);
         await setTranscriptFlag(transaction, id, "isAwaited", true);
-        await attachToDraft(transaction, recording);
+        await attachToReport(transaction, recording);
         await deleteRecord(transaction, "incomingRecordings", id);
       },
     );

@@ -1,4 +1,4 @@
-import { AudioModule, setAudioModeAsync } from "expo-audio";
+import { setAudioModeAsync } from "expo-audio";
 import { deactivateKeepAwake } from "expo-keep-awake";
 import { audio } from "../../device/audio";
 
@@ -13,7 +13,7 @@ jest.mock("expo-audio", () => ({
 jest.mock("expo-keep-awake", () => ({ deactivateKeepAwake: jest.fn() }));
 
 function prepareRecorder(nativeMembers) {
-  AudioModule.AudioRecorder.mockReturnValue({
+  jest.requireMock("expo-audio").AudioModule.AudioRecorder.mockReturnValue({
     uri: "file:///var/mobile/Documents/ExpoAudio/recording-1.aac",
     prepareToRecordAsync: jest.fn(),
     release: jest.fn(),

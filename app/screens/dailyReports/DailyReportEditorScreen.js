@@ -6,7 +6,7 @@ import Screen from "../../../components/ui/Screen";
 import SectionTitle from "../../../components/ui/SectionTitle";
 import { usePreferences } from "../../../hooks/usePreferences";
 import { useReportEditor } from "../../../hooks/useReportEditor";
-import { useReports } from "../../../hooks/useReports";
+import { useReportHistory } from "../../../hooks/useReports";
 import { createFieldsRecipe } from "../../../utils/recipes";
 import AttachedPhotos from "../photos/AttachedPhotos";
 import DeleteDraftButton from "../reports/DeleteDraftButton";
@@ -32,7 +32,7 @@ function DailyReportForm({ navigation, editor }) {
   const { report, updateReport } = editor;
   const { id: reportId, projectId } = report;
   const { units } = usePreferences();
-  const { data: projectReports = [] } = useReports("daily_report", projectId);
+  const { data: projectReports = [] } = useReportHistory("daily_report", projectId);
   const otherReports = projectReports.filter(({ id }) => id !== reportId);
   const updateFields = (changes) => updateReport(createFieldsRecipe(changes));
 
@@ -54,7 +54,7 @@ function DailyReportForm({ navigation, editor }) {
   return (
     <Screen footer={footer}>
       <EditorNotices editor={editor} />
-      <DailyReportToolbar editor={editor} projectReports={projectReports} />
+      <DailyReportToolbar editor={editor} otherReports={otherReports} />
       <CrewLines editor={editor} otherReports={otherReports} />
       <ReportNoteCard
         editor={editor}

@@ -30,7 +30,7 @@ import NoteCard from "../voice/NoteCard";
 const COMMON_DEFECT_TYPE_COUNT = 5;
 
 function FindingForm({ navigation, editor, index }) {
-  const { report: inspection, updateFinding, deleteFinding, insertFinding } = editor;
+  const { report: inspection, updateFinding, deleteFinding, restoreFinding } = editor;
   const { units } = usePreferences();
   const showToast = useToast();
   const finding = inspection.findings[index];
@@ -50,7 +50,7 @@ function FindingForm({ navigation, editor, index }) {
     showToast({
       message: "Finding deleted",
       actionLabel: "Undo",
-      onAction: () => insertFinding(finding, index),
+      onAction: () => restoreFinding(finding, index),
     });
   }
 

@@ -8,7 +8,7 @@ import {
 import VoiceNoteItem from "./VoiceNoteItem";
 
 function getPrompt(report, note, voiceNote, actions) {
-  if (voiceNote.uploadState === "failed") {
+  if (voiceNote.uploadState === "failed" && voiceNote.transcriptState === "pending") {
     return {
       color: "error",
       message: "It's only on this phone so far.",

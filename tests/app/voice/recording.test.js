@@ -123,6 +123,30 @@ describe("a recording", () => {
     expect(await screen.findByText("0:09 · Waiting to upload")).toBeOnTheScreen();
   });
 
+  test("is kept in a conflict copy if the report is submitted elsewhere meanwhile", async () => {
+    const { services, server, inspection } = await openFinding();
+    await startHandsFreeRecording(services);
+    services.http.addRoute("POST /sync", () => ({
+      status: 409,
+      body: { error: { code: "report_locked" }, inspection: server.getRecord(inspection.id) },
+    }));
+
+    server.updateRecord(inspection.id, { state: "submitted" });
+    await pressControl("View");
+
+    expect(await screen.findByText(/1 voice note/)).toBeOnTheScreen();
+  });
+
+  test("that the server cannot read is called damaged", async () => {
+    const { services } = await openFinding();
+    const refusal = { status: 415, body: { error: { code: "unsupported_media" } } };
+    services.http.addRoute("POST /media", () => refusal);
+
+    await recordVoiceNote(services);
+
+    expect(await screen.findByText(/It may be damaged/)).toBeOnTheScreen();
+  });
+
   test("that failed to save is saved on the next return to the app", async () => {
     const { services } = await openFinding();
     jest.spyOn(console, "warn").mockImplementation(() => {});
