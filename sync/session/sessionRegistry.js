@@ -44,6 +44,8 @@ function createSessionRegistry(services) {
         if (!(hasUnsyncedWork && shouldKeepUnsyncedWork)) {
           await deleteUserData(services, session.user.id);
         }
+        // The image cache is keyed by URL alone, so it would serve this user's photos to the next.
+        await services.images.clearCache();
       }),
   };
 }

@@ -134,6 +134,12 @@ describe("sign-out", () => {
     await waitFor(() => expect(services.secureStorage.listKeys()).toEqual([]));
   });
 
+  test("clears the image cache", async () => {
+    const { services } = await signOutWithUnsyncedDraft();
+
+    expect(services.images.getCacheClearCount()).toBe(1);
+  });
+
   test("revokes the token of an offline sign-out on reconnecting", async () => {
     const { services } = await signOutWithUnsyncedDraft();
 
