@@ -82,7 +82,11 @@ export default function PhotoDetails({ photo, project, spotPhotoId }) {
   }
 
   return (
-    <ScrollView tabIndex={0} contentContainerStyle={[LAYOUT.contentWidth, styles.content]}>
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[LAYOUT.contentWidth, styles.content]}
+    >
       <View style={[LAYOUT.row, styles.captionRow]}>
         <PhotoCaption photo={photo} isReadOnly={Boolean(readOnlyReason)} />
         <Badge {...UPLOAD_STATES[photo.uploadState]} style={styles.badge} />

@@ -4,7 +4,6 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import PhotoThumbnail from "../../../components/photos/PhotoThumbnail";
 import AppText from "../../../components/ui/AppText";
-import ErrorState from "../../../components/ui/ErrorState";
 import { FLOATING_BUTTON_CLEARANCE } from "../../../components/ui/FloatingButton";
 import Touchable from "../../../components/ui/Touchable";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
@@ -15,6 +14,7 @@ import { LAYOUT, SIZES, SPACING } from "../../../styles/theme";
 import { formatRelativeDay } from "../../../utils/formatDate";
 import { formatCount } from "../../../utils/formatQuantity";
 import { buildGridItems, getWindowIndex, getWindowPhotoIds } from "../../../utils/photoGrid";
+import QueryFallback from "../QueryFallback";
 import PhotoGridRow, { GridColumns } from "./PhotoGridRow";
 
 const MIN_COLUMN_COUNT = 3;
@@ -132,7 +132,7 @@ export default function PhotoGrid({
     );
   }
 
-  if (error) return <ErrorState onRetry={retry} />;
+  if (error) return <QueryFallback query={{ error, retry }} />;
   if (!items) return <PhotoGridSkeleton style={styles.content} />;
   return (
     <FlashList

@@ -19,7 +19,7 @@ import { useServices } from "../../../hooks/useServices";
 import { useSession } from "../../../hooks/useSession";
 import { useToast } from "../../../hooks/useToast";
 import { getErrorMessage } from "../../../utils/errorMessages";
-import { CATEGORIES, createFinding, getFindingTitle } from "../../../utils/findings";
+import { CATEGORIES, createFinding, getFindingTitle, insertFinding } from "../../../utils/findings";
 import { formatRelativeDateTime } from "../../../utils/formatDate";
 import { formatCount, joinDetails } from "../../../utils/formatQuantity";
 import { getReportTitle } from "../../../utils/formatReport";
@@ -51,7 +51,6 @@ function getTargetLabel(target, timeZone) {
 function CategoryList({ onSelect }) {
   return (
     <Field label="Section">
-      {" "}
       <Card layout="rows">
         {CATEGORIES.map((category) => (
           <ListRow
@@ -135,8 +134,7 @@ export default function SortPhotosSheet({
         ? await createReport("inspection", { projectId: project.id })
         : target.id;
     await updateReport(inspectionId, (draft) => {
-      draft.findings.push(createFinding({ id: findingId, category }));
-      draft.noIssueCategories = draft.noIssueCategories.filter((other) => other !== category);
+      insertFinding(draft, createFinding({ id: findingId, category }));
       attachPhotos(draft, findingId, photoIds);
     });
     navigation.push("Finding", { reportId: inspectionId, findingId });
