@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 
-import { createFinding, isBlankFinding } from "../utils/findings";
+import { createFinding, insertFinding, isBlankFinding } from "../utils/findings";
 import { createFieldsRecipe } from "../utils/recipes";
 import { useReportEditor } from "./useReportEditor";
 import { useServices } from "./useServices";
@@ -20,21 +20,15 @@ function createInspectionActions(updateReport, createId) {
     });
   }
 
-  function insertFinding(finding, index = Infinity) {
-    updateReport(({ findings }) => {
-      findings.splice(index, 0, finding);
-    });
-  }
-
   return {
     setNoIssues,
-    insertFinding,
     addFinding(category) {
       const finding = createFinding({ id: createId(), category });
-      insertFinding(finding);
-      setNoIssues(category, false);
+      updateReport((inspection) => insertFinding(inspection, finding));
       return finding.id;
     },
+    restoreFinding: (finding, index) =>
+      updateReport((inspection) => insertFinding(inspection, finding, index)),
     updateFinding(findingId, changes) {
       updateReport(({ findings }) => {
         const finding = findings.find(({ id }) => id === findingId);

@@ -2,6 +2,7 @@ import { LIMITS } from "../constants/catalog";
 import { setObservationStatus } from "../database/analysisJobs";
 import { createFindingFromObservation } from "../utils/analysis";
 import { getErrorMessage } from "../utils/errorMessages";
+import { insertFinding } from "../utils/findings";
 import { useServices } from "./useServices";
 import { useSession } from "./useSession";
 import { useToast } from "./useToast";
@@ -18,13 +19,10 @@ export function useSuggestionActions({ report, updateReport, deleteFinding }) {
     );
   }
 
-  function insertFinding(suggestion, finding, index) {
+  function addFinding(suggestion, finding, index) {
     updateReport((inspection) => {
       if (inspection.findings.some((other) => other.observationId === suggestion.id)) return;
-      inspection.findings.splice(index, 0, finding);
-      inspection.noIssueCategories = inspection.noIssueCategories.filter(
-        (category) => category !== finding.category,
-      );
+      insertFinding(inspection, finding, index);
     });
     saveStatus(suggestion, "accepted");
   }
@@ -37,7 +35,7 @@ export function useSuggestionActions({ report, updateReport, deleteFinding }) {
         return null;
       }
       const finding = createFindingFromObservation(suggestion, { ...fields, id: createId() });
-      insertFinding(suggestion, finding, report.findings.length);
+      addFinding(suggestion, finding, report.findings.length);
       return finding.id;
     },
 
@@ -52,7 +50,7 @@ export function useSuggestionActions({ report, updateReport, deleteFinding }) {
       showToast({
         message: "Finding removed",
         actionLabel: "Put back",
-        onAction: () => insertFinding(suggestion, finding, findingIndex),
+        onAction: () => addFinding(suggestion, finding, findingIndex),
       });
     },
   };

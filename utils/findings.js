@@ -20,6 +20,15 @@ export function createFinding(fields) {
   };
 }
 
+/** Adds `finding` to an immer draft of an inspection, once, and withdraws its section's No issues. */
+export function insertFinding(inspection, finding, index = inspection.findings.length) {
+  if (inspection.findings.some(({ id }) => id === finding.id)) return;
+  inspection.findings.splice(index, 0, finding);
+  inspection.noIssueCategories = inspection.noIssueCategories.filter(
+    (category) => category !== finding.category,
+  );
+}
+
 export function findDefectType(defectTypeId) {
   return DEFECT_TYPES.find((defectType) => defectType.id === defectTypeId);
 }
@@ -37,7 +46,7 @@ export function countBySeverity(findings) {
 }
 
 /** Returns "has_findings", "no_issues" or "unchecked". */
-export function getSectionState(inspection, category) {
+function getSectionState(inspection, category) {
   if (inspection.findings.some((finding) => finding.category === category)) return "has_findings";
   return inspection.noIssueCategories.includes(category) ? "no_issues" : "unchecked";
 }
