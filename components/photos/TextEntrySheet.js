@@ -1,4 +1,5 @@
-import { useState } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useState } from "react";
 
 import TextField from "../form/TextField";
 import Button from "../ui/Button";
@@ -12,8 +13,12 @@ export default function TextEntrySheet({
   onSubmit,
   ...fieldProps
 }) {
+  const navigation = useNavigation();
   const [text, setText] = useState(initialText);
   const submitText = () => onSubmit(text.trim());
+
+  // A report link removes the photo viewer without closing its sheet.
+  useEffect(() => navigation.addListener("beforeRemove", submitText));
 
   return (
     <Sheet

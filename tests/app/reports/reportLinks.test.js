@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { saveAccount } from "../../../sync/session/storedAccount";
 import { createFakeServer } from "../../support/createFakeServer";
@@ -6,8 +6,10 @@ import { createFakeServices, SERVER_URL } from "../../support/createFakeServices
 import { createSignedInPhone } from "../../support/createSignedInPhone";
 import { buildFinding, buildInspection, buildPhoto, buildUser } from "../../support/factories";
 import { renderApp, restartApp } from "../../support/renderApp";
+import { renderRoute } from "../../support/renderRoute";
 import {
   enterCode,
+  enterText,
   pressControl,
   requestCode,
   signInWithCode,
@@ -213,6 +215,20 @@ test("closes an open sheet", async () => {
   await findReport();
 
   expect(screen.queryByText("Copy link", { includeHiddenElements: true })).toBeNull();
+});
+
+test("saves a caption that is being typed", async () => {
+  const unsortedPhoto = buildPhoto();
+  const { services, server } = await createPhone({ photos: [photo, unsortedPhoto] });
+  const { id: photoId, projectId } = unsortedPhoto;
+  await renderRoute(services, "PhotoViewer", { projectId, photoId });
+  await pressControl("Add a caption");
+  await enterText("What does this photo show?", "Split boot");
+
+  await tapLink(services);
+  await findReport();
+
+  await waitFor(() => expect(server.getRecord(photoId).caption).toBe("Split boot"));
 });
 
 test.each([
