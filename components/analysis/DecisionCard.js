@@ -1,3 +1,5 @@
+import { StyleSheet, View } from "react-native";
+
 import { describeObservation } from "../../utils/analysis";
 import { getFindingTitle } from "../../utils/findings";
 import Button from "../ui/Button";
@@ -10,22 +12,33 @@ export default function DecisionCard({ suggestion, onOpenFinding, onUndo }) {
   const { finding, findingIndex } = suggestion;
   const title = finding ? getFindingTitle(finding) : describeObservation(suggestion).title;
   return (
-    <Card layout="rows">
-      <ListRow
-        leading={
-          <Icon
-            name={finding ? "checkmark-circle" : "close-circle-outline"}
-            color={finding ? "success" : "textSecondary"}
-            size={28}
-          />
-        }
-        title={title}
-        subtitle={finding ? `Added as finding ${findingIndex + 1}` : "Dismissed"}
-        onPress={finding && (() => onOpenFinding(finding.id))}
-        action={
-          <Button variant="plain" label="Undo" aria-label={`Undo: ${title}`} onPress={onUndo} />
-        }
-      />
+    <Card layout="flush" style={styles.card}>
+      <View style={styles.summary}>
+        <ListRow
+          leading={
+            <Icon
+              name={finding ? "checkmark-circle" : "close-circle-outline"}
+              color={finding ? "success" : "textSecondary"}
+              size={28}
+            />
+          }
+          title={title}
+          subtitle={finding ? `Added as finding ${findingIndex + 1}` : "Dismissed"}
+          onPress={finding && (() => onOpenFinding(finding.id))}
+          trailing={null}
+        />
+      </View>
+      <Button variant="plain" label="Undo" aria-label={`Undo: ${title}`} onPress={onUndo} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+  },
+  summary: { flexGrow: 1, flexBasis: 200 },
+});

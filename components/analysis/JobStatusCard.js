@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { LAYOUT, SPACING } from "../../styles/theme";
 import { formatJobProgress, isJobActive, isJobFailed } from "../../utils/analysis";
@@ -53,8 +53,8 @@ function describeJob(job, isOnline) {
 export default function JobStatusCard({ job, isOnline, onRetry }) {
   const { icon, tone, title, subtitle, message } = describeJob(job, isOnline);
   return (
-    <Card>
-      <View aria-live="polite" style={[LAYOUT.row, { gap: SPACING.md }]}>
+    <Card style={styles.spaced}>
+      <View aria-live="polite" style={[LAYOUT.row, styles.spaced]}>
         <IconTile icon={icon} tone={tone} size={48} />
         <View style={LAYOUT.fill}>
           <AppText variant="heading">{title}</AppText>
@@ -77,3 +77,5 @@ export default function JobStatusCard({ job, isOnline, onRetry }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ spaced: { gap: SPACING.md } });

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import AcceptSuggestionSheet from "../../../components/analysis/AcceptSuggestionSheet";
@@ -37,6 +37,28 @@ function buildRows(jobs, suggestions) {
   });
 }
 
+/** Returns a list ref. A decision scrolls to the row before `expandedRowIndex`, which has its Undo. */
+function useScrollAfterDecision(reviewedCount, expandedRowIndex) {
+  const listRef = useRef(null);
+  const previousCountRef = useRef(reviewedCount);
+  useEffect(() => {
+    if (reviewedCount > previousCountRef.current && expandedRowIndex > 1) {
+      listRef.current.scrollToIndex({
+        index: expandedRowIndex - 1,
+        viewOffset: -SPACING.md,
+        animated: true,
+      });
+    }
+    previousCountRef.current = reviewedCount;
+  }, [reviewedCount, expandedRowIndex]);
+  return listRef;
+}
+
+function PendingSuggestion(cardProps) {
+  useKeepPhotoOffline(cardProps.photo);
+  return <SuggestionCard {...cardProps} />;
+}
+
 function SuggestionReview({ navigation, editor, jobs, photosById }) {
   const { id: reportId, projectId } = editor.report;
   const { timeZone } = editor.project;
@@ -57,12 +79,18 @@ function SuggestionReview({ navigation, editor, jobs, photosById }) {
   const openFinding = (findingId) => navigation.navigate("Finding", { reportId, findingId });
   const openSelection = (retryJobId) => navigation.navigate("Analysis", { reportId, retryJobId });
 
-  useKeepPhotoOffline(photosById.get(expandedSuggestion?.photoId));
+  const reviewedCount = suggestions.length - pendingSuggestions.length;
+  const rows = buildRows(jobs, suggestions);
+  const listRef = useScrollAfterDecision(
+    reviewedCount,
+    rows.findIndex(({ id }) => id === expandedSuggestion?.id),
+  );
+
   useScreenHeader(
     suggestions.length > 0
       ? {
           title: "AI suggestions",
-          subtitle: `${suggestions.length - pendingSuggestions.length} of ${suggestions.length} reviewed`,
+          subtitle: `${reviewedCount} of ${suggestions.length} reviewed`,
         }
       : { title: "AI analysis", subtitle: editor.project.name },
   );
@@ -105,7 +133,7 @@ function SuggestionReview({ navigation, editor, jobs, photosById }) {
         );
       default:
         return (
-          <SuggestionCard
+          <PendingSuggestion
             suggestion={suggestion}
             photo={photosById.get(suggestion.photoId)}
             timeZone={timeZone}
@@ -136,7 +164,8 @@ function SuggestionReview({ navigation, editor, jobs, photosById }) {
   return (
     <Screen isScrollable={false} footer={footer}>
       <CardList
-        data={buildRows(jobs, suggestions)}
+        ref={listRef}
+        data={rows}
         getItemType={(row) => row.type}
         renderItem={renderRow}
         ListHeaderComponent={<EditorNotices editor={editor} style={styles.notice} />}

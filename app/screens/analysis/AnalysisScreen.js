@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import { useEffect, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import AnalysisPhotoTile from "../../../components/analysis/AnalysisPhotoTile";
 import AnalysisPrice from "../../../components/analysis/AnalysisPrice";
@@ -24,6 +24,8 @@ import AnalysisGate from "./AnalysisGate";
 const MAX_PHOTO_COUNT = LIMITS.maxAnalysisPhotoCount;
 const COLUMN_COUNT = 3;
 const CELL_PADDING = 2;
+// With large text on a small screen, the footer would otherwise cover the photos.
+const MAX_PRICE_HEIGHT_FRACTION = 0.27;
 
 /** Holds a selection of at most MAX_PHOTO_COUNT of `availableIds`, in their order. */
 function useLimitedSelection(availableIds, initialIds = []) {
@@ -54,18 +56,25 @@ function useLimitedSelection(availableIds, initialIds = []) {
 
 function StartControls({ start }) {
   const { user } = useSession();
+  const { height } = useWindowDimensions();
   const { costCredits, balance, blockReason } = start;
   return (
     <>
-      {blockReason && (
-        <StartBlockedBanner
-          blockReason={blockReason}
-          balance={balance}
-          isAdmin={user.role === "admin"}
-          onRetry={start.retryConnection}
-        />
-      )}
-      <AnalysisPrice costCredits={costCredits} balance={balance} />
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={{ maxHeight: height * MAX_PRICE_HEIGHT_FRACTION }}
+        contentContainerStyle={styles.price}
+      >
+        {blockReason && (
+          <StartBlockedBanner
+            blockReason={blockReason}
+            balance={balance}
+            isAdmin={user.role === "admin"}
+            onRetry={start.retryConnection}
+          />
+        )}
+        <AnalysisPrice costCredits={costCredits} balance={balance} />
+      </ScrollView>
       <Button
         icon="sparkles"
         label={
@@ -163,6 +172,7 @@ export default function AnalysisScreen(screenProps) {
 
 const styles = StyleSheet.create({
   grid: { padding: SPACING.lg - CELL_PADDING },
+  price: { gap: SPACING.sm },
   cell: { padding: CELL_PADDING },
   introduction: { padding: CELL_PADDING, marginBottom: SPACING.sm },
 });
