@@ -3,7 +3,7 @@ import { produce } from "immer";
 import { coalesceCalls } from "../utils/concurrency";
 import { reuseUnchangedValues } from "../utils/structuralSharing";
 import { updateLocalRecord } from "./localEdits";
-import { getReport } from "./reports";
+import { getReport, hasReport } from "./reports";
 
 const LOADING_STATE = { report: undefined, error: null, saveState: "saved" };
 
@@ -38,6 +38,10 @@ export function createReportStore(database) {
 
   function saveRecipes(reportId, recipes) {
     return database.runTransaction(async (transaction) => {
+      // Sync can remove the report during a keystroke, and no retry could save that edit.
+      if (!(await hasReport(transaction, reportId))) {
+        return null;
+      }
       for (const recipe of recipes) {
         await updateLocalRecord(transaction, "reports", reportId, recipe);
       }

@@ -22,6 +22,10 @@ export async function getReport(database, reportId) {
   return report;
 }
 
+export async function hasReport(database, reportId) {
+  return (await database.getFirst("SELECT 1 FROM reports WHERE id = ?", [reportId])) !== null;
+}
+
 /** Get a project's reports of one type, newest first, without the deleted ones. */
 export function getReports(database, reportType, projectId) {
   return selectReports(

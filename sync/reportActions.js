@@ -71,6 +71,7 @@ export function createReportActions({
       });
     },
 
+    findDailyReport: (fields) => getDailyReport(database, fields),
     updateReport,
     deleteDraft: (reportId) => setDeletedAt(reportId, new Date().toISOString()),
     restoreDraft: (reportId) => setDeletedAt(reportId, null),

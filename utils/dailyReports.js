@@ -1,5 +1,6 @@
 import { LABELS } from "../constants/catalog";
 import { formatCount, formatNumber } from "./formatQuantity";
+import { getLineKey } from "./reportLines";
 import { getLabelKey } from "./suggestions";
 
 export function calculateCrewTotals(crew) {
@@ -89,7 +90,7 @@ function getLineIssue(listName, line, index) {
   const issue = {
     key: `${listName}.${index}`,
     title: `${title}: ${describeLine(line).title}`,
-    line: { listName, index },
+    line: { listName, lineKey: getLineKey(line, index) },
   };
   // A copied material that was not used today must not cost the foreman a tap.
   if (line.qty === null)

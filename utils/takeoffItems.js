@@ -2,6 +2,7 @@ import { LABELS } from "../constants/catalog";
 import { getFindingTitle } from "./findings";
 import { formatNumber, formatQuantity, joinDetails } from "./formatQuantity";
 import { getUnitKind, parseMeasurement } from "./measurement";
+import { getLineKey } from "./reportLines";
 
 export function createTakeoffItem(unit, fields) {
   return {
@@ -37,7 +38,7 @@ export function createItemsFromFindings(findings) {
 }
 
 /** What keeps a line from being final, in the user's words, or null. */
-export function findItemProblem(item) {
+function findItemProblem(item) {
   if (item.qty === null)
     return parseMeasurement(item.expression, item).error ?? "Enter a quantity.";
   return item.label.trim() === "" ? "Give it a label." : null;
@@ -69,7 +70,7 @@ export function getTakeoffIssues(takeoff, totals) {
         title: `${LABELS.takeoffKind[item.kind]}: ${describeItem(item).title}`,
         subtitle: findItemProblem(item),
         isBlocking: true,
-        line: { listName: "items", index },
+        line: { listName: "items", lineKey: getLineKey(item, index) },
       },
   );
   const totalIssues = Object.entries(totals).map(

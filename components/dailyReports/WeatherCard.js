@@ -21,6 +21,10 @@ const PRECIPITATION_OPTIONS = [
   { value: true, label: "Rain or snow fell" },
 ];
 
+function impliesPrecipitation(summary) {
+  return WEATHER_CONDITIONS.some((condition) => condition.summary === summary && condition.precip);
+}
+
 function getWeatherFields({ tempC, windKph }) {
   return [
     {
@@ -40,10 +44,8 @@ export default function WeatherCard({ weather, units, onChange }) {
   const closeSheet = () => setIsSheetOpen(false);
 
   function selectCondition(summary) {
-    onChange({
-      summary,
-      precip: WEATHER_CONDITIONS.find((condition) => condition.summary === summary).precip,
-    });
+    const hasEnteredPrecipitation = weather.precip && !impliesPrecipitation(weather.summary);
+    onChange({ summary, precip: hasEnteredPrecipitation || impliesPrecipitation(summary) });
   }
 
   return (

@@ -1,6 +1,6 @@
 import { act, waitFor } from "@testing-library/react-native";
 
-import { updateLocalRecord } from "../../database/localEdits";
+import { discardLocalRecord, updateLocalRecord } from "../../database/localEdits";
 import { getReport } from "../../database/reports";
 import { useReport } from "../../hooks/useReport";
 import { useReportEditor } from "../../hooks/useReportEditor";
@@ -90,6 +90,19 @@ test("keeps an edit that could not be saved until retrySave succeeds", async () 
   expect((await getReport(result.current.session.database, reportId)).findings[0].note).toBe(
     "Open lap",
   );
+});
+
+test("closes a report that sync removes during a keystroke", async () => {
+  const { result, reportId } = await renderEditor();
+
+  await act(() =>
+    Promise.all([
+      discardLocalRecord(result.current.session.database, "reports", reportId),
+      result.current.updateReport(typeNote("Open lap")),
+    ]),
+  );
+
+  expect(result.current).toMatchObject({ report: null, saveState: "saved" });
 });
 
 test.each([

@@ -10,6 +10,7 @@ import { useReportHistory } from "../../../hooks/useReports";
 import { createFieldsRecipe } from "../../../utils/recipes";
 import AttachedPhotos from "../photos/AttachedPhotos";
 import DeleteDraftButton from "../reports/DeleteDraftButton";
+import DraftFeedback from "../reports/DraftFeedback";
 import EditorGate from "../reports/EditorGate";
 import EditorNotices from "../reports/EditorNotices";
 import ReportNoteCard from "../voice/ReportNoteCard";
@@ -54,6 +55,7 @@ function DailyReportForm({ navigation, editor }) {
   return (
     <Screen footer={footer}>
       <EditorNotices editor={editor} />
+      <DraftFeedback report={report} />
       <DailyReportToolbar editor={editor} otherReports={otherReports} />
       <CrewLines editor={editor} otherReports={otherReports} />
       <ReportNoteCard

@@ -4,6 +4,8 @@ import { View } from "react-native";
 
 import Chip from "../../../components/ui/Chip";
 import { LIMITS } from "../../../constants/catalog";
+import { useAsyncAction } from "../../../hooks/useAsyncAction";
+import { useReportActions } from "../../../hooks/useReportActions";
 import { useServices } from "../../../hooks/useServices";
 import { useToast } from "../../../hooks/useToast";
 import { LAYOUT } from "../../../styles/theme";
@@ -12,23 +14,21 @@ import { getErrorMessage } from "../../../utils/errorMessages";
 import { formatDay, getToday } from "../../../utils/formatDate";
 import { createFieldsRecipe } from "../../../utils/recipes";
 
-/** The report's date and "Copy last report". `projectReports` are the project's daily reports. */
-export default function DailyReportToolbar({ editor, projectReports }) {
+/** The report's date and "Copy last report". `otherReports` are the project's, newest first. */
+export default function DailyReportToolbar({ editor, otherReports }) {
   const { report, project, updateReport } = editor;
   const navigation = useNavigation();
   const { createId, DatePicker } = useServices();
+  const { findDailyReport } = useReportActions();
   const showToast = useToast();
   const [isPickingDate, setIsPickingDate] = useState(false);
   const today = getToday(project.timeZone);
-  const previousReport = findPreviousReport(projectReports, report);
+  const previousReport = findPreviousReport(otherReports, report);
   const linesToCopy = previousReport ? getLinesToCopy(report, previousReport) : {};
 
-  function changeDate(date) {
-    const existingReport = projectReports.find(
-      (other) =>
-        other.id !== report.id && other.authorId === report.authorId && other.date === date,
-    );
-    if (existingReport) {
+  const { run: changeDate } = useAsyncAction(async (date) => {
+    const existingReport = await findDailyReport({ ...report, date });
+    if (existingReport && existingReport.id !== report.id) {
       showToast({ message: getErrorMessage({ code: "duplicate_daily_report" }) });
       navigation.replace(existingReport.state === "draft" ? "DailyReportEditor" : "Report", {
         reportId: existingReport.id,
@@ -36,7 +36,7 @@ export default function DailyReportToolbar({ editor, projectReports }) {
     } else {
       updateReport(createFieldsRecipe({ date }));
     }
-  }
+  });
 
   function copyLastReport() {
     for (const [listName, lines] of Object.entries(linesToCopy)) {

@@ -11,17 +11,18 @@ import Sheet from "../../../components/ui/Sheet";
 import { LIMITS } from "../../../constants/catalog";
 import { useServices } from "../../../hooks/useServices";
 import { useToast } from "../../../hooks/useToast";
+import { findLineIndex, getLineKey } from "../../../utils/reportLines";
 
 const LineRow = memo(function LineRow({
   line,
-  index,
+  lineKey,
   describeLine,
   renderControl,
   onOpen,
   onChange,
 }) {
   const { title, subtitle, value } = describeLine(line);
-  const control = renderControl?.(line, title, (changes) => onChange(index, changes));
+  const control = renderControl?.(line, title, (changes) => onChange(lineKey, changes));
   return (
     <ListRow
       title={title}
@@ -29,7 +30,7 @@ const LineRow = memo(function LineRow({
       value={control ? null : value}
       control={control}
       trailing={null}
-      onPress={() => onOpen(index)}
+      onPress={() => onOpen(lineKey)}
     />
   );
 });
@@ -57,34 +58,44 @@ export default function EditableLines({
   const { createId } = useServices();
   const showToast = useToast();
   const lines = report[listName];
-  const line = openLine?.listName === listName && lines[openLine.index];
+  const openIndex = openLine?.listName === listName ? findLineIndex(lines, openLine.lineKey) : -1;
+  const line = lines[openIndex];
 
   const openSheet = useCallback(
-    (index) => navigation.setParams({ openLine: { listName, index } }),
+    (lineKey) => navigation.setParams({ openLine: { listName, lineKey } }),
     [navigation, listName],
   );
   const changeLine = useCallback(
-    (index, changes) =>
+    (lineKey, changes) =>
       updateReport((draft) => {
-        Object.assign(draft[listName][index], changes);
+        const index = findLineIndex(draft[listName], lineKey);
+        if (index >= 0) Object.assign(draft[listName][index], changes);
       }),
     [listName, updateReport],
   );
 
-  function spliceLines(...spliceArguments) {
+  function insertLine(newLine, index) {
     updateReport((draft) => {
-      draft[listName].splice(...spliceArguments);
+      draft[listName].splice(index, 0, newLine);
+    });
+  }
+
+  function removeLine(lineKey) {
+    updateReport((draft) => {
+      const index = findLineIndex(draft[listName], lineKey);
+      if (index >= 0) draft[listName].splice(index, 1);
     });
   }
 
   function addLine() {
-    spliceLines(lines.length, 0, { id: createId(), ...emptyLine });
-    openSheet(lines.length);
+    const id = createId();
+    insertLine({ id, ...emptyLine }, lines.length);
+    openSheet(id);
   }
 
   function closeSheet({ shouldRemoveLine }) {
     navigation.setParams({ openLine: undefined });
-    if (shouldRemoveLine) spliceLines(openLine.index, 1);
+    if (shouldRemoveLine) removeLine(openLine.lineKey);
   }
 
   function finishLine() {
@@ -97,7 +108,7 @@ export default function EditableLines({
     showToast({
       message: "Line deleted",
       actionLabel: "Undo",
-      onAction: () => spliceLines(openLine.index, 0, line),
+      onAction: () => insertLine(line, openIndex),
     });
   }
 
@@ -125,9 +136,9 @@ export default function EditableLines({
           (rowLine, index) =>
             includesLine(rowLine) && (
               <LineRow
-                key={rowLine.id ?? index}
+                key={getLineKey(rowLine, index)}
                 line={rowLine}
-                index={index}
+                lineKey={getLineKey(rowLine, index)}
                 describeLine={describeLine}
                 renderControl={renderControl}
                 onOpen={openSheet}
@@ -141,7 +152,7 @@ export default function EditableLines({
           <DescriptorFields
             descriptors={getFields(line)}
             values={line}
-            onChange={(changes) => changeLine(openLine.index, completeChanges(line, changes))}
+            onChange={(changes) => changeLine(openLine.lineKey, completeChanges(line, changes))}
           />
         </Sheet>
       )}

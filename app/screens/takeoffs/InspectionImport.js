@@ -5,7 +5,7 @@ import IconTile from "../../../components/ui/IconTile";
 import ListRow from "../../../components/ui/ListRow";
 import MenuSheet from "../../../components/ui/MenuSheet";
 import { LIMITS } from "../../../constants/catalog";
-import { useReports } from "../../../hooks/useReports";
+import { useReportHistory } from "../../../hooks/useReports";
 import { useServices } from "../../../hooks/useServices";
 import { useToast } from "../../../hooks/useToast";
 import { formatCount } from "../../../utils/formatQuantity";
@@ -18,7 +18,7 @@ export default function InspectionImport({ editor }) {
   const { createId } = useServices();
   const showToast = useToast();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const { data: inspections = [] } = useReports("inspection", project.id);
+  const { data: inspections = [] } = useReportHistory("inspection", project.id);
 
   function addItems(items) {
     const newItems = items.map((item) => ({ ...item, id: createId() }));

@@ -4,6 +4,7 @@ import { getToday } from "../../../utils/formatDate";
 import { createSignedInPhone } from "../../support/createSignedInPhone";
 import { buildDailyReport, buildProject, buildUser } from "../../support/factories";
 import { renderApp, restartApp } from "../../support/renderApp";
+import { renderRoute } from "../../support/renderRoute";
 import { enterText, pressControl } from "../../support/userActions";
 
 const previousReport = buildDailyReport({
@@ -114,6 +115,39 @@ test("stores a temperature typed in Fahrenheit in Celsius", async () => {
   await pressControl(/^Weather/);
   await enterText("Temperature (°F)", "41");
   await waitForStoredDraft({ weather: { tempC: 5, source: "manual" } });
+});
+
+test("keeps entered precipitation when a dry condition is chosen", async () => {
+  const { waitForStoredDraft } = await openDraft();
+  await pressControl(/^Weather/);
+  await pressControl("Rain or snow fell", "radio");
+  await pressControl("Done");
+
+  await pressControl("Cloudy", "radio");
+
+  await waitForStoredDraft({ weather: { summary: "Cloudy", precip: true } });
+});
+
+test("clears the precipitation that a replaced condition implied", async () => {
+  const { waitForStoredDraft } = await openDraft();
+  await pressControl("Rain", "radio");
+  await pressControl("Sunny", "radio");
+  await waitForStoredDraft({ weather: { summary: "Sunny", precip: false } });
+});
+
+test("does not query the project's reports on a keystroke", async () => {
+  const draft = buildDailyReport();
+  const { services } = await createSignedInPhone({ reports: [previousReport, draft] });
+  services.network.setIsOnline(false);
+  await renderRoute(services, "DailyReportEditor", { reportId: draft.id });
+  await screen.findByText("Copy last report");
+  const statements = [];
+  services.database.setStatementInterceptor((sql) => statements.push(sql));
+
+  await enterText("Work completed", "Tore off");
+  await screen.findByText("Saved");
+
+  expect(statements).not.toContainEqual(expect.stringContaining("reports.projectId = ?"));
 });
 
 test("keeps a half-filled line across a restart and points it out at review", async () => {

@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { createTakeoffItem } from "../../../utils/takeoffItems";
@@ -18,7 +20,7 @@ async function openDraft({ items = [], inspections = [], units = "imperial" } = 
   await pressControl(/Main roof/);
   const waitForStoredDraft = (expected) =>
     waitFor(() => expect(phone.server.getRecord(draft.id)).toMatchObject(expected));
-  return { ...phone, waitForStoredDraft };
+  return { ...phone, draft, waitForStoredDraft };
 }
 
 async function startAreaLine(expression) {
@@ -75,6 +77,19 @@ test("restores a deleted line", async () => {
   await pressControl("Undo");
 
   expect(await screen.findByRole("button", { name: /North gutter/ })).toBeVisible();
+});
+
+test("keeps editing the same line when another phone inserts one above it", async () => {
+  const gutter = createTakeoffItem("ft", { id: randomUUID(), label: "North gutter", qty: 51 });
+  const coping = createTakeoffItem("ft", { id: randomUUID(), label: "East coping", qty: 80 });
+  const { server, draft, waitForStoredDraft } = await openDraft({ items: [gutter] });
+  await pressControl(/North gutter/);
+  server.updateRecord(draft.id, { items: [coping, gutter] });
+  await screen.findAllByText("East coping", { includeHiddenElements: true });
+
+  await enterText("Quantity", "60");
+
+  await waitForStoredDraft({ items: [{ qty: 80 }, { qty: 60 }] });
 });
 
 test("turns an inspection's measured findings into lines", async () => {
