@@ -24,7 +24,7 @@ export function getDefaultUnit(kind, units) {
   return DEFAULT_UNITS[units][kind];
 }
 
-// A value is `{amount, dimension, hasBareNumber, hasForeignUnit}`, with `amount` in the line's unit
+// A value is `{amount, dimension, hasBareNumber, ambiguousUnits}`, with `amount` in the line's unit
 // system. `dimension` counts typed units only: a bare number supplies whatever dimension is missing.
 function assertDimension(value, dimension) {
   if (value.dimension === dimension) return;
@@ -33,9 +33,19 @@ function assertDimension(value, dimension) {
       `That is ${KIND_NAMES[value.dimension] ?? "a volume"}. Enter ${KIND_NAMES[dimension]}, such as ${KIND_EXAMPLES[dimension]}.`,
     );
   }
-  if (value.hasForeignUnit) {
-    throw new MeasurementError("One side could be in feet or metres. Give both sides a unit.");
+  if (value.ambiguousUnits) {
+    throw new MeasurementError(
+      `One side could be in ${value.ambiguousUnits}. Give both sides a unit.`,
+    );
   }
+}
+
+/** Names the two units that a bare number beside one in `unit` could have, or returns null. */
+function findAmbiguousUnits(unit, targetUnit) {
+  if (unit.isMetric !== targetUnit.isMetric) return "feet or metres";
+  // A metric size states its unit once, as in 1200 x 2400 mm.
+  if (unit === UNITS.mm) return "metres or millimetres";
+  return unit === UNITS.cm ? "metres or centimetres" : null;
 }
 
 function parseFactor(tokens, lineUnit) {
@@ -51,14 +61,14 @@ function parseFactor(tokens, lineUnit) {
     throw new MeasurementError(`A number is missing before "${token}".`);
 
   const { amount, unit } = token;
-  if (!unit) return { amount, dimension: 0, hasBareNumber: true, hasForeignUnit: false };
+  if (!unit) return { amount, dimension: 0, hasBareNumber: true, ambiguousUnits: null };
   const targetUnit =
     UNITS[getDefaultUnit(KINDS[unit.dimension], lineUnit.isMetric ? "metric" : "imperial")];
   return {
     amount: (amount * unit.scale) / targetUnit.scale,
     dimension: unit.dimension,
     hasBareNumber: false,
-    hasForeignUnit: unit.isMetric !== targetUnit.isMetric,
+    ambiguousUnits: findAmbiguousUnits(unit, targetUnit),
   };
 }
 
@@ -71,7 +81,7 @@ function parseProduct(tokens, lineUnit) {
     amount: left.amount * right.amount,
     dimension: left.dimension + right.dimension,
     hasBareNumber: left.hasBareNumber || right.hasBareNumber,
-    hasForeignUnit: left.hasForeignUnit || right.hasForeignUnit,
+    ambiguousUnits: left.ambiguousUnits ?? right.ambiguousUnits,
   };
 }
 
@@ -88,7 +98,7 @@ function parseSum(tokens, lineUnit) {
     amount: terms.reduce((sum, term) => sum + term.amount, 0),
     dimension,
     hasBareNumber: terms.every((term) => term.hasBareNumber),
-    hasForeignUnit: terms.some((term) => term.hasForeignUnit),
+    ambiguousUnits: terms.find((term) => term.ambiguousUnits)?.ambiguousUnits,
   };
 }
 

@@ -51,6 +51,7 @@ const UNIT_MATCHERS = Object.values(UNITS).map((unit) => ({
 function normalizeText(text) {
   return text
     .replace(/[¼-¾⅛-⅞]/g, " $&")
+    .replace(/²/g, "^2") // NFKC would turn 12² into 122.
     .replace(/[‘’′´`]/g, "'")
     .replace(/[“”″]|''/g, '"')
     .normalize("NFKC")

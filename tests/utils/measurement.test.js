@@ -3,6 +3,7 @@ import { cases } from "../fixtures/measurement-input.json";
 
 const AREA = { kind: "area", unit: "sq_ft" };
 const LENGTH = { kind: "length", unit: "ft" };
+const METRIC_AREA = { kind: "area", unit: "sq_m" };
 const METRIC_LENGTH = { kind: "length", unit: "m" };
 
 test.each(cases.filter(({ expected }) => expected !== null))(
@@ -41,6 +42,8 @@ test.each([
   ["1.250,5", METRIC_LENGTH, 1250.5],
   ["0,250", METRIC_LENGTH, 0.25],
   ["450 mm", METRIC_LENGTH, 0.45],
+  ["4 x 450 mm", METRIC_LENGTH, 1.8],
+  ["1200 mm x 2400 mm", METRIC_AREA, 2.88],
   ["1,250 ft", METRIC_LENGTH, 381],
 ])("parses the spelling %s", (text, line, expected) => {
   expect(parseMeasurement(text, line)).toEqual({ qty: expected });
@@ -53,6 +56,9 @@ test.each([
   [`42' - 6"`, LENGTH, "could mean inches or minus"],
   [`42' 14"`, LENGTH, "less than 12"],
   ["10 m x 8", AREA, "feet or metres"],
+  ["1200 x 2400 mm", METRIC_AREA, "metres or millimetres"],
+  ["60 x 60 cm", METRIC_AREA, "metres or centimetres"],
+  ["12²", AREA, "isn't a number or a unit"],
   [`120'`, AREA, "That is a length"],
   [`120' x 80'`, LENGTH, "That is an area"],
   ["120 80", AREA, "between the numbers"],
