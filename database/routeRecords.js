@@ -1,7 +1,7 @@
+import { getProject } from "./projects";
 import { getRecord } from "./records";
 
 const TABLES_BY_PARAMETER = {
-  projectId: "projects",
   reportId: "reports",
   photoId: "photos",
   conflictId: "conflictCopies",
@@ -9,6 +9,7 @@ const TABLES_BY_PARAMETER = {
 
 /** Tests whether every record that a route's `params` name is stored and not deleted. */
 export async function hasRouteRecords(database, params = {}) {
+  if (params.projectId && !(await getProject(database, params.projectId))) return false;
   for (const [parameterName, tableName] of Object.entries(TABLES_BY_PARAMETER)) {
     if (!params[parameterName]) continue;
     const record = await getRecord(database, tableName, params[parameterName]);

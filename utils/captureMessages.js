@@ -40,5 +40,6 @@ export function describeImportResult(summary) {
     describeImportCount(summary),
     summary.unreadableNames.length > 0 && `${summary.unreadableNames.length} couldn't be read`,
     summary.errorCode ? getSaveFailureMessage(summary.errorCode) : describeMissingMetadata(summary),
+    summary.photos.some((photo) => !photo.isAttached) && UNATTACHED_MESSAGE,
   );
 }

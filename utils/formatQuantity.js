@@ -18,9 +18,9 @@ export function formatCount(count, singular, plural = `${singular}s`) {
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
-/** "6 ft" or "1,105 sq ft", where `unit` is a key of LABELS.unit. */
+/** "6 ft" or "1,105 sq ft", where `unit` is a key of LABELS.unit, or null. */
 export function formatQuantity(qty, unit) {
-  return `${formatNumber(qty)} ${LABELS.unit[unit]}`;
+  return unit ? `${formatNumber(qty)} ${LABELS.unit[unit]}` : formatNumber(qty);
 }
 
 /** "640 KB", "9.6 MB" or "1.2 GB". */
