@@ -20,7 +20,6 @@ export const files = {
   hasBackgroundTransfer: Platform.OS === "ios",
   getUri: (path) => getFile(path).uri,
   moveIn,
-  copyIn: async (uri, path) => new File(uri).copy(prepareDestination(path), { overwrite: true }),
   readBytes: async (uri) => new File(uri).bytes(),
   writeBytes: async (path, bytes) => prepareDestination(path).write(bytes),
   getFreeBytes: async () => Paths.availableDiskSpace,

@@ -21,15 +21,13 @@ export async function createFileService() {
     registerFile(path, blob);
   }
 
-  const copyIn = async (uri, path) => writeBlob(path, await readBlob(uri));
   const listPaths = (directory) =>
     [...filesByPath.keys()].filter((path) => path.startsWith(`${directory}/`));
 
   return {
     hasBackgroundTransfer: false,
     getUri: (path) => filesByPath.get(path)?.uri ?? `blob:missing/${path}`,
-    copyIn,
-    moveIn: copyIn,
+    moveIn: async (uri, path) => writeBlob(path, await readBlob(uri)),
     readBytes: async (uri) => new Uint8Array(await (await readBlob(uri)).arrayBuffer()),
     writeBytes: (path, bytes) => writeBlob(path, new Blob([bytes])),
     getSize: async (path) => filesByPath.get(path)?.blob.size ?? null,

@@ -36,7 +36,6 @@ export function createFakeFileService({ http }) {
     hasBackgroundTransfer: false,
     getUri,
     moveIn: async (uri, path) => moveFile(uri, getUri(path)),
-    copyIn: async (uri, path) => storeBytes(getUri(path), getBytes(uri)),
     readBytes: async (uri) => getBytes(uri),
     writeBytes: async (path, bytes) => storeBytes(getUri(path), bytes),
     getSize: async (path) => bytesByUri.get(getUri(path))?.length ?? null,
