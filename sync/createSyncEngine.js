@@ -1,7 +1,7 @@
 import { requeueDeniedEdits } from "../database/pendingEdits";
 import { getNextOutdatedCursor } from "../database/syncCursors";
 import { coalesceCalls } from "../utils/concurrency";
-import { getProjectsEtag } from "./records/pullProjects";
+import { getProjectsEtag } from "./records/applyProjects";
 import { runLongPoll } from "./records/runLongPoll";
 import { hasOutgoingChanges, OUTGOING_TABLES, runSync } from "./records/runSync";
 

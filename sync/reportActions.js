@@ -5,7 +5,7 @@ import { getDailyReport, getReport } from "../database/reports";
 import { buildDraft, markSubmitted, REPORT_KEYS } from "../utils/reportRecords";
 import { ApiError } from "../api/errors";
 import { applyChanges } from "./records/pullChanges";
-import { clearProjectsEtag } from "./records/pullProjects";
+import { clearProjectsEtag } from "./records/applyProjects";
 
 /** Get the report of a reply that holds it under its own key, in the shape of a GET /sync reply. */
 function getReportChanges(body) {

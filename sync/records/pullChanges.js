@@ -5,7 +5,8 @@ import { advanceCursor, getNextOutdatedCursor } from "../../database/syncCursors
 import { removeProject } from "../../database/unsyncedWork";
 import { REPORT_KEYS } from "../../utils/reportRecords";
 import { applyServerRecords } from "../applyServerRecords";
-import { clearProjectsEtag } from "./pullProjects";
+import { getSyncedRole } from "./applyProfile";
+import { clearProjectsEtag } from "./applyProjects";
 
 const PULLED_TABLES = ["photos", "voiceNotes", "comments", "analysisJobs"];
 
@@ -25,9 +26,15 @@ export async function applyChanges(transaction, changes) {
   await requeueReportsWithPhotos(transaction, uploadedPhotoIds);
 }
 
+/** Resolves to false if the server filtered the page for a role other than the stored one. */
 async function pullPage({ database, apiClient, signal }, { projectId, cursor }) {
   try {
     const page = await fetchChanges(apiClient, { projectId, cursor, signal });
+    if (page.role !== (await getSyncedRole(database))) {
+      // Its cursor could skip records. Without an ETag, the long poll starts another sync.
+      await clearProjectsEtag(database);
+      return false;
+    }
     await database.runTransaction(async (transaction) => {
       await applyChanges(transaction, page);
       await advanceCursor(transaction, projectId, page);
@@ -40,12 +47,15 @@ async function pullPage({ database, apiClient, signal }, { projectId, cursor }) 
     await clearProjectsEtag(database);
     await removeProject(database, projectId);
   }
+  return true;
 }
 
 /** Pull every project that is behind. Opening a project gives it priority from the next page on. */
 export async function pullChanges(context) {
   const getNextCursor = () => getNextOutdatedCursor(context.database, context.getOpenProjectId());
   for (let next = await getNextCursor(); next; next = await getNextCursor()) {
-    await pullPage(context, next);
+    if (!(await pullPage(context, next))) {
+      return;
+    }
   }
 }

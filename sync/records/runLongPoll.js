@@ -1,6 +1,6 @@
 import { fetchProjects } from "../../api/projects";
 import { waitForDelay } from "../../utils/concurrency";
-import { getProjectsEtag } from "./pullProjects";
+import { getProjectsEtag } from "./applyProjects";
 
 const TIMEOUT_SECONDS = 25;
 const ERROR_DELAY_SECONDS = 5;

@@ -1,8 +1,7 @@
 import { getPushableRecordIds } from "../../database/pendingEdits";
 import { getQueuedProblemReports } from "../../database/problemReports";
+import { pullAccess } from "./pullAccess";
 import { pullChanges } from "./pullChanges";
-import { pullProfile } from "./pullProfile";
-import { pullProjects } from "./pullProjects";
 import { pushEdits } from "./pushEdits";
 import { pushProblemReports } from "./pushProblemReports";
 import { getUnsentReadIds, syncNotifications } from "./syncNotifications";
@@ -25,8 +24,7 @@ export async function hasOutgoingChanges(database) {
  */
 export async function runSync(context) {
   const pushError = await pushEdits(context);
-  await pullProfile(context);
-  await pullProjects(context);
+  await pullAccess(context);
   await pullChanges(context);
   await syncNotifications(context);
   await pushProblemReports(context);

@@ -5,7 +5,7 @@ import { openDatabase } from "../../database/openDatabase";
 import { countUnsyncedWork } from "../../database/unsyncedWork";
 import { createSyncEngine } from "../createSyncEngine";
 import { createMediaManager } from "../media/createMediaManager";
-import { applyUser } from "../records/pullProfile";
+import { applyUser } from "../records/applyProfile";
 import { createReportActions } from "../reportActions";
 import { createVoiceManager } from "../voice/createVoiceManager";
 import { loadPreferences, readToken } from "./storedAccount";

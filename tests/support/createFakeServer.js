@@ -107,6 +107,7 @@ export function createFakeServer({
         authors: project.members,
         cursor: page.at(-1)?.sequence ?? since,
         hasMore: rows.length > pageSize,
+        role: state.user.role,
       },
     };
   }

@@ -80,6 +80,7 @@ class PullReplySchema(RelatedRecordsSchema):
     analysis_jobs = _create_list_field(AnalysisJobSchema)
     cursor = Integer(0, MAX_CURSOR, required=True)
     has_more = Boolean(required=True)
+    role = Choice(LABELS["role"], required=True)
 
 
 class ReportViewSchema(KeyedReportSchema, RelatedRecordsSchema):

@@ -72,6 +72,7 @@ def pull_changes(user: User, project_id: UUID, since: int) -> JsonObject:
         "authors": get_authors(chain.from_iterable(records.values()), is_former_user),
         "cursor": page.end,
         "hasMore": page.end < project.change_sequence,
+        "role": user.role,
     }
 
 

@@ -64,6 +64,10 @@ def test_last_cursor_equals_project_change_sequence(project, inspector, viewer):
     assert page["hasMore"] is False
 
 
+def test_page_names_the_role_that_filtered_it(project, viewer):
+    assert sign_in(viewer).pull(project).json["role"] == "viewer"
+
+
 def test_pull_excludes_other_projects(org, project, inspector):
     other_project = create_project(org, [inspector])
     create_photo(inspector, other_project)

@@ -5,6 +5,7 @@ import { createApiClient } from "../../../api/createApiClient";
 import { createReportStore } from "../../../database/createReportStore";
 import { applyServerRecords } from "../../../sync/applyServerRecords";
 import { createReportActions } from "../../../sync/reportActions";
+import { createTaskQueue } from "../../../utils/createTaskQueue";
 import { createFakeServices } from "../../support/createFakeServices";
 import { createSyncClient } from "../../support/createSyncClient";
 
@@ -24,6 +25,7 @@ export class SimulatedClient {
   /** If set, it is awaited after the server has handled a request and before the reply arrives. */
   onReply = null;
   queuedPhotos = new Set();
+  requestQueue = createTaskQueue();
 
   static async signIn(serverUrl, { email, password }) {
     const client = new SimulatedClient();
@@ -43,8 +45,11 @@ export class SimulatedClient {
 
   async sendRequest(config) {
     if (!this.isOnline) throw createNetworkError();
-    const reply = sendHttpRequest({ ...config, proxy: false, timeout: 0 });
-    await Promise.allSettled([reply]);
+    // The server handles concurrent requests in order and before onReply, so a seed reproduces a run.
+    const reply = this.requestQueue.enqueueTask(() =>
+      sendHttpRequest({ ...config, proxy: false, timeout: 0 }),
+    );
+    await this.requestQueue.waitUntilIdle();
     await this.onReply?.();
     return reply;
   }

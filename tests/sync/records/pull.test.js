@@ -158,12 +158,38 @@ describe("membership", () => {
   test("deletes synced rows and pulls from the start after a role change", async () => {
     const client = await createSyncedClient(records);
     client.server.setState({ user: buildUser({ role: "viewer" }) });
-    client.services.http.addRoute("GET /sync", () => ({ body: { cursor: 9, hasMore: false } }));
+    client.services.http.addRoute("GET /sync", () => ({
+      body: { cursor: 9, hasMore: false, role: "viewer" },
+    }));
 
     await client.syncOnce();
 
     expect(await getReport(client.database, report.id)).toBeNull();
     expect(client.services.http.getRequests("GET /sync").at(-1).query.since).toBe(0);
+  });
+
+  test("skips no draft when the user is a viewer only during one pull", async () => {
+    const client = await createSyncedClient();
+    const draft = buildInspection();
+    client.server.putRecords({ reports: [draft] });
+    const viewerPage = { cursor: 9, hasMore: false, role: "viewer" };
+    client.services.http.addRoute("GET /sync", () => ({ body: viewerPage }));
+    await client.syncOnce();
+    client.server.connectPhone(client.services);
+
+    await client.syncOnce();
+
+    expect(await getReport(client.database, draft.id)).not.toBeNull();
+  });
+
+  test("pulls again in the same sync when only the profile shows a role change", async () => {
+    const client = await createSyncedClient(records);
+    // Unlike setState, this leaves the ETag of GET /projects unchanged.
+    client.server.getState().user = buildUser({ role: "foreman" });
+
+    await client.syncOnce();
+
+    expect(await getReport(client.database, report.id)).not.toBeNull();
   });
 });
 

@@ -1,11 +1,10 @@
-import { fetchProfile } from "../../api/me";
 import { requeueDeniedEdits } from "../../database/pendingEdits";
 import { getProjectStates } from "../../database/projects";
 import { upsertRecords } from "../../database/records";
 import { getSetting, setSetting } from "../../database/settings";
 import { deleteSyncedRecords } from "../../database/unsyncedWork";
 import { applyServerRecords } from "../applyServerRecords";
-import { clearProjectsEtag } from "./pullProjects";
+import { clearProjectsEtag } from "./applyProjects";
 
 const ROLE_SETTING = "syncedRole";
 
@@ -25,15 +24,20 @@ export function applyUser(database, { id, name, role, rev, notifyPrefs }) {
   return database.runTransaction(async (transaction) => {
     await upsertRecords(transaction, "authors", [{ id, name }]);
     await applyServerRecords(transaction, "preferences", [{ id, rev, notifyPrefs }]);
-    const previousRole = await getSetting(transaction, ROLE_SETTING);
+    const previousRole = await getSyncedRole(transaction);
     await setSetting(transaction, ROLE_SETTING, role);
     return previousRole && previousRole !== role ? resetProjects(transaction) : [];
   });
 }
 
-export async function pullProfile({ database, apiClient, signal, onProfile, onAccessChange }) {
-  const profile = await fetchProfile(apiClient, signal);
+export function getSyncedRole(database) {
+  return getSetting(database, ROLE_SETTING);
+}
+
+/** Store the reply of GET /me. Resolves to whether a new role has reset any project. */
+export async function applyProfile({ database, onProfile, onAccessChange }, profile) {
   await onProfile(profile);
   const resetProjectIds = await applyUser(database, profile.user);
   await Promise.all(resetProjectIds.map((projectId) => onAccessChange(projectId)));
+  return resetProjectIds.length > 0;
 }

@@ -38,9 +38,8 @@ async function applyProjectList(transaction, projects) {
   return restoredIds;
 }
 
-export async function pullProjects({ database, apiClient, signal, onAccessChange }) {
-  const storedEtag = await getProjectsEtag(database);
-  const { projects, etag } = await fetchProjects(apiClient, { etag: storedEtag, signal });
+/** Store the result of fetchProjects. */
+export async function applyProjectsReply({ database, onAccessChange }, { projects, etag }) {
   if (!projects) {
     return;
   }
