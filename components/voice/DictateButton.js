@@ -8,10 +8,11 @@ import IconButton from "../ui/IconButton";
 const HOLD_DELAY_MS = 220;
 const LOCK_DISTANCE = 48;
 
+// No label is wider than the first, so that the footer does not wrap under the user's thumb.
 const APPEARANCES = {
   idle: { label: "Hold to dictate", icon: "mic", variant: "secondary", color: "link" },
   denied: { label: "Hold to dictate", icon: "mic-off", variant: "secondary", color: "link" },
-  held: { label: "Release to save", icon: "mic", variant: "danger", color: "error" },
+  held: { label: "Let go to save", icon: "mic", variant: "danger", color: "error" },
   locked: { label: "Stop and save", icon: "stop-circle", variant: "danger", color: "error" },
 };
 

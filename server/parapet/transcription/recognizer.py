@@ -10,6 +10,7 @@ from pocketsphinx import Decoder, NGramModel
 
 from parapet.transcription.audio import Samples, encode_pcm
 from parapet.transcription.language_model import build_arpa_model
+from parapet.transcription.pitch import estimate_pitch_hz
 
 PRONUNCIATIONS_PATH = Path(__file__).with_name("pronunciations.dict")
 ROOFING_SEARCH = "roofing"
@@ -18,6 +19,10 @@ FRAMES_PER_SECOND = 100
 SEARCH_LIMITS = {"maxhmmpf": 4000, "maxwpf": 15}
 # The general model never won above this confidence on the development set, so it is skipped.
 DECISIVE_CONFIDENCE = 0.8
+# The acoustic model's filter bank, and its stretch for a high voice, whose formants lie higher.
+FILTER_BANK_RANGE_HZ = (130, 6800)
+HIGH_VOICE_PITCH_HZ = 165
+HIGH_VOICE_WARP_FACTOR = 1.12
 
 
 @dataclass(frozen=True)
@@ -77,11 +82,18 @@ class Recognizer:
 
     def recognize_words(self, samples: Samples) -> list[Word]:
         """Return the words of whichever language model explains samples better."""
+        self._normalize_vocal_tract_length(samples)
         roofing = self._decode_with(ROOFING_SEARCH, samples)
         if calculate_confidence(roofing.words) >= DECISIVE_CONFIDENCE:
             return roofing.words
         general = self._decode_with(self._general_search, samples)
         return roofing.words if roofing.score > general.score else general.words
+
+    def _normalize_vocal_tract_length(self, samples: Samples) -> None:
+        factor = HIGH_VOICE_WARP_FACTOR if estimate_pitch_hz(samples) > HIGH_VOICE_PITCH_HZ else 1.0
+        config = self._decoder.config
+        config["lowerf"], config["upperf"] = (factor * hz for hz in FILTER_BANK_RANGE_HZ)
+        config["warp_params"] = str(factor)
 
     def _decode_with(self, search_name: str, samples: Samples) -> Hypothesis:
         self._decoder.activate_search(search_name)
