@@ -19,5 +19,5 @@ export function getInspectionIssues(inspection) {
     title: `${formatCount(uncheckedLabels.length, "section")} will show as not inspected`,
     subtitle: uncheckedLabels.join(", "),
   };
-  return [...inspection.findings.map(getFindingIssue), sectionIssue].filter(Boolean);
+  return [sectionIssue, ...inspection.findings.map(getFindingIssue)].filter(Boolean);
 }

@@ -54,6 +54,7 @@ export function buildDraft(reportType, fields) {
     updatedAt: createdAt,
     snapshotNumber: 0,
     isBeingRevised: false,
+    reopenReason: "",
   };
 }
 

@@ -1,5 +1,6 @@
 import { formatCount } from "../../utils/formatQuantity";
 import Banner from "../ui/Banner";
+import ReopenedBanner from "./ReopenedBanner";
 
 /** Says what is not final about a report. `onEdit` is given when the user may edit it. */
 export default function ReportNotices({ report, photoCount, pendingPhotoCount, onEdit }) {
@@ -7,17 +8,14 @@ export default function ReportNotices({ report, photoCount, pendingPhotoCount, o
   const isAwaitingUpload = !isDraft && !report.isOnServer;
   return (
     <>
-      {report.isBeingRevised && !isAwaitingUpload && (
+      {report.isBeingRevised && isDraft && (
+        <ReopenedBanner report={report} actionLabel="Edit" onAction={onEdit} />
+      )}
+      {report.isBeingRevised && !isDraft && report.isOnServer && (
         <Banner
           icon="create-outline"
           title="Being revised."
-          message={
-            isDraft
-              ? "Viewers and the PDF keep the last submitted version."
-              : "This is the last submitted version."
-          }
-          actionLabel="Edit"
-          onAction={onEdit}
+          message="This is the last submitted version."
         />
       )}
       {isDraft && !report.isBeingRevised && (

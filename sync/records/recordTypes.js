@@ -16,6 +16,7 @@ const SERVER_SET_REPORT_KEYS = [
   "updatedAt",
   "snapshotNumber",
   "isBeingRevised",
+  "reopenReason",
 ];
 
 function filterFields(record, isIncluded) {

@@ -23,8 +23,10 @@ import { getReportTitle } from "../../../utils/formatReport";
 import AnalysisEntryCard from "../analysis/AnalysisEntryCard";
 import AttachedPhotos from "../photos/AttachedPhotos";
 import DeleteDraftButton from "../reports/DeleteDraftButton";
+import DraftFeedback from "../reports/DraftFeedback";
 import EditorGate from "../reports/EditorGate";
 import EditorNotices from "../reports/EditorNotices";
+import UnsortedPhotosCard from "./UnsortedPhotosCard";
 
 function ChecklistFooter({ navigation, inspection }) {
   const details = joinDetails(
@@ -119,7 +121,13 @@ function Checklist({ navigation, editor }) {
         getItemType={(row) => (row.finding ? "finding" : "section")}
         renderItem={renderRow}
         ItemSeparatorComponent={null}
-        ListHeaderComponent={<EditorNotices editor={editor} style={styles.spaced} />}
+        ListHeaderComponent={
+          <>
+            <EditorNotices editor={editor} style={styles.spaced} />
+            <DraftFeedback report={inspection} style={styles.spaced} />
+            <UnsortedPhotosCard inspection={inspection} style={styles.spaced} />
+          </>
+        }
         ListFooterComponent={
           <>
             {isUntouched && (

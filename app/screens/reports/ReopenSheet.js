@@ -35,6 +35,7 @@ export default function ReopenSheet({ reportId, onClose }) {
         name="reason"
         rules={REASON_RULES}
         label="Reason"
+        hint="The author sees this. Viewers don't."
         maxLength={LIMITS.maxRecommendationLength}
       />
     </ConfirmSheet>

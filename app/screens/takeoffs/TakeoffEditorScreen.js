@@ -16,6 +16,7 @@ import { createFieldsRecipe } from "../../../utils/recipes";
 import { calculateTakeoffTotals, TAKEOFF_KINDS } from "../../../utils/takeoffTotals";
 import AttachedPhotos from "../photos/AttachedPhotos";
 import DeleteDraftButton from "../reports/DeleteDraftButton";
+import DraftFeedback from "../reports/DraftFeedback";
 import EditorGate from "../reports/EditorGate";
 import EditorNotices from "../reports/EditorNotices";
 import { getSpreadsheetMenuItems } from "../reports/ReportMenu";
@@ -52,6 +53,7 @@ function TakeoffForm({ navigation, editor }) {
   return (
     <Screen footer={footer}>
       <EditorNotices editor={editor} />
+      <DraftFeedback report={takeoff} />
       <TakeoffTotalsCard totals={totals} />
       <TextField
         label="Name"

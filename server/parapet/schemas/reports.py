@@ -42,7 +42,7 @@ def _create_quantity_field() -> Number:
 
 
 class ReportEnvelopeSchema(ApiSchema):
-    """The fields that every report type has and that are columns of Report."""
+    """The fields that every report type has and that are stored outside Report.content."""
 
     id = Uuid(required=True)
     project_id = Uuid(required=True)
@@ -55,6 +55,7 @@ class ReportEnvelopeSchema(ApiSchema):
     updated_at = Timestamp(dump_only=True)
     snapshot_number = Integer(dump_only=True)
     is_being_revised = Boolean(dump_only=True)
+    reopen_reason = fields.String(dump_only=True)
 
 
 class RegionSchema(ApiSchema):

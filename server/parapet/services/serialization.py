@@ -8,7 +8,17 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, Text, cast, func, or_, select
 
 from parapet.clock import get_now
-from parapet.models import Comment, JsonObject, Media, Project, Report, ReportSnapshot, User, db
+from parapet.models import (
+    AdminAction,
+    Comment,
+    JsonObject,
+    Media,
+    Project,
+    Report,
+    ReportSnapshot,
+    User,
+    db,
+)
 from parapet.report_types import REPORT_TYPES
 from parapet.schemas.accounts import AuthorSchema
 from parapet.schemas.fields import Timestamp, Uuid, format_timestamp
@@ -39,7 +49,19 @@ def serialize_project(project: Project) -> JsonObject:
 
 
 def serialize_report(report: Report) -> JsonObject:
-    return _envelope_schema.dump(report) | report.content
+    record = _envelope_schema.dump(report) | report.content
+    record["reopenReason"] = _get_reopen_reason(report) if report.is_being_revised else ""
+    return record
+
+
+def _get_reopen_reason(report: Report) -> str:
+    query = (
+        select(AdminAction.detail)
+        .filter_by(org_id=report.org_id, report_id=report.id, action="report_reopened")
+        .order_by(AdminAction.created_at.desc())
+        .limit(1)
+    )
+    return db.session.scalar(query) or ""
 
 
 def serialize_keyed_report(report: Report) -> JsonObject:

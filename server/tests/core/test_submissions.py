@@ -146,6 +146,29 @@ def test_reopening_is_logged_with_its_reason(project, inspector, admin):
     assert (action.actor, action.report, action.detail) == (admin, report, "Wrong claim number")
 
 
+def test_author_pulls_latest_reopen_reason(project, inspector, admin):
+    report = create_report(inspector, project, is_submitted=True)
+    reopen_report(admin, report, reason="Wrong claim number")
+    update_report(report, state="submitted")
+
+    reopen_report(admin, report, reason="Wrong membrane")
+
+    [record] = sign_in(inspector).pull(project).json["inspections"]
+    assert record["reopenReason"] == "Wrong membrane"
+
+
+@pytest.mark.parametrize("is_resubmitted", [False, True])
+def test_viewer_never_pulls_reopen_reason(project, inspector, admin, viewer, is_resubmitted):
+    report = create_report(inspector, project, is_submitted=True)
+    reopen_report(admin, report, reason="Wrong claim number")
+    if is_resubmitted:
+        update_report(report, state="submitted")
+
+    [record] = sign_in(viewer).pull(project).json["inspections"]
+
+    assert record["reopenReason"] == ""
+
+
 def test_draft_cannot_be_reopened(project, inspector, admin):
     report = create_report(inspector, project)
 

@@ -2,7 +2,14 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 
 import ChecklistCell from "../../../components/inspections/ChecklistCell";
 import { createSignedInPhone } from "../../support/createSignedInPhone";
-import { buildFinding, buildInspection, COLLEAGUE_ID, RECORD_TIME } from "../../support/factories";
+import {
+  buildComment,
+  buildFinding,
+  buildInspection,
+  buildPhoto,
+  COLLEAGUE_ID,
+  RECORD_TIME,
+} from "../../support/factories";
 import { renderApp, restartApp } from "../../support/renderApp";
 import { enterText, pressControl } from "../../support/userActions";
 
@@ -187,4 +194,44 @@ describe("after a restart", () => {
 
     expect(await screen.findByLabelText("Search name or address")).toBeVisible();
   });
+});
+
+test("shows the admin's reason on a reopened draft", async () => {
+  await openDraft({ isBeingRevised: true, snapshotNumber: 1, reopenReason: "Wrong roof section" });
+  expect(await screen.findByText(/Wrong roof section/)).toBeVisible();
+});
+
+test("opens a colleague's comment from the draft", async () => {
+  const draft = buildInspection();
+  const comment = buildComment({ reportId: draft.id, authorId: COLLEAGUE_ID, text: "Check RTU-3" });
+  renderApp(await createSignedInPhone({ reports: [draft], comments: [comment] }));
+  await pressControl(/Harbor Warehouse/);
+  await pressControl(/Roof inspection/);
+
+  await pressControl(/1 comment/);
+
+  expect(await screen.findByText("Check RTU-3")).toBeVisible();
+});
+
+test("collapses a long list of review issues", async () => {
+  await openDraft({ findings: Array.from({ length: 6 }, () => buildFinding()) });
+  await pressControl("Review");
+  await screen.findByText("Finding 1 has no photo");
+  expect(screen.queryByText("Finding 6 has no photo")).toBeNull();
+
+  await pressControl("Show 4 more");
+
+  expect(await screen.findByText("Finding 6 has no photo")).toBeVisible();
+});
+
+test("opens the overview photos for sorting from the top of the checklist", async () => {
+  const photo = buildPhoto();
+  const draft = buildInspection({ photoIds: [photo.id] });
+  renderApp(await createSignedInPhone({ reports: [draft], photos: [photo] }));
+  await pressControl(/Harbor Warehouse/);
+  await pressControl(/Roof inspection/);
+
+  await pressControl(/1 overview photo/);
+
+  expect(await screen.findByRole("checkbox", { name: /^Photo/ })).toBeVisible();
 });

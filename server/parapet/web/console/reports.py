@@ -30,7 +30,7 @@ class ReopenForm(FlaskForm):
         "Reason",
         [DataRequired("Say why you're reopening it."), limit_length(LIMITS["maxCaptionLength"])],
         filters=[normalize_line],
-        description="It's kept in the activity log.",
+        description="The author sees it on the draft, and it's kept in the activity log.",
     )
 
 

@@ -1,0 +1,27 @@
+import { useNavigation } from "@react-navigation/native";
+
+import PhotoThumbnail from "../../../components/photos/PhotoThumbnail";
+import Card from "../../../components/ui/Card";
+import ListRow from "../../../components/ui/ListRow";
+import { usePhotos } from "../../../hooks/usePhotos";
+import { formatCount } from "../../../utils/formatQuantity";
+
+/** Counts the photos of `inspection` that are in no finding, and opens them for sorting. */
+export default function UnsortedPhotosCard({ inspection, style }) {
+  const { id: reportId, projectId, photoIds } = inspection;
+  const navigation = useNavigation();
+  const { data: photosById } = usePhotos(photoIds.slice(-1));
+  if (photoIds.length === 0) return null;
+  return (
+    <Card layout="flush" style={style}>
+      <ListRow
+        leading={
+          <PhotoThumbnail photo={photosById?.get(photoIds.at(-1))} size={40} hasLabels={false} />
+        }
+        title={formatCount(photoIds.length, "overview photo")}
+        subtitle="Sort any defects into findings"
+        onPress={() => navigation.push("SortPhotos", { projectId, reportId })}
+      />
+    </Card>
+  );
+}
