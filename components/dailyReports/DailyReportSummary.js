@@ -15,7 +15,7 @@ export default function DailyReportSummary({ report }) {
         numberOfLines={2}
         color={report.workCompleted ? "text" : "textSecondary"}
       >
-        {report.workCompleted || "No work noted"}
+        {report.workCompleted.replace(/\s+/g, " ") || "No work noted"}
       </AppText>
       <View style={LAYOUT.wrapRow}>
         <Badge icon="people" label={describeCrew(report.crew) || "No crew"} />

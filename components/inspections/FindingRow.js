@@ -8,9 +8,11 @@ import PhotoThumbnail from "../photos/PhotoThumbnail";
 import AppText from "../ui/AppText";
 import FindingNumber from "../ui/FindingNumber";
 import ListRow from "../ui/ListRow";
+import { useIsTextOversized } from "../ui/useIsTextOversized";
 import ChecklistCell from "./ChecklistCell";
 
 function FindingRow({ finding, number, photo, isLast, onPress }) {
+  const hasThumbnail = !useIsTextOversized() && finding.photoIds.length > 0;
   const details = joinDetails(
     finding.qty && formatQuantity(finding.qty, finding.unit),
     finding.photoIds.length > 0 ? formatCount(finding.photoIds.length, "photo") : "no photos",
@@ -32,9 +34,7 @@ function FindingRow({ finding, number, photo, isLast, onPress }) {
         leading={<FindingNumber number={number} severity={finding.severity} />}
         title={getFindingTitle(finding)}
         subtitle={subtitle}
-        trailing={
-          finding.photoIds.length > 0 ? <PhotoThumbnail photo={photo} size={48} /> : undefined
-        }
+        trailing={hasThumbnail ? <PhotoThumbnail photo={photo} size={48} /> : undefined}
         onPress={() => onPress(finding.id)}
       />
     </ChecklistCell>

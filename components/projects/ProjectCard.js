@@ -8,20 +8,23 @@ import Card from "../ui/Card";
 import IconTile from "../ui/IconTile";
 import SeverityBadge from "../ui/SeverityBadge";
 import Touchable from "../ui/Touchable";
+import { useIsTextOversized } from "../ui/useIsTextOversized";
 import ProjectStatusBadge from "./ProjectStatusBadge";
 
 const COVER_SIZE = 76;
 
 export default function ProjectCard({ project, coverPhoto, onPress, onPressUploads }) {
   const uploadLabel = `${project.pendingUploadCount} to upload`;
+  const isTextOversized = useIsTextOversized();
+  const cover = project.coverPhotoId ? (
+    <PhotoThumbnail photo={coverPhoto} size={COVER_SIZE} />
+  ) : (
+    <IconTile icon="business-outline" tone="neutral" size={COVER_SIZE} />
+  );
   return (
     <View>
       <Card onPress={onPress} style={styles.card}>
-        {project.coverPhotoId ? (
-          <PhotoThumbnail photo={coverPhoto} size={COVER_SIZE} />
-        ) : (
-          <IconTile icon="business-outline" tone="neutral" size={COVER_SIZE} />
-        )}
+        {!isTextOversized && cover}
         <View style={LAYOUT.fill}>
           <AppText variant="heading" numberOfLines={2}>
             {project.name}

@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
   },
   body: {
     flexGrow: 1,
-    flexBasis: 220,
+    flexBasis: 200,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.md,

@@ -18,6 +18,7 @@ export default function CardList({
   paddingBottom = SPACING.lg,
   ...listProps
 }) {
+  const isEmpty = !listProps.data?.length;
   return (
     <FlashList
       tabIndex={0}
@@ -26,7 +27,12 @@ export default function CardList({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={NO_POSITION_TRACKING}
-      contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingTop, paddingBottom }}
+      contentContainerStyle={{
+        flexGrow: isEmpty ? 1 : 0,
+        paddingHorizontal: SPACING.lg,
+        paddingTop,
+        paddingBottom,
+      }}
       {...listProps}
     />
   );

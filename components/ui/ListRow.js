@@ -4,10 +4,12 @@ import { SIZES, SPACING } from "../../styles/theme";
 import AppText from "./AppText";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
+import { useIsTextOversized } from "./useIsTextOversized";
 
 /**
  * A row of a card. A pressable row ends in a chevron unless `trailing` is given (null for none).
  * `action` (a plain button) or `control` (a stepper or an input) sits beside the pressable area.
+ * With oversized text, `value` and `control` move below the title.
  */
 export default function ListRow({
   title,
@@ -22,6 +24,7 @@ export default function ListRow({
   onPress,
   ...touchableProps
 }) {
+  const isStacked = useIsTextOversized();
   const chevron = onPress && <Icon name="chevron-forward" size={18} color="textSecondary" />;
   const content = (
     <>
@@ -35,8 +38,9 @@ export default function ListRow({
             {subtitle}
           </AppText>
         ) : null}
+        {value && isStacked ? <AppText isTabular>{value}</AppText> : null}
       </View>
-      {value ? (
+      {value && !isStacked ? (
         <AppText isTabular style={styles.value}>
           {value}
         </AppText>
@@ -47,7 +51,7 @@ export default function ListRow({
   const bodyStyle = [styles.body, (action || control) && styles.bodyBesideAction];
 
   return (
-    <View style={styles.row}>
+    <View style={control && isStacked ? null : styles.row}>
       {onPress ? (
         <Touchable onPress={onPress} style={bodyStyle} {...touchableProps}>
           {content}
@@ -76,5 +80,10 @@ const styles = StyleSheet.create({
   texts: { flexGrow: 1, flexShrink: 1 },
   value: { flexShrink: 0, maxWidth: "50%", textAlign: "right" },
   action: { paddingRight: 2 },
-  control: { paddingVertical: SPACING.sm, paddingLeft: SPACING.sm, paddingRight: SPACING.card },
+  control: {
+    alignItems: "flex-end",
+    paddingVertical: SPACING.sm,
+    paddingLeft: SPACING.sm,
+    paddingRight: SPACING.card,
+  },
 });

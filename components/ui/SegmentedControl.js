@@ -30,7 +30,7 @@ export default function SegmentedControl({ label, options, value, onChange, isDi
                 styles.segment,
                 isSelected && [
                   styles.selected,
-                  { backgroundColor: colors[option.tone ?? "surface"] },
+                  { backgroundColor: colors[option.tone ?? "selectedSegment"] },
                 ],
               ]}
             >

@@ -97,6 +97,8 @@ const useStyles = createStyles((colors) => ({
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.background,
+    // In the dark scheme, only this edge separates the sheet from its backdrop.
+    boxShadow: `0 0 0 1px ${colors.border}`,
   },
   header: {
     flexDirection: "row",

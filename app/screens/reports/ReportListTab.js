@@ -33,11 +33,12 @@ function NoReports({ query, project, emptyState, canCreate }) {
   const { isOnline, lastError } = useSyncStatus();
   if (!query.data) return <QueryFallback query={query} />;
   if (project.hasSynced) {
+    const readOnlyMessage =
+      project.status === "closed"
+        ? "An admin can make this project active again."
+        : "They appear here once they are submitted.";
     return (
-      <EmptyState
-        {...emptyState}
-        message={canCreate ? emptyState.message : "They appear here once they are submitted."}
-      />
+      <EmptyState {...emptyState} message={canCreate ? emptyState.message : readOnlyMessage} />
     );
   }
   if (isOnline && !lastError) return <SkeletonList />;

@@ -1,5 +1,5 @@
 import { useMemo, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import ReportCover from "../../../components/reports/ReportCover";
 import ReportNotices from "../../../components/reports/ReportNotices";
@@ -27,8 +27,12 @@ import MissingRecordScreen from "../MissingRecordScreen";
 import ReportMenu from "./ReportMenu";
 import { REPORT_VIEWS } from "./reportViews";
 
+// Below this window width, the footer's buttons fit on one row only without the PDF icon.
+const MIN_WIDTH_FOR_PDF_ICON = 360;
+
 function ReportContent({ navigation, report, project, findingId, isMenuOpen, onCloseMenu }) {
   const { user } = useSession();
+  const { width } = useWindowDimensions();
   const getAuthorName = useAuthorName();
   const { data: comments = [] } = useComments(report.id);
   const sharing = useReportSharing(report, project);
@@ -75,7 +79,7 @@ function ReportContent({ navigation, report, project, findingId, isMenuOpen, onC
       <Button icon="link-outline" label="Share link" onPress={() => sharing.shareLink()} />
       <Button
         variant="secondary"
-        icon="document-text-outline"
+        icon={width >= MIN_WIDTH_FOR_PDF_ICON ? "document-text-outline" : undefined}
         label="PDF"
         isLoading={sharing.isDownloading}
         onPress={() => sharing.shareDocument("pdf")}

@@ -33,7 +33,7 @@ CREW_COLUMNS = [
     Column("Trade"),
     Column("People", 90, is_numeric=True),
     Column("Hours each", 90, is_numeric=True),
-    Column("Labor hours", 90, is_numeric=True),
+    Column("Labour hours", 90, is_numeric=True),
 ]
 MATERIAL_COLUMNS = [Column("Material"), Column("Quantity", 180, is_numeric=True)]
 DELAY_COLUMNS = [Column("Cause", 90), Column("Note"), Column("Time lost", 90, is_numeric=True)]
@@ -69,7 +69,7 @@ def _build_key_figures(document: ReportDocument) -> Flowable:
     return build_figures(
         [
             Figure("People on site", format_number(document.total_headcount)),
-            Figure("Labor hours", format_number(_sum_labor_hours(report["crew"]))),
+            Figure("Labour hours", format_number(_sum_labor_hours(report["crew"]))),
             Figure("Delays", document.format_total_delay()),
             Figure("Roof left watertight", *WATERTIGHT_RESULTS[report["isRoofWatertight"]]),
         ]
