@@ -1,4 +1,3 @@
-import { fetchProjects } from "../../api/projects";
 import { requeueDeniedEdits } from "../../database/pendingEdits";
 import { getProjectStates, restoreProject, storeProjects } from "../../database/projects";
 import { upsertRecords } from "../../database/records";
