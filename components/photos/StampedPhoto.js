@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import { createStyles, LAYOUT, SPACING } from "../../styles/theme";
-import { formatTime } from "../../utils/formatDate";
+import { formatDate, formatTime } from "../../utils/formatDate";
 import { describePhoto, formatPhotoFix } from "../../utils/formatPhoto";
 import { joinDetails } from "../../utils/formatQuantity";
 import { getAspectRatio } from "../../utils/imageFrame";
@@ -52,6 +52,7 @@ export default function StampedPhoto({
       )}
       <AnnotatedPhoto photo={photo} region={region} />
       <View style={LAYOUT.wrapRow}>
+        {photo.takenAt && <PhotoBadge label={formatDate(photo.takenAt, timeZone)} />}
         {photo.source === "library" && <PhotoBadge icon="images" label="From library" />}
         {photo.isLocationMocked && <PhotoBadge isAlert icon="warning" label="Simulated position" />}
       </View>
