@@ -1,3 +1,11 @@
+export const BLOCKED_PROJECT_TABLES = [
+  "projects",
+  "pendingEdits",
+  "conflictCopies",
+  "uploads",
+  "photos",
+];
+
 /**
  * Get the projects with records that cannot sync by themselves, as {id, name, isRemoved,
  * blockedCount, heldEditCount}. blockedCount covers rejected edits, conflict copies and the
@@ -14,4 +22,15 @@ export async function getBlockedProjects(database) {
      WHERE isRemoved OR NOT isPending GROUP BY id ORDER BY name COLLATE NOCASE`,
   );
   return rows.map((row) => ({ ...row, isRemoved: row.isRemoved === 1 }));
+}
+
+/** Get {id, name} of each removed project with a pending edit, upload or conflict copy. */
+export function getRemovedProjectsWithWork(database) {
+  return database.getAll(
+    `SELECT id, name FROM projects WHERE isRemoved AND id IN (
+       SELECT projectId FROM pendingEdits
+       UNION SELECT projectId FROM pendingUploads
+       UNION SELECT projectId FROM conflictCopies
+     ) ORDER BY name COLLATE NOCASE`,
+  );
 }

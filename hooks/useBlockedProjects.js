@@ -1,11 +1,6 @@
-import { getBlockedProjects } from "../database/blockedProjects";
+import { BLOCKED_PROJECT_TABLES, getBlockedProjects } from "../database/blockedProjects";
 import { useDatabaseQuery } from "./useDatabaseQuery";
 
 export function useBlockedProjects() {
-  return useDatabaseQuery(getBlockedProjects, [
-    "projects",
-    "pendingEdits",
-    "conflictCopies",
-    "uploads",
-  ]);
+  return useDatabaseQuery(getBlockedProjects, BLOCKED_PROJECT_TABLES);
 }

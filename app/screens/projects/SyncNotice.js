@@ -3,18 +3,21 @@ import { StyleSheet, View } from "react-native";
 
 import Banner from "../../../components/ui/Banner";
 import OfflineBanner from "../../../components/ui/OfflineBanner";
+import { useRemovedProjects } from "../../../hooks/useRemovedProjects";
 import { useSyncStatus } from "../../../hooks/useSyncStatus";
 import { useUnsyncedWork } from "../../../hooks/useUnsyncedWork";
 import { SPACING } from "../../../styles/theme";
+import RemovedProjectNotices from "../uploads/RemovedProjectNotices";
 import { formatCount } from "../../../utils/formatQuantity";
 
-/** Says that the phone is offline, that sync is failing, or that work needs a decision. */
+/** Says that the phone is offline, that sync is failing, or that work cannot upload. */
 export default function SyncNotice() {
   const navigation = useNavigation();
   const { isOnline, lastError, syncNow } = useSyncStatus();
   const { data: unsyncedWork } = useUnsyncedWork();
+  const { data: removedProjects = [] } = useRemovedProjects();
   const problemCount = unsyncedWork ? unsyncedWork.conflictCount + unsyncedWork.rejectedCount : 0;
-  if (isOnline && !lastError && problemCount === 0) return null;
+  if (isOnline && !lastError && problemCount + removedProjects.length === 0) return null;
 
   return (
     <View style={styles.notices}>
@@ -28,6 +31,7 @@ export default function SyncNotice() {
           onAction={() => syncNow()}
         />
       )}
+      <RemovedProjectNotices projects={removedProjects} />
       {problemCount > 0 && (
         <Banner
           icon="git-compare-outline"

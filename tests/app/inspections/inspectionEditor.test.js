@@ -172,6 +172,21 @@ test("re-renders only the edited row while typing among 200 findings", async () 
   expect(getCellProps().filter((props) => !initialProps.includes(props))).toHaveLength(1);
 });
 
+test("points to the unsent work of a project that was taken away", async () => {
+  const { services, server } = await openDraft();
+  await screen.findByText("Review");
+  await act(async () => services.network.setIsOnline(false));
+  await pressControl("Repairs: no issues", "checkbox");
+  await screen.findByText("Saved");
+  server.setState({ projects: [] });
+
+  await act(async () => services.network.setIsOnline(true));
+  await pressControl("Go to projects");
+
+  await screen.findByText("No projects assigned yet");
+  expect(await screen.findByText("You're no longer on Harbor Warehouse.")).toBeVisible();
+});
+
 describe("after a restart", () => {
   test("reopens the last screen with its back stack", async () => {
     const { services } = await openDraft({ findings: [buildFinding()] });
