@@ -4,11 +4,13 @@ import App from "../app/App";
 import { consumeLaunchOptions, storeLinkFromAddress } from "./launch";
 import PreviewPage from "./panel/PreviewPage";
 import { createPreviewServices } from "./standIns/createPreviewServices";
+import { installFontScale } from "./standIns/fontScale";
 import { signInWithTestLogin } from "./signInWithTestLogin";
 
 const MIN_DESKTOP_WIDTH = 900;
 
 async function startApp() {
+  installFontScale();
   const launchOptions = consumeLaunchOptions();
   const services = await createPreviewServices(launchOptions);
   if (launchOptions.login) await signInWithTestLogin(services, launchOptions.login);

@@ -7,7 +7,10 @@ const DEFAULT_SETTINGS = {
   isOffline: false,
   isInBackground: false,
   measurementSystem: "imperial",
+  // Affects only layouts that read it. The screenshot fixture scales the text itself.
+  fontScale: 1,
   freeBytes: 32 * 1024 ** 3,
+  isDatabaseFull: false,
 
   // The seed's Northgate Distribution roof.
   lat: 41.87811,
@@ -25,6 +28,7 @@ const DEFAULT_SETTINGS = {
   microphonePermission: "granted",
   notificationPermission: "granted",
   isWebcamEnabled: true,
+  isCameraFailing: false,
 
   // "face", "fingerprint" or null.
   biometricKind: "face",

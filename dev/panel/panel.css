@@ -25,7 +25,7 @@
   align-self: center;
   width: 390px;
   height: min(844px, 100vh - 52px);
-  border: 10px solid #0b1420;
+  border: 10px solid light-dark(#0b1420, #3e5068);
   border-radius: 32px;
   box-shadow: 0 20px 50px rgb(20 38 63 / 30%);
 }

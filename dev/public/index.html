@@ -21,6 +21,10 @@
       * {
         scrollbar-width: none;
       }
+      /* A phone's multiline TextInput grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

@@ -5,7 +5,8 @@ import {
   openPhotosTab,
   takePhotos,
 } from "../../tests/e2e/support/camera";
-import { expect, test } from "./support/fixtures";
+import { signInWithPassword } from "../../tests/e2e/support/webPages";
+import { expect, getDemoPhotoPath, test } from "./support/fixtures";
 
 // The camera is dark in both colour schemes.
 const CAMERA_OPTIONS = { variants: ["light-390", "light-320"] };
@@ -62,6 +63,28 @@ test("camera", async ({ page, phone, org, captureState }) => {
   await captureWhenVisible("1 of 2 photos added", "import-result");
 });
 
+test("start failure and import progress", async ({ page, phone, org, captureState }) => {
+  await phone.updateSettings({ isCameraFailing: true });
+  await openCamera(phone, org);
+  await expect(page.getByText("The camera didn't start")).toBeVisible();
+  await captureState("camera-failed", CAMERA_OPTIONS);
+
+  // Decoding never finishes after the first two photos, so the import stays in progress.
+  await page.evaluate(() => {
+    const decodeImage = window.createImageBitmap.bind(window);
+    let decodeCount = 0;
+    window.createImageBitmap = (blob) => {
+      decodeCount += 1;
+      return decodeCount > 2 ? new Promise(() => {}) : decodeImage(blob);
+    };
+  });
+  await phone.pickPhotos(Array(5).fill(getDemoPhotoPath("ponding.jpg")), () =>
+    getButton(page, "Choose from library").click(),
+  );
+  await expect(page.getByText("Adding photo 3 of 5")).toBeVisible();
+  await captureState("import-progress", CAMERA_OPTIONS);
+});
+
 test("after photo", async ({ page, phone, org, captureState }) => {
   await openCamera(phone, org);
   await takePhotos(page, 1);
@@ -106,4 +129,32 @@ test("uploads", async ({ page, phone, org, server, captureState }) => {
   await getButton(page, "Retry now").click();
   await expect(page.getByText("Everything is uploaded")).toBeVisible();
   await captureState("uploads-empty");
+});
+
+test("uploads of a removed project", async ({ page, phone, org, server, captureState }) => {
+  await openDraftInspection(phone, server, org);
+  await phone.setOffline(true);
+  await getButton(page, "Take photos").click();
+  await takePhotos(page, 2);
+  await getButton(page, "Done").click();
+
+  const consolePage = await page.context().newPage();
+  await consolePage.goto(`${server.url}/console/projects/${org.project.id}`);
+  await signInWithPassword(consolePage, org.users.admin);
+  await consolePage.getByRole("checkbox", { name: org.users.inspector.name }).uncheck();
+  await getButton(consolePage, "Save changes").click();
+  await expect(consolePage.getByText("4 members")).toBeVisible();
+  await consolePage.close();
+
+  await phone.setOffline(false);
+  await expect(getButton(page, "Go to projects")).toBeVisible();
+  await captureState("editor-project-removed");
+
+  await getButton(page, "Go to projects").click();
+  await expect(page.getByText("No projects assigned yet")).toBeVisible();
+  await captureState("projects-project-removed");
+
+  await getButton(page, "Show").first().click();
+  await expect(page.getByText("You were taken off a project.")).toBeVisible();
+  await captureState("uploads-project-removed");
 });

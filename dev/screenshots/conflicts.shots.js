@@ -1,7 +1,7 @@
+import { getButton, openPhotosTab } from "../../tests/e2e/support/camera";
 import { editFindingOffline } from "../../tests/e2e/support/conflicts";
+import { getToday } from "../../utils/formatDate";
 import { expect, test } from "./support/fixtures";
-
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
 
 test("conflict copy", async ({ page, phone, server, org, captureState }) => {
   const { editOnServer } = await editFindingOffline({ phone, server, org });
@@ -29,4 +29,48 @@ test("rejected record", async ({ page, phone, server, org, captureState }) => {
   await getButton(page, "View").click();
   await expect(getButton(page, "Fix it")).toBeVisible();
   await captureState("rejection");
+});
+
+test("photo conflict", async ({ page, phone, server, org, captureState }) => {
+  const api = await server.createApiClient(org.users.inspector);
+  const photo = await api.uploadPhoto(org.project);
+  await phone.signIn(org.users.inspector);
+  await openPhotosTab(page, org.project);
+  await page.getByRole("button", { name: /^Photo,/ }).click();
+  await getButton(page, "Add a caption").click();
+  await page.getByRole("textbox").fill("Open lap east of RTU-3");
+  await phone.setOffline(true);
+  await getButton(page, "Save caption").click();
+  await page.getByRole("link", { name: `${org.project.name}, back` }).click();
+  await api.pushRecord("photo", { ...photo, caption: "Seam at the north drain" });
+  await phone.setOffline(false);
+  await expect(getButton(page, "View")).toBeVisible();
+  await captureState("photo-notice");
+
+  await getButton(page, "View").click();
+  await expect(getButton(page, "Use my version")).toBeVisible();
+  await captureState("photo");
+});
+
+test("daily report conflict", async ({ page, phone, server, org, captureState }) => {
+  const api = await server.createApiClient(org.users.foreman);
+  await phone.signIn(org.users.foreman);
+  await page.getByText(org.project.name).click();
+  await phone.setOffline(true);
+  await getButton(page, "New daily report").click();
+  await page.getByRole("textbox", { name: "Work completed" }).fill("Dried in section B.");
+  await api.pushRecord("dailyReport", {
+    projectId: org.project.id,
+    state: "draft",
+    date: getToday("America/Chicago"),
+    workCompleted: "Tore off section A.",
+    crew: [{ trade: "Roofers", headcount: 6, hours: 8 }],
+  });
+  await phone.setOffline(false);
+  await expect(getButton(page, "View")).toBeVisible();
+  await captureState("daily-report-notice");
+
+  await getButton(page, "View").click();
+  await expect(getButton(page, "Add to the draft")).toBeVisible();
+  await captureState("daily-report");
 });

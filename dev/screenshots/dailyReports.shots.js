@@ -46,3 +46,10 @@ test("daily report", async ({ page, phone, captureState }) => {
   await expect(getButton(page, "Share link")).toBeVisible();
   await captureState("report");
 });
+
+test("no daily reports", async ({ page, phone, org, captureState }) => {
+  await phone.signIn(org.users.foreman);
+  await page.getByText(org.project.name).click();
+  await expect(page.getByText("No daily reports yet")).toBeVisible();
+  await captureState("tab-empty");
+});

@@ -1,4 +1,4 @@
-import { getButton } from "../../tests/e2e/support/camera";
+import { getButton, openDraftInspection } from "../../tests/e2e/support/camera";
 import { expect, getTestLogin, test } from "./support/fixtures";
 
 test("projects and the inspection editor", async ({ page, phone, captureState }) => {
@@ -9,6 +9,7 @@ test("projects and the inspection editor", async ({ page, phone, captureState })
   await page.getByText("Northgate Distribution").click();
   await expect(page.getByText("Storm inspection")).toBeVisible();
   await captureState("tab");
+  await captureState("tab", { variants: ["light-820"] });
 
   await page.getByText("Leak inspection").click();
   await expect(getButton(page, "Review")).toBeVisible();
@@ -79,4 +80,63 @@ test("no projects", async ({ page, phone, server, captureState }) => {
   await phone.launchApp();
   await expect(page.getByText("No projects assigned yet")).toBeVisible();
   await captureState("projects-empty");
+});
+
+test("closed project", async ({ page, phone, server, captureState }) => {
+  const org = await server.createOrg({ projects: [{ status: "closed" }] });
+  await phone.signIn(org.users.inspector);
+  await page.getByText(org.project.name).click();
+  await expect(page.getByText(/^No inspections/)).toBeVisible();
+  await captureState("tab-closed-project");
+});
+
+test("300 findings and a full-length note", async ({ page, phone, org, server, captureState }) => {
+  const api = await server.createApiClient(org.users.inspector);
+  const longNote = "The lap is open east of RTU-3, and the insulation under it is wet. "
+    .repeat(40)
+    .slice(0, 2000);
+  const findings = Array.from({ length: 300 }, (_, index) => ({
+    defectType: ["open_seam", "fishmouth"][index % 2],
+    severity: ["high", "medium", "low"][index % 3],
+    note: index === 0 ? longNote : "",
+  }));
+  await api.createInspection(org.project, { state: "draft", findings });
+  await phone.signIn(org.users.inspector);
+  await page.getByText(org.project.name).click();
+  await page.getByText("Roof inspection").click();
+  await expect(getButton(page, "Review")).toBeVisible();
+  await captureState("editor-300-findings");
+
+  await page.getByRole("button", { name: /^1 / }).click();
+  await page.getByText("0 characters left").scrollIntoViewIfNeeded();
+  await captureState("finding-long-note");
+
+  await getButton(page, "Done").click();
+  await getButton(page, "Review").click();
+  await expect(getButton(page, "Submit inspection")).toBeVisible();
+  await captureState("review-300-findings");
+
+  await getButton(page, "Submit inspection").click();
+  await page
+    .getByRole("heading", { name: "Findings", exact: true })
+    .evaluate((heading) => heading.scrollIntoView());
+  await captureState("report-long-note");
+});
+
+test("failed save and read-only editor", async ({ page, phone, org, server, captureState }) => {
+  const api = await server.createApiClient(org.users.inspector);
+  await openDraftInspection(phone, server, org);
+  await expect(getButton(page, "Review")).toBeVisible();
+  await phone.updateSettings({ isDatabaseFull: true });
+  await page.getByRole("checkbox", { name: "Seams: no issues" }).click();
+  await expect(page.getByText("Your last change isn't saved.")).toBeVisible();
+  await captureState("editor-save-failed");
+
+  await phone.updateSettings({ isDatabaseFull: false });
+  await getButton(page, "Try again").click();
+  const getStoredDraft = async () => (await api.pullProject(org.project.id)).inspections[0];
+  await expect.poll(getStoredDraft).toMatchObject({ noIssueCategories: ["seam"] });
+  await api.pushRecord("inspection", { ...(await getStoredDraft()), state: "submitted" });
+  await expect(getButton(page, "View report")).toBeVisible();
+  await captureState("editor-submitted-elsewhere");
 });

@@ -7,6 +7,7 @@ test("report view", async ({ page, phone, captureState }) => {
   await page.getByText("Storm inspection").click();
   await expect(getButton(page, "Share link")).toBeVisible();
   await captureState("top");
+  await captureState("top", { variants: ["light-820"] });
   await captureState("top-large-text", { textScale: 2 });
 
   await page
@@ -38,4 +39,39 @@ test("links that cannot open", async ({ page, phone, org, server, captureState }
   await phone.openLink(url.slice(0, -6));
   await expect(page.getByText("This link is damaged")).toBeVisible();
   await captureState("link-damaged");
+});
+
+test("a colleague's draft", async ({ page, phone, org, server, captureState }) => {
+  const api = await server.createApiClient(org.users.inspector);
+  const draft = await api.createInspection(org.project, { state: "draft" });
+  await phone.signIn(org.users.foreman, { url: server.getReportUrl(draft.id) });
+  await expect(getButton(page, "Share link")).toBeVisible();
+  await captureState("read-only-draft");
+
+  await getButton(page, "0 comments").click();
+  await expect(page.getByText("No comments yet")).toBeVisible();
+  await captureState("comments-empty");
+});
+
+test.describe("a report being revised", () => {
+  async function openReopenedReport({ phone, org, server }, user) {
+    const author = await server.createApiClient(org.users.inspector);
+    const admin = await server.createApiClient(org.users.admin);
+    const report = await author.createInspection(org.project, { overallCondition: "fair" });
+    await admin.http.post(`/reports/${report.id}/reopen`, { reason: "Add the claim number." });
+    await phone.signIn(user);
+    await phone.page.getByText(org.project.name).click();
+    await phone.page.getByText("Roof inspection").click();
+    await expect(phone.page.getByText("Being revised.")).toBeVisible();
+  }
+
+  test("as its author", async ({ phone, org, server, captureState }) => {
+    await openReopenedReport({ phone, org, server }, org.users.inspector);
+    await captureState("being-revised-editor");
+  });
+
+  test("as a viewer", async ({ phone, org, server, captureState }) => {
+    await openReopenedReport({ phone, org, server }, org.users.viewer);
+    await captureState("being-revised");
+  });
 });

@@ -44,3 +44,10 @@ test("takeoff editor", async ({ page, phone, captureState }) => {
   await expect(getButton(page, "Confirm as final")).toBeVisible();
   await captureState("review");
 });
+
+test("no takeoffs", async ({ page, phone, org, captureState }) => {
+  await phone.signIn(org.users.estimator);
+  await page.getByText(org.project.name).click();
+  await expect(page.getByText("No takeoffs yet")).toBeVisible();
+  await captureState("tab-empty");
+});

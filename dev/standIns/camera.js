@@ -15,7 +15,7 @@ function loadDemoPhotoUris() {
 }
 
 /** Shows one demo photo as the viewfinder, and the next one after each capture. */
-function DemoCameraView({ ref, photoUris, zoom = 0, style, onCameraReady }) {
+function DemoCameraView({ ref, photoUris, zoom = 0, style, onCameraReady, onMountError }) {
   const [captureCount, setCaptureCount] = useState(0);
   const uri = photoUris[captureCount % photoUris.length];
 
@@ -27,13 +27,18 @@ function DemoCameraView({ ref, photoUris, zoom = 0, style, onCameraReady }) {
     },
   }));
 
+  function reportStartResult() {
+    if (getSettings().isCameraFailing) onMountError({ message: "isCameraFailing is set" });
+    else onCameraReady?.();
+  }
+
   return (
     <View style={[{ overflow: "hidden" }, style]}>
       <img
         src={uri}
         alt=""
         draggable={false}
-        onLoad={captureCount === 0 ? () => onCameraReady?.() : undefined}
+        onLoad={captureCount === 0 ? reportStartResult : undefined}
         style={{
           position: "absolute",
           width: "100%",

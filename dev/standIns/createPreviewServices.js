@@ -1,9 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 import { version } from "../../package.json";
 import { getSettings, watchValue } from "../settings";
 import { createAudioService } from "./audio";
 import { createCameraService } from "./camera";
+import { database } from "./database";
 import DatePicker from "./DatePicker";
 import { createFileService } from "./files";
 import { images, photoLibrary } from "./images";
@@ -63,7 +63,7 @@ export async function createPreviewServices({ url, notificationUrl }) {
     serverUrl,
     createId: () => crypto.randomUUID(),
     httpAdapter: sendHttpRequest,
-    database: { open: openDatabaseAsync, remove: deleteDatabaseAsync },
+    database,
     keyValueStore: AsyncStorage,
     secureStorage,
     files,

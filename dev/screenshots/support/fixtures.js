@@ -1,6 +1,7 @@
 import path from "node:path";
 import { AxeBuilder } from "@axe-core/playwright";
 import { test as e2eTest, expect } from "../../../tests/e2e/support/fixtures";
+import { Phone } from "../../../tests/e2e/support/Phone";
 import { ROOT_DIRECTORY } from "../../scripts/environment";
 import testLogins from "../../testLogins.json";
 import { scaleText, waitUntilRendered } from "./pageScripts";
@@ -54,6 +55,7 @@ export const test = e2eTest.extend({
     await applyVariant(page, session, DEFAULT_VARIANTS[0]);
 
     await use(async (name, { variants = DEFAULT_VARIANTS, textScale = 1, fullPage } = {}) => {
+      if (textScale !== 1) await new Phone(page).updateSettings({ fontScale: textScale });
       for (const variant of variants) {
         await applyVariant(page, session, variant);
         if (textScale !== 1) {
@@ -68,6 +70,7 @@ export const test = e2eTest.extend({
         expect.soft(await findSeriousViolations(page), `axe: ${name}.${variant}`).toEqual([]);
         await page.evaluate(scaleText, 1);
       }
+      if (textScale !== 1) await new Phone(page).updateSettings({ fontScale: 1 });
       await applyVariant(page, session, DEFAULT_VARIANTS[0]);
     });
   },
