@@ -86,5 +86,10 @@ export function getTakeoffIssues(takeoff, totals) {
     title: "Add at least one line",
     isBlocking: true,
   };
-  return [emptyIssue, ...lineIssues, ...totalIssues].filter(Boolean);
+  const nameIssue = takeoff.name.trim() === "" && {
+    key: "name",
+    title: "This takeoff has no name",
+    subtitle: "The name is the title of its link and PDF.",
+  };
+  return [emptyIssue, ...lineIssues, ...totalIssues, nameIssue].filter(Boolean);
 }

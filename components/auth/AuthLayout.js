@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createStyles, SIZES, SPACING } from "../../styles/theme";
 import AppText from "../ui/AppText";
 import Logo from "../ui/Logo";
+import { useIsWindowShort } from "../ui/useIsWindowShort";
 
 // Keeps the two buttons below the focused field above the keyboard.
 const KEYBOARD_OFFSET = 2 * (SIZES.button + SPACING.lg);
@@ -13,6 +14,7 @@ const KEYBOARD_OFFSET = 2 * (SIZES.button + SPACING.lg);
 export default function AuthLayout({ title, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isCompact = useIsWindowShort();
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <StatusBar style="light" />
@@ -24,14 +26,21 @@ export default function AuthLayout({ title, children }) {
         contentContainerStyle={styles.scrollContent}
       >
         <View style={styles.header}>
-          <View style={[styles.column, styles.brand]}>
-            <Logo />
-            <AppText role="heading" variant="display" color="onNavy" style={styles.name}>
+          <View style={[styles.column, isCompact ? styles.compactBrand : styles.brand]}>
+            <Logo size={isCompact ? 44 : 64} />
+            <AppText
+              role="heading"
+              variant="display"
+              color="onNavy"
+              style={!isCompact && styles.name}
+            >
               Parapet
             </AppText>
-            <AppText color="onNavySecondary">
-              Inspections, daily reports and takeoffs for commercial roofs.
-            </AppText>
+            {!isCompact && (
+              <AppText color="onNavySecondary">
+                Inspections, daily reports and takeoffs for commercial roofs.
+              </AppText>
+            )}
           </View>
         </View>
         <View style={[styles.column, styles.form, { paddingBottom: insets.bottom + SPACING.lg }]}>
@@ -55,6 +64,7 @@ const useStyles = createStyles((colors) => ({
   header: { backgroundColor: colors.navy },
   column: { width: "100%", maxWidth: 480, alignSelf: "center", padding: SPACING.xl },
   brand: { gap: SPACING.sm, paddingTop: 48, paddingBottom: 40 },
+  compactBrand: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   name: { marginTop: SPACING.md },
   form: { flexGrow: 1, gap: SPACING.card },
   footnote: { marginTop: "auto", paddingTop: SPACING.lg },

@@ -21,7 +21,10 @@ export default function ConditionCard({ inspection, photoCount, children }) {
     <SummaryCard
       report={inspection}
       title={`Roof condition: ${LABELS.overallCondition[inspection.overallCondition] ?? "Not rated"}`}
-      statistics={[...severityStatistics, { label: "Photos", value: formatNumber(photoCount) }]}
+      statistics={[
+        ...severityStatistics,
+        { label: photoCount === 1 ? "Photo" : "Photos", value: formatNumber(photoCount) },
+      ]}
     >
       {children}
       {details ? (

@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import { LIMITS } from "../../constants/catalog";
-import { formatQuantity } from "../../utils/formatQuantity";
+import { formatExtent } from "../../utils/formatQuantity";
 import ChipField from "../form/ChipField";
 import TextField from "../form/TextField";
 import Button from "../ui/Button";
@@ -36,7 +36,7 @@ export default function FindingDetails({ finding, roofSections, units, onChange 
       <Card layout="rows">
         <ListRow
           title="Extent"
-          value={finding.qty && formatQuantity(finding.qty, finding.unit)}
+          value={formatExtent(finding)}
           onPress={() => setOpenFieldName("extent")}
         />
         {Object.entries(TEXT_FIELDS).map(([name, field]) => (

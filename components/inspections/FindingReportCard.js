@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { LABELS } from "../../constants/catalog";
 import { LAYOUT, SPACING, useColors } from "../../styles/theme";
 import { getFindingTitle } from "../../utils/findings";
-import { formatQuantity, joinDetails } from "../../utils/formatQuantity";
+import { formatExtent, joinDetails } from "../../utils/formatQuantity";
 import AppText from "../ui/AppText";
 import Badge from "../ui/Badge";
 import Button from "../ui/Button";
@@ -24,6 +24,8 @@ export default function FindingReportCard({
   onShare,
 }) {
   const colors = useColors();
+  const title = getFindingTitle(finding);
+  const categoryLabel = LABELS.category[finding.category];
   const isFromAi = finding.source === "ai_accepted";
   const hasText = Boolean(isFromAi || finding.note || finding.recommendation);
   return (
@@ -35,11 +37,11 @@ export default function FindingReportCard({
     >
       <ListRow
         leading={<FindingNumber number={number} severity={finding.severity} />}
-        title={getFindingTitle(finding)}
+        title={title}
         subtitle={joinDetails(
-          LABELS.category[finding.category],
+          title !== categoryLabel && categoryLabel,
           finding.roofSection,
-          finding.qty && formatQuantity(finding.qty, finding.unit),
+          formatExtent(finding),
         )}
         trailing={<SeverityBadge severity={finding.severity} />}
       />

@@ -3,7 +3,7 @@ import { memo } from "react";
 import { LABELS } from "../../constants/catalog";
 import { SEVERITY_TONES } from "../../constants/severity";
 import { getFindingTitle } from "../../utils/findings";
-import { formatCount, formatQuantity, joinDetails } from "../../utils/formatQuantity";
+import { formatCount, formatExtent, joinDetails } from "../../utils/formatQuantity";
 import PhotoThumbnail from "../photos/PhotoThumbnail";
 import AppText from "../ui/AppText";
 import FindingNumber from "../ui/FindingNumber";
@@ -14,7 +14,7 @@ import ChecklistCell from "./ChecklistCell";
 function FindingRow({ finding, number, photo, isLast, onPress }) {
   const hasThumbnail = !useIsTextOversized() && finding.photoIds.length > 0;
   const details = joinDetails(
-    finding.qty && formatQuantity(finding.qty, finding.unit),
+    formatExtent(finding),
     finding.photoIds.length > 0 ? formatCount(finding.photoIds.length, "photo") : "no photos",
     finding.voiceNoteIds.length > 0 && "voice note",
     finding.source === "ai_accepted" && "from AI",

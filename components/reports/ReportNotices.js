@@ -23,7 +23,11 @@ export default function ReportNotices({ report, photoCount, pendingPhotoCount, o
           tone="link"
           icon="create-outline"
           title="Draft."
-          message="This hasn't been submitted yet."
+          message={
+            onEdit
+              ? "This hasn't been submitted yet."
+              : "This hasn't been submitted yet. Only its author or an admin can change it."
+          }
           actionLabel="Edit"
           onAction={onEdit}
         />

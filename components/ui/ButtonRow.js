@@ -18,7 +18,7 @@ export default function ButtonRow({ children }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.sm },
   cell: { flexGrow: 1, maxWidth: "100%" },
   half: { minWidth: "38%" },
 });

@@ -18,7 +18,6 @@ export default function CardList({
   paddingBottom = SPACING.lg,
   ...listProps
 }) {
-  const isEmpty = !listProps.data?.length;
   return (
     <FlashList
       tabIndex={0}
@@ -28,7 +27,7 @@ export default function CardList({
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={NO_POSITION_TRACKING}
       contentContainerStyle={{
-        flexGrow: isEmpty ? 1 : 0,
+        flexGrow: 1,
         paddingHorizontal: SPACING.lg,
         paddingTop,
         paddingBottom,

@@ -4,6 +4,7 @@ import { SPACING } from "../../styles/theme";
 import AppText from "./AppText";
 import Button from "./Button";
 import IconTile from "./IconTile";
+import { useIsWindowShort } from "./useIsWindowShort";
 
 export default function EmptyState({
   icon,
@@ -14,9 +15,10 @@ export default function EmptyState({
   onAction,
   children,
 }) {
+  const isCompact = useIsWindowShort();
   return (
-    <View style={styles.container}>
-      <IconTile icon={icon} tone={tone} size={88} isRound />
+    <View style={[styles.container, isCompact && styles.compact]}>
+      <IconTile icon={icon} tone={tone} size={isCompact ? 64 : 88} isRound />
       <AppText role="heading" variant="title" isCentered style={styles.title}>
         {title}
       </AppText>
@@ -43,6 +45,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xxl,
   },
+  compact: { minHeight: 0, paddingVertical: SPACING.lg },
   title: { maxWidth: 320, marginTop: SPACING.md },
   message: { maxWidth: 340 },
   action: { marginTop: SPACING.md, paddingHorizontal: SPACING.xl },

@@ -9,7 +9,7 @@ import { useIsTextOversized } from "./useIsTextOversized";
 /**
  * A row of a card. A pressable row ends in a chevron unless `trailing` is given (null for none).
  * `action` (a plain button) or `control` (a stepper or an input) sits beside the pressable area.
- * With oversized text, `value` and `control` move below the title.
+ * With oversized text, `value`, `action` and `control` move below the title.
  */
 export default function ListRow({
   title,
@@ -51,7 +51,7 @@ export default function ListRow({
   const bodyStyle = [styles.body, (action || control) && styles.bodyBesideAction];
 
   return (
-    <View style={control && isStacked ? null : styles.row}>
+    <View style={(action || control) && isStacked ? null : styles.row}>
       {onPress ? (
         <Touchable onPress={onPress} style={bodyStyle} {...touchableProps}>
           {content}
@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
   bodyBesideAction: { paddingRight: 0 },
   texts: { flexGrow: 1, flexShrink: 1 },
   value: { flexShrink: 0, maxWidth: "50%", textAlign: "right" },
-  action: { paddingRight: 2 },
+  action: { alignItems: "flex-end", paddingRight: 2 },
   control: {
     alignItems: "flex-end",
     paddingVertical: SPACING.sm,

@@ -80,8 +80,10 @@ export default function Sheet({ isVisible = true, title, onClose, onDismiss, foo
               </AppText>
               <IconButton icon="close" label="Close" color="textSecondary" onPress={onClose} />
             </View>
-            <SheetScrollView contentContainerStyle={styles.content}>{children}</SheetScrollView>
-            {footer && <View style={styles.content}>{footer}</View>}
+            <SheetScrollView contentContainerStyle={[styles.content, footer && styles.aboveFooter]}>
+              {children}
+            </SheetScrollView>
+            {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
           </View>
         </KeyboardAvoidingView>
       </Animated.View>
@@ -108,4 +110,6 @@ const useStyles = createStyles((colors) => ({
   },
   title: { flex: 1, paddingVertical: SPACING.md },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  aboveFooter: { paddingBottom: SPACING.xs },
+  footer: { paddingTop: SPACING.md },
 }));

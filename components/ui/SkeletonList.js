@@ -1,13 +1,23 @@
 import { View } from "react-native";
+import Animated, { FadeIn } from "react-native-reanimated";
 
 import { createStyles, RADII, SPACING } from "../../styles/theme";
 import Card from "./Card";
+
+// A SQLite query usually resolves within this delay, so the skeleton does not flash.
+const DELAYED_FADE_IN = FadeIn.delay(150);
 
 /** Placeholder cards for content that is loading. */
 export default function SkeletonList({ count = 3 }) {
   const styles = useStyles();
   return (
-    <View accessible role="progressbar" aria-label="Loading" style={styles.list}>
+    <Animated.View
+      entering={DELAYED_FADE_IN}
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      style={styles.list}
+    >
       {Array.from({ length: count }, (_, index) => (
         <Card key={index} style={styles.card}>
           <View style={styles.image} />
@@ -18,7 +28,7 @@ export default function SkeletonList({ count = 3 }) {
           </View>
         </Card>
       ))}
-    </View>
+    </Animated.View>
   );
 }
 

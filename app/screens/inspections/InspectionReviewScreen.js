@@ -18,20 +18,20 @@ function InspectionReview({ navigation, editor }) {
   const openFinding = (findingId) => navigation.navigate("Finding", { reportId, findingId });
   const openSummary = () => navigation.navigate("InspectionDetails", { reportId });
   const issues = [
-    ...getInspectionIssues(inspection).map(({ findingId, ...issue }) => ({
-      ...issue,
-      onPress: findingId && (() => openFinding(findingId)),
-    })),
     ...useTranscriptIssues(inspection).map(({ findingId, ...issue }) => ({
       ...issue,
       onPress: findingId ? () => openFinding(findingId) : openSummary,
+    })),
+    ...getInspectionIssues(inspection).map(({ findingId, ...issue }) => ({
+      ...issue,
+      onPress: findingId && (() => openFinding(findingId)),
     })),
   ];
 
   const { data: analysisJobs = [] } = useAnalysisJobs(inspection.id);
   const suggestionCount = getPendingSuggestions(getSuggestions(analysisJobs, inspection)).length;
   if (suggestionCount > 0) {
-    issues.push({
+    issues.unshift({
       key: "suggestions",
       title: `${formatCount(suggestionCount, "AI suggestion")} not reviewed`,
       onPress: () => navigation.navigate("AnalysisReview", { reportId }),

@@ -19,8 +19,6 @@ import PhotoGridRow, { GridColumns } from "./PhotoGridRow";
 
 const MIN_COLUMN_COUNT = 3;
 const TARGET_TILE_SIZE = 140;
-// The approximate height of the bars around the list. FlashList does not stretch its empty state.
-const SURROUNDING_HEIGHT = 400;
 // New photos appear at the top, where the list must reveal them instead of holding its position.
 const VISIBLE_CONTENT_POSITION = { disabled: true };
 const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
@@ -92,7 +90,6 @@ export default function PhotoGrid({
   onStartSelection,
 }) {
   const columnCount = useColumnCount();
-  const { height } = useWindowDimensions();
   const refreshProps = usePullToRefresh();
   const { data, error, retry, loadMore, getDayPhotoIds } = usePhotoGrid(scope, timeZone);
   const items = useMemo(
@@ -143,9 +140,7 @@ export default function PhotoGrid({
       getItemType={(item) => item.type}
       maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
       ListHeaderComponent={header}
-      ListEmptyComponent={
-        <View style={{ minHeight: height - SURROUNDING_HEIGHT }}>{emptyState}</View>
-      }
+      ListEmptyComponent={emptyState}
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={updateWindow}
       onEndReached={loadMore}
@@ -157,7 +152,7 @@ export default function PhotoGrid({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.lg, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  content: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingBottom: FLOATING_BUTTON_CLEARANCE },
   skeleton: { flexGrow: 1, paddingTop: SIZES.touchTarget },
   dayHeader: { minHeight: SIZES.touchTarget },
   dayTitle: {

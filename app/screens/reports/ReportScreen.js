@@ -1,5 +1,5 @@
 import { useMemo, useState } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions } from "react-native";
 
 import ReportCover from "../../../components/reports/ReportCover";
 import ReportNotices from "../../../components/reports/ReportNotices";
@@ -16,7 +16,6 @@ import { useProject } from "../../../hooks/useProject";
 import { useReport } from "../../../hooks/useReport";
 import { useReportSharing } from "../../../hooks/useReportSharing";
 import { useSession } from "../../../hooks/useSession";
-import { SPACING } from "../../../styles/theme";
 import { formatCount, joinDetails } from "../../../utils/formatQuantity";
 import { formatReportDate, getReportTitle } from "../../../utils/formatReport";
 import { getReportPhotoIds } from "../../../utils/reportPhotos";
@@ -53,17 +52,15 @@ function ReportContent({ navigation, report, project, findingId, isMenuOpen, onC
 
   const header = (
     <>
-      <View style={styles.cover}>
-        <ReportCover
-          title={project.name}
-          subtitle={joinDetails(
-            getReportTitle(report),
-            formatReportDate(report, project.timeZone),
-            getAuthorName(report.authorId),
-          )}
-          photo={photosById.get(report.photoIds[0] ?? photoIds[0])}
-        />
-      </View>
+      <ReportCover
+        title={project.name}
+        subtitle={joinDetails(
+          getReportTitle(report),
+          formatReportDate(report, project.timeZone),
+          getAuthorName(report.authorId),
+        )}
+        photo={photosById.get(report.photoIds[0] ?? photoIds[0])}
+      />
       <ConflictNotices projectId={project.id} reportId={report.id} />
       <ReportNotices
         report={report}
@@ -147,7 +144,3 @@ export default function ReportScreen({ navigation, route }) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  cover: { marginHorizontal: -SPACING.lg, marginTop: -SPACING.lg },
-});

@@ -57,7 +57,7 @@ function TakeoffForm({ navigation, editor }) {
       <TakeoffTotalsCard totals={totals} />
       <TextField
         label="Name"
-        placeholder="Section B re-roof"
+        placeholder="For example, Section B"
         value={takeoff.name}
         maxLength={LIMITS.maxLabelLength}
         onChangeText={(name) => updateReport(createFieldsRecipe({ name }))}

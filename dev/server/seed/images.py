@@ -40,8 +40,8 @@ def _build_shape(shape_type: str, *points: list[float], **fields: str) -> JsonOb
 MARKUP = {
     "open-lap-1": [
         _build_shape("circle", [0.12, 0.34], [0.8, 0.79]),
-        _build_shape("arrow", [0.84, 0.86], [0.62, 0.56]),
-        _build_shape("text", [0.72, 0.93], text="6 ft open"),
+        _build_shape("arrow", [0.82, 0.27], [0.62, 0.48]),
+        _build_shape("text", [0.74, 0.24], text="6 ft open"),
     ],
     "pipe-boot": [_build_shape("arrow", [0.88, 0.4], [0.62, 0.55], color="#EF4444")],
     "puncture": [_build_shape("circle", [0.39, 0.35], [0.63, 0.66], color="#EF4444")],

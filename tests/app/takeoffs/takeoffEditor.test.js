@@ -121,3 +121,13 @@ test("marks the takeoff final", async () => {
   await pressControl("Confirm as final");
   await waitForStoredDraft({ state: "final" });
 });
+
+test("points out a missing name at review without blocking it", async () => {
+  await openDraft({ items: [createTakeoffItem("each", { label: "Drains", qty: 2 })] });
+  await enterText("Name", " ");
+
+  await pressControl("Mark final");
+
+  expect(await screen.findByText("This takeoff has no name")).toBeVisible();
+  expect(screen.getByRole("button", { name: "Confirm as final" })).toBeEnabled();
+});

@@ -126,8 +126,8 @@
 
 .cover div {
   position: relative;
-  padding: 56px 20px 20px;
-  background: linear-gradient(transparent, rgb(14 21 29 / 72%) 48px, rgb(14 21 29 / 90%));
+  padding: 112px 20px 20px;
+  background: linear-gradient(transparent, rgb(14 21 29 / 72%) 112px, rgb(14 21 29 / 90%));
 }
 
 .cover h1 {
