@@ -1,5 +1,5 @@
 import { createContext, useContext } from "react";
-import { StyleSheet, useColorScheme } from "react-native";
+import { StyleSheet } from "react-native";
 
 const sharedColors = {
   primary: "#2563EB",
@@ -97,12 +97,11 @@ export const LAYOUT = StyleSheet.create({
   disabled: { opacity: 0.45 },
 });
 
-/** Overrides the system's colour scheme for a subtree, for example "dark" for the camera. */
-export const ColorSchemeContext = createContext(null);
+/** App provides the system's colour scheme; a subtree may override it, as the camera does. */
+export const ColorSchemeContext = createContext("light");
 
 export function useSchemeName() {
-  const systemScheme = useColorScheme();
-  return useContext(ColorSchemeContext) ?? (systemScheme === "dark" ? "dark" : "light");
+  return useContext(ColorSchemeContext);
 }
 
 export function useColors() {

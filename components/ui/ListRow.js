@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { SIZES, SPACING } from "../../styles/theme";
+import { LAYOUT, SIZES, SPACING } from "../../styles/theme";
 import AppText from "./AppText";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
@@ -48,10 +48,12 @@ export default function ListRow({
       {trailing === undefined && !action ? chevron : trailing}
     </>
   );
-  const bodyStyle = [styles.body, (action || control) && styles.bodyBesideAction];
+  const hasAction = Boolean(action || control);
+  const isRow = !(hasAction && isStacked);
+  const bodyStyle = [styles.body, isRow && [LAYOUT.fill, hasAction && styles.bodyBesideAction]];
 
   return (
-    <View style={(action || control) && isStacked ? null : styles.row}>
+    <View style={isRow && styles.row}>
       {onPress ? (
         <Touchable onPress={onPress} style={bodyStyle} {...touchableProps}>
           {content}
@@ -68,7 +70,6 @@ export default function ListRow({
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
   body: {
-    flex: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.md,

@@ -61,6 +61,7 @@ function StartControls({ start }) {
   return (
     <>
       <ScrollView
+        tabIndex={0}
         alwaysBounceVertical={false}
         style={{ maxHeight: height * MAX_PRICE_HEIGHT_FRACTION }}
         contentContainerStyle={styles.price}
