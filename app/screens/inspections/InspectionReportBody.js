@@ -9,7 +9,7 @@ import PhotoCarousel from "../../../components/reports/PhotoCarousel";
 import ReportPhotos from "../../../components/reports/ReportPhotos";
 import RoofPlan from "../../../components/roofPlan/RoofPlan";
 import AppText from "../../../components/ui/AppText";
-import CardList from "../../../components/ui/CardList";
+import CardList, { scrollToCard } from "../../../components/ui/CardList";
 import { usePreferences } from "../../../hooks/usePreferences";
 import { SPACING } from "../../../styles/theme";
 import { getPhotoPosition } from "../../../utils/photoPosition";
@@ -32,7 +32,7 @@ export default function InspectionReportBody({
 
   function scrollToLinkedFinding() {
     const index = inspection.findings.findIndex((finding) => finding.id === findingId);
-    if (index >= 0) listRef.current.scrollToIndex({ index, viewOffset: -SPACING.md });
+    if (index >= 0) scrollToCard(listRef, index);
   }
 
   function createFindSpotHandler(finding) {
