@@ -45,7 +45,7 @@ function describeJob(job, isOnline) {
     tone: "ai",
     title: "Nothing was flagged",
     subtitle: `${photos} checked`,
-    message: "This is no proof of a sound roof. AI can miss damage, so go by what you see.",
+    message: "This is no proof of a sound roof. AI often misses damage, so go by what you see.",
   };
 }
 

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { LABELS } from "../../constants/catalog";
 import { LAYOUT, SPACING } from "../../styles/theme";
@@ -10,6 +10,9 @@ import AppText from "../ui/AppText";
 import Badge from "../ui/Badge";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
+
+// On a narrower screen, the three buttons fit one row only without the icon.
+const MIN_WIDTH_FOR_ICON = 360;
 
 function SuggestionHeading({ title, details }) {
   return (
@@ -38,6 +41,7 @@ export default function SuggestionCard({
   onAccept,
 }) {
   const { title, category } = describeObservation(suggestion);
+  const { width } = useWindowDimensions();
   const confidence = formatConfidence(suggestion);
 
   if (!isExpanded) {
@@ -68,7 +72,12 @@ export default function SuggestionCard({
         <View style={styles.buttons}>
           <Button variant="neutral" label="Dismiss" onPress={onDismiss} style={styles.button} />
           <Button variant="secondary" label="Edit" onPress={onEdit} style={styles.button} />
-          <Button icon="checkmark" label="Accept" onPress={onAccept} style={styles.mainButton} />
+          <Button
+            icon={width >= MIN_WIDTH_FOR_ICON ? "checkmark" : undefined}
+            label="Accept"
+            onPress={onAccept}
+            style={styles.mainButton}
+          />
         </View>
       </View>
     </Card>

@@ -5,10 +5,10 @@ import { expect, test } from "./support/fixtures";
 const FILE_NAMES = [
   "rusted-coping.jpg",
   "blocked-drain.jpg",
-  "open-lap-1.jpg",
+  "rooftop-unit.jpg",
   "ponding.jpg",
   "split.jpg",
-  "puncture.jpg",
+  "blister.jpg",
   "overview-1.jpg",
 ];
 const LARGE_TEXT = { textScale: 2, variants: ["light-320"] };
@@ -41,6 +41,7 @@ test("selection and review", async ({ page, phone, server, captureState }) => {
   await captureState("accept");
   await getButton(page, "Add finding").click();
   await getButton(page, "Dismiss").click();
+  await expect(page.getByText("Dismissed")).toBeVisible();
   await captureState("review");
   await captureState("review-large-text", LARGE_TEXT);
 

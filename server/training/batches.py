@@ -11,15 +11,21 @@ from samples import CLASS_INDICES, IGNORE_INDEX, SOURCES, Sample
 # An output cell is fully positive at this coverage, so that thin cracks survive downsampling.
 FULL_COVERAGE = {"crack": 0.15, "membrane_break": 0.2}
 DEFAULT_FULL_COVERAGE = 0.5
+# The roof channel rejects scenery. At full weight, the defect channels ignore all real textures.
+OFF_ROOF_WEIGHT = 0.1
 # Rows of (probability, function, source of the second crop), applied in order to renders.
 COMPOSITING_STEPS = [
     (0.35, compositing.add_surface_texture, "concrete-cracks"),
-    (0.15, compositing.add_puddle, "scenery"),
-    (0.05, compositing.paste_litter, "taco-debris"),
+    (0.2, compositing.add_puddle, "scenery"),
+    (0.12, compositing.paste_litter, "taco-debris"),
     (0.7, compositing.replace_background, "scenery"),
-    (0.1, compositing.paste_obstacle, "scenery"),
+    (0.05, compositing.paste_obstacle, "scenery"),
 ]
-SHADOW_PROBABILITY = 0.15
+DISTRACTOR_STEPS = [(0.12, compositing.add_shadow), (0.08, compositing.add_straight_lines)]
+# A render is drawn this many additional times for each of these classes that it shows.
+EXTRA_DRAW_COUNTS = {"ponding_water": 2, "crack": 3, "membrane_break": 3, "blister": 2, "rust": 1}
+# Above this coverage a crop shows no shoreline, and a dried pond looks like a sound membrane.
+MAX_PONDING_COVERAGE = 0.85
 
 
 def compute_coverage(selection: np.ndarray) -> np.ndarray:
@@ -33,6 +39,7 @@ def create_targets(sample: Sample) -> tuple[np.ndarray, np.ndarray]:
     """Return (targets, weights) per channel and output cell; unknown labels have weight 0."""
     targets, weights = [], []
     known_coverage = compute_coverage(sample.mask != IGNORE_INDEX)
+    known_coverage *= 1 - (1 - OFF_ROOF_WEIGHT) * compute_coverage(sample.roof_mask == 0)
     for name, class_index in CLASS_INDICES.items():
         coverage = compute_coverage(sample.mask == class_index)
         targets.append(np.minimum(coverage / FULL_COVERAGE.get(name, DEFAULT_FULL_COVERAGE), 1))
@@ -42,11 +49,22 @@ def create_targets(sample: Sample) -> tuple[np.ndarray, np.ndarray]:
     return np.stack(targets), np.stack(weights)
 
 
+def count_draws(sample: Sample) -> int:
+    return 1 + sum(
+        count
+        for name, count in EXTRA_DRAW_COUNTS.items()
+        if sample.source.is_rendered and CLASS_INDICES[name] in sample.mask[::4, ::4]
+    )
+
+
 class BatchSampler:
     def __init__(
         self, samples_by_source: dict[str, list[Sample]], rng: np.random.Generator
     ) -> None:
-        self.samples_by_source = samples_by_source
+        self.samples_by_source = {
+            name: [sample for sample in samples for _ in range(count_draws(sample))]
+            for name, samples in samples_by_source.items()
+        }
         self.rng = rng
 
     def draw_crop(self, source_names: list[str]) -> Sample:
@@ -56,11 +74,14 @@ class BatchSampler:
 
     def draw_sample(self) -> Sample:
         sample = self.draw_crop(list(SOURCES))
+        while (sample.mask == CLASS_INDICES["ponding_water"]).mean() > MAX_PONDING_COVERAGE:
+            sample = self.draw_crop(list(SOURCES))
         for probability, composite, source_name in COMPOSITING_STEPS:
             if sample.source.is_rendered and self.rng.random() < probability:
                 composite(self.rng, sample, self.draw_crop([source_name]))
-        if self.rng.random() < SHADOW_PROBABILITY:
-            compositing.add_shadow(self.rng, sample)
+        for probability, add_distractor in DISTRACTOR_STEPS:
+            if self.rng.random() < probability:
+                add_distractor(self.rng, sample)
         sample.image = apply_camera_effects(self.rng, sample.image)
         return sample
 

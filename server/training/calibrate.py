@@ -9,7 +9,7 @@ from samples import CLASS_INDICES
 
 from parapet.analysis.detector import OnnxDetector
 
-CANDIDATE_THRESHOLDS = [percent / 100 for percent in range(50, 96)]
+CANDIDATE_THRESHOLDS = [percent / 100 for percent in range(40, 96)]
 # Above the target of 0.8, because the validation split is small.
 MIN_PRECISION = 0.85
 MIN_FLAG_COUNT = 10

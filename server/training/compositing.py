@@ -84,7 +84,7 @@ def add_puddle(rng: np.random.Generator, sample: Sample, scenery: Sample) -> Non
     horizon = (sample.roof_mask == 0).any(1).mean() or -1
     depth = (
         generate_ground_noise(rng)
-        - rng.uniform(-0.5, 0.9)
+        - rng.uniform(-1, 0.9)
         - 12 * np.maximum(horizon + 0.25 - rows, 0)
     )
     is_water = (depth > 0) & (sample.roof_mask == 1)
@@ -95,10 +95,10 @@ def add_puddle(rng: np.random.Generator, sample: Sample, scenery: Sample) -> Non
     reflection = cv2.blur(
         cv2.flip(scenery.image, 0), (int(rng.integers(1, 4)), int(rng.integers(2, 12)))
     )
-    sky_color = np.array((rng.uniform(0.75, 1), 0.95, 1.05)) * rng.uniform(40, 130)
-    reflection = cv2.transform(reflection, np.column_stack([0.3 * np.eye(3) + 0.1, sky_color]))
+    sky_color = np.array((rng.uniform(0.6, 1), 0.95, 1.1)) * rng.uniform(20, 120)
+    reflection = cv2.transform(reflection, np.column_stack([0.35 * np.eye(3) + 0.14, sky_color]))
     sample.image = blend_images(
-        wet_image, reflection, is_water * rng.uniform(0.3, 0.9) * (1 - 0.6 * rows)
+        wet_image, reflection, is_water * rng.uniform(0.35, 1) * (1 - rng.uniform(0.1, 0.7) * rows)
     )
     ponding_index = CLASS_INDICES["ponding_water"]
     sample.mask[is_water] = np.where(
@@ -112,3 +112,14 @@ def add_shadow(rng: np.random.Generator, sample: Sample) -> None:
     attenuation = rng.uniform(0.35, 0.75) * (1 + rng.uniform(0, 0.2) * np.array((-1, 0, 1.4)))
     shaded_image = cv2.transform(sample.image, np.diag(attenuation))
     sample.image = blend_images(sample.image, shaded_image, is_shaded, int(rng.choice([3, 5, 9])))
+
+
+def add_straight_lines(rng: np.random.Generator, sample: Sample) -> None:
+    """Draw dark lines, as of sound laps, flashing and cables, which resemble open seams."""
+    color = [int(rng.integers(5, 70))] * 3
+    for _ in range(rng.integers(1, 4)):
+        center, angle = rng.random(2) * CROP_SIZE, rng.uniform(0, np.pi)
+        offset = np.array((np.cos(angle), np.sin(angle))) * CROP_SIZE[0]
+        start, end = (center - offset).astype(int), (center + offset * rng.random()).astype(int)
+        thickness = int(rng.choice([1, 1, 2, 4, 7]))
+        cv2.line(sample.image, start.tolist(), end.tolist(), color, thickness, cv2.LINE_AA)

@@ -49,9 +49,9 @@ SOURCES = {
         ignored_classes=("blister",),
     ),
     "taco-debris": Source(0.05, unlabelled_classes=("debris", "crack")),
-    "road-puddles": Source(0.08, unlabelled_classes=("debris", "crack")),
+    "road-puddles": Source(0.11, unlabelled_classes=("debris", "crack")),
     "corrosion": Source(0.015, unlabelled_classes=("rust", "crack")),
-    "scenery": Source(0.085, default_roof_value=0),
+    "scenery": Source(0.06, default_roof_value=0),
 }
 
 

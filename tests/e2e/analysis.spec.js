@@ -2,7 +2,7 @@ import { acceptSuggestion, analyzeAllPhotos, openAnalysis } from "./support/anal
 import { getButton } from "./support/camera";
 import { expect, test } from "./support/fixtures";
 
-const FILE_NAMES = ["rusted-coping.jpg", "open-lap-1.jpg", "blocked-drain.jpg", "ponding.jpg"];
+const FILE_NAMES = ["rusted-coping.jpg", "split.jpg", "blocked-drain.jpg", "ponding.jpg"];
 
 async function fetchBalance(apiClient) {
   return (await apiClient.http.get("/me")).org.creditBalance;

@@ -173,7 +173,7 @@ function SuggestionReview({ navigation, editor, jobs, photosById }) {
           <>
             {suggestions.length > 0 && (
               <AppText variant="small" color="textSecondary" isCentered style={styles.spaced}>
-                AI can be wrong, and it can miss damage.
+                AI can be wrong, and it often misses damage.
               </AppText>
             )}
             <Button

@@ -8,11 +8,12 @@ import cv2
 import numpy as np
 
 MAX_DETECTIONS_PER_PHOTO = 3
-CELL_PROBABILITY_THRESHOLD = 0.45
+CELL_PROBABILITY_THRESHOLD = 0.35
 MIN_ROOF_PROBABILITY = 0.5
 # Cells of one class that are at most this many cells apart belong to one region.
 MERGE_DISTANCE_CELLS = 7
-MIN_CELL_COUNTS = {"ponding_water": 40}
+# A 4:3 photo has 96 x 72 cells. Smaller ponds are too often confused with repair patches.
+MIN_CELL_COUNTS = {"ponding_water": 400}
 DEFAULT_MIN_CELL_COUNT = 8
 MAX_SAME_CLASS_OVERLAP = 0.5
 
@@ -67,22 +68,21 @@ def select_detections(
 def _find_class_candidates(
     label: str, class_map: np.ndarray, roof_map: np.ndarray
 ) -> Iterable[Detection]:
-    is_positive = class_map >= CELL_PROBABILITY_THRESHOLD
+    is_positive = (class_map >= CELL_PROBABILITY_THRESHOLD) & (roof_map >= MIN_ROOF_PROBABILITY)
     kernel = np.ones((MERGE_DISTANCE_CELLS, MERGE_DISTANCE_CELLS), np.uint8)
     component_count, components = cv2.connectedComponents(
         cv2.dilate(is_positive.astype(np.uint8), kernel)
     )
+    # Reflected scenery lowers the roof probability of water, which is no reason to doubt it.
+    confidence_map = class_map if label == "ponding_water" else class_map * roof_map
     row_count, column_count = class_map.shape
     for component_index in range(1, component_count):
-        is_nearby = components == component_index
-        is_member = is_nearby & is_positive
+        is_member = (components == component_index) & is_positive
         if is_member.sum() < MIN_CELL_COUNTS.get(label, DEFAULT_MIN_CELL_COUNT):
-            continue
-        if roof_map[is_nearby].mean() < MIN_ROOF_PROBABILITY:
             continue
         x, y, width, height = cv2.boundingRect(is_member.astype(np.uint8))
         region = Region(x / column_count, y / row_count, width / column_count, height / row_count)
-        yield Detection(label, float((class_map * roof_map)[is_member].mean()), region)
+        yield Detection(label, float(confidence_map[is_member].mean()), region)
 
 
 def _is_duplicate(first: Detection, second: Detection) -> bool:
