@@ -95,7 +95,8 @@ test("shows a retry message when the server has not replied for 15 s", async () 
   const { services } = renderSignedOutApp();
   services.http.addRoute("POST /auth/code", () => new Promise(() => {}));
   await screen.findByLabelText("Work e-mail");
-  jest.useFakeTimers();
+  // React schedules through these, and stalls for good if a faked one is never run.
+  jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
   await requestCode();
 
   await act(() => jest.advanceTimersByTimeAsync(14_000));
