@@ -56,7 +56,7 @@ def build_daily_report_story(document: ReportDocument, images: ImagePaths) -> li
     return [*story, *build_photo_section(document, images, "Photos"), *build_photo_index(document)]
 
 
-def _sum_labor_hours(crew: list[JsonObject]) -> float:
+def _sum_labour_hours(crew: list[JsonObject]) -> float:
     return math.fsum((line["headcount"] or 0) * (line["hours"] or 0) for line in crew)
 
 
@@ -69,7 +69,7 @@ def _build_key_figures(document: ReportDocument) -> Flowable:
     return build_figures(
         [
             Figure("People on site", format_number(document.total_headcount)),
-            Figure("Labour hours", format_number(_sum_labor_hours(report["crew"]))),
+            Figure("Labour hours", format_number(_sum_labour_hours(report["crew"]))),
             Figure("Delays", document.format_total_delay()),
             Figure("Roof left watertight", *WATERTIGHT_RESULTS[report["isRoofWatertight"]]),
         ]
@@ -97,7 +97,7 @@ def _build_crew(document: ReportDocument) -> list[Flowable]:
             line["trade"],
             _format_optional(line["headcount"]),
             _format_optional(line["hours"]),
-            format_number(_sum_labor_hours([line])),
+            format_number(_sum_labour_hours([line])),
         ]
         for line in crew
     ]
@@ -105,7 +105,7 @@ def _build_crew(document: ReportDocument) -> list[Flowable]:
         "Total",
         format_number(document.total_headcount),
         "",
-        format_number(_sum_labor_hours(crew)),
+        format_number(_sum_labour_hours(crew)),
     ]
     return [build_data_table(CREW_COLUMNS, rows, [total])] if rows else []
 

@@ -3,7 +3,7 @@ import pytest
 from tests.documents.downloads import download_pdf_text
 
 
-def test_totals_people_and_labor_hours(submit_report):
+def test_totals_people_and_labour_hours(submit_report):
     crew = [
         {"trade": "Roofers", "headcount": 6, "hours": 8},
         {"trade": "Sheet metal", "headcount": 2, "hours": 6.25},
