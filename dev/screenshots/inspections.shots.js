@@ -16,7 +16,7 @@ test("projects and the inspection editor", async ({ page, phone, captureState })
   await captureState("editor");
   await captureState("editor-large-text", { textScale: 2 });
 
-  await page.getByRole("button", { name: /^1 / }).click();
+  await page.getByRole("button", { name: "Open lap" }).click();
   await expect(page.getByText("What did you find?")).toBeVisible();
   await captureState("finding");
 
@@ -107,7 +107,7 @@ test("300 findings and a full-length note", async ({ page, phone, org, server, c
   await expect(getButton(page, "Review")).toBeVisible();
   await captureState("editor-300-findings");
 
-  await page.getByRole("button", { name: /^1 / }).click();
+  await page.getByRole("button", { name: "Open lap" }).click();
   await page.getByText("0 characters left").scrollIntoViewIfNeeded();
   await captureState("finding-long-note");
 

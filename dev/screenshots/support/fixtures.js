@@ -72,6 +72,7 @@ export const test = e2eTest.extend({
       }
       if (textScale !== 1) await new Phone(page).updateSettings({ fontScale: 1 });
       await applyVariant(page, session, DEFAULT_VARIANTS[0]);
+      await page.evaluate(waitUntilRendered);
     });
   },
 });
