@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { createFinding } from "../../utils/findings";
 import { buildDraft } from "../../utils/reportRecords";
 
 // By default every record belongs to this organisation, user and project.
@@ -73,23 +74,13 @@ export const buildDailyReport = (fields) =>
 export const buildTakeoff = (fields) => buildReport("takeoff", { name: "Main roof" }, fields);
 
 export function buildFinding(fields) {
-  return {
+  return createFinding({
     id: randomUUID(),
     category: "seam",
     defectType: "open_seam",
     severity: "medium",
-    note: "",
-    roofSection: "",
-    qty: null,
-    unit: null,
-    recommendation: "",
-    photoIds: [],
-    voiceNoteIds: [],
-    source: "inspector",
-    observationId: null,
-    aiRegion: null,
     ...fields,
-  };
+  });
 }
 
 /** Build an uploaded, located photo. */
