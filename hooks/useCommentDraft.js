@@ -1,20 +1,19 @@
 import { useCallback, useState } from "react";
 
-import { getSetting, setSetting } from "../database/settings";
+import { getCommentDraft, setCommentDraft } from "../database/commentDrafts";
 import { useDatabaseQuery } from "./useDatabaseQuery";
 import { useSession } from "./useSession";
 
 /** The unsent comment on a report, as `[text, setText]`. It survives leaving the screen. */
 export function useCommentDraft(reportId) {
   const { database } = useSession();
-  const settingName = `commentDraft:${reportId}`;
-  const runQuery = useCallback(() => getSetting(database, settingName), [database, settingName]);
+  const runQuery = useCallback(() => getCommentDraft(database, reportId), [database, reportId]);
   const { data: storedText } = useDatabaseQuery(runQuery, ["settings"]);
   const [typedText, setTypedText] = useState(null);
 
   function setText(text) {
     setTypedText(text);
-    setSetting(database, settingName, text);
+    setCommentDraft(database, reportId, text);
   }
 
   return [typedText ?? storedText ?? "", setText];

@@ -1,5 +1,6 @@
 import { createApiClient } from "../../api/createApiClient";
 import { ApiError } from "../../api/errors";
+import { hasCommentDrafts } from "../../database/commentDrafts";
 import { createReportStore } from "../../database/createReportStore";
 import { openDatabase } from "../../database/openDatabase";
 import { countUnsyncedWork } from "../../database/unsyncedWork";
@@ -108,7 +109,8 @@ export async function openSession(services, user) {
       listeners = {};
       try {
         await Promise.all([syncEngine.stop(), media.stop(), voice.stop()]);
-        return (await countUnsyncedWork(database)).totalCount > 0;
+        const { totalCount } = await countUnsyncedWork(database);
+        return totalCount > 0 || (await hasCommentDrafts(database));
       } finally {
         await database.close();
       }

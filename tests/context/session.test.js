@@ -1,6 +1,7 @@
 import { act, renderHook, waitFor } from "@testing-library/react-native";
 
 import AppProviders from "../../context/AppProviders";
+import { getCommentDraft, setCommentDraft } from "../../database/commentDrafts";
 import { getProjects } from "../../database/projects";
 import { getReport } from "../../database/reports";
 import { useAuth } from "../../hooks/useAuth";
@@ -132,6 +133,27 @@ describe("sign-out", () => {
 
     expect(services.database.listNames()).toEqual([]);
     await waitFor(() => expect(services.secureStorage.listKeys()).toEqual([]));
+  });
+
+  test("keeps a comment that was typed but not sent", async () => {
+    const { result } = await startApp(await createSignedInPhone(), "signed_in");
+    await setCommentDraft(result.current.session.database, "report-1", "Check the north drain");
+
+    await act(() => result.current.signOut());
+    await act(() => result.current.signInWithPassword(email, PASSWORD));
+
+    const { database } = result.current.session;
+    expect(await getCommentDraft(database, "report-1")).toBe("Check the north drain");
+  });
+
+  test("deletes the data when every comment draft is empty", async () => {
+    const { services } = await createSignedInPhone();
+    const { result } = await startApp({ services }, "signed_in");
+    await setCommentDraft(result.current.session.database, "report-1", "");
+
+    await act(() => result.current.signOut());
+
+    expect(services.database.listNames()).toEqual([]);
   });
 
   test("clears the image cache", async () => {
