@@ -44,3 +44,12 @@ export function getReportsWithVoiceNote(database, { id, projectId }) {
   const clauses = "WHERE projectId = ? AND deletedAt IS NULL AND instr(document, ?)";
   return selectRecords(database, "reports", clauses, [projectId, id]);
 }
+
+/** Move the unsaved recordings of a report that never reached the server to its replacement. */
+export function moveIncomingRecordings(database, oldReportId, newReportId) {
+  return database.run(
+    `UPDATE incomingRecordings SET document = json_set(document, '$.reportId', ?)
+     WHERE document ->> 'reportId' = ?`,
+    [newReportId, oldReportId],
+  );
+}

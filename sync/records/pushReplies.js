@@ -8,6 +8,7 @@ import {
   setRejection,
 } from "../../database/pendingEdits";
 import { getRecord, upsertRecords } from "../../database/records";
+import { moveIncomingRecordings } from "../../database/voiceNotes";
 import { applyServerRecords } from "../applyServerRecords";
 import { resolveConflict } from "./reconcilePendingEdit";
 import { RECORD_TYPES } from "./recordTypes";
@@ -59,6 +60,7 @@ async function resolveDuplicate(transaction, { localRecord, serverRecord }, code
   await revertLocalRecord(transaction, localRecord.id);
   if (localRecord.rev === 0) {
     await moveComments(transaction, localRecord.id, serverRecord.id);
+    await moveIncomingRecordings(transaction, localRecord.id, serverRecord.id);
   }
   await applyServerRecords(transaction, "reports", [serverRecord]);
 }

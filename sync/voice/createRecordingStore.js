@@ -15,7 +15,9 @@ export function createRecordingStore({ services, database, user, media, mediaDir
   const { getAttachmentPath } = createMediaPaths(mediaDirectory);
 
   // If the report was submitted elsewhere meanwhile, the refused push leaves a conflict copy.
-  async function attachToReport(transaction, { id, reportId, findingId }) {
+  async function attachToReport(transaction, id) {
+    // Sync changes the stored reportId when it replaces a duplicate daily report.
+    const { reportId, findingId } = await getRecord(transaction, "incomingRecordings", id);
     if (await getRecord(transaction, "reports", reportId)) {
       await updateLocalRecord(transaction, "reports", reportId, (draft) =>
         attachVoiceNote(draft, findingId, id),
@@ -41,7 +43,7 @@ export function createRecordingStore({ services, database, user, media, mediaDir
       async (transaction) => {
         await upsertRecords(transaction, "voiceNotes", [voiceNote]);
         await setTranscriptFlag(transaction, id, "isAwaited", true);
-        await attachToReport(transaction, recording);
+        await attachToReport(transaction, id);
         await deleteRecord(transaction, "incomingRecordings", id);
       },
     );

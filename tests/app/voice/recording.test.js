@@ -1,8 +1,11 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
-import { restartApp } from "../../support/renderApp";
+import { getToday } from "../../../utils/formatDate";
+import { buildDailyReport, buildProject, buildUser } from "../../support/factories";
+import { renderApp, restartApp } from "../../support/renderApp";
 import { pressControl } from "../../support/userActions";
 import {
+  createVoicePhone,
   emitHoldEvent,
   openFinding,
   recordVoiceNote,
@@ -135,6 +138,24 @@ describe("a recording", () => {
     await pressControl("View");
 
     expect(await screen.findByText(/1 voice note/)).toBeOnTheScreen();
+  });
+
+  test("is saved to the daily report that replaces its own as a duplicate", async () => {
+    const { services, server } = await createVoicePhone({ user: buildUser({ role: "foreman" }) });
+    const firstReport = buildDailyReport({ date: getToday(buildProject().timeZone) });
+    goOffline(services);
+    server.putRecords({ reports: [firstReport] });
+    renderApp({ services });
+    await pressControl(/Harbor Warehouse/);
+    await pressControl("New daily report");
+    await startHandsFreeRecording(services);
+
+    await act(async () => services.network.setIsOnline(true));
+
+    const voiceNote = await waitForUpload(server);
+    await waitFor(() =>
+      expect(server.getRecord(firstReport.id).voiceNoteIds).toEqual([voiceNote.id]),
+    );
   });
 
   test("that the server cannot read is called damaged", async () => {
