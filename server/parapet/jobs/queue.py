@@ -44,6 +44,7 @@ class JobHandler:
     run: Callable[[ClaimedJob], None]
     on_failure: Callable[[ClaimedJob], None] | None
     max_attempt_count: int
+    is_urgent: bool
 
 
 _handlers_by_kind: dict[str, JobHandler] = {}
@@ -54,13 +55,15 @@ def register_job_handler(
     run: Callable[[ClaimedJob], None],
     on_failure: Callable[[ClaimedJob], None] | None = None,
     max_attempt_count: int = 5,
+    is_urgent: bool = False,
 ) -> None:
     """Register the functions for jobs of kind.
 
     What run leaves uncommitted is committed together with the job's completion. on_failure is
-    called once the last attempt has raised or its worker has died, and must not commit.
+    called once the last attempt has raised or its worker has died, and must not commit. With
+    is_urgent, the jobs are claimed before those of other kinds.
     """
-    _handlers_by_kind[kind] = JobHandler(run, on_failure, max_attempt_count)
+    _handlers_by_kind[kind] = JobHandler(run, on_failure, max_attempt_count, is_urgent)
 
 
 def enqueue_job(kind: str, payload: JsonObject) -> None:
@@ -69,8 +72,10 @@ def enqueue_job(kind: str, payload: JsonObject) -> None:
 
 
 def run_next_job() -> bool:
-    """Claim and run the job that has been due longest. Return False if none is due."""
-    job = _claim_job()
+    """Run the job that has been due longest, urgent kinds first. Return False if none is due."""
+    # A kind without a handler belongs to a newer release and is left for its workers.
+    urgent_kinds = [kind for kind, handler in _handlers_by_kind.items() if handler.is_urgent]
+    job = _claim_job(urgent_kinds) or _claim_job(list(_handlers_by_kind))
     if job is None:
         return False
     handler = _handlers_by_kind[job.kind]
@@ -89,11 +94,10 @@ def run_next_job() -> bool:
     return True
 
 
-def _claim_job() -> ClaimedJob | None:
-    # A kind without a handler belongs to a newer release and is left for its workers.
+def _claim_job(kinds: list[str]) -> ClaimedJob | None:
     due_job_id = (
         select(Job.id)
-        .where(Job.failed_at.is_(None), Job.run_at <= get_now(), Job.kind.in_(_handlers_by_kind))
+        .where(Job.failed_at.is_(None), Job.run_at <= get_now(), Job.kind.in_(kinds))
         .order_by(Job.run_at, Job.id)
         .limit(1)
         .with_for_update(skip_locked=True)

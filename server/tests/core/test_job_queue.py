@@ -84,6 +84,18 @@ def test_jobs_run_in_order_and_are_removed():
     assert count_rows(Job) == 0
 
 
+def test_urgent_job_runs_before_an_older_job():
+    kinds = []
+    register_job_handler(KIND, lambda job: kinds.append(job.kind))
+    register_job_handler("urgent_test", lambda job: kinds.append(job.kind), is_urgent=True)
+    enqueue_job(KIND, {})
+    enqueue_job("urgent_test", {})
+
+    run_due_jobs()
+
+    assert kinds == ["urgent_test", KIND]
+
+
 def test_job_of_rolled_back_transaction_does_not_exist():
     enqueue_job(KIND, {})
 
