@@ -20,6 +20,7 @@ const MESSAGES_BY_CODE = {
   report_locked: "This report was submitted. Ask an admin to reopen it.",
   duplicate_daily_report: "You already have a daily report for this date.",
   insufficient_credits: "Not enough credits",
+  already_analyzed: "Some of these photos were already sent to AI. You weren't charged again.",
   storage_failed: "Parapet couldn't use this phone's storage. Free some space and try again.",
 };
 

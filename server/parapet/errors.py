@@ -20,6 +20,7 @@ STATUS_BY_ERROR_CODE = {
     "report_locked": 409,
     "duplicate_daily_report": 409,
     "invalid_state": 409,
+    "already_analyzed": 409,
     "payload_too_large": 413,
     "unsupported_media": 415,
     "validation_failed": 422,

@@ -4,6 +4,7 @@ Every transition holds the project's row lock, and credits move in the same tran
 """
 
 from dataclasses import dataclass
+from itertools import chain
 from typing import Any
 from uuid import UUID
 
@@ -66,6 +67,7 @@ def confirm_analysis(user: User, job_id: UUID) -> AnalysisJob:
         return job
     _require_editable_inspection(user, job.inspection)
     _require_uploaded_photos(job.project_id, job.photo_ids)
+    _require_unanalyzed_photos(job)
     charge_credits(job, user)
     job.state = "confirmed"
     enqueue_job(JOB_KIND, {"analysisJobId": str(job.id)})
@@ -159,4 +161,19 @@ def _require_uploaded_photos(project_id: UUID, photo_ids: list[UUID]) -> None:
     if missing_ids := set(photo_ids).difference(uploaded_ids):
         raise InvalidFieldError(
             "photoIds", f"must be uploaded photos of the project, got {min(missing_ids)}"
+        )
+
+
+def _require_unanalyzed_photos(job: AnalysisJob) -> None:
+    """A phone that has not yet synced an earlier job can obtain a second quote for its photos."""
+    charged_photo_id_lists = db.session.scalars(
+        select(AnalysisJob.photo_ids).where(
+            AnalysisJob.project_id == job.project_id,
+            AnalysisJob.inspection_id == job.inspection_id,
+            AnalysisJob.state.in_((*ACTIVE_STATES, "done")),
+        )
+    )
+    if repeated_ids := set(job.photo_ids).intersection(chain.from_iterable(charged_photo_id_lists)):
+        raise ApiError(
+            "already_analyzed", f"photo {min(repeated_ids)} is in another job of the inspection"
         )

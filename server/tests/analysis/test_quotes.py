@@ -4,7 +4,8 @@ import pytest
 from sqlalchemy import func, select
 
 from parapet.clock import get_now
-from parapet.models import Job, db
+from parapet.models import AnalysisJob, Job, db
+from parapet.services.analysis import refund_analysis
 from parapet.services.credits import get_credit_balance
 from tests.analysis.support import confirm_job, create_quote, fetch_job, request_quote, start_job
 from tests.support.assertions import assert_error
@@ -80,7 +81,7 @@ def test_confirm_deducts_the_cost(org, inspector, inspection, photos):
 
 
 def test_confirm_without_enough_credits_changes_nothing(org, inspector, inspection, photos):
-    start_job(inspection, photos[:3])
+    start_job(create_report(inspector, inspection.project), photos[:3])
     job_id = create_quote(inspection, photos[:3])
 
     assert_error(confirm_job(inspector, job_id), 402, "insufficient_credits")
@@ -102,6 +103,30 @@ def test_concurrent_confirms_of_one_job_charge_once(org, inspector, inspection, 
 
     assert confirm_concurrently(inspector, [job_id] * 4) == [200] * 4
     assert (get_credit_balance(org.id), count_queued_analyses()) == (4, 1)
+
+
+def test_second_quote_for_a_charged_photo_is_refused(org, inspector, inspection, photos):
+    start_job(inspection, photos[:2])
+
+    response = confirm_job(inspector, create_quote(inspection, photos[1:3]))
+
+    assert_error(response, 409, "already_analyzed")
+    assert get_credit_balance(org.id) == 3
+
+
+def test_concurrent_quotes_for_one_photo_charge_once(org, inspector, inspection, photos):
+    job_ids = [create_quote(inspection, photos[:1]) for _ in range(3)]
+
+    assert confirm_concurrently(inspector, job_ids) == [200, 409, 409]
+    assert get_credit_balance(org.id) == 4
+
+
+def test_photos_of_a_refunded_job_can_be_analyzed_again(inspector, inspection, photos):
+    refund_analysis(db.session.get_one(AnalysisJob, start_job(inspection, photos)))
+
+    response = confirm_job(inspector, create_quote(inspection, photos))
+
+    assert response.json["state"] == "confirmed"
 
 
 def test_concurrent_confirms_in_different_projects_never_overdraw(org, inspector):
