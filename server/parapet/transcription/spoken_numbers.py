@@ -49,7 +49,8 @@ def _read_integer(words: list[str], scales: Sequence[tuple[str, int]]) -> Spoken
     value, word_count = factor.value * scale, factor.word_count + 1
     remainder_index = word_count + (words[word_count:][:1] == ["and"])
     remainder = _read_integer(words[remainder_index:], smaller_scales)
-    if remainder is None:
+    # "one hundred and two hundred" is a range.
+    if remainder is None or words[remainder_index + remainder.word_count :][:1] == [scale_word]:
         return SpokenNumber(value, word_count)
     return SpokenNumber(value + remainder.value, remainder_index + remainder.word_count)
 

@@ -24,6 +24,16 @@ from parapet.transcription.text import format_sentence
         ("stopped at two thirty", "Stopped at 2:30."),
         ("from two twenty foot sheets", "From two 20 foot sheets."),
         ("drain four", "Drain 4."),
+        ("between one hundred and two hundred feet", "Between 100 and 200 feet."),
+        ("between two thousand and three thousand", "Between 2,000 and 3,000."),
+        ("two hundred and fifty thousand", "250,000."),
+        ("one fifty square feet", "150 square feet."),
+        ("drain two twenty feet east", "Drain 2 20 feet east."),
+        ("about point five inches", "About 0.5 inches."),
+        ("low point five feet away", "Low point 5 feet away."),
+        ("installed in two thousand nineteen", "Installed in 2019."),
+        ("leaking since twenty twenty four", "Leaking since 2024."),
+        ("ponding in two thousand square feet", "Ponding in 2,000 square feet."),
     ],
 )
 def test_numbers_are_written_as_a_roofer_would(spoken, expected):
