@@ -10,9 +10,11 @@ export function setCommentDraft(database, reportId, text) {
   return setSetting(database, NAME_PREFIX + reportId, text);
 }
 
+/** Check for a draft that the user can still reach, through a report that is not deleted. */
 export async function hasCommentDrafts(database) {
-  const rows = await database.getAll("SELECT value FROM settings WHERE name GLOB ?", [
-    `${NAME_PREFIX}*`,
-  ]);
+  const rows = await database.getAll(
+    "SELECT value FROM reports JOIN settings ON name = ? || reports.id WHERE deletedAt IS NULL",
+    [NAME_PREFIX],
+  );
   return rows.some(({ value }) => JSON.parse(value).trim() !== "");
 }

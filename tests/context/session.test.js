@@ -12,9 +12,16 @@ import { saveProfile } from "../../sync/session/storedAccount";
 import { createFakeServer, PASSWORD, SIGN_IN_CODE } from "../support/createFakeServer";
 import { createFakeServices } from "../support/createFakeServices";
 import { createSignedInPhone } from "../support/createSignedInPhone";
-import { buildUser, COLLEAGUE_ID, PROJECT_ID, USER_ID } from "../support/factories";
+import {
+  buildInspection,
+  buildUser,
+  COLLEAGUE_ID,
+  PROJECT_ID,
+  USER_ID,
+} from "../support/factories";
 
 const { email } = buildUser();
+const report = buildInspection();
 
 async function startApp({ services }, expectedStatus) {
   const { result, unmount } = renderHook(
@@ -136,20 +143,26 @@ describe("sign-out", () => {
   });
 
   test("keeps a comment that was typed but not sent", async () => {
-    const { result } = await startApp(await createSignedInPhone(), "signed_in");
-    await setCommentDraft(result.current.session.database, "report-1", "Check the north drain");
+    const { result } = await startApp(
+      await createSignedInPhone({ reports: [report] }),
+      "signed_in",
+    );
+    await setCommentDraft(result.current.session.database, report.id, "Check the north drain");
 
     await act(() => result.current.signOut());
     await act(() => result.current.signInWithPassword(email, PASSWORD));
 
     const { database } = result.current.session;
-    expect(await getCommentDraft(database, "report-1")).toBe("Check the north drain");
+    expect(await getCommentDraft(database, report.id)).toBe("Check the north drain");
   });
 
-  test("deletes the data when every comment draft is empty", async () => {
-    const { services } = await createSignedInPhone();
+  test.each([
+    ["is empty", report.id, ""],
+    ["has lost its report", "removed-report", "Check the north drain"],
+  ])("deletes the data when the only comment draft %s", async (_, reportId, text) => {
+    const { services } = await createSignedInPhone({ reports: [report] });
     const { result } = await startApp({ services }, "signed_in");
-    await setCommentDraft(result.current.session.database, "report-1", "");
+    await setCommentDraft(result.current.session.database, reportId, text);
 
     await act(() => result.current.signOut());
 
