@@ -25,13 +25,16 @@ function filterFields(record, isIncluded) {
   );
 }
 
-/** Keep the server's decision on each observation, and the local one where the server has none. */
-function mergeObservations({ localRecord, serverRecord }) {
-  const localStatuses = new Map(localRecord.observations.map(({ id, status }) => [id, status]));
+function getObservationStatus(job, observationId) {
+  return job?.observations.find(({ id }) => id === observationId)?.status ?? "pending";
+}
+
+/** Keep the local status of each observation, unless the server's has changed meanwhile. */
+function mergeObservations({ localRecord, serverRecord, baseRecord }) {
   return {
     observations: serverRecord.observations.map((observation) =>
-      observation.status === "pending"
-        ? { ...observation, status: localStatuses.get(observation.id) ?? "pending" }
+      observation.status === getObservationStatus(baseRecord, observation.id)
+        ? { ...observation, status: getObservationStatus(localRecord, observation.id) }
         : observation,
     ),
   };

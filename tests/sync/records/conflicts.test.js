@@ -224,3 +224,17 @@ test("merges the observation decisions of two phones", async () => {
     { status: "dismissed" },
   ]);
 });
+
+test("keeps an undone decision when another phone decides on another observation", async () => {
+  const [first, second] = [buildObservation({ status: "dismissed" }), buildObservation()];
+  const job = buildAnalysisJob({ inspectionId: report.id, observations: [first, second] });
+  const client = await createSyncedClient({ reports: [report], analysisJobs: [job] });
+  await client.editRecord("analysisJobs", job.id, {
+    observations: [{ ...first, status: "pending" }, second],
+  });
+  client.server.updateRecord(job.id, { observations: [first, { ...second, status: "dismissed" }] });
+
+  await client.syncOnce();
+
+  expect(client.server.getRecord(job.id).observations[0].status).toBe("pending");
+});
