@@ -106,6 +106,7 @@ function FindingForm({ navigation, editor, index }) {
         variant="plainDanger"
         icon="trash-outline"
         label="Delete finding"
+        isDisabled={dictation.isRecording}
         onPress={removeFinding}
       />
     </Screen>

@@ -83,6 +83,14 @@ describe("a recording", () => {
     expect(services.files.listPaths()).toEqual([]);
   });
 
+  test("prevents the deletion of its finding", async () => {
+    const { services } = await openFinding();
+
+    await startHandsFreeRecording(services);
+
+    expect(screen.getByRole("button", { name: "Delete finding" })).toBeDisabled();
+  });
+
   test("is saved at five minutes", async () => {
     const { services } = await openFinding({ preparePhone: goOffline });
 
