@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 
-import { createFinding, insertFinding, isBlankFinding } from "../utils/findings";
+import { createFinding, insertFinding, isBlankFinding, removeFinding } from "../utils/findings";
 import { createFieldsRecipe } from "../utils/recipes";
 import { useReportEditor } from "./useReportEditor";
 import { useServices } from "./useServices";
@@ -14,9 +14,9 @@ function createInspectionActions(updateReport, createId) {
   }
 
   function removeFirstMatch(shouldRemove) {
-    updateReport(({ findings }) => {
-      const index = findings.findIndex(shouldRemove);
-      if (index >= 0) findings.splice(index, 1);
+    updateReport((inspection) => {
+      const index = inspection.findings.findIndex(shouldRemove);
+      if (index >= 0) removeFinding(inspection, index);
     });
   }
 

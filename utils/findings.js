@@ -1,4 +1,5 @@
 import { DEFECT_TYPES, LABELS } from "../constants/catalog";
+import { attachPhotos } from "./reportPhotos";
 
 export const CATEGORIES = Object.keys(LABELS.category);
 
@@ -24,9 +25,16 @@ export function createFinding(fields) {
 export function insertFinding(inspection, finding, index = inspection.findings.length) {
   if (inspection.findings.some(({ id }) => id === finding.id)) return;
   inspection.findings.splice(index, 0, finding);
+  inspection.photoIds = inspection.photoIds.filter((id) => !finding.photoIds.includes(id));
   inspection.noIssueCategories = inspection.noIssueCategories.filter(
     (category) => category !== finding.category,
   );
+}
+
+/** Reverses insertFinding. The photos of an accepted suggestion stay in the inspection. */
+export function removeFinding(inspection, index) {
+  const [finding] = inspection.findings.splice(index, 1);
+  if (finding.observationId) attachPhotos(inspection, null, finding.photoIds);
 }
 
 export function findDefectType(defectTypeId) {

@@ -144,6 +144,7 @@ function SuggestionReview({ navigation, editor, jobs, photosById }) {
                 projectId,
                 reportId,
                 photoId: suggestion.photoId,
+                observationId: suggestion.id,
               })
             }
             onDismiss={() => dismissSuggestion(suggestion)}

@@ -3,7 +3,7 @@ import { useAnalysisJobs } from "../../../hooks/useAnalysisJobs";
 import { useInspectionEditor } from "../../../hooks/useInspectionEditor";
 import { useSession } from "../../../hooks/useSession";
 import { useTranscriptIssues } from "../../../hooks/useTranscriptIssues";
-import { getPendingSuggestions, getSuggestions } from "../../../utils/analysis";
+import { getPendingSuggestions, getSuggestions, isJobActive } from "../../../utils/analysis";
 import { formatCount } from "../../../utils/formatQuantity";
 import { getInspectionIssues } from "../../../utils/inspectionReview";
 import { getReportPhotoIds } from "../../../utils/reportPhotos";
@@ -30,11 +30,20 @@ function InspectionReview({ navigation, editor }) {
 
   const { data: analysisJobs = [] } = useAnalysisJobs(inspection.id);
   const suggestionCount = getPendingSuggestions(getSuggestions(analysisJobs, inspection)).length;
+  const openAnalysis = () => navigation.navigate("AnalysisReview", { reportId });
   if (suggestionCount > 0) {
     issues.unshift({
       key: "suggestions",
       title: `${formatCount(suggestionCount, "AI suggestion")} not reviewed`,
-      onPress: () => navigation.navigate("AnalysisReview", { reportId }),
+      onPress: openAnalysis,
+    });
+  }
+  if (analysisJobs.some(isJobActive)) {
+    issues.unshift({
+      key: "analysis",
+      title: "AI is still checking photos",
+      subtitle: "You can't add its suggestions after you submit",
+      onPress: openAnalysis,
     });
   }
 

@@ -19,6 +19,7 @@ import PhotoDetails from "./PhotoDetails";
 import PhotoMenu from "./PhotoMenu";
 import PhotoToolbar from "./PhotoToolbar";
 import RecordsFallback from "./RecordsFallback";
+import { useRegionLookup } from "./useRegionLookup";
 import { useSequenceCursor } from "./useSequenceCursor";
 
 function PhotoViewer({ project, report, photoIds, params }) {
@@ -36,6 +37,7 @@ function PhotoViewer({ project, report, photoIds, params }) {
   const [isExpanded, setIsExpanded] = useState(false);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const toggleExpanded = useCallback(() => setIsExpanded((previous) => !previous), []);
+  const getRegion = useRegionLookup(report, params);
   useKeepPhotoOffline(photo);
 
   const menuButton = useMemo(
@@ -59,13 +61,6 @@ function PhotoViewer({ project, report, photoIds, params }) {
     if (photoId) navigation.setParams({ photoId });
     else if (isFocused) navigation.goBack();
   }, [navigation, photoId, isFocused]);
-
-  function getRegion(regionPhotoId) {
-    const findings = report?.findings?.filter(
-      ({ id }) => !params.findingId || id === params.findingId,
-    );
-    return findings?.find(({ aiRegion }) => aiRegion?.photoId === regionPhotoId)?.aiRegion;
-  }
 
   if (!photosQuery.data) return <RecordsFallback queries={[photosQuery]} />;
 

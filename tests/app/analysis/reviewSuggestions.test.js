@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor, within } from "@testing-library/react-native";
 
 import { createSignedInPhone } from "../../support/createSignedInPhone";
 import {
@@ -10,6 +10,7 @@ import {
 } from "../../support/factories";
 import { renderRoute } from "../../support/renderRoute";
 import { pressControl } from "../../support/userActions";
+import { emitLayout } from "../screens/photos/photoScreens";
 
 const photo = buildPhoto();
 const rust = buildObservation({ photoId: photo.id, label: "rust" });
@@ -17,7 +18,15 @@ const ponding = buildObservation({ photoId: photo.id, label: "ponding_water" });
 const ACCEPTED_RUST = {
   jobFields: { observations: [{ ...rust, status: "accepted" }] },
   inspectionFields: {
-    findings: [buildFinding({ observationId: rust.id, defectType: "corrosion", note: "RTU-3" })],
+    photoIds: [],
+    findings: [
+      buildFinding({
+        observationId: rust.id,
+        defectType: "corrosion",
+        note: "RTU-3",
+        photoIds: [photo.id],
+      }),
+    ],
   },
 };
 
@@ -76,6 +85,31 @@ test("an observation accepted offline syncs as a finding with its region", async
       },
     ],
   });
+});
+
+test("accepting moves an overview photo into the finding", async () => {
+  const { getStoredInspection } = await renderReview();
+
+  await acceptSuggestion();
+
+  await waitFor(() =>
+    expect(getStoredInspection()).toMatchObject({
+      photoIds: [],
+      findings: [{ photoIds: [photo.id] }],
+    }),
+  );
+});
+
+test("the enlarged photo of a suggestion shows its region", async () => {
+  await renderReview();
+
+  await pressControl(/^Photo/);
+  await emitLayout("photo-gallery");
+
+  const gallery = within(screen.getByTestId("photo-gallery"));
+  expect(
+    await gallery.findByTestId("ai-region", { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
 });
 
 test("accepting requires a severity", async () => {
@@ -171,6 +205,15 @@ test("a submitted inspection takes no decisions", async () => {
 
   expect(await screen.findByText("This report is submitted")).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Accept" })).toBeNull();
+});
+
+test("the review step points out a job that is still running", async () => {
+  await renderReview({
+    routeName: "InspectionReview",
+    jobFields: { state: "running", observations: [] },
+  });
+
+  expect(await screen.findByText("AI is still checking photos")).toBeOnTheScreen();
 });
 
 test("the editor's card follows the job to its suggestions", async () => {
