@@ -4,26 +4,28 @@ import cv2
 import numpy as np
 from samples import CLASS_INDICES, Sample
 
-CROP_SIZE = (224, 192)
+CROP_SIZE = (256, 224)
 
 
 def choose_crop_center(
     rng: np.random.Generator, sample: Sample, half_size: np.ndarray
 ) -> np.ndarray:
-    """Return an (x, y) that keeps the crop inside the image and often contains a defect."""
+    """Return an (x, y) that keeps the crop inside the image and near a defect or the roof."""
     size = np.array(sample.mask.shape[::-1])
     center = rng.uniform(0, size)
     coarse_mask = sample.mask[::3, ::3]
     class_indices = [index for index in CLASS_INDICES.values() if index in coarse_mask]
+    points = np.argwhere(sample.roof_mask[::3, ::3] == 1)
     if class_indices and rng.random() < 0.6:
         points = np.argwhere(coarse_mask == rng.choice(class_indices))
+    if len(points):
         center = rng.choice(points)[::-1] * 3 + rng.uniform(-0.7, 0.7, 2) * half_size
     margin = np.minimum(half_size, size / 2)
     return np.clip(center, margin, size - margin)
 
 
 def crop_sample(rng: np.random.Generator, sample: Sample) -> Sample:
-    scale = np.exp(rng.uniform(np.log(0.6), np.log(1.1)) + rng.normal(0, 0.06, 2))
+    scale = np.exp(rng.uniform(np.log(0.65), np.log(1.35)) + rng.normal(0, 0.06, 2))
     scale *= max(1, *(np.array(CROP_SIZE) / sample.mask.shape[::-1] / scale))
     center = choose_crop_center(rng, sample, np.array(CROP_SIZE) / 2 / scale)
     linear = (

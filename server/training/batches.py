@@ -3,6 +3,7 @@
 import compositing
 import cv2
 import numpy as np
+import overlays
 import torch
 from augmentation import apply_camera_effects, crop_sample
 from network import OUTPUT_STRIDE
@@ -12,18 +13,24 @@ from samples import CLASS_INDICES, IGNORE_INDEX, SOURCES, Sample
 FULL_COVERAGE = {"crack": 0.15, "membrane_break": 0.2}
 DEFAULT_FULL_COVERAGE = 0.5
 # The roof channel rejects scenery. At full weight, the defect channels ignore all real textures.
-OFF_ROOF_WEIGHT = 0.1
-# Rows of (probability, function, source of the second crop), applied in order to renders.
+OFF_ROOF_WEIGHT = 0.3
+RECOLOR_PROBABILITY = 0.35
+SCENERY_SOURCE_NAMES = ["scenery", "site-scenery"]
+REAL_DEFECT_SOURCE_NAMES = ["standing-water", "pavement-cracks", "peeling-coatings", "leaf-litter"]
+# Rows of (probability, function, sources of the second crop), applied in order.
 COMPOSITING_STEPS = [
-    (0.35, compositing.add_surface_texture, "concrete-cracks"),
-    (0.2, compositing.add_puddle, "scenery"),
-    (0.12, compositing.paste_litter, "taco-debris"),
-    (0.7, compositing.replace_background, "scenery"),
-    (0.05, compositing.paste_obstacle, "scenery"),
+    (0.3, overlays.add_surface_texture, ["surface-textures"]),
+    (0.55, compositing.replace_background, SCENERY_SOURCE_NAMES),
+    (0.07, overlays.peel_coating, ["surface-textures"]),
+    (0.14, compositing.add_puddle, SCENERY_SOURCE_NAMES),
+    (0.11, overlays.add_defect_texture, ["defect-textures"]),
+    (0.13, compositing.paste_defect, REAL_DEFECT_SOURCE_NAMES),
+    (0.02, compositing.paste_litter, ["taco-debris"]),
+    (0.07, compositing.paste_obstacle, SCENERY_SOURCE_NAMES),
 ]
-DISTRACTOR_STEPS = [(0.12, compositing.add_shadow), (0.08, compositing.add_straight_lines)]
-# A render is drawn this many additional times for each of these classes that it shows.
-EXTRA_DRAW_COUNTS = {"ponding_water": 2, "crack": 3, "membrane_break": 3, "blister": 2, "rust": 1}
+DISTRACTOR_STEPS = [(0.16, compositing.add_shadow), (0.08, compositing.add_straight_lines)]
+# A roof is drawn this many additional times for each of these classes that it shows.
+EXTRA_DRAW_COUNTS = {"ponding_water": 1, "crack": 1, "membrane_break": 2, "blister": 2}
 # Above this coverage a crop shows no shoreline, and a dried pond looks like a sound membrane.
 MAX_PONDING_COVERAGE = 0.85
 
@@ -53,7 +60,7 @@ def count_draws(sample: Sample) -> int:
     return 1 + sum(
         count
         for name, count in EXTRA_DRAW_COUNTS.items()
-        if sample.source.is_rendered and CLASS_INDICES[name] in sample.mask[::4, ::4]
+        if sample.source.is_composited and CLASS_INDICES[name] in sample.mask[::4, ::4]
     )
 
 
@@ -76,9 +83,11 @@ class BatchSampler:
         sample = self.draw_crop(list(SOURCES))
         while (sample.mask == CLASS_INDICES["ponding_water"]).mean() > MAX_PONDING_COVERAGE:
             sample = self.draw_crop(list(SOURCES))
-        for probability, composite, source_name in COMPOSITING_STEPS:
-            if sample.source.is_rendered and self.rng.random() < probability:
-                composite(self.rng, sample, self.draw_crop([source_name]))
+        if self.rng.random() < RECOLOR_PROBABILITY:
+            compositing.recolor_surface(self.rng, sample)
+        for probability, composite, source_names in COMPOSITING_STEPS:
+            if sample.source.is_composited and self.rng.random() < probability:
+                composite(self.rng, sample, self.draw_crop(source_names))
         for probability, add_distractor in DISTRACTOR_STEPS:
             if self.rng.random() < probability:
                 add_distractor(self.rng, sample)

@@ -9,29 +9,30 @@ from samples import CLASS_INDICES
 
 from parapet.analysis.detector import OnnxDetector
 
-CANDIDATE_THRESHOLDS = [percent / 100 for percent in range(40, 96)]
-# Above the target of 0.8, because the validation split is small.
-MIN_PRECISION = 0.85
-MIN_FLAG_COUNT = 10
-MAX_FALSE_FLAGS_PER_PHOTO = {"ponding_water": 0.15}
-DEFAULT_MAX_FALSE_FLAGS_PER_PHOTO = 0.07
+# On real roofs, debris flags below 40% are nearly all tools, people and stains.
+MIN_THRESHOLD_PERCENTS = {"debris": 40}
+DEFAULT_MIN_THRESHOLD_PERCENT = 25
+# The limits are stricter than their targets, 0.8 and 0.5, because the validation splits are small.
+# Thin defects need the widest margin: how many sound lines resemble them varies between scenes.
+MIN_PRECISIONS = {"crack": 0.92, "membrane_break": 0.92}
+DEFAULT_MIN_PRECISION = 0.85
+MAX_FALSE_FLAGS_PER_PHOTO = 0.35
 
 
-def find_threshold(label: str, rendered: list[Prediction], real: list[Prediction]) -> float | None:
-    """Return the lowest threshold that meets the limits on both sets, or None."""
-    max_rate = MAX_FALSE_FLAGS_PER_PHOTO.get(label, DEFAULT_MAX_FALSE_FLAGS_PER_PHOTO)
-    groups = [[item for item in real if item.group == name] for name in ("sound", "no_roof")]
-    for threshold in CANDIDATE_THRESHOLDS:
-        thresholds = {label: threshold}
-        score = score_class(rendered, thresholds, label)
-        rate = max(count_flags(group, thresholds) / len(group) for group in groups)
-        if (
-            score.precision >= MIN_PRECISION
-            and score.flag_count >= MIN_FLAG_COUNT
-            and rate <= max_rate
-        ):
-            return threshold
+def find_precise_threshold(label: str, rendered: list[Prediction]) -> float | None:
+    """Return the lowest threshold at which label reaches its minimum precision, or None."""
+    min_precision = MIN_PRECISIONS.get(label, DEFAULT_MIN_PRECISION)
+    for percent in range(MIN_THRESHOLD_PERCENTS.get(label, DEFAULT_MIN_THRESHOLD_PERCENT), 100):
+        if score_class(rendered, {label: percent / 100}, label).precision >= min_precision:
+            return percent / 100
     return None
+
+
+def limit_false_flags(thresholds: dict[str, float], negatives: list[Prediction]) -> None:
+    """Raise the threshold of the class with the most flags until negatives meet the limit."""
+    while count_flags(negatives, thresholds) > MAX_FALSE_FLAGS_PER_PHOTO * len(negatives):
+        label = max(thresholds, key=lambda name: count_flags(negatives, {name: thresholds[name]}))
+        thresholds[label] = round(thresholds[label] + 0.01, 2)
 
 
 def main() -> None:
@@ -41,10 +42,15 @@ def main() -> None:
     detector = OnnxDetector()
     rendered = predict_split(detector, data_directory / "rendered-roofs", "validation")
     real = predict_split(detector, data_directory / "real-photos", "validation")
-    thresholds = {label: find_threshold(label, rendered, real) for label in CLASS_INDICES}
+    thresholds = {
+        label: threshold
+        for label in CLASS_INDICES
+        if (threshold := find_precise_threshold(label, rendered))
+    }
+    for group in ("sound", "no_roof"):
+        limit_false_flags(thresholds, [item for item in real if item.group == group])
     print(thresholds)
-    reported = {label: threshold for label, threshold in thresholds.items() if threshold}
-    detector.thresholds_path.write_text(json.dumps(reported, indent=2) + "\n")
+    detector.thresholds_path.write_text(json.dumps(thresholds, indent=2) + "\n")
 
 
 if __name__ == "__main__":

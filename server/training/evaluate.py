@@ -39,6 +39,8 @@ def print_real_scores(predictions: list[Prediction], thresholds: Mapping[str, fl
         print(f"  {name}: {flag_count} flags on {len(group)} photos, {rate:.2f} a photo")
     correct_count = count_correctly_flagged_photos(predictions, thresholds)
     print(f"  defective photos with a correct flag: {correct_count}")
+    for label in thresholds:
+        print_class_score(predictions, thresholds, label)
 
 
 def draw_flags(prediction: Prediction, thresholds: Mapping[str, float]) -> Image.Image:

@@ -1,34 +1,20 @@
-"""The segmentation network: a residual encoder with a feature pyramid decoder."""
+"""The segmentation network: a pretrained encoder with a feature pyramid decoder."""
 
+from encoder import STAGE_WIDTHS, Encoder
 from torch import Tensor, nn
 from torch.nn import functional
 
 OUTPUT_STRIDE = 4
-STAGE_WIDTHS = (32, 48, 80, 128)
+# At strides 4, 8, 16 and 32.
+DECODER_WIDTHS = (16, 64, 96, 192)
 
 
-def create_convolution(input_width: int, output_width: int, stride: int = 1) -> nn.Sequential:
+def create_convolution(input_width: int, output_width: int, size: int) -> nn.Sequential:
     return nn.Sequential(
-        nn.Conv2d(input_width, output_width, 3, stride, 1, bias=False),
-        nn.BatchNorm2d(output_width),
+        nn.Conv2d(input_width, output_width, size, padding=size // 2, bias=False),
+        nn.BatchNorm2d(output_width, momentum=0.01),
         nn.ReLU(inplace=True),
     )
-
-
-class EncoderStage(nn.Module):
-    """Halves the resolution, then applies one residual block."""
-
-    def __init__(self, input_width: int, output_width: int) -> None:
-        super().__init__()
-        self.downsample = create_convolution(input_width, output_width, 2)
-        self.residual = nn.Sequential(
-            create_convolution(output_width, output_width),
-            create_convolution(output_width, output_width),
-        )
-
-    def forward(self, features: Tensor) -> Tensor:
-        features = self.downsample(features)
-        return features + self.residual(features)
 
 
 class DecoderStage(nn.Module):
@@ -36,13 +22,13 @@ class DecoderStage(nn.Module):
 
     def __init__(self, input_width: int, skip_width: int, output_width: int) -> None:
         super().__init__()
-        self.projection = nn.Conv2d(input_width, skip_width, 1, bias=False)
-        self.convolution = create_convolution(skip_width, output_width)
+        self.projection = nn.Conv2d(input_width, output_width, 1, bias=False)
+        self.skip_projection = create_convolution(skip_width, output_width, 1)
+        self.convolution = create_convolution(output_width, output_width, 3)
 
     def forward(self, features: Tensor, skip: Tensor) -> Tensor:
-        return self.convolution(
-            skip + functional.interpolate(self.projection(features), scale_factor=2)
-        )
+        upsampled = functional.interpolate(self.projection(features), scale_factor=2)
+        return self.convolution(self.skip_projection(skip) + upsampled)
 
 
 class RoofNetwork(nn.Module):
@@ -50,35 +36,27 @@ class RoofNetwork(nn.Module):
 
     def __init__(self, channel_count: int) -> None:
         super().__init__()
-        first, second, third, fourth = STAGE_WIDTHS
-        self.stem = nn.Sequential(
-            create_convolution(3, 16, 2),
-            create_convolution(16, first, 2),
-            create_convolution(first, first),
-        )
-        self.encoder = nn.ModuleList(
-            [EncoderStage(first, second), EncoderStage(second, third), EncoderStage(third, fourth)]
-        )
+        first, second, third, fourth = DECODER_WIDTHS
+        self.encoder = Encoder()
+        self.neck = create_convolution(STAGE_WIDTHS[3], fourth, 1)
         self.context = nn.Sequential(
             nn.AdaptiveAvgPool2d(1), nn.Conv2d(fourth, fourth, 1), nn.Sigmoid()
         )
         self.decoder = nn.ModuleList(
             [
-                DecoderStage(fourth, third, third),
-                DecoderStage(third, second, second),
-                DecoderStage(second, first, 16),
+                DecoderStage(fourth, STAGE_WIDTHS[2], third),
+                DecoderStage(third, STAGE_WIDTHS[1], second),
+                DecoderStage(second, STAGE_WIDTHS[0], first),
             ]
         )
-        self.head = nn.Conv2d(16, channel_count, 1)
+        self.head = nn.Conv2d(first, channel_count, 1)
         self.coarse_head = nn.Conv2d(second, channel_count, 1, bias=False)
         nn.init.constant_(self.head.bias, -3)
 
     def forward(self, images: Tensor) -> Tensor:
-        skips = [self.stem((images - 118) / 64)]
-        for stage in self.encoder:
-            skips.append(stage(skips[-1]))
-        outputs = [skips.pop()]
-        outputs[0] = outputs[0] * self.context(outputs[0])
+        skips = self.encoder(images)
+        features = self.neck(skips.pop())
+        outputs = [features * self.context(features)]
         for stage in self.decoder:
             outputs.append(stage(outputs[-1], skips.pop()))
         coarse_logits = functional.interpolate(

@@ -21,7 +21,7 @@ CLASS_INDICES = {
 }
 CHANNEL_NAMES = [*CLASS_INDICES, "roof"]
 IGNORE_INDEX = 255
-MAX_LONG_SIDE = 512
+MAX_LONG_SIDE = 448
 
 
 @dataclass(frozen=True)
@@ -35,23 +35,36 @@ class Source:
     unlabelled_classes: tuple[str, ...] = ()
     # Classes whose labels are not visible in the images.
     ignored_classes: tuple[str, ...] = ()
-    is_rendered: bool = False
+    # Whether compositing adds backgrounds and defects. It needs complete labels and roof masks.
+    is_composited: bool = False
 
 
 SOURCES = {
-    "rendered-roofs": Source(0.6, is_rendered=True),
-    "cluttered-roofs": Source(0.1, is_rendered=True),
-    "concrete-cracks": Source(0.04, default_roof_value=1),
+    "rendered-roofs": Source(0.48, is_composited=True),
+    "cluttered-roofs": Source(0.07, is_composited=True),
+    "licensed-roofs": Source(0.09, is_composited=True),
     "roofd-flat-roof": Source(
-        0.03,
+        0.01,
         default_roof_value=1,
         unlabelled_classes=("ponding_water",),
         ignored_classes=("blister",),
     ),
-    "taco-debris": Source(0.05, unlabelled_classes=("debris", "crack")),
-    "road-puddles": Source(0.11, unlabelled_classes=("debris", "crack")),
-    "corrosion": Source(0.015, unlabelled_classes=("rust", "crack")),
-    "scenery": Source(0.06, default_roof_value=0),
+    "standing-water": Source(0.09, unlabelled_classes=("debris", "crack", "rust")),
+    "road-puddles": Source(0.02, unlabelled_classes=("debris", "crack", "membrane_break")),
+    "concrete-cracks": Source(0.015, default_roof_value=1),
+    "pavement-cracks": Source(0.03, default_roof_value=1),
+    "peeling-coatings": Source(0.02, default_roof_value=1, unlabelled_classes=("crack", "blister")),
+    "leaf-litter": Source(
+        0.025, default_roof_value=1, unlabelled_classes=("crack", "membrane_break")
+    ),
+    "taco-debris": Source(0.02, unlabelled_classes=("debris", "crack")),
+    "rusted-metal": Source(0.015, unlabelled_classes=("debris", "crack", "membrane_break")),
+    "corrosion": Source(0.01, unlabelled_classes=("rust", "crack", "membrane_break")),
+    "scenery": Source(0.025, default_roof_value=0),
+    "site-scenery": Source(0.045, default_roof_value=0),
+    "surface-textures": Source(0.015, default_roof_value=1),
+    # For overlays. A source needs a weight above 0 to be drawn.
+    "defect-textures": Source(0.001),
 }
 
 

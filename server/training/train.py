@@ -15,40 +15,58 @@ import torch
 from batches import BatchSampler
 from network import RoofNetwork
 from optimizer import ConvolutionMuon
+from pretrained import PACKAGE_FILE_NAME
 from samples import CHANNEL_NAMES, Sample, load_training_samples
 from torch import Tensor
 from torch.nn import functional
+from torch.optim import swa_utils
 
-BATCH_SIZE = 16
+BATCH_SIZE = 12
 WARMUP_STEP_COUNT = 30
 CHECKPOINT_INTERVAL_STEPS = 50
-CROSS_ENTROPY_WEIGHTS = {"ponding_water": 6.0, "roof": 2.0}
-DEFAULT_CROSS_ENTROPY_WEIGHT = 8.0
+# A checkpoint holds the moving average of the weights, which is more accurate than the last ones.
+AVERAGE_DECAY = 0.998
+CROSS_ENTROPY_WEIGHTS = {"ponding_water": 5.0, "roof": 2.0}
+DEFAULT_CROSS_ENTROPY_WEIGHT = 6.0
 
 
 def compute_losses(logits: Tensor, targets: Tensor, weights: Tensor) -> Tensor:
-    """Return weighted cross-entropy plus batch Dice loss for each channel."""
-    dimensions = (0, 2, 3)
+    """Return weighted cross-entropy plus Dice loss for each channel.
+
+    Half of the Dice loss is averaged over crops, so that a small defect counts like a large one.
+    """
     logits = logits.contiguous()
     cross_entropy = functional.binary_cross_entropy_with_logits(
         logits, targets, weights, reduction="none"
     )
     probabilities = logits.sigmoid() * weights
-    intersection = (probabilities * targets).sum(dimensions)
-    dice = 1 - (2 * intersection + 20) / ((probabilities + targets * weights).sum(dimensions) + 20)
+    intersections = (probabilities * targets).sum((2, 3))
+    target_areas = (targets * weights).sum((2, 3))
+    total_areas = probabilities.sum((2, 3)) + target_areas
+    batch_dice = 1 - (2 * intersections.sum(0) + 20) / (total_areas.sum(0) + 20)
+    is_positive = target_areas >= 2
+    crop_dice = (1 - 2 * intersections / (total_areas + 1)) * is_positive
+    dice = (batch_dice + crop_dice.sum(0) / is_positive.sum(0).clamp(min=2)) / 2
     channel_weights = [
         CROSS_ENTROPY_WEIGHTS.get(name, DEFAULT_CROSS_ENTROPY_WEIGHT) for name in CHANNEL_NAMES
     ]
-    return torch.tensor(channel_weights) * cross_entropy.mean(dimensions) + dice
+    return torch.tensor(channel_weights) * cross_entropy.mean((0, 2, 3)) + dice
 
 
 def create_optimizers(network: RoofNetwork) -> list[torch.optim.Optimizer]:
-    kernels, other_parameters = [], []
+    encoder_parameters, decoder_kernels, other_parameters = [], [], []
     for name, parameter in network.named_parameters():
-        (kernels if parameter.ndim == 4 and "head" not in name else other_parameters).append(
-            parameter
-        )
-    return [ConvolutionMuon(kernels, 0.01), torch.optim.Adam(other_parameters, 0.003)]
+        if name.startswith("encoder."):
+            encoder_parameters.append(parameter)
+        elif parameter.ndim == 4 and "head" not in name:
+            decoder_kernels.append(parameter)
+        else:
+            other_parameters.append(parameter)
+    return [
+        torch.optim.Adam(encoder_parameters, lr=0.003),
+        ConvolutionMuon(decoder_kernels, learning_rate=0.006),
+        torch.optim.Adam(other_parameters, lr=0.002),
+    ]
 
 
 def save_checkpoint(network: RoofNetwork, path: Path) -> None:
@@ -67,6 +85,9 @@ def run_worker(
     network = copy.deepcopy(shared_network)
     parameter_pairs = list(zip(network.parameters(), shared_network.parameters(), strict=True))
     optimizers = create_optimizers(shared_network)
+    average = swa_utils.AveragedModel(
+        network, multi_avg_fn=swa_utils.get_ema_multi_avg_fn(AVERAGE_DECAY), use_buffers=True
+    )
     start_time, recent_losses = time.monotonic(), []
     for step in itertools.count(1):
         remaining_fraction = 1 - (time.monotonic() - start_time) / (arguments.minutes * 60)
@@ -86,9 +107,10 @@ def run_worker(
         for optimizer in optimizers:
             optimizer.param_groups[0]["lr"] = optimizer.defaults["lr"] * rate_factor
             optimizer.step()
+        average.update_parameters(network)
         recent_losses.append(losses.detach().numpy())
         if worker_index == 0 and step % CHECKPOINT_INTERVAL_STEPS == 0:
-            save_checkpoint(network, arguments.checkpoint)
+            save_checkpoint(average.module, arguments.checkpoint)
             print(
                 time.strftime("%X"),
                 "step",
@@ -99,7 +121,7 @@ def run_worker(
             )
             recent_losses.clear()
     if worker_index == 0:
-        save_checkpoint(network, arguments.checkpoint)
+        save_checkpoint(average.module, arguments.checkpoint)
 
 
 def main() -> None:
@@ -122,6 +144,8 @@ def main() -> None:
     network = RoofNetwork(len(CHANNEL_NAMES)).to(memory_format=torch.channels_last)
     if arguments.checkpoint.exists():
         network.load_state_dict(torch.load(arguments.checkpoint))
+    else:
+        network.encoder.load_pretrained_weights(arguments.data_directory / PACKAGE_FILE_NAME)
     worker_arguments = (
         network.share_memory(),
         load_training_samples(arguments.data_directory),
