@@ -7,8 +7,8 @@ export const CREDITS_PER_PHOTO = 1;
 const CLASSES_BY_LABEL = {
   ponding_water: { name: "ponding", defectTypeIds: ["ponding", "blocked_drainage"] },
   membrane_break: {
-    name: "open seam or puncture",
-    defectTypeIds: ["open_seam", "fishmouth", "puncture", "tear_or_split"],
+    name: "membrane damage",
+    defectTypeIds: ["open_seam", "fishmouth", "puncture", "tear_or_split", "peeling_coating"],
   },
   crack: { name: "crack or split", defectTypeIds: ["tear_or_split", "surface_cracking"] },
   debris: { name: "debris or growth", defectTypeIds: ["debris_or_vegetation", "blocked_drainage"] },

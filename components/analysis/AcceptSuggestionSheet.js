@@ -58,7 +58,7 @@ export default function AcceptSuggestionSheet({ suggestion, isEditing, onAccept,
       <ChipField
         label="What did you find?"
         options={defectTypeOptions}
-        collapsedCount={COLLAPSED_OPTION_COUNT}
+        collapsedCount={isEditing ? COLLAPSED_OPTION_COUNT : undefined}
         value={defectType}
         onChange={selectDefectType}
       />

@@ -15,7 +15,7 @@ from parapet.services.images import open_upright_image
 
 MODEL_PATH = Path(__file__).with_name("roof_defects.onnx")
 # The output is the mean over these sizes of the photo and their mirror images.
-INPUT_LONG_SIDES_PX = (384, 288, 512)
+INPUT_LONG_SIDES_PX = (384, 256, 512)
 INPUT_SIDE_MULTIPLE = 32
 
 

@@ -8,13 +8,16 @@ import cv2
 import numpy as np
 
 MAX_DETECTIONS_PER_PHOTO = 3
-CELL_PROBABILITY_THRESHOLD = 0.35
+CELL_PROBABILITY_THRESHOLD = 0.1
+# A region ends where the probability falls below this fraction of its peak.
+MIN_PEAK_FRACTION = 0.5
 MIN_ROOF_PROBABILITY = 0.5
 # Cells of one class that are at most this many cells apart belong to one region.
-MERGE_DISTANCE_CELLS = 7
-# A 4:3 photo has 96 x 72 cells. Smaller ponds are too often confused with repair patches.
-MIN_CELL_COUNTS = {"ponding_water": 400}
-DEFAULT_MIN_CELL_COUNT = 8
+MERGE_DISTANCE_CELLS = 9
+# A region of this many cells has half the confidence of a large one; a 4:3 photo has 96 x 72 cells.
+# Small ponds are often confused with repair patches.
+HALF_CONFIDENCE_CELL_COUNTS = {"ponding_water": 30}
+DEFAULT_HALF_CONFIDENCE_CELL_COUNT = 4
 MAX_SAME_CLASS_OVERLAP = 0.5
 
 
@@ -78,11 +81,15 @@ def _find_class_candidates(
     row_count, column_count = class_map.shape
     for component_index in range(1, component_count):
         is_member = (components == component_index) & is_positive
-        if is_member.sum() < MIN_CELL_COUNTS.get(label, DEFAULT_MIN_CELL_COUNT):
-            continue
+        is_member &= class_map >= MIN_PEAK_FRACTION * class_map[is_member].max()
         x, y, width, height = cv2.boundingRect(is_member.astype(np.uint8))
         region = Region(x / column_count, y / row_count, width / column_count, height / row_count)
-        yield Detection(label, float(confidence_map[is_member].mean()), region)
+        yield Detection(label, _calculate_confidence(label, confidence_map[is_member]), region)
+
+
+def _calculate_confidence(label: str, cell_probabilities: np.ndarray) -> float:
+    added_cell_count = HALF_CONFIDENCE_CELL_COUNTS.get(label, DEFAULT_HALF_CONFIDENCE_CELL_COUNT)
+    return float(cell_probabilities.sum() / (cell_probabilities.size + added_cell_count))
 
 
 def _is_duplicate(first: Detection, second: Detection) -> bool:
