@@ -34,6 +34,10 @@ test("selection and review", async ({ page, phone, server, captureState }) => {
   await getButton(page, "Start for 4 credits").click();
   await expect(page.getByText("Checking 4 photos")).toBeVisible();
   await captureState("progress");
+  await getButton(page, "Back to inspection").click();
+  await getButton(page, "Review").click();
+  await captureState("review-step-while-running");
+  await getButton(page, /AI is still checking photos/).click();
   resumePulls();
 
   await getButton(page, "Accept").click();
@@ -53,6 +57,17 @@ test("selection and review", async ({ page, phone, server, captureState }) => {
   await captureState("earlier-jobs");
   await getButton(page, "Edit").click();
   await captureState("edit");
+});
+
+test("enlarged suggestion", async ({ page, phone, server, captureState }) => {
+  await openAnalysis({ server, phone, fileNames: ["rusted-coping.jpg"] });
+  await analyzeAllPhotos(page);
+  await expect(getButton(page, "Accept")).toBeVisible();
+  await getButton(page, /^Photo/)
+    .first()
+    .click();
+  await expect(getButton(page, "Photo options")).toBeVisible();
+  await captureState("enlarged");
 });
 
 test("failure", async ({ page, phone, server, captureState }) => {

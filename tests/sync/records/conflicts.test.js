@@ -208,33 +208,27 @@ test("merges notification toggles that two phones changed", async () => {
   });
 });
 
-test("merges the observation decisions of two phones", async () => {
-  const [first, second] = [buildObservation(), buildObservation()];
-  const job = buildAnalysisJob({ inspectionId: report.id, observations: [first, second] });
-  const client = await createSyncedClient({ reports: [report], analysisJobs: [job] });
-  await client.editRecord("analysisJobs", job.id, {
-    observations: [{ ...first, status: "accepted" }, second],
-  });
-  client.server.updateRecord(job.id, { observations: [first, { ...second, status: "dismissed" }] });
+test.each([
+  ["a decision", "pending", "accepted"],
+  ["an undone decision", "dismissed", "pending"],
+])(
+  "merges %s with another phone's decision on another observation",
+  async (_, baseStatus, status) => {
+    const [first, second] = [buildObservation({ status: baseStatus }), buildObservation()];
+    const job = buildAnalysisJob({ inspectionId: report.id, observations: [first, second] });
+    const client = await createSyncedClient({ reports: [report], analysisJobs: [job] });
+    await client.editRecord("analysisJobs", job.id, {
+      observations: [{ ...first, status }, second],
+    });
+    client.server.updateRecord(job.id, {
+      observations: [first, { ...second, status: "dismissed" }],
+    });
 
-  await client.syncOnce();
+    await client.syncOnce();
 
-  expect(client.server.getRecord(job.id).observations).toMatchObject([
-    { status: "accepted" },
-    { status: "dismissed" },
-  ]);
-});
-
-test("keeps an undone decision when another phone decides on another observation", async () => {
-  const [first, second] = [buildObservation({ status: "dismissed" }), buildObservation()];
-  const job = buildAnalysisJob({ inspectionId: report.id, observations: [first, second] });
-  const client = await createSyncedClient({ reports: [report], analysisJobs: [job] });
-  await client.editRecord("analysisJobs", job.id, {
-    observations: [{ ...first, status: "pending" }, second],
-  });
-  client.server.updateRecord(job.id, { observations: [first, { ...second, status: "dismissed" }] });
-
-  await client.syncOnce();
-
-  expect(client.server.getRecord(job.id).observations[0].status).toBe("pending");
-});
+    expect(client.server.getRecord(job.id).observations).toMatchObject([
+      { status },
+      { status: "dismissed" },
+    ]);
+  },
+);
