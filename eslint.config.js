@@ -9,6 +9,7 @@ const LAYERS = [
   ["context"],
   ["sync"],
   ["api", "database"],
+  ["domain"],
   ["utils"],
   ["constants"],
 ];

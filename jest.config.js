@@ -15,7 +15,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
 ];
 
 // The source that these directories test imports neither React nor React Native.
-const REACT_FREE_DIRECTORIES = ["api", "config", "database", "sync", "utils"];
+const REACT_FREE_DIRECTORIES = ["api", "config", "database", "domain", "sync", "utils"];
 
 function createPhoneProject({ watchPlugins, ...preset }, testMatch) {
   return {

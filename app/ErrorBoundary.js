@@ -2,7 +2,7 @@ import { Component } from "react";
 
 import ErrorState from "../components/ui/ErrorState";
 import Screen from "../components/ui/Screen";
-import { useReportProblem } from "../hooks/useReportProblem";
+import { useReportProblem } from "../hooks/problems/useReportProblem";
 
 function ErrorFallback({ error, onRetry }) {
   const reportProblem = useReportProblem(error);

@@ -1,6 +1,6 @@
 import { createContext, useCallback, useEffect, useMemo, useState } from "react";
 
-import { parseReportLink } from "../utils/reportLinks";
+import { parseReportLink } from "../domain/reports/reportLinks";
 
 const STORAGE_KEY = "pendingLink";
 

@@ -1,7 +1,7 @@
 import { requestSignInCode, verifyCredentials, verifyEmailAddress } from "../api/auth";
 import { createApiClient } from "../api/createApiClient";
 import { deleteOwnAccount } from "../api/me";
-import { updateLocalRecord } from "../database/localEdits";
+import { updateLocalRecord } from "../database/sync/localEdits";
 import { savePreferences } from "../sync/session/storedAccount";
 import { createTaskQueue } from "../utils/createTaskQueue";
 import { updateNotifyPrefs, updatePreferences } from "./slices/preferencesSlice";

@@ -2,8 +2,8 @@ import { produce } from "immer";
 
 import { coalesceCalls } from "../utils/concurrency";
 import { reuseUnchangedValues } from "../utils/structuralSharing";
-import { updateLocalRecord } from "./localEdits";
-import { getReport, hasReport } from "./reports";
+import { updateLocalRecord } from "./sync/localEdits";
+import { getReport, hasReport } from "./queries/reports";
 
 const LOADING_STATE = { report: undefined, error: null, saveState: "saved" };
 

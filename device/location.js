@@ -1,7 +1,7 @@
 import * as Location from "expo-location";
 import { DeviceMotion } from "expo-sensors";
 import { Platform } from "react-native";
-import { calculateCameraAzimuthDeg } from "../utils/cameraHeading";
+import { calculateCameraAzimuthDeg } from "../domain/capture/cameraHeading";
 import { convertPermission } from "./permissions";
 
 const POSITION_OPTIONS = {

@@ -1,6 +1,6 @@
 import { useRef, useState } from "react";
 
-import { getErrorMessage } from "../utils/errorMessages";
+import { getErrorMessage } from "../domain/errorMessages";
 import { useToast } from "./useToast";
 
 /**

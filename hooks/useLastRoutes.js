@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 
-import { hasRouteRecords } from "../database/routeRecords";
+import { hasRouteRecords } from "../database/queries/routeRecords";
 import { useServices } from "./useServices";
 import { useSession } from "./useSession";
 

@@ -1,5 +1,5 @@
-import { requeueDeniedEdits } from "../database/pendingEdits";
-import { getNextOutdatedCursor } from "../database/syncCursors";
+import { requeueDeniedEdits } from "../database/sync/pendingEdits";
+import { getNextOutdatedCursor } from "../database/sync/syncCursors";
 import { coalesceCalls } from "../utils/concurrency";
 import { getProjectsEtag } from "./records/applyProjects";
 import { runLongPoll } from "./records/runLongPoll";

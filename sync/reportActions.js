@@ -1,8 +1,8 @@
 import { fetchReportView, requestReopening } from "../api/reports";
-import { insertLocalRecord, updateLocalRecord } from "../database/localEdits";
-import { getProject, storeProjects } from "../database/projects";
-import { getDailyReport, getReport } from "../database/reports";
-import { buildDraft, markSubmitted, REPORT_KEYS } from "../utils/reportRecords";
+import { insertLocalRecord, updateLocalRecord } from "../database/sync/localEdits";
+import { getProject, storeProjects } from "../database/queries/projects";
+import { getDailyReport, getReport } from "../database/queries/reports";
+import { buildDraft, markSubmitted, REPORT_KEYS } from "../domain/reports/reportRecords";
 import { ApiError } from "../api/errors";
 import { applyChanges } from "./records/pullChanges";
 import { clearProjectsEtag } from "./records/applyProjects";

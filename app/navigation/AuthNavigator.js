@@ -1,7 +1,7 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
-import { useStoredCodeRequest } from "../../hooks/useCodeRequest";
+import { useStoredCodeRequest } from "../../hooks/auth/useCodeRequest";
 import { useSchemeName } from "../../styles/theme";
 import SignInCodeScreen from "../screens/auth/SignInCodeScreen";
 import SignInScreen from "../screens/auth/SignInScreen";

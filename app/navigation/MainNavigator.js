@@ -9,7 +9,7 @@ import { useEffect, useState } from "react";
 
 import { PushProvider } from "../../context/PushContext";
 import { useLastRoutes } from "../../hooks/useLastRoutes";
-import { usePendingLink } from "../../hooks/usePendingLink";
+import { usePendingLink } from "../../hooks/reports/usePendingLink";
 import { ColorSchemeContext, PALETTES, useSchemeName } from "../../styles/theme";
 import ErrorBoundary from "../ErrorBoundary";
 import ProblemReportProvider from "../screens/problems/ProblemReportProvider";

@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 
-import { useAuth } from "../../hooks/useAuth";
-import { usePendingLink } from "../../hooks/usePendingLink";
+import { useAuth } from "../../hooks/auth/useAuth";
+import { usePendingLink } from "../../hooks/reports/usePendingLink";
 import { useServices } from "../../hooks/useServices";
 import LockScreen from "../screens/auth/LockScreen";
 import AuthNavigator from "./AuthNavigator";

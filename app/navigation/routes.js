@@ -6,6 +6,7 @@ import inspectionRoutes from "../screens/inspections/routes";
 import photoRoutes from "../screens/photos/routes";
 import projectRoutes from "../screens/projects/routes";
 import reportRoutes from "../screens/reports/routes";
+import roofPlanRoutes from "../screens/roofPlan/routes";
 import settingsRoutes from "../screens/settings/routes";
 import takeoffRoutes from "../screens/takeoffs/routes";
 import uploadRoutes from "../screens/uploads/routes";
@@ -23,6 +24,7 @@ export const ROUTES = [
   ...conflictRoutes,
   ...captureRoutes,
   ...photoRoutes,
+  ...roofPlanRoutes,
   ...uploadRoutes,
   ...analysisRoutes,
   ...settingsRoutes,

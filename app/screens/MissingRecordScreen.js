@@ -2,9 +2,9 @@ import { useNavigation, useRoute } from "@react-navigation/native";
 
 import EmptyState from "../../components/ui/EmptyState";
 import Screen from "../../components/ui/Screen";
-import { useConflictCopies } from "../../hooks/useConflictCopies";
-import { useRemovedProjects } from "../../hooks/useRemovedProjects";
-import { explainConflict } from "../../utils/conflictMessages";
+import { useConflictCopies } from "../../hooks/conflicts/useConflictCopies";
+import { useRemovedProjects } from "../../hooks/uploads/useRemovedProjects";
+import { explainConflict } from "../../domain/conflicts/conflictMessages";
 import QueryFallback from "./QueryFallback";
 import RemovedProjectNotices from "./uploads/RemovedProjectNotices";
 

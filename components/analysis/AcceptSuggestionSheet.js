@@ -1,9 +1,9 @@
 import { useState } from "react";
 
 import { LABELS } from "../../constants/catalog";
-import { describeObservation } from "../../utils/analysis";
-import { findDefectType, getDefectTypeOptions } from "../../utils/findings";
-import { createOptions } from "../../utils/formatReport";
+import { describeObservation } from "../../domain/analysis/analysis";
+import { findDefectType, getDefectTypeOptions } from "../../domain/inspections/findings";
+import { createOptions } from "../../domain/reports/formatReport";
 import ChipField from "../form/ChipField";
 import SeverityField from "../inspections/SeverityField";
 import Button from "../ui/Button";

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { createStyles, RADII, SPACING } from "../../styles/theme";
-import { describePhoto } from "../../utils/formatPhoto";
+import { describePhoto } from "../../domain/photos/formatPhoto";
 import PhotoImage from "../photos/PhotoImage";
 import PhotoThumbnail from "../photos/PhotoThumbnail";
 import AppText from "../ui/AppText";

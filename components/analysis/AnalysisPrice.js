@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "../../styles/theme";
-import { formatCount, formatNumber } from "../../utils/formatQuantity";
+import { formatCount, formatNumber } from "../../domain/measurements/formatQuantity";
 import AppText from "../ui/AppText";
 
 // The price is in the footer, where larger text would leave no room for the photos.

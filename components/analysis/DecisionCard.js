@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
-import { describeObservation } from "../../utils/analysis";
-import { getFindingTitle } from "../../utils/findings";
+import { describeObservation } from "../../domain/analysis/analysis";
+import { getFindingTitle } from "../../domain/inspections/findings";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
 import Icon from "../ui/Icon";

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
 import { LAYOUT, SPACING } from "../../styles/theme";
-import { formatJobProgress, isJobActive, isJobFailed } from "../../utils/analysis";
-import { formatCount } from "../../utils/formatQuantity";
+import { formatJobProgress, isJobActive, isJobFailed } from "../../domain/analysis/analysis";
+import { formatCount } from "../../domain/measurements/formatQuantity";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";
 import Card from "../ui/Card";

@@ -2,8 +2,8 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { LABELS } from "../../constants/catalog";
 import { LAYOUT, SPACING } from "../../styles/theme";
-import { describeObservation, formatConfidence } from "../../utils/analysis";
-import { joinDetails } from "../../utils/formatQuantity";
+import { describeObservation, formatConfidence } from "../../domain/analysis/analysis";
+import { joinDetails } from "../../domain/measurements/formatQuantity";
 import PhotoThumbnail from "../photos/PhotoThumbnail";
 import StampedPhoto from "../photos/StampedPhoto";
 import AppText from "../ui/AppText";

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import { createStyles, LAYOUT, RADII, SPACING } from "../../styles/theme";
-import { formatAccuracy } from "../../utils/formatLocation";
+import { formatAccuracy } from "../../domain/measurements/formatLocation";
 import AppText from "../ui/AppText";
 import Icon from "../ui/Icon";
 

@@ -2,8 +2,8 @@ import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "../../styles/theme";
 import { formatDateTime } from "../../utils/formatDate";
-import { formatCompassPoint, formatCoordinates } from "../../utils/formatLocation";
-import { joinDetails } from "../../utils/formatQuantity";
+import { formatCompassPoint, formatCoordinates } from "../../domain/measurements/formatLocation";
+import { joinDetails } from "../../domain/measurements/formatQuantity";
 import AppText from "../ui/AppText";
 import PhotoGradient from "../ui/PhotoGradient";
 

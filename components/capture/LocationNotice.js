@@ -1,6 +1,6 @@
 import { MAX_SITE_DISTANCE_M } from "../../constants/media";
-import { formatDistance } from "../../utils/formatLocation";
-import { calculateDistanceM, hasRecordedFix } from "../../utils/photoPosition";
+import { formatDistance } from "../../domain/measurements/formatLocation";
+import { calculateDistanceM, hasRecordedFix } from "../../domain/photos/photoPosition";
 import Banner from "../ui/Banner";
 
 /** Warns when photos would get no position, a coarse one, or one far from the project's site. */

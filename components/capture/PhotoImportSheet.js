@@ -3,8 +3,8 @@ import {
   describeMissingMetadata,
   getSaveFailureMessage,
   UNATTACHED_MESSAGE,
-} from "../../utils/captureMessages";
-import { formatCount } from "../../utils/formatQuantity";
+} from "../../domain/capture/captureMessages";
+import { formatCount } from "../../domain/measurements/formatQuantity";
 import AppText from "../ui/AppText";
 import Banner from "../ui/Banner";
 import Button from "../ui/Button";

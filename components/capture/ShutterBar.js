@@ -2,7 +2,7 @@ import { Image } from "expo-image";
 import { View } from "react-native";
 
 import { createStyles, LAYOUT, RADII, SIZES, SPACING } from "../../styles/theme";
-import { formatCount, joinDetails } from "../../utils/formatQuantity";
+import { formatCount, joinDetails } from "../../domain/measurements/formatQuantity";
 import AppText from "../ui/AppText";
 import Icon from "../ui/Icon";
 import IconButton from "../ui/IconButton";

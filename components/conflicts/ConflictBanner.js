@@ -1,4 +1,4 @@
-import { explainConflict } from "../../utils/conflictMessages";
+import { explainConflict } from "../../domain/conflicts/conflictMessages";
 import Banner from "../ui/Banner";
 
 export default function ConflictBanner({ conflict, onReview }) {

@@ -7,10 +7,10 @@ import {
   describeDelay,
   describeMaterial,
   formatMinutes,
-} from "../../utils/dailyReports";
+} from "../../domain/dailyReports/dailyReports";
 import { formatDay } from "../../utils/formatDate";
-import { formatNumber } from "../../utils/formatQuantity";
-import { formatWeather } from "../../utils/formatWeather";
+import { formatNumber } from "../../domain/measurements/formatQuantity";
+import { formatWeather } from "../../domain/dailyReports/formatWeather";
 import LinesCard from "../reports/LinesCard";
 import SummaryCard from "../reports/SummaryCard";
 import AppText from "../ui/AppText";

@@ -1,8 +1,8 @@
 import { View } from "react-native";
 
 import { LAYOUT } from "../../styles/theme";
-import { describeCrew } from "../../utils/dailyReports";
-import { formatCount } from "../../utils/formatQuantity";
+import { describeCrew } from "../../domain/dailyReports/dailyReports";
+import { formatCount } from "../../domain/measurements/formatQuantity";
 import AppText from "../ui/AppText";
 import Badge from "../ui/Badge";
 import WatertightBadge from "./WatertightBadge";

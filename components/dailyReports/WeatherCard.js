@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { WEATHER_CONDITIONS } from "../../constants/suggestions";
+import { WEATHER_CONDITIONS } from "../../constants/autocomplete";
 import { SPACING } from "../../styles/theme";
-import { formatWeather, WEATHER_RULES } from "../../utils/formatWeather";
+import { formatWeather, WEATHER_RULES } from "../../domain/dailyReports/formatWeather";
 import ChipField from "../form/ChipField";
 import DescriptorFields from "../form/DescriptorFields";
 import Button from "../ui/Button";

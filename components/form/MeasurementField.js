@@ -3,8 +3,8 @@ import { View } from "react-native";
 
 import { LIMITS } from "../../constants/catalog";
 import { createStyles, RADII, SIZES, SPACING } from "../../styles/theme";
-import { formatQuantity } from "../../utils/formatQuantity";
-import { getUnitKind, parseMeasurement } from "../../utils/measurement";
+import { formatQuantity } from "../../domain/measurements/formatQuantity";
+import { getUnitKind, parseMeasurement } from "../../domain/measurements/measurement";
 import AppText from "../ui/AppText";
 import Touchable from "../ui/Touchable";
 import TextField from "./TextField";

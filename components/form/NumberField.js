@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { Platform } from "react-native";
 
-import { convertToTypedValue, parseNumberInput } from "../../utils/numberInput";
+import { convertToTypedValue, parseNumberInput } from "../../domain/form/numberInput";
 import TextField from "./TextField";
 
 // iOS's number pads have no minus key.

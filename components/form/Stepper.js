@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import { createStyles, RADII } from "../../styles/theme";
-import { formatNumber } from "../../utils/formatQuantity";
+import { formatNumber } from "../../domain/measurements/formatQuantity";
 import AppText from "../ui/AppText";
 import IconButton from "../ui/IconButton";
 

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { LIMITS } from "../../constants/catalog";
 import { SPACING } from "../../styles/theme";
-import { filterSuggestions } from "../../utils/suggestions";
+import { filterSuggestions } from "../../domain/form/autocomplete";
 import FilterChips from "../ui/FilterChips";
 import TextField from "./TextField";
 

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { TextInput } from "react-native";
 
 import { createStyles, FONTS, RADII, SIZES, SPACING, useColors } from "../../styles/theme";
-import { formatCount } from "../../utils/formatQuantity";
+import { formatCount } from "../../domain/measurements/formatQuantity";
 import Field from "./Field";
 
 // The share of maxLength from which the remaining character count is shown.

@@ -1,7 +1,7 @@
 import { LABELS } from "../../constants/catalog";
 import { SEVERITIES_DESCENDING, SEVERITY_TONES } from "../../constants/severity";
-import { countBySeverity } from "../../utils/findings";
-import { formatNumber, joinDetails } from "../../utils/formatQuantity";
+import { countBySeverity } from "../../domain/inspections/findings";
+import { formatNumber, joinDetails } from "../../domain/measurements/formatQuantity";
 import SummaryCard from "../reports/SummaryCard";
 import AppText from "../ui/AppText";
 

@@ -1,8 +1,12 @@
 import { useState } from "react";
 
 import { LABELS } from "../../constants/catalog";
-import { findDefectType } from "../../utils/findings";
-import { getDefaultUnit, getUnitKind, parseMeasurement } from "../../utils/measurement";
+import { findDefectType } from "../../domain/inspections/findings";
+import {
+  getDefaultUnit,
+  getUnitKind,
+  parseMeasurement,
+} from "../../domain/measurements/measurement";
 import MeasurementField from "../form/MeasurementField";
 import Button from "../ui/Button";
 import SegmentedControl from "../ui/SegmentedControl";

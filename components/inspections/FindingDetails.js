@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import { LIMITS } from "../../constants/catalog";
-import { formatExtent } from "../../utils/formatQuantity";
+import { formatExtent } from "../../domain/measurements/formatQuantity";
 import ChipField from "../form/ChipField";
 import TextField from "../form/TextField";
 import Button from "../ui/Button";

@@ -2,8 +2,8 @@ import { StyleSheet, View } from "react-native";
 
 import { LABELS } from "../../constants/catalog";
 import { LAYOUT, SPACING, useColors } from "../../styles/theme";
-import { getFindingTitle } from "../../utils/findings";
-import { formatExtent, joinDetails } from "../../utils/formatQuantity";
+import { getFindingTitle } from "../../domain/inspections/findings";
+import { formatExtent, joinDetails } from "../../domain/measurements/formatQuantity";
 import AppText from "../ui/AppText";
 import Badge from "../ui/Badge";
 import Button from "../ui/Button";

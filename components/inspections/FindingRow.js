@@ -2,8 +2,8 @@ import { memo } from "react";
 
 import { LABELS } from "../../constants/catalog";
 import { SEVERITY_TONES } from "../../constants/severity";
-import { getFindingTitle } from "../../utils/findings";
-import { formatCount, formatExtent, joinDetails } from "../../utils/formatQuantity";
+import { getFindingTitle } from "../../domain/inspections/findings";
+import { formatCount, formatExtent, joinDetails } from "../../domain/measurements/formatQuantity";
 import PhotoThumbnail from "../photos/PhotoThumbnail";
 import AppText from "../ui/AppText";
 import FindingNumber from "../ui/FindingNumber";

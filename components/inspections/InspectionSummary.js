@@ -2,8 +2,12 @@ import { View } from "react-native";
 
 import { SEVERITIES_DESCENDING } from "../../constants/severity";
 import { LAYOUT } from "../../styles/theme";
-import { CATEGORIES, countBySeverity, getCategoriesInState } from "../../utils/findings";
-import { formatCount, joinDetails } from "../../utils/formatQuantity";
+import {
+  CATEGORIES,
+  countBySeverity,
+  getCategoriesInState,
+} from "../../domain/inspections/findings";
+import { formatCount, joinDetails } from "../../domain/measurements/formatQuantity";
 import AppText from "../ui/AppText";
 import Badge from "../ui/Badge";
 import ProgressBar from "../ui/ProgressBar";

@@ -1,5 +1,5 @@
 import { LABELS } from "../../constants/catalog";
-import { getCategoriesInState } from "../../utils/findings";
+import { getCategoriesInState } from "../../domain/inspections/findings";
 import Badge from "../ui/Badge";
 import Card from "../ui/Card";
 import ListRow from "../ui/ListRow";

@@ -1,6 +1,6 @@
 import { LABELS } from "../../constants/catalog";
 import { SEVERITY_ICONS, SEVERITY_TONES } from "../../constants/severity";
-import { createOptions } from "../../utils/formatReport";
+import { createOptions } from "../../domain/reports/formatReport";
 import Field from "../form/Field";
 import SegmentedControl from "../ui/SegmentedControl";
 

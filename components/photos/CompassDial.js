@@ -9,7 +9,7 @@ import Animated, {
 import Svg, { Circle, Line, Path, Text } from "react-native-svg";
 
 import { FONTS, useColors } from "../../styles/theme";
-import { calculateAngleDelta } from "../../utils/photoPosition";
+import { calculateAngleDelta } from "../../domain/photos/photoPosition";
 
 const SIZE = 240;
 const VIEW_BOX = "-120 -120 240 240";

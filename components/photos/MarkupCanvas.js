@@ -5,7 +5,12 @@ import Animated, { useAnimatedProps, useSharedValue } from "react-native-reanima
 import Svg, { Path } from "react-native-svg";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { buildShapePath, extendStroke, getMarkupMetrics, normalizePoint } from "../../utils/markup";
+import {
+  buildShapePath,
+  extendStroke,
+  getMarkupMetrics,
+  normalizePoint,
+} from "../../domain/photos/markup";
 import AnnotatedPhoto from "./AnnotatedPhoto";
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);

@@ -3,7 +3,7 @@ import Svg, { G, Path, Rect, Text } from "react-native-svg";
 
 import { FONTS, PALETTES } from "../../styles/theme";
 import { fitSize } from "../../utils/imageFrame";
-import { buildShapePath, getMarkupMetrics } from "../../utils/markup";
+import { buildShapePath, getMarkupMetrics } from "../../domain/photos/markup";
 
 const VIEW_BOX = { width: 1000, height: 1000 };
 // Drawn on a photo, so these do not follow the colour scheme.

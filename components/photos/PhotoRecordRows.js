@@ -4,15 +4,15 @@ import {
   formatCoordinates,
   formatDistance,
   formatSignedCoordinates,
-} from "../../utils/formatLocation";
-import { formatFixDetails, formatPhotoTime } from "../../utils/formatPhoto";
-import { joinDetails } from "../../utils/formatQuantity";
+} from "../../domain/measurements/formatLocation";
+import { formatFixDetails, formatPhotoTime } from "../../domain/photos/formatPhoto";
+import { joinDetails } from "../../domain/measurements/formatQuantity";
 import {
   calculateDistanceM,
   getPhotoPosition,
   hasMovedPin,
   hasRecordedFix,
-} from "../../utils/photoPosition";
+} from "../../domain/photos/photoPosition";
 import IconButton from "../ui/IconButton";
 import ListRow from "../ui/ListRow";
 

@@ -2,8 +2,8 @@ import { StyleSheet, View } from "react-native";
 
 import { UPLOAD_STATES } from "../../constants/photos";
 import { createStyles, RADII, SPACING } from "../../styles/theme";
-import { describePhoto } from "../../utils/formatPhoto";
-import { hasRecordedFix } from "../../utils/photoPosition";
+import { describePhoto } from "../../domain/photos/formatPhoto";
+import { hasRecordedFix } from "../../domain/photos/photoPosition";
 import Icon from "../ui/Icon";
 import Touchable from "../ui/Touchable";
 import PhotoBadge from "./PhotoBadge";

@@ -1,9 +1,13 @@
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { SPACING, useColors } from "../../styles/theme";
-import { formatAccuracy, formatCompassPoint, formatDistance } from "../../utils/formatLocation";
-import { joinDetails } from "../../utils/formatQuantity";
-import { calculateAngleDelta } from "../../utils/photoPosition";
+import {
+  formatAccuracy,
+  formatCompassPoint,
+  formatDistance,
+} from "../../domain/measurements/formatLocation";
+import { joinDetails } from "../../domain/measurements/formatQuantity";
+import { calculateAngleDelta } from "../../domain/photos/photoPosition";
 import AppText from "../ui/AppText";
 import IconTile from "../ui/IconTile";
 import CompassDial from "./CompassDial";

@@ -2,7 +2,7 @@ import { Image } from "expo-image";
 import { PixelRatio, StyleSheet, Text, View } from "react-native";
 
 import { createStyles, FONTS } from "../../styles/theme";
-import { getStampLines } from "../../utils/formatPhoto";
+import { getStampLines } from "../../domain/photos/formatPhoto";
 import { fitSize, getAspectRatio } from "../../utils/imageFrame";
 import MarkupLayer from "./MarkupLayer";
 

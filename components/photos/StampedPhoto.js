@@ -2,10 +2,10 @@ import { View } from "react-native";
 
 import { createStyles, LAYOUT, SPACING } from "../../styles/theme";
 import { formatDate, formatTime } from "../../utils/formatDate";
-import { describePhoto, formatPhotoFix } from "../../utils/formatPhoto";
-import { joinDetails } from "../../utils/formatQuantity";
+import { describePhoto, formatPhotoFix } from "../../domain/photos/formatPhoto";
+import { joinDetails } from "../../domain/measurements/formatQuantity";
 import { getAspectRatio } from "../../utils/imageFrame";
-import { hasRecordedFix } from "../../utils/photoPosition";
+import { hasRecordedFix } from "../../domain/photos/photoPosition";
 import Touchable from "../ui/Touchable";
 import AnnotatedPhoto from "./AnnotatedPhoto";
 import PhotoBadge from "./PhotoBadge";

@@ -1,5 +1,5 @@
 import { LABELS } from "../../constants/catalog";
-import { formatCoordinates } from "../../utils/formatLocation";
+import { formatCoordinates } from "../../domain/measurements/formatLocation";
 import Avatar from "../ui/Avatar";
 import Card from "../ui/Card";
 import IconButton from "../ui/IconButton";

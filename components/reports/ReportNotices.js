@@ -1,4 +1,4 @@
-import { formatCount } from "../../utils/formatQuantity";
+import { formatCount } from "../../domain/measurements/formatQuantity";
 import Banner from "../ui/Banner";
 import ReopenedBanner from "./ReopenedBanner";
 

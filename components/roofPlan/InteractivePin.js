@@ -4,8 +4,8 @@ import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanima
 import { scheduleOnRN } from "react-native-worklets";
 
 import { LAYOUT } from "../../styles/theme";
-import { getFindingTitle } from "../../utils/findings";
-import { toPlanPoint, toScreenPoint } from "../../utils/roofPlanViewport";
+import { getFindingTitle } from "../../domain/inspections/findings";
+import { toPlanPoint, toScreenPoint } from "../../domain/roofPlan/roofPlanViewport";
 import Touchable from "../ui/Touchable";
 import PlanPin, { PIN_FRAME } from "./PlanPin";
 

@@ -10,7 +10,7 @@ import {
   findNearestPoint,
   toPlanPoint,
   toScreenPoint,
-} from "../../utils/roofPlanViewport";
+} from "../../domain/roofPlan/roofPlanViewport";
 import IconButton from "../ui/IconButton";
 import InteractivePin from "./InteractivePin";
 import PlanDrawing from "./PlanDrawing";

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { METERS_PER_FOOT } from "../../constants/units";
 import { LAYOUT } from "../../styles/theme";
-import { formatDistance } from "../../utils/formatLocation";
+import { formatDistance } from "../../domain/measurements/formatLocation";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";
 import ButtonRow from "../ui/ButtonRow";

@@ -3,7 +3,11 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
 
 import { useColors } from "../../styles/theme";
-import { calculateScaleBar, getVisibleDots, toScreenPoint } from "../../utils/roofPlanViewport";
+import {
+  calculateScaleBar,
+  getVisibleDots,
+  toScreenPoint,
+} from "../../domain/roofPlan/roofPlanViewport";
 
 const DOT_RADIUS = 4;
 

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
 import { createStyles, RADII, SPACING, useColors } from "../../styles/theme";
-import { calculateScaleBar } from "../../utils/roofPlanViewport";
+import { calculateScaleBar } from "../../domain/roofPlan/roofPlanViewport";
 import AppText from "../ui/AppText";
 
 /** The north arrow and the scale bar for `scale` view points a metre. */

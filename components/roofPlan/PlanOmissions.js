@@ -1,4 +1,4 @@
-import { formatCount } from "../../utils/formatQuantity";
+import { formatCount } from "../../domain/measurements/formatQuantity";
 import AppText from "../ui/AppText";
 
 /** Says which photos `plan` does not draw to scale. */

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from "react-native";
 
 import { LAYOUT, SPACING } from "../../styles/theme";
-import { getFindingTitle } from "../../utils/findings";
+import { getFindingTitle } from "../../domain/inspections/findings";
 import { formatRelativeDateTime } from "../../utils/formatDate";
-import { formatAccuracy, formatDistance } from "../../utils/formatLocation";
-import { formatCount, joinDetails } from "../../utils/formatQuantity";
-import { hasMovedPin } from "../../utils/photoPosition";
+import { formatAccuracy, formatDistance } from "../../domain/measurements/formatLocation";
+import { formatCount, joinDetails } from "../../domain/measurements/formatQuantity";
+import { hasMovedPin } from "../../domain/photos/photoPosition";
 import PhotoThumbnail from "../photos/PhotoThumbnail";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";

@@ -3,9 +3,13 @@ import { StyleSheet, View } from "react-native";
 
 import { SEVERITY_TONES } from "../../constants/severity";
 import { SPACING } from "../../styles/theme";
-import { formatCount } from "../../utils/formatQuantity";
-import { buildRoofPlan } from "../../utils/roofPlan";
-import { calculatePinOffsets, fitViewport, toScreenPoint } from "../../utils/roofPlanViewport";
+import { formatCount } from "../../domain/measurements/formatQuantity";
+import { buildRoofPlan } from "../../domain/roofPlan/roofPlan";
+import {
+  calculatePinOffsets,
+  fitViewport,
+  toScreenPoint,
+} from "../../domain/roofPlan/roofPlanViewport";
 import Touchable from "../ui/Touchable";
 import PlanDrawing from "./PlanDrawing";
 import PlanFrame from "./PlanFrame";

@@ -3,7 +3,7 @@ import { Gesture } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { fitViewport, panViewport, zoomViewport } from "../../utils/roofPlanViewport";
+import { fitViewport, panViewport, zoomViewport } from "../../domain/roofPlan/roofPlanViewport";
 
 // Below the enclosing scroll view's threshold, so that a drag on the plan activates first.
 const PAN_THRESHOLD = 7;

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { LABELS } from "../../constants/catalog";
 import { LAYOUT, SPACING } from "../../styles/theme";
-import { formatCount, joinDetails } from "../../utils/formatQuantity";
+import { formatCount, joinDetails } from "../../domain/measurements/formatQuantity";
 import AppText from "../ui/AppText";
 import Avatar from "../ui/Avatar";
 import Badge from "../ui/Badge";

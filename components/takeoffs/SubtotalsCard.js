@@ -1,4 +1,4 @@
-import { formatQuantity } from "../../utils/formatQuantity";
+import { formatQuantity } from "../../domain/measurements/formatQuantity";
 import LinesCard from "../reports/LinesCard";
 
 export default function SubtotalsCard({ totals }) {

@@ -1,7 +1,7 @@
 import { LABELS } from "../../constants/catalog";
 import { TAKEOFF_KIND_ICONS } from "../../constants/reports";
-import { describeItem } from "../../utils/takeoffItems";
-import { TAKEOFF_KINDS } from "../../utils/takeoffTotals";
+import { describeItem } from "../../domain/takeoffs/takeoffItems";
+import { TAKEOFF_KINDS } from "../../domain/takeoffs/takeoffTotals";
 import LinesCard from "../reports/LinesCard";
 import SubtotalsCard from "./SubtotalsCard";
 import TakeoffTotalsCard from "./TakeoffTotalsCard";

@@ -2,7 +2,7 @@ import { View } from "react-native";
 
 import { TAKEOFF_KIND_ICONS } from "../../constants/reports";
 import { LAYOUT } from "../../styles/theme";
-import { formatQuantity } from "../../utils/formatQuantity";
+import { formatQuantity } from "../../domain/measurements/formatQuantity";
 import Badge from "../ui/Badge";
 
 export default function TakeoffSummary({ totals }) {

@@ -2,7 +2,11 @@ import { View } from "react-native";
 
 import { LABELS } from "../../constants/catalog";
 import { createStyles, LAYOUT, RADII, SPACING } from "../../styles/theme";
-import { formatCount, formatNumber, formatQuantity } from "../../utils/formatQuantity";
+import {
+  formatCount,
+  formatNumber,
+  formatQuantity,
+} from "../../domain/measurements/formatQuantity";
 import AppText from "../ui/AppText";
 import Statistic from "../ui/Statistic";
 

@@ -2,8 +2,8 @@ import { Image } from "expo-image";
 import { View } from "react-native";
 
 import { createStyles, LAYOUT, RADII, SPACING } from "../../styles/theme";
-import { formatByteCount, joinDetails } from "../../utils/formatQuantity";
-import { describeUpload, getUploadTitle } from "../../utils/uploadStatus";
+import { formatByteCount, joinDetails } from "../../domain/measurements/formatQuantity";
+import { describeUpload, getUploadTitle } from "../../domain/uploads/uploadStatus";
 import AppText from "../ui/AppText";
 import Badge from "../ui/Badge";
 import Card from "../ui/Card";

@@ -2,7 +2,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { LAYOUT, SIZES, SPACING, useColors } from "../../styles/theme";
 import { formatDuration } from "../../utils/formatDate";
-import { joinDetails } from "../../utils/formatQuantity";
+import { joinDetails } from "../../domain/measurements/formatQuantity";
 import AppText from "../ui/AppText";
 import Icon from "../ui/Icon";
 import IconButton from "../ui/IconButton";

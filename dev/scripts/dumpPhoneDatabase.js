@@ -5,7 +5,7 @@ import { randomUUID } from "node:crypto";
 import { writeFileSync } from "node:fs";
 import path from "node:path";
 
-import { queueProblemReport } from "../../database/problemReports";
+import { queueProblemReport } from "../../database/queries/problemReports";
 import { version } from "../../package.json";
 import { createSyncedClient, queuePhoto } from "../../tests/support/createSyncedClient";
 import {

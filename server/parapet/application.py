@@ -20,7 +20,7 @@ from parapet.mail import Mailer, SmtpMailer
 from parapet.models import db
 from parapet.openapi import generate_openapi_command
 from parapet.push import PushSender, create_push_sender
-from parapet.services.change_listener import ChangeListener
+from parapet.services.sync.change_listener import ChangeListener
 from parapet.sql import close_session
 from parapet.transcription.transcriber import SphinxTranscriber, Transcriber
 from parapet.web import register_web

@@ -7,8 +7,8 @@ from sqlalchemy import Text, func, select
 
 from parapet.catalog import LIMITS
 from parapet.models import Org, User, db
-from parapet.services import orgs
-from parapet.services.users import EmailInUseError, deliver_invitation, parse_email_address
+from parapet.services.accounts import orgs
+from parapet.services.accounts.users import EmailInUseError, deliver_invitation, parse_email_address
 
 
 def parse_name(text: str) -> str:

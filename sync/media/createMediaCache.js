@@ -12,9 +12,9 @@ import {
   getUnreferencedLocalMedia,
   markLocalMediaUsed,
   setLocalFile,
-} from "../../database/localMedia";
+} from "../../database/queries/localMedia";
 import { getRecord } from "../../database/records";
-import { deleteExpiredUploads } from "../../database/uploads";
+import { deleteExpiredUploads } from "../../database/queries/uploads";
 import { createTaskQueue } from "../../utils/createTaskQueue";
 
 const USAGE_RESOLUTION_MS = 60 * 60 * 1000;

@@ -1,5 +1,5 @@
-import { setLocalFile } from "../../database/localMedia";
-import { deleteUpload, insertUpload } from "../../database/uploads";
+import { setLocalFile } from "../../database/queries/localMedia";
+import { deleteUpload, insertUpload } from "../../database/queries/uploads";
 import { createTaskQueue } from "../../utils/createTaskQueue";
 import { createMediaCache } from "./createMediaCache";
 import { createPhotoProcessor } from "./createPhotoProcessor";

@@ -1,7 +1,7 @@
 import { PHOTO_RESIZE_OPTIONS, THUMBNAIL_RESIZE_OPTIONS } from "../../constants/media";
-import { markRecordReady, updateLocalRecord } from "../../database/localEdits";
-import { getLocalMedia, setLocalFile } from "../../database/localMedia";
-import { getPreparingUploadIds, getUpload, updateUpload } from "../../database/uploads";
+import { markRecordReady, updateLocalRecord } from "../../database/sync/localEdits";
+import { getLocalMedia, setLocalFile } from "../../database/queries/localMedia";
+import { getPreparingUploadIds, getUpload, updateUpload } from "../../database/queries/uploads";
 import { createTaskQueue } from "../../utils/createTaskQueue";
 import { getPositionFields } from "./fixTracking";
 

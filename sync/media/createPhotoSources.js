@@ -1,6 +1,6 @@
 import { PHOTO_RESIZE_OPTIONS } from "../../constants/media";
 import { getRecord } from "../../database/records";
-import { getTakenAt, readPhotoMetadata } from "../../utils/photoMetadata";
+import { getTakenAt, readPhotoMetadata } from "../../domain/photos/photoMetadata";
 import { getPositionFields, isFixFresh, waitForFix } from "./fixTracking";
 import { runMediaOperation } from "./MediaError";
 

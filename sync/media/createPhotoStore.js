@@ -2,12 +2,12 @@ import {
   deleteIncomingPhoto,
   getIncomingPhotos,
   insertIncomingPhoto,
-} from "../../database/incomingPhotos";
-import { insertLocalRecord, updateLocalRecord } from "../../database/localEdits";
-import { getLocalMedia, setLocalFile } from "../../database/localMedia";
+} from "../../database/queries/incomingPhotos";
+import { insertLocalRecord, updateLocalRecord } from "../../database/sync/localEdits";
+import { getLocalMedia, setLocalFile } from "../../database/queries/localMedia";
 import { getRecord } from "../../database/records";
-import { insertUpload } from "../../database/uploads";
-import { attachPhotos, countExcessPhotos, getPhotoOwner } from "../../utils/reportPhotos";
+import { insertUpload } from "../../database/queries/uploads";
+import { attachPhotos, countExcessPhotos, getPhotoOwner } from "../../domain/reports/reportPhotos";
 
 async function attachPhoto(transaction, report, findingId, photoId) {
   const isEditable = report?.state === "draft" && !report.deletedAt;

@@ -8,10 +8,10 @@ import {
   requeueFailedUploads,
   requeueInterruptedUploads,
   updateUpload,
-} from "../../database/uploads";
+} from "../../database/queries/uploads";
 import { coalesceCalls } from "../../utils/concurrency";
 import { createTaskQueue } from "../../utils/createTaskQueue";
-import { applyServerRecords } from "../applyServerRecords";
+import { applyServerRecords } from "../records/applyServerRecords";
 import { createTransferPool } from "./createTransferPool";
 import { createUploadProgress } from "./createUploadProgress";
 import { getFailureChanges } from "./retryPolicy";

@@ -1,9 +1,9 @@
-import { requeueDeniedEdits } from "../../database/pendingEdits";
-import { getProjectStates } from "../../database/projects";
+import { requeueDeniedEdits } from "../../database/sync/pendingEdits";
+import { getProjectStates } from "../../database/queries/projects";
 import { upsertRecords } from "../../database/records";
-import { getSetting, setSetting } from "../../database/settings";
-import { deleteSyncedRecords } from "../../database/unsyncedWork";
-import { applyServerRecords } from "../applyServerRecords";
+import { getSetting, setSetting } from "../../database/queries/settings";
+import { deleteSyncedRecords } from "../../database/sync/unsyncedWork";
+import { applyServerRecords } from "./applyServerRecords";
 import { clearProjectsEtag } from "./applyProjects";
 
 const ROLE_SETTING = "syncedRole";

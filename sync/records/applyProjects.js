@@ -1,9 +1,9 @@
-import { requeueDeniedEdits } from "../../database/pendingEdits";
-import { getProjectStates, restoreProject, storeProjects } from "../../database/projects";
+import { requeueDeniedEdits } from "../../database/sync/pendingEdits";
+import { getProjectStates, restoreProject, storeProjects } from "../../database/queries/projects";
 import { upsertRecords } from "../../database/records";
-import { getSetting, setSetting } from "../../database/settings";
-import { setChangeSequences } from "../../database/syncCursors";
-import { removeProject } from "../../database/unsyncedWork";
+import { getSetting, setSetting } from "../../database/queries/settings";
+import { setChangeSequences } from "../../database/sync/syncCursors";
+import { removeProject } from "../../database/sync/unsyncedWork";
 
 const ETAG_SETTING = "projectsEtag";
 

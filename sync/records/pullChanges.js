@@ -1,10 +1,10 @@
 import { fetchChanges } from "../../api/sync";
-import { requeueReportsWithPhotos } from "../../database/pendingEdits";
+import { requeueReportsWithPhotos } from "../../database/sync/pendingEdits";
 import { upsertRecords } from "../../database/records";
-import { advanceCursor, getNextOutdatedCursor } from "../../database/syncCursors";
-import { removeProject } from "../../database/unsyncedWork";
-import { REPORT_KEYS } from "../../utils/reportRecords";
-import { applyServerRecords } from "../applyServerRecords";
+import { advanceCursor, getNextOutdatedCursor } from "../../database/sync/syncCursors";
+import { removeProject } from "../../database/sync/unsyncedWork";
+import { REPORT_KEYS } from "../../domain/reports/reportRecords";
+import { applyServerRecords } from "./applyServerRecords";
 import { getSyncedRole } from "./applyProfile";
 import { clearProjectsEtag } from "./applyProjects";
 

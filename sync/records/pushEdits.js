@@ -1,6 +1,10 @@
 import { isRejection } from "../../api/errors";
 import { postMutation } from "../../api/sync";
-import { getPushableEdit, getPushableRecordIds, setMutation } from "../../database/pendingEdits";
+import {
+  getPushableEdit,
+  getPushableRecordIds,
+  setMutation,
+} from "../../database/sync/pendingEdits";
 import { getRecord } from "../../database/records";
 import { removeInvalidCharacters } from "../../utils/removeInvalidCharacters";
 import { applyAcknowledgement, applyRefusal } from "./pushReplies";

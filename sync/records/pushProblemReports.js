@@ -1,6 +1,6 @@
 import { isRejection } from "../../api/errors";
 import { postProblemReport } from "../../api/problems";
-import { getQueuedProblemReports } from "../../database/problemReports";
+import { getQueuedProblemReports } from "../../database/queries/problemReports";
 import { deleteRecord } from "../../database/records";
 import { removeInvalidCharacters } from "../../utils/removeInvalidCharacters";
 

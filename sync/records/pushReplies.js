@@ -1,15 +1,15 @@
-import { moveComments } from "../../database/comments";
-import { insertConflictCopy } from "../../database/conflictCopies";
-import { revertLocalRecord } from "../../database/localEdits";
+import { moveComments } from "../../database/queries/comments";
+import { insertConflictCopy } from "../../database/sync/conflictCopies";
+import { revertLocalRecord } from "../../database/sync/localEdits";
 import {
   deletePendingEdit,
   getPendingEdit,
   setMutation,
   setRejection,
-} from "../../database/pendingEdits";
+} from "../../database/sync/pendingEdits";
 import { getRecord, upsertRecords } from "../../database/records";
-import { moveIncomingRecordings } from "../../database/voiceNotes";
-import { applyServerRecords } from "../applyServerRecords";
+import { moveIncomingRecordings } from "../../database/queries/voiceNotes";
+import { applyServerRecords } from "./applyServerRecords";
 import { resolveConflict } from "./reconcilePendingEdit";
 import { RECORD_TYPES } from "./recordTypes";
 

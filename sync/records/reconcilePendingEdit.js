@@ -1,5 +1,5 @@
-import { insertConflictCopy } from "../../database/conflictCopies";
-import { deletePendingEdit, setServerRecord } from "../../database/pendingEdits";
+import { insertConflictCopy } from "../../database/sync/conflictCopies";
+import { deletePendingEdit, setServerRecord } from "../../database/sync/pendingEdits";
 import { getRecord, upsertRecords } from "../../database/records";
 import { isDeepEqual } from "../../utils/structuralSharing";
 import { addProvisionalFields, RECORD_TYPES } from "./recordTypes";

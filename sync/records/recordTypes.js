@@ -1,4 +1,4 @@
-import { REPORT_KEYS } from "../../utils/reportRecords";
+import { REPORT_KEYS } from "../../domain/reports/reportRecords";
 
 const NEW_PHOTO_FIELDS = {
   caption: "",

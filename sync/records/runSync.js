@@ -1,5 +1,5 @@
-import { getPushableRecordIds } from "../../database/pendingEdits";
-import { getQueuedProblemReports } from "../../database/problemReports";
+import { getPushableRecordIds } from "../../database/sync/pendingEdits";
+import { getQueuedProblemReports } from "../../database/queries/problemReports";
 import { pullAccess } from "./pullAccess";
 import { pullChanges } from "./pullChanges";
 import { pushEdits } from "./pushEdits";

@@ -1,5 +1,5 @@
 import { fetchNotifications, postReadNotifications } from "../../api/notifications";
-import { getNotifications, replaceNotifications } from "../../database/notifications";
+import { getNotifications, replaceNotifications } from "../../database/queries/notifications";
 
 /** Get the IDs of the notifications that were read on this phone but not yet on the server. */
 export async function getUnsentReadIds(database) {

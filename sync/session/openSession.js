@@ -1,9 +1,9 @@
 import { createApiClient } from "../../api/createApiClient";
 import { ApiError } from "../../api/errors";
-import { hasCommentDrafts } from "../../database/commentDrafts";
+import { hasCommentDrafts } from "../../database/queries/commentDrafts";
 import { createReportStore } from "../../database/createReportStore";
 import { openDatabase } from "../../database/openDatabase";
-import { countUnsyncedWork } from "../../database/unsyncedWork";
+import { countUnsyncedWork } from "../../database/sync/unsyncedWork";
 import { createSyncEngine } from "../createSyncEngine";
 import { createMediaManager } from "../media/createMediaManager";
 import { applyUser } from "../records/applyProfile";

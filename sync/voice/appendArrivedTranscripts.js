@@ -2,8 +2,8 @@ import {
   getArrivedTranscripts,
   getReportsWithVoiceNote,
   setTranscriptFlag,
-} from "../../database/voiceNotes";
-import { appendTranscript } from "../../utils/voiceNotes";
+} from "../../database/queries/voiceNotes";
+import { appendTranscript } from "../../domain/voice/voiceNotes";
 
 /**
  * Append the new transcripts of this phone's recordings to their notes. Each gets one attempt: if

@@ -1,8 +1,8 @@
 import { MIN_RECORDING_DURATION_SEC } from "../../constants/voiceNotes";
-import { updateLocalRecord } from "../../database/localEdits";
+import { updateLocalRecord } from "../../database/sync/localEdits";
 import { deleteRecord, getRecord, selectRecords, upsertRecords } from "../../database/records";
-import { setTranscriptFlag } from "../../database/voiceNotes";
-import { attachVoiceNote } from "../../utils/voiceNotes";
+import { setTranscriptFlag } from "../../database/queries/voiceNotes";
+import { attachVoiceNote } from "../../domain/voice/voiceNotes";
 import { createMediaPaths } from "../media/mediaPaths";
 
 /**

@@ -1,11 +1,11 @@
 import { act, renderHook, waitFor } from "@testing-library/react-native";
 
 import AppProviders from "../../context/AppProviders";
-import { getCommentDraft, setCommentDraft } from "../../database/commentDrafts";
-import { getProjects } from "../../database/projects";
-import { getReport } from "../../database/reports";
-import { useAuth } from "../../hooks/useAuth";
-import { usePreferences } from "../../hooks/usePreferences";
+import { getCommentDraft, setCommentDraft } from "../../database/queries/commentDrafts";
+import { getProjects } from "../../database/queries/projects";
+import { getReport } from "../../database/queries/reports";
+import { useAuth } from "../../hooks/auth/useAuth";
+import { usePreferences } from "../../hooks/settings/usePreferences";
 import { useSession } from "../../hooks/useSession";
 import { runWithStoredSession } from "../../sync/session/runWithStoredSession";
 import { saveProfile } from "../../sync/session/storedAccount";

@@ -1,10 +1,10 @@
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
-import { getConflicts } from "../../database/conflicts";
+import { getConflicts } from "../../database/sync/conflicts";
 import { MIGRATIONS } from "../../database/migrations";
 import { openDatabase } from "../../database/openDatabase";
-import { countUnsyncedWork } from "../../database/unsyncedWork";
+import { countUnsyncedWork } from "../../database/sync/unsyncedWork";
 import { getDatabaseName } from "../../sync/session/openSession";
 import { createFakeServices } from "../support/createFakeServices";
 import { createSyncedClient } from "../support/createSyncedClient";

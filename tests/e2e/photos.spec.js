@@ -1,4 +1,4 @@
-import { readPhotoMetadata } from "../../utils/photoMetadata";
+import { readPhotoMetadata } from "../../domain/photos/photoMetadata";
 import { getButton, openPhotosTab, takePhotos } from "./support/camera";
 import { expect, test } from "./support/fixtures";
 import { dragPointer, dragWithin, getPointIn } from "./support/gestures";

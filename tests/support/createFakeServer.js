@@ -1,6 +1,6 @@
 import { AxiosError } from "axios";
 
-import { REPORT_KEYS } from "../../utils/reportRecords";
+import { REPORT_KEYS } from "../../domain/reports/reportRecords";
 import { buildOrg, buildProject, buildUser } from "./factories";
 
 export const SIGN_IN_CODE = "123456";

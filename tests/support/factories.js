@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
-import { createFinding } from "../../utils/findings";
-import { buildDraft } from "../../utils/reportRecords";
+import { createFinding } from "../../domain/inspections/findings";
+import { buildDraft } from "../../domain/reports/reportRecords";
 
 // By default every record belongs to this organisation, user and project.
 export const ORG_ID = "00000000-0000-4000-8000-000000000001";

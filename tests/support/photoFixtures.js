@@ -1,6 +1,6 @@
 import { openDatabase } from "../../database/openDatabase";
 import { upsertRecords } from "../../database/records";
-import { createProjection } from "../../utils/roofPlan";
+import { createProjection } from "../../domain/roofPlan/roofPlan";
 import { buildPhoto, buildProject, USER_ID } from "./factories";
 import { createFakeDatabaseService } from "./fakes/database";
 

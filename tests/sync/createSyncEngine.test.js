@@ -1,4 +1,4 @@
-import { getReport } from "../../database/reports";
+import { getReport } from "../../database/queries/reports";
 import { createSyncEngine, EDIT_DEBOUNCE_MS, MAX_EDIT_DELAY_MS } from "../../sync/createSyncEngine";
 import { buildErrorReply } from "../support/createFakeServer";
 import { buildInspection, buildProject, PROJECT_ID } from "../support/factories";

@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import Card from "../../../components/ui/Card";
 import IconTile from "../../../components/ui/IconTile";
 import ListRow from "../../../components/ui/ListRow";
-import { useAnalysisJobs } from "../../../hooks/useAnalysisJobs";
+import { useAnalysisJobs } from "../../../hooks/analysis/useAnalysisJobs";
 import {
   CREDITS_PER_PHOTO,
   formatJobProgress,
@@ -11,8 +11,8 @@ import {
   getSuggestions,
   isJobActive,
   isJobFailed,
-} from "../../../utils/analysis";
-import { formatCount } from "../../../utils/formatQuantity";
+} from "../../../domain/analysis/analysis";
+import { formatCount } from "../../../domain/measurements/formatQuantity";
 
 function describeLatestJob(job) {
   if (!job) return `${formatCount(CREDITS_PER_PHOTO, "credit")} a photo · you decide`;

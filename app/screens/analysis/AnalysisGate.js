@@ -1,7 +1,7 @@
-import { useAnalysisJobs } from "../../../hooks/useAnalysisJobs";
-import { useInspectionEditor } from "../../../hooks/useInspectionEditor";
-import { usePhotos } from "../../../hooks/usePhotos";
-import { getReportPhotoIds } from "../../../utils/reportPhotos";
+import { useAnalysisJobs } from "../../../hooks/analysis/useAnalysisJobs";
+import { useInspectionEditor } from "../../../hooks/inspections/useInspectionEditor";
+import { usePhotos } from "../../../hooks/photos/usePhotos";
+import { getReportPhotoIds } from "../../../domain/reports/reportPhotos";
 import RecordsFallback from "../photos/RecordsFallback";
 import EditorGate from "../reports/EditorGate";
 

@@ -10,14 +10,14 @@ import Button from "../../../components/ui/Button";
 import EmptyState from "../../../components/ui/EmptyState";
 import Screen from "../../../components/ui/Screen";
 import { LIMITS } from "../../../constants/catalog";
-import { useAnalysisStart } from "../../../hooks/useAnalysisStart";
+import { useAnalysisStart } from "../../../hooks/analysis/useAnalysisStart";
 import { usePullToRefresh } from "../../../hooks/usePullToRefresh";
 import { useSession } from "../../../hooks/useSession";
 import { useToast } from "../../../hooks/useToast";
 import { SPACING } from "../../../styles/theme";
-import { getPhotoAvailability } from "../../../utils/analysis";
-import { formatCount } from "../../../utils/formatQuantity";
-import { getReportPhotoIds } from "../../../utils/reportPhotos";
+import { getPhotoAvailability } from "../../../domain/analysis/analysis";
+import { formatCount } from "../../../domain/measurements/formatQuantity";
+import { getReportPhotoIds } from "../../../domain/reports/reportPhotos";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
 import AnalysisGate from "./AnalysisGate";
 

@@ -2,8 +2,8 @@ import { useIsFocused } from "@react-navigation/native";
 
 import ConfirmSheet from "../../../components/ui/ConfirmSheet";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
-import { useBiometricKind } from "../../../hooks/useBiometricKind";
-import { usePreferences } from "../../../hooks/usePreferences";
+import { useBiometricKind } from "../../../hooks/auth/useBiometricKind";
+import { usePreferences } from "../../../hooks/settings/usePreferences";
 import { useServices } from "../../../hooks/useServices";
 
 /** Offers biometric unlock once, when its screen is focused, so that it never covers a link's report. */

@@ -8,13 +8,13 @@ import Button from "../../../components/ui/Button";
 import Icon from "../../../components/ui/Icon";
 import Logo from "../../../components/ui/Logo";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
-import { useAuth } from "../../../hooks/useAuth";
-import { useBiometricKind } from "../../../hooks/useBiometricKind";
-import { usePendingLink } from "../../../hooks/usePendingLink";
+import { useAuth } from "../../../hooks/auth/useAuth";
+import { useBiometricKind } from "../../../hooks/auth/useBiometricKind";
+import { usePendingLink } from "../../../hooks/reports/usePendingLink";
 import { useServices } from "../../../hooks/useServices";
 import { useToast } from "../../../hooks/useToast";
 import { ColorSchemeContext, createStyles, LAYOUT, RADII, SPACING } from "../../../styles/theme";
-import { formatCount } from "../../../utils/formatQuantity";
+import { formatCount } from "../../../domain/measurements/formatQuantity";
 
 const MAX_FAILURE_COUNT = 3;
 

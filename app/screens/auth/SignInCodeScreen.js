@@ -6,11 +6,11 @@ import AppText from "../../../components/ui/AppText";
 import Button from "../../../components/ui/Button";
 import ButtonRow from "../../../components/ui/ButtonRow";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
-import { useAuth } from "../../../hooks/useAuth";
-import { usePersistedCodeRequest } from "../../../hooks/useCodeRequest";
+import { useAuth } from "../../../hooks/auth/useAuth";
+import { usePersistedCodeRequest } from "../../../hooks/auth/useCodeRequest";
 import { useToast } from "../../../hooks/useToast";
-import { getErrorMessage } from "../../../utils/errorMessages";
-import { CODE_LENGTH, extractCode } from "../../../utils/signInInput";
+import { getErrorMessage } from "../../../domain/errorMessages";
+import { CODE_LENGTH, extractCode } from "../../../domain/auth/signInInput";
 
 export default function SignInCodeScreen({ navigation, route }) {
   const { email, isVerification } = route.params;

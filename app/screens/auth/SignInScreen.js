@@ -6,10 +6,10 @@ import ControlledTextField from "../../../components/form/ControlledTextField";
 import Banner from "../../../components/ui/Banner";
 import Button from "../../../components/ui/Button";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
-import { useAuth } from "../../../hooks/useAuth";
-import { usePendingLink } from "../../../hooks/usePendingLink";
-import { getErrorMessage } from "../../../utils/errorMessages";
-import { extractEmail } from "../../../utils/signInInput";
+import { useAuth } from "../../../hooks/auth/useAuth";
+import { usePendingLink } from "../../../hooks/reports/usePendingLink";
+import { getErrorMessage } from "../../../domain/errorMessages";
+import { extractEmail } from "../../../domain/auth/signInInput";
 
 const EMAIL_RULES = {
   validate: (text) =>

@@ -3,11 +3,11 @@ import { ScrollView, StyleSheet } from "react-native";
 import GpsBadge from "../../../components/capture/GpsBadge";
 import LocationNotice from "../../../components/capture/LocationNotice";
 import Banner from "../../../components/ui/Banner";
-import { usePreferences } from "../../../hooks/usePreferences";
+import { usePreferences } from "../../../hooks/settings/usePreferences";
 import { useServices } from "../../../hooks/useServices";
 import { SPACING } from "../../../styles/theme";
-import { getSaveFailureMessage, UNATTACHED_MESSAGE } from "../../../utils/captureMessages";
-import { formatCount } from "../../../utils/formatQuantity";
+import { getSaveFailureMessage, UNATTACHED_MESSAGE } from "../../../domain/capture/captureMessages";
+import { formatCount } from "../../../domain/measurements/formatQuantity";
 
 /** The GPS state and the most urgent notice, drawn over the top of the camera preview. */
 export default function CaptureNotices({

@@ -3,7 +3,7 @@ import { useState } from "react";
 import Button from "../../../components/ui/Button";
 import ButtonRow from "../../../components/ui/ButtonRow";
 import ConfirmSheet from "../../../components/ui/ConfirmSheet";
-import { getConflictNoun } from "../../../utils/conflictMessages";
+import { getConflictNoun } from "../../../domain/conflicts/conflictMessages";
 
 const RESOLUTION_LABELS = {
   keepAsDraft: "Keep as new draft",

@@ -8,11 +8,11 @@ import StampedPhoto from "../../../components/photos/StampedPhoto";
 import AppText from "../../../components/ui/AppText";
 import Card from "../../../components/ui/Card";
 import SectionTitle from "../../../components/ui/SectionTitle";
-import { usePhotos } from "../../../hooks/usePhotos";
-import { usePreferences } from "../../../hooks/usePreferences";
+import { usePhotos } from "../../../hooks/photos/usePhotos";
+import { usePreferences } from "../../../hooks/settings/usePreferences";
 import { SPACING } from "../../../styles/theme";
-import { compareRecords } from "../../../utils/compareRecords";
-import { getResolutionHint } from "../../../utils/conflictMessages";
+import { compareRecords } from "../../../domain/conflicts/compareRecords";
+import { getResolutionHint } from "../../../domain/conflicts/conflictMessages";
 
 function groupRows(rows, hasServerRecord) {
   const sections = [

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import ConflictBanner from "../../../components/conflicts/ConflictBanner";
 import Button from "../../../components/ui/Button";
-import { useConflictCopies } from "../../../hooks/useConflictCopies";
+import { useConflictCopies } from "../../../hooks/conflicts/useConflictCopies";
 import { SPACING } from "../../../styles/theme";
 
 const COLLAPSED_NOTICE_COUNT = 2;

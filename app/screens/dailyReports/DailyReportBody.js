@@ -1,7 +1,7 @@
 import DailyReportDetails from "../../../components/dailyReports/DailyReportDetails";
 import ReportPhotos from "../../../components/reports/ReportPhotos";
 import Screen from "../../../components/ui/Screen";
-import { usePreferences } from "../../../hooks/usePreferences";
+import { usePreferences } from "../../../hooks/settings/usePreferences";
 import VoiceNoteList from "../voice/VoiceNoteList";
 
 export default function DailyReportBody({ report, project, photosById, header, onPressPhoto }) {

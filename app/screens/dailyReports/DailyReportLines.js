@@ -4,18 +4,18 @@ import NumberField from "../../../components/form/NumberField";
 import Stepper from "../../../components/form/Stepper";
 import AppText from "../../../components/ui/AppText";
 import { LABELS, LIMITS } from "../../../constants/catalog";
-import { COMMON_MATERIALS, COMMON_TRADES } from "../../../constants/suggestions";
-import { usePreferences } from "../../../hooks/usePreferences";
+import { COMMON_MATERIALS, COMMON_TRADES } from "../../../constants/autocomplete";
+import { usePreferences } from "../../../hooks/settings/usePreferences";
 import { LAYOUT, SIZES } from "../../../styles/theme";
 import {
   describeCrew,
   describeCrewLine,
   describeDelay,
   describeMaterial,
-} from "../../../utils/dailyReports";
-import { createOptions } from "../../../utils/formatReport";
-import { NUMBER_RULES } from "../../../utils/numberInput";
-import { getLabelKey } from "../../../utils/suggestions";
+} from "../../../domain/dailyReports/dailyReports";
+import { createOptions } from "../../../domain/reports/formatReport";
+import { NUMBER_RULES } from "../../../domain/form/numberInput";
+import { getLabelKey } from "../../../domain/form/autocomplete";
 import EditableLines from "../reports/EditableLines";
 
 const DELAY_FIELDS = [

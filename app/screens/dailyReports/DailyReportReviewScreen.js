@@ -1,8 +1,11 @@
 import DailyReportDetails from "../../../components/dailyReports/DailyReportDetails";
-import { usePreferences } from "../../../hooks/usePreferences";
-import { useReportEditor } from "../../../hooks/useReportEditor";
-import { useTranscriptIssues } from "../../../hooks/useTranscriptIssues";
-import { getDailyReportIssues, removeUnusedMaterials } from "../../../utils/dailyReports";
+import { usePreferences } from "../../../hooks/settings/usePreferences";
+import { useReportEditor } from "../../../hooks/reports/useReportEditor";
+import { useTranscriptIssues } from "../../../hooks/voice/useTranscriptIssues";
+import {
+  getDailyReportIssues,
+  removeUnusedMaterials,
+} from "../../../domain/dailyReports/dailyReports";
 import AttachedPhotos from "../photos/AttachedPhotos";
 import EditorGate from "../reports/EditorGate";
 import ReviewLayout from "../reports/ReviewLayout";

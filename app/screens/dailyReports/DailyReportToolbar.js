@@ -5,14 +5,14 @@ import { View } from "react-native";
 import Chip from "../../../components/ui/Chip";
 import { LIMITS } from "../../../constants/catalog";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
-import { useReportActions } from "../../../hooks/useReportActions";
+import { useReportActions } from "../../../hooks/reports/useReportActions";
 import { useServices } from "../../../hooks/useServices";
 import { useToast } from "../../../hooks/useToast";
 import { LAYOUT } from "../../../styles/theme";
-import { findPreviousReport, getLinesToCopy } from "../../../utils/dailyReports";
-import { getErrorMessage } from "../../../utils/errorMessages";
+import { findPreviousReport, getLinesToCopy } from "../../../domain/dailyReports/dailyReports";
+import { getErrorMessage } from "../../../domain/errorMessages";
 import { formatDay, getToday } from "../../../utils/formatDate";
-import { createFieldsRecipe } from "../../../utils/recipes";
+import { createFieldsRecipe } from "../../../domain/reports/recipes";
 
 /** The report's date and "Copy last report". `otherReports` are the project's, newest first. */
 export default function DailyReportToolbar({ editor, otherReports }) {

@@ -3,11 +3,11 @@ import { useState } from "react";
 import DailyReportSummary from "../../../components/dailyReports/DailyReportSummary";
 import Card from "../../../components/ui/Card";
 import ListRow from "../../../components/ui/ListRow";
-import { useReportActions } from "../../../hooks/useReportActions";
+import { useReportActions } from "../../../hooks/reports/useReportActions";
 import { useServices } from "../../../hooks/useServices";
 import { useToast } from "../../../hooks/useToast";
 import { SPACING } from "../../../styles/theme";
-import { getErrorMessage } from "../../../utils/errorMessages";
+import { getErrorMessage } from "../../../domain/errorMessages";
 import { formatDay, getToday } from "../../../utils/formatDate";
 import ReportListTab from "../reports/ReportListTab";
 

@@ -1,7 +1,7 @@
 import Banner from "../../../components/ui/Banner";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
-import { usePreferences } from "../../../hooks/usePreferences";
-import { usePushPermission } from "../../../hooks/usePushPermission";
+import { usePreferences } from "../../../hooks/settings/usePreferences";
+import { usePushPermission } from "../../../hooks/inbox/usePushPermission";
 import { useServices } from "../../../hooks/useServices";
 
 /** Shown while the user wants updates that the OS does not let the app show. */

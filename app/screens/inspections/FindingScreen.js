@@ -10,16 +10,16 @@ import ButtonRow from "../../../components/ui/ButtonRow";
 import Screen from "../../../components/ui/Screen";
 import DictateButton from "../../../components/voice/DictateButton";
 import { LABELS } from "../../../constants/catalog";
-import { useDictation } from "../../../hooks/useDictation";
-import { useInspectionEditor } from "../../../hooks/useInspectionEditor";
-import { usePreferences } from "../../../hooks/usePreferences";
+import { useDictation } from "../../../hooks/voice/useDictation";
+import { useInspectionEditor } from "../../../hooks/inspections/useInspectionEditor";
+import { usePreferences } from "../../../hooks/settings/usePreferences";
 import { useSession } from "../../../hooks/useSession";
 import { useToast } from "../../../hooks/useToast";
 import {
   findDefectType,
   getDefectTypeChanges,
   getDefectTypeOptions,
-} from "../../../utils/findings";
+} from "../../../domain/inspections/findings";
 import MissingRecordScreen from "../MissingRecordScreen";
 import AttachedPhotos from "../photos/AttachedPhotos";
 import EditorGate from "../reports/EditorGate";

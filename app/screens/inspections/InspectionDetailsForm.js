@@ -1,6 +1,6 @@
 import DescriptorFields from "../../../components/form/DescriptorFields";
 import { LABELS, LIMITS } from "../../../constants/catalog";
-import { createOptions } from "../../../utils/formatReport";
+import { createOptions } from "../../../domain/reports/formatReport";
 import ReportNoteCard from "../voice/ReportNoteCard";
 
 const CONDITION_FIELDS = [

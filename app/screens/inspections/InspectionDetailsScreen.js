@@ -1,6 +1,6 @@
 import Button from "../../../components/ui/Button";
 import Screen from "../../../components/ui/Screen";
-import { useInspectionEditor } from "../../../hooks/useInspectionEditor";
+import { useInspectionEditor } from "../../../hooks/inspections/useInspectionEditor";
 import EditorGate from "../reports/EditorGate";
 import EditorNotices from "../reports/EditorNotices";
 import InspectionDetailsForm from "./InspectionDetailsForm";

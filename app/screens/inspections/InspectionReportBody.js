@@ -10,9 +10,9 @@ import ReportPhotos from "../../../components/reports/ReportPhotos";
 import RoofPlan from "../../../components/roofPlan/RoofPlan";
 import AppText from "../../../components/ui/AppText";
 import CardList, { scrollToCard } from "../../../components/ui/CardList";
-import { usePreferences } from "../../../hooks/usePreferences";
+import { usePreferences } from "../../../hooks/settings/usePreferences";
 import { SPACING } from "../../../styles/theme";
-import { getPhotoPosition } from "../../../utils/photoPosition";
+import { getPhotoPosition } from "../../../domain/photos/photoPosition";
 import VoiceNoteList from "../voice/VoiceNoteList";
 
 export default function InspectionReportBody({

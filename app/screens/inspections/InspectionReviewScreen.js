@@ -1,12 +1,16 @@
 import ConditionCard from "../../../components/inspections/ConditionCard";
-import { useAnalysisJobs } from "../../../hooks/useAnalysisJobs";
-import { useInspectionEditor } from "../../../hooks/useInspectionEditor";
+import { useAnalysisJobs } from "../../../hooks/analysis/useAnalysisJobs";
+import { useInspectionEditor } from "../../../hooks/inspections/useInspectionEditor";
 import { useSession } from "../../../hooks/useSession";
-import { useTranscriptIssues } from "../../../hooks/useTranscriptIssues";
-import { getPendingSuggestions, getSuggestions, isJobActive } from "../../../utils/analysis";
-import { formatCount } from "../../../utils/formatQuantity";
-import { getInspectionIssues } from "../../../utils/inspectionReview";
-import { getReportPhotoIds } from "../../../utils/reportPhotos";
+import { useTranscriptIssues } from "../../../hooks/voice/useTranscriptIssues";
+import {
+  getPendingSuggestions,
+  getSuggestions,
+  isJobActive,
+} from "../../../domain/analysis/analysis";
+import { formatCount } from "../../../domain/measurements/formatQuantity";
+import { getInspectionIssues } from "../../../domain/inspections/inspectionReview";
+import { getReportPhotoIds } from "../../../domain/reports/reportPhotos";
 import EditorGate from "../reports/EditorGate";
 import ReviewLayout from "../reports/ReviewLayout";
 import InspectionDetailsForm from "./InspectionDetailsForm";

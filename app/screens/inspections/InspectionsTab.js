@@ -1,5 +1,5 @@
 import InspectionSummary from "../../../components/inspections/InspectionSummary";
-import { useReportActions } from "../../../hooks/useReportActions";
+import { useReportActions } from "../../../hooks/reports/useReportActions";
 import ReportListTab from "../reports/ReportListTab";
 
 const EMPTY_STATE = {

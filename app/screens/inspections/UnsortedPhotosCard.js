@@ -3,8 +3,8 @@ import { useNavigation } from "@react-navigation/native";
 import PhotoThumbnail from "../../../components/photos/PhotoThumbnail";
 import Card from "../../../components/ui/Card";
 import ListRow from "../../../components/ui/ListRow";
-import { usePhotos } from "../../../hooks/usePhotos";
-import { formatCount } from "../../../utils/formatQuantity";
+import { usePhotos } from "../../../hooks/photos/usePhotos";
+import { formatCount } from "../../../domain/measurements/formatQuantity";
 
 /** Counts the photos of `inspection` that are in no finding, and opens them for sorting. */
 export default function UnsortedPhotosCard({ inspection, style }) {

@@ -9,12 +9,12 @@ import Button from "../../../components/ui/Button";
 import MenuSheet from "../../../components/ui/MenuSheet";
 import { LIMITS } from "../../../constants/catalog";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
-import { usePhotoActions } from "../../../hooks/usePhotoActions";
-import { usePhotoImport } from "../../../hooks/usePhotoImport";
-import { usePhotos } from "../../../hooks/usePhotos";
+import { usePhotoActions } from "../../../hooks/photos/usePhotoActions";
+import { usePhotoImport } from "../../../hooks/capture/usePhotoImport";
+import { usePhotos } from "../../../hooks/photos/usePhotos";
 import { SPACING } from "../../../styles/theme";
-import { formatCount } from "../../../utils/formatQuantity";
-import { getPhotoOwner, getReportPhotoIds } from "../../../utils/reportPhotos";
+import { formatCount } from "../../../domain/measurements/formatQuantity";
+import { getPhotoOwner, getReportPhotoIds } from "../../../domain/reports/reportPhotos";
 
 /** The photos of `report`, or of its finding `findingId`, with the ways to add and remove them. */
 export default function AttachedPhotos({ report, findingId, isReadOnly = false }) {

@@ -7,20 +7,20 @@ import Card from "../../../components/ui/Card";
 import ListRow from "../../../components/ui/ListRow";
 import Screen from "../../../components/ui/Screen";
 import SegmentedControl from "../../../components/ui/SegmentedControl";
-import { useKeepPhotoOffline } from "../../../hooks/useKeepPhotoOffline";
-import { usePhoto } from "../../../hooks/usePhotos";
-import { usePreferences } from "../../../hooks/usePreferences";
-import { useProject } from "../../../hooks/useProject";
+import { useKeepPhotoOffline } from "../../../hooks/photos/useKeepPhotoOffline";
+import { usePhoto } from "../../../hooks/photos/usePhotos";
+import { usePreferences } from "../../../hooks/settings/usePreferences";
+import { useProject } from "../../../hooks/projects/useProject";
 import { SIZES } from "../../../styles/theme";
-import { formatAccuracy, formatDistance } from "../../../utils/formatLocation";
-import { formatPhotoTime } from "../../../utils/formatPhoto";
-import { joinDetails } from "../../../utils/formatQuantity";
+import { formatAccuracy, formatDistance } from "../../../domain/measurements/formatLocation";
+import { formatPhotoTime } from "../../../domain/photos/formatPhoto";
+import { joinDetails } from "../../../domain/measurements/formatQuantity";
 import { fitSize, getAspectRatio } from "../../../utils/imageFrame";
 import {
   calculateGuidance,
   getPhotoPosition,
   getPositionAccuracyM,
-} from "../../../utils/photoPosition";
+} from "../../../domain/photos/photoPosition";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
 import RecordsFallback from "./RecordsFallback";
 

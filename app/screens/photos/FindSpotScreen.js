@@ -8,18 +8,18 @@ import Card from "../../../components/ui/Card";
 import EmptyState from "../../../components/ui/EmptyState";
 import Screen from "../../../components/ui/Screen";
 import { MAX_PRECISE_ACCURACY_M } from "../../../constants/media";
-import { useKeepPhotoOffline } from "../../../hooks/useKeepPhotoOffline";
-import { useLiveLocation } from "../../../hooks/useLiveLocation";
-import { usePhoto } from "../../../hooks/usePhotos";
-import { usePreferences } from "../../../hooks/usePreferences";
-import { useProject } from "../../../hooks/useProject";
+import { useKeepPhotoOffline } from "../../../hooks/photos/useKeepPhotoOffline";
+import { useLiveLocation } from "../../../hooks/capture/useLiveLocation";
+import { usePhoto } from "../../../hooks/photos/usePhotos";
+import { usePreferences } from "../../../hooks/settings/usePreferences";
+import { useProject } from "../../../hooks/projects/useProject";
 import { useServices } from "../../../hooks/useServices";
-import { formatAccuracy } from "../../../utils/formatLocation";
+import { formatAccuracy } from "../../../domain/measurements/formatLocation";
 import {
   calculateGuidance,
   getPhotoPosition,
   getPositionAccuracyM,
-} from "../../../utils/photoPosition";
+} from "../../../domain/photos/photoPosition";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
 import RecordsFallback from "./RecordsFallback";
 

@@ -6,10 +6,10 @@ import AppText from "../../../components/ui/AppText";
 import Icon from "../../../components/ui/Icon";
 import Touchable from "../../../components/ui/Touchable";
 import { LIMITS } from "../../../constants/catalog";
-import { usePhotoActions } from "../../../hooks/usePhotoActions";
+import { usePhotoActions } from "../../../hooks/photos/usePhotoActions";
 import { useToast } from "../../../hooks/useToast";
 import { LAYOUT, SIZES } from "../../../styles/theme";
-import { getErrorMessage } from "../../../utils/errorMessages";
+import { getErrorMessage } from "../../../domain/errorMessages";
 
 export default function PhotoCaption({ photo, isReadOnly }) {
   const showToast = useToast();

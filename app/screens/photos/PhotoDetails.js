@@ -16,20 +16,24 @@ import Icon from "../../../components/ui/Icon";
 import ListRow from "../../../components/ui/ListRow";
 import { PHOTO_READ_ONLY_MESSAGES, UPLOAD_STATES } from "../../../constants/photos";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
-import { useAuthorName } from "../../../hooks/useAuthorName";
-import { usePhoto } from "../../../hooks/usePhotos";
-import { usePreferences } from "../../../hooks/usePreferences";
-import { usePairedPhotos, usePhotoReports, useSpotPhotos } from "../../../hooks/useRelatedPhotos";
+import { useAuthorName } from "../../../hooks/reports/useAuthorName";
+import { usePhoto } from "../../../hooks/photos/usePhotos";
+import { usePreferences } from "../../../hooks/settings/usePreferences";
+import {
+  usePairedPhotos,
+  usePhotoReports,
+  useSpotPhotos,
+} from "../../../hooks/photos/useRelatedPhotos";
 import { useServices } from "../../../hooks/useServices";
 import { useSession } from "../../../hooks/useSession";
 import { useToast } from "../../../hooks/useToast";
 import { LAYOUT, SPACING } from "../../../styles/theme";
-import { getFindingTitle } from "../../../utils/findings";
-import { describeVisits, formatPhotoTime } from "../../../utils/formatPhoto";
-import { joinDetails } from "../../../utils/formatQuantity";
-import { formatReportDate, getReportTitle } from "../../../utils/formatReport";
-import { getPhotoReadOnlyReason } from "../../../utils/photoPermissions";
-import { getPhotoPosition } from "../../../utils/photoPosition";
+import { getFindingTitle } from "../../../domain/inspections/findings";
+import { describeVisits, formatPhotoTime } from "../../../domain/photos/formatPhoto";
+import { joinDetails } from "../../../domain/measurements/formatQuantity";
+import { formatReportDate, getReportTitle } from "../../../domain/reports/formatReport";
+import { getPhotoReadOnlyReason } from "../../../domain/photos/photoPermissions";
+import { getPhotoPosition } from "../../../domain/photos/photoPosition";
 import PhotoCaption from "./PhotoCaption";
 
 function RelatedPhotoRow({ photoId, ...rowProps }) {

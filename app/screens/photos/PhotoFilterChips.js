@@ -1,6 +1,6 @@
 import FilterChips from "../../../components/ui/FilterChips";
 import { PHOTO_FILTERS } from "../../../constants/photos";
-import { formatNumber } from "../../../utils/formatQuantity";
+import { formatNumber } from "../../../domain/measurements/formatQuantity";
 
 export default function PhotoFilterChips({ photoCount, value, onChange }) {
   const options = Object.entries(PHOTO_FILTERS).map(([filter, { label }]) => ({

@@ -7,13 +7,17 @@ import AppText from "../../../components/ui/AppText";
 import { FLOATING_BUTTON_CLEARANCE } from "../../../components/ui/FloatingButton";
 import Touchable from "../../../components/ui/Touchable";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
-import { usePhotoGrid } from "../../../hooks/usePhotoGrid";
-import { usePhotos } from "../../../hooks/usePhotos";
+import { usePhotoGrid } from "../../../hooks/photos/usePhotoGrid";
+import { usePhotos } from "../../../hooks/photos/usePhotos";
 import { usePullToRefresh } from "../../../hooks/usePullToRefresh";
 import { LAYOUT, SIZES, SPACING } from "../../../styles/theme";
 import { formatRelativeDay } from "../../../utils/formatDate";
-import { formatCount } from "../../../utils/formatQuantity";
-import { buildGridItems, getWindowIndex, getWindowPhotoIds } from "../../../utils/photoGrid";
+import { formatCount } from "../../../domain/measurements/formatQuantity";
+import {
+  buildGridItems,
+  getWindowIndex,
+  getWindowPhotoIds,
+} from "../../../domain/photos/photoGrid";
 import QueryFallback from "../QueryFallback";
 import PhotoGridRow, { GridColumns } from "./PhotoGridRow";
 

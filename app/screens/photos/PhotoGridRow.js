@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import PhotoThumbnail from "../../../components/photos/PhotoThumbnail";
-import { useUploadProgress } from "../../../hooks/useUploadProgress";
+import { useUploadProgress } from "../../../hooks/uploads/useUploadProgress";
 import { LAYOUT, SPACING } from "../../../styles/theme";
 
 function GridTile({ photoId, ...thumbnailProps }) {

@@ -15,8 +15,8 @@ import IconButton from "../../../components/ui/IconButton";
 import SaveIndicator from "../../../components/ui/SaveIndicator";
 import { LIMITS } from "../../../constants/catalog";
 import { MARKUP_COLORS, MARKUP_TOOLS } from "../../../constants/photos";
-import { useMarkupEditor } from "../../../hooks/useMarkupEditor";
-import { usePhoto } from "../../../hooks/usePhotos";
+import { useMarkupEditor } from "../../../hooks/photos/useMarkupEditor";
+import { usePhoto } from "../../../hooks/photos/usePhotos";
 import { useToast } from "../../../hooks/useToast";
 import { createStyles, LAYOUT, SPACING } from "../../../styles/theme";
 import { fitSize, getAspectRatio } from "../../../utils/imageFrame";
@@ -25,7 +25,7 @@ import {
   createTapShape,
   createTextShape,
   getMaxTextLength,
-} from "../../../utils/markup";
+} from "../../../domain/photos/markup";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
 import RecordsFallback from "./RecordsFallback";
 

@@ -3,10 +3,10 @@ import { useState } from "react";
 import MenuSheet from "../../../components/ui/MenuSheet";
 import { PHOTO_READ_ONLY_MESSAGES } from "../../../constants/photos";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
-import { usePhotoActions } from "../../../hooks/usePhotoActions";
+import { usePhotoActions } from "../../../hooks/photos/usePhotoActions";
 import { useSession } from "../../../hooks/useSession";
-import { getPhotoReadOnlyReason } from "../../../utils/photoPermissions";
-import { getReadOnlyReason } from "../../../utils/reportRecords";
+import { getPhotoReadOnlyReason } from "../../../domain/photos/photoPermissions";
+import { getReadOnlyReason } from "../../../domain/reports/reportRecords";
 import SortPhotosSheet from "./SortPhotosSheet";
 
 /** The viewer's menu. `report` and `findingId` (both optional) are where it was opened from. */

@@ -4,14 +4,14 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import ActionBar from "../../../components/photos/ActionBar";
 import MenuSheet from "../../../components/ui/MenuSheet";
-import { usePhotoReports } from "../../../hooks/useRelatedPhotos";
-import { useReport } from "../../../hooks/useReport";
-import { useReportSharing } from "../../../hooks/useReportSharing";
+import { usePhotoReports } from "../../../hooks/photos/useRelatedPhotos";
+import { useReport } from "../../../hooks/reports/useReport";
+import { useReportSharing } from "../../../hooks/reports/useReportSharing";
 import { useSession } from "../../../hooks/useSession";
-import { getReportTitle } from "../../../utils/formatReport";
-import { canTakePhotos, getPhotoReadOnlyReason } from "../../../utils/photoPermissions";
-import { getPhotoPosition } from "../../../utils/photoPosition";
-import { getReadOnlyReason } from "../../../utils/reportRecords";
+import { getReportTitle } from "../../../domain/reports/formatReport";
+import { canTakePhotos, getPhotoReadOnlyReason } from "../../../domain/photos/photoPermissions";
+import { getPhotoPosition } from "../../../domain/photos/photoPosition";
+import { getReadOnlyReason } from "../../../domain/reports/reportRecords";
 
 function ShareMenu({ photo, project, report, onShareCopy, onClose }) {
   const { shareLink } = useReportSharing(report, project);

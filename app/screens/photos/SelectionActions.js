@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import ActionBar from "../../../components/photos/ActionBar";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
-import { usePhotoActions } from "../../../hooks/usePhotoActions";
+import { usePhotoActions } from "../../../hooks/photos/usePhotoActions";
 import SortPhotosSheet from "./SortPhotosSheet";
 
 /** The actions on selected photos. `reportId` limits sorting to that inspection. */

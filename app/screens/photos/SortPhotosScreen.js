@@ -3,9 +3,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import EmptyState from "../../../components/ui/EmptyState";
 import Screen from "../../../components/ui/Screen";
-import { useProject } from "../../../hooks/useProject";
-import { useReport } from "../../../hooks/useReport";
-import { formatNumber } from "../../../utils/formatQuantity";
+import { useProject } from "../../../hooks/projects/useProject";
+import { useReport } from "../../../hooks/reports/useReport";
+import { formatNumber } from "../../../domain/measurements/formatQuantity";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
 import PhotoGrid from "./PhotoGrid";
 import RecordsFallback from "./RecordsFallback";

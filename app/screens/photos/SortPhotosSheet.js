@@ -12,20 +12,25 @@ import ListRow from "../../../components/ui/ListRow";
 import Sheet from "../../../components/ui/Sheet";
 import { LABELS, LIMITS } from "../../../constants/catalog";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
-import { usePhotoActions } from "../../../hooks/usePhotoActions";
-import { useReportActions } from "../../../hooks/useReportActions";
-import { useReports } from "../../../hooks/useReports";
+import { usePhotoActions } from "../../../hooks/photos/usePhotoActions";
+import { useReportActions } from "../../../hooks/reports/useReportActions";
+import { useReports } from "../../../hooks/reports/useReports";
 import { useServices } from "../../../hooks/useServices";
 import { useSession } from "../../../hooks/useSession";
 import { useToast } from "../../../hooks/useToast";
-import { getErrorMessage } from "../../../utils/errorMessages";
-import { CATEGORIES, createFinding, getFindingTitle, insertFinding } from "../../../utils/findings";
+import { getErrorMessage } from "../../../domain/errorMessages";
+import {
+  CATEGORIES,
+  createFinding,
+  getFindingTitle,
+  insertFinding,
+} from "../../../domain/inspections/findings";
 import { formatRelativeDateTime } from "../../../utils/formatDate";
-import { formatCount, joinDetails } from "../../../utils/formatQuantity";
-import { getReportTitle } from "../../../utils/formatReport";
-import { canTakePhotos } from "../../../utils/photoPermissions";
-import { attachPhotos } from "../../../utils/reportPhotos";
-import { getReadOnlyReason } from "../../../utils/reportRecords";
+import { formatCount, joinDetails } from "../../../domain/measurements/formatQuantity";
+import { getReportTitle } from "../../../domain/reports/formatReport";
+import { canTakePhotos } from "../../../domain/photos/photoPermissions";
+import { attachPhotos } from "../../../domain/reports/reportPhotos";
+import { getReadOnlyReason } from "../../../domain/reports/reportRecords";
 
 import QueryFallback from "../QueryFallback";
 

@@ -1,14 +1,11 @@
+import { EDGE_SWIPE_ONLY } from "../../navigation/screenOptions";
 import ComparePhotosScreen from "./ComparePhotosScreen";
 import EarlierPhotosScreen from "./EarlierPhotosScreen";
 import FindSpotScreen from "./FindSpotScreen";
 import PhotoMarkupScreen from "./PhotoMarkupScreen";
 import PhotoPickerScreen from "./PhotoPickerScreen";
 import PhotoViewerScreen from "./PhotoViewerScreen";
-import RoofPlanScreen from "./RoofPlanScreen";
 import SortPhotosScreen from "./SortPhotosScreen";
-
-// From iOS 26, a swipe anywhere on a screen goes back, which would take these screens' own drags.
-const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
 
 export default [
   {
@@ -27,6 +24,5 @@ export default [
   { name: "EarlierPhotos", component: EarlierPhotosScreen, isDark: true },
   { name: "PhotoPicker", component: PhotoPickerScreen, isRestorable: false },
   { name: "SortPhotos", component: SortPhotosScreen },
-  { name: "RoofPlan", component: RoofPlanScreen, options: EDGE_SWIPE_ONLY },
   { name: "FindSpot", component: FindSpotScreen },
 ];

@@ -1,4 +1,4 @@
-import { useAnalysisJobs } from "../../../hooks/useAnalysisJobs";
+import { useAnalysisJobs } from "../../../hooks/analysis/useAnalysisJobs";
 
 /**
  * Returns a function from a photo's ID to the AI region to draw on it: that of `observationId`,

@@ -9,7 +9,7 @@ import Screen from "../../../components/ui/Screen";
 import { LIMITS } from "../../../constants/catalog";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { useIsOnline } from "../../../hooks/useIsOnline";
-import { useProblemDraft } from "../../../hooks/useProblemDraft";
+import { useProblemDraft } from "../../../hooks/problems/useProblemDraft";
 import { useToast } from "../../../hooks/useToast";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
 

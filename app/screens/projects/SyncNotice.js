@@ -3,12 +3,12 @@ import { StyleSheet, View } from "react-native";
 
 import Banner from "../../../components/ui/Banner";
 import OfflineBanner from "../../../components/ui/OfflineBanner";
-import { useRemovedProjects } from "../../../hooks/useRemovedProjects";
+import { useRemovedProjects } from "../../../hooks/uploads/useRemovedProjects";
 import { useSyncStatus } from "../../../hooks/useSyncStatus";
-import { useUnsyncedWork } from "../../../hooks/useUnsyncedWork";
+import { useUnsyncedWork } from "../../../hooks/uploads/useUnsyncedWork";
 import { SPACING } from "../../../styles/theme";
 import RemovedProjectNotices from "../uploads/RemovedProjectNotices";
-import { formatCount } from "../../../utils/formatQuantity";
+import { formatCount } from "../../../domain/measurements/formatQuantity";
 
 /** Says that the phone is offline, that sync is failing, or that work cannot upload. */
 export default function SyncNotice() {

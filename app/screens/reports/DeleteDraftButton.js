@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import Button from "../../../components/ui/Button";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
-import { useReportActions } from "../../../hooks/useReportActions";
+import { useReportActions } from "../../../hooks/reports/useReportActions";
 import { useToast } from "../../../hooks/useToast";
 
 export default function DeleteDraftButton({ report }) {

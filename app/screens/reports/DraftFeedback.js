@@ -3,8 +3,8 @@ import { useNavigation } from "@react-navigation/native";
 import ReopenedBanner from "../../../components/reports/ReopenedBanner";
 import Card from "../../../components/ui/Card";
 import ListRow from "../../../components/ui/ListRow";
-import { useComments } from "../../../hooks/useComments";
-import { formatCount } from "../../../utils/formatQuantity";
+import { useComments } from "../../../hooks/reports/useComments";
+import { formatCount } from "../../../domain/measurements/formatQuantity";
 
 /** What others wrote about the draft `report`: the reason for reopening it, and its comments. */
 export default function DraftFeedback({ report, style }) {

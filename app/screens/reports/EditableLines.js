@@ -11,7 +11,7 @@ import Sheet from "../../../components/ui/Sheet";
 import { LIMITS } from "../../../constants/catalog";
 import { useServices } from "../../../hooks/useServices";
 import { useToast } from "../../../hooks/useToast";
-import { findLineIndex, getLineKey } from "../../../utils/reportLines";
+import { findLineIndex, getLineKey } from "../../../domain/reports/reportLines";
 
 const LineRow = memo(function LineRow({
   line,

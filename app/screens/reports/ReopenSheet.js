@@ -4,8 +4,8 @@ import ControlledTextField from "../../../components/form/ControlledTextField";
 import ConfirmSheet from "../../../components/ui/ConfirmSheet";
 import { LIMITS } from "../../../constants/catalog";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
-import { useReportActions } from "../../../hooks/useReportActions";
-import { getErrorMessage } from "../../../utils/errorMessages";
+import { useReportActions } from "../../../hooks/reports/useReportActions";
+import { getErrorMessage } from "../../../domain/errorMessages";
 
 const REASON_RULES = { validate: (text) => text.trim() !== "" || "Say what needs to change." };
 

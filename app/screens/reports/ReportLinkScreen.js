@@ -9,13 +9,13 @@ import ListRow from "../../../components/ui/ListRow";
 import Screen from "../../../components/ui/Screen";
 import SkeletonList from "../../../components/ui/SkeletonList";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
-import { useAuth } from "../../../hooks/useAuth";
+import { useAuth } from "../../../hooks/auth/useAuth";
 import { useIsOnline } from "../../../hooks/useIsOnline";
-import { useLinkedReport } from "../../../hooks/useLinkedReport";
-import { usePendingLink } from "../../../hooks/usePendingLink";
+import { useLinkedReport } from "../../../hooks/reports/useLinkedReport";
+import { usePendingLink } from "../../../hooks/reports/usePendingLink";
 import { useToast } from "../../../hooks/useToast";
-import { hasLinkTarget } from "../../../utils/reportLinks";
-import { getReadOnlyReason } from "../../../utils/reportRecords";
+import { hasLinkTarget } from "../../../domain/reports/reportLinks";
+import { getReadOnlyReason } from "../../../domain/reports/reportRecords";
 import { appendReportRoutes } from "../../navigation/linkRoutes";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
 

@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import MenuSheet from "../../../components/ui/MenuSheet";
 import { useSession } from "../../../hooks/useSession";
-import { getReportTitle } from "../../../utils/formatReport";
+import { getReportTitle } from "../../../domain/reports/formatReport";
 import ReopenSheet from "./ReopenSheet";
 
 /** `sharing` is the result of useReportSharing for a takeoff. */

@@ -6,9 +6,9 @@ import Button from "../../../components/ui/Button";
 import Screen from "../../../components/ui/Screen";
 import { EDITOR_ROUTE_NAMES } from "../../../constants/reports";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
-import { useReportActions } from "../../../hooks/useReportActions";
+import { useReportActions } from "../../../hooks/reports/useReportActions";
 import { useServices } from "../../../hooks/useServices";
-import { formatCount } from "../../../utils/formatQuantity";
+import { formatCount } from "../../../domain/measurements/formatQuantity";
 import { replaceEditorRoutes } from "../../navigation/editorRoutes";
 import EditorNotices from "./EditorNotices";
 

@@ -9,11 +9,11 @@ import ListRow from "../../../components/ui/ListRow";
 import OfflineBanner from "../../../components/ui/OfflineBanner";
 import Screen from "../../../components/ui/Screen";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
-import { useAuth } from "../../../hooks/useAuth";
+import { useAuth } from "../../../hooks/auth/useAuth";
 import { useIsOnline } from "../../../hooks/useIsOnline";
 import { useSession } from "../../../hooks/useSession";
-import { useUnsyncedWork } from "../../../hooks/useUnsyncedWork";
-import { getErrorMessage } from "../../../utils/errorMessages";
+import { useUnsyncedWork } from "../../../hooks/uploads/useUnsyncedWork";
+import { getErrorMessage } from "../../../domain/errorMessages";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
 import UnsyncedWorkWarning from "./UnsyncedWorkWarning";
 

@@ -1,7 +1,7 @@
 import SwitchRow from "../../../components/form/SwitchRow";
 import Card from "../../../components/ui/Card";
-import { usePreferences } from "../../../hooks/usePreferences";
-import { usePushPermission } from "../../../hooks/usePushPermission";
+import { usePreferences } from "../../../hooks/settings/usePreferences";
+import { usePushPermission } from "../../../hooks/inbox/usePushPermission";
 import PushPermissionBanner from "../inbox/PushPermissionBanner";
 import { useSaveSetting } from "./useSaveSetting";
 

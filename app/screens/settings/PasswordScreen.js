@@ -11,10 +11,10 @@ import Screen from "../../../components/ui/Screen";
 import { LIMITS } from "../../../constants/catalog";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { useIsOnline } from "../../../hooks/useIsOnline";
-import { useSavePassword } from "../../../hooks/useSavePassword";
+import { useSavePassword } from "../../../hooks/settings/useSavePassword";
 import { useSession } from "../../../hooks/useSession";
 import { useToast } from "../../../hooks/useToast";
-import { getErrorMessage } from "../../../utils/errorMessages";
+import { getErrorMessage } from "../../../domain/errorMessages";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
 
 const TOO_SHORT_MESSAGE = `Use at least ${LIMITS.minPasswordLength} characters.`;

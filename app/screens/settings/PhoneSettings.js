@@ -2,8 +2,8 @@ import SwitchRow from "../../../components/form/SwitchRow";
 import OptionRow from "../../../components/settings/OptionRow";
 import Card from "../../../components/ui/Card";
 import ListRow from "../../../components/ui/ListRow";
-import { useBiometricKind } from "../../../hooks/useBiometricKind";
-import { usePreferences } from "../../../hooks/usePreferences";
+import { useBiometricKind } from "../../../hooks/auth/useBiometricKind";
+import { usePreferences } from "../../../hooks/settings/usePreferences";
 import { useServices } from "../../../hooks/useServices";
 import { useSaveSetting } from "./useSaveSetting";
 

@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 
 import ConfirmSheet from "../../../components/ui/ConfirmSheet";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
-import { useAuth } from "../../../hooks/useAuth";
-import { useUnsyncedWork } from "../../../hooks/useUnsyncedWork";
+import { useAuth } from "../../../hooks/auth/useAuth";
+import { useUnsyncedWork } from "../../../hooks/uploads/useUnsyncedWork";
 import UnsyncedWorkWarning from "./UnsyncedWorkWarning";
 
 const CONNECTION_NOTICE = "You'll need a connection to sign in again.";

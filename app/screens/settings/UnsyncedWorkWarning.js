@@ -1,5 +1,5 @@
 import Banner from "../../../components/ui/Banner";
-import { formatCount } from "../../../utils/formatQuantity";
+import { formatCount } from "../../../domain/measurements/formatQuantity";
 
 /** `counts` is the data of useUnsyncedWork. `consequence` says what happens to that work. */
 export default function UnsyncedWorkWarning({ counts, consequence, ...bannerProps }) {

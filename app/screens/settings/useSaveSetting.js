@@ -1,5 +1,5 @@
 import { useToast } from "../../../hooks/useToast";
-import { getErrorMessage } from "../../../utils/errorMessages";
+import { getErrorMessage } from "../../../domain/errorMessages";
 
 /**
  * Wraps `saveValue(name, value)` so that a failure shows a toast. Unlike useAsyncAction, it drops

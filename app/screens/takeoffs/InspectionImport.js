@@ -5,12 +5,12 @@ import IconTile from "../../../components/ui/IconTile";
 import ListRow from "../../../components/ui/ListRow";
 import MenuSheet from "../../../components/ui/MenuSheet";
 import { LIMITS } from "../../../constants/catalog";
-import { useReportHistory } from "../../../hooks/useReports";
+import { useReportHistory } from "../../../hooks/reports/useReports";
 import { useServices } from "../../../hooks/useServices";
 import { useToast } from "../../../hooks/useToast";
-import { formatCount } from "../../../utils/formatQuantity";
-import { formatReportDate, getReportTitle } from "../../../utils/formatReport";
-import { createItemsFromFindings } from "../../../utils/takeoffItems";
+import { formatCount } from "../../../domain/measurements/formatQuantity";
+import { formatReportDate, getReportTitle } from "../../../domain/reports/formatReport";
+import { createItemsFromFindings } from "../../../domain/takeoffs/takeoffItems";
 
 /** Turns the measured findings of one of the project's inspections into takeoff lines. */
 export default function InspectionImport({ editor }) {

@@ -5,9 +5,9 @@ import ReportStateBadge from "../../../components/reports/ReportStateBadge";
 import TakeoffDetails from "../../../components/takeoffs/TakeoffDetails";
 import AppText from "../../../components/ui/AppText";
 import Screen from "../../../components/ui/Screen";
-import { usePreferences } from "../../../hooks/usePreferences";
+import { usePreferences } from "../../../hooks/settings/usePreferences";
 import { LAYOUT } from "../../../styles/theme";
-import { calculateTakeoffTotals } from "../../../utils/takeoffTotals";
+import { calculateTakeoffTotals } from "../../../domain/takeoffs/takeoffTotals";
 
 export default function TakeoffBody({
   report: takeoff,

@@ -1,16 +1,16 @@
 import Stepper from "../../../components/form/Stepper";
 import { LABELS, LIMITS } from "../../../constants/catalog";
 import { TAKEOFF_KIND_ICONS } from "../../../constants/reports";
-import { TAKEOFF_LABELS } from "../../../constants/suggestions";
-import { usePreferences } from "../../../hooks/usePreferences";
-import { getDefaultUnit } from "../../../utils/measurement";
-import { NUMBER_RULES } from "../../../utils/numberInput";
+import { TAKEOFF_LABELS } from "../../../constants/autocomplete";
+import { usePreferences } from "../../../hooks/settings/usePreferences";
+import { getDefaultUnit } from "../../../domain/measurements/measurement";
+import { NUMBER_RULES } from "../../../domain/form/numberInput";
 import {
   completeItemChanges,
   createTakeoffItem,
   describeItem,
   getItemExpression,
-} from "../../../utils/takeoffItems";
+} from "../../../domain/takeoffs/takeoffItems";
 import EditableLines from "../reports/EditableLines";
 
 const DEDUCTION_OPTIONS = [

@@ -1,8 +1,8 @@
 import TakeoffDetails from "../../../components/takeoffs/TakeoffDetails";
-import { usePreferences } from "../../../hooks/usePreferences";
-import { useReportEditor } from "../../../hooks/useReportEditor";
-import { getTakeoffIssues } from "../../../utils/takeoffItems";
-import { calculateTakeoffTotals } from "../../../utils/takeoffTotals";
+import { usePreferences } from "../../../hooks/settings/usePreferences";
+import { useReportEditor } from "../../../hooks/reports/useReportEditor";
+import { getTakeoffIssues } from "../../../domain/takeoffs/takeoffItems";
+import { calculateTakeoffTotals } from "../../../domain/takeoffs/takeoffTotals";
 import EditorGate from "../reports/EditorGate";
 import ReviewLayout from "../reports/ReviewLayout";
 

@@ -1,7 +1,7 @@
 import TakeoffSummary from "../../../components/takeoffs/TakeoffSummary";
-import { usePreferences } from "../../../hooks/usePreferences";
-import { useReportActions } from "../../../hooks/useReportActions";
-import { calculateTakeoffTotals } from "../../../utils/takeoffTotals";
+import { usePreferences } from "../../../hooks/settings/usePreferences";
+import { useReportActions } from "../../../hooks/reports/useReportActions";
+import { calculateTakeoffTotals } from "../../../domain/takeoffs/takeoffTotals";
 import ReportListTab from "../reports/ReportListTab";
 
 const EMPTY_STATE = {

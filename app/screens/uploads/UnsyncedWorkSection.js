@@ -5,10 +5,10 @@ import IconTile from "../../../components/ui/IconTile";
 import ListRow from "../../../components/ui/ListRow";
 import SectionTitle from "../../../components/ui/SectionTitle";
 import RetryRow from "../../../components/uploads/RetryRow";
-import { useBlockedProjects } from "../../../hooks/useBlockedProjects";
+import { useBlockedProjects } from "../../../hooks/uploads/useBlockedProjects";
 import { useSyncStatus } from "../../../hooks/useSyncStatus";
-import { getErrorMessage } from "../../../utils/errorMessages";
-import { formatCount } from "../../../utils/formatQuantity";
+import { getErrorMessage } from "../../../domain/errorMessages";
+import { formatCount } from "../../../domain/measurements/formatQuantity";
 
 function describeSync({ isOnline, lastError }) {
   if (!isOnline) return "Waiting for a connection";

@@ -5,12 +5,12 @@ import StampedCopyCanvas from "../../../components/photos/StampedCopyCanvas";
 import ConfirmSheet from "../../../components/ui/ConfirmSheet";
 import MenuSheet from "../../../components/ui/MenuSheet";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
-import { usePhotoActions } from "../../../hooks/usePhotoActions";
-import { usePhoto } from "../../../hooks/usePhotos";
+import { usePhotoActions } from "../../../hooks/photos/usePhotoActions";
+import { usePhoto } from "../../../hooks/photos/usePhotos";
 import { useServices } from "../../../hooks/useServices";
 import { useSession } from "../../../hooks/useSession";
-import { useStampedCopy } from "../../../hooks/useStampedCopy";
-import { getUploadTitle } from "../../../utils/uploadStatus";
+import { useStampedCopy } from "../../../hooks/photos/useStampedCopy";
+import { getUploadTitle } from "../../../domain/uploads/uploadStatus";
 
 /** The menu of the selected `upload`, if any. Render it beneath the screen, which hides its canvas. */
 export default function UploadActions({ upload, onRetry, onClose }) {

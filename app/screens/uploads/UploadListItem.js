@@ -2,7 +2,7 @@ import UploadRow from "../../../components/uploads/UploadRow";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { useIsOnline } from "../../../hooks/useIsOnline";
 import { useServices } from "../../../hooks/useServices";
-import { useUploadProgress } from "../../../hooks/useUploadProgress";
+import { useUploadProgress } from "../../../hooks/uploads/useUploadProgress";
 
 /** One row of the queue. It follows its own progress and countdown, so the list does not re-render. */
 export default function UploadListItem({ upload, onSelect }) {

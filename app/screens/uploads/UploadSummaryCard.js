@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
 import UploadSummary from "../../../components/uploads/UploadSummary";
-import { useUploads } from "../../../hooks/useUploads";
+import { useUploads } from "../../../hooks/uploads/useUploads";
 
 const LOADING_SUMMARY = {
   title: "Uploads",

@@ -1,10 +1,10 @@
 import VoiceNotePrompt from "../../../components/voice/VoiceNotePrompt";
-import { useVoiceNoteActions } from "../../../hooks/useVoiceNoteActions";
+import { useVoiceNoteActions } from "../../../hooks/voice/useVoiceNoteActions";
 import {
   isTranscriptSeparate,
   isTranscriptUnchecked,
   joinTranscript,
-} from "../../../utils/voiceNotes";
+} from "../../../domain/voice/voiceNotes";
 import VoiceNoteItem from "./VoiceNoteItem";
 
 function getPrompt(report, note, voiceNote, actions) {

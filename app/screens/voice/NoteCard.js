@@ -3,7 +3,7 @@ import { View } from "react-native";
 import TextField from "../../../components/form/TextField";
 import Banner from "../../../components/ui/Banner";
 import Card from "../../../components/ui/Card";
-import { getNote } from "../../../utils/voiceNotes";
+import { getNote } from "../../../domain/voice/voiceNotes";
 import VoiceNoteList from "./VoiceNoteList";
 
 /** The text and voice notes of `dictation.note` in an editor. `children` are rows above the text. */

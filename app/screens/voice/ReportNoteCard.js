@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 
 import CardHeader from "../../../components/ui/CardHeader";
 import DictateButton from "../../../components/voice/DictateButton";
-import { useDictation } from "../../../hooks/useDictation";
+import { useDictation } from "../../../hooks/voice/useDictation";
 import { SPACING } from "../../../styles/theme";
 import ActiveRecording from "./ActiveRecording";
 import NoteCard from "./NoteCard";

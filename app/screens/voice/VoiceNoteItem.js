@@ -2,10 +2,10 @@ import { StyleSheet, View } from "react-native";
 
 import AppText from "../../../components/ui/AppText";
 import VoiceNotePlayer from "../../../components/voice/VoiceNotePlayer";
-import { useVoicePlayback } from "../../../hooks/useVoicePlayback";
+import { useVoicePlayback } from "../../../hooks/voice/useVoicePlayback";
 import { SPACING } from "../../../styles/theme";
-import { getVoiceNoteStatus } from "../../../utils/voiceNoteMessages";
-import { isTranscriptSeparate } from "../../../utils/voiceNotes";
+import { getVoiceNoteStatus } from "../../../domain/voice/voiceNoteMessages";
+import { isTranscriptSeparate } from "../../../domain/voice/voiceNotes";
 
 /** A voice note's player, then its transcript if `note` lacks it, or why there is none. */
 export default function VoiceNoteItem({ report, note, voiceNote, onDelete, children }) {

@@ -1,8 +1,8 @@
 import { View } from "react-native";
 
-import { useVoiceNotes } from "../../../hooks/useVoiceNotes";
+import { useVoiceNotes } from "../../../hooks/voice/useVoiceNotes";
 import { createStyles } from "../../../styles/theme";
-import { getNote } from "../../../utils/voiceNotes";
+import { getNote } from "../../../domain/voice/voiceNotes";
 import EditableVoiceNoteItem from "./EditableVoiceNoteItem";
 import VoiceNoteItem from "./VoiceNoteItem";
 

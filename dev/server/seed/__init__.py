@@ -12,9 +12,9 @@ from dev.server.seed.takeoffs import seed_takeoffs
 from parapet.clock import get_now
 from parapet.models import Org, User, db
 from parapet.schemas.problems import ProblemReportSchema
-from parapet.services.account_deletion import delete_account
+from parapet.services.accounts.account_deletion import delete_account
+from parapet.services.accounts.problems import create_problem_report
 from parapet.services.notifications import list_notifications, mark_notifications_read
-from parapet.services.problems import create_problem_report
 
 ORG_AGE = timedelta(days=300)
 MAX_UNREAD_AGE = timedelta(days=2)

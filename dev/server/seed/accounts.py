@@ -5,10 +5,10 @@ from pathlib import Path
 from uuid import uuid4
 
 from parapet.models import Project, User, db
-from parapet.services.orgs import add_credits, create_org
-from parapet.services.passwords import hash_password
-from parapet.services.project_admin import ProjectFields, create_project
-from parapet.services.users import create_user
+from parapet.services.accounts.orgs import add_credits, create_org
+from parapet.services.accounts.passwords import hash_password
+from parapet.services.accounts.users import create_user
+from parapet.services.projects.project_admin import ProjectFields, create_project
 
 TEST_LOGINS_PATH = Path(__file__).parents[2] / "testLogins.json"
 CHICAGO = "America/Chicago"

@@ -20,8 +20,8 @@ from parapet.models import JsonObject, Project, User
 from parapet.report_types import REPORT_TYPES
 from parapet.schemas.media import MediaUploadSchema
 from parapet.schemas.sync import MutationSchema
-from parapet.services.sync_push import push_mutation
-from parapet.services.uploads import receive_upload
+from parapet.services.media.uploads import receive_upload
+from parapet.services.sync.push import push_mutation
 
 DEMO_RECORDING_PATH = Path(__file__).parents[2] / "demo-recordings" / "open-lap.mp3"
 METERS_PER_DEGREE = 111_200

@@ -11,7 +11,7 @@ import onnxruntime
 from PIL import Image
 
 from parapet.analysis.regions import Detection, find_candidates, select_detections
-from parapet.services.images import open_upright_image
+from parapet.services.media.images import open_upright_image
 
 MODEL_PATH = Path(__file__).with_name("roof_defects.onnx")
 # The output is the mean over these sizes of the photo and their mirror images.

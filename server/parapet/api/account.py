@@ -3,7 +3,7 @@ from flask import Blueprint
 from parapet.api.routing import api_route
 from parapet.models import JsonObject, User
 from parapet.schemas.accounts import EmailRequestSchema
-from parapet.services import account_deletion
+from parapet.services.accounts import account_deletion
 
 blueprint = Blueprint("account", __name__)
 

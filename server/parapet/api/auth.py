@@ -11,8 +11,12 @@ from parapet.schemas.accounts import (
     EmailRequestSchema,
     SessionSchema,
 )
-from parapet.services.auth import authenticate_with_code, authenticate_with_password, request_code
-from parapet.services.sessions import create_session, encode_token, revoke_session
+from parapet.services.accounts.auth import (
+    authenticate_with_code,
+    authenticate_with_password,
+    request_code,
+)
+from parapet.services.accounts.sessions import create_session, encode_token, revoke_session
 
 blueprint = Blueprint("auth", __name__)
 

@@ -3,7 +3,7 @@ from flask import Blueprint
 from parapet.api.routing import api_route, get_current_auth_token
 from parapet.models import JsonObject, User
 from parapet.schemas.notifications import DeviceSchema
-from parapet.services import devices
+from parapet.services.accounts import devices
 
 blueprint = Blueprint("devices", __name__)
 

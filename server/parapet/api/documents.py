@@ -19,8 +19,8 @@ from parapet.schemas.documents import (
     SnapshotQuerySchema,
     TakeoffExportQuerySchema,
 )
-from parapet.services.media_storage import get_media_path
-from parapet.services.reports import get_report_view
+from parapet.services.media.storage import get_media_path
+from parapet.services.reports.report_view import get_report_view
 from parapet.sql import release_connection
 
 MIME_TYPES = {

@@ -5,8 +5,8 @@ from flask import Blueprint
 from parapet.api.routing import api_route, get_current_auth_token
 from parapet.models import User
 from parapet.schemas.accounts import MeSchema, NewPasswordSchema
-from parapet.services.credits import get_credit_balance
-from parapet.services.passwords import set_password
+from parapet.services.accounts.credits import get_credit_balance
+from parapet.services.accounts.passwords import set_password
 from parapet.services.permissions import is_viewer
 
 blueprint = Blueprint("me", __name__)

@@ -8,10 +8,10 @@ from parapet.errors import InvalidFieldError
 from parapet.exports.stamped_photo import render_stamped_photo
 from parapet.models import Media, User
 from parapet.schemas.media import MediaQuerySchema, MediaUploadReplySchema, MediaUploadSchema
-from parapet.services.media import get_uploaded_media, get_visible_photo_record
-from parapet.services.media_storage import get_media_path
-from parapet.services.serialization import serialize_project
-from parapet.services.uploads import MAX_UPLOAD_BYTE_COUNT, receive_upload
+from parapet.services.media.media_records import get_uploaded_media, get_visible_photo_record
+from parapet.services.media.storage import get_media_path
+from parapet.services.media.uploads import MAX_UPLOAD_BYTE_COUNT, receive_upload
+from parapet.services.sync.serialization import serialize_project
 from parapet.sql import release_connection
 
 CACHE_SECONDS = 365 * 24 * 60 * 60

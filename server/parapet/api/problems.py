@@ -3,7 +3,7 @@ from flask import Blueprint
 from parapet.api.routing import api_route
 from parapet.models import JsonObject, User
 from parapet.schemas.problems import ProblemReceiptSchema, ProblemReportSchema
-from parapet.services import problems
+from parapet.services.accounts import problems
 
 blueprint = Blueprint("problems", __name__)
 

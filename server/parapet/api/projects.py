@@ -5,13 +5,13 @@ from flask import Blueprint, Response, jsonify, request
 from parapet.api.routing import api_route, get_current_auth_token
 from parapet.models import User
 from parapet.schemas.projects import ProjectListQuerySchema, ProjectListSchema
-from parapet.services.change_listener import SubscriberLimitError
-from parapet.services.project_list import (
+from parapet.services.projects.project_list import (
     calculate_projects_etag,
     get_visible_projects,
     wait_for_projects_change,
 )
-from parapet.services.serialization import serialize_project
+from parapet.services.sync.change_listener import SubscriberLimitError
+from parapet.services.sync.serialization import serialize_project
 
 LONG_POLL_RETRY_SECONDS = 10
 

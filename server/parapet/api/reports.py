@@ -7,8 +7,8 @@ from parapet.api.routing import api_route
 from parapet.models import User
 from parapet.schemas.reports import ReopenRequestSchema
 from parapet.schemas.sync import ConflictReplySchema, ReportViewSchema
-from parapet.services import submissions
-from parapet.services.reports import get_report_view
+from parapet.services.reports import submissions
+from parapet.services.reports.report_view import get_report_view
 
 blueprint = Blueprint("reports", __name__)
 

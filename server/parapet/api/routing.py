@@ -12,7 +12,7 @@ from marshmallow import Schema
 from parapet.errors import ApiError
 from parapet.models import AuthToken
 from parapet.schemas.fields import Boolean, Number
-from parapet.services.sessions import authenticate_token
+from parapet.services.accounts.sessions import authenticate_token
 from parapet.sql import release_connection
 
 View = Callable[..., Any]

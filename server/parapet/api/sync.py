@@ -11,8 +11,8 @@ from parapet.schemas.sync import (
     PullQuerySchema,
     PullReplySchema,
 )
-from parapet.services.sync_pull import pull_changes
-from parapet.services.sync_push import push_mutation
+from parapet.services.sync.pull import pull_changes
+from parapet.services.sync.push import push_mutation
 
 blueprint = Blueprint("sync", __name__)
 

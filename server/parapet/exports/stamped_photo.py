@@ -21,7 +21,7 @@ from parapet.presentation.photo_stamp import (
     format_photo_position,
     format_photo_time,
 )
-from parapet.services.media_storage import get_media_path, open_upright_image
+from parapet.services.media.storage import get_media_path, open_upright_image
 
 MAX_SIDE_PX = 2600
 JPEG_QUALITY = 88

@@ -13,7 +13,7 @@ from parapet.exports.csv_writer import write_csv
 from parapet.models import JsonObject
 from parapet.presentation.formatting import format_date, join_parts, round_number
 from parapet.presentation.report_document import ReportDocument
-from parapet.services.takeoff_totals import KindTotal, calculate_takeoff_totals, sum_items
+from parapet.services.reports.takeoff_totals import KindTotal, calculate_takeoff_totals, sum_items
 
 # Column headings with their XLSX widths, in the order of the fields of `Row`.
 COLUMN_WIDTHS = {

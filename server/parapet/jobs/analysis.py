@@ -7,7 +7,7 @@ from parapet.analysis.regions import Detection
 from parapet.jobs.queue import ClaimedJob, register_job_handler
 from parapet.models import AnalysisJob, JsonObject, db
 from parapet.services import analysis
-from parapet.services.media_storage import get_media_path
+from parapet.services.media.storage import get_media_path
 from parapet.sql import release_connection
 
 # One retry covers a restarted worker without making the inspector wait long for a refund.

@@ -9,7 +9,7 @@ from parapet.mail import MailContent, MailLink, send_mail
 from parapet.models import Device, Notification, db
 from parapet.presentation.notification_text import NotificationText, build_notification_text
 from parapet.push import PushMessage, PushResult, PushStatus
-from parapet.services.devices import get_active_devices, remove_invalid_device
+from parapet.services.accounts.devices import get_active_devices, remove_invalid_device
 from parapet.services.notifications import (
     DELIVERY_JOB_KIND,
     accepts_notification,

@@ -1,7 +1,7 @@
 """Scales an uploaded photo for PDFs, so that a report's first download does not have to."""
 
 from parapet.jobs.queue import ClaimedJob, register_job_handler
-from parapet.services.media_storage import get_media_path
+from parapet.services.media.storage import get_media_path
 
 
 def create_print_images(job: ClaimedJob) -> None:

@@ -4,8 +4,8 @@ from flask import current_app
 
 from parapet.jobs.queue import ClaimedJob, register_job_handler
 from parapet.models import Media, db
-from parapet.services.changes import record_project_change
-from parapet.services.media_storage import get_media_path
+from parapet.services.media.storage import get_media_path
+from parapet.services.sync.changes import record_project_change
 from parapet.transcription.transcriber import Transcriber, Transcript
 
 MAX_ATTEMPT_COUNT = 3

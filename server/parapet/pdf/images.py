@@ -5,7 +5,7 @@ from contextvars import copy_context
 from pathlib import Path
 
 from parapet.presentation.report_document import ReportDocument
-from parapet.services.media_storage import get_media_path
+from parapet.services.media.storage import get_media_path
 
 ImagePaths = dict[str, Path]
 

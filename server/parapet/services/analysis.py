@@ -14,9 +14,7 @@ from parapet.errors import ApiError, InvalidFieldError, NotFoundError
 from parapet.jobs.queue import enqueue_job
 from parapet.models import AnalysisJob, JsonObject, Media, Report, User, db
 from parapet.schemas.analysis import AnalysisJobSchema
-from parapet.services.changes import record_project_change
-from parapet.services.conflicts import require_current_rev
-from parapet.services.credits import charge_credits, get_credit_balance, refund_credits
+from parapet.services.accounts.credits import charge_credits, get_credit_balance, refund_credits
 from parapet.services.notifications import notify_analysis_done
 from parapet.services.permissions import (
     build_project_filter,
@@ -25,6 +23,8 @@ from parapet.services.permissions import (
     require_author_or_admin,
     require_field_role,
 )
+from parapet.services.sync.changes import record_project_change
+from parapet.services.sync.conflicts import require_current_rev
 from parapet.sql import match_ids
 
 JOB_KIND = "analysis"

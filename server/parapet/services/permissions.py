@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, select, true
 
 from parapet.errors import ApiError, NotFoundError
 from parapet.models import Comment, Media, Notification, Project, ProjectMember, Report, User, db
-from parapet.services.snapshots import get_published_photo_fields
+from parapet.services.reports.snapshots import get_published_photo_fields
 
 
 def is_admin(user: User) -> bool:

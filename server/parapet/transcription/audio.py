@@ -8,7 +8,7 @@ import numpy as np
 from av.container import InputContainer
 from numpy.typing import NDArray
 
-from parapet.services.audio import open_recording, read_packets
+from parapet.services.media.audio import open_recording, read_packets
 
 SAMPLE_RATE = 16_000
 # Levels are measured per frame of 100 ms.

@@ -9,7 +9,7 @@ from flask_login import LoginManager, UserMixin, current_user, login_user, logou
 
 from parapet.errors import ApiError
 from parapet.models import AuthToken, User
-from parapet.services.sessions import create_session, get_active_session, revoke_session
+from parapet.services.accounts.sessions import create_session, get_active_session, revoke_session
 
 BROWSER_SESSION_LIFETIME = timedelta(hours=12)
 

@@ -4,8 +4,8 @@ from flask import Blueprint, redirect, render_template, session, url_for
 from flask.typing import ResponseReturnValue
 
 from parapet.mail import send_deletion_code
-from parapet.services import auth
-from parapet.services.account_deletion import delete_account
+from parapet.services.accounts import auth
+from parapet.services.accounts.account_deletion import delete_account
 from parapet.web.error_pages import Message, render_message
 from parapet.web.forms import CodeForm, EmailForm, show_sign_in_errors
 

@@ -10,7 +10,7 @@ from flask.typing import ResponseReturnValue
 
 from parapet.errors import NotFoundError
 from parapet.presentation.report_document import ReportDocument
-from parapet.services.reports import get_report_view
+from parapet.services.reports.report_view import get_report_view
 from parapet.web.authentication import get_signed_in_user, is_signed_in
 from parapet.web.display_units import get_browser_units
 from parapet.web.error_pages import Message, render_message

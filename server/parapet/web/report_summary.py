@@ -5,7 +5,7 @@ from typing import NamedTuple
 from parapet.catalog import LABELS
 from parapet.presentation.formatting import format_number, format_quantity
 from parapet.presentation.report_document import ReportDocument
-from parapet.services.takeoff_totals import calculate_takeoff_totals
+from parapet.services.reports.takeoff_totals import calculate_takeoff_totals
 
 
 class Figure(NamedTuple):

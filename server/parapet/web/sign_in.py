@@ -7,7 +7,7 @@ from flask.typing import ResponseReturnValue
 
 from parapet.errors import ApiError
 from parapet.models import User
-from parapet.services import auth
+from parapet.services.accounts import auth
 from parapet.web.authentication import end_browser_session, start_browser_session
 from parapet.web.forms import CodeForm, EmailForm, PasswordForm, show_sign_in_errors
 

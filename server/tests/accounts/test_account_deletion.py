@@ -6,7 +6,7 @@ from sqlalchemy import select
 
 from parapet.mail import MailError
 from parapet.models import Base, Device, Job, db
-from parapet.services.media_storage import get_media_path
+from parapet.services.media.storage import get_media_path
 from tests.support.factories import (
     count_rows,
     create_comment,

@@ -7,7 +7,7 @@ from parapet.clock import get_now
 from parapet.mail import MailError
 from parapet.models import Device
 from parapet.push import PushResult, PushStatus
-from parapet.services.orgs import set_org_status
+from parapet.services.accounts.orgs import set_org_status
 from tests.support.factories import count_rows, create_report, run_due_jobs, sign_in
 
 

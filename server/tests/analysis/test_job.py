@@ -7,7 +7,7 @@ from sqlalchemy import select, update
 from parapet.clock import get_now
 from parapet.jobs.analysis import MAX_ATTEMPT_COUNT
 from parapet.models import CreditEntry, Job, Notification, db
-from parapet.services.credits import get_credit_balance
+from parapet.services.accounts.credits import get_credit_balance
 from tests.analysis.support import confirm_job, fetch_job, start_job
 from tests.support.factories import count_rows, run_due_jobs, sign_in
 

@@ -5,8 +5,8 @@ from sqlalchemy import func, select
 
 from parapet.clock import get_now
 from parapet.models import AnalysisJob, Job, db
+from parapet.services.accounts.credits import get_credit_balance
 from parapet.services.analysis import refund_analysis
-from parapet.services.credits import get_credit_balance
 from tests.analysis.support import confirm_job, create_quote, fetch_job, request_quote, start_job
 from tests.support.assertions import assert_error
 from tests.support.concurrency import run_concurrently

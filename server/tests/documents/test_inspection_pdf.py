@@ -2,8 +2,8 @@ import cv2
 import numpy as np
 import pytest
 
-from parapet.services.media_storage import get_media_path
-from parapet.services.submissions import reopen_report
+from parapet.services.media.storage import get_media_path
+from parapet.services.reports.submissions import reopen_report
 from tests.documents.downloads import download_pdf, download_pdf_text, extract_text, get_ids
 from tests.support.factories import (
     build_finding,

@@ -2,7 +2,7 @@ import hashlib
 import zipfile
 
 from parapet.api.documents import send_photo_archive
-from parapet.services.media_storage import get_media_path
+from parapet.services.media.storage import get_media_path
 from tests.documents.downloads import download_file, get_ids, parse_csv
 from tests.support.factories import build_finding, create_id, sign_in
 from tests.support.files import build_image

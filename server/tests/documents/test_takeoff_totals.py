@@ -6,7 +6,7 @@ from pathlib import Path
 import pytest
 
 from parapet.presentation.formatting import round_number
-from parapet.services.takeoff_totals import calculate_takeoff_totals
+from parapet.services.reports.takeoff_totals import calculate_takeoff_totals
 from tests.documents.downloads import download_csv_rows, download_pdf_text, download_sheet_rows
 
 CASES_PATH = Path(__file__).parents[3] / "tests" / "fixtures" / "takeoff-totals.json"

@@ -8,10 +8,10 @@ from sqlalchemy import func, select
 from parapet.jobs.queue import run_next_job
 from parapet.models import Comment, Media, Org, Project, Report, User, db
 from parapet.report_types import REPORT_TYPES
-from parapet.services.credits import grant_credits
-from parapet.services.passwords import hash_password
-from parapet.services.serialization import serialize_report
-from parapet.services.sessions import create_session, encode_token
+from parapet.services.accounts.credits import grant_credits
+from parapet.services.accounts.passwords import hash_password
+from parapet.services.accounts.sessions import create_session, encode_token
+from parapet.services.sync.serialization import serialize_report
 from tests.support.files import build_image, build_recording
 
 

@@ -8,7 +8,7 @@ import sys
 from pathlib import Path
 
 from dev.benchmarks.api.environment import create_installation
-from parapet.services.submissions import reopen_report
+from parapet.services.reports.submissions import reopen_report
 from tests.support import factories
 from tests.support.route_cases import API_CASES
 from tests.support.scenario import PASSWORD, Scenario

@@ -3,8 +3,8 @@ from functools import cached_property
 from itertools import count
 
 from parapet.models import AnalysisJob, ProblemReport
-from parapet.services.auth import request_code
-from parapet.services.serialization import serialize_photo, serialize_report
+from parapet.services.accounts.auth import request_code
+from parapet.services.sync.serialization import serialize_photo, serialize_report
 from tests.support import factories
 from tests.support.files import build_image
 

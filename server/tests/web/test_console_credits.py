@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from parapet.models import AnalysisJob
-from parapet.services.credits import charge_credits, get_credit_balance, grant_credits
+from parapet.services.accounts.credits import charge_credits, get_credit_balance, grant_credits
 from tests.support.factories import create_report, save_row
 from tests.web.support import follow_redirect, get_hidden_fields, get_text, submit_form
 

@@ -19,8 +19,8 @@ from dev.server.seed import seed_database
 from parapet.analysis.detector import OnnxDetector
 from parapet.jobs.worker import run_worker
 from parapet.models import Media, Org, Project, User, db
-from parapet.services.credits import grant_credits
-from parapet.services.passwords import hash_password
+from parapet.services.accounts.credits import grant_credits
+from parapet.services.accounts.passwords import hash_password
 
 PASSWORD = "end-to-end-password"
 USER_NAMES_BY_ROLE = {

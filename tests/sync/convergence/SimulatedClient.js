@@ -3,7 +3,7 @@ import { AxiosError, getAdapter } from "axios";
 import { verifyCredentials } from "../../../api/auth";
 import { createApiClient } from "../../../api/createApiClient";
 import { createReportStore } from "../../../database/createReportStore";
-import { applyServerRecords } from "../../../sync/applyServerRecords";
+import { applyServerRecords } from "../../../sync/records/applyServerRecords";
 import { createReportActions } from "../../../sync/reportActions";
 import { createTaskQueue } from "../../../utils/createTaskQueue";
 import { createFakeServices } from "../../support/createFakeServices";

@@ -3,10 +3,10 @@ import { create as createAxios } from "axios";
 import * as fc from "fast-check";
 
 import { fetchChanges } from "../../../api/sync";
-import { getConflictCopies } from "../../../database/conflictCopies";
-import { getConflicts } from "../../../database/conflicts";
-import { revertLocalRecord } from "../../../database/localEdits";
-import { requeueDeniedEdits } from "../../../database/pendingEdits";
+import { getConflictCopies } from "../../../database/sync/conflictCopies";
+import { getConflicts } from "../../../database/sync/conflicts";
+import { revertLocalRecord } from "../../../database/sync/localEdits";
+import { requeueDeniedEdits } from "../../../database/sync/pendingEdits";
 import { selectRecords } from "../../../database/records";
 import { startPythonServer } from "../../support/startPythonServer";
 import { OPERATIONS, stepArbitrary } from "./operations";

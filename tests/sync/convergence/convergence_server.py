@@ -14,8 +14,8 @@ from werkzeug.serving import make_server
 
 from dev.server.databases import create_temporary_database, migrate_database
 from parapet.models import Project, User, db
-from parapet.services.changes import record_project_edit
-from parapet.services.users import update_user
+from parapet.services.accounts.users import update_user
+from parapet.services.sync.changes import record_project_edit
 
 
 def set_access(user_id):

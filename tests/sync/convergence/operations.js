@@ -1,14 +1,14 @@
 import { randomUUID } from "node:crypto";
 import * as fc from "fast-check";
 
-import { insertComment } from "../../../database/comments";
-import { getConflictCopies } from "../../../database/conflictCopies";
-import { insertLocalRecord, updateLocalRecord } from "../../../database/localEdits";
-import { getProjects } from "../../../database/projects";
+import { insertComment } from "../../../database/queries/comments";
+import { getConflictCopies } from "../../../database/sync/conflictCopies";
+import { insertLocalRecord, updateLocalRecord } from "../../../database/sync/localEdits";
+import { getProjects } from "../../../database/queries/projects";
 import { selectRecords } from "../../../database/records";
-import { isInSubmittedReport } from "../../../database/reports";
-import { applyResolution, getConflictDetails } from "../../../sync/conflictResolutions";
-import { getReadOnlyReason, REPORT_KEYS } from "../../../utils/reportRecords";
+import { isInSubmittedReport } from "../../../database/queries/reports";
+import { applyResolution, getConflictDetails } from "../../../sync/conflicts/conflictResolutions";
+import { getReadOnlyReason, REPORT_KEYS } from "../../../domain/reports/reportRecords";
 import { buildPhoto } from "../../support/factories";
 import { createNetworkError } from "./SimulatedClient";
 

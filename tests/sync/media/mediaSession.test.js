@@ -1,4 +1,4 @@
-import { updatePhoto } from "../../../database/photoEdits";
+import { updatePhoto } from "../../../database/queries/photoEdits";
 import { getRecord } from "../../../database/records";
 import { runBackgroundUploads } from "../../../sync/media/runBackgroundUploads";
 import { getSessionRegistry } from "../../../sync/session/sessionRegistry";

@@ -1,6 +1,6 @@
-import { updateLocalRecord } from "../../../database/localEdits";
+import { updateLocalRecord } from "../../../database/sync/localEdits";
 import { upsertRecords } from "../../../database/records";
-import { getPendingUploads } from "../../../database/uploads";
+import { getPendingUploads } from "../../../database/queries/uploads";
 import { advanceTime, createMediaHarness, PROJECT } from "../../support/createMediaHarness";
 
 const SECOND_MS = 1000;

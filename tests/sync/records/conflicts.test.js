@@ -1,9 +1,9 @@
-import { getConflictCopies } from "../../../database/conflictCopies";
-import { insertLocalRecord } from "../../../database/localEdits";
+import { getConflictCopies } from "../../../database/sync/conflictCopies";
+import { insertLocalRecord } from "../../../database/sync/localEdits";
 import { getRecord } from "../../../database/records";
-import { getReport, getReports } from "../../../database/reports";
-import { countUnsyncedWork } from "../../../database/unsyncedWork";
-import { applyServerRecords } from "../../../sync/applyServerRecords";
+import { getReport, getReports } from "../../../database/queries/reports";
+import { countUnsyncedWork } from "../../../database/sync/unsyncedWork";
+import { applyServerRecords } from "../../../sync/records/applyServerRecords";
 import { buildErrorReply } from "../../support/createFakeServer";
 import {
   buildAnalysisJob,

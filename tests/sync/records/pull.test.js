@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
 
-import { getNotifications, markNotificationsRead } from "../../../database/notifications";
-import { queueProblemReport } from "../../../database/problemReports";
-import { getProject, getProjects } from "../../../database/projects";
+import { getNotifications, markNotificationsRead } from "../../../database/queries/notifications";
+import { queueProblemReport } from "../../../database/queries/problemReports";
+import { getProject, getProjects } from "../../../database/queries/projects";
 import { selectRecords } from "../../../database/records";
-import { getReport } from "../../../database/reports";
-import { countUnsyncedWork } from "../../../database/unsyncedWork";
+import { getReport } from "../../../database/queries/reports";
+import { countUnsyncedWork } from "../../../database/sync/unsyncedWork";
 import { buildErrorReply } from "../../support/createFakeServer";
 import {
   buildFinding,

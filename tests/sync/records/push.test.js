@@ -1,7 +1,7 @@
-import { getConflictCopies } from "../../../database/conflictCopies";
-import { insertLocalRecord, markRecordReady } from "../../../database/localEdits";
-import { getReport } from "../../../database/reports";
-import { countUnsyncedWork } from "../../../database/unsyncedWork";
+import { getConflictCopies } from "../../../database/sync/conflictCopies";
+import { insertLocalRecord, markRecordReady } from "../../../database/sync/localEdits";
+import { getReport } from "../../../database/queries/reports";
+import { countUnsyncedWork } from "../../../database/sync/unsyncedWork";
 import { buildErrorReply } from "../../support/createFakeServer";
 import { buildComment, buildInspection, buildPhoto, buildTakeoff } from "../../support/factories";
 import { createSyncedClient } from "../../support/createSyncedClient";

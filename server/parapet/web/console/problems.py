@@ -6,7 +6,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import selectinload
 
 from parapet.models import ProblemReport
-from parapet.services import problems
+from parapet.services.accounts import problems
 from parapet.web.console.paging import load_page
 from parapet.web.console.search import Condition, SearchTerm
 

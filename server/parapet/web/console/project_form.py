@@ -10,7 +10,7 @@ from wtforms.widgets import CheckboxInput
 from parapet.catalog import LABELS
 from parapet.models import Project, User
 from parapet.presentation.formatting import format_number
-from parapet.services.project_admin import ProjectFields
+from parapet.services.projects.project_admin import ProjectFields
 from parapet.web.console.coordinates import parse_coordinates
 from parapet.web.forms import create_idempotency_field, limit_length, normalize_line
 

@@ -7,9 +7,9 @@ from sqlalchemy import func, select
 
 from parapet.catalog import LABELS
 from parapet.models import Project, ProjectMember, db
-from parapet.services import project_admin
+from parapet.services.accounts.users import build_user_query
 from parapet.services.permissions import build_project_filter, get_visible_project
-from parapet.services.users import build_user_query
+from parapet.services.projects import project_admin
 from parapet.web.console.paging import load_page
 from parapet.web.console.project_form import ProjectForm
 from parapet.web.console.search import Condition, SearchTerm

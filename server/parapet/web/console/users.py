@@ -8,7 +8,7 @@ from wtforms.validators import DataRequired
 
 from parapet.catalog import LABELS
 from parapet.models import User
-from parapet.services import users
+from parapet.services.accounts import users
 from parapet.web.console.paging import load_page
 from parapet.web.console.search import Condition, SearchTerm
 from parapet.web.forms import limit_length, normalize_line

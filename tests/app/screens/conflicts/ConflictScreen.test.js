@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { insertLocalRecord } from "../../../../database/localEdits";
+import { insertLocalRecord } from "../../../../database/sync/localEdits";
 import { buildErrorReply } from "../../../support/createFakeServer";
 import { buildFinding, buildInspection, buildPhoto } from "../../../support/factories";
 import { renderApp } from "../../../support/renderApp";

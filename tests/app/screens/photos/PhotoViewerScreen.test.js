@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { readPhotoMetadata } from "../../../../utils/photoMetadata";
+import { readPhotoMetadata } from "../../../../domain/photos/photoMetadata";
 import {
   buildFinding,
   buildInspection,

@@ -1,0 +1,44 @@
+import { useMemo } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import Screen from "../../../components/ui/Screen";
+import { useProject } from "../../../hooks/projects/useProject";
+import { useReport } from "../../../hooks/reports/useReport";
+import { joinDetails } from "../../../domain/measurements/formatQuantity";
+import { getReportTitle } from "../../../domain/reports/formatReport";
+import { getReportPhotoIds } from "../../../domain/reports/reportPhotos";
+import { useScreenHeader } from "../../navigation/useScreenHeader";
+import RecordsFallback from "../photos/RecordsFallback";
+import RoofPlanView from "./RoofPlanView";
+
+/** The plan of one report or, without `reportId`, of the project. */
+export default function RoofPlanScreen({ route }) {
+  const { projectId, reportId, findingId, photoId } = route.params;
+  const insets = useSafeAreaInsets();
+  const projectQuery = useProject(projectId);
+  const reportQuery = useReport(reportId);
+  const project = projectQuery.data;
+  const report = reportQuery.data;
+  const scope = useMemo(
+    () => (report ? { photoIds: getReportPhotoIds(report) } : { projectId }),
+    [report, projectId],
+  );
+  useScreenHeader({
+    title: "Roof plan",
+    subtitle: joinDetails(project?.name, report && getReportTitle(report)),
+  });
+
+  if (!project || (reportId && !report)) {
+    return <RecordsFallback recordName="roof plan" queries={[projectQuery, reportQuery]} />;
+  }
+  return (
+    <Screen isScrollable={false} contentStyle={{ paddingBottom: insets.bottom }}>
+      <RoofPlanView
+        project={project}
+        scope={scope}
+        report={report}
+        initialSelection={{ findingId, photoId }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,164 @@
+import { useNavigation } from "@react-navigation/native";
+import { useMemo, useRef, useState } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+
+import InteractiveRoofPlan from "../../../components/roofPlan/InteractiveRoofPlan";
+import MovePinCard from "../../../components/roofPlan/MovePinCard";
+import PlanFrame from "../../../components/roofPlan/PlanFrame";
+import PlanOmissions from "../../../components/roofPlan/PlanOmissions";
+import PlanSelectionCard from "../../../components/roofPlan/PlanSelectionCard";
+import EmptyState from "../../../components/ui/EmptyState";
+import { useAsyncAction } from "../../../hooks/useAsyncAction";
+import { usePhotoActions } from "../../../hooks/photos/usePhotoActions";
+import { usePhoto } from "../../../hooks/photos/usePhotos";
+import { usePreferences } from "../../../hooks/settings/usePreferences";
+import { usePhotoPositions, useSpotPhotos } from "../../../hooks/photos/useRelatedPhotos";
+import { useSession } from "../../../hooks/useSession";
+import { SPACING } from "../../../styles/theme";
+import { getPhotoReadOnlyReason } from "../../../domain/photos/photoPermissions";
+import { hasMovedPin } from "../../../domain/photos/photoPosition";
+import { buildRoofPlan } from "../../../domain/roofPlan/roofPlan";
+import QueryFallback from "../QueryFallback";
+
+/** Returns `{point, pin?}` for the chosen IDs, else for the first finding or the newest photo. */
+function resolveSelection(plan, { photoId, findingId }) {
+  const point = plan.pointsByPhotoId.get(photoId);
+  if (point) return { point };
+  const pin = plan.pins.find(({ finding }) => finding.id === findingId) ?? plan.pins[0];
+  return pin
+    ? { point: pin.point, pin }
+    : { point: plan.points.find(({ isOutlier }) => !isOutlier) };
+}
+
+function PlanWithSelection({ plan, project, report, initialSelection, onStartMove }) {
+  const navigation = useNavigation();
+  const { user } = useSession();
+  const { units } = usePreferences();
+  const { movePin } = usePhotoActions();
+  const [selectedIds, setSelectedIds] = useState(initialSelection);
+  const [movedPoint, setMovedPoint] = useState(null);
+
+  const selection = resolveSelection(plan, selectedIds);
+  const { point, pin } = selection;
+  const photoParams = { projectId: project.id, photoId: point.photoId };
+  const findingParams = pin && { reportId: report.id, findingId: pin.finding.id };
+  const { data: photo } = usePhoto(point.photoId);
+  const { data: nearbyPhotos } = useSpotPhotos(point.photoId, "nearby");
+  const isMovable = Boolean(photo) && !getPhotoReadOnlyReason(photo, user);
+
+  const pinUpdate = useAsyncAction(async (position) => {
+    await movePin(photo, position);
+    setMovedPoint(null);
+  });
+
+  function moveSelection({ x, y }) {
+    // A default selection would change if a newer photo arrived during the move.
+    setSelectedIds(findingParams ?? photoParams);
+    setMovedPoint({ x, y });
+    if (!movedPoint) onStartMove();
+  }
+
+  function openPhoto() {
+    const sequenceParams = findingParams ?? { spotPhotoId: point.photoId, filter: "nearby" };
+    navigation.push("PhotoViewer", { ...photoParams, ...sequenceParams });
+  }
+
+  function openFinding() {
+    navigation.push(report.state === "draft" ? "Finding" : "Report", findingParams);
+  }
+
+  return (
+    <>
+      <PlanFrame style={styles.frame}>
+        {(size) => (
+          <InteractiveRoofPlan
+            plan={plan}
+            size={size}
+            units={units}
+            selection={selection}
+            movedPoint={movedPoint}
+            isMovable={isMovable}
+            onSelect={(ids) => !movedPoint && setSelectedIds(ids)}
+            onMove={moveSelection}
+          />
+        )}
+      </PlanFrame>
+      {movedPoint && photo ? (
+        <MovePinCard
+          point={movedPoint}
+          units={units}
+          isSaving={pinUpdate.isRunning}
+          onMove={setMovedPoint}
+          onReset={hasMovedPin(photo) ? () => pinUpdate.run(null) : undefined}
+          onCancel={() => setMovedPoint(null)}
+          onSave={() => pinUpdate.run(plan.projection.unproject(movedPoint))}
+        />
+      ) : (
+        <PlanSelectionCard
+          selection={selection}
+          photo={photo}
+          photoCount={(pin?.finding.photoIds ?? nearbyPhotos)?.length}
+          timeZone={project.timeZone}
+          units={units}
+          onOpenPhoto={openPhoto}
+          onOpen={pin ? openFinding : openPhoto}
+          onFindSpot={() => navigation.push("FindSpot", photoParams)}
+          onMove={
+            isMovable ? () => moveSelection(point.isOutlier ? { x: 0, y: 0 } : point) : undefined
+          }
+        />
+      )}
+      <PlanOmissions plan={plan} />
+    </>
+  );
+}
+
+/**
+ * The interactive plan of the photos in the memoised `scope`, with the findings of `report`.
+ * `initialSelection` is `{photoId?, findingId?}`.
+ */
+export default function RoofPlanView({ project, scope, report, initialSelection = {} }) {
+  const scrollRef = useRef(null);
+  const positionsQuery = usePhotoPositions(scope);
+  const photos = positionsQuery.data;
+  const findings = report?.findings;
+  const { lat, lng } = project;
+  const plan = useMemo(
+    () => photos && buildRoofPlan({ photos, findings, site: { lat, lng } }),
+    [photos, findings, lat, lng],
+  );
+
+  // The content scrolls only on a small phone or with large text.
+  return (
+    <ScrollView ref={scrollRef} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      {!photos && <QueryFallback query={positionsQuery} />}
+      {photos && !plan && (
+        <EmptyState
+          icon="navigate-outline"
+          title="Nothing to draw yet"
+          message="Photos and findings with a location are drawn here to scale."
+        />
+      )}
+      {plan && (
+        <PlanWithSelection
+          key={report?.id}
+          plan={plan}
+          project={project}
+          report={report}
+          initialSelection={initialSelection}
+          onStartMove={() => scrollRef.current.scrollToEnd()}
+        />
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  frame: { flex: 1, minHeight: 240 },
+});

@@ -1,0 +1,41 @@
+import { discardLocalRecord, insertLocalRecord } from "../sync/localEdits";
+import { decodeSyncState, SYNC_STATE_COLUMNS } from "../sync/pendingEdits";
+import { getRecord } from "../records";
+
+/** Get a report's comments, oldest first, each with isPending and rejection. */
+export async function getComments(database, reportId) {
+  const rows = await database.getAll(
+    `SELECT comments.*, ${SYNC_STATE_COLUMNS}
+     FROM comments LEFT JOIN pendingEdits ON pendingEdits.recordId = comments.id
+     WHERE reportId = ? ORDER BY julianday(createdAt), comments.rowid`,
+    [reportId],
+  );
+  return rows.map((row) => ({ ...row, ...decodeSyncState(row) }));
+}
+
+export async function insertComment(database, { id, reportId, authorId, text }) {
+  const { projectId } = await getRecord(database, "reports", reportId);
+  const createdAt = new Date().toISOString();
+  await insertLocalRecord(database, "comments", {
+    id,
+    projectId,
+    reportId,
+    authorId,
+    text: text.trim(),
+    createdAt,
+  });
+}
+
+/** Move the unsent comments of a report that never reached the server to the one that replaced it. */
+export function moveComments(database, oldReportId, newReportId) {
+  return database.run("UPDATE comments SET reportId = ? WHERE reportId = ?", [
+    newReportId,
+    oldReportId,
+  ]);
+}
+
+export async function discardComments(database, reportId) {
+  for (const { id } of await getComments(database, reportId)) {
+    await discardLocalRecord(database, "comments", id);
+  }
+}

@@ -1,0 +1,22 @@
+import { getProject } from "./projects";
+import { getRecord } from "../records";
+
+const TABLES_BY_PARAMETER = {
+  reportId: "reports",
+  photoId: "photos",
+  conflictId: "conflictCopies",
+};
+
+/** Tests whether every record that a route's `params` name is stored and not deleted. */
+export async function hasRouteRecords(database, params = {}) {
+  if (params.projectId && !(await getProject(database, params.projectId))) return false;
+  for (const [parameterName, tableName] of Object.entries(TABLES_BY_PARAMETER)) {
+    if (!params[parameterName]) continue;
+    const record = await getRecord(database, tableName, params[parameterName]);
+    if (!record || record.deletedAt) return false;
+    const needsFinding = tableName === "reports" && params.findingId;
+    if (needsFinding && !record.findings?.some((finding) => finding.id === params.findingId))
+      return false;
+  }
+  return true;
+}

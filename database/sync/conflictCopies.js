@@ -1,0 +1,22 @@
+import { selectRecords, upsertRecords } from "../records";
+
+/** Keep localRecord, which lost to serverRecord for the reason code (an API error code). */
+export function insertConflictCopy(database, { tableName, localRecord, serverRecord, code }) {
+  const createdAt = new Date().toISOString();
+  return upsertRecords(database, "conflictCopies", [
+    {
+      id: `${localRecord.id}:${localRecord.rev}:${createdAt}`,
+      tableName,
+      recordId: serverRecord.id,
+      projectId: localRecord.projectId,
+      code,
+      createdAt,
+      record: localRecord,
+    },
+  ]);
+}
+
+/** Get the conflict copies, newest first. recordId names the server's record that won. */
+export function getConflictCopies(database) {
+  return selectRecords(database, "conflictCopies", "ORDER BY rowid DESC");
+}

@@ -1,0 +1,89 @@
+import { createFinding, findDefectType, getDefectTypeChanges } from "../inspections/findings";
+import { getReportPhotoIds } from "../reports/reportPhotos";
+
+export const CREDITS_PER_PHOTO = 1;
+
+// The detector's classes. The first of defectTypeIds is preselected when the user accepts.
+const CLASSES_BY_LABEL = {
+  ponding_water: { name: "ponding", defectTypeIds: ["ponding", "blocked_drainage"] },
+  membrane_break: {
+    name: "membrane damage",
+    defectTypeIds: ["open_seam", "fishmouth", "puncture", "tear_or_split", "peeling_coating"],
+  },
+  crack: { name: "crack or split", defectTypeIds: ["tear_or_split", "surface_cracking"] },
+  debris: { name: "debris or growth", defectTypeIds: ["debris_or_vegetation", "blocked_drainage"] },
+  rust: { name: "rust", defectTypeIds: ["corrosion"] },
+  blister: { name: "blister", defectTypeIds: ["blister"] },
+};
+// For a class that a newer server reports.
+const UNKNOWN_CLASS = { name: "defect", defectTypeIds: ["other"] };
+
+/** Returns the `{title, category, defectTypeIds}` that an observation suggests. */
+export function describeObservation({ label }) {
+  const { name, defectTypeIds } = CLASSES_BY_LABEL[label] ?? UNKNOWN_CLASS;
+  const category = findDefectType(defectTypeIds[0])?.category ?? "condition";
+  return { title: `Possible ${name}`, category, defectTypeIds };
+}
+
+export function formatConfidence({ confidence }) {
+  return `${Math.min(99, Math.round(confidence * 100))}% confidence`;
+}
+
+export function isJobActive(job) {
+  return job.state === "confirmed" || job.state === "running";
+}
+
+export function isJobFailed(job) {
+  return job.state === "failed" || job.state === "refunded";
+}
+
+export function formatJobProgress({ state, processedCount, photoIds }) {
+  return state === "confirmed"
+    ? "Waiting to start"
+    : `${processedCount} of ${photoIds.length} checked`;
+}
+
+/** Returns "checked", "checking", "upload_failed", "uploading" or "available". */
+export function getPhotoAvailability(photo, jobs) {
+  const job = jobs.find((other) => !isJobFailed(other) && other.photoIds.includes(photo.id));
+  if (job) return isJobActive(job) ? "checking" : "checked";
+  if (photo.uploadState === "failed") return "upload_failed";
+  return photo.uploadState === "uploaded" ? "available" : "uploading";
+}
+
+/**
+ * Returns the observations of `jobs` whose photos are still in `inspection`, each with its `jobId`,
+ * `finding` and `findingIndex`. The findings decide what is accepted, so an observation whose
+ * finding was deleted is dismissed.
+ */
+export function getSuggestions(jobs, inspection) {
+  const { findings } = inspection;
+  const photoIds = new Set(getReportPhotoIds(inspection));
+  return jobs.flatMap((job) =>
+    job.observations
+      .filter(({ photoId }) => photoIds.has(photoId))
+      .map((observation) => {
+        const findingIndex = findings.findIndex((other) => other.observationId === observation.id);
+        const finding = findings[findingIndex];
+        const statusWithoutFinding = observation.status === "pending" ? "pending" : "dismissed";
+        const status = finding ? "accepted" : statusWithoutFinding;
+        return { ...observation, jobId: job.id, finding, findingIndex, status };
+      }),
+  );
+}
+
+export function getPendingSuggestions(suggestions) {
+  return suggestions.filter(({ status }) => status === "pending");
+}
+
+/** `fields` are the new finding's `id`, `category`, `defectType` and `severity`. */
+export function createFindingFromObservation({ id, photoId, region }, { defectType, ...fields }) {
+  const finding = createFinding({
+    ...fields,
+    source: "ai_accepted",
+    observationId: id,
+    photoIds: [photoId],
+    aiRegion: { photoId, ...region },
+  });
+  return { ...finding, ...getDefectTypeChanges(finding, defectType) };
+}

@@ -1,0 +1,117 @@
+import { DEFECT_TYPES, LABELS } from "../../constants/catalog";
+import { attachPhotos } from "../reports/reportPhotos";
+
+export const CATEGORIES = Object.keys(LABELS.category);
+
+export function createFinding(fields) {
+  return {
+    defectType: null,
+    severity: null,
+    note: "",
+    roofSection: "",
+    qty: null,
+    unit: null,
+    recommendation: "",
+    photoIds: [],
+    voiceNoteIds: [],
+    source: "inspector",
+    observationId: null,
+    aiRegion: null,
+    ...fields,
+  };
+}
+
+/** Adds `finding` to an immer draft of an inspection, once, and withdraws its section's No issues. */
+export function insertFinding(inspection, finding, index = inspection.findings.length) {
+  if (inspection.findings.some(({ id }) => id === finding.id)) return;
+  inspection.findings.splice(index, 0, finding);
+  inspection.photoIds = inspection.photoIds.filter((id) => !finding.photoIds.includes(id));
+  inspection.noIssueCategories = inspection.noIssueCategories.filter(
+    (category) => category !== finding.category,
+  );
+}
+
+/** Reverses insertFinding. The photos of an accepted suggestion stay in the inspection. */
+export function removeFinding(inspection, index) {
+  const [finding] = inspection.findings.splice(index, 1);
+  if (finding.observationId) attachPhotos(inspection, null, finding.photoIds);
+}
+
+export function findDefectType(defectTypeId) {
+  return DEFECT_TYPES.find((defectType) => defectType.id === defectTypeId);
+}
+
+export function getFindingTitle(finding) {
+  return findDefectType(finding.defectType)?.label ?? LABELS.category[finding.category];
+}
+
+export function countBySeverity(findings) {
+  const counts = { high: 0, medium: 0, low: 0 };
+  for (const { severity } of findings) {
+    if (severity) counts[severity] += 1;
+  }
+  return counts;
+}
+
+/** Returns "has_findings", "no_issues" or "unchecked". */
+function getSectionState(inspection, category) {
+  if (inspection.findings.some((finding) => finding.category === category)) return "has_findings";
+  return inspection.noIssueCategories.includes(category) ? "no_issues" : "unchecked";
+}
+
+export function getCategoriesInState(inspection, sectionState) {
+  return CATEGORIES.filter((category) => getSectionState(inspection, category) === sectionState);
+}
+
+/** Tests whether the user has entered nothing in `finding`. */
+export function isBlankFinding(finding) {
+  const { defectType, severity, qty, note, roofSection, recommendation, photoIds, voiceNoteIds } =
+    finding;
+  return !(
+    defectType ||
+    severity ||
+    qty ||
+    note ||
+    roofSection ||
+    recommendation ||
+    photoIds.length ||
+    voiceNoteIds.length
+  );
+}
+
+/** The changes that select a defect type. Its recommendation never replaces the user's own. */
+export function getDefectTypeChanges(finding, defectTypeId) {
+  const previousDefault = findDefectType(finding.defectType)?.recommendation;
+  const hasOwnRecommendation =
+    finding.recommendation !== "" && finding.recommendation !== previousDefault;
+  return {
+    defectType: defectTypeId,
+    recommendation: hasOwnRecommendation
+      ? finding.recommendation
+      : (findDefectType(defectTypeId)?.recommendation ?? ""),
+  };
+}
+
+/** The editor's rows: each section followed by its findings, which keep their report-wide numbers. */
+export function buildChecklistRows(inspection) {
+  const findingRows = inspection.findings.map((finding, index) => ({
+    key: finding.id,
+    finding,
+    number: index + 1,
+  }));
+  return CATEGORIES.flatMap((category) => {
+    const rows = findingRows.filter(({ finding }) => finding.category === category);
+    return [
+      { key: category, category, sectionState: getSectionState(inspection, category) },
+      ...rows.map((row, index) => ({ ...row, isLast: index === rows.length - 1 })),
+    ];
+  });
+}
+
+export function getDefectTypeOptions(category) {
+  const defectTypes = DEFECT_TYPES.filter((defectType) => defectType.category === category);
+  return [
+    ...defectTypes.map(({ id, label }) => ({ value: id, label })),
+    { value: "other", label: "Other" },
+  ];
+}

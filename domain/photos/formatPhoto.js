@@ -1,0 +1,83 @@
+import { UPLOAD_STATES } from "../../constants/photos";
+import { formatDateTime, formatDay } from "../../utils/formatDate";
+import {
+  formatAccuracy,
+  formatCompassPoint,
+  formatCoordinates,
+  formatSignedCoordinates,
+} from "../measurements/formatLocation";
+import { formatCount, joinDetails } from "../measurements/formatQuantity";
+import { groupPhotosByDay } from "./photoGrid";
+import { hasRecordedFix } from "./photoPosition";
+
+/** "41.87811, -87.62980" or "No location". */
+export function formatPhotoFix(photo) {
+  return hasRecordedFix(photo) ? formatSignedCoordinates(photo) : "No location";
+}
+
+/** "Jan 9, 2027, 9:41 AM CST" or "No date". */
+export function formatPhotoTime(photo, timeZone) {
+  return photo.takenAt ? formatDateTime(photo.takenAt, timeZone) : "No date";
+}
+
+/** "±13 ft · facing NE", without the parts that were not recorded. */
+export function formatFixDetails({ accuracyM, headingDeg }, units) {
+  return joinDetails(
+    accuracyM != null && formatAccuracy(accuracyM, units),
+    headingDeg != null && `facing ${formatCompassPoint(headingDeg)}`,
+  );
+}
+
+/** Returns the lines of a stamped copy. They state the recorded fix, never a moved pin. */
+export function getStampLines(photo, project) {
+  return [
+    project.name,
+    hasRecordedFix(photo)
+      ? joinDetails(formatCoordinates(photo), formatFixDetails({ headingDeg: photo.headingDeg }))
+      : "No location",
+    joinDetails(
+      formatPhotoTime(photo, project.timeZone),
+      photo.source === "library" && "From library",
+      photo.isLocationMocked && "Simulated position",
+    ),
+  ];
+}
+
+/** Returns a photo's accessibility label. It includes the capture time if `timeZone` is given. */
+export function describePhoto(photo, timeZone) {
+  return [
+    "Photo",
+    photo.caption,
+    timeZone && formatPhotoTime(photo, timeZone),
+    formatPhotoFix(photo),
+    photo.source === "library" && "From library",
+    UPLOAD_STATES[photo.uploadState].label,
+  ]
+    .filter(Boolean)
+    .join(", ");
+}
+
+const REFUSAL_PHRASES = {
+  submitted: ["is in a submitted report", "are in a submitted report"],
+  not_author: ["was taken by someone else", "were taken by someone else"],
+};
+
+/** Says how many photos a deletion removed, and why it kept the others. */
+export function describeDeletion({ deletedIds, refusalReasons }) {
+  const refusals = Object.entries(REFUSAL_PHRASES).map(([reason, [singular, plural]]) => {
+    const count = refusalReasons.filter((refusalReason) => refusalReason === reason).length;
+    const subject = formatCount(count, `photo ${singular}`, `photos ${plural}`);
+    return count > 0 && `${subject} and can't be deleted.`;
+  });
+  const result = deletedIds.length > 0 && `${formatCount(deletedIds.length, "photo")} deleted.`;
+  return [result, ...refusals].filter(Boolean).join(" ");
+}
+
+/** "Oct 14, 2026 and Apr 2, 2026", or the latest date and a count, for dated photos newest first. */
+export function describeVisits(photos, timeZone) {
+  const [latestDate, ...otherDates] = groupPhotosByDay(photos, timeZone).map(({ day }) =>
+    formatDay(day),
+  );
+  if (otherDates.length === 0) return latestDate;
+  return `${latestDate} and ${otherDates.length === 1 ? otherDates[0] : `${otherDates.length} more visits`}`;
+}

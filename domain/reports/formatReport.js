@@ -1,0 +1,20 @@
+import { LABELS } from "../../constants/catalog";
+import { formatDate, formatDay } from "../../utils/formatDate";
+
+export function getReportTitle(report) {
+  if (report.reportType === "takeoff") return report.name.trim() || "Untitled takeoff";
+  if (report.reportType === "daily_report") return LABELS.reportType.daily_report;
+  return `${LABELS.inspectionPurpose[report.inspectionPurpose] ?? "Roof"} inspection`;
+}
+
+/** The date of the work that the report describes. */
+export function formatReportDate(report, timeZone) {
+  return report.date
+    ? formatDay(report.date)
+    : formatDate(report.startedAt ?? report.submittedAt ?? report.createdAt, timeZone);
+}
+
+/** Converts a map of LABELS to the `options` of a chip field or a segmented control. */
+export function createOptions(labelsByValue) {
+  return Object.entries(labelsByValue).map(([value, label]) => ({ value, label }));
+}

@@ -1,0 +1,48 @@
+import { useCallback } from "react";
+
+import { getPhotos } from "../../database/queries/photos";
+import { useDatabaseQuery } from "../useDatabaseQuery";
+import { useServices } from "../useServices";
+import { useSession } from "../useSession";
+
+const TABLE_NAMES = ["photos", "uploads", "localMedia", "reports"];
+
+function addImageSources({ path, thumbnailPath, ...photo }, { files, serverUrl }, headers) {
+  function getSource(localPath, size) {
+    if (localPath) return { uri: files.getUri(localPath) };
+    return photo.remoteKey && { uri: `${serverUrl}/media/${photo.id}?size=${size}`, headers };
+  }
+  return {
+    ...photo,
+    thumbnailSource: getSource(thumbnailPath ?? path, "thumbnail"),
+    previewSource: getSource(path, "preview"),
+  };
+}
+
+/**
+ * Query a Map of photos by ID. Each has `uploadState`, `isSubmitted` and the expo-image sources
+ * `thumbnailSource` and `previewSource`, which are null until a colleague's file has arrived.
+ * While other `photoIds` are loading, data is the previous Map.
+ */
+export function usePhotos(photoIds) {
+  const services = useServices();
+  const { getAuthHeaders } = useSession();
+  const serializedIds = JSON.stringify(photoIds);
+
+  const runQuery = useCallback(
+    async (database) => {
+      const photos = await getPhotos(database, JSON.parse(serializedIds));
+      const headers = getAuthHeaders();
+      return new Map(photos.map((photo) => [photo.id, addImageSources(photo, services, headers)]));
+    },
+    [serializedIds, services, getAuthHeaders],
+  );
+  return useDatabaseQuery(runQuery, TABLE_NAMES, { shouldKeepPreviousData: true });
+}
+
+/** Query one photo. data is null if `photoId` is absent or not on the phone. */
+export function usePhoto(photoId) {
+  const query = usePhotos([photoId]);
+  const isSettled = !query.isLoading && !query.error;
+  return { ...query, data: query.data?.get(photoId) ?? (isSettled ? null : undefined) };
+}

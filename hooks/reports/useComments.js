@@ -1,0 +1,23 @@
+import { useCallback } from "react";
+
+import { getComments, insertComment } from "../../database/queries/comments";
+import { useDatabaseQuery } from "../useDatabaseQuery";
+import { useServices } from "../useServices";
+import { useSession } from "../useSession";
+
+/** Query a report's comments, with addComment(text), which works offline. */
+export function useComments(reportId) {
+  const services = useServices();
+  const { database, syncEngine, user } = useSession();
+  const runQuery = useCallback(() => getComments(database, reportId), [database, reportId]);
+
+  const addComment = useCallback(
+    async (text) => {
+      await insertComment(database, { id: services.createId(), reportId, authorId: user.id, text });
+      syncEngine.requestSync();
+    },
+    [services, database, syncEngine, reportId, user.id],
+  );
+
+  return { ...useDatabaseQuery(runQuery, ["comments", "pendingEdits"]), addComment };
+}

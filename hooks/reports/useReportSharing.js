@@ -1,0 +1,81 @@
+import { DOCUMENT_FORMATS } from "../../api/documents";
+import { getReport } from "../../database/queries/reports";
+import { formatReportDate, getReportTitle } from "../../domain/reports/formatReport";
+import { buildReportLink } from "../../domain/reports/reportLinks";
+import { useAsyncAction } from "../useAsyncAction";
+import { useIsOnline } from "../useIsOnline";
+import { usePreferences } from "../settings/usePreferences";
+import { useServices } from "../useServices";
+import { useSession } from "../useSession";
+import { useToast } from "../useToast";
+
+// In UTF-8, this many characters fit a file system's limit of 255 bytes.
+const MAX_FILE_NAME_LENGTH = 60;
+
+function createFileName(title, extension) {
+  const characters = Array.from(title.replace(/[\s\\/:*?"<>|%#,.]+/g, " "));
+  return `${characters.slice(0, MAX_FILE_NAME_LENGTH).join("").trim()}.${extension}`;
+}
+
+function getLinkCaveat(report) {
+  if (report.snapshotNumber > 0) return null;
+  if (report.state === "draft") return "Viewers can open this link once the report is submitted.";
+  return report.isOnServer
+    ? null
+    : "The link will work once this phone has signal and uploads the report.";
+}
+
+/** Shares a report's link, or one of its DOCUMENT_FORMATS, through the system's share sheet. */
+export function useReportSharing(report, project) {
+  const { clipboard, files, serverUrl, sharing } = useServices();
+  const { database, getAuthHeaders, mediaDirectory, syncEngine } = useSession();
+  const { units } = usePreferences();
+  const isOnline = useIsOnline();
+  const showToast = useToast();
+  const title = `${project.name}: ${getReportTitle(report)}, ${formatReportDate(report, project.timeZone)}`;
+  const linkCaveat = getLinkCaveat(report);
+
+  const shareLink = useAsyncAction(async (target) => {
+    // The link has its own line, so that mail programs add no punctuation to it.
+    const link = buildReportLink({ reportId: report.id, ...target }, serverUrl);
+    await sharing.shareText({ title, message: `${title}\n${link}` });
+    if (linkCaveat) showToast({ message: linkCaveat });
+  });
+
+  const copyLink = useAsyncAction(async () => {
+    await clipboard.setText(buildReportLink({ reportId: report.id }, serverUrl));
+    showToast({ message: linkCaveat ? `Link copied. ${linkCaveat}` : "Link copied" });
+  });
+
+  async function downloadAndShare(extension) {
+    if (!isOnline) return showToast({ message: "You're offline. Connect to get this file." });
+    // The server builds the document, so it needs this phone's edits first.
+    if (report.isPending) await syncEngine.syncNow();
+    if ((await getReport(database, report.id)).isPending) {
+      return showToast({
+        message: "Your latest changes haven't uploaded yet. Try again in a moment.",
+      });
+    }
+    const { getPath, mimeType } = DOCUMENT_FORMATS[extension];
+    const documentDirectory = `${mediaDirectory}/documents`;
+    const path = `${documentDirectory}/${createFileName(title, extension)}`;
+    await files.remove(documentDirectory);
+    await files.download({
+      url: `${serverUrl}${getPath(report.id, units)}`,
+      headers: await getAuthHeaders(),
+      path,
+    });
+    await sharing.shareFile({ path, mimeType, title });
+  }
+
+  const shareDocument = useAsyncAction(downloadAndShare, () =>
+    showToast({ message: "The file didn't download. Check your connection and try again." }),
+  );
+
+  return {
+    shareLink: shareLink.run,
+    copyLink: copyLink.run,
+    shareDocument: shareDocument.run,
+    isDownloading: shareDocument.isRunning,
+  };
+}

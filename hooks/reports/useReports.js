@@ -1,0 +1,21 @@
+import { useCallback } from "react";
+
+import { getReports } from "../../database/queries/reports";
+import { useDatabaseQuery } from "../useDatabaseQuery";
+
+function useReportsQuery(reportType, projectId, tableNames) {
+  const runQuery = useCallback(
+    (database) => getReports(database, reportType, projectId),
+    [reportType, projectId],
+  );
+  return useDatabaseQuery(runQuery, tableNames);
+}
+
+export function useReports(reportType, projectId = null) {
+  return useReportsQuery(reportType, projectId, ["reports", "pendingEdits"]);
+}
+
+/** useReports for an editor, whose every keystroke writes to reports. It refreshes after a pull. */
+export function useReportHistory(reportType, projectId) {
+  return useReportsQuery(reportType, projectId, ["syncCursors"]);
+}

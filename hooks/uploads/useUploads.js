@@ -1,0 +1,29 @@
+import { useSyncExternalStore } from "react";
+
+import { getPendingUploads } from "../../database/queries/uploads";
+import { summarizeUploads } from "../../domain/uploads/uploadStatus";
+import { useAsyncAction } from "../useAsyncAction";
+import { useDatabaseQuery } from "../useDatabaseQuery";
+import { useIsOnline } from "../useIsOnline";
+import { useSession } from "../useSession";
+import { useToast } from "../useToast";
+
+const TABLE_NAMES = ["uploads", "photos", "localMedia", "projects"];
+
+/** Query the files that the server has not confirmed, with their `summary` and `retryUploads`. */
+export function useUploads() {
+  const { media } = useSession();
+  const isOnline = useIsOnline();
+  const showToast = useToast();
+  const query = useDatabaseQuery(getPendingUploads, TABLE_NAMES);
+  const { subscribe, getSnapshot } = media.uploadProgress;
+  const progress = useSyncExternalStore(subscribe, getSnapshot);
+
+  const { run: retryUploads } = useAsyncAction(async (uploadIds) => {
+    await media.retryUploads(uploadIds);
+    if (!isOnline) showToast({ message: "You're offline. Uploads start when you have signal." });
+  });
+
+  const summary = query.data ? summarizeUploads(query.data, progress, isOnline) : null;
+  return { ...query, summary, isOnline, retryUploads };
+}

@@ -1,6 +1,0 @@
-import { BLOCKED_PROJECT_TABLES, getBlockedProjects } from "../database/blockedProjects";
-import { useDatabaseQuery } from "./useDatabaseQuery";
-
-export function useBlockedProjects() {
-  return useDatabaseQuery(getBlockedProjects, BLOCKED_PROJECT_TABLES);
-}

@@ -1,6 +1,0 @@
-import { getProjects } from "../database/projects";
-import { useDatabaseQuery } from "./useDatabaseQuery";
-
-export function useProjects() {
-  return useDatabaseQuery(getProjects, ["projects", "reports", "photos", "uploads"]);
-}

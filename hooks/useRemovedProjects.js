@@ -1,7 +1,0 @@
-import { BLOCKED_PROJECT_TABLES, getRemovedProjectsWithWork } from "../database/blockedProjects";
-import { useDatabaseQuery } from "./useDatabaseQuery";
-
-/** Query the projects that the user has lost while this phone still holds work for them. */
-export function useRemovedProjects() {
-  return useDatabaseQuery(getRemovedProjectsWithWork, BLOCKED_PROJECT_TABLES);
-}

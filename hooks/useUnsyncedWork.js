@@ -1,6 +1,0 @@
-import { countUnsyncedWork, UNSYNCED_WORK_TABLES } from "../database/unsyncedWork";
-import { useDatabaseQuery } from "./useDatabaseQuery";
-
-export function useUnsyncedWork() {
-  return useDatabaseQuery(countUnsyncedWork, UNSYNCED_WORK_TABLES);
-}

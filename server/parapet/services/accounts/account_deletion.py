@@ -1,0 +1,53 @@
+"""Erases a user's personal data. The row stays, so their records show "Former user"."""
+
+from sqlalchemy import delete, update
+
+from parapet.errors import InvalidFieldError
+from parapet.models import (
+    AuthToken,
+    DeletionRequest,
+    Media,
+    Notification,
+    ProblemReport,
+    ProjectMember,
+    SignInAttempt,
+    SignInCode,
+    User,
+    db,
+)
+from parapet.services.media.storage import delete_media_files
+from parapet.services.notifications import delete_delivery_jobs
+from parapet.services.sync.changes import record_user_change
+
+# Deleting an AuthToken cascades to its Device.
+PERSONAL_MODELS = (AuthToken, Notification, ProjectMember, SignInAttempt, SignInCode)
+
+
+def delete_account(user: User, confirmed_email: str, source: str) -> None:
+    """source is "app" or "web". confirmed_email must be the user's normalised address."""
+    db.session.refresh(user, with_for_update={"key_share": True, "of": User})
+    if confirmed_email != user.email:
+        raise InvalidFieldError("email", "must be the address of the signed-in user")
+
+    user.status = "deleted"
+    record_user_change(user)
+    user.name = ""
+    user.email = None
+    user.email_verified = False
+    user.password_hash = None
+    delete_delivery_jobs(user)
+    for model in PERSONAL_MODELS:
+        db.session.execute(delete(model).filter_by(user_id=user.id))
+
+    # A screenshot can show the user's name and address.
+    db.session.execute(
+        update(ProblemReport).filter_by(user_id=user.id).values(screenshot_key=None, device_info={})
+    )
+    screenshot_ids = db.session.scalars(
+        delete(Media).filter_by(author_id=user.id, media_type="screenshot").returning(Media.id)
+    ).all()
+
+    db.session.add(DeletionRequest(org_id=user.org_id, user_id=user.id, source=source))
+    db.session.commit()
+    for screenshot_id in screenshot_ids:
+        delete_media_files(screenshot_id)

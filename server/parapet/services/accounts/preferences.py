@@ -1,0 +1,17 @@
+from typing import Any
+
+from parapet.models import JsonObject, User, db
+from parapet.schemas.accounts import PreferencesSchema
+from parapet.services.sync.conflicts import require_current_rev
+
+
+def serialize_preferences(user: User) -> JsonObject:
+    return PreferencesSchema().dump(user)
+
+
+def apply_preferences_mutation(user: User, values: dict[str, Any]) -> User:
+    db.session.refresh(user, with_for_update={"key_share": True, "of": User})
+    require_current_rev(values["rev"], "preferences", serialize_preferences(user))
+    user.notify_prefs = user.notify_prefs | values["notify_prefs"]
+    user.rev += 1
+    return user

@@ -1,0 +1,101 @@
+"""Media records: creation, lookup and photo edits."""
+
+from collections.abc import Iterable
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import select
+
+from parapet.errors import ApiError, NotFoundError
+from parapet.models import JsonObject, Media, User, db
+from parapet.schemas.media import CaptureFieldsSchema, EditablePhotoFieldsSchema
+from parapet.services.permissions import (
+    get_visible_media,
+    get_visible_project,
+    is_viewer,
+    require_author_or_admin,
+    require_field_role,
+)
+from parapet.services.reports.snapshots import (
+    get_published_photo_fields,
+    get_submitted_reports,
+    is_in_any_snapshot,
+)
+from parapet.services.sync.changes import record_project_change
+from parapet.services.sync.conflicts import require_current_rev
+from parapet.services.sync.serialization import serialize_photo
+from parapet.sql import match_ids
+
+FIXED_FIELD_NAMES = ("id", "project_id", "parent_type", "parent_id", *CaptureFieldsSchema().fields)
+EDITABLE_FIELD_NAMES = tuple(EditablePhotoFieldsSchema().fields)
+
+
+def create_media(author_id: UUID, media_type: str, values: dict[str, Any]) -> Media:
+    """Add a record at rev 0, so that its first push applies whether or not the file came first."""
+    fixed_fields = {name: values[name] for name in FIXED_FIELD_NAMES if name in values}
+    media = Media(author_id=author_id, media_type=media_type, rev=0, **fixed_fields)
+    db.session.add(media)
+    return media
+
+
+def get_project_media(media_id: UUID, project_id: UUID | None, media_type: str) -> Media | None:
+    """Return the record, or None if media_id is unused. Raise if it names some other record."""
+    media = db.session.get(Media, media_id, populate_existing=True)
+    if media and (media.project_id, media.media_type) != (project_id, media_type):
+        raise NotFoundError("media")
+    return media
+
+
+def get_media_by_id(project_id: UUID, media_ids: Iterable[UUID]) -> dict[UUID, Media]:
+    query = select(Media).where(Media.project_id == project_id, match_ids(Media.id, media_ids))
+    return {media.id: media for media in db.session.scalars(query)}
+
+
+def get_uploaded_media(user: User, media_id: UUID) -> Media:
+    media = get_visible_media(user, media_id)
+    if media.remote_key is None:
+        raise NotFoundError("media")
+    return media
+
+
+def get_visible_photo_record(user: User, photo: Media) -> JsonObject:
+    """Return the record as user sees it: a viewer gets the published caption and markup."""
+    record = serialize_photo(photo)
+    if is_viewer(user) and photo.project_id:
+        record |= get_published_photo_fields(photo.project_id, [photo.id])[photo.id]
+    return record
+
+
+def apply_photo_mutation(user: User, values: dict[str, Any]) -> Media:
+    """Create or edit a photo's record. An existing record keeps its capture fields."""
+    project = get_visible_project(user, values["project_id"])
+    require_field_role(user)
+    change_sequence = record_project_change(project.id)
+    photo = get_project_media(values["id"], project.id, "photo")
+    if photo:
+        _validate_photo_edit(user, photo, values)
+    elif values["rev"] == 0:
+        photo = create_media(user.id, "photo", values)
+    else:
+        raise NotFoundError("media")
+
+    for name in EDITABLE_FIELD_NAMES:
+        setattr(photo, name, values[name])
+    photo.rev += 1
+    photo.change_sequence = change_sequence
+    if photo.deleted_at and is_in_any_snapshot(photo):
+        photo.deleted_at = None  # The record arrived after a submission that references it.
+    return photo
+
+
+def _validate_photo_edit(user: User, photo: Media, values: dict[str, Any]) -> None:
+    require_author_or_admin(user, photo.author_id)
+    record = serialize_photo(photo)
+    is_changed = any(getattr(photo, name) != values[name] for name in EDITABLE_FIELD_NAMES)
+    if (is_changed and get_submitted_reports(photo)) or (
+        values["deleted_at"] and is_in_any_snapshot(photo)
+    ):
+        raise ApiError(
+            "report_locked", "photo is part of a submitted report", extra={"photo": record}
+        )
+    require_current_rev(values["rev"], "photo", record)

@@ -1,0 +1,104 @@
+"""Receives the file of a photo, voice note or screenshot."""
+
+import hashlib
+import os
+from dataclasses import asdict
+from functools import partial
+from pathlib import Path
+from typing import IO, Any
+from uuid import UUID
+
+from parapet.clock import get_now
+from parapet.errors import ApiError, NotFoundError
+from parapet.jobs.queue import enqueue_job
+from parapet.models import Media, User, db
+from parapet.services.media.audio import inspect_uploaded_audio
+from parapet.services.media.images import inspect_uploaded_image
+from parapet.services.media.media_records import create_media, get_project_media
+from parapet.services.media.storage import (
+    stage_file,
+    store_original,
+)
+from parapet.services.permissions import get_visible_project, require_field_role
+from parapet.services.reports.submissions import lock_completed_inspections
+from parapet.services.sync.changes import record_project_change
+from parapet.sql import acquire_advisory_lock, release_connection
+
+MEGABYTE = 2**20
+MAX_FILE_MB_BY_MEDIA_TYPE = {"photo": 40, "screenshot": 40, "voice_note": 15}
+MAX_FORM_FIELD_BYTE_COUNT = 64 * 1024
+MAX_UPLOAD_BYTE_COUNT = (
+    max(MAX_FILE_MB_BY_MEDIA_TYPE.values()) * MEGABYTE + MAX_FORM_FIELD_BYTE_COUNT
+)
+
+
+def receive_upload(user: User, upload: dict[str, Any], stream: IO[bytes]) -> Media:
+    """Attach the file to its record, creating that if needed. A repeat changes nothing."""
+    if upload["media_type"] == "screenshot":
+        upload = {"id": upload["id"], "media_type": "screenshot", "project_id": None}
+    else:
+        get_visible_project(user, upload["project_id"])
+        require_field_role(user)
+    media = _get_own_media(user.id, upload)
+    if media and media.remote_key:
+        return media
+    _validate_file_size(stream, upload["media_type"])
+    release_connection()
+
+    is_audio = upload["media_type"] == "voice_note"
+    inspect_file = inspect_uploaded_audio if is_audio else inspect_uploaded_image
+    with stage_file(iter(partial(stream.read, MEGABYTE), b"")) as staged_path:
+        file_fields = asdict(inspect_file(staged_path)) | {"sha256": _calculate_sha256(staged_path)}
+        media = _attach_file(user.id, upload, staged_path, file_fields)
+    release_connection()
+    return media
+
+
+def _attach_file(
+    author_id: UUID, upload: dict[str, Any], staged_path: Path, file_fields: dict[str, Any]
+) -> Media:
+    acquire_advisory_lock(upload["id"])
+    change_sequence = record_project_change(upload["project_id"]) if upload["project_id"] else 0
+    media = _get_own_media(author_id, upload)
+    if media is None:
+        media = create_media(author_id, upload["media_type"], upload)
+    elif media.remote_key:  # A concurrent request has attached its file first.
+        return media
+
+    for name, value in file_fields.items():
+        setattr(media, name, value)
+    media.remote_key = str(media.id)
+    media.received_at = get_now()
+    media.change_sequence = change_sequence
+    if media.media_type == "photo":
+        enqueue_job("print_image", {"photoId": str(media.id)})
+    elif media.media_type == "voice_note":
+        media.transcript_state = "pending"
+        enqueue_job("transcription", {"voiceNoteId": str(media.id)})
+    db.session.flush()
+    store_original(media.id, staged_path)
+    lock_completed_inspections(media)
+    return media
+
+
+def _calculate_sha256(path: Path) -> str:
+    with path.open("rb") as file:
+        return hashlib.file_digest(file, "sha256").hexdigest()
+
+
+def _get_own_media(author_id: UUID, upload: dict[str, Any]) -> Media | None:
+    media = get_project_media(upload["id"], upload["project_id"], upload["media_type"])
+    if media and media.author_id != author_id:
+        if media.media_type == "screenshot":
+            raise NotFoundError("media")
+        raise ApiError("forbidden", "Only the author may upload this file")
+    return media
+
+
+def _validate_file_size(stream: IO[bytes], media_type: str) -> None:
+    max_mb = MAX_FILE_MB_BY_MEDIA_TYPE[media_type]
+    byte_count = stream.seek(0, os.SEEK_END)
+    stream.seek(0)
+    if byte_count > max_mb * MEGABYTE:
+        message = f"file must be at most {max_mb} MB for {media_type}, got {byte_count} bytes"
+        raise ApiError("payload_too_large", message)

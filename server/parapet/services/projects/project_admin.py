@@ -1,0 +1,59 @@
+"""Creating and editing projects."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy.dialects.postgresql import insert
+
+from parapet.models import Project, User, db
+from parapet.services.accounts.admin_log import record_admin_action
+from parapet.services.sync.changes import record_project_edit
+
+
+@dataclass(frozen=True)
+class ProjectFields:
+    name: str
+    site_address_label: str
+    lat: float | None
+    lng: float | None
+    roof_type: str
+    status: str
+    time_zone: str
+
+
+def create_project(
+    admin: User, project_id: UUID, fields: ProjectFields, members: list[User]
+) -> None:
+    """Idempotent on project_id, so that a form submitted twice creates one project."""
+    project = db.session.scalar(
+        insert(Project)
+        .values(id=project_id, org_id=admin.org_id, **vars(fields))
+        .on_conflict_do_nothing()
+        .returning(Project)
+    )
+    if project is None:
+        return
+    record_admin_action(admin.org, admin, "project_created", project=project)
+    _set_members(admin, project, members)
+    record_project_edit(project)
+    db.session.commit()
+
+
+def update_project(
+    admin: User, project: Project, fields: ProjectFields, members: list[User]
+) -> None:
+    db.session.refresh(project, with_for_update={"key_share": True})
+    for name, value in vars(fields).items():
+        setattr(project, name, value)
+    if db.session.is_modified(project):
+        record_admin_action(admin.org, admin, "project_edited", project=project)
+    _set_members(admin, project, members)
+    record_project_edit(project)
+    db.session.commit()
+
+
+def _set_members(admin: User, project: Project, members: list[User]) -> None:
+    for user in set(members) ^ set(project.members):
+        action = "member_added" if user in members else "member_removed"
+        record_admin_action(admin.org, admin, action, target_user=user, project=project)
+    project.members = members

@@ -1,0 +1,45 @@
+from typing import Any
+
+from parapet.clock import get_now
+from parapet.errors import ApiError, NotFoundError
+from parapet.models import Comment, User, db
+from parapet.services.notifications import notify_report_commented
+from parapet.services.permissions import get_visible_report
+from parapet.services.sync.changes import record_project_change
+from parapet.services.sync.serialization import serialize_comment
+
+
+def apply_comment_mutation(user: User, values: dict[str, Any]) -> Comment:
+    """Append a comment. It keeps the time at which it was written, unless that is in the future."""
+    report = get_visible_report(user, values["report_id"])
+    change_sequence = record_project_change(report.project_id)
+    if stored_comment := db.session.get(Comment, values["id"]):
+        _validate_repeat(user, stored_comment, values)
+        return stored_comment
+
+    now = get_now()
+    comment = Comment(
+        id=values["id"],
+        project_id=report.project_id,
+        report=report,
+        author=user,
+        text=values["text"],
+        created_at=min(values["created_at"] or now, now),
+        is_on_draft=report.snapshot_number == 0,
+        change_sequence=change_sequence,
+    )
+    db.session.add(comment)
+    db.session.flush()
+    notify_report_commented(comment)
+    return comment
+
+
+def _validate_repeat(user: User, comment: Comment, values: dict[str, Any]) -> None:
+    if (comment.author_id, comment.report_id) != (user.id, values["report_id"]):
+        raise NotFoundError("comment")
+    if comment.text != values["text"]:
+        raise ApiError(
+            "rev_conflict",
+            "comment cannot be edited",
+            extra={"comment": serialize_comment(comment)},
+        )

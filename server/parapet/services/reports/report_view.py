@@ -1,0 +1,68 @@
+"""Reads a report together with everything that is needed to show it."""
+
+from uuid import UUID
+
+from parapet.errors import NotFoundError
+from parapet.models import Comment, JsonObject, Media, Report, ReportSnapshot, User, db
+from parapet.report_types import REPORT_TYPES, get_referenced_media_ids
+from parapet.services.permissions import build_comment_filter, get_visible_report, is_viewer
+from parapet.services.reports.snapshots import get_snapshot_photo_fields
+from parapet.services.sync.serialization import (
+    get_authors,
+    get_comment_records,
+    get_photo_records,
+    get_voice_note_records,
+    serialize_project,
+    serialize_report,
+    serialize_snapshot,
+)
+from parapet.sql import match_ids
+
+
+def get_report_view(
+    user: User, report_id: UUID, snapshot_number: int | None = None, prefer_snapshot: bool = False
+) -> JsonObject:
+    """Return the body of GET /reports/{id}, in a fixed number of queries.
+
+    The record is snapshot snapshot_number if that is given; else the latest snapshot, if there is
+    one, for a viewer or with prefer_snapshot; else the current version.
+    """
+    report = get_visible_report(user, report_id)
+    snapshot = _get_snapshot(user, report, snapshot_number, prefer_snapshot)
+    record = serialize_snapshot(report, snapshot) if snapshot else serialize_report(report)
+
+    media_ids = get_referenced_media_ids(record)
+    is_referenced = (Media.project_id == report.project_id) & match_ids(Media.id, media_ids)
+    photos_by_id = {UUID(photo["id"]): photo for photo in get_photo_records(is_referenced)}
+    snapshot_fields = get_snapshot_photo_fields(snapshot) if snapshot else {}
+    photos = [
+        photos_by_id[media_id] | snapshot_fields.get(media_id, {})
+        for media_id in media_ids
+        if media_id in photos_by_id
+    ]
+    voice_notes = get_voice_note_records(is_referenced)
+    comments = get_comment_records(Comment.report_id == report.id, build_comment_filter(user))
+    return {
+        "reportType": report.report_type,
+        REPORT_TYPES[report.report_type].record_key: record,
+        "project": serialize_project(report.project),
+        "authors": get_authors([record, *photos, *voice_notes, *comments]),
+        "photos": photos,
+        "voiceNotes": voice_notes,
+        "comments": comments,
+        "snapshotNumber": record["snapshotNumber"],
+        "isBeingRevised": report.is_being_revised,
+    }
+
+
+def _get_snapshot(
+    user: User, report: Report, snapshot_number: int | None, prefer_snapshot: bool
+) -> ReportSnapshot | None:
+    if snapshot_number is None:
+        if report.snapshot_number == 0 or not (prefer_snapshot or is_viewer(user)):
+            return None
+        snapshot_number = report.snapshot_number
+    first_visible_number = report.snapshot_number if is_viewer(user) else 1
+    if not first_visible_number <= snapshot_number <= report.snapshot_number:
+        raise NotFoundError("report")
+    return db.session.get_one(ReportSnapshot, (report.id, snapshot_number))

@@ -1,0 +1,109 @@
+"""Submitting, locking and reopening reports."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import func, select
+
+from parapet.clock import get_now
+from parapet.errors import ApiError, InvalidFieldsError
+from parapet.models import AdminAction, Media, Report, SnapshotMedia, User, db
+from parapet.report_types import REPORT_TYPES, get_referenced_media_ids
+from parapet.services.media.media_records import get_media_by_id
+from parapet.services.notifications import notify_report_submitted
+from parapet.services.permissions import get_visible_report, require_admin
+from parapet.services.reports.snapshots import create_snapshot, get_submitted_reports
+from parapet.services.sync.changes import record_project_change
+from parapet.services.sync.serialization import serialize_keyed_report
+from parapet.sql import match_ids
+
+
+def submit_report(report: Report, actor: User, submitted_at: datetime) -> None:
+    """Freeze a draft and store its snapshot. The caller holds the project's lock and commits."""
+    _validate_lines_complete(report)
+    media_by_id = get_media_by_id(report.project_id, get_referenced_media_ids(report.content))
+    for media in media_by_id.values():
+        media.change_sequence = report.change_sequence  # Viewers have not pulled it yet.
+        if media.deleted_at:
+            media.deleted_at = None
+            media.rev += 1
+
+    report.state = REPORT_TYPES[report.report_type].submitted_state
+    report.submitted_at = submitted_at
+    if _is_ready_to_lock(report):
+        report.state = "locked"
+    _mark_published_media_changed(report)
+    create_snapshot(report, media_by_id)
+    notify_report_submitted(report, actor)
+
+
+def lock_completed_inspections(media: Media) -> None:
+    """Lock the submitted inspections whose last missing file was that of media."""
+    for report in get_submitted_reports(media):
+        if _is_ready_to_lock(report):
+            report.state = "locked"
+            report.change_sequence = media.change_sequence
+
+
+def reopen_report(user: User, report_id: UUID, reason: str = "") -> Report:
+    """Make a submitted report a draft again and log it. Its last snapshot stays published."""
+    report = get_visible_report(user, report_id)
+    require_admin(user)
+    change_sequence = record_project_change(report.project_id)
+    db.session.refresh(report)
+    if report.state == "draft":
+        record = serialize_keyed_report(report)
+        db.session.rollback()
+        raise ApiError("invalid_state", "report is already a draft", extra=record)
+
+    report.state = "draft"
+    report.submitted_at = None
+    report.rev += 1
+    report.updated_at = get_now()
+    report.change_sequence = change_sequence
+    db.session.add(
+        AdminAction(
+            org_id=user.org_id,
+            actor_id=user.id,
+            action="report_reopened",
+            project_id=report.project_id,
+            report_id=report.id,
+            detail=reason,
+        )
+    )
+    db.session.commit()
+    return report
+
+
+def _mark_published_media_changed(report: Report) -> None:
+    """Make viewers pull the latest snapshot's media again, because the next one may drop some."""
+    media_ids = select(SnapshotMedia.media_id).filter_by(
+        report_id=report.id, snapshot_number=report.snapshot_number
+    )
+    for media in get_media_by_id(report.project_id, db.session.scalars(media_ids)).values():
+        media.change_sequence = report.change_sequence
+
+
+def _validate_lines_complete(report: Report) -> None:
+    report_type = REPORT_TYPES[report.report_type]
+    messages_by_path = {
+        f"{report_type.record_key}.{list_key}.{index}.{key}": ["is required for submission"]
+        for list_key, required_keys in report_type.required_line_keys.items()
+        for index, line in enumerate(report.content[list_key])
+        for key in required_keys
+        if line[key] is None or not str(line[key]).strip()
+    }
+    if messages_by_path:
+        raise InvalidFieldsError(messages_by_path)
+
+
+def _is_ready_to_lock(report: Report) -> bool:
+    if (report.report_type, report.state) != ("inspection", "submitted"):
+        return False
+    media_ids = get_referenced_media_ids(report.content)
+    uploaded_count = db.session.scalar(
+        select(func.count(Media.remote_key)).where(
+            Media.project_id == report.project_id, match_ids(Media.id, media_ids)
+        )
+    )
+    return uploaded_count == len(media_ids)

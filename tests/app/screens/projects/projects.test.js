@@ -1,0 +1,81 @@
+import { randomUUID } from "node:crypto";
+
+import { screen } from "@testing-library/react-native";
+
+import { SERVER_URL } from "../../../support/createFakeServices";
+import { createSignedInPhone } from "../../../support/createSignedInPhone";
+import { buildInspection, buildProject, buildUser } from "../../../support/factories";
+import { renderApp } from "../../../support/renderApp";
+import { enterText, pressControl } from "../../../support/userActions";
+
+const SEARCH_LABEL = "Search name or address";
+const projects = [
+  buildProject(),
+  buildProject({
+    id: randomUUID(),
+    name: "O'Hare Café",
+    siteAddressLabel: "310 Elm St.",
+    status: "closed",
+  }),
+];
+
+async function renderProjects(options) {
+  const phone = await createSignedInPhone({ projects, ...options });
+  renderApp(phone);
+  await screen.findByText("Harbor Warehouse");
+  return phone;
+}
+
+const getListedNames = () =>
+  projects.map(({ name }) => name).filter((name) => screen.queryByText(name));
+
+test.each(["o’hare cafe", " ELM  st ", "café 310"])(
+  "finds a project by the search text %p",
+  async (text) => {
+    await renderProjects();
+    await enterText(SEARCH_LABEL, text);
+    expect(getListedNames()).toEqual(["O'Hare Café"]);
+  },
+);
+
+test("filters by status", async () => {
+  await renderProjects();
+  await pressControl("Active", "radio");
+  expect(getListedNames()).toEqual(["Harbor Warehouse"]);
+});
+
+test("says that nothing matches", async () => {
+  await renderProjects();
+  await enterText(SEARCH_LABEL, "stadium");
+  expect(screen.getByText("No matching projects")).toBeVisible();
+});
+
+test("says that no project is assigned", async () => {
+  renderApp(await createSignedInPhone({ projects: [] }));
+  expect(await screen.findByText("No projects assigned yet")).toBeVisible();
+});
+
+test("opens a report link that is pasted into the search", async () => {
+  const report = buildInspection({ state: "locked", summary: "Sound roof." });
+  await renderProjects({ reports: [report] });
+  await enterText(SEARCH_LABEL, `See ${SERVER_URL}/r/${report.id}.`);
+  expect(await screen.findByText("Sound roof.")).toBeVisible();
+});
+
+test.each([
+  ["a viewer", "viewer", /Harbor Warehouse/],
+  ["a closed project", "inspector", /O'Hare Café/],
+])("offers no new inspection for %s", async (_, role, projectName) => {
+  await renderProjects({ user: buildUser({ role }) });
+  await pressControl(projectName);
+  await screen.findByText("No inspections yet");
+  expect(screen.queryByText("New inspection")).toBeNull();
+});
+
+test("says so when the open project is taken away", async () => {
+  const { server } = await renderProjects();
+  await pressControl(/Harbor Warehouse/);
+  await screen.findByText("No inspections yet");
+  server.setState({ projects: [] });
+  expect(await screen.findByText("This project is no longer here")).toBeVisible();
+});

@@ -1,0 +1,141 @@
+import { randomUUID } from "node:crypto";
+
+import { getConflicts } from "../../../database/sync/conflicts";
+import { insertLocalRecord } from "../../../database/sync/localEdits";
+import { getReport } from "../../../database/queries/reports";
+import { countUnsyncedWork } from "../../../database/sync/unsyncedWork";
+import { applyResolution, getConflictDetails } from "../../../sync/conflicts/conflictResolutions";
+import { buildErrorReply } from "../../support/createFakeServer";
+import {
+  buildComment,
+  buildDailyReport,
+  buildInspection,
+  buildPhoto,
+  buildUser,
+  RECORD_TIME,
+} from "../../support/factories";
+import { createSyncedClient } from "../../support/createSyncedClient";
+
+const user = buildUser();
+
+async function syncToConflict(client) {
+  await client.syncOnce();
+  client.server.connectPhone(client.services);
+  const [{ id }] = await getConflicts(client.database);
+  return getConflictDetails(client.database, id, user);
+}
+
+async function resolveAndSync(client, resolution) {
+  const { id } = await syncToConflict(client);
+  const draftId = await applyResolution(client.database, id, resolution, {
+    user,
+    createId: randomUUID,
+  });
+  await client.syncOnce();
+  return draftId;
+}
+
+function rejectPushes({ services }) {
+  services.http.addRoute("POST /sync", () => buildErrorReply(403, "forbidden"));
+}
+
+describe("a duplicate daily report", () => {
+  const buildCrewLine = (trade) => ({ id: randomUUID(), trade, headcount: 4, hours: 8 });
+
+  async function createClientWithDuplicate(serverFields, localFields) {
+    const client = await createSyncedClient();
+    client.server.putRecords({ reports: [buildDailyReport(serverFields)] });
+    await insertLocalRecord(client.database, "reports", buildDailyReport(localFields));
+    return client;
+  }
+
+  test("merges into the existing draft with the content of both, without repeated lines", async () => {
+    const client = await createClientWithDuplicate(
+      { workCompleted: "Tear-off", crew: [buildCrewLine("Roofer")], photoIds: ["a"] },
+      {
+        workCompleted: "Insulation",
+        crew: [buildCrewLine("Roofer"), buildCrewLine("Labourer")],
+        photoIds: ["b"],
+      },
+    );
+
+    await resolveAndSync(client, "mergeIntoDraft");
+
+    expect(client.server.listRecords("dailyReport")).toMatchObject([
+      {
+        workCompleted: "Tear-off\n\nInsulation",
+        crew: [{ trade: "Roofer" }, { trade: "Labourer" }],
+        photoIds: ["a", "b"],
+      },
+    ]);
+  });
+
+  test("offers no merge while the existing report is submitted", async () => {
+    const client = await createClientWithDuplicate(
+      { state: "submitted" },
+      { workCompleted: "Insulation" },
+    );
+
+    expect((await syncToConflict(client)).resolutions).toEqual([]);
+  });
+});
+
+test("applying a photo's copy restores a photo that a colleague deleted", async () => {
+  const photo = buildPhoto();
+  const client = await createSyncedClient({ photos: [photo] });
+  await client.editRecord("photos", photo.id, { caption: "Mine" });
+  client.server.updateRecord(photo.id, { deletedAt: RECORD_TIME });
+
+  await resolveAndSync(client, "applyToPhoto");
+
+  expect(client.server.getRecord(photo.id)).toMatchObject({ caption: "Mine", deletedAt: null });
+});
+
+describe("a rejected report", () => {
+  const report = buildInspection({ summary: "Synced" });
+
+  async function createClientWithUnsentReport() {
+    const client = await createSyncedClient();
+    await insertLocalRecord(client.database, "reports", report);
+    await insertLocalRecord(client.database, "comments", buildComment({ reportId: report.id }));
+    rejectPushes(client);
+    return client;
+  }
+
+  test("returns to the server's version when it is discarded", async () => {
+    const client = await createSyncedClient({ reports: [report] });
+    await client.editRecord("reports", report.id, { summary: "Refused" });
+    rejectPushes(client);
+
+    await resolveAndSync(client, "discard");
+
+    expect(await getReport(client.database, report.id)).toMatchObject({
+      summary: "Synced",
+      isPending: false,
+    });
+  });
+
+  test("is discarded with its unsent comments", async () => {
+    const client = await createClientWithUnsentReport();
+
+    await resolveAndSync(client, "discard");
+
+    expect((await countUnsyncedWork(client.database)).totalCount).toBe(0);
+  });
+
+  test("takes its unsent comments to the new draft", async () => {
+    const client = await createClientWithUnsentReport();
+
+    const draftId = await resolveAndSync(client, "keepAsDraft");
+
+    expect(client.server.listRecords("comment")).toMatchObject([{ reportId: draftId }]);
+  });
+
+  test("is sent with its comments on a retry", async () => {
+    const client = await createClientWithUnsentReport();
+
+    await resolveAndSync(client, "retry");
+
+    expect(client.server.listRecords("comment")).toMatchObject([{ reportId: report.id }]);
+  });
+});
