@@ -1,7 +1,7 @@
 import NetInfo from "@react-native-community/netinfo";
 import axios from "axios";
 import { waitForDelay } from "../utils/concurrency";
-import { createSnapshotStore } from "../utils/createSnapshotStore";
+import { createObservableState } from "../utils/createObservableState";
 import { appState } from "./appState";
 
 // The probe must outlast a weak connection that uploads are saturating.
@@ -18,7 +18,7 @@ const MAX_PROBE_FAILURE_COUNT = 2;
  * to Google even with useNativeReachability off, and can stay false while our server answers.
  */
 export function createNetworkService(serverUrl) {
-  const store = createSnapshotStore({ isOnline: true });
+  const store = createObservableState({ isOnline: true });
   let connection = null;
   let probeController = null;
 
@@ -30,7 +30,7 @@ export function createNetworkService(serverUrl) {
       ]);
       if (signal.aborted) return;
       failureCount = probe.status === "fulfilled" ? 0 : failureCount + 1;
-      store.updateSnapshot({ isOnline: failureCount < MAX_PROBE_FAILURE_COUNT });
+      store.updateState({ isOnline: failureCount < MAX_PROBE_FAILURE_COUNT });
       await waitForDelay(failureCount === 0 ? PROBE_INTERVAL_MS : PROBE_RETRY_DELAY_MS, signal);
     }
   }
@@ -41,7 +41,7 @@ export function createNetworkService(serverUrl) {
     probeController = new AbortController();
     // isConnected is null while it is unknown.
     const isConnected = state.isConnected !== false;
-    store.updateSnapshot({ isOnline: isConnected });
+    store.updateState({ isOnline: isConnected });
     if (isConnected) runProbes(probeController.signal);
   }
 
@@ -60,8 +60,8 @@ export function createNetworkService(serverUrl) {
   appState.subscribe((isActive) => isActive && NetInfo.refresh());
 
   return {
-    getIsOnline: () => firstState.then(() => store.getSnapshot().isOnline),
-    subscribe: (listener) => store.subscribe(() => listener(store.getSnapshot().isOnline)),
+    getIsOnline: () => firstState.then(() => store.getState().isOnline),
+    subscribe: (listener) => store.subscribe(() => listener(store.getState().isOnline)),
     /** Discard the probes' result. It can be hours old when the system resumes the process. */
     refreshStatus: () => NetInfo.refresh().then(restartProbes),
   };

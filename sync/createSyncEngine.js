@@ -175,7 +175,7 @@ export function createSyncEngine({ services, database, apiClient, onProfile, onA
     getStatus: () => status,
     requestSync,
 
-    /** Sync at the user's request, which also retries edits that were refused for lack of access. */
+    /** Sync at the user's request, which also retries edits that were rejected for lack of access. */
     syncNow() {
       shouldRequeueDeniedEdits = true;
       return requestSync();

@@ -3,7 +3,7 @@ import ChipField from "./ChipField";
 import Field from "./Field";
 import MeasurementField from "./MeasurementField";
 import NumberField from "./NumberField";
-import SuggestionField from "./SuggestionField";
+import AutocompleteField from "./AutocompleteField";
 import TextField from "./TextField";
 
 function DescriptorField({ type, onChange, ...fieldProps }) {
@@ -20,8 +20,8 @@ function DescriptorField({ type, onChange, ...fieldProps }) {
           <SegmentedControl onChange={onChange} {...fieldProps} />
         </Field>
       );
-    case "suggestions":
-      return <SuggestionField onChange={onChange} {...fieldProps} />;
+    case "autocomplete":
+      return <AutocompleteField onChange={onChange} {...fieldProps} />;
     case "text":
       return <TextField onChangeText={onChange} {...fieldProps} />;
     default:

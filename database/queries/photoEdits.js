@@ -30,7 +30,7 @@ export function updatePhoto(database, user, photoId, fields) {
 
 /**
  * Delete those of `photoIds` that `user` may delete, and remove them from the drafts that `user`
- * may edit. Returns `{deletedIds, refusalReasons, removals}`, which restorePhotos takes.
+ * may edit. Returns `{deletedIds, rejectionReasons, removals}`, which restorePhotos takes.
  */
 export function deletePhotos(database, user, photoIds) {
   return database.runTransaction(async (transaction) => {
@@ -39,14 +39,14 @@ export function deletePhotos(database, user, photoIds) {
     const snapshotPhotoIds = new Set(
       reports.filter((report) => report.snapshotNumber > 0).flatMap(getReportPhotoIds),
     );
-    const deletion = { deletedIds: [], refusalReasons: [], removals: [] };
+    const deletion = { deletedIds: [], rejectionReasons: [], removals: [] };
 
     for (const photo of await getPhotos(transaction, photoIds)) {
-      const refusalReason = snapshotPhotoIds.has(photo.id)
+      const rejectionReason = snapshotPhotoIds.has(photo.id)
         ? "submitted"
         : getPhotoReadOnlyReason(photo, user);
-      if (refusalReason) {
-        deletion.refusalReasons.push(refusalReason);
+      if (rejectionReason) {
+        deletion.rejectionReasons.push(rejectionReason);
       } else {
         await setPhotoFields(transaction, photo.id, { deletedAt: new Date().toISOString() });
         deletion.deletedIds.push(photo.id);

@@ -1,4 +1,4 @@
-const MAX_SUGGESTION_COUNT = 6;
+const MAX_COMPLETION_COUNT = 6;
 
 export function normalizeSpacing(text) {
   return text.trim().replace(/\s+/g, " ");
@@ -10,11 +10,11 @@ export function getLabelKey(label) {
 }
 
 /** The first distinct `candidates` that contain `text`, or all of them once `text` equals one. */
-export function filterSuggestions(candidates, text) {
+export function filterCompletions(candidates, text) {
   const keys = candidates.map(getLabelKey);
   const searchKey = keys.includes(getLabelKey(text)) ? "" : getLabelKey(text);
   const matchingKeys = [...new Set(keys)].filter((key) => key !== "" && key.includes(searchKey));
   return matchingKeys
-    .slice(0, MAX_SUGGESTION_COUNT)
+    .slice(0, MAX_COMPLETION_COUNT)
     .map((key) => normalizeSpacing(candidates[keys.indexOf(key)]));
 }

@@ -57,20 +57,20 @@ export function describePhoto(photo, timeZone) {
     .join(", ");
 }
 
-const REFUSAL_PHRASES = {
+const REJECTION_PHRASES = {
   submitted: ["is in a submitted report", "are in a submitted report"],
   not_author: ["was taken by someone else", "were taken by someone else"],
 };
 
 /** Says how many photos a deletion removed, and why it kept the others. */
-export function describeDeletion({ deletedIds, refusalReasons }) {
-  const refusals = Object.entries(REFUSAL_PHRASES).map(([reason, [singular, plural]]) => {
-    const count = refusalReasons.filter((refusalReason) => refusalReason === reason).length;
+export function describeDeletion({ deletedIds, rejectionReasons }) {
+  const rejections = Object.entries(REJECTION_PHRASES).map(([reason, [singular, plural]]) => {
+    const count = rejectionReasons.filter((rejectionReason) => rejectionReason === reason).length;
     const subject = formatCount(count, `photo ${singular}`, `photos ${plural}`);
     return count > 0 && `${subject} and can't be deleted.`;
   });
   const result = deletedIds.length > 0 && `${formatCount(deletedIds.length, "photo")} deleted.`;
-  return [result, ...refusals].filter(Boolean).join(" ");
+  return [result, ...rejections].filter(Boolean).join(" ");
 }
 
 /** "Oct 14, 2026 and Apr 2, 2026", or the latest date and a count, for dated photos newest first. */

@@ -25,9 +25,9 @@ export function getMarkupMetrics({ width, height }) {
 /** Converts a position in view points to [x, y] in 0..1 of the image. */
 export function normalizePoint(x, y, size) {
   "worklet";
-  const normalize = (value) =>
+  const normalizeCoordinate = (value) =>
     Math.round(Math.min(1, Math.max(0, value)) * COORDINATE_PRECISION) / COORDINATE_PRECISION;
-  return [normalize(x / size.width), normalize(y / size.height)];
+  return [normalizeCoordinate(x / size.width), normalizeCoordinate(y / size.height)];
 }
 
 function buildArrowPath([tailX, tailY], [headX, headY], headLength) {

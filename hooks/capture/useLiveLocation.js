@@ -16,7 +16,7 @@ export function useLiveLocation(isActive, headingSource) {
     () => createFixTracker(location, headingSource),
     [location, headingSource],
   );
-  const snapshot = useSyncExternalStore(tracker.subscribe, tracker.getSnapshot);
+  const reading = useSyncExternalStore(tracker.subscribe, tracker.getState);
   const isLocationPermitted = permission?.status === "granted";
 
   // `permission` changes on each return to the foreground, which restarts a watcher that failed
@@ -27,15 +27,15 @@ export function useLiveLocation(isActive, headingSource) {
   }, [isActive, permission, tracker]);
 
   const getReading = useCallback(
-    () => ({ ...tracker.getSnapshot(), isLocationPermitted }),
+    () => ({ ...tracker.getState(), isLocationPermitted }),
     [tracker, isLocationPermitted],
   );
 
   return {
     permission,
-    fix: snapshot.fix,
-    headingDeg: snapshot.headingDeg,
-    gpsState: getGpsState(permission, snapshot),
+    fix: reading.fix,
+    headingDeg: reading.headingDeg,
+    gpsState: getGpsState(permission, reading),
     getReading,
   };
 }

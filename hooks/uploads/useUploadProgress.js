@@ -4,6 +4,6 @@ import { useSession } from "../useSession";
 
 /** Get the sent fraction (0 to 1) of a file's running transfer, or null if it has none. */
 export function useUploadProgress(mediaId) {
-  const { subscribe, getSnapshot } = useSession().media.uploadProgress;
-  return useSyncExternalStore(subscribe, () => getSnapshot().fractionsById[mediaId] ?? null);
+  const { subscribe, getState } = useSession().media.uploadProgress;
+  return useSyncExternalStore(subscribe, () => getState().fractionsById[mediaId] ?? null);
 }

@@ -16,8 +16,8 @@ export function useUploads() {
   const isOnline = useIsOnline();
   const showToast = useToast();
   const query = useDatabaseQuery(getPendingUploads, TABLE_NAMES);
-  const { subscribe, getSnapshot } = media.uploadProgress;
-  const progress = useSyncExternalStore(subscribe, getSnapshot);
+  const { subscribe, getState } = media.uploadProgress;
+  const progress = useSyncExternalStore(subscribe, getState);
 
   const { run: retryUploads } = useAsyncAction(async (uploadIds) => {
     await media.retryUploads(uploadIds);

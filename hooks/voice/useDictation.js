@@ -20,7 +20,7 @@ export function useDictation(report, findingId = null) {
   const note = getNote(report, findingId);
 
   const getMode = useCallback(() => {
-    const { target, isLocked, permission } = recorder.getSnapshot();
+    const { target, isLocked, permission } = recorder.getState();
     if (target?.reportId === reportId && target.findingId === findingId) {
       return isLocked ? "locked" : "held";
     }

@@ -10,13 +10,13 @@ export function useVoicePlayback(voiceNote) {
   const showToast = useToast();
   const { id, path, remoteKey } = voiceNote;
   const getPlayback = useCallback(() => {
-    const snapshot = player.getSnapshot();
-    return snapshot.voiceNoteId === id ? snapshot : null;
+    const playback = player.getState();
+    return playback.voiceNoteId === id ? playback : null;
   }, [player, id]);
   const playback = useSyncExternalStore(player.subscribe, getPlayback);
   const recordingTarget = useSyncExternalStore(
     recorder.subscribe,
-    () => recorder.getSnapshot().target,
+    () => recorder.getState().target,
   );
   const { status = "paused", positionSec = 0 } = playback ?? {};
 

@@ -1,33 +1,33 @@
-import { createSnapshotStore } from "../../utils/createSnapshotStore";
+import { createObservableState } from "../../utils/createObservableState";
 
 /**
  * Create the in-memory store of transfer progress, which changes too often for SQLite.
  * completedCount counts the files confirmed since the queue was last empty.
  */
 export function createUploadProgress() {
-  const { getSnapshot, subscribe, updateSnapshot } = createSnapshotStore({
+  const { getState, subscribe, updateState } = createObservableState({
     fractionsById: {},
     completedCount: 0,
   });
 
   return {
-    getSnapshot,
+    getState,
     subscribe,
 
     setFraction(uploadId, exactFraction) {
-      const { fractionsById } = getSnapshot();
+      const { fractionsById } = getState();
       const fraction = Math.floor(exactFraction * 100) / 100;
       if (fraction === fractionsById[uploadId]) return;
-      updateSnapshot({ fractionsById: { ...fractionsById, [uploadId]: fraction } });
+      updateState({ fractionsById: { ...fractionsById, [uploadId]: fraction } });
     },
 
     finishTransfer(uploadId, isConfirmed) {
-      const fractionsById = { ...getSnapshot().fractionsById };
+      const fractionsById = { ...getState().fractionsById };
       delete fractionsById[uploadId];
-      const completedCount = getSnapshot().completedCount + Number(isConfirmed);
-      updateSnapshot({ fractionsById, completedCount });
+      const completedCount = getState().completedCount + Number(isConfirmed);
+      updateState({ fractionsById, completedCount });
     },
 
-    resetCompletedCount: () => updateSnapshot({ completedCount: 0 }),
+    resetCompletedCount: () => updateState({ completedCount: 0 }),
   };
 }

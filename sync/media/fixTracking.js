@@ -1,5 +1,5 @@
 import { MAX_FIX_AGE_MS, MAX_PRECISE_ACCURACY_M } from "../../constants/media";
-import { createSnapshotStore } from "../../utils/createSnapshotStore";
+import { createObservableState } from "../../utils/createObservableState";
 
 const INITIAL_READING = { fix: null, headingDeg: null, isSearching: true };
 
@@ -47,39 +47,39 @@ export function getPositionFields(fix) {
 export function createFixTracker(location, headingSource = "compass") {
   const watchHeading =
     headingSource === "camera" ? location.watchCameraHeading : location.watchHeading;
-  const { getSnapshot, subscribe, updateSnapshot } = createSnapshotStore(INITIAL_READING);
+  const { getState, subscribe, updateState } = createObservableState(INITIAL_READING);
   let timer;
 
   function startSearch() {
-    updateSnapshot({ fix: null, isSearching: true });
-    timer = setTimeout(() => updateSnapshot({ isSearching: false }), MAX_FIX_AGE_MS);
+    updateState({ fix: null, isSearching: true });
+    timer = setTimeout(() => updateState({ isSearching: false }), MAX_FIX_AGE_MS);
   }
 
   function handleFix(fix) {
     // The system may first deliver a cached fix, recorded somewhere else.
-    if (!isFixFresh(fix, Date.now()) || fix.timestamp < getSnapshot().fix?.timestamp) return;
-    updateSnapshot({ fix });
+    if (!isFixFresh(fix, Date.now()) || fix.timestamp < getState().fix?.timestamp) return;
+    updateState({ fix });
     clearTimeout(timer);
     timer = setTimeout(startSearch, fix.timestamp + MAX_FIX_AGE_MS - Date.now());
   }
 
   return {
-    getSnapshot,
+    getState,
     subscribe,
 
     /** Start watching, and return the function that stops it. */
     startTracking() {
       startSearch();
       const unsubscribers = [
-        location.watchPosition(handleFix, () => updateSnapshot({ isSearching: false })),
+        location.watchPosition(handleFix, () => updateState({ isSearching: false })),
         watchHeading((degrees) =>
-          updateSnapshot({ headingDeg: degrees === null ? null : Math.round(degrees) % 360 }),
+          updateState({ headingDeg: degrees === null ? null : Math.round(degrees) % 360 }),
         ),
       ];
       return () => {
         unsubscribers.forEach((unsubscribe) => unsubscribe());
         clearTimeout(timer);
-        updateSnapshot(INITIAL_READING);
+        updateState(INITIAL_READING);
       };
     },
   };

@@ -7,7 +7,7 @@ import {
 } from "../../database/sync/pendingEdits";
 import { getRecord } from "../../database/records";
 import { removeInvalidCharacters } from "../../utils/removeInvalidCharacters";
-import { applyAcknowledgement, applyRefusal } from "./pushReplies";
+import { applyAcknowledgement, applyRejection } from "./pushReplies";
 import { RECORD_TYPES } from "./recordTypes";
 
 /** Get the record's unanswered mutation, or store a new one. Null if it cannot be pushed now. */
@@ -37,7 +37,7 @@ async function pushRecord(context, recordId) {
     if (!isRejection(error)) {
       throw error;
     }
-    await applyRefusal(database, recordId, error);
+    await applyRejection(database, recordId, error);
   }
 }
 

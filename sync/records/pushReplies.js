@@ -66,7 +66,7 @@ async function resolveDuplicate(transaction, { localRecord, serverRecord }, code
 }
 
 /** Store a 4xx reply: a conflict if it carries the server's record, otherwise a rejection. */
-export function applyRefusal(database, recordId, { code, message, fields, body }) {
+export function applyRejection(database, recordId, { code, message, fields, body }) {
   return settleMutation(database, recordId, body, async (transaction, reply) => {
     const { edit, localRecord, serverRecord, hasNewerEdit } = reply;
     if (serverRecord?.id === recordId) {

@@ -1,13 +1,13 @@
-import { createSnapshotStore } from "../../utils/createSnapshotStore";
+import { createObservableState } from "../../utils/createObservableState";
 
 const IDLE_STATE = { voiceNoteId: null, status: "paused", positionSec: 0 };
 
 /**
- * Create the player of a session, which plays one voice note at a time. Its snapshot is
+ * Create the player of a session, which plays one voice note at a time. Its state is
  * {voiceNoteId, status: "loading" | "playing" | "paused", positionSec}.
  */
 export function createVoicePlayer({ services, getAuthHeaders }) {
-  const state = createSnapshotStore(IDLE_STATE);
+  const state = createObservableState(IDLE_STATE);
   // {player}, whose player is null until it has been created.
   let activePlayback = null;
 
@@ -20,15 +20,15 @@ export function createVoicePlayer({ services, getAuthHeaders }) {
   function stopPlayback() {
     activePlayback?.player?.release();
     activePlayback = null;
-    state.updateSnapshot(IDLE_STATE);
+    state.updateState(IDLE_STATE);
   }
 
   function pausePlayback() {
-    if (state.getSnapshot().status === "loading") {
+    if (state.getState().status === "loading") {
       stopPlayback();
-    } else if (state.getSnapshot().status === "playing") {
+    } else if (state.getState().status === "playing") {
       activePlayback.player.pause();
-      state.updateSnapshot({ status: "paused" });
+      state.updateState({ status: "paused" });
     }
   }
 
@@ -36,16 +36,16 @@ export function createVoicePlayer({ services, getAuthHeaders }) {
     if (isFinished) {
       stopPlayback();
     } else if (isPlaying) {
-      state.updateSnapshot({ status: "playing", positionSec });
-    } else if (!isBuffering && state.getSnapshot().status === "playing") {
+      state.updateState({ status: "playing", positionSec });
+    } else if (!isBuffering && state.getState().status === "playing") {
       // The system pauses the player for a call, or when headphones are unplugged.
-      state.updateSnapshot({ status: "paused" });
+      state.updateState({ status: "paused" });
     }
   }
 
   /** Play voiceNote from where it was paused. onError is called if it cannot be played. */
   async function startPlayback(voiceNote, onError) {
-    if (state.getSnapshot().voiceNoteId !== voiceNote.id) stopPlayback();
+    if (state.getState().voiceNoteId !== voiceNote.id) stopPlayback();
     activePlayback ??= { player: null };
     const playback = activePlayback;
     function handleStatus(status) {
@@ -58,7 +58,7 @@ export function createVoicePlayer({ services, getAuthHeaders }) {
       }
     }
 
-    state.updateSnapshot({ voiceNoteId: voiceNote.id, status: "loading" });
+    state.updateState({ voiceNoteId: voiceNote.id, status: "loading" });
     try {
       playback.player ??= await services.audio.createPlayer(
         await getSource(voiceNote),
@@ -72,7 +72,7 @@ export function createVoicePlayer({ services, getAuthHeaders }) {
   }
 
   return {
-    getSnapshot: state.getSnapshot,
+    getState: state.getState,
     subscribe: state.subscribe,
     startPlayback,
     pausePlayback,

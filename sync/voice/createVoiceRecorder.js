@@ -5,7 +5,7 @@ import {
   MIN_RECORDING_DURATION_SEC,
   RECORDER_POLL_INTERVAL_MS,
 } from "../../constants/voiceNotes";
-import { createSnapshotStore } from "../../utils/createSnapshotStore";
+import { createObservableState } from "../../utils/createObservableState";
 import { createTaskQueue } from "../../utils/createTaskQueue";
 import { reuseUnchangedValues } from "../../utils/structuralSharing";
 
@@ -19,12 +19,12 @@ const IDLE_STATE = {
 const convertLevel = (levelDb) => Math.min(Math.max(1 - levelDb / METER_FLOOR_DB, 0), 1);
 
 /**
- * Create the recorder of a session. Its snapshot is {permission, target, isLocked, durationSec,
+ * Create the recorder of a session. Its state is {permission, target, isLocked, durationSec,
  * levels}: target is null while idle, and levels are the latest input levels from 0 to 1.
  */
 export function createVoiceRecorder({ services, recordingStore, player }) {
   const { audio, haptics } = services;
-  const state = createSnapshotStore({ ...IDLE_STATE, permission: null });
+  const state = createObservableState({ ...IDLE_STATE, permission: null });
   // A release of the button may precede the start of the native recorder, so operations take turns.
   const { enqueueTask } = createTaskQueue();
   let activeRecording = null;
@@ -32,20 +32,20 @@ export function createVoiceRecorder({ services, recordingStore, player }) {
   async function requestPermission() {
     let permission = await audio.getPermission();
     if (permission.status !== "granted") permission = await audio.requestPermission();
-    state.updateSnapshot({ permission });
+    state.updateState({ permission });
     return permission.status === "granted";
   }
 
   function readStatus(recorder) {
     const { isRecording, durationSec, levelDb } = recorder.getStatus();
-    const previous = state.getSnapshot();
+    const previous = state.getState();
     const levels = [...previous.levels.slice(1), convertLevel(levelDb)];
-    state.updateSnapshot({
+    state.updateState({
       // A native recorder that has stopped by itself reports a duration of 0.
       durationSec: Math.max(durationSec, previous.durationSec),
       levels: reuseUnchangedValues(previous.levels, levels),
     });
-    return { isRecording, durationSec: state.getSnapshot().durationSec };
+    return { isRecording, durationSec: state.getState().durationSec };
   }
 
   function pollRecorder(recorder) {
@@ -72,7 +72,7 @@ export function createVoiceRecorder({ services, recordingStore, player }) {
       await Promise.allSettled([recorder?.stop()]);
       onEnd("start_failed");
     }
-    if (!activeRecording) state.updateSnapshot(IDLE_STATE);
+    if (!activeRecording) state.updateState(IDLE_STATE);
   }
 
   async function storeRecording({ recorder, recording }, reason) {
@@ -97,7 +97,7 @@ export function createVoiceRecorder({ services, recordingStore, player }) {
       return "save_failed";
     });
     activeRecording = null;
-    state.updateSnapshot(IDLE_STATE);
+    state.updateState(IDLE_STATE);
     onEnd(outcome);
   }
 
@@ -107,19 +107,19 @@ export function createVoiceRecorder({ services, recordingStore, player }) {
   }
 
   return {
-    getSnapshot: state.getSnapshot,
+    getState: state.getState,
     subscribe: state.subscribe,
     stopRecording,
 
     /** onEnd receives "finished" or a key of RECORDING_END_MESSAGES. */
     startRecording(target, { isLocked, onEnd }) {
-      if (state.getSnapshot().target) return;
-      state.updateSnapshot({ target, isLocked });
+      if (state.getState().target) return;
+      state.updateState({ target, isLocked });
       enqueueTask(() => beginRecording(target, onEnd));
     },
 
     lockRecording() {
-      if (state.getSnapshot().target) state.updateSnapshot({ isLocked: true });
+      if (state.getState().target) state.updateState({ isLocked: true });
     },
 
     handleBackground() {
@@ -129,7 +129,7 @@ export function createVoiceRecorder({ services, recordingStore, player }) {
 
     async handleForeground() {
       await enqueueTask(() => activeRecording ?? recordingStore.recoverRecordings());
-      state.updateSnapshot({ permission: await audio.getPermission() });
+      state.updateState({ permission: await audio.getPermission() });
     },
   };
 }

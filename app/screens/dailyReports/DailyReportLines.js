@@ -88,9 +88,9 @@ export function CrewLines({ editor, otherReports }) {
       getFields={() => [
         {
           name: "trade",
-          type: "suggestions",
+          type: "autocomplete",
           label: "Trade",
-          suggestions: [...trades, ...COMMON_TRADES],
+          candidates: [...trades, ...COMMON_TRADES],
         },
         { name: "headcount", type: "number", label: "People", rule: NUMBER_RULES.headcount },
         { name: "hours", type: "number", label: "Hours each", rule: NUMBER_RULES.hours },
@@ -126,17 +126,17 @@ export function MaterialLines({ editor, otherReports }) {
       getFields={() => [
         {
           name: "name",
-          type: "suggestions",
+          type: "autocomplete",
           label: "Material",
-          suggestions: materials.map(({ name }) => name),
+          candidates: materials.map(({ name }) => name),
         },
         { name: "qty", type: "number", label: "Quantity", rule: NUMBER_RULES.materialQty, units },
         {
           name: "unit",
-          type: "suggestions",
+          type: "autocomplete",
           label: "Unit",
           autoCapitalize: "none",
-          suggestions: materials.map(({ unit }) => unit),
+          candidates: materials.map(({ unit }) => unit),
         },
       ]}
     />

@@ -125,7 +125,7 @@ export default function FindingScreen({ navigation, route }) {
     () =>
       navigation.addListener("beforeRemove", () => {
         // A recording in progress is about to be saved to this finding.
-        if (!recorder.getSnapshot().target) deleteFindingIfBlank(findingId);
+        if (!recorder.getState().target) deleteFindingIfBlank(findingId);
       }),
     [navigation, recorder, deleteFindingIfBlank, findingId],
   );

@@ -35,7 +35,7 @@ function getItemFields(item, labels) {
     .map((units) => getDefaultUnit(item.kind, units))
     .map((unit) => ({ value: unit, label: LABELS.unit[unit] }));
   return [
-    { name: "label", type: "suggestions", label: "Label", suggestions: labels },
+    { name: "label", type: "autocomplete", label: "Label", candidates: labels },
     {
       name: "expression",
       type: "measurement",

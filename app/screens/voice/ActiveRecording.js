@@ -8,7 +8,7 @@ export default function ActiveRecording({ style }) {
   const { recorder } = useSession().voice;
   const { durationSec, levels, isLocked } = useSyncExternalStore(
     recorder.subscribe,
-    recorder.getSnapshot,
+    recorder.getState,
   );
   return (
     <RecordingPanel

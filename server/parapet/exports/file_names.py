@@ -10,7 +10,7 @@ MAX_PART_LENGTH = 50
 
 def build_file_name(parts: list[str], extension: str) -> str:
     """Join `parts` into a name of ASCII letters, digits and hyphens."""
-    return "-".join(filter(None, map(_slugify, parts))) + f".{extension}"
+    return "-".join(filter(None, map(_build_slug, parts))) + f".{extension}"
 
 
 def build_download_name(document: ReportDocument, extension: str) -> str:
@@ -19,6 +19,6 @@ def build_download_name(document: ReportDocument, extension: str) -> str:
     return build_file_name(parts, extension)
 
 
-def _slugify(text: str) -> str:
+def _build_slug(text: str) -> str:
     ascii_text = unicodedata.normalize("NFKD", text).encode("ascii", "ignore").decode()
     return re.sub(r"[^A-Za-z0-9]+", "-", ascii_text)[:MAX_PART_LENGTH].strip("-")

@@ -38,7 +38,7 @@ EXTENSIONS = {"JPEG": "jpg", "MPO": "jpg", "PNG": "png", "WEBP": "webp", "AVIF":
 
 
 class _DrainableBuffer(io.BytesIO):
-    """A seekable stream that holds only the bytes written since the last `drain`.
+    """A seekable stream that holds only the bytes written since the last `take_bytes`.
 
     `zipfile` seeks back to write each entry's size and CRC into its header. On an unseekable
     stream it appends data descriptors instead, which some extractors reject for stored entries.
@@ -53,7 +53,7 @@ class _DrainableBuffer(io.BytesIO):
         super().seek(offset - self.drained_byte_count if whence == io.SEEK_SET else offset, whence)
         return self.tell()
 
-    def drain(self) -> bytes:
+    def take_bytes(self) -> bytes:
         content = self.getvalue()
         self.drained_byte_count += len(content)
         super().seek(0)
@@ -83,8 +83,8 @@ def _generate_chunks(manifest: bytes, files: Mapping[str, Path]) -> Iterator[byt
         archive.writestr(MANIFEST_NAME, manifest)
         for entry_name, path in files.items():
             archive.write(path, entry_name)
-            yield buffer.drain()
-    yield buffer.drain()
+            yield buffer.take_bytes()
+    yield buffer.take_bytes()
 
 
 def _build_entry_name(document: ReportDocument, photo_id: str, path: Path) -> str:

@@ -38,7 +38,9 @@ def build_plan_geometry(document: ReportDocument) -> PlanGeometry | None:
     if not positions:
         return None
     origin = _find_origin(list(positions.values()), document.project)
-    points = {photo_id: _project(position, origin) for photo_id, position in positions.items()}
+    points = {
+        photo_id: _project_position(position, origin) for photo_id, position in positions.items()
+    }
     distances = {photo_id: math.hypot(*point) for photo_id, point in points.items()}
     pins = {
         number: located_ids[0]
@@ -66,7 +68,7 @@ def _get_position(photo: JsonObject) -> Position | None:
     return None if photo["lat"] is None else (photo["lat"], photo["lng"])
 
 
-def _project(position: Position, origin: Position) -> Point:
+def _project_position(position: Position, origin: Position) -> Point:
     """Return meters east and north of `origin` on the WGS 84 ellipsoid."""
     latitude = math.radians(origin[0])
     curvature = 1 - ECCENTRICITY_SQUARED * math.sin(latitude) ** 2
@@ -79,7 +81,7 @@ def _project(position: Position, origin: Position) -> Point:
 
 
 def _calculate_distance(position: Position, origin: Position) -> float:
-    return math.hypot(*_project(position, origin))
+    return math.hypot(*_project_position(position, origin))
 
 
 def _find_origin(positions: list[Position], project: JsonObject) -> Position:

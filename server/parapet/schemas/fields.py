@@ -154,7 +154,7 @@ def _parse_iso_value(value_type: type[date], value: Any, requirement: str) -> An
 class BoundedList(fields.List[Any]):
     """A list that loads as [] unless required.
 
-    Checking the length first, and stopping at the first invalid item, keeps a refusal cheap.
+    Checking the length first, and stopping at the first invalid item, keeps a rejection cheap.
     """
 
     def __init__(self, item_field: fields.Field[Any], max_length: int, **options: Any) -> None:

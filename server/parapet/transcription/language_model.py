@@ -59,7 +59,7 @@ def estimate_distributions(phrases: Iterable[list[list[str]]]) -> dict[Ngram, Di
                         history = (history[-1], word)
                     next_weights[history] += weight / len(alternatives)
             weights = next_weights
-    return {history: _normalize(word_counts) for history, word_counts in counts.items()}
+    return {history: _normalize_counts(word_counts) for history, word_counts in counts.items()}
 
 
 def build_arpa_model(dictionary_words: Iterable[str], get_probability: ProbabilityFunction) -> str:
@@ -68,7 +68,7 @@ def build_arpa_model(dictionary_words: Iterable[str], get_probability: Probabili
     common_words = heapq.nlargest(
         GENERAL_WORD_COUNT, dictionary_words, key=lambda word: get_probability([word])
     )
-    general_unigrams = _normalize(
+    general_unigrams = _normalize_counts(
         {word: get_probability([word]) for word in [*common_words, *roofing[()]]}
     )
     probabilities: dict[Ngram, float] = {
@@ -93,12 +93,12 @@ def build_arpa_model(dictionary_words: Iterable[str], get_probability: Probabili
             add_history((previous_word,), _mix_bigrams(roofing.get((previous_word,), {}), general))
     for history, distribution in roofing.items():
         if len(history) == 2:
-            add_history(history, _scale(distribution, ROOFING_TRIGRAM_WEIGHT))
+            add_history(history, _scale_distribution(distribution, ROOFING_TRIGRAM_WEIGHT))
     return _format_arpa(probabilities, backoff_weights)
 
 
 def _mix_bigrams(roofing: Distribution, general: Distribution) -> Distribution:
-    shares = _scale(roofing, ROOFING_BIGRAM_WEIGHT)
+    shares = _scale_distribution(roofing, ROOFING_BIGRAM_WEIGHT)
     general_weight = GENERAL_BIGRAM_WEIGHT * (1 - sum(shares.values()))
     for word, probability in general.items():
         if probability >= MIN_GENERAL_BIGRAM_PROBABILITY:
@@ -106,12 +106,12 @@ def _mix_bigrams(roofing: Distribution, general: Distribution) -> Distribution:
     return shares
 
 
-def _scale(distribution: Distribution, factor: float) -> Distribution:
+def _scale_distribution(distribution: Distribution, factor: float) -> Distribution:
     return {word: value * factor for word, value in distribution.items()}
 
 
-def _normalize(counts: Distribution) -> Distribution:
-    return _scale(counts, 1 / sum(counts.values()))
+def _normalize_counts(counts: Distribution) -> Distribution:
+    return _scale_distribution(counts, 1 / sum(counts.values()))
 
 
 def _format_arpa(probabilities: dict[Ngram, float], backoff_weights: dict[Ngram, float]) -> str:

@@ -43,7 +43,7 @@ def create_idempotency_field() -> HiddenField:
 
 @contextmanager
 def show_sign_in_errors(field: Field) -> Iterator[None]:
-    """Catch a refusal by the auth service and show it as the error of field."""
+    """Catch a rejection by the auth service and show it as the error of field."""
     try:
         yield
     except ApiError as error:

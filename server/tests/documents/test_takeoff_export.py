@@ -7,11 +7,11 @@ from tests.documents.downloads import download_csv_rows, download_export, downlo
 
 @pytest.fixture
 def submit_line(submit_report):
-    def submit(**fields):
+    def submit_takeoff_line(**fields):
         item = {"kind": "area", "label": "Field", "qty": 100, "unit": "sq_ft", **fields}
         return submit_report("takeoff", items=[item])
 
-    return submit
+    return submit_takeoff_line
 
 
 @pytest.mark.parametrize("label", ["=1+1", "+1", "-2 in", "@SUM(A1)"])

@@ -63,7 +63,7 @@ def create_ids(count):
     return [create_id() for _ in range(count)]
 
 
-# Per case: the text that the refusal must contain, and a function from project to request.
+# Per case: the text that the rejection must contain, and a function from project to request.
 LIMIT_CASES = {
     "JSON body": ("4 MB", lambda project: build_push(project, padding="x" * 4 * MEGABYTE)),
     "chunked JSON body": (

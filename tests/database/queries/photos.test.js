@@ -163,7 +163,7 @@ describe("edits", () => {
 
     expect(await deletePhotos(database, USER, [photo.id])).toMatchObject({
       deletedIds: [],
-      refusalReasons: ["submitted"],
+      rejectionReasons: ["submitted"],
     });
   });
 

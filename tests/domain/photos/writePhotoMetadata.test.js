@@ -5,7 +5,9 @@ import { writePhotoMetadata } from "../../../domain/photos/writePhotoMetadata";
 import { buildPhoto } from "../../support/factories";
 import { buildUnlocatedPhoto } from "../../support/photoFixtures";
 
-const JPEG_BYTES = new Uint8Array(readFileSync(require.resolve("../../dev/demo-photos/split.jpg")));
+const JPEG_BYTES = new Uint8Array(
+  readFileSync(require.resolve("../../../dev/demo-photos/split.jpg")),
+);
 
 function writeAndRead(photo, timeZone = "America/Chicago") {
   return readPhotoMetadata(writePhotoMetadata(JPEG_BYTES, photo, timeZone));

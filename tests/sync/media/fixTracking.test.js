@@ -7,8 +7,7 @@ let location;
 let tracker;
 let stopTracking;
 
-const getState = (permission = PRECISE_PERMISSION) =>
-  getGpsState(permission, tracker.getSnapshot());
+const getState = (permission = PRECISE_PERMISSION) => getGpsState(permission, tracker.getState());
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -53,14 +52,14 @@ test("a location error ends the search at once", () => {
 test("ignores a cached fix", () => {
   location.emitFix({ timestamp: Date.now() - 60_000 });
 
-  expect(tracker.getSnapshot().fix).toBeNull();
+  expect(tracker.getState().fix).toBeNull();
 });
 
 test("keeps the newest fix when an older one arrives later", () => {
   location.emitFix({ lat: 2 });
   location.emitFix({ lat: 1, timestamp: Date.now() - 1000 });
 
-  expect(tracker.getSnapshot().fix.lat).toBe(2);
+  expect(tracker.getState().fix.lat).toBe(2);
 });
 
 test("searches again once the last fix is 10 s old", () => {

@@ -148,7 +148,7 @@ describe("scheduling", () => {
     harness.getRequests()[0].onProgress(0.641);
     await advanceTime(100 * SECOND_MS);
 
-    expect(harness.media.uploadProgress.getSnapshot().fractionsById).toEqual({ [photoId]: 0.64 });
+    expect(harness.media.uploadProgress.getState().fractionsById).toEqual({ [photoId]: 0.64 });
   });
 
   test("holds a deleted photo's file until the photo is restored", async () => {

@@ -9,7 +9,7 @@ import {
   emitHoldEvent,
   openFinding,
   recordVoiceNote,
-  speak,
+  advanceRecording,
   startHandsFreeRecording,
   waitForUpload,
 } from "./voiceScreens";
@@ -29,7 +29,7 @@ describe("the dictate button", () => {
     const { services, server, inspection, getServerFinding } = await openFinding();
 
     await emitHoldEvent("onStart");
-    await speak(services);
+    await advanceRecording(services);
     await emitHoldEvent("onEnd");
 
     const voiceNote = await waitForUpload(server);
@@ -40,7 +40,7 @@ describe("the dictate button", () => {
   test("keeps recording after a slide and release", async () => {
     const { services } = await openFinding();
     await emitHoldEvent("onStart");
-    await speak(services);
+    await advanceRecording(services);
 
     await emitHoldEvent("onUpdate", { translationX: 0, translationY: -60 });
     await emitHoldEvent("onEnd");
@@ -53,7 +53,7 @@ describe("the dictate button", () => {
     const { services } = await openFinding();
 
     await emitHoldEvent("onStart");
-    await speak(services, 0.2);
+    await advanceRecording(services, 0.2);
     await emitHoldEvent("onEnd");
 
     expect(await screen.findByText(/Hold the button while you speak/)).toBeOnTheScreen();
@@ -168,8 +168,8 @@ describe("a recording", () => {
 
   test("that the server cannot read is called damaged", async () => {
     const { services } = await openFinding();
-    const refusal = { status: 415, body: { error: { code: "unsupported_media" } } };
-    services.http.addRoute("POST /media", () => refusal);
+    const rejection = { status: 415, body: { error: { code: "unsupported_media" } } };
+    services.http.addRoute("POST /media", () => rejection);
 
     await recordVoiceNote(services);
 

@@ -32,14 +32,14 @@ export async function openFinding({ voiceNotes = [], preparePhone, ...findingFie
   return { services, server, inspection, getServerFinding };
 }
 
-export async function speak(services, durationSec = 5) {
+export async function advanceRecording(services, durationSec = 5) {
   await waitFor(() => expect(services.audio.getIsRecording()).toBe(true));
   await services.audio.recordAudio(durationSec);
 }
 
 export async function startHandsFreeRecording(services, durationSec) {
   await pressControl("Hold to dictate");
-  await speak(services, durationSec);
+  await advanceRecording(services, durationSec);
 }
 
 export async function recordVoiceNote(services, durationSec) {

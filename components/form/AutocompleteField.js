@@ -2,19 +2,19 @@ import { StyleSheet, View } from "react-native";
 
 import { LIMITS } from "../../constants/catalog";
 import { SPACING } from "../../styles/theme";
-import { filterSuggestions } from "../../domain/form/autocomplete";
+import { filterCompletions } from "../../domain/form/autocomplete";
 import FilterChips from "../ui/FilterChips";
 import TextField from "./TextField";
 
-/** A short text with one line of matching `suggestions` to tap. */
-export default function SuggestionField({
+/** A short text with one line of matching `candidates` to tap. */
+export default function AutocompleteField({
   label,
-  suggestions,
+  candidates,
   value,
   onChange,
   ...textFieldProps
 }) {
-  const options = filterSuggestions(suggestions, value).map((text) => ({
+  const options = filterCompletions(candidates, value).map((text) => ({
     value: text,
     label: text,
   }));
