@@ -42,7 +42,6 @@ export function createPlaywrightConfig(servers, overrides) {
       outputDir: `${ROOT_DIRECTORY}/test-results/${servers.name}`,
       fullyParallel: true,
       forbidOnly: Boolean(process.env.CI),
-      retries: process.env.CI ? 1 : 0,
       reporter: "list",
       timeout: 240_000,
       expect: { timeout: 40_000 },
