@@ -1,15 +1,12 @@
 """The app's tests read the same table of cases."""
 
-import json
-from pathlib import Path
-
 import pytest
 
 from parapet.report_types import REPORT_TYPES
+from tests.support.cases import load_case_table
 from tests.support.factories import build_report, sign_in
 
-CASES_PATH = Path(__file__).parents[3] / "tests" / "fixtures" / "value-ranges.json"
-CASES = json.loads(CASES_PATH.read_text())["cases"]
+CASES = load_case_table("value-ranges")["cases"]
 
 
 def list_values(outcome):

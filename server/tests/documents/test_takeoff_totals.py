@@ -1,16 +1,13 @@
 """The calculation, the PDF and both exports against the cases that the app's tests also read."""
 
-import json
-from pathlib import Path
-
 import pytest
 
 from parapet.presentation.formatting import round_number
 from parapet.services.reports.takeoff_totals import calculate_takeoff_totals
 from tests.documents.downloads import download_csv_rows, download_pdf_text, download_sheet_rows
+from tests.support.cases import load_case_table
 
-CASES_PATH = Path(__file__).parents[3] / "tests" / "fixtures" / "takeoff-totals.json"
-CASES = json.loads(CASES_PATH.read_text(encoding="utf-8"))["cases"]
+CASES = load_case_table("takeoff-totals")["cases"]
 
 pytestmark = pytest.mark.parametrize("case", CASES, ids=[case["name"] for case in CASES])
 

@@ -5,7 +5,7 @@ import {
   NUMBER_RULES,
   parseNumberInput,
 } from "../../../domain/form/numberInput";
-import { cases } from "../../fixtures/value-ranges.json";
+import { cases } from "../../../server/tests/cases/value-ranges.json";
 
 function parseTypedValue(ruleName, value) {
   if (ruleName === "measurement")

@@ -1,6 +1,6 @@
 import { formatQuantity, roundNumber } from "../../../domain/measurements/formatQuantity";
 import { calculateTakeoffTotals } from "../../../domain/takeoffs/takeoffTotals";
-import { cases } from "../../fixtures/takeoff-totals.json";
+import { cases } from "../../../server/tests/cases/takeoff-totals.json";
 
 function roundNumbers(value) {
   return JSON.parse(JSON.stringify(value), (_, item) =>

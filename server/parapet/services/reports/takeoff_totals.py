@@ -1,4 +1,4 @@
-"""Totals of a takeoff. tests/fixtures/takeoff-totals.json holds the cases shared with the app."""
+"""Totals of a takeoff. tests/cases/takeoff-totals.json holds the cases shared with the app."""
 
 import math
 from collections import defaultdict
