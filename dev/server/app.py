@@ -11,7 +11,10 @@ from alembic.util import CommandError
 from flask import Flask, current_app
 from flask_cors import CORS
 
-from dev.server.databases import (
+from dev.server.outbox import create_outbox_blueprint
+from dev.server.seed import seed_database
+from parapet import create_app
+from tests.support.databases import (
     build_alembic_config,
     create_database,
     create_temporary_database,
@@ -19,9 +22,7 @@ from dev.server.databases import (
     get_database_url,
     migrate_database,
 )
-from dev.server.outbox import Mailbox, PushLog, create_outbox_blueprint
-from dev.server.seed import seed_database
-from parapet import create_app
+from tests.support.message_logs import Mailbox, PushLog
 
 DEFAULT_DATA_DIRECTORY = Path(__file__).parents[1] / ".data"
 CORS_MAX_AGE_SECONDS = 3600

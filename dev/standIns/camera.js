@@ -6,7 +6,7 @@ import { getSettings } from "../settings";
 import { readBlob } from "./files";
 import { createPermission } from "./permission";
 
-const demoPhotoModules = require.context("../demo-photos", false, /\.jpg$/);
+const demoPhotoModules = require.context("../../server/tests/samples/photos", false, /\.jpg$/);
 
 // Loaded at start-up, so that the camera works when the browser itself goes offline.
 function loadDemoPhotoUris() {

@@ -5,13 +5,14 @@ from unittest.mock import patch
 import pytest
 from sqlalchemy import text
 
-from dev.server.databases import create_temporary_database, migrate_database
 from parapet import create_app
 from parapet.config import OPTIONAL_SETTINGS
 from parapet.models import Base, db
 from tests.support.client import ApiClient
+from tests.support.databases import create_temporary_database, migrate_database
 from tests.support.factories import create_member, create_org, create_project, create_user
 from tests.support.fakes import FakeMailer, FakePushSender
+from tests.support.installations import LOCAL_SETTINGS
 
 DELETE_ALL_ROWS = "; ".join(
     f'DELETE FROM "{table.name}"' for table in reversed(Base.metadata.sorted_tables)
@@ -24,15 +25,19 @@ def settings(tmp_path_factory):
         migrate_database(database_url)
         yield {
             **dict.fromkeys(OPTIONAL_SETTINGS),
+            **LOCAL_SETTINGS,
             "DATABASE_URL": database_url,
-            "SECRET_KEY": "test-secret-key-of-at-least-32-characters",
-            "PUBLIC_URL": "https://parapet.example.com",
             "MEDIA_DIRECTORY": tmp_path_factory.mktemp("media"),
-            "SMTP_URL": "smtp://localhost",
-            "MAIL_FROM": "Parapet <parapet@example.com>",
             "BCRYPT_ROUNDS": 4,
             "TESTING": True,
         }
+
+
+@pytest.fixture
+def new_settings(settings, tmp_path):
+    """The settings of a second installation, whose database and media directory are empty."""
+    with create_temporary_database("test") as database_url:
+        yield settings | {"DATABASE_URL": database_url, "MEDIA_DIRECTORY": tmp_path / "new-media"}
 
 
 @pytest.fixture(scope="session")

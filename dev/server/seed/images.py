@@ -1,15 +1,14 @@
 """The seed's photo files, and markup that matches what they show."""
 
 import io
-from pathlib import Path
 
 from PIL import Image
 
 from parapet.models import JsonObject
+from tests.support.samples import DEMO_PHOTO_DIRECTORY
 
 Crop = tuple[float, float, float, float]  # Left, top, right and bottom, from 0 to 1.
 
-PHOTO_DIRECTORY = Path(__file__).parents[2] / "demo-photos"
 SURVEY_CROPS: list[Crop] = [
     (0.45, 0.15, 1, 0.7),
     (0, 0.45, 0.55, 1),
@@ -26,7 +25,7 @@ SURVEY_CROPS: list[Crop] = [
 def render_demo_photo(name: str, crop: Crop | None, photo_id: str) -> bytes:
     """`photo_id` is stored as a JPEG comment, so that every file has its own SHA-256."""
     output = io.BytesIO()
-    with Image.open(PHOTO_DIRECTORY / f"{name}.jpg") as image:
+    with Image.open(DEMO_PHOTO_DIRECTORY / f"{name}.jpg") as image:
         left, top, right, bottom = crop or (0, 0, 1, 1)
         box = (left * image.width, top * image.height, right * image.width, bottom * image.height)
         image.crop(box).save(output, "JPEG", quality=85, comment=photo_id)

@@ -6,7 +6,6 @@ import random
 from collections.abc import Iterator
 from contextlib import contextmanager
 from datetime import UTC, date, datetime, time, timedelta
-from pathlib import Path
 from typing import Any
 from uuid import uuid4
 from zoneinfo import ZoneInfo
@@ -22,8 +21,8 @@ from parapet.schemas.media import MediaUploadSchema
 from parapet.schemas.sync import MutationSchema
 from parapet.services.media.uploads import receive_upload
 from parapet.services.sync.push import push_mutation
+from tests.support.samples import DEMO_RECORDING_PATH
 
-DEMO_RECORDING_PATH = Path(__file__).parents[2] / "demo-recordings" / "open-lap.mp3"
 METERS_PER_DEGREE = 111_200
 PHOTO_INTERVAL = timedelta(minutes=3, seconds=20)
 MAX_VISIT_DURATION = timedelta(minutes=90)

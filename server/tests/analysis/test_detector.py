@@ -1,14 +1,11 @@
 """Checks the bundled model's input and output handling. training/evaluate.py measures accuracy."""
 
-from pathlib import Path
-
 import pytest
 from PIL import Image
 
 from parapet.analysis.detector import MODEL_PATH, OnnxDetector
 from tests.support.files import build_image, encode_image
-
-DEMO_PHOTO_DIRECTORY = Path(__file__).parents[3] / "dev" / "demo-photos"
+from tests.support.samples import DEMO_PHOTO_DIRECTORY
 
 
 @pytest.fixture(scope="module")

@@ -1,48 +1,21 @@
-import hashlib
-import os
-import re
-import subprocess
-from contextlib import contextmanager
-
 import psycopg
 import pytest
 from alembic import command
 from sqlalchemy import select
 
-from dev.server.databases import (
-    SERVER_DIRECTORY,
+from parapet.models import Report, db
+from tests.support.databases import (
     build_alembic_config,
-    create_temporary_database,
     migrate_database,
 )
-from parapet import create_app
-from parapet.models import Media, Project, Report, User, db
-from tests.support.assertions import capture_stored_state, get_ids
-from tests.support.client import ApiClient
-from tests.support.factories import create_report, sign_in, update_report
+from tests.support.factories import sign_in, update_report
+from tests.support.installations import get_user, open_installation
 from tests.support.release_dump import (
     ADMIN_EMAIL,
     DUMP_DIRECTORY,
     VIEWER_EMAIL,
-    populate_every_table,
 )
 from tests.support.scenario import PASSWORD
-
-DEPLOYMENT_GUIDE = SERVER_DIRECTORY.parent / "docs" / "deploying.md"
-
-
-@contextmanager
-def open_installation(settings):
-    app = create_app(settings)
-    app.test_client_class = ApiClient
-    with app.app_context():
-        yield app
-        db.session.close()
-        db.engine.dispose()
-
-
-def get_user(email):
-    return db.session.scalars(select(User).filter_by(email=email)).one()
 
 
 def count_rows_by_table(database_url):
@@ -51,34 +24,6 @@ def count_rows_by_table(database_url):
         return {
             name: connection.execute(f"SELECT FROM {name}").rowcount for (name,) in rows.fetchall()
         }
-
-
-def run_documented_commands(heading, settings, backup_directory):
-    """Run the first shell block under heading in the deployment guide."""
-    guide = DEPLOYMENT_GUIDE.read_text(encoding="utf-8")
-    commands = re.search(rf"# {heading}\n.*?```sh\n(.*?)```", guide, re.DOTALL)[1]
-    environment = {name: settings[name] for name in ("DATABASE_URL", "MEDIA_DIRECTORY")}
-    subprocess.run(
-        ["sh", "-euc", commands],
-        env={**os.environ, **environment, "BACKUP_DIRECTORY": backup_directory},
-        check=True,
-    )
-
-
-@pytest.fixture
-def new_settings(settings, tmp_path):
-    """The settings of a second installation, whose database and media directory are empty."""
-    with create_temporary_database("test") as database_url:
-        yield settings | {"DATABASE_URL": database_url, "MEDIA_DIRECTORY": tmp_path / "new-media"}
-
-
-@pytest.fixture
-def copy_installation(app, new_settings, tmp_path):
-    def back_up_and_restore():
-        run_documented_commands("Back up", app.config, tmp_path / "backup")
-        run_documented_commands("Restore", new_settings, tmp_path / "backup")
-
-    return back_up_and_restore
 
 
 @pytest.mark.parametrize(
@@ -111,33 +56,3 @@ def test_migrations_can_be_reverted(new_settings):
     command.downgrade(build_alembic_config(database_url), "base")
 
     assert count_rows_by_table(database_url) == {"alembic_version": 0}
-
-
-def test_documented_backup_and_restore_loses_nothing(new_settings, copy_installation):
-    populate_every_table()
-    rows_by_table, _ = capture_stored_state()
-    assert all(rows_by_table.values())
-
-    copy_installation()
-
-    with open_installation(new_settings):
-        db.session.scalars(select(Project)).one().change_sequence -= 1_000_000_000
-        db.session.flush()
-        assert capture_stored_state()[0] == rows_by_table
-        client = sign_in(get_user(ADMIN_EMAIL))
-        for media in db.session.scalars(select(Media).where(Media.remote_key.is_not(None))).all():
-            assert hashlib.sha256(client.get(f"/media/{media.id}").data).hexdigest() == media.sha256
-
-
-def test_phone_that_synced_after_the_backup_receives_work_done_after_the_restore(
-    project, inspector, new_settings, copy_installation
-):
-    copy_installation()
-    create_report(inspector, project)
-    cursor, email = project.change_sequence, inspector.email
-
-    with open_installation(new_settings):
-        report = create_report(get_user(email), project)
-
-        page = sign_in(get_user(email)).pull(project, cursor).json
-        assert get_ids(page["inspections"]) == [str(report.id)]

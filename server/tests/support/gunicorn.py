@@ -7,8 +7,8 @@ from contextlib import contextmanager
 
 import httpx
 
-from dev.server.databases import SERVER_DIRECTORY
 from tests.support.concurrency import TIMEOUT_SECONDS
+from tests.support.databases import SERVER_DIRECTORY
 
 
 @contextmanager
@@ -23,7 +23,7 @@ def run_gunicorn(app_expression, environment, *options):
         process = subprocess.Popen(
             [sys.executable, "-m", "gunicorn", *arguments, app_expression],
             cwd=SERVER_DIRECTORY,
-            env={**os.environ, "PYTHONPATH": SERVER_DIRECTORY.parent, **environment},
+            env={**os.environ, **environment},
             pass_fds=[descriptor],
             start_new_session=True,
         )

@@ -1,15 +1,15 @@
 """Writes the database dump that later releases must be able to migrate.
 
-Run it once per release, in server/: PYTHONPATH=.. python -m tests.support.release_dump 1.0.0
+Run it once per release, in server/: python -m tests.support.release_dump 1.0.0
 """
 
 import subprocess
 import sys
 from pathlib import Path
 
-from dev.benchmarks.api.environment import create_installation
 from parapet.services.reports.submissions import reopen_report
 from tests.support import factories
+from tests.support.installations import create_installation
 from tests.support.route_cases import API_CASES
 from tests.support.scenario import PASSWORD, Scenario
 

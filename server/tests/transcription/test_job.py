@@ -5,7 +5,6 @@ import pytest
 import time_machine
 from sqlalchemy import select
 
-from dev.server.seed.visit import DEMO_RECORDING_PATH
 from parapet.clock import get_now
 from parapet.jobs.queue import LEASE_DURATION
 from parapet.jobs.transcription import MAX_ATTEMPT_COUNT
@@ -13,6 +12,7 @@ from parapet.models import Job, db
 from parapet.transcription.audio import read_samples
 from parapet.transcription.transcriber import Transcript
 from tests.support.factories import create_report, create_voice_note, run_due_jobs, sign_in
+from tests.support.samples import DEMO_RECORDING_PATH
 from tests.transcription.recordings import write_recording
 
 TRANSCRIPT = Transcript("done", "Open lap.")

@@ -5,9 +5,9 @@ from unittest.mock import Mock
 import numpy as np
 import pytest
 
-from dev.server.seed.visit import DEMO_RECORDING_PATH
 from parapet.transcription.audio import SAMPLE_RATE, read_samples
 from parapet.transcription.transcriber import SphinxTranscriber, Transcript
+from tests.support.samples import DEMO_RECORDING_PATH
 from tests.transcription.recordings import write_recording
 
 FIRST_SENTENCE = "Lap is open for about 6 feet east of RTU-3."

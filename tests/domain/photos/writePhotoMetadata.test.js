@@ -6,7 +6,7 @@ import { buildPhoto } from "../../support/factories";
 import { buildUnlocatedPhoto } from "../../support/photoFixtures";
 
 const JPEG_BYTES = new Uint8Array(
-  readFileSync(require.resolve("../../../dev/demo-photos/split.jpg")),
+  readFileSync(require.resolve("../../../server/tests/samples/photos/split.jpg")),
 );
 
 function writeAndRead(photo, timeZone = "America/Chicago") {

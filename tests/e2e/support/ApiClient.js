@@ -4,7 +4,7 @@ import path from "node:path";
 import { create as createAxios, toFormData } from "axios";
 
 export function getDemoPhotoPath(fileName) {
-  return path.resolve(__dirname, "../../../dev/demo-photos", fileName);
+  return path.resolve(__dirname, "../../../server/tests/samples/photos", fileName);
 }
 
 /** Returns an axios client that resolves with the reply's body and puts it in error messages. */
@@ -37,7 +37,7 @@ export class ApiClient {
     return (await this.http.post("/sync", body))[key];
   }
 
-  /** Uploads a file of dev/demo-photos, located on the project, and returns the stored photo. */
+  /** Uploads a file of server/tests/samples/photos, located on the project, and returns the stored photo. */
   async uploadPhoto(project, { fileName = "open-lap-1.jpg", ...fields } = {}) {
     const bytes = await readFile(getDemoPhotoPath(fileName));
     const form = toFormData(

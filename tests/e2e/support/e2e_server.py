@@ -14,13 +14,13 @@ from flask import current_app, request
 from werkzeug.serving import make_server
 
 from dev.server.app import create_dev_app
-from dev.server.databases import create_temporary_database, migrate_database
 from dev.server.seed import seed_database
 from parapet.analysis.detector import OnnxDetector
 from parapet.jobs.worker import run_worker
 from parapet.models import Media, Org, Project, User, db
 from parapet.services.accounts.credits import grant_credits
 from parapet.services.accounts.passwords import hash_password
+from tests.support.databases import create_temporary_database, migrate_database
 
 PASSWORD = "end-to-end-password"
 USER_NAMES_BY_ROLE = {

@@ -10,7 +10,7 @@ from threading import Thread
 from e2e_server import create_app
 from werkzeug.serving import make_server
 
-from dev.server.databases import create_temporary_database, migrate_database
+from tests.support.databases import create_temporary_database, migrate_database
 
 
 def run_server():

@@ -7,7 +7,10 @@ import { getButton } from "./camera";
 // A worker builds its language model during its first transcription.
 export const TRANSCRIPTION_TIMEOUT_MS = 180_000;
 
-const DEMO_RECORDING_PATH = path.resolve(__dirname, "../../../dev/demo-recordings/open-lap.mp3");
+const DEMO_RECORDING_PATH = path.resolve(
+  __dirname,
+  "../../../server/tests/samples/recordings/open-lap.mp3",
+);
 
 /**
  * Replaces the microphone with a Web Audio graph, for launches that follow. Unlike Chromium's fake

@@ -12,10 +12,10 @@ from flask import request
 from sqlalchemy import select
 from werkzeug.serving import make_server
 
-from dev.server.databases import create_temporary_database, migrate_database
 from parapet.models import Project, User, db
 from parapet.services.accounts.users import update_user
 from parapet.services.sync.changes import record_project_edit
+from tests.support.databases import create_temporary_database, migrate_database
 
 
 def set_access(user_id):

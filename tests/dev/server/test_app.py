@@ -1,9 +1,9 @@
 import pytest
 
 from dev.server.app import create_dev_app
-from dev.server.outbox import PushLog
 from parapet.models import db
 from parapet.push import PushMessage
+from tests.support.message_logs import PushLog
 
 
 @pytest.fixture

@@ -14,7 +14,7 @@ from psycopg import sql
 from sqlalchemy import make_url
 
 DEFAULT_DATABASE_URL = "postgresql:///parapet_dev"
-SERVER_DIRECTORY = Path(__file__).parents[2] / "server"
+SERVER_DIRECTORY = Path(__file__).parents[2]
 
 
 class DatabaseUnreachableError(click.ClickException):
