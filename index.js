@@ -4,9 +4,11 @@ import App from "./app/App";
 import { registerBackgroundTask } from "./device/backgroundTask";
 import { createDeviceServices } from "./device/createDeviceServices";
 import { runBackgroundUploads } from "./sync/media/runBackgroundUploads";
+import { openErrorLog } from "./utils/errorLog";
 
 const services = createDeviceServices();
 
+openErrorLog(services.keyValueStore, console.warn);
 preventAutoHideAsync();
 registerBackgroundTask("upload-media", () => runBackgroundUploads(services));
 registerRootComponent(() => <App services={services} />);

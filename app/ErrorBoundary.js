@@ -3,6 +3,7 @@ import { Component } from "react";
 import ErrorState from "../components/ui/ErrorState";
 import Screen from "../components/ui/Screen";
 import { useReportProblem } from "../hooks/problems/useReportProblem";
+import { logError } from "../utils/errorLog";
 
 function ErrorFallback({ error, onRetry }) {
   const reportProblem = useReportProblem(error);
@@ -19,6 +20,10 @@ export default class ErrorBoundary extends Component {
 
   static getDerivedStateFromError(error) {
     return { error };
+  }
+
+  componentDidCatch(error) {
+    logError("render screen", error);
   }
 
   render() {

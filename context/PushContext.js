@@ -2,6 +2,7 @@ import { createContext, useContext, useEffect, useMemo, useState } from "react";
 import { useSelector } from "react-redux";
 
 import { registerDevice, unregisterDevice } from "../api/devices";
+import { logError } from "../utils/errorLog";
 import { ServicesContext, SessionContext } from "./contexts";
 
 const REGISTRATION_KEY = "isPushRegistered";
@@ -40,7 +41,7 @@ export function PushProvider({ children }) {
   useEffect(() => {
     if (!isOnline || !permission) return;
     updateRegistration(services, apiClient, permission.status === "granted").catch((error) =>
-      console.warn("push registration failed", error),
+      logError("register for push", error),
     );
   }, [apiClient, isOnline, permission, services]);
 

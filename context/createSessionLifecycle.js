@@ -13,6 +13,7 @@ import {
   saveProfile,
 } from "../sync/session/storedAccount";
 import { createTaskQueue } from "../utils/createTaskQueue";
+import { logError } from "../utils/errorLog";
 import { reuseUnchangedValues } from "../utils/structuralSharing";
 import { setLocked, setProfile, setSignedIn, setSignedOut } from "./slices/authSlice";
 import { updateNotifyPrefs, updatePreferences } from "./slices/preferencesSlice";
@@ -35,7 +36,7 @@ export function createSessionLifecycle(services, { dispatch }) {
       try {
         await runTransition();
       } catch (error) {
-        console.warn("Session transition failed", error);
+        logError("change session state", error);
         dispatch(setSignedOut({ reason: "storage_failed" }));
       }
     });
@@ -90,9 +91,9 @@ export function createSessionLifecycle(services, { dispatch }) {
 
   async function revokeStoredToken(userId) {
     // An unreadable keychain must not prevent a sign-out. That token expires by itself.
-    await Promise.allSettled([
-      readToken(services, userId).then((token) => token && tokenRevoker.queueToken(token)),
-    ]);
+    await readToken(services, userId)
+      .then((token) => token && tokenRevoker.queueToken(token))
+      .catch((error) => logError("queue token revocation", error));
     tokenRevoker.revokeQueuedTokens();
   }
 

@@ -1,6 +1,7 @@
 import { produce } from "immer";
 
 import { coalesceCalls } from "../utils/concurrency";
+import { logError } from "../utils/errorLog";
 import { reuseUnchangedValues } from "../utils/structuralSharing";
 import { updateLocalRecord } from "./sync/localEdits";
 import { getReport, hasReport } from "./queries/reports";
@@ -62,6 +63,7 @@ export function createReportStore(database) {
         saveState: entry.unsavedRecipes.length > 0 ? "saving" : "saved",
       });
     } catch (error) {
+      logError(recipes.length > 0 ? "save report" : "load report", error);
       publishState(entry, recipes.length > 0 ? { saveState: "failed" } : { error });
     }
     deleteUnusedEntry(entry);

@@ -1,6 +1,7 @@
 import "@expo/metro-runtime";
 import { registerRootComponent } from "expo";
 import App from "../app/App";
+import { openErrorLog } from "../utils/errorLog";
 import { consumeLaunchOptions, storeLinkFromAddress } from "./launch";
 import PreviewPage from "./panel/PreviewPage";
 import { createPreviewServices } from "./standIns/createPreviewServices";
@@ -13,6 +14,7 @@ async function startApp() {
   installFontScale();
   const launchOptions = consumeLaunchOptions();
   const services = await createPreviewServices(launchOptions);
+  openErrorLog(services.keyValueStore, console.warn);
   if (launchOptions.login) await signInWithTestLogin(services, launchOptions.login);
   registerRootComponent(() => <App services={services} />);
 }

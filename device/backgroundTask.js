@@ -1,6 +1,8 @@
 import { BackgroundTaskResult, registerTaskAsync } from "expo-background-task";
 import { defineTask } from "expo-task-manager";
 
+import { logError } from "../utils/errorLog";
+
 // The shortest interval that Android allows. iOS chooses its own times.
 const MINIMUM_INTERVAL_MINUTES = 15;
 
@@ -11,11 +13,11 @@ export function registerBackgroundTask(taskName, runTask) {
       await runTask();
       return BackgroundTaskResult.Success;
     } catch (error) {
-      console.warn(`background task ${taskName} failed`, error);
+      logError("run background task", error);
       return BackgroundTaskResult.Failed;
     }
   });
   registerTaskAsync(taskName, { minimumInterval: MINIMUM_INTERVAL_MINUTES }).catch((error) =>
-    console.warn(`background task ${taskName} could not be registered`, error),
+    logError("register background task", error),
   );
 }

@@ -2,6 +2,7 @@ import * as Location from "expo-location";
 import { DeviceMotion } from "expo-sensors";
 import { Platform } from "react-native";
 import { calculateCameraAzimuthDeg } from "../domain/capture/cameraHeading";
+import { logError } from "../utils/errorLog";
 import { convertPermission } from "./permissions";
 
 const POSITION_OPTIONS = {
@@ -39,7 +40,7 @@ function createUnsubscribe(subscriptionPromise, onError) {
 
 function watchCompass(onHeading) {
   return createUnsubscribe(Location.watchHeadingAsync(onHeading), (error) =>
-    console.warn("compass is unavailable", error),
+    logError("watch compass", error),
   );
 }
 

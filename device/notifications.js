@@ -1,6 +1,8 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
+import { logError } from "../utils/errorLog";
+
 // The server names this channel in its FCM messages.
 const CHANNEL_ID = "default";
 
@@ -46,7 +48,7 @@ export function createNotificationService() {
         const { type, data } = await Notifications.getDevicePushTokenAsync();
         return { platform: type, token: data };
       } catch (error) {
-        console.warn("no push token: push is not configured or not reachable", error);
+        logError("get push token", error);
         return null;
       }
     },

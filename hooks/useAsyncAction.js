@@ -1,6 +1,7 @@
 import { useRef, useState } from "react";
 
 import { getErrorMessage } from "../domain/errorMessages";
+import { logError } from "../utils/errorLog";
 import { useToast } from "./useToast";
 
 /**
@@ -19,6 +20,7 @@ export function useAsyncAction(action, onError) {
     try {
       await action(...args);
     } catch (error) {
+      logError("run action", error);
       if (onError) onError(error);
       else showToast({ message: getErrorMessage(error) });
     } finally {

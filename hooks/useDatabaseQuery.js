@@ -2,6 +2,7 @@ import { NavigationContext } from "@react-navigation/native";
 import { useCallback, useContext, useEffect, useState } from "react";
 
 import { coalesceCalls } from "../utils/concurrency";
+import { logError } from "../utils/errorLog";
 import { reuseUnchangedValues } from "../utils/structuralSharing";
 import { useSession } from "./useSession";
 
@@ -12,6 +13,7 @@ async function settleQuery(runQuery, database) {
   try {
     return { data: await runQuery(database), error: null };
   } catch (error) {
+    logError("query database", error);
     return { data: undefined, error };
   }
 }

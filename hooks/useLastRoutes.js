@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 
 import { hasRouteRecords } from "../database/queries/routeRecords";
+import { logError } from "../utils/errorLog";
 import { useServices } from "./useServices";
 import { useSession } from "./useSession";
 
@@ -28,7 +29,10 @@ export function useLastRoutes(restorableRouteNames) {
       return checks.every(Boolean) ? routes : DEFAULT_ROUTES;
     }
     // An unreadable stack must not keep the app from opening.
-    loadRoutes().then(setLastRoutes, () => setLastRoutes(DEFAULT_ROUTES));
+    loadRoutes().then(setLastRoutes, (error) => {
+      logError("load last routes", error);
+      setLastRoutes(DEFAULT_ROUTES);
+    });
   }, [database, keyValueStore, restorableRouteNames, storageKey]);
 
   function saveNavigationState(state) {

@@ -1,8 +1,14 @@
 import { useEffect, useState } from "react";
 
+import { logError } from "../utils/errorLog";
 import { useServices } from "./useServices";
 
 const DENIED_PERMISSION = { status: "denied", canAskAgain: false };
+
+function handlePermissionError(error) {
+  logError("get permission", error);
+  return DENIED_PERMISSION;
+}
 
 /**
  * Get the permission of a device service, or null until it is known. It is requested once, when
@@ -20,14 +26,15 @@ export function usePermission(service, isEnabled = true) {
       .then((current) =>
         current.status !== "granted" && current.canAskAgain ? service.requestPermission() : current,
       )
-      .then(setPermission, () => setPermission(DENIED_PERMISSION));
+      .catch(handlePermissionError)
+      .then(setPermission);
   }, [service, isEnabled, isKnown]);
 
   useEffect(() => {
     if (!isKnown) return undefined;
     return appState.subscribe((isActive) => {
       if (isActive) {
-        service.getPermission().then(setPermission, () => setPermission(DENIED_PERMISSION));
+        service.getPermission().catch(handlePermissionError).then(setPermission);
       }
     });
   }, [appState, service, isKnown]);

@@ -1,6 +1,7 @@
 import { requeueDeniedEdits } from "../database/sync/pendingEdits";
 import { getNextOutdatedCursor } from "../database/sync/syncCursors";
 import { coalesceCalls } from "../utils/concurrency";
+import { logError } from "../utils/errorLog";
 import { getProjectsEtag } from "./records/applyProjects";
 import { runLongPoll } from "./records/runLongPoll";
 import { hasOutgoingChanges, OUTGOING_TABLES, runSync } from "./records/runSync";
@@ -117,6 +118,7 @@ export function createSyncEngine({ services, database, apiClient, onProfile, onA
       if (signal.aborted) {
         updateStatus({ isSyncing: false });
       } else {
+        logError("sync records", error);
         scheduleRetry(error);
       }
     }

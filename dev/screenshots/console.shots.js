@@ -64,6 +64,21 @@ test("console states", async ({ server, page, captureState }) => {
       osVersion: "15",
       screenName: "Capture",
       errorDetails: "Error: camera session was interrupted",
+      errorLog: [
+        {
+          operation: "capture photo",
+          errorType: "MediaError capture_failed, caused by Error ERR_IMAGE_CAPTURE_FAILED",
+          stack: "capturePhoto 1:884213\ntakePhoto 1:884530",
+          occurredAt: new Date().toISOString(),
+          count: 2,
+        },
+        {
+          operation: "sync records",
+          errorType: "ApiError timeout",
+          occurredAt: new Date().toISOString(),
+          count: 1,
+        },
+      ],
     },
   });
   await page.goto(`${server.url}/console`);

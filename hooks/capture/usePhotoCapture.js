@@ -3,6 +3,7 @@ import { useRef, useState } from "react";
 import { createTaskQueue } from "../../utils/createTaskQueue";
 import { useServices } from "../useServices";
 import { useSession } from "../useSession";
+import { logError } from "../../utils/errorLog";
 
 /**
  * Drive the shutter. The camera takes one picture at a time, so quick taps are queued and each
@@ -22,6 +23,7 @@ export function usePhotoCapture({ target, getReading, onSaved }) {
       const takePicture = () => cameraRef.current.takePictureAsync();
       onSaved(await media.capturePhoto({ takePicture, reading: getReading(), target }));
     } catch (error) {
+      logError("capture photo", error);
       setFailure((previous) => ({ code: error.code, count: (previous?.count ?? 0) + 1 }));
     } finally {
       setPendingCount((count) => count - 1);

@@ -1,5 +1,6 @@
 import { useState } from "react";
 
+import { logError } from "../../utils/errorLog";
 import { usePhotoActions } from "./usePhotoActions";
 
 /** Edit the markup of `photo` with undo and redo. Each change shows at once and is saved. */
@@ -11,8 +12,13 @@ export function useMarkupEditor(photo) {
   async function selectVersion(nextVersions, nextIndex) {
     setHistory({ versions: nextVersions, index: nextIndex });
     setSaveState("saving");
-    const [result] = await Promise.allSettled([setMarkup(photo.id, nextVersions[nextIndex])]);
-    setSaveState(result.status === "fulfilled" ? "saved" : "failed");
+    try {
+      await setMarkup(photo.id, nextVersions[nextIndex]);
+      setSaveState("saved");
+    } catch (error) {
+      logError("save markup", error);
+      setSaveState("failed");
+    }
   }
 
   return {

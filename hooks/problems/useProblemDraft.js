@@ -5,6 +5,7 @@ import { ProblemReportContext } from "../../context/ProblemReportContext";
 import { queueProblemReport } from "../../database/queries/problemReports";
 import { useServices } from "../useServices";
 import { useSession } from "../useSession";
+import { getErrorLog } from "../../utils/errorLog";
 
 function describeError(error) {
   const details = [error.code, error.stack ?? String(error)].filter(Boolean).join("\n");
@@ -29,6 +30,7 @@ export function useProblemDraft() {
         ...device,
         screenName: draft.screenName,
         errorDetails: draft.error && describeError(draft.error),
+        errorLog: getErrorLog(),
       },
     };
     const saveReport = (executor) => queueProblemReport(executor, problemReport);

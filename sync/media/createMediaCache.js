@@ -16,6 +16,7 @@ import {
 import { getRecord } from "../../database/records";
 import { deleteExpiredUploads } from "../../database/queries/uploads";
 import { createTaskQueue } from "../../utils/createTaskQueue";
+import { logError } from "../../utils/errorLog";
 
 const USAGE_RESOLUTION_MS = 60 * 60 * 1000;
 
@@ -61,7 +62,7 @@ export function createMediaCache({ services, database, paths, getAuthHeaders, si
   function enqueueCleanup(runCleanup) {
     return cleanupQueue
       .enqueueTask(() => signal.aborted || runCleanup())
-      .catch((error) => console.warn("media cache cleanup failed", error));
+      .catch((error) => logError("clean media cache", error));
   }
 
   async function downloadFile(photoId, remoteSize, localSize, path) {
@@ -101,7 +102,7 @@ export function createMediaCache({ services, database, paths, getAuthHeaders, si
     async keepPhotoOffline(photoId) {
       if (downloadingIds.has(photoId)) return;
       downloadingIds.add(photoId);
-      await Promise.allSettled([downloadMissingFiles(photoId)]);
+      await downloadMissingFiles(photoId).catch((error) => logError("download photo", error));
       downloadingIds.delete(photoId);
     },
   };

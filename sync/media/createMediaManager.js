@@ -1,6 +1,7 @@
 import { setLocalFile } from "../../database/queries/localMedia";
 import { deleteUpload, insertUpload } from "../../database/queries/uploads";
 import { createTaskQueue } from "../../utils/createTaskQueue";
+import { logError } from "../../utils/errorLog";
 import { createMediaCache } from "./createMediaCache";
 import { createPhotoProcessor } from "./createPhotoProcessor";
 import { createPhotoSources } from "./createPhotoSources";
@@ -38,7 +39,7 @@ export function createMediaManager(options) {
   // A step that fails, as on a full disk, runs again on the next return to the foreground.
   function recoverInterruptedWork() {
     const steps = [store.recoverPhotos, processor.resumeProcessing].map((runStep) =>
-      saveQueue.enqueueTask(runStep).catch((error) => console.warn("photo recovery failed", error)),
+      saveQueue.enqueueTask(runStep).catch((error) => logError("recover photos", error)),
     );
     return Promise.all(steps);
   }

@@ -3,6 +3,7 @@ import { markRecordReady, updateLocalRecord } from "../../database/sync/localEdi
 import { getLocalMedia, setLocalFile } from "../../database/queries/localMedia";
 import { getPreparingUploadIds, getUpload, updateUpload } from "../../database/queries/uploads";
 import { createTaskQueue } from "../../utils/createTaskQueue";
+import { logError } from "../../utils/errorLog";
 import { getPositionFields } from "./fixTracking";
 
 function updatePhoto(transaction, photoId, changes) {
@@ -29,7 +30,7 @@ export function createPhotoProcessor({ services, database, paths, getPhotoQualit
       const byteCount = await files.getSize(path);
       return byteCount ? { file: { path, byteCount }, dimensions: { width, height } } : null;
     } catch (error) {
-      console.warn(`resizing ${sourcePath} to ${path} failed`, error);
+      logError("resize photo", error);
       return null;
     }
   }
@@ -93,7 +94,7 @@ export function createPhotoProcessor({ services, database, paths, getPhotoQualit
     if (tasksByPhotoId.has(photoId)) return tasksByPhotoId.get(photoId);
     const task = runSteps(photoId, lateFix)
       // The row stays in state preparing, and resumeProcessing picks it up again.
-      .catch((error) => console.warn(`processing photo ${photoId} failed`, error))
+      .catch((error) => logError("process photo", error))
       .finally(() => tasksByPhotoId.delete(photoId));
     tasksByPhotoId.set(photoId, task);
     return task;

@@ -8,6 +8,7 @@ import { getLocalMedia, setLocalFile } from "../../database/queries/localMedia";
 import { getRecord } from "../../database/records";
 import { insertUpload } from "../../database/queries/uploads";
 import { attachPhotos, countExcessPhotos, getPhotoOwner } from "../../domain/reports/reportPhotos";
+import { logError } from "../../utils/errorLog";
 
 async function attachPhoto(transaction, report, findingId, photoId) {
   const isEditable = report?.state === "draft" && !report.deletedAt;
@@ -58,7 +59,7 @@ export function createPhotoStore({ services, database, user, paths }) {
     const { id, uri, path } = incomingPhoto;
     if ((await files.getSize(path)) === null) {
       // The move fails if the cache was cleared meanwhile, which the size check below detects.
-      await Promise.allSettled([files.moveIn(uri, path)]);
+      await files.moveIn(uri, path).catch((error) => logError("recover photo file", error));
     }
     if (await files.getSize(path)) {
       await commitPhoto(incomingPhoto);

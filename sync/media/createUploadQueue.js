@@ -12,6 +12,7 @@ import {
 import { coalesceCalls } from "../../utils/concurrency";
 import { createTaskQueue } from "../../utils/createTaskQueue";
 import { applyServerRecords } from "../records/applyServerRecords";
+import { logError } from "../../utils/errorLog";
 import { createTransferPool } from "./createTransferPool";
 import { createUploadProgress } from "./createUploadProgress";
 import { getFailureChanges } from "./retryPolicy";
@@ -52,7 +53,7 @@ export function createUploadQueue({
 
   // An unreadable token or an unwritable database is not a failure of the file.
   function pauseAfterError(error) {
-    console.warn(`upload queue paused for ${INITIAL_RETRY_DELAY_MS} ms`, error);
+    logError("run upload queue", error);
     isPaused = true;
     setWakeTimer(() => resumeQueue({ uploadIds: [] }), INITIAL_RETRY_DELAY_MS);
   }

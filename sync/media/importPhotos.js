@@ -1,3 +1,5 @@
+import { logError } from "../../utils/errorLog";
+
 /**
  * Import the picked library files one at a time and return the final summary. An unreadable file
  * is listed in unreadableNames and does not stop the rest; a failed save sets errorCode and does.
@@ -12,6 +14,7 @@ export async function importPhotos(media, { assets, target, signal, onProgress }
       const photo = await media.importPhoto({ uri, target });
       summary = { ...summary, photos: [...summary.photos, photo] };
     } catch (error) {
+      logError("import photo", error);
       if (error.code !== "unreadable_file") {
         return { ...summary, errorCode: error.code === "disk_full" ? "disk_full" : "save_failed" };
       }

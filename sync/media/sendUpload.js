@@ -1,3 +1,5 @@
+import { logError } from "../../utils/errorLog";
+
 function getFormFields({ id, mediaType, projectId, fields }) {
   const entries = Object.entries({ ...fields, id, mediaType, projectId })
     .filter(([, value]) => value !== null && value !== undefined)
@@ -32,7 +34,8 @@ export async function sendUpload(services, upload, { headers, onProgress, signal
       onProgress,
       signal,
     });
-  } catch {
+  } catch (error) {
+    if (!signal.aborted) logError("upload file", error);
     if ((await services.files.getSize(upload.path)) === null) {
       return { outcome: "rejected", errorCode: "file_missing" };
     }
@@ -44,6 +47,7 @@ export async function sendUpload(services, upload, { headers, onProgress, signal
   if (status >= 200 && status < 300 && reply.remoteKey) {
     return { outcome: "confirmed", reply };
   }
+  logError("upload file", { name: "ApiError", code: reply.error?.code, status });
   if (status === 401) {
     return { outcome: "unauthorized", errorCode: reply.error?.code ?? "token_invalid" };
   }

@@ -2,6 +2,7 @@ import { isRejection } from "../../api/errors";
 import { postProblemReport } from "../../api/problems";
 import { getQueuedProblemReports } from "../../database/queries/problemReports";
 import { deleteRecord } from "../../database/records";
+import { logError } from "../../utils/errorLog";
 import { removeInvalidCharacters } from "../../utils/removeInvalidCharacters";
 
 /** Send the queued problem reports. The server ignores a repeated id, so a lost reply is safe. */
@@ -14,7 +15,7 @@ export async function pushProblemReports({ database, apiClient, signal }) {
         throw error;
       }
       // It can never be accepted, and keeping it would fail every later sync.
-      console.warn(`problem report ${problemReport.id} was rejected`, error);
+      logError("send problem report", error);
     }
     await deleteRecord(database, "problemReports", problemReport.id);
   }

@@ -1,5 +1,6 @@
 import { fetchProjects } from "../../api/projects";
 import { waitForDelay } from "../../utils/concurrency";
+import { logError } from "../../utils/errorLog";
 import { getProjectsEtag } from "./applyProjects";
 
 const TIMEOUT_SECONDS = 25;
@@ -24,6 +25,7 @@ export async function runLongPoll({ database, apiClient, signal, onChange }) {
         await waitForDelay(retryAfterSeconds * 1000, signal);
       }
     } catch (error) {
+      logError("poll projects", error);
       await waitForDelay((error.retryAfterSeconds ?? ERROR_DELAY_SECONDS) * 1000, signal);
     }
   }

@@ -2,6 +2,7 @@ import { revokeToken } from "../../api/auth";
 import { createApiClient } from "../../api/createApiClient";
 import { coalesceCalls } from "../../utils/concurrency";
 import { createTaskQueue } from "../../utils/createTaskQueue";
+import { logError } from "../../utils/errorLog";
 
 const STORAGE_KEY = "tokensToRevoke";
 
@@ -39,6 +40,8 @@ export function createTokenRevoker(services) {
   return {
     queueToken: (token) => updateTokens((tokens) => [...tokens, token]),
     /** Never rejects: a token that cannot be revoked now stays queued for the next call. */
-    revokeQueuedTokens: coalesceCalls(() => Promise.allSettled([revokeTokens()])),
+    revokeQueuedTokens: coalesceCalls(() =>
+      revokeTokens().catch((error) => logError("revoke tokens", error)),
+    ),
   };
 }

@@ -9,6 +9,7 @@ import { createMediaManager } from "../media/createMediaManager";
 import { applyUser } from "../records/applyProfile";
 import { createReportActions } from "../reportActions";
 import { createVoiceManager } from "../voice/createVoiceManager";
+import { logError } from "../../utils/errorLog";
 import { loadPreferences, readToken } from "./storedAccount";
 
 export const getDatabaseName = (userId) => `parapet-${userId}.db`;
@@ -97,7 +98,7 @@ export async function openSession(services, user) {
       listeners = sessionListeners;
       const resetProjectIds = await applyUser(database, user);
       // A keychain read error must not keep the user from their data. Each request reads again.
-      await Promise.allSettled([loadToken()]);
+      await loadToken().catch((error) => logError("read token", error));
       syncEngine.start(listeners.onSyncStatus);
       await media.start();
       await voice.start();

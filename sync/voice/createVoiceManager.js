@@ -1,4 +1,5 @@
 import { coalesceCalls } from "../../utils/concurrency";
+import { logError } from "../../utils/errorLog";
 import { appendArrivedTranscripts } from "./appendArrivedTranscripts";
 import { createRecordingStore } from "./createRecordingStore";
 import { createVoicePlayer } from "./createVoicePlayer";
@@ -13,7 +14,7 @@ export function createVoiceManager(options) {
   let unsubscribers = [];
 
   // Work that fails, as on a full disk, runs again on the next return to the foreground.
-  const logFailure = (error) => console.warn("voice note processing failed", error);
+  const logFailure = (error) => logError("process voice notes", error);
   const appendTranscripts = coalesceCalls(() =>
     appendArrivedTranscripts(options).catch(logFailure),
   );

@@ -1,4 +1,5 @@
 import { createObservableState } from "../../utils/createObservableState";
+import { logError } from "../../utils/errorLog";
 
 const IDLE_STATE = { voiceNoteId: null, status: "paused", positionSec: 0 };
 
@@ -52,6 +53,7 @@ export function createVoicePlayer({ services, getAuthHeaders }) {
       if (playback !== activePlayback) return;
       if (status.error) {
         stopPlayback();
+        logError("play voice note", status.error);
         onError();
       } else {
         applyStatus(status);

@@ -7,6 +7,7 @@ import {
 } from "../../constants/voiceNotes";
 import { createObservableState } from "../../utils/createObservableState";
 import { createTaskQueue } from "../../utils/createTaskQueue";
+import { logError } from "../../utils/errorLog";
 import { reuseUnchangedValues } from "../../utils/structuralSharing";
 
 const IDLE_STATE = {
@@ -68,8 +69,8 @@ export function createVoiceRecorder({ services, recordingStore, player }) {
         activeRecording = { recorder, recording, timer, onEnd };
       }
     } catch (error) {
-      console.warn("recording failed to start", error);
-      await Promise.allSettled([recorder?.stop()]);
+      logError("start recording", error);
+      await recorder?.stop().catch((error) => logError("stop recording", error));
       onEnd("start_failed");
     }
     if (!activeRecording) state.updateState(IDLE_STATE);
@@ -78,7 +79,7 @@ export function createVoiceRecorder({ services, recordingStore, player }) {
   async function storeRecording({ recorder, recording }, reason) {
     const { durationSec } = readStatus(recorder);
     // The file holds what was recorded even if the recorder fails to stop.
-    await Promise.allSettled([recorder.stop()]);
+    await recorder.stop().catch((error) => logError("stop recording", error));
     if (reason === "cancelled" || durationSec < MIN_RECORDING_DURATION_SEC) {
       await recordingStore.discardRecording(recording);
       return reason === "finished" ? "too_short" : "cancelled";
@@ -93,7 +94,7 @@ export function createVoiceRecorder({ services, recordingStore, player }) {
     const { timer, onEnd } = activeRecording;
     clearInterval(timer);
     const outcome = await storeRecording(activeRecording, reason).catch((error) => {
-      console.warn("recording failed to save", error);
+      logError("save recording", error);
       return "save_failed";
     });
     activeRecording = null;

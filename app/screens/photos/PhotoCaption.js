@@ -10,6 +10,7 @@ import { usePhotoActions } from "../../../hooks/photos/usePhotoActions";
 import { useToast } from "../../../hooks/useToast";
 import { LAYOUT, SIZES } from "../../../styles/theme";
 import { getErrorMessage } from "../../../domain/errorMessages";
+import { logError } from "../../../utils/errorLog";
 
 export default function PhotoCaption({ photo, isReadOnly }) {
   const showToast = useToast();
@@ -23,6 +24,7 @@ export default function PhotoCaption({ photo, isReadOnly }) {
       await setCaption(photo.id, caption);
       setUnsavedCaption(null);
     } catch (error) {
+      logError("save caption", error);
       setUnsavedCaption(caption);
       showToast({ message: `The caption wasn't saved. ${getErrorMessage(error)}` });
     }

@@ -5,6 +5,7 @@ import ScreenshotBar from "../../../components/problems/ScreenshotBar";
 import { ProblemReportContext } from "../../../context/ProblemReportContext";
 import { useServices } from "../../../hooks/useServices";
 import { useToast } from "../../../hooks/useToast";
+import { logError } from "../../../utils/errorLog";
 
 const EMPTY_DRAFT = { text: "", screenshotUri: null, screenName: null, error: null };
 
@@ -37,7 +38,8 @@ export default function ProblemReportProvider({ navigationRef, children }) {
     await waitForPaint(); // Keeps ScreenshotBar out of the image.
     try {
       updateDraft({ screenshotUri: await images.captureScreen() });
-    } catch {
+    } catch (error) {
+      logError("capture screen", error);
       showToast({ message: "The screenshot didn't work. You can still describe the problem." });
     }
     navigationRef.navigate("ReportProblem");

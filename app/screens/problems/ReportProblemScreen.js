@@ -62,7 +62,7 @@ export default function ReportProblemScreen({ navigation }) {
         onRemove={() => updateDraft({ screenshotUri: null })}
       />
       <AppText variant="small" color="textSecondary">
-        {`It goes to your organisation's admins, with your phone's details: ${device.model}, ${device.os} ${device.osVersion}, Parapet ${appVersion}.`}
+        {`It goes to your organisation's admins, with a list of recent app errors and your phone's details: ${device.model}, ${device.os} ${device.osVersion}, Parapet ${appVersion}.`}
       </AppText>
     </Screen>
   );

@@ -2,6 +2,7 @@ import re
 
 import pytest
 
+from parapet.catalog import LIMITS
 from parapet.models import ProblemReport
 from tests.support.factories import count_rows, create_id, create_org, create_user, sign_in
 from tests.support.files import build_image
@@ -13,6 +14,13 @@ PROBLEM = {
     "screenshotKey": create_id(),
     "appVersion": "1.0.0",
     "deviceInfo": {"model": "Pixel 8", "os": "Android", "osVersion": "15"},
+}
+ERROR_LOG_ENTRY = {
+    "operation": "poll projects",
+    "errorType": "ApiError internal 500",
+    "stack": "<anonymous> 1:2345",
+    "occurredAt": "2027-01-09T15:41:00.000Z",
+    "count": 3,
 }
 PROBLEM_PATH = f"/console/problems/{PROBLEM['id']}"
 
@@ -44,6 +52,24 @@ def test_admin_reads_the_text_and_device_info(admin):
 
     assert "The camera froze" in text
     assert "Phone Pixel 8 System Android 15 App version 1.0.0" in text
+
+
+def test_admin_reads_the_error_log(phone, admin):
+    body = {"text": "It is slow", "deviceInfo": {"errorLog": [ERROR_LOG_ENTRY]}}
+    problem_id = phone.post("/problems", json=body).json["id"]
+
+    response = sign_in_browser(admin).get(f"/console/problems/{problem_id}")
+
+    assert "Poll projects · 3 times Jan 9, 2027, 3:41 PM UTC" in get_text(response)
+    assert "ApiError internal 500\n&lt;anonymous&gt; 1:2345" in response.text
+
+
+def test_error_log_over_the_limit_is_rejected(phone):
+    error_log = [ERROR_LOG_ENTRY] * (LIMITS["maxErrorLogEntries"] + 1)
+
+    response = phone.post("/problems", json={"text": "Slow", "deviceInfo": {"errorLog": error_log}})
+
+    assert response.status_code == 422
 
 
 def test_missing_screenshot_is_shown_as_uploading(admin):

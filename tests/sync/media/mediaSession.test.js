@@ -123,7 +123,6 @@ describe("runBackgroundUploads", () => {
   });
 
   test("failure case 13: a locked keychain leaves the user signed in", async () => {
-    jest.spyOn(console, "warn").mockImplementation();
     await queuePhotoAndCloseApp();
     jest
       .spyOn(services.secureStorage, "getItem")

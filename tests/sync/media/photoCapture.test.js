@@ -205,7 +205,6 @@ describe("resizing", () => {
   });
 
   test("uploads the original when resizing fails", async () => {
-    jest.spyOn(console, "warn").mockImplementation();
     services.images.resize = () => Promise.reject(new Error("out of memory"));
 
     const { photoId } = await harness.capturePhoto();

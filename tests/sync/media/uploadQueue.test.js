@@ -304,7 +304,6 @@ describe("life cycle", () => {
   });
 
   test("failure case 13: an unreadable token pauses the queue without a sign-out or an attempt", async () => {
-    jest.spyOn(console, "warn").mockImplementation();
     const onUnauthorized = jest.fn();
     const getAuthHeaders = jest.fn().mockRejectedValue(new Error("keychain is locked"));
     harness = await createMediaHarness({ getAuthHeaders, onUnauthorized });
@@ -320,7 +319,6 @@ describe("life cycle", () => {
   });
 
   test("resends a file whose confirmation could not be stored", async () => {
-    jest.spyOn(console, "warn").mockImplementation();
     services.database.setStatementInterceptor((sql) => {
       if (sql.startsWith("DELETE FROM uploads WHERE id"))
         throw new Error("database or disk is full");

@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from flask import Blueprint, flash, g, redirect, render_template, request, url_for
@@ -39,7 +40,13 @@ def list_problems() -> str:
 def show_problem(problem_id: UUID) -> str:
     problem = problems.get_problem_report(g.admin, problem_id)
     screenshot = problems.find_screenshot(problem)
-    return render_template("console/problem.html", problem=problem, screenshot=screenshot)
+    error_log = [
+        entry | {"occurred_at": datetime.fromisoformat(entry["occurred_at"])}
+        for entry in problem.device_info.get("error_log", [])
+    ]
+    return render_template(
+        "console/problem.html", problem=problem, screenshot=screenshot, error_log=error_log
+    )
 
 
 @blueprint.post("/<uuid:problem_id>")

@@ -8,8 +8,8 @@ import { enterText, pressControl } from "../../../support/userActions";
 
 const TEXT_LABEL = "What went wrong?";
 
-async function openRoute(name, serverOptions) {
-  const phone = await createSignedInPhone(serverOptions);
+async function openRoute(name) {
+  const phone = await createSignedInPhone();
   acceptUploads(phone);
   await renderRoute(phone.services, name);
   return phone.services;
@@ -105,11 +105,32 @@ test("returns to the form when the screenshot fails", async () => {
   expect(await screen.findByLabelText(TEXT_LABEL)).toBeVisible();
 });
 
+test("attaches an earlier error without its message", async () => {
+  const { http, images } = await openRoute("Settings");
+  images.captureScreen = () => Promise.reject(new TypeError("private text"));
+  await pressControl("Report a problem");
+  await attachScreenshot();
+
+  await sendReport();
+
+  const body = await waitForBody(http);
+  expect(body.deviceInfo.errorLog).toContainEqual(
+    expect.objectContaining({ operation: "capture screen", errorType: "TypeError" }),
+  );
+  expect(JSON.stringify(body)).not.toContain("private text");
+});
+
 test("a screen that throws offers a report with its screenshot and error", async () => {
   const consoleError = jest.spyOn(console, "error").mockImplementation();
-  const unrenderableNotification = { id: "1", kind: "report_submitted", createdAt: "invalid" };
-  const { http } = await openRoute("Inbox", { notifications: [unrenderableNotification] });
+  const phone = await createSignedInPhone();
+  const { http, system } = phone.services;
+  acceptUploads(phone);
+  const getDeviceInfo = jest.spyOn(system, "getDeviceInfo").mockImplementation(() => {
+    throw new RangeError("device info is unavailable");
+  });
+  await renderRoute(phone.services, "Settings");
   await screen.findByText("Something went wrong");
+  getDeviceInfo.mockRestore();
   consoleError.mockRestore();
 
   await pressControl("Report a problem");
@@ -117,6 +138,6 @@ test("a screen that throws offers a report with its screenshot and error", async
 
   expect(await waitForBody(http)).toMatchObject({
     screenshotKey: expect.any(String),
-    deviceInfo: { screenName: "Inbox", errorDetails: expect.stringContaining("RangeError") },
+    deviceInfo: { screenName: "Settings", errorDetails: expect.stringContaining("RangeError") },
   });
 });

@@ -126,7 +126,6 @@ describe("a recording", () => {
     const { services } = await openFinding({ preparePhone: goOffline });
     await startHandsFreeRecording(services, 9);
     // The killed app logs that its database is gone.
-    jest.spyOn(console, "warn").mockImplementation(() => {});
 
     services.files.moveDocumentDirectory();
     restartApp({ services });
@@ -178,7 +177,6 @@ describe("a recording", () => {
 
   test("that failed to save is saved on the next return to the app", async () => {
     const { services } = await openFinding();
-    jest.spyOn(console, "warn").mockImplementation(() => {});
     jest.spyOn(services.files, "moveIn").mockRejectedValueOnce(new Error("ENOSPC"));
     await recordVoiceNote(services);
     await screen.findByText(/couldn't be added yet/);
@@ -227,7 +225,6 @@ describe("the microphone", () => {
 
   test("that is busy gives a message and leaves the button usable", async () => {
     const { services } = await openFinding();
-    jest.spyOn(console, "warn").mockImplementation(() => {});
     jest.spyOn(services.audio, "prepareRecorder").mockRejectedValueOnce(new Error("busy"));
 
     await pressControl("Hold to dictate");

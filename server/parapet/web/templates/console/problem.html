@@ -35,6 +35,18 @@
     {% if device.error_details %}
     <section class="card-section stack tight"><h2>Error</h2><samp class="multiline small">{{ device.error_details }}</samp></section>
     {% endif %}
+    {% if error_log %}
+    <section class="card-section stack">
+      <h2>Recent errors on this phone</h2>
+      {% for entry in error_log %}
+      <div>
+        <p><strong>{{ entry.operation | capitalize }}</strong>{% if entry.count > 1 %} · {{ entry.count }} times{% endif %}</p>
+        <p>{{ lists.timestamp(entry.occurred_at) }}</p>
+        <samp class="multiline small">{{ [entry.error_type, entry.stack] | select | join("\n") }}</samp>
+      </div>
+      {% endfor %}
+    </section>
+    {% endif %}
   </div>
   <section class="card padded stack">
     <h2>Screenshot</h2>
