@@ -1,5 +1,6 @@
 import { createDatabase } from "./createDatabase";
 import { MIGRATIONS } from "./migrations";
+import { applyRecordTypes } from "./sync/applyRecordTypes";
 
 async function applyMigrations(connection, migrations) {
   const { user_version: storedVersion } = await connection.getFirstAsync("PRAGMA user_version", []);
@@ -21,6 +22,7 @@ export async function openDatabase(databaseService, fileName, migrations = MIGRA
   try {
     await connection.execAsync("PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL;");
     await applyMigrations(connection, migrations);
+    await applyRecordTypes(connection);
   } catch (error) {
     // Closing rolls back the migration that failed.
     await connection.closeAsync();

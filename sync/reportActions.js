@@ -2,15 +2,22 @@ import { fetchReportView, requestReopening } from "../api/reports";
 import { insertLocalRecord, updateLocalRecord } from "../database/sync/localEdits";
 import { getProject, storeProjects } from "../database/queries/projects";
 import { getDailyReport, getReport } from "../database/queries/reports";
-import { buildDraft, markSubmitted, REPORT_KEYS } from "../domain/reports/reportRecords";
+import { REPORT_TYPES } from "../domain/records/reportTypes";
+import { buildDraft, markSubmitted } from "../domain/reports/reportRecords";
 import { ApiError } from "../api/errors";
 import { applyChanges } from "./records/pullChanges";
 import { clearProjectsEtag } from "./records/applyProjects";
 
 /** Get the report of a reply that holds it under its own key, in the shape of a GET /sync reply. */
 function getReportChanges(body) {
-  const key = Object.values(REPORT_KEYS).find((reportKey) => body[reportKey]);
-  return { [`${key}s`]: [body[key]] };
+  const type = REPORT_TYPES.find(({ key }) => body[key]);
+  if (!type) {
+    throw new ApiError({
+      code: "update_required",
+      message: `reportType ${body.reportType} is unknown to this version`,
+    });
+  }
+  return { [type.listKey]: [body[type.key]] };
 }
 
 /** Create the operations on whole reports for the user userId. */

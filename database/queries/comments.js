@@ -1,6 +1,6 @@
 import { discardLocalRecord, insertLocalRecord } from "../sync/localEdits";
 import { decodeSyncState, SYNC_STATE_COLUMNS } from "../sync/pendingEdits";
-import { getRecord } from "../records";
+import { decodeRow, getRecord } from "../records";
 
 /** Get a report's comments, oldest first, each with isPending and rejection. */
 export async function getComments(database, reportId) {
@@ -10,7 +10,7 @@ export async function getComments(database, reportId) {
      WHERE reportId = ? ORDER BY julianday(createdAt), comments.rowid`,
     [reportId],
   );
-  return rows.map((row) => ({ ...row, ...decodeSyncState(row) }));
+  return rows.map((row) => ({ ...decodeRow("comments", row), ...decodeSyncState(row) }));
 }
 
 export async function insertComment(database, { id, reportId, authorId, text }) {

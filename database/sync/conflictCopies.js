@@ -1,3 +1,4 @@
+import { addDefaults } from "../../domain/records/recordDefaults";
 import { selectRecords, upsertRecords } from "../records";
 
 /** Keep localRecord, which lost to serverRecord for the reason code (an API error code). */
@@ -17,6 +18,7 @@ export function insertConflictCopy(database, { tableName, localRecord, serverRec
 }
 
 /** Get the conflict copies, newest first. recordId names the server's record that won. */
-export function getConflictCopies(database) {
-  return selectRecords(database, "conflictCopies", "ORDER BY rowid DESC");
+export async function getConflictCopies(database) {
+  const copies = await selectRecords(database, "conflictCopies", "ORDER BY rowid DESC");
+  return copies.map((copy) => ({ ...copy, record: addDefaults(copy.tableName, copy.record) }));
 }

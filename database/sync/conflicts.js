@@ -1,3 +1,4 @@
+import { addDefaults } from "../../domain/records/recordDefaults";
 import { getConflictCopies } from "./conflictCopies";
 import { getRejectedEdits } from "./pendingEdits";
 import { getRecord } from "../records";
@@ -19,7 +20,7 @@ async function convertRejectedEdit(
     code,
     fields,
     record,
-    serverRecord,
+    serverRecord: serverRecord && addDefaults(tableName, serverRecord),
   };
 }
 

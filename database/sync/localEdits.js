@@ -1,7 +1,8 @@
 import { produce } from "immer";
 
+import { addDefaults, omitUnchangedDefaults } from "../../domain/records/recordDefaults";
 import { deletePendingEdit, getPendingEdit } from "./pendingEdits";
-import { deleteRecord, getRecord, upsertRecords } from "../records";
+import { deleteRecord, getStoredRecord, upsertRecords } from "../records";
 
 async function writeEdit(transaction, tableName, storedRecord, record, isReady) {
   await upsertRecords(transaction, tableName, [record]);
@@ -34,13 +35,15 @@ export function insertLocalRecord(database, tableName, record, { isReady = true 
 /** Apply an immer recipe to a stored record, queue any change for a push and return the record. */
 export function updateLocalRecord(database, tableName, recordId, recipe) {
   return database.runTransaction(async (transaction) => {
-    const storedRecord = await getRecord(transaction, tableName, recordId);
+    const storedRecord = await getStoredRecord(transaction, tableName, recordId);
     if (!storedRecord) {
       throw new Error(`${tableName} has no row with id ${recordId}`);
     }
-    const record = produce(storedRecord, recipe);
-    if (record !== storedRecord) {
-      await writeEdit(transaction, tableName, storedRecord, record, true);
+    const previousRecord = addDefaults(tableName, storedRecord);
+    const record = produce(previousRecord, recipe);
+    if (record !== previousRecord) {
+      const newStoredRecord = omitUnchangedDefaults(tableName, record, storedRecord);
+      await writeEdit(transaction, tableName, storedRecord, newStoredRecord, true);
     }
     return record;
   });

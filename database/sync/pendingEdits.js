@@ -1,20 +1,26 @@
-// An edit waits while a record that it refers to still has to be pushed: a report for its photos,
-// so that their captions and markup are in its snapshot; a comment or an analysis job for its
-// report; an after photo for its before photo. A rejected record makes no other wait, except a
-// report that the server does not have.
+import { RECORD_TYPES } from "../../domain/records/recordTypes";
+import { buildReferenceQuery } from "./references";
+
+const AWAITED_RECORD_IDS = buildReferenceQuery(
+  (type) => type.waitsFor,
+  "record.id = edit.recordId",
+);
+
+const PARENT_TABLE_NAMES = new Set(
+  RECORD_TYPES.filter((type) => type.isParent).map((type) => `'${type.tableName}'`),
+);
+
+// An edit waits while a record in its type's waitsFor still has to be pushed. A rejected record
+// makes no other wait, except a parent that the server does not have. Within one table, an edit
+// waits only for an earlier one, so that no cycle can form.
 const HAS_PENDING_DEPENDENCY = `EXISTS (
   SELECT 1 FROM pendingEdits AS dependency
-  WHERE (
-    dependency.rejection IS NULL
-    OR (dependency.tableName = 'reports' AND dependency.serverRecord IS NULL)
-  ) AND dependency.recordId IN (
-    SELECT photoId FROM reportPhotos WHERE reportId = edit.recordId
-    UNION ALL SELECT reportId FROM comments WHERE id = edit.recordId
-    UNION ALL SELECT inspectionId FROM analysisJobs WHERE id = edit.recordId
-    UNION ALL SELECT beforePhoto.id FROM photos
-      JOIN photos AS beforePhoto ON beforePhoto.id = photos.beforePhotoId
-      WHERE photos.id = edit.recordId AND beforePhoto.rowid < photos.rowid
-  )
+  WHERE dependency.recordId IN (${AWAITED_RECORD_IDS})
+    AND (dependency.tableName != edit.tableName OR dependency.rowid < edit.rowid)
+    AND (
+      dependency.rejection IS NULL
+      OR (dependency.tableName IN (${[...PARENT_TABLE_NAMES]}) AND dependency.serverRecord IS NULL)
+    )
 )`;
 
 const IS_PUSHABLE = `edit.isReady AND edit.rejection IS NULL

@@ -1,3 +1,13 @@
+export const PROJECTS_ETAG_SETTING = "projectsEtag";
+
+/**
+ * SQL that makes the next sync fetch the project list and pull every project from the start. No
+ * changeSequence is -1, and a project that has been pulled before still counts as synced.
+ */
+export const RESET_CURSORS = `
+  UPDATE syncCursors SET cursor = 0, pulledSequence = iif(pulledSequence IS NULL, NULL, -1);
+  DELETE FROM settings WHERE name = '${PROJECTS_ETAG_SETTING}';`;
+
 /**
  * Store each project's changeSequence. A sequence that went backwards means that the server was
  * restored from a backup, so that project is pulled from the start.

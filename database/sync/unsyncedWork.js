@@ -1,3 +1,5 @@
+import { PULLED_TYPES } from "../../domain/records/recordTypes";
+import { buildConflictCopyReferenceQuery, buildReferenceQuery } from "./references";
 import { deleteCursor } from "./syncCursors";
 
 export const UNSYNCED_WORK_TABLES = [
@@ -9,18 +11,17 @@ export const UNSYNCED_WORK_TABLES = [
   "problemReports",
 ];
 
-const PROJECT_TABLES = ["reports", "photos", "voiceNotes", "comments", "analysisJobs"];
+const PROJECT_TABLES = new Set(PULLED_TYPES.map((type) => type.tableName));
 
-// The records that exist or differ only on this phone, and the media that such a report lists.
+const getMediaPaths = (type) => [...type.photoPaths, ...type.voiceNotePaths];
+
+// The records that exist or differ only on this phone, and the media that they reference.
 const UNSYNCED_RECORD_IDS = `
   SELECT recordId FROM pendingEdits
   UNION SELECT id FROM uploads
   UNION SELECT recordId FROM conflictCopies WHERE tableName = 'photos'
-  UNION SELECT node.atom FROM (
-    SELECT document FROM conflictCopies
-    UNION ALL SELECT document FROM reports WHERE id IN (SELECT recordId FROM pendingEdits)
-  ) AS report, json_tree(report.document) AS node
-  WHERE node.type = 'text' AND (node.path GLOB '*.photoIds' OR node.path GLOB '*.voiceNoteIds')`;
+  UNION ${buildReferenceQuery(getMediaPaths, "record.id IN (SELECT recordId FROM pendingEdits)")}
+  UNION ${buildConflictCopyReferenceQuery(getMediaPaths)}`;
 
 /**
  * Count what only this phone holds: editCount, rejectedCount, uploadCount, conflictCount,

@@ -1,24 +1,12 @@
 import { DEFECT_TYPES, LABELS } from "../../constants/catalog";
+import { fillDefaults } from "../records/recordDefaults";
+import { FINDING_DEFAULTS } from "../records/reportTypes";
 import { attachPhotos } from "../reports/reportPhotos";
 
 export const CATEGORIES = Object.keys(LABELS.category);
 
 export function createFinding(fields) {
-  return {
-    defectType: null,
-    severity: null,
-    note: "",
-    roofSection: "",
-    qty: null,
-    unit: null,
-    recommendation: "",
-    photoIds: [],
-    voiceNoteIds: [],
-    source: "inspector",
-    observationId: null,
-    aiRegion: null,
-    ...fields,
-  };
+  return fillDefaults(fields, FINDING_DEFAULTS);
 }
 
 /** Adds `finding` to an immer draft of an inspection, once, and withdraws its section's No issues. */

@@ -1,67 +1,30 @@
-/** The JSON key of a report in requests and replies, by reportType. */
-export const REPORT_KEYS = {
-  inspection: "inspection",
-  daily_report: "dailyReport",
-  takeoff: "takeoff",
-};
+import { addDefaults } from "../records/recordDefaults";
+import { DRAFT_FIELDS, getReportType, REPORT_TYPES } from "../records/reportTypes";
 
-function createEmptyContent(reportType, createdAt) {
-  switch (reportType) {
-    case "inspection":
-      return {
-        startedAt: createdAt,
-        inspectionPurpose: null,
-        membraneType: null,
-        overallCondition: null,
-        summary: "",
-        claimNumber: "",
-        noIssueCategories: [],
-        voiceNoteIds: [],
-        appendedVoiceNoteIds: [],
-        findings: [],
-      };
-    case "daily_report":
-      return {
-        crew: [],
-        workCompleted: "",
-        materials: [],
-        weather: { summary: "", tempC: null, windKph: null, precip: false, source: "manual" },
-        delays: [],
-        isRoofWatertight: null,
-        voiceNoteIds: [],
-        appendedVoiceNoteIds: [],
-      };
-    case "takeoff":
-      return { name: "", items: [] };
-    default:
-      throw new Error(`reportType must be one of ${Object.keys(REPORT_KEYS)}, got ${reportType}`);
-  }
-}
+/** The JSON key of a report in requests and replies, by reportType. */
+export const REPORT_KEYS = Object.fromEntries(
+  REPORT_TYPES.map(({ reportType, key }) => [reportType, key]),
+);
 
 /** Build a new draft. fields needs id, projectId and authorId, and date for a daily report. */
 export function buildDraft(reportType, fields) {
+  const { startTimeKey } = getReportType(reportType);
   const createdAt = new Date().toISOString();
-  return {
-    photoIds: [],
-    ...createEmptyContent(reportType, createdAt),
+  return addDefaults("reports", {
+    ...(startTimeKey && { [startTimeKey]: createdAt }),
     ...fields,
+    ...DRAFT_FIELDS,
     reportType,
     rev: 0,
-    state: "draft",
-    submittedAt: null,
-    deletedAt: null,
     createdAt,
     updatedAt: createdAt,
-    snapshotNumber: 0,
-    isBeingRevised: false,
-    reopenReason: "",
-  };
+  });
 }
 
 /** An immer recipe that freezes a draft. */
 export function markSubmitted(report) {
   if (report.state === "draft") {
-    report.state = report.reportType === "takeoff" ? "final" : "submitted";
+    report.state = getReportType(report.reportType).submittedState;
     report.submittedAt = new Date().toISOString();
   }
 }

@@ -2,19 +2,11 @@ import { LABELS } from "../../constants/catalog";
 import { getFindingTitle } from "../inspections/findings";
 import { formatNumber, formatQuantity, joinDetails } from "../measurements/formatQuantity";
 import { getUnitKind, parseMeasurement } from "../measurements/measurement";
+import { TAKEOFF_ITEM_DEFAULTS } from "../records/reportTypes";
 import { getLineKey } from "../reports/reportLines";
 
 export function createTakeoffItem(unit, fields) {
-  return {
-    kind: getUnitKind(unit),
-    label: "",
-    qty: null,
-    unit,
-    expression: "",
-    isDeduction: false,
-    wastePercent: null,
-    ...fields,
-  };
+  return { ...TAKEOFF_ITEM_DEFAULTS, kind: getUnitKind(unit), unit, ...fields };
 }
 
 /** The text of a line's quantity field. */

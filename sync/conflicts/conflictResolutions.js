@@ -8,12 +8,12 @@ import {
   updateLocalRecord,
 } from "../../database/sync/localEdits";
 import { setRejection } from "../../database/sync/pendingEdits";
-import { deleteRecord, getRecord } from "../../database/records";
+import { deleteRecord, getRecord, getStoredRecord } from "../../database/records";
 import { getDailyReport, isInSubmittedReport } from "../../database/queries/reports";
 import { deleteUpload } from "../../database/queries/uploads";
 import { mergeDailyReports } from "../../domain/conflicts/mergeDailyReports";
+import { getRecordType } from "../../domain/records/recordTypes";
 import { buildDraft, getReadOnlyReason } from "../../domain/reports/reportRecords";
-import { RECORD_TYPES } from "../records/recordTypes";
 
 const DENIAL_CODES = ["forbidden", "not_found"];
 
@@ -131,8 +131,10 @@ const RESOLUTIONS = {
   },
 
   async applyToPhoto(transaction, conflict) {
+    // conflict.record has defaults, which would replace the values of fields that the copy lacks.
+    const { record } = await getStoredRecord(transaction, "conflictCopies", conflict.id);
     await updateLocalRecord(transaction, "photos", conflict.recordId, (photo) => {
-      Object.assign(photo, RECORD_TYPES.photos.getEditableFields(conflict.record));
+      Object.assign(photo, getRecordType("photos", record).getEditableFields(record));
     });
     await discardLocalVersion(transaction, conflict);
   },

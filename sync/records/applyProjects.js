@@ -2,18 +2,16 @@ import { requeueDeniedEdits } from "../../database/sync/pendingEdits";
 import { getProjectStates, restoreProject, storeProjects } from "../../database/queries/projects";
 import { upsertRecords } from "../../database/records";
 import { getSetting, setSetting } from "../../database/queries/settings";
-import { setChangeSequences } from "../../database/sync/syncCursors";
+import { PROJECTS_ETAG_SETTING, setChangeSequences } from "../../database/sync/syncCursors";
 import { removeProject } from "../../database/sync/unsyncedWork";
 
-const ETAG_SETTING = "projectsEtag";
-
 export function getProjectsEtag(database) {
-  return getSetting(database, ETAG_SETTING);
+  return getSetting(database, PROJECTS_ETAG_SETTING);
 }
 
 /** Make the next sync fetch and apply the whole project list. */
 export function clearProjectsEtag(database) {
-  return setSetting(database, ETAG_SETTING, null);
+  return setSetting(database, PROJECTS_ETAG_SETTING, null);
 }
 
 /** Make the stored projects match the server's. Returns the IDs of those whose access returned. */
@@ -43,7 +41,7 @@ export async function applyProjectsReply({ database, onAccessChange }, { project
     return;
   }
   const restoredIds = await database.runTransaction(async (transaction) => {
-    await setSetting(transaction, ETAG_SETTING, etag);
+    await setSetting(transaction, PROJECTS_ETAG_SETTING, etag);
     return applyProjectList(transaction, projects);
   });
   await Promise.all(restoredIds.map((projectId) => onAccessChange(projectId)));

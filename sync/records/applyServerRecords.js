@@ -1,14 +1,14 @@
 import { getPendingEdits } from "../../database/sync/pendingEdits";
-import { getRecords, upsertRecords } from "../../database/records";
+import { getStoredRecords, upsertRecords } from "../../database/records";
+import { addProvisionalFields, getRecordType } from "../../domain/records/recordTypes";
 import { reconcilePendingEdit } from "./reconcilePendingEdit";
-import { addProvisionalFields, RECORD_TYPES } from "./recordTypes";
 
 /** Check whether serverRecord comes from a reply that a newer one has overtaken. */
 function isOutdated(tableName, serverRecord, storedRecord) {
   if (!storedRecord || serverRecord.rev > storedRecord.rev) {
     return false;
   }
-  const { isComplete = () => true } = RECORD_TYPES[tableName];
+  const { isComplete = () => true } = getRecordType(tableName, serverRecord);
   return (
     serverRecord.rev < storedRecord.rev || (isComplete(storedRecord) && !isComplete(serverRecord))
   );
@@ -21,7 +21,7 @@ export async function applyServerRecords(database, tableName, serverRecords) {
   }
   await database.runTransaction(async (transaction) => {
     const recordIds = serverRecords.map(({ id }) => id);
-    const storedRecords = await getRecords(transaction, tableName, recordIds);
+    const storedRecords = await getStoredRecords(transaction, tableName, recordIds);
     const storedRecordsById = new Map(storedRecords.map((record) => [record.id, record]));
     const edits = await getPendingEdits(transaction, [...storedRecordsById.keys()]);
     const editsById = new Map(edits.map((edit) => [edit.recordId, edit]));

@@ -3,22 +3,19 @@ import { requeueReportsWithPhotos } from "../../database/sync/pendingEdits";
 import { upsertRecords } from "../../database/records";
 import { advanceCursor, getNextOutdatedCursor } from "../../database/sync/syncCursors";
 import { removeProject } from "../../database/sync/unsyncedWork";
-import { REPORT_KEYS } from "../../domain/reports/reportRecords";
+import { PULLED_TYPES } from "../../domain/records/recordTypes";
 import { applyServerRecords } from "./applyServerRecords";
 import { getSyncedRole } from "./applyProfile";
 import { clearProjectsEtag } from "./applyProjects";
 
-const PULLED_TABLES = ["photos", "voiceNotes", "comments", "analysisJobs"];
-
 /** Store lists of records that have the keys of a GET /sync reply. Any list may be absent. */
 export async function applyChanges(transaction, changes) {
-  const reports = Object.entries(REPORT_KEYS).flatMap(([reportType, key]) =>
-    (changes[`${key}s`] ?? []).map((report) => ({ ...report, reportType })),
-  );
   await upsertRecords(transaction, "authors", changes.authors ?? []);
-  await applyServerRecords(transaction, "reports", reports);
-  for (const tableName of PULLED_TABLES) {
-    await applyServerRecords(transaction, tableName, changes[tableName] ?? []);
+  for (const { listKey, tableName, reportType } of PULLED_TYPES) {
+    const records = (changes[listKey] ?? []).map((record) =>
+      reportType ? { ...record, reportType } : record,
+    );
+    await applyServerRecords(transaction, tableName, records);
   }
   const uploadedPhotoIds = (changes.photos ?? [])
     .filter(({ remoteKey }) => remoteKey)

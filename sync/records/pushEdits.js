@@ -5,10 +5,10 @@ import {
   getPushableRecordIds,
   setMutation,
 } from "../../database/sync/pendingEdits";
-import { getRecord } from "../../database/records";
+import { getStoredRecord } from "../../database/records";
+import { getRecordType } from "../../domain/records/recordTypes";
 import { removeInvalidCharacters } from "../../utils/removeInvalidCharacters";
 import { applyAcknowledgement, applyRejection } from "./pushReplies";
-import { RECORD_TYPES } from "./recordTypes";
 
 /** Get the record's unanswered mutation, or store a new one. Null if it cannot be pushed now. */
 function prepareMutation({ database, services }, recordId) {
@@ -17,8 +17,8 @@ function prepareMutation({ database, services }, recordId) {
     if (!edit || edit.mutation) {
       return edit?.mutation ?? null;
     }
-    const record = await getRecord(transaction, edit.tableName, recordId);
-    const key = RECORD_TYPES[edit.tableName].getKey(record);
+    const record = await getStoredRecord(transaction, edit.tableName, recordId);
+    const { key } = getRecordType(edit.tableName, record);
     const mutation = { mutationId: services.createId(), [key]: removeInvalidCharacters(record) };
     await setMutation(transaction, recordId, mutation);
     return mutation;

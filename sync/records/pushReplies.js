@@ -7,15 +7,15 @@ import {
   setMutation,
   setRejection,
 } from "../../database/sync/pendingEdits";
-import { getRecord, upsertRecords } from "../../database/records";
+import { getStoredRecord, upsertRecords } from "../../database/records";
 import { moveIncomingRecordings } from "../../database/queries/voiceNotes";
+import { getRecordType } from "../../domain/records/recordTypes";
 import { applyServerRecords } from "./applyServerRecords";
 import { resolveConflict } from "./reconcilePendingEdit";
-import { RECORD_TYPES } from "./recordTypes";
 
 /** Get the record in a reply's body with the keys that only the phone stores, or null. */
 function readServerRecord(tableName, localRecord, body) {
-  const record = body?.[RECORD_TYPES[tableName].getKey(localRecord)];
+  const record = body?.[getRecordType(tableName, localRecord).key];
   const { id, reportType } = localRecord;
   return record ? { id, ...(reportType && { reportType }), ...record } : null;
 }
@@ -28,7 +28,7 @@ function settleMutation(database, recordId, body, handleReply) {
       return;
     }
     await setMutation(transaction, recordId, null);
-    const localRecord = await getRecord(transaction, edit.tableName, recordId);
+    const localRecord = await getStoredRecord(transaction, edit.tableName, recordId);
     await handleReply(transaction, {
       edit,
       localRecord,
@@ -55,14 +55,15 @@ export function applyAcknowledgement(database, recordId, body) {
 }
 
 /** The author already has serverRecord for that date, so the local report becomes its copy. */
-async function resolveDuplicate(transaction, { localRecord, serverRecord }, code) {
-  await insertConflictCopy(transaction, { tableName: "reports", localRecord, serverRecord, code });
+async function resolveDuplicate(transaction, { edit, localRecord, serverRecord }, code) {
+  const { tableName } = edit;
+  await insertConflictCopy(transaction, { tableName, localRecord, serverRecord, code });
   await revertLocalRecord(transaction, localRecord.id);
   if (localRecord.rev === 0) {
     await moveComments(transaction, localRecord.id, serverRecord.id);
     await moveIncomingRecordings(transaction, localRecord.id, serverRecord.id);
   }
-  await applyServerRecords(transaction, "reports", [serverRecord]);
+  await applyServerRecords(transaction, tableName, [serverRecord]);
 }
 
 /** Store a 4xx reply: a conflict if it carries the server's record, otherwise a rejection. */

@@ -1,23 +1,22 @@
 import { insertConflictCopy } from "../../database/sync/conflictCopies";
 import { deletePendingEdit, setServerRecord } from "../../database/sync/pendingEdits";
-import { getRecord, upsertRecords } from "../../database/records";
+import { getStoredRecord, upsertRecords } from "../../database/records";
+import { addDefaults } from "../../domain/records/recordDefaults";
+import { addProvisionalFields, getRecordType } from "../../domain/records/recordTypes";
 import { isDeepEqual } from "../../utils/structuralSharing";
-import { addProvisionalFields, RECORD_TYPES } from "./recordTypes";
 
 /** Get the version on which the local edit was made, or null if it is no longer known. */
 function getBaseRecord(edit, localRecord) {
   if (localRecord.rev === 0) {
-    return RECORD_TYPES[edit.tableName].newRecordFields ?? null;
+    return getRecordType(edit.tableName, localRecord).newRecordFields ?? null;
   }
   return edit.serverRecord?.rev === localRecord.rev ? edit.serverRecord : null;
 }
 
 function hasSameContent(tableName, firstRecord, secondRecord) {
-  const { getEditableFields } = RECORD_TYPES[tableName];
-  return (
-    secondRecord !== null &&
-    isDeepEqual(getEditableFields(firstRecord), getEditableFields(secondRecord))
-  );
+  const { getEditableFields } = getRecordType(tableName, firstRecord);
+  const getContent = (record) => getEditableFields(addDefaults(tableName, record));
+  return secondRecord !== null && isDeepEqual(getContent(firstRecord), getContent(secondRecord));
 }
 
 async function rebaseEdit(transaction, tableName, serverRecord, localFields) {
@@ -28,7 +27,7 @@ async function rebaseEdit(transaction, tableName, serverRecord, localFields) {
 /** Replace a pending edit with serverRecord, and keep the local work as a conflict copy. */
 export async function resolveConflict(transaction, edit, serverRecord, code) {
   const { tableName, recordId } = edit;
-  const localRecord = await getRecord(transaction, tableName, recordId);
+  const localRecord = await getStoredRecord(transaction, tableName, recordId);
   const isOnlyDeletion =
     Boolean(localRecord.deletedAt) &&
     hasSameContent(
@@ -37,7 +36,7 @@ export async function resolveConflict(transaction, edit, serverRecord, code) {
       getBaseRecord(edit, localRecord),
     );
   const needsCopy =
-    !RECORD_TYPES[tableName].mergeFields &&
+    !getRecordType(tableName, serverRecord).mergeFields &&
     !isOnlyDeletion &&
     !hasSameContent(tableName, localRecord, serverRecord);
   if (needsCopy) {
@@ -52,8 +51,8 @@ export async function resolveConflict(transaction, edit, serverRecord, code) {
 /** Combine a record's pending edit with the version that the server has sent. */
 export async function reconcilePendingEdit(transaction, edit, serverRecord) {
   const { tableName, recordId } = edit;
-  const { getEditableFields, mergeFields } = RECORD_TYPES[tableName];
-  const localRecord = await getRecord(transaction, tableName, recordId);
+  const { getEditableFields, mergeFields } = getRecordType(tableName, serverRecord);
+  const localRecord = await getStoredRecord(transaction, tableName, recordId);
   const baseRecord = getBaseRecord(edit, localRecord);
   const localFields = getEditableFields(localRecord);
 

@@ -4,11 +4,16 @@ import path from "node:path";
 import { getConflicts } from "../../database/sync/conflicts";
 import { MIGRATIONS } from "../../database/migrations";
 import { openDatabase } from "../../database/openDatabase";
+import { getPendingUploads } from "../../database/queries/uploads";
+import { getReports } from "../../database/queries/reports";
+import { REPORT_TYPES } from "../../domain/records/reportTypes";
 import { countUnsyncedWork } from "../../database/sync/unsyncedWork";
-import { getDatabaseName } from "../../sync/session/openSession";
+import { applyResolution } from "../../sync/conflicts/conflictResolutions";
+import { getDatabaseName, openSession } from "../../sync/session/openSession";
+import { acceptUploads } from "../support/acceptUploads";
 import { createFakeServices } from "../support/createFakeServices";
 import { createSyncedClient } from "../support/createSyncedClient";
-import { USER_ID } from "../support/factories";
+import { buildUser, PROJECT_ID, USER_ID } from "../support/factories";
 import { createFakeDatabaseService } from "../support/fakes/database";
 
 // dev/scripts/dumpPhoneDatabase.js writes one dump per release.
@@ -79,5 +84,54 @@ describe.each(readdirSync(DUMP_DIRECTORY))("the stored database %s", (fileName) 
 
     expect(server.listRecords("inspection")).toMatchObject([{ summary: "Pending edit" }]);
     expect(server.listRecords("photo")).toMatchObject([{ caption: "Queued photo" }]);
+  });
+
+  test.each(REPORT_TYPES)("reads its $key with every field", async ({ reportType, defaults }) => {
+    const { database } = await openStoredDatabase();
+
+    const [report] = await getReports(database, reportType, PROJECT_ID);
+
+    expect(Object.keys(report)).toEqual(expect.arrayContaining(Object.keys(defaults)));
+  });
+
+  test("reads its conflict copy with every field", async () => {
+    const { database } = await openStoredDatabase();
+
+    expect(await getConflicts(database)).toMatchObject([{ record: { reopenReason: "" } }]);
+  });
+
+  test("pulls its projects from the start", async () => {
+    const { services, syncOnce } = await openStoredDatabase();
+
+    await syncOnce();
+
+    expect(services.http.getRequests("GET /sync")[0].query).toMatchObject({ since: 0 });
+  });
+
+  test("pushes its conflict copy once the user keeps it", async () => {
+    const { database, server, services, syncOnce } = await openStoredDatabase();
+    const [conflict] = await getConflicts(database);
+
+    const options = { user: buildUser(), createId: services.createId };
+    await applyResolution(database, conflict.id, "keepAsDraft", options);
+    await syncOnce();
+
+    expect(server.listRecords("takeoff")).toMatchObject([{ name: "Conflict copy" }]);
+  });
+
+  test("uploads its queued file", async () => {
+    const { database, server, services, syncOnce } = await openStoredDatabase();
+    const [upload] = await getPendingUploads(database);
+    await services.files.writeBytes(upload.path, Uint8Array.of(1));
+    acceptUploads({ services, server });
+    await syncOnce();
+
+    const session = await openSession(services, buildUser());
+    await session.media.start();
+    await session.media.waitUntilIdle();
+    await session.close();
+
+    expect(server.getRecord(upload.id)).toMatchObject({ remoteKey: upload.id });
+    expect(await getPendingUploads(database)).toEqual([]);
   });
 });

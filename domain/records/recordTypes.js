@@ -1,6 +1,7 @@
-import { REPORT_KEYS } from "../../domain/reports/reportRecords";
+import { filterFields } from "../../utils/filterFields";
+import { REPORT_TYPES } from "./reportTypes";
 
-const NEW_PHOTO_FIELDS = {
+const EDITABLE_PHOTO_DEFAULTS = {
   caption: "",
   markup: [],
   planLat: null,
@@ -8,22 +9,6 @@ const NEW_PHOTO_FIELDS = {
   beforePhotoId: null,
   deletedAt: null,
 };
-
-const SERVER_SET_REPORT_KEYS = [
-  "rev",
-  "authorId",
-  "createdAt",
-  "updatedAt",
-  "snapshotNumber",
-  "isBeingRevised",
-  "reopenReason",
-];
-
-function filterFields(record, isIncluded) {
-  return Object.fromEntries(
-    Object.entries(record).filter(([key, value]) => isIncluded(key, value)),
-  );
-}
 
 function getObservationStatus(job, observationId) {
   return job?.observations.find(({ id }) => id === observationId)?.status ?? "pending";
@@ -50,51 +35,87 @@ function mergeNotifyPrefs({ localRecord, serverRecord, baseRecord }) {
 }
 
 /**
- * The sync rules of each table.
+ * One descriptor per synced type, in the order in which a pulled page is stored. A path names IDs
+ * in a record: "reportId", "background.photoId" or "findings[].photoIds".
  *
- * - getKey: the record's JSON key in POST /sync.
+ * - key: the record's JSON key in POST /sync.
+ * - listKey: its list's JSON key in GET /sync, if it is pulled with a project.
+ * - tableName: its table in database/tables.js.
+ * - defaults: the value of each field that a stored record may lack.
+ * - nestedDefaults: the same for an object field, or for each line of a list field.
+ * - photoPaths, voiceNotePaths: the media that stay on the phone while the record is unsynced.
+ * - waitsFor: the paths of the records whose pending edits are pushed first.
+ * - isParent: whether the records that wait for it cannot exist on the server without it.
  * - getEditableFields: the fields that a push can change.
  * - newRecordFields: the editable fields of a record that the server created without a push.
  * - mergeFields: resolves a conflict without a copy, for records that hold only switches.
  * - provisionalKeys: server-set fields whose local value stands until the server has one.
  * - isComplete: whether the server has finished the work that it does without changing rev.
  */
-export const RECORD_TYPES = {
-  reports: {
-    getKey: (report) => REPORT_KEYS[report.reportType],
-    getEditableFields: (report) =>
-      filterFields(report, (key) => !SERVER_SET_REPORT_KEYS.includes(key)),
-  },
-  photos: {
-    getKey: () => "photo",
-    getEditableFields: (photo) => filterFields(photo, (key) => key in NEW_PHOTO_FIELDS),
-    newRecordFields: NEW_PHOTO_FIELDS,
+export const RECORD_TYPES = [
+  ...REPORT_TYPES,
+  {
+    key: "photo",
+    listKey: "photos",
+    tableName: "photos",
+    defaults: { ...EDITABLE_PHOTO_DEFAULTS, isLocationMocked: false, rev: 0 },
+    waitsFor: ["beforePhotoId"],
+    getEditableFields: (photo) => filterFields(photo, (key) => key in EDITABLE_PHOTO_DEFAULTS),
+    newRecordFields: EDITABLE_PHOTO_DEFAULTS,
     provisionalKeys: ["width", "height"],
     isComplete: (photo) => Boolean(photo.remoteKey),
   },
-  voiceNotes: {
+  {
+    key: "voiceNote",
+    listKey: "voiceNotes",
+    tableName: "voiceNotes",
     isComplete: (voiceNote) => (voiceNote.transcriptState ?? "pending") !== "pending",
   },
-  comments: {
-    getKey: () => "comment",
+  {
+    key: "comment",
+    listKey: "comments",
+    tableName: "comments",
+    defaults: { rev: 0 },
+    waitsFor: ["reportId"],
     getEditableFields: () => ({}),
   },
-  analysisJobs: {
-    getKey: () => "analysisJob",
+  {
+    key: "analysisJob",
+    listKey: "analysisJobs",
+    tableName: "analysisJobs",
+    waitsFor: ["inspectionId"],
     getEditableFields: ({ observations }) => ({ observations }),
     mergeFields: mergeObservations,
     isComplete: (job) => ["done", "failed", "refunded"].includes(job.state),
   },
-  preferences: {
-    getKey: () => "preferences",
+  {
+    key: "preferences",
+    tableName: "preferences",
     getEditableFields: ({ notifyPrefs }) => ({ notifyPrefs }),
     mergeFields: mergeNotifyPrefs,
   },
-};
+].map((descriptor) => ({
+  defaults: {},
+  nestedDefaults: {},
+  photoPaths: [],
+  voiceNotePaths: [],
+  waitsFor: [],
+  ...descriptor,
+}));
+
+/** The types that GET /sync lists. Each of their records has a projectId. */
+export const PULLED_TYPES = RECORD_TYPES.filter(({ listKey }) => listKey);
+
+/** Get the descriptor of a record of tableName, or undefined if that table is not synced. */
+export function getRecordType(tableName, record) {
+  return RECORD_TYPES.find(
+    (type) => type.tableName === tableName && type.reportType === record.reportType,
+  );
+}
 
 /** Fill the provisionalKeys that serverRecord lacks from storedRecord, which may be absent. */
 export function addProvisionalFields(tableName, serverRecord, storedRecord) {
-  const { provisionalKeys = [] } = RECORD_TYPES[tableName];
+  const { provisionalKeys = [] } = getRecordType(tableName, serverRecord);
   const isMissing = (key) => provisionalKeys.includes(key) && serverRecord[key] === null;
   return storedRecord
     ? { ...serverRecord, ...filterFields(storedRecord, isMissing) }
