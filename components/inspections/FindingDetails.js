@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import { LIMITS } from "../../constants/catalog";
-import { formatExtent } from "../../domain/measurements/formatQuantity";
+import { formatExtent } from "../../domain/inspections/findingExtent";
 import ChipField from "../form/ChipField";
 import TextField from "../form/TextField";
 import Button from "../ui/Button";
@@ -36,7 +36,7 @@ export default function FindingDetails({ finding, roofSections, units, onChange 
       <Card layout="rows">
         <ListRow
           title="Extent"
-          value={formatExtent(finding)}
+          value={formatExtent(finding, units)}
           onPress={() => setOpenFieldName("extent")}
         />
         {Object.entries(TEXT_FIELDS).map(([name, field]) => (

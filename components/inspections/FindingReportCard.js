@@ -2,8 +2,9 @@ import { StyleSheet, View } from "react-native";
 
 import { LABELS } from "../../constants/catalog";
 import { LAYOUT, SPACING, useColors } from "../../styles/theme";
+import { formatExtent } from "../../domain/inspections/findingExtent";
 import { getFindingTitle } from "../../domain/inspections/findings";
-import { formatExtent, joinDetails } from "../../domain/measurements/formatQuantity";
+import { joinDetails } from "../../domain/measurements/formatQuantity";
 import AppText from "../ui/AppText";
 import Badge from "../ui/Badge";
 import Button from "../ui/Button";
@@ -17,6 +18,7 @@ import SeverityBadge from "../ui/SeverityBadge";
 export default function FindingReportCard({
   finding,
   number,
+  units,
   isHighlighted,
   photos,
   voiceNotes,
@@ -41,7 +43,7 @@ export default function FindingReportCard({
         subtitle={joinDetails(
           title !== categoryLabel && categoryLabel,
           finding.roofSection,
-          formatExtent(finding),
+          formatExtent(finding, units),
         )}
         trailing={<SeverityBadge severity={finding.severity} />}
       />

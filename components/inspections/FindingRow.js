@@ -2,8 +2,9 @@ import { memo } from "react";
 
 import { LABELS } from "../../constants/catalog";
 import { SEVERITY_TONES } from "../../constants/severity";
+import { formatExtent } from "../../domain/inspections/findingExtent";
 import { getFindingTitle } from "../../domain/inspections/findings";
-import { formatCount, formatExtent, joinDetails } from "../../domain/measurements/formatQuantity";
+import { formatCount, joinDetails } from "../../domain/measurements/formatQuantity";
 import PhotoThumbnail from "../photos/PhotoThumbnail";
 import AppText from "../ui/AppText";
 import FindingNumber from "../ui/FindingNumber";
@@ -11,10 +12,10 @@ import ListRow from "../ui/ListRow";
 import { useIsTextOversized } from "../ui/useIsTextOversized";
 import ChecklistCell from "./ChecklistCell";
 
-function FindingRow({ finding, number, photo, isLast, onPress }) {
+function FindingRow({ finding, number, photo, units, isLast, onPress }) {
   const hasThumbnail = !useIsTextOversized() && finding.photoIds.length > 0;
   const details = joinDetails(
-    formatExtent(finding),
+    formatExtent(finding, units),
     finding.photoIds.length > 0 ? formatCount(finding.photoIds.length, "photo") : "no photos",
     finding.voiceNoteIds.length > 0 && "voice note",
     finding.source === "ai_accepted" && "from AI",

@@ -7,7 +7,7 @@ import { fitSize, getAspectRatio } from "../../utils/imageFrame";
 import MarkupLayer from "./MarkupLayer";
 
 const MAX_SIDE_PX = 2048;
-const FONT_SIZE_RATIO = 0.03;
+const FONT_SIZE_RATIO = 0.025;
 
 /**
  * The view from which a stamped copy is captured, laid out like the server's. It has one device

@@ -17,12 +17,14 @@ const BACKDROP_BLUR_RADIUS = 24;
 
 /**
  * A full-width, uncropped photo with its markup, AI `region` and stamp. The frame follows the
- * photo's shape unless `aspectRatio` is given. `counter` is a label such as "1/3".
+ * photo's shape unless `aspectRatio` is given. `number` is the photo's number in a report, and
+ * `counter` a page label such as "1/3".
  */
 export default function StampedPhoto({
   photo,
   timeZone,
   region,
+  number,
   counter,
   aspectRatio = Math.min(
     MAX_FRAME_ASPECT_RATIO,
@@ -34,12 +36,13 @@ export default function StampedPhoto({
   const styles = useStyles();
   const Frame = onPress ? Touchable : View;
   const time = photo.takenAt ? formatTime(photo.takenAt, timeZone) : "No date";
+  const description = describePhoto(photo, timeZone);
 
   return (
     <Frame
       accessible
       role={onPress ? "button" : "img"}
-      aria-label={describePhoto(photo, timeZone)}
+      aria-label={number ? `${description}, number ${number}` : description}
       onPress={onPress}
       style={[styles.frame, { aspectRatio }, style]}
     >
@@ -52,6 +55,7 @@ export default function StampedPhoto({
       )}
       <AnnotatedPhoto photo={photo} region={region} />
       <View style={LAYOUT.wrapRow}>
+        {number && <PhotoBadge label={`Photo ${number}`} />}
         {photo.takenAt && <PhotoBadge label={formatDate(photo.takenAt, timeZone)} />}
         {photo.source === "library" && <PhotoBadge icon="images" label="From library" />}
         {photo.isLocationMocked && <PhotoBadge isAlert icon="warning" label="Simulated position" />}

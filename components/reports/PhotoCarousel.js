@@ -6,7 +6,14 @@ import StampedPhoto from "../photos/StampedPhoto";
 const ASPECT_RATIO = 4 / 3;
 
 /** Stamped photos, one per page. `aiRegion` is drawn on the photo that it names. */
-export default function PhotoCarousel({ photoIds, photosById, aiRegion, timeZone, onPressPhoto }) {
+export default function PhotoCarousel({
+  photoIds,
+  photosById,
+  photoNumbers,
+  aiRegion,
+  timeZone,
+  onPressPhoto,
+}) {
   const photos = photoIds.flatMap((photoId) => photosById.get(photoId) ?? []);
   if (photos.length === 0) return null;
   return (
@@ -26,6 +33,7 @@ export default function PhotoCarousel({ photoIds, photosById, aiRegion, timeZone
               photo={photo}
               timeZone={timeZone}
               region={aiRegion?.photoId === photo.id ? aiRegion : undefined}
+              number={photoNumbers.get(photo.id)}
               counter={photos.length > 1 && `${index + 1}/${photos.length}`}
               aspectRatio={ASPECT_RATIO}
               onPress={() => onPressPhoto(photo)}

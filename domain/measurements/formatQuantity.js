@@ -23,11 +23,6 @@ export function formatQuantity(qty, unit) {
   return unit ? `${formatNumber(qty)} ${LABELS.unit[unit]}` : formatNumber(qty);
 }
 
-/** A finding's extent with no-break spaces, such as "12 sq ft"; null without a `qty`. */
-export function formatExtent({ qty, unit }) {
-  return qty ? formatQuantity(qty, unit).replace(/ /g, "\u00a0") : null;
-}
-
 /** "640 KB", "9.6 MB" or "1.2 GB". */
 export function formatByteCount(byteCount) {
   if (byteCount >= 1e9) return `${formatNumber(byteCount / 1e9, 1)} GB`;

@@ -24,6 +24,10 @@ export function getDefaultUnit(kind, units) {
   return DEFAULT_UNITS[units][kind];
 }
 
+export function convertQuantity(qty, sourceUnit, targetUnit) {
+  return qty * (UNITS[sourceUnit].scale / UNITS[targetUnit].scale);
+}
+
 // A value is `{amount, dimension, hasBareNumber, ambiguousUnits}`, with `amount` in the line's unit
 // system. `dimension` counts typed units only: a bare number supplies whatever dimension is missing.
 function assertDimension(value, dimension) {

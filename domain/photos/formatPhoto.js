@@ -3,7 +3,6 @@ import { formatDateTime, formatDay } from "../../utils/formatDate";
 import {
   formatAccuracy,
   formatCompassPoint,
-  formatCoordinates,
   formatSignedCoordinates,
 } from "../measurements/formatLocation";
 import { formatCount, joinDetails } from "../measurements/formatQuantity";
@@ -33,7 +32,7 @@ export function getStampLines(photo, project) {
   return [
     project.name,
     hasRecordedFix(photo)
-      ? joinDetails(formatCoordinates(photo), formatFixDetails({ headingDeg: photo.headingDeg }))
+      ? joinDetails(formatPhotoFix(photo), formatFixDetails({ headingDeg: photo.headingDeg }))
       : "No location",
     joinDetails(
       formatPhotoTime(photo, project.timeZone),

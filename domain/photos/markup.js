@@ -42,9 +42,14 @@ function buildArrowPath([tailX, tailY], [headX, headY], headLength) {
 
 function buildEllipsePath([startX, startY], [endX, endY]) {
   "worklet";
-  const centerY = (startY + endY) / 2;
-  const arc = `A${Math.abs(endX - startX) / 2} ${Math.abs(endY - startY) / 2} 0 0 1`;
-  return `M${startX} ${centerY}${arc} ${endX} ${centerY}${arc} ${startX} ${centerY}Z`;
+  const [left, right] = [Math.min(startX, endX), Math.max(startX, endX)];
+  const [top, bottom] = [Math.min(startY, endY), Math.max(startY, endY)];
+  const [centerX, centerY] = [(left + right) / 2, (top + bottom) / 2];
+  // SVG omits an arc whose ends coincide, so two half arcs would draw nothing at a width of 0.
+  const arc = `A${(right - left) / 2} ${(bottom - top) / 2} 0 0 1 `;
+  const upperHalf = `${arc}${centerX} ${top}${arc}${right} ${centerY}`;
+  const lowerHalf = `${arc}${centerX} ${bottom}${arc}${left} ${centerY}`;
+  return `M${left} ${centerY}${upperHalf}${lowerHalf}Z`;
 }
 
 /** Returns the SVG path data of an arrow, circle or freehand shape on an image of `size`. */
@@ -57,7 +62,9 @@ export function buildShapePath(shape, size) {
   if (shape.type === "circle") {
     return buildEllipsePath(points[0], points[1]);
   }
-  return `M${points.map(([x, y]) => `${x} ${y}`).join("L")}`;
+  // The repeated end point makes a single point a visible dot.
+  const vertices = [...points, points[points.length - 1]];
+  return `M${vertices.map(([x, y]) => `${x} ${y}`).join("L")}`;
 }
 
 /** Returns the points of a stroke in progress after the finger has moved to `point`. */

@@ -2,9 +2,10 @@ import { LABELS } from "../../constants/catalog";
 import { formatDate, formatDay } from "../../utils/formatDate";
 
 export function getReportTitle(report) {
-  if (report.reportType === "takeoff") return report.name.trim() || "Untitled takeoff";
-  if (report.reportType === "daily_report") return LABELS.reportType.daily_report;
-  return `${LABELS.inspectionPurpose[report.inspectionPurpose] ?? "Roof"} inspection`;
+  if (report.reportType === "inspection") {
+    return `${LABELS.inspectionPurpose[report.inspectionPurpose] ?? "Roof"} inspection`;
+  }
+  return report.name?.trim() || LABELS.reportType[report.reportType];
 }
 
 /** The date of the work that the report describes. */

@@ -2,7 +2,7 @@ import { LIMITS } from "../../constants/catalog";
 
 // An "owner" is a report or one of its findings: an object with `id` and `photoIds`.
 function getOwners(report) {
-  return [...(report.findings ?? []), report];
+  return [report, ...(report.findings ?? [])];
 }
 
 /** Returns the finding with `findingId` (undefined if it is gone), or without one the report. */
@@ -10,9 +10,14 @@ export function getPhotoOwner(report, findingId) {
   return findingId ? report.findings.find((finding) => finding.id === findingId) : report;
 }
 
-/** Returns each photo ID of a report once: the findings' photos in order, then the others. */
+/** Returns each photo ID of a report once: the general photos, then each finding's. */
 export function getReportPhotoIds(report) {
   return [...new Set(getOwners(report).flatMap((owner) => owner.photoIds))];
+}
+
+/** Returns a Map from each photo ID of a report to its number in the app and in the PDF. */
+export function getPhotoNumbers(report) {
+  return new Map(getReportPhotoIds(report).map((photoId, index) => [photoId, index + 1]));
 }
 
 /** Returns by how many photos the report would exceed its limit with `photoIds` added. */

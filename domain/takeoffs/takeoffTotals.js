@@ -1,13 +1,8 @@
 import { LABELS } from "../../constants/catalog";
-import { getDefaultUnit } from "../measurements/measurement";
-import { UNITS } from "../measurements/measurementTokens";
+import { convertQuantity, getDefaultUnit } from "../measurements/measurement";
 import { getLabelKey, normalizeSpacing } from "../form/autocomplete";
 
 export const TAKEOFF_KINDS = Object.keys(LABELS.takeoffKind);
-
-function convertQuantity(qty, sourceUnit, targetUnit) {
-  return qty * (UNITS[sourceUnit].scale / UNITS[targetUnit].scale);
-}
 
 function sumItems(items, unit) {
   let total = 0;

@@ -4,7 +4,14 @@ import Screen from "../../../components/ui/Screen";
 import { usePreferences } from "../../../hooks/settings/usePreferences";
 import VoiceNoteList from "../voice/VoiceNoteList";
 
-export default function DailyReportBody({ report, project, photosById, header, onPressPhoto }) {
+export default function DailyReportBody({
+  report,
+  project,
+  photosById,
+  photoNumbers,
+  header,
+  onPressPhoto,
+}) {
   const { units } = usePreferences();
   return (
     <Screen>
@@ -17,6 +24,7 @@ export default function DailyReportBody({ report, project, photosById, header, o
       <ReportPhotos
         photoIds={report.photoIds}
         photosById={photosById}
+        photoNumbers={photoNumbers}
         timeZone={project.timeZone}
         onPressPhoto={onPressPhoto}
       />

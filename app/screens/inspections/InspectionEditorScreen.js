@@ -15,6 +15,7 @@ import SectionTitle from "../../../components/ui/SectionTitle";
 import { LABELS, LIMITS } from "../../../constants/catalog";
 import { useInspectionEditor } from "../../../hooks/inspections/useInspectionEditor";
 import { usePhotos } from "../../../hooks/photos/usePhotos";
+import { usePreferences } from "../../../hooks/settings/usePreferences";
 import { useToast } from "../../../hooks/useToast";
 import { SPACING } from "../../../styles/theme";
 import { buildChecklistRows } from "../../../domain/inspections/findings";
@@ -57,6 +58,7 @@ function Checklist({ navigation, editor }) {
   const { report: inspection, addFinding, setNoIssues } = editor;
   const { id: reportId, projectId, findings } = inspection;
   const showToast = useToast();
+  const { units } = usePreferences();
   const rows = useMemo(() => buildChecklistRows(inspection), [inspection]);
   const { data: photosById } = usePhotos(
     findings.flatMap((finding) => finding.photoIds.slice(0, 1)),
@@ -85,6 +87,7 @@ function Checklist({ navigation, editor }) {
         finding={finding}
         number={number}
         photo={photosById?.get(finding.photoIds[0])}
+        units={units}
         isLast={isLast}
         onPress={openFinding}
       />

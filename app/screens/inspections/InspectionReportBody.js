@@ -19,6 +19,7 @@ export default function InspectionReportBody({
   report: inspection,
   project,
   photosById,
+  photoNumbers,
   findingId,
   header,
   onPressPhoto,
@@ -28,7 +29,7 @@ export default function InspectionReportBody({
   const { units } = usePreferences();
   const listRef = useRef(null);
   const photos = useMemo(() => [...photosById.values()], [photosById]);
-  const photoProps = { photosById, timeZone: project.timeZone, onPressPhoto };
+  const photoProps = { photosById, photoNumbers, timeZone: project.timeZone, onPressPhoto };
 
   function scrollToLinkedFinding() {
     const index = inspection.findings.findIndex((finding) => finding.id === findingId);
@@ -88,6 +89,7 @@ export default function InspectionReportBody({
         <FindingReportCard
           finding={finding}
           number={index + 1}
+          units={units}
           isHighlighted={finding.id === findingId}
           photos={
             <PhotoCarousel

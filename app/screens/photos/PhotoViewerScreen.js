@@ -13,7 +13,7 @@ import { useReport } from "../../../hooks/reports/useReport";
 import { useSession } from "../../../hooks/useSession";
 import { useStampedCopy } from "../../../hooks/photos/useStampedCopy";
 import { createStyles, LAYOUT } from "../../../styles/theme";
-import { formatNumber } from "../../../domain/measurements/formatQuantity";
+import { getViewerTitle } from "../../../domain/photos/viewerTitle";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
 import PhotoDetails from "./PhotoDetails";
 import PhotoMenu from "./PhotoMenu";
@@ -52,7 +52,7 @@ function PhotoViewer({ project, report, photoIds, params }) {
     [],
   );
   useScreenHeader({
-    title: photoId ? `${formatNumber(index + 1)} of ${formatNumber(photoIds.length)}` : "Photo",
+    ...getViewerTitle({ photoIds, index, report, findingId: params.findingId }),
     right: user.role === "viewer" ? null : menuButton,
   });
 

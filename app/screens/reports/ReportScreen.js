@@ -18,7 +18,7 @@ import { useReportSharing } from "../../../hooks/reports/useReportSharing";
 import { useSession } from "../../../hooks/useSession";
 import { formatCount, joinDetails } from "../../../domain/measurements/formatQuantity";
 import { formatReportDate, getReportTitle } from "../../../domain/reports/formatReport";
-import { getReportPhotoIds } from "../../../domain/reports/reportPhotos";
+import { getPhotoNumbers } from "../../../domain/reports/reportPhotos";
 import { getReadOnlyReason } from "../../../domain/reports/reportRecords";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
 import ConflictNotices from "../conflicts/ConflictNotices";
@@ -35,7 +35,8 @@ function ReportContent({ navigation, report, project, findingId, isMenuOpen, onC
   const getAuthorName = useAuthorName();
   const { data: comments = [] } = useComments(report.id);
   const sharing = useReportSharing(report, project);
-  const photoIds = useMemo(() => getReportPhotoIds(report), [report]);
+  const photoNumbers = useMemo(() => getPhotoNumbers(report), [report]);
+  const photoIds = [...photoNumbers.keys()];
   const photosQuery = usePhotos(photoIds);
   const { data: photosById } = photosQuery;
   if (!photosById) return <MissingRecordScreen query={photosQuery} recordName="report" />;
@@ -59,7 +60,7 @@ function ReportContent({ navigation, report, project, findingId, isMenuOpen, onC
           formatReportDate(report, project.timeZone),
           getAuthorName(report.authorId),
         )}
-        photo={photosById.get(report.photoIds[0] ?? photoIds[0])}
+        photo={photosById.get(photoIds[0])}
       />
       <ConflictNotices projectId={project.id} reportId={report.id} />
       <ReportNotices
@@ -97,6 +98,7 @@ function ReportContent({ navigation, report, project, findingId, isMenuOpen, onC
         report={report}
         project={project}
         photosById={photosById}
+        photoNumbers={photoNumbers}
         findingId={findingId}
         header={header}
         onPressPhoto={openPhoto}

@@ -13,6 +13,7 @@ export default function TakeoffBody({
   report: takeoff,
   project,
   photosById,
+  photoNumbers,
   header,
   onPressPhoto,
 }) {
@@ -30,6 +31,7 @@ export default function TakeoffBody({
       <ReportPhotos
         photoIds={takeoff.photoIds}
         photosById={photosById}
+        photoNumbers={photoNumbers}
         timeZone={project.timeZone}
         onPressPhoto={onPressPhoto}
       />

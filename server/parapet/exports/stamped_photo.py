@@ -9,18 +9,14 @@ from PIL.TiffImagePlugin import IFDRational
 
 from parapet.models import JsonObject
 from parapet.presentation.fonts import BOLD_FONT, REGULAR_FONT, get_font_path, to_printable_line
-from parapet.presentation.formatting import join_parts, to_project_time
+from parapet.presentation.formatting import to_project_time
 from parapet.presentation.markup import (
     FONT_SIZE_RATIO,
     STROKE_WIDTH_RATIO,
     build_polylines,
     scale_points,
 )
-from parapet.presentation.photo_stamp import (
-    format_photo_flags,
-    format_photo_position,
-    format_photo_time,
-)
+from parapet.presentation.photo_stamp import get_stamp_lines
 from parapet.services.media.storage import get_media_path, open_upright_image
 
 MAX_SIDE_PX = 2600
@@ -68,12 +64,8 @@ def _draw_shape(image: Image.Image, shape: JsonObject) -> None:
 
 
 def _draw_stamp(image: Image.Image, photo: JsonObject, project: JsonObject) -> None:
-    time_text = format_photo_time(photo, project["timeZone"])
-    lines = [
-        (BOLD_FONT, to_printable_line(project["name"])),
-        (REGULAR_FONT, format_photo_position(photo)),
-        (REGULAR_FONT, join_parts([time_text, format_photo_flags(photo)])),
-    ]
+    title, *details = get_stamp_lines(photo, project)
+    lines = [(BOLD_FONT, to_printable_line(title)), *((REGULAR_FONT, text) for text in details)]
     font_size = STAMP_FONT_SIZE_RATIO * min(image.size)
     line_height, padding = font_size * 1.35, font_size * 0.7
     max_text_width = image.width - 4 * padding

@@ -11,10 +11,10 @@ from parapet.pdf.images import ImagePaths
 from parapet.pdf.photo_rows import ROW_HEIGHT, build_photo_cell, build_photo_rows
 from parapet.pdf.tables import ALL_CELLS, build_layout, build_padding, build_panel
 from parapet.pdf.text import build_cell_text, build_text
+from parapet.presentation.finding_extent import format_extent
 from parapet.presentation.fonts import SEMIBOLD_FONT
-from parapet.presentation.formatting import format_quantity, join_parts
+from parapet.presentation.formatting import join_parts
 from parapet.presentation.report_document import ReportDocument, get_finding_title
-from parapet.presentation.units import convert_quantity, get_display_unit
 
 AI_LABEL = "AI suggestion, accepted by the inspector"
 HEADER_LINK = theme.TextStyle(SEMIBOLD_FONT, 8, 10, theme.LINK, alignment=theme.RIGHT)
@@ -37,18 +37,6 @@ def build_severity_badge(finding: JsonObject) -> Badge:
     return Badge(
         LABELS["severity"].get(finding["severity"], "Not rated"), get_severity_tone(finding)
     )
-
-
-def convert_extent(finding: JsonObject, units: str) -> tuple[float, str | None]:
-    """Return the `qty` and `unit` of a finding that has a `qty`, in the system `units`."""
-    if finding["unit"] is None:
-        return finding["qty"], None
-    unit = get_display_unit(finding["unit"], units)
-    return convert_quantity(finding["qty"], finding["unit"], unit), unit
-
-
-def format_extent(finding: JsonObject, units: str) -> str:
-    return "" if finding["qty"] is None else format_quantity(*convert_extent(finding, units))
 
 
 def build_findings(document: ReportDocument, images: ImagePaths) -> list[Flowable]:

@@ -9,16 +9,11 @@ from parapet.catalog import DEFECT_TYPES, LABELS
 from parapet.models import JsonObject
 from parapet.pdf import theme
 from parapet.pdf.blocks import build_heading
-from parapet.pdf.findings import (
-    build_severity_badge,
-    convert_extent,
-    format_extent,
-    get_finding_bookmark,
-    get_severity_tone,
-)
+from parapet.pdf.findings import build_severity_badge, get_finding_bookmark, get_severity_tone
 from parapet.pdf.graphics import Pin
 from parapet.pdf.tables import Cell, Column, build_data_table
 from parapet.pdf.text import build_cell_text, build_text
+from parapet.presentation.finding_extent import convert_extent, format_extent
 from parapet.presentation.formatting import format_quantity
 from parapet.presentation.report_document import ReportDocument, get_finding_title
 

@@ -10,12 +10,12 @@ from parapet.pdf.blocks import build_heading
 from parapet.pdf.findings import get_finding_bookmark, get_severity_tone
 from parapet.pdf.graphics import draw_pin
 from parapet.pdf.photo import clip_to_rounded_box
-from parapet.pdf.plan_geometry import PlanGeometry, build_plan_geometry
 from parapet.pdf.tables import build_layout
 from parapet.pdf.text import Prefix, build_text
 from parapet.presentation.fonts import BOLD_FONT, REGULAR_FONT
 from parapet.presentation.formatting import format_count, format_quantity
 from parapet.presentation.markup import Point
+from parapet.presentation.plan_geometry import PlanGeometry, build_plan_geometry
 from parapet.presentation.report_document import ReportDocument
 from parapet.presentation.units import DISPLAY_UNITS, convert_quantity
 

@@ -10,6 +10,7 @@ from parapet.catalog import LABELS
 from parapet.presentation.units import METERS_PER_FOOT
 
 COMPASS_POINTS = ("N", "NE", "E", "SE", "S", "SW", "W", "NW")
+COORDINATE_PRECISION = Decimal("0.00001")
 METERS_PER_MILE = 1609.344
 
 
@@ -70,7 +71,11 @@ def format_distance(meters: float, units: str) -> str:
 
 
 def format_coordinates(lat: float, lng: float) -> str:
-    return f"{lat:.5f}, {lng:.5f}"
+    # A float's format rounds exact halves to even, whereas the app rounds them away from zero.
+    return ", ".join(
+        str(Decimal(degrees).quantize(COORDINATE_PRECISION, ROUND_HALF_UP))
+        for degrees in (lat, lng)
+    )
 
 
 def format_heading(degrees: float) -> str:

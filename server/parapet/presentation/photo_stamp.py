@@ -37,3 +37,12 @@ def format_photo_flags(photo: JsonObject) -> str:
             "Simulated position" if photo["isLocationMocked"] else None,
         ]
     )
+
+
+def get_stamp_lines(photo: JsonObject, project: JsonObject) -> list[str]:
+    """Return the lines of a stamped copy: project, position, and time with the flags."""
+    return [
+        project["name"],
+        format_photo_position(photo),
+        join_parts([format_photo_time(photo, project["timeZone"]), format_photo_flags(photo)]),
+    ]

@@ -16,7 +16,7 @@ def get_report_title(report_type: str, record: JsonObject) -> str:
     if report_type == "inspection":
         purpose = LABELS["inspectionPurpose"].get(record["inspectionPurpose"], "Roof")
         return f"{purpose} inspection"
-    return record.get("name") or LABELS["reportType"][report_type]
+    return record.get("name", "").strip() or LABELS["reportType"][report_type]
 
 
 def get_finding_title(finding: JsonObject) -> str:
@@ -66,7 +66,7 @@ class ReportDocument:
         if self.report_type == "daily_report":
             return datetime.date.fromisoformat(self.record["date"])
         timestamp = (
-            self.record.get("startedAt") or self.record["submittedAt"] or self.record["updatedAt"]
+            self.record.get("startedAt") or self.record["submittedAt"] or self.record["createdAt"]
         )
         return to_project_time(timestamp, self.time_zone).date()
 

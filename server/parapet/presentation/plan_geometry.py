@@ -1,4 +1,4 @@
-"""Projection of photo positions for the roof plan, by the rules of utils/roofPlan.js."""
+"""Projection of photo positions for the roof plan."""
 
 import math
 from dataclasses import dataclass
