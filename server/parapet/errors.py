@@ -24,6 +24,7 @@ STATUS_BY_ERROR_CODE = {
     "payload_too_large": 413,
     "unsupported_media": 415,
     "validation_failed": 422,
+    "update_required": 426,
     "rate_limited": 429,
     "internal_error": 500,
     "unavailable": 503,

@@ -12,8 +12,9 @@ from marshmallow import Schema, fields, missing
 
 from parapet.api.routing import OPERATIONS_BY_ENDPOINT, Operation
 from parapet.models import JsonObject
-from parapet.schemas.base import ErrorReplySchema, convert_to_camel_case
+from parapet.schemas.base import ADDED_IN_KEYWORD, ErrorReplySchema, convert_to_camel_case
 from parapet.schemas.fields import OptionalText
+from parapet.versions import SERVER_VERSION
 
 DOCUMENT_PATH = Path(__file__).parents[1] / "openapi.json"
 # The first matching class applies. A field of no listed class states its type in its metadata.
@@ -50,7 +51,8 @@ class SchemaConverter:
 
     def convert_field(self, field: fields.Field[Any]) -> JsonObject:
         keywords = self._get_type_keywords(field) | dict(field.metadata)
-        is_nullable = field.allow_none or (self.is_request and isinstance(field, OptionalText))
+        loads_null_as_default = isinstance(field, OptionalText) or ADDED_IN_KEYWORD in keywords
+        is_nullable = field.allow_none or (self.is_request and loads_null_as_default)
         return {"anyOf": [keywords, {"type": "null"}]} if is_nullable else keywords
 
     def _convert_schema(self, schema: Schema) -> JsonObject:
@@ -96,7 +98,7 @@ def build_openapi_document(app: Flask) -> JsonObject:
             }
     return {
         "openapi": "3.1.0",
-        "info": {"title": "Parapet API", "version": "1.0.0"},
+        "info": {"title": "Parapet API", "version": SERVER_VERSION},
         "paths": paths,
         "components": {
             "securitySchemes": {"bearerToken": {"type": "http", "scheme": "bearer"}},

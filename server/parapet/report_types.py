@@ -1,11 +1,18 @@
 """What differs between inspections, daily reports and takeoffs."""
 
 from dataclasses import dataclass
+from functools import cached_property
 from uuid import UUID
 
-from parapet.models import JsonObject
+from parapet.models import JsonObject, Report
 from parapet.schemas.base import ApiSchema
-from parapet.schemas.reports import DailyReportSchema, InspectionSchema, TakeoffSchema
+from parapet.schemas.reports import (
+    DailyReportSchema,
+    InspectionSchema,
+    ReportEnvelopeSchema,
+    TakeoffSchema,
+)
+from parapet.schemas.stored_records import collect_media_ids, fill_missing_keys
 
 
 @dataclass(frozen=True)
@@ -14,6 +21,12 @@ class ReportType:
     schema: ApiSchema
     submitted_state: str
     required_line_keys: dict[str, tuple[str, ...]]  # Per list, what a submission must fill in.
+    is_lockable: bool = False  # A submission becomes locked once all of its files have arrived.
+
+    @cached_property
+    def content_schema(self) -> ApiSchema:
+        """The part of schema that is stored in Report.content."""
+        return type(self.schema)(exclude=tuple(ReportEnvelopeSchema().fields))
 
 
 REPORT_TYPES = {
@@ -22,6 +35,7 @@ REPORT_TYPES = {
         schema=InspectionSchema(),
         submitted_state="submitted",
         required_line_keys={"findings": ("severity",)},
+        is_lockable=True,
     ),
     "daily_report": ReportType(
         record_key="dailyReport",
@@ -42,11 +56,12 @@ REPORT_TYPES = {
 }
 
 
-def get_referenced_media_ids(record: JsonObject) -> list[UUID]:
-    """Return the distinct IDs of the photos and voice notes in record, those of findings first."""
-    media_ids = (
-        media_id
-        for owner in [*record.get("findings", []), record]
-        for media_id in owner["photoIds"] + owner.get("voiceNoteIds", [])
-    )
-    return [UUID(media_id) for media_id in dict.fromkeys(media_ids)]
+def get_report_content(report: Report) -> JsonObject:
+    """Return report.content, with the default of each field added since it was stored."""
+    return fill_missing_keys(REPORT_TYPES[report.report_type].content_schema, report.content)
+
+
+def get_referenced_media_ids(report: Report) -> list[UUID]:
+    """Return the distinct IDs of the photos and voice notes in report's current content."""
+    content_schema = REPORT_TYPES[report.report_type].content_schema
+    return collect_media_ids(content_schema, get_report_content(report))

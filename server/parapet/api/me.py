@@ -7,7 +7,7 @@ from parapet.models import User
 from parapet.schemas.accounts import MeSchema, NewPasswordSchema
 from parapet.services.accounts.credits import get_credit_balance
 from parapet.services.accounts.passwords import set_password
-from parapet.services.permissions import is_viewer
+from parapet.services.permissions import has_capability
 
 blueprint = Blueprint("me", __name__)
 
@@ -16,7 +16,7 @@ blueprint = Blueprint("me", __name__)
 def get_me(user: User) -> dict[str, Any]:
     """Get the signed-in user and their organisation."""
     org = user.org
-    credit_balance = None if is_viewer(user) else get_credit_balance(org.id)
+    credit_balance = get_credit_balance(org.id) if has_capability(user, "readCredits") else None
     return {
         "user": user,
         "org": {

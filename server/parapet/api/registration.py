@@ -17,7 +17,12 @@ from parapet.api import (
     voice,
 )
 from parapet.api.error_handlers import register_error_handlers
-from parapet.api.response_hooks import add_security_headers, compress_json, discard_unread_body
+from parapet.api.response_hooks import (
+    add_security_headers,
+    add_version_header,
+    compress_json,
+    discard_unread_body,
+)
 
 ROUTE_MODULES = (
     account,
@@ -44,3 +49,4 @@ def register_api(app: Flask) -> None:
     app.after_request(discard_unread_body)
     app.after_request(compress_json)
     app.after_request(add_security_headers)
+    app.after_request(add_version_header)

@@ -4,6 +4,8 @@ from contextlib import suppress
 from flask import Response, current_app, request
 from werkzeug.exceptions import HTTPException
 
+from parapet.versions import SERVER_VERSION, SERVER_VERSION_HEADER
+
 DISCARD_CHUNK_BYTE_COUNT = 64 * 1024
 MIN_COMPRESSED_BYTE_COUNT = 1024
 GZIP_LEVEL = 6
@@ -33,6 +35,11 @@ def add_security_headers(response: Response) -> Response:
     response.headers["X-Content-Type-Options"] = "nosniff"
     if current_app.config["REQUIRE_HTTPS"]:
         response.headers["Strict-Transport-Security"] = f"max-age={HSTS_SECONDS}"
+    return response
+
+
+def add_version_header(response: Response) -> Response:
+    response.headers[SERVER_VERSION_HEADER] = SERVER_VERSION
     return response
 
 

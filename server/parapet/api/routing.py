@@ -14,6 +14,7 @@ from parapet.models import AuthToken
 from parapet.schemas.fields import Boolean, Number
 from parapet.services.accounts.sessions import authenticate_token
 from parapet.sql import release_connection
+from parapet.versions import APP_VERSION_HEADER, require_supported_app_version
 
 View = Callable[..., Any]
 
@@ -76,6 +77,8 @@ def api_route(
 
         @wraps(view)
         def handle_request(**path_arguments: Any) -> Response:
+            if app_version := request.headers.get(APP_VERSION_HEADER):
+                require_supported_app_version(app_version)
             result = view(**path_arguments, **_load_arguments(operation))
             return _build_response(operation, result)
 

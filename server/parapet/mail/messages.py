@@ -5,6 +5,7 @@ from flask import current_app
 from parapet.catalog import LABELS
 from parapet.mail.rendering import MailContent, MailLink, build_message
 from parapet.models import User
+from parapet.services.permissions import has_capability
 from parapet.store_links import get_store_links
 
 CODE_FOOTNOTE = "If you didn't ask for a code, you can ignore this e-mail. Never share it."
@@ -47,7 +48,7 @@ def send_deletion_code(user: User, code: str) -> None:
 def send_invitation(user: User, inviter: User | None) -> None:
     introduction = f"{inviter.name} added you" if inviter else "You've been added"
     links = [MailLink(label, url) for label, url in get_store_links().items()]
-    if user.role == "admin":
+    if has_capability(user, "administer"):
         console_url = f"{current_app.config['PUBLIC_URL']}/console"
         links.insert(0, MailLink("Open the admin console", console_url))
     content = MailContent(

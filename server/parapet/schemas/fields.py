@@ -122,6 +122,10 @@ class Uuid(fields.UUID):
         return UUID(value)
 
 
+class MediaId(Uuid):
+    """The ID of a photo or voice note that a record includes, and that is published with it."""
+
+
 class Timestamp(fields.Field[datetime]):
     def __init__(self, **options: Any) -> None:
         super().__init__(metadata={"type": "string", "format": "date-time"}, **options)

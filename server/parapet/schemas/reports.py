@@ -12,6 +12,7 @@ from parapet.schemas.fields import (
     Choice,
     Date,
     Integer,
+    MediaId,
     Number,
     OptionalText,
     Text,
@@ -30,7 +31,11 @@ def _create_appended_ids_field() -> BoundedList:
 
 
 def _create_photo_ids_field() -> BoundedList:
-    return BoundedList(Uuid(), LIMITS["maxReportPhotoCount"])
+    return BoundedList(MediaId(), LIMITS["maxReportPhotoCount"])
+
+
+def _create_voice_note_ids_field() -> BoundedList:
+    return BoundedList(MediaId(), MAX_VOICE_NOTE_COUNT)
 
 
 def _create_lines_field(line_schema: type[ApiSchema]) -> BoundedList:
@@ -80,7 +85,7 @@ class FindingSchema(ApiSchema):
     unit = Choice(LABELS["unit"], load_default=None)
     recommendation = OptionalText(LIMITS["maxRecommendationLength"])
     photo_ids = _create_photo_ids_field()
-    voice_note_ids = BoundedList(Uuid(), MAX_VOICE_NOTE_COUNT)
+    voice_note_ids = _create_voice_note_ids_field()
     source = Choice(["inspector", "ai_accepted"], load_default="inspector")
     observation_id = Uuid(load_default=None)
     ai_region = fields.Nested(AiRegionSchema, load_default=None)
@@ -96,7 +101,7 @@ class InspectionSchema(ReportEnvelopeSchema):
     claim_number = OptionalText(MAX_LABEL_LENGTH)
     no_issue_categories = BoundedList(Choice(LABELS["category"]), len(LABELS["category"]))
     photo_ids = _create_photo_ids_field()
-    voice_note_ids = BoundedList(Uuid(), MAX_VOICE_NOTE_COUNT)
+    voice_note_ids = _create_voice_note_ids_field()
     appended_voice_note_ids = _create_appended_ids_field()
     findings = _create_lines_field(FindingSchema)
 
@@ -155,7 +160,7 @@ class DailyReportSchema(ReportEnvelopeSchema):
     delays = _create_lines_field(DelaySchema)
     is_roof_watertight = Boolean(load_default=None)
     photo_ids = _create_photo_ids_field()
-    voice_note_ids = BoundedList(Uuid(), MAX_VOICE_NOTE_COUNT)
+    voice_note_ids = _create_voice_note_ids_field()
     appended_voice_note_ids = _create_appended_ids_field()
 
 

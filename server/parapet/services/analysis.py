@@ -19,9 +19,9 @@ from parapet.services.notifications import notify_analysis_done
 from parapet.services.permissions import (
     build_project_filter,
     get_visible_report,
-    is_viewer,
-    require_author_or_admin,
-    require_field_role,
+    has_capability,
+    require_capability,
+    require_edit_permission,
 )
 from parapet.services.sync.changes import record_project_change
 from parapet.services.sync.conflicts import require_current_rev
@@ -40,7 +40,7 @@ class Quote:
 
 
 def quote_analysis(user: User, inspection_id: UUID, photo_ids: list[UUID]) -> Quote:
-    require_field_role(user)
+    require_capability(user, "writeRecords")
     inspection = get_visible_report(user, inspection_id)
     _require_editable_inspection(user, inspection)
     unique_photo_ids = list(dict.fromkeys(photo_ids))
@@ -60,7 +60,7 @@ def quote_analysis(user: User, inspection_id: UUID, photo_ids: list[UUID]) -> Qu
 
 def confirm_analysis(user: User, job_id: UUID) -> AnalysisJob:
     job = get_visible_job(user, job_id)
-    require_author_or_admin(user, job.author_id)
+    require_edit_permission(user, job.author_id)
     _begin_change(job)
     if job.state != "quoted":
         db.session.rollback()
@@ -81,7 +81,7 @@ def get_visible_job(user: User, job_id: UUID) -> AnalysisJob:
             AnalysisJob.id == job_id, AnalysisJob.project.has(build_project_filter(user))
         )
     )
-    if job is None or is_viewer(user):
+    if job is None or not has_capability(user, "readDrafts"):
         raise NotFoundError("analysis job")
     return job
 
@@ -112,9 +112,9 @@ def refund_analysis(job: AnalysisJob) -> None:
 
 def apply_analysis_job_mutation(user: User, values: dict[str, Any]) -> AnalysisJob:
     """Store the observations' statuses, as loaded by AnalysisJobSchema. The caller commits."""
-    require_field_role(user)
+    require_capability(user, "writeRecords")
     job = get_visible_job(user, values["id"])
-    require_author_or_admin(user, job.inspection.author_id)
+    require_edit_permission(user, job.inspection.author_id)
     _begin_change(job, base_rev=values["rev"])
     statuses_by_id = {str(item["id"]): item["status"] for item in values["observations"]}
     if unknown_ids := statuses_by_id.keys() - {item["id"] for item in job.observations}:
@@ -141,7 +141,7 @@ def _begin_change(job: AnalysisJob, base_rev: int | None = None) -> None:
 def _require_editable_inspection(user: User, report: Report) -> None:
     if report.report_type != "inspection" or report.deleted_at:
         raise NotFoundError("inspection")
-    require_author_or_admin(user, report.author_id)
+    require_edit_permission(user, report.author_id)
     if report.state != "draft":
         raise ApiError("report_locked", f"inspection.state must be draft, got {report.state}")
 

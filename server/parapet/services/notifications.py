@@ -9,7 +9,7 @@ from sqlalchemy.orm import contains_eager, defer, joinedload
 from parapet.clock import get_now
 from parapet.jobs.queue import enqueue_job
 from parapet.models import AnalysisJob, Comment, Job, Notification, Report, User, db
-from parapet.services.permissions import build_notification_filter, is_viewer
+from parapet.services.permissions import build_notification_filter, has_capability
 
 DELIVERY_JOB_KIND = "deliver_notification"
 INBOX_SIZE = 100
@@ -32,7 +32,11 @@ def notify_report_commented(comment: Comment) -> None:
     recipients = {*report.project.members, report.author, *commenters} - {comment.author}
     _create_notifications(
         "report_commented",
-        [user for user in recipients if not (comment.is_on_draft and is_viewer(user))],
+        [
+            user
+            for user in recipients
+            if not comment.is_on_draft or has_capability(user, "readDrafts")
+        ],
         report_id=report.id,
         actor_id=comment.author_id,
         comment_id=comment.id,
@@ -42,7 +46,11 @@ def notify_report_commented(comment: Comment) -> None:
 def notify_analysis_done(job: AnalysisJob) -> None:
     _create_notifications(
         "analysis_done",
-        [user for user in {job.author, job.inspection.author} if not is_viewer(user)],
+        [
+            user
+            for user in {job.author, job.inspection.author}
+            if has_capability(user, "readDrafts")
+        ],
         report_id=job.inspection_id,
         analysis_job_id=job.id,
     )

@@ -1,43 +1,56 @@
 """Decides what a user may see and do. What a user may not see raises NotFoundError."""
 
+from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select, true
+from sqlalchemy import ColumnElement, false, select, true
 
+from parapet.catalog import CAPABILITIES_BY_ROLE
 from parapet.errors import ApiError, NotFoundError
 from parapet.models import Comment, Media, Notification, Project, ProjectMember, Report, User, db
 from parapet.services.reports.snapshots import get_published_photo_fields
 
-
-def is_admin(user: User) -> bool:
-    return user.role == "admin"
-
-
-def is_viewer(user: User) -> bool:
-    return user.role == "viewer"
-
-
-def require_admin(user: User) -> None:
-    if not is_admin(user):
-        raise ApiError("forbidden", f"role must be admin, got {user.role}")
-
-
-def require_field_role(user: User) -> None:
-    if is_viewer(user):
-        raise ApiError("forbidden", "role viewer is read-only")
+Capability = Literal[
+    "readAssignedProjects",
+    "readAllProjects",
+    "readDrafts",  # Also earlier snapshots, unpublished media and analysis jobs.
+    "readCredits",
+    "writeComments",
+    "writeRecords",
+    "editOthersRecords",
+    "reopenReports",
+    "administer",
+]
 
 
-def require_author_or_admin(user: User, author_id: UUID) -> None:
-    require_field_role(user)
-    if user.id != author_id and not is_admin(user):
-        raise ApiError("forbidden", "Only the author or an admin may change this record")
+def has_capability(user: User, capability: Capability) -> bool:
+    """Return False for every capability or role that the catalog does not list."""
+    return capability in CAPABILITIES_BY_ROLE.get(user.role, ())
+
+
+def get_roles_with_capability(capability: Capability) -> list[str]:
+    return [role for role, granted in CAPABILITIES_BY_ROLE.items() if capability in granted]
+
+
+def require_capability(user: User, capability: Capability) -> None:
+    if not has_capability(user, capability):
+        raise ApiError("forbidden", f"role {user.role} lacks the capability {capability}")
+
+
+def require_edit_permission(user: User, author_id: UUID) -> None:
+    """Raise unless user may change a record by author_id."""
+    require_capability(user, "writeRecords")
+    if user.id != author_id:
+        require_capability(user, "editOthersRecords")
 
 
 def build_project_filter(user: User) -> ColumnElement[bool]:
     """Return the condition on Project that selects the projects that user reaches."""
     is_same_org = Project.org_id == user.org_id
-    if is_admin(user):
+    if has_capability(user, "readAllProjects"):
         return is_same_org
+    if not has_capability(user, "readAssignedProjects"):
+        return false()
     assigned_ids = select(ProjectMember.project_id).where(ProjectMember.user_id == user.id)
     return is_same_org & Project.id.in_(assigned_ids)
 
@@ -51,10 +64,20 @@ def get_visible_project(user: User, project_id: UUID) -> Project:
     return project
 
 
+def get_writable_project(user: User, project_id: UUID) -> Project:
+    project = get_visible_project(user, project_id)
+    require_capability(user, "writeRecords")
+    return project
+
+
 def build_report_filter(user: User) -> ColumnElement[bool]:
     """Return the condition on Report that selects the reports that user may read."""
     condition = Report.project.has(build_project_filter(user)) & Report.deleted_at.is_(None)
-    return condition & (Report.snapshot_number > 0) if is_viewer(user) else condition
+    return (
+        condition
+        if has_capability(user, "readDrafts")
+        else condition & (Report.snapshot_number > 0)
+    )
 
 
 def get_visible_report(user: User, report_id: UUID) -> Report:
@@ -69,7 +92,7 @@ def get_visible_report(user: User, report_id: UUID) -> Report:
 
 def build_comment_filter(user: User) -> ColumnElement[bool]:
     """Return the condition on Comment that selects what user may read within a visible project."""
-    return ~Comment.is_on_draft if is_viewer(user) else true()
+    return true() if has_capability(user, "readDrafts") else ~Comment.is_on_draft
 
 
 def build_notification_filter(user: User) -> ColumnElement[bool]:
@@ -77,7 +100,7 @@ def build_notification_filter(user: User) -> ColumnElement[bool]:
     condition = (Notification.user_id == user.id) & build_report_filter(user)
     # A viewer can have such notifications from an earlier role.
     is_about_draft = Notification.analysis_job.has() | Notification.comment.has(is_on_draft=True)
-    return condition & ~is_about_draft if is_viewer(user) else condition
+    return condition if has_capability(user, "readDrafts") else condition & ~is_about_draft
 
 
 def get_visible_media(user: User, media_id: UUID) -> Media:
@@ -89,11 +112,13 @@ def get_visible_media(user: User, media_id: UUID) -> Media:
 
 def _can_see_media(user: User, media: Media) -> bool:
     if media.media_type == "screenshot":
-        return is_admin(user) and media.author.org_id == user.org_id
+        return has_capability(user, "administer") and media.author.org_id == user.org_id
     project_query = select(Project.id).where(
         Project.id == media.project_id, build_project_filter(user)
     )
     project_id = db.session.scalar(project_query)
     if project_id is None:
         return False
-    return not is_viewer(user) or media.id in get_published_photo_fields(project_id, [media.id])
+    if has_capability(user, "readDrafts"):
+        return True
+    return media.id in get_published_photo_fields(project_id, [media.id])

@@ -5,6 +5,7 @@ from flask import Flask
 from parapet.catalog import LABELS
 from parapet.presentation import formatting
 from parapet.presentation.report_document import get_finding_title, get_report_title
+from parapet.report_types import get_report_content
 from parapet.store_links import get_store_links
 
 
@@ -29,5 +30,7 @@ def register_template_helpers(app: Flask) -> None:
         join_parts=formatting.join_parts,
         number=formatting.format_number,
         quantity=formatting.format_quantity,
-        report_title=lambda report: get_report_title(report.report_type, report.content),
+        report_title=lambda report: get_report_title(
+            report.report_type, get_report_content(report)
+        ),
     )

@@ -12,6 +12,7 @@ from parapet.errors import NotFoundError
 from parapet.mail import MailError, send_invitation
 from parapet.models import AuthToken, Org, User, db
 from parapet.services.accounts.admin_log import record_admin_action
+from parapet.services.permissions import get_roles_with_capability
 from parapet.services.sync.changes import record_user_change
 
 
@@ -75,7 +76,7 @@ def deliver_invitation(actor: User | None, user: User) -> bool:
 
 
 def update_user(actor: User | None, user: User, *, name: str, role: str) -> None:
-    if role != "admin":
+    if role not in get_roles_with_capability("administer"):
         _require_other_admin(user)
     _lock_user(user)
     if name != user.name:
@@ -121,7 +122,8 @@ def _require_other_admin(user: User) -> None:
     # The row locks prevent two admins from removing each other concurrently.
     admin_ids = db.session.scalars(
         select(User.id)
-        .filter_by(org_id=user.org_id, role="admin", status="active")
+        .filter_by(org_id=user.org_id, status="active")
+        .where(User.role.in_(get_roles_with_capability("administer")))
         .order_by(User.id)
         .with_for_update(key_share=True)
     ).all()

@@ -11,10 +11,9 @@ from parapet.models import JsonObject, Media, User, db
 from parapet.schemas.media import CaptureFieldsSchema, EditablePhotoFieldsSchema
 from parapet.services.permissions import (
     get_visible_media,
-    get_visible_project,
-    is_viewer,
-    require_author_or_admin,
-    require_field_role,
+    get_writable_project,
+    has_capability,
+    require_edit_permission,
 )
 from parapet.services.reports.snapshots import (
     get_published_photo_fields,
@@ -61,15 +60,14 @@ def get_uploaded_media(user: User, media_id: UUID) -> Media:
 def get_visible_photo_record(user: User, photo: Media) -> JsonObject:
     """Return the record as user sees it: a viewer gets the published caption and markup."""
     record = serialize_photo(photo)
-    if is_viewer(user) and photo.project_id:
+    if not has_capability(user, "readDrafts") and photo.project_id:
         record |= get_published_photo_fields(photo.project_id, [photo.id])[photo.id]
     return record
 
 
 def apply_photo_mutation(user: User, values: dict[str, Any]) -> Media:
     """Create or edit a photo's record. An existing record keeps its capture fields."""
-    project = get_visible_project(user, values["project_id"])
-    require_field_role(user)
+    project = get_writable_project(user, values["project_id"])
     change_sequence = record_project_change(project.id)
     photo = get_project_media(values["id"], project.id, "photo")
     if photo:
@@ -79,8 +77,8 @@ def apply_photo_mutation(user: User, values: dict[str, Any]) -> Media:
     else:
         raise NotFoundError("media")
 
-    for name in EDITABLE_FIELD_NAMES:
-        setattr(photo, name, values[name])
+    for name, value in _get_editable_values(values).items():
+        setattr(photo, name, value)
     photo.rev += 1
     photo.change_sequence = change_sequence
     if photo.deleted_at and is_in_any_snapshot(photo):
@@ -88,10 +86,17 @@ def apply_photo_mutation(user: User, values: dict[str, Any]) -> Media:
     return photo
 
 
+def _get_editable_values(values: dict[str, Any]) -> dict[str, Any]:
+    """An added field that the request omitted is absent from values, and its column stays."""
+    return {name: values[name] for name in EDITABLE_FIELD_NAMES if name in values}
+
+
 def _validate_photo_edit(user: User, photo: Media, values: dict[str, Any]) -> None:
-    require_author_or_admin(user, photo.author_id)
+    require_edit_permission(user, photo.author_id)
     record = serialize_photo(photo)
-    is_changed = any(getattr(photo, name) != values[name] for name in EDITABLE_FIELD_NAMES)
+    is_changed = any(
+        getattr(photo, name) != value for name, value in _get_editable_values(values).items()
+    )
     if (is_changed and get_submitted_reports(photo)) or (
         values["deleted_at"] and is_in_any_snapshot(photo)
     ):

@@ -19,7 +19,7 @@ from parapet.services.media.storage import (
     stage_file,
     store_original,
 )
-from parapet.services.permissions import get_visible_project, require_field_role
+from parapet.services.permissions import get_writable_project
 from parapet.services.reports.submissions import lock_completed_inspections
 from parapet.services.sync.changes import record_project_change
 from parapet.sql import acquire_advisory_lock, release_connection
@@ -37,8 +37,7 @@ def receive_upload(user: User, upload: dict[str, Any], stream: IO[bytes]) -> Med
     if upload["media_type"] == "screenshot":
         upload = {"id": upload["id"], "media_type": "screenshot", "project_id": None}
     else:
-        get_visible_project(user, upload["project_id"])
-        require_field_role(user)
+        get_writable_project(user, upload["project_id"])
     media = _get_own_media(user.id, upload)
     if media and media.remote_key:
         return media

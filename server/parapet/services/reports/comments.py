@@ -4,7 +4,7 @@ from parapet.clock import get_now
 from parapet.errors import ApiError, NotFoundError
 from parapet.models import Comment, User, db
 from parapet.services.notifications import notify_report_commented
-from parapet.services.permissions import get_visible_report
+from parapet.services.permissions import get_visible_report, require_capability
 from parapet.services.sync.changes import record_project_change
 from parapet.services.sync.serialization import serialize_comment
 
@@ -12,6 +12,7 @@ from parapet.services.sync.serialization import serialize_comment
 def apply_comment_mutation(user: User, values: dict[str, Any]) -> Comment:
     """Append a comment. It keeps the time at which it was written, unless that is in the future."""
     report = get_visible_report(user, values["report_id"])
+    require_capability(user, "writeComments")
     change_sequence = record_project_change(report.project_id)
     if stored_comment := db.session.get(Comment, values["id"]):
         _validate_repeat(user, stored_comment, values)

@@ -8,30 +8,22 @@ from parapet.clock import get_now
 from parapet.errors import ApiError, InvalidFieldError, NotFoundError
 from parapet.models import JsonObject, Media, Project, Report, User, db
 from parapet.report_types import REPORT_TYPES, get_referenced_media_ids
-from parapet.schemas.reports import ReportEnvelopeSchema
-from parapet.services.permissions import (
-    get_visible_project,
-    require_author_or_admin,
-    require_field_role,
-)
+from parapet.schemas.stored_records import collect_media_ids, fill_missing_keys
+from parapet.services.permissions import get_writable_project, require_edit_permission
 from parapet.services.reports.submissions import submit_report
 from parapet.services.sync.changes import record_project_change
 from parapet.services.sync.conflicts import require_current_rev
 from parapet.services.sync.serialization import serialize_keyed_report, serialize_report
 from parapet.sql import match_ids
 
-ENVELOPE_FIELD_NAMES = frozenset(ReportEnvelopeSchema().fields)
-
 
 def apply_report_mutation(report_type: str, user: User, values: dict[str, Any]) -> Report:
     """Create, edit, delete or submit a report from values, as loaded by report_type's schema."""
-    project = get_visible_project(user, values["project_id"])
-    require_field_role(user)
+    project = get_writable_project(user, values["project_id"])
     change_sequence = record_project_change(project.id)
     report = _get_editable_report(report_type, user, project, values)
-    content = REPORT_TYPES[report_type].schema.dump(
-        {name: value for name, value in values.items() if name not in ENVELOPE_FIELD_NAMES}
-    )
+    content_schema = REPORT_TYPES[report_type].content_schema
+    content = fill_missing_keys(content_schema, content_schema.dump(values), report.content)
     _validate_requested_state(report, values)
     _validate_attached_media(user, report, content)
     if report_type == "daily_report" and not values["deleted_at"]:
@@ -65,7 +57,7 @@ def _get_editable_report(
     if report is None or (report.project_id, report.report_type) != (project.id, report_type):
         raise NotFoundError("report")
 
-    require_author_or_admin(user, report.author_id)
+    require_edit_permission(user, report.author_id)
     if report.state != "draft" or (values["deleted_at"] and report.snapshot_number > 0):
         raise ApiError(
             "report_locked", "report has been submitted", extra=serialize_keyed_report(report)
@@ -86,9 +78,9 @@ def _validate_requested_state(report: Report, values: dict[str, Any]) -> None:
 
 def _validate_attached_media(user: User, report: Report, content: JsonObject) -> None:
     """Refuse a newly attached file that is still on a colleague's phone and may never arrive."""
-    attached_ids = set(get_referenced_media_ids(content))
+    attached_ids = set(collect_media_ids(REPORT_TYPES[report.report_type].content_schema, content))
     if report.content:
-        attached_ids -= set(get_referenced_media_ids(report.content))
+        attached_ids -= set(get_referenced_media_ids(report))
     if not attached_ids:
         return
     pending_id = db.session.scalar(

@@ -4,8 +4,9 @@ from uuid import UUID
 
 from parapet.errors import NotFoundError
 from parapet.models import Comment, JsonObject, Media, Report, ReportSnapshot, User, db
-from parapet.report_types import REPORT_TYPES, get_referenced_media_ids
-from parapet.services.permissions import build_comment_filter, get_visible_report, is_viewer
+from parapet.report_types import REPORT_TYPES
+from parapet.schemas.stored_records import collect_media_ids
+from parapet.services.permissions import build_comment_filter, get_visible_report, has_capability
 from parapet.services.reports.snapshots import get_snapshot_photo_fields
 from parapet.services.sync.serialization import (
     get_authors,
@@ -31,7 +32,8 @@ def get_report_view(
     snapshot = _get_snapshot(user, report, snapshot_number, prefer_snapshot)
     record = serialize_snapshot(report, snapshot) if snapshot else serialize_report(report)
 
-    media_ids = get_referenced_media_ids(record)
+    report_type = REPORT_TYPES[report.report_type]
+    media_ids = collect_media_ids(report_type.content_schema, record)
     is_referenced = (Media.project_id == report.project_id) & match_ids(Media.id, media_ids)
     photos_by_id = {UUID(photo["id"]): photo for photo in get_photo_records(is_referenced)}
     snapshot_fields = get_snapshot_photo_fields(snapshot) if snapshot else {}
@@ -44,7 +46,7 @@ def get_report_view(
     comments = get_comment_records(Comment.report_id == report.id, build_comment_filter(user))
     return {
         "reportType": report.report_type,
-        REPORT_TYPES[report.report_type].record_key: record,
+        report_type.record_key: record,
         "project": serialize_project(report.project),
         "authors": get_authors([record, *photos, *voice_notes, *comments]),
         "photos": photos,
@@ -58,11 +60,12 @@ def get_report_view(
 def _get_snapshot(
     user: User, report: Report, snapshot_number: int | None, prefer_snapshot: bool
 ) -> ReportSnapshot | None:
+    can_read_drafts = has_capability(user, "readDrafts")
     if snapshot_number is None:
-        if report.snapshot_number == 0 or not (prefer_snapshot or is_viewer(user)):
+        if report.snapshot_number == 0 or (can_read_drafts and not prefer_snapshot):
             return None
         snapshot_number = report.snapshot_number
-    first_visible_number = report.snapshot_number if is_viewer(user) else 1
+    first_visible_number = 1 if can_read_drafts else report.snapshot_number
     if not first_visible_number <= snapshot_number <= report.snapshot_number:
         raise NotFoundError("report")
     return db.session.get_one(ReportSnapshot, (report.id, snapshot_number))

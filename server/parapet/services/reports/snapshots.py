@@ -7,7 +7,11 @@ from sqlalchemy import insert, select
 
 from parapet.models import JsonObject, Media, Report, ReportSnapshot, SnapshotMedia, db
 from parapet.report_types import get_referenced_media_ids
-from parapet.services.sync.serialization import serialize_editable_fields, serialize_report
+from parapet.services.sync.serialization import (
+    complete_editable_fields,
+    serialize_editable_fields,
+    serialize_report,
+)
 from parapet.sql import match_ids
 
 IS_LATEST_SNAPSHOT = (ReportSnapshot.report_id == Report.id) & (
@@ -34,7 +38,7 @@ def create_snapshot(report: Report, media_by_id: Mapping[UUID, Media]) -> None:
             "media_id": media_id,
             "photo_fields": serialize_editable_fields(media_by_id.get(media_id)),
         }
-        for media_id in get_referenced_media_ids(report.content)
+        for media_id in get_referenced_media_ids(report)
     ]
     if references:
         db.session.execute(insert(SnapshotMedia), references)
@@ -45,7 +49,10 @@ def get_snapshot_photo_fields(snapshot: ReportSnapshot) -> dict[UUID, JsonObject
         SnapshotMedia.report_id == snapshot.report_id,
         SnapshotMedia.snapshot_number == snapshot.number,
     )
-    return {row.media_id: row.photo_fields for row in db.session.execute(query)}
+    return {
+        row.media_id: complete_editable_fields(row.photo_fields)
+        for row in db.session.execute(query)
+    }
 
 
 def get_published_photo_fields(
@@ -59,7 +66,10 @@ def get_published_photo_fields(
         .where(Report.project_id == project_id, match_ids(SnapshotMedia.media_id, media_ids))
         .order_by(ReportSnapshot.created_at)
     )
-    return {row.media_id: row.photo_fields for row in db.session.execute(query)}
+    return {
+        row.media_id: complete_editable_fields(row.photo_fields)
+        for row in db.session.execute(query)
+    }
 
 
 def get_submitted_reports(media: Media) -> list[Report]:

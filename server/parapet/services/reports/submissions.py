@@ -11,7 +11,7 @@ from parapet.models import AdminAction, Media, Report, SnapshotMedia, User, db
 from parapet.report_types import REPORT_TYPES, get_referenced_media_ids
 from parapet.services.media.media_records import get_media_by_id
 from parapet.services.notifications import notify_report_submitted
-from parapet.services.permissions import get_visible_report, require_admin
+from parapet.services.permissions import get_visible_report, require_capability
 from parapet.services.reports.snapshots import create_snapshot, get_submitted_reports
 from parapet.services.sync.changes import record_project_change
 from parapet.services.sync.serialization import serialize_keyed_report
@@ -21,7 +21,7 @@ from parapet.sql import match_ids
 def submit_report(report: Report, actor: User, submitted_at: datetime) -> None:
     """Freeze a draft and store its snapshot. The caller holds the project's lock and commits."""
     _validate_lines_complete(report)
-    media_by_id = get_media_by_id(report.project_id, get_referenced_media_ids(report.content))
+    media_by_id = get_media_by_id(report.project_id, get_referenced_media_ids(report))
     for media in media_by_id.values():
         media.change_sequence = report.change_sequence  # Viewers have not pulled it yet.
         if media.deleted_at:
@@ -48,7 +48,7 @@ def lock_completed_inspections(media: Media) -> None:
 def reopen_report(user: User, report_id: UUID, reason: str = "") -> Report:
     """Make a submitted report a draft again and log it. Its last snapshot stays published."""
     report = get_visible_report(user, report_id)
-    require_admin(user)
+    require_capability(user, "reopenReports")
     change_sequence = record_project_change(report.project_id)
     db.session.refresh(report)
     if report.state == "draft":
@@ -98,9 +98,9 @@ def _validate_lines_complete(report: Report) -> None:
 
 
 def _is_ready_to_lock(report: Report) -> bool:
-    if (report.report_type, report.state) != ("inspection", "submitted"):
+    if report.state != "submitted" or not REPORT_TYPES[report.report_type].is_lockable:
         return False
-    media_ids = get_referenced_media_ids(report.content)
+    media_ids = get_referenced_media_ids(report)
     uploaded_count = db.session.scalar(
         select(func.count(Media.remote_key)).where(
             Media.project_id == report.project_id, match_ids(Media.id, media_ids)

@@ -1,52 +1,19 @@
 """Applies one mutation, exactly once."""
 
-from collections.abc import Callable
-from functools import partial
-from typing import Any, NamedTuple
+from typing import Any
 from uuid import UUID
 
+from sqlalchemy import select
+
 from parapet.errors import InvalidFieldError
-from parapet.models import (
-    AnalysisJob,
-    AppliedMutation,
-    Comment,
-    JsonObject,
-    Media,
-    Report,
-    User,
-    db,
-)
-from parapet.report_types import REPORT_TYPES
-from parapet.schemas.analysis import AnalysisJobSchema
-from parapet.services.accounts.preferences import apply_preferences_mutation, serialize_preferences
-from parapet.services.analysis import apply_analysis_job_mutation
-from parapet.services.media.media_records import apply_photo_mutation
-from parapet.services.permissions import get_visible_project, require_field_role
-from parapet.services.reports.comments import apply_comment_mutation
-from parapet.services.reports.report_edits import apply_report_mutation
-from parapet.services.sync.serialization import serialize_comment, serialize_photo, serialize_report
+from parapet.models import AppliedMutation, JsonObject, User, db
+from parapet.services.sync.record_types import RECORD_TYPES, RecordType
 from parapet.sql import acquire_advisory_lock
 
-
-class MutationHandler(NamedTuple):
-    model: type[Any]
-    apply: Callable[[User, dict[str, Any]], Any]  # Authorises, and returns the row uncommitted.
-    serialize: Callable[[Any], JsonObject]
-
-
-HANDLERS_BY_RECORD_KEY = {
-    **{
-        report_type.record_key: MutationHandler(
-            Report, partial(apply_report_mutation, name), serialize_report
-        )
-        for name, report_type in REPORT_TYPES.items()
-    },
-    "photo": MutationHandler(Media, apply_photo_mutation, serialize_photo),
-    "comment": MutationHandler(Comment, apply_comment_mutation, serialize_comment),
-    "analysisJob": MutationHandler(
-        AnalysisJob, apply_analysis_job_mutation, AnalysisJobSchema().dump
-    ),
-    "preferences": MutationHandler(User, apply_preferences_mutation, serialize_preferences),
+PUSHED_TYPES_BY_KEY = {
+    record_type.key: (record_type, record_type.push)
+    for record_type in RECORD_TYPES
+    if record_type.push
 }
 
 
@@ -54,13 +21,14 @@ def push_mutation(
     user: User, mutation_id: UUID, record_key: str, values: dict[str, Any]
 ) -> JsonObject:
     """Apply values, or acknowledge a repeat of mutation_id. Return the body of the reply."""
-    handler = HANDLERS_BY_RECORD_KEY[record_key]
+    record_type, handler = PUSHED_TYPES_BY_KEY[record_key]
     record_id = values.get("id", user.id)
     # A repeat may arrive while the first request is still running.
     acquire_advisory_lock(mutation_id)
     mutation = db.session.get(AppliedMutation, (user.id, mutation_id))
     if mutation:
-        row = _get_mutated_row(user, mutation, record_key, record_id)
+        row = _get_mutated_row(mutation, record_type, record_id)
+        handler.authorize_repeat(user, row)
     else:
         row = handler.apply(user, values)
         db.session.flush()
@@ -73,18 +41,11 @@ def push_mutation(
     return reply
 
 
-def _get_mutated_row(
-    user: User, mutation: AppliedMutation, record_key: str, record_id: UUID
-) -> Any:
-    """Return the row in its present state, if user may still read it."""
-    row = db.session.get(HANDLERS_BY_RECORD_KEY[record_key].model, record_id)
-    is_other_type = (
-        isinstance(row, Report) and REPORT_TYPES[row.report_type].record_key != record_key
+def _get_mutated_row(mutation: AppliedMutation, record_type: RecordType, record_id: UUID) -> Any:
+    """Return the row in its present state."""
+    row = db.session.scalar(
+        select(record_type.model).filter_by(id=record_id).where(*record_type.row_filters)
     )
-    if row is None or is_other_type or record_id != mutation.record_id:
+    if row is None or record_id != mutation.record_id:
         raise InvalidFieldError("mutationId", "has already been used for another record")
-    if not isinstance(row, User):
-        get_visible_project(user, row.project_id)
-    if not isinstance(row, User | Comment):
-        require_field_role(user)
     return row

@@ -19,7 +19,7 @@ from parapet.models import (
     User,
     db,
 )
-from parapet.report_types import REPORT_TYPES
+from parapet.report_types import REPORT_TYPES, get_report_content
 from parapet.schemas.accounts import AuthorSchema
 from parapet.schemas.fields import Timestamp, Uuid, format_timestamp
 from parapet.schemas.media import (
@@ -30,6 +30,7 @@ from parapet.schemas.media import (
 )
 from parapet.schemas.projects import ProjectSchema
 from parapet.schemas.reports import CommentSchema, ReportEnvelopeSchema
+from parapet.schemas.stored_records import fill_missing_keys
 from parapet.sql import match_ids
 
 SQL_TIMESTAMP_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
@@ -49,7 +50,7 @@ def serialize_project(project: Project) -> JsonObject:
 
 
 def serialize_report(report: Report) -> JsonObject:
-    record = _envelope_schema.dump(report) | report.content
+    record = _envelope_schema.dump(report) | get_report_content(report)
     record["reopenReason"] = _get_reopen_reason(report) if report.is_being_revised else ""
     return record
 
@@ -71,7 +72,8 @@ def serialize_keyed_report(report: Report) -> JsonObject:
 
 def serialize_snapshot(report: Report, snapshot: ReportSnapshot) -> JsonObject:
     """Return the submitted record, with the state that the server has given it since."""
-    record = snapshot.record | {"isBeingRevised": report.is_being_revised}
+    record = fill_missing_keys(REPORT_TYPES[report.report_type].schema, snapshot.record)
+    record["isBeingRevised"] = report.is_being_revised
     if snapshot.number == report.snapshot_number and not report.is_being_revised:
         record["state"] = report.state
     return record
@@ -107,14 +109,19 @@ def _select_photo_records() -> Select[Any]:
 
 def serialize_editable_fields(photo: Media | None) -> JsonObject:
     """Return photo's editable fields, or their defaults if photo is None."""
-    return _editable_fields_schema.dump(photo or _editable_fields_schema.load({}))
+    return _editable_fields_schema.dump(photo) if photo else complete_editable_fields({})
+
+
+def complete_editable_fields(stored_fields: JsonObject) -> JsonObject:
+    """Return a snapshot's photo fields, with the default of each field added since."""
+    return fill_missing_keys(_editable_fields_schema, stored_fields)
 
 
 def build_photo_tombstone(photo: JsonObject) -> JsonObject:
     """Return photo's record as a deletion, without its position, time, caption or markup."""
     return {
         **photo,
-        **_capture_fields_schema.dump(_capture_fields_schema.load({})),
+        **fill_missing_keys(_capture_fields_schema, {}),
         **serialize_editable_fields(None),
         "deletedAt": format_timestamp(get_now()),
     }

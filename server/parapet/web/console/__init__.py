@@ -4,7 +4,7 @@ from flask import Blueprint, g, redirect, render_template, url_for
 from flask.typing import ResponseReturnValue
 from flask_login import login_required
 
-from parapet.services.permissions import is_admin
+from parapet.services.permissions import has_capability
 from parapet.web.authentication import get_signed_in_user
 from parapet.web.console import activity, credits, deletions, problems, projects, reports, users
 
@@ -17,7 +17,7 @@ for module in (activity, credits, deletions, problems, projects, reports, users)
 @login_required
 def load_admin() -> ResponseReturnValue | None:
     user = get_signed_in_user()
-    if not is_admin(user):
+    if not has_capability(user, "administer"):
         return render_template("console/admins_only.html", user=user), 403
     g.admin = user
     return None
