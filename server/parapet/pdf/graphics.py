@@ -2,13 +2,13 @@
 
 from itertools import groupby
 
-from reportlab.graphics.barcode.qrencoder import QRCode, QRErrorCorrectLevel
 from reportlab.pdfbase.pdfmetrics import stringWidth
 from reportlab.pdfgen.canvas import Canvas
 from reportlab.platypus import Flowable
 
 from parapet.pdf import theme
 from parapet.presentation.fonts import BOLD_FONT, SEMIBOLD_FONT
+from parapet.presentation.qr_matrix import build_qr_matrix
 
 CAP_HEIGHT_RATIO = 0.727
 
@@ -84,20 +84,18 @@ class QrLink(Flowable):
         self.width = self.height = size
 
     def draw(self) -> None:
-        code = QRCode(None, QRErrorCorrectLevel.M)
-        code.addData(self.url)
-        code.make()
+        matrix = build_qr_matrix(self.url)
         self.canv.linkURL(self.url, (0, 0, self.width, self.height), relative=1)
         # One path, because viewers show seams between separately filled rectangles.
         path = self.canv.beginPath()
-        for y, row in enumerate(reversed(code.modules)):
+        for y, row in enumerate(reversed(matrix)):
             x = 0
             for is_dark, modules in groupby(row):
                 run_length = len(list(modules))
                 if is_dark:
                     path.rect(x, y, run_length, 1)
                 x += run_length
-        module_size = self.width / code.getModuleCount()
+        module_size = self.width / len(matrix)
         self.canv.scale(module_size, module_size)
         self.canv.setFillColor(theme.NAVY)
         self.canv.drawPath(path, stroke=0, fill=1)
