@@ -25,6 +25,8 @@ const restrictedZones = [
   { target: "api", from: "database" },
   { target: "database", from: "api" },
   { target: ["components", "styles"], from: DATA_DIRECTORIES },
+  { target: "styles", from: "components" },
+  { target: ["sync", "api", "database", "domain", "utils", "constants"], from: "styles" },
   { target: LAYER_DIRECTORIES.slice(1), from: "components" },
   { target: APP_DIRECTORIES, from: "device" },
   { target: [...APP_DIRECTORIES, "device", "index.js"], from: ["dev", "tests"] },

@@ -1,6 +1,7 @@
 import { AxiosError, create as createAxios } from "axios";
 
 import { ApiError } from "./errors";
+import { getUpdateErrorCode, getVersionHeaders } from "./versions";
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
@@ -14,14 +15,19 @@ export function getRetryAfterSeconds(response) {
   return Number(response.headers["retry-after"]) || null;
 }
 
-function convertAxiosError({ code, message, response }) {
+function convertAxiosError(services, { code, message, response }) {
   if (!response) {
     return new ApiError({ code: CODES_BY_AXIOS_CODE[code] ?? "offline", message });
   }
   // A reply without our error body comes from a proxy or a captive portal.
   const proxyCode = response.status === 413 ? "payload_too_large" : "unavailable";
+  const error = response.data?.error?.code ? response.data.error : { code: proxyCode, message };
   return new ApiError({
-    ...(response.data?.error?.code ? response.data.error : { code: proxyCode, message }),
+    ...error,
+    code:
+      error.code === "update_required"
+        ? getUpdateErrorCode(services, response.headers)
+        : error.code,
     status: response.status,
     body: response.data,
     retryAfterSeconds: getRetryAfterSeconds(response),
@@ -46,6 +52,7 @@ export function createApiClient(services, { loadToken, onUnauthorized } = {}) {
   const apiClient = createAxios({
     baseURL: services.serverUrl,
     timeout: DEFAULT_TIMEOUT_MS,
+    headers: getVersionHeaders(services),
     adapter: services.httpAdapter,
   });
   if (loadToken) {
@@ -55,7 +62,7 @@ export function createApiClient(services, { loadToken, onUnauthorized } = {}) {
     });
   }
   apiClient.interceptors.response.use(rejectHtmlReply, (cause) => {
-    const error = cause.isAxiosError ? convertAxiosError(cause) : cause;
+    const error = cause.isAxiosError ? convertAxiosError(services, cause) : cause;
     if (error.status === 401 && error.code !== "unavailable") {
       onUnauthorized?.(error.code);
     }

@@ -21,7 +21,7 @@ export class ApiError extends Error {
   }
 }
 
-const TRANSIENT_STATUSES = [401, 408, 429];
+const TRANSIENT_STATUSES = [401, 408, 426, 429];
 
 /** Check whether the API refused the request itself, so that sending it again cannot succeed. */
 export function isRejection(error) {

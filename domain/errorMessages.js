@@ -21,6 +21,8 @@ const MESSAGES_BY_CODE = {
   duplicate_daily_report: "You already have a daily report for this date.",
   insufficient_credits: "Not enough credits",
   already_analyzed: "Some of these photos were already sent to AI. You weren't charged again.",
+  update_required: "Update Parapet from your phone's app store to continue.",
+  server_update_required: "Your organisation's server needs an update. Ask your admin.",
   storage_failed: "Parapet couldn't use this phone's storage. Free some space and try again.",
 };
 

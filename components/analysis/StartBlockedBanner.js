@@ -2,7 +2,7 @@ import Banner from "../ui/Banner";
 import OfflineBanner from "../ui/OfflineBanner";
 
 /** Says why an analysis cannot start. `blockReason` is that of useAnalysisStart. */
-export default function StartBlockedBanner({ blockReason, balance, isAdmin, onRetry }) {
+export default function StartBlockedBanner({ blockReason, balance, canAddCredits, onRetry }) {
   if (blockReason === "offline") return <OfflineBanner message="AI analysis needs a connection." />;
   if (blockReason === "unreachable") {
     return (
@@ -14,7 +14,7 @@ export default function StartBlockedBanner({ blockReason, balance, isAdmin, onRe
       />
     );
   }
-  const remedy = isAdmin ? "Add more in the web console" : "Ask your admin for more";
+  const remedy = canAddCredits ? "Add more in the web console" : "Ask your admin for more";
   return (
     <Banner
       tone="error"

@@ -7,9 +7,10 @@ import AppText from "../ui/AppText";
 import Avatar from "../ui/Avatar";
 import Badge from "../ui/Badge";
 import Card from "../ui/Card";
+import { hasCapability } from "../../domain/permissions";
 
 export default function ProfileCard({ user, org }) {
-  const showsCredits = user.role === "admin" && org.creditBalance !== null;
+  const showsCredits = hasCapability(user, "administer") && org.creditBalance !== null;
   return (
     <Card style={styles.card}>
       <Avatar name={user.name} />

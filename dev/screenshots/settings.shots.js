@@ -92,3 +92,13 @@ test("error boundary", async ({ org, phone, page, captureState }) => {
   await getButton(page, "Report a problem").waitFor();
   await captureState("error-boundary");
 });
+
+test("update required", async ({ phone, page, captureState }) => {
+  await openProjects(phone, getTestLogin("inspector"));
+  await page.route("**/me", (route) =>
+    route.continue({ headers: { ...route.request().headers(), "x-app-version": "0.9.0" } }),
+  );
+  await phone.launchApp();
+  await page.getByText("Update Parapet.").waitFor();
+  await captureState("update-required");
+});

@@ -1,8 +1,8 @@
+import { canAddToProject, getEditDenialReason } from "../permissions";
+
 /** Returns why `user` cannot edit `photo`: "viewer", "submitted" or "not_author"; else null. */
 export function getPhotoReadOnlyReason(photo, user) {
-  if (user.role === "viewer") return "viewer";
-  if (photo.isSubmitted) return "submitted";
-  return photo.authorId === user.id || user.role === "admin" ? null : "not_author";
+  return getEditDenialReason(user, photo);
 }
 
 /** A report must not depend on a file that only another user's phone holds. */
@@ -11,5 +11,5 @@ export function canAttachPhoto(photo, user) {
 }
 
 export function canTakePhotos(project, user) {
-  return user.role !== "viewer" && project.status !== "closed";
+  return canAddToProject(project, user);
 }

@@ -1,3 +1,4 @@
+import { getEditDenialReason } from "../permissions";
 import { addDefaults } from "../records/recordDefaults";
 import { DRAFT_FIELDS, getReportType, REPORT_TYPES } from "../records/reportTypes";
 
@@ -31,11 +32,6 @@ export function markSubmitted(report) {
 
 /** Get why user cannot edit report: "viewer", "submitted" or "not_author". Null if they can. */
 export function getReadOnlyReason(report, user) {
-  if (user.role === "viewer") {
-    return "viewer";
-  }
-  if (report.state !== "draft") {
-    return "submitted";
-  }
-  return report.authorId === user.id || user.role === "admin" ? null : "not_author";
+  const isSubmitted = report.state !== "draft";
+  return getEditDenialReason(user, { authorId: report.authorId, isSubmitted });
 }

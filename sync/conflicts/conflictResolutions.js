@@ -14,6 +14,7 @@ import { deleteUpload } from "../../database/queries/uploads";
 import { mergeDailyReports } from "../../domain/conflicts/mergeDailyReports";
 import { getRecordType } from "../../domain/records/recordTypes";
 import { buildDraft, getReadOnlyReason } from "../../domain/reports/reportRecords";
+import { canWriteRecords } from "../../domain/permissions";
 
 const DENIAL_CODES = ["forbidden", "not_found"];
 
@@ -40,7 +41,7 @@ async function getReportResolutions(database, conflict, user) {
 /** Get the keys of RESOLUTIONS that apply besides "discard", the recommended one first. */
 async function getResolutions(database, conflict, user) {
   const { tableName, recordId, isRejection, code } = conflict;
-  const canKeepReport = tableName === "reports" && user.role !== "viewer";
+  const canKeepReport = tableName === "reports" && canWriteRecords(user);
   if (isRejection && canKeepReport && !DENIAL_CODES.includes(code)) {
     return ["edit"];
   }
@@ -52,7 +53,7 @@ async function getResolutions(database, conflict, user) {
   }
   const canEditPhoto =
     tableName === "photos" &&
-    user.role !== "viewer" &&
+    canWriteRecords(user) &&
     !(await isInSubmittedReport(database, recordId));
   return canEditPhoto ? ["applyToPhoto"] : reportResolutions;
 }

@@ -86,9 +86,9 @@ export function createUploadQueue({
         onConfirmed();
         return;
       }
-      if (result.outcome === "unauthorized") isPaused = true;
+      if (result.outcome === "paused") isPaused = true;
       await updateUpload(database, upload.id, getFailureChanges(upload, result, isCounted));
-      if (result.outcome === "unauthorized" && isRunning) onUnauthorized(result.errorCode);
+      if (result.outcome === "paused" && isRunning) onUnauthorized(result.errorCode);
     } catch (error) {
       pauseAfterError(error);
     } finally {

@@ -20,7 +20,7 @@ function parseReply(body) {
  * Send one file with POST /media and classify the outcome.
  *
  * @returns {Promise<{outcome: "confirmed", reply: object}
- *   | {outcome: "unauthorized" | "rejected" | "retryable", errorCode: string}>}
+ *   | {outcome: "paused" | "rejected" | "retryable", errorCode: string}>}
  */
 export async function sendUpload(services, upload, { headers, onProgress, signal }) {
   let response;
@@ -49,7 +49,10 @@ export async function sendUpload(services, upload, { headers, onProgress, signal
   }
   logError("upload file", { name: "ApiError", code: reply.error?.code, status });
   if (status === 401) {
-    return { outcome: "unauthorized", errorCode: reply.error?.code ?? "token_invalid" };
+    return { outcome: "paused", errorCode: reply.error?.code ?? "token_invalid" };
+  }
+  if (status === 426) {
+    return { outcome: "paused", errorCode: "update_required" };
   }
   if (status >= 400 && status < 500) {
     const defaultCode = status === 413 ? "payload_too_large" : "validation_failed";

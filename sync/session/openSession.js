@@ -1,5 +1,6 @@
 import { createApiClient } from "../../api/createApiClient";
 import { ApiError } from "../../api/errors";
+import { getVersionHeaders } from "../../api/versions";
 import { hasCommentDrafts } from "../../database/queries/commentDrafts";
 import { createReportStore } from "../../database/createReportStore";
 import { openDatabase } from "../../database/openDatabase";
@@ -37,7 +38,7 @@ export async function openSession(services, user) {
         onUnauthorized("token_invalid");
         throw new ApiError({ code: "token_invalid", message: `no token is stored for ${user.id}` });
       }
-      authHeaders = { Authorization: `Bearer ${token}` };
+      authHeaders = { ...getVersionHeaders(services), Authorization: `Bearer ${token}` };
     }
     return token;
   }
@@ -59,7 +60,7 @@ export async function openSession(services, user) {
     mediaDirectory,
     getAuthHeaders: loadAuthHeaders,
     getPhotoQuality: async () => (await loadPreferences(services, user.id)).photoQuality,
-    // The sync's own 401 carries the reason for the sign-out.
+    // The sync's own 401 or 426 leads to the sign-out or the update notice.
     onUnauthorized: syncEngine.requestSync,
   });
   const voice = createVoiceManager({

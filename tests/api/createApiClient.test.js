@@ -36,3 +36,14 @@ test("does not report a proxy's 401 as a refused token", async () => {
 
   expect(onUnauthorized).not.toHaveBeenCalled();
 });
+
+test.each([
+  ["10.0.0", "update_required"],
+  ["0.12.0", "server_update_required"],
+])("a 426 from server version %s throws %s", async (serverVersion, code) => {
+  const headers = { "x-server-version": serverVersion };
+
+  await expect(
+    sendRequest(() => ({ ...buildErrorReply(426, "update_required"), headers })),
+  ).rejects.toMatchObject({ code, status: 426 });
+});

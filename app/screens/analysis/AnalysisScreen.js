@@ -19,6 +19,7 @@ import { getPhotoAvailability } from "../../../domain/analysis/analysis";
 import { formatCount } from "../../../domain/measurements/formatQuantity";
 import { getReportPhotoIds } from "../../../domain/reports/reportPhotos";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
+import { hasCapability } from "../../../domain/permissions";
 import AnalysisGate from "./AnalysisGate";
 
 const MAX_PHOTO_COUNT = LIMITS.maxAnalysisPhotoCount;
@@ -70,7 +71,7 @@ function StartControls({ start }) {
           <StartBlockedBanner
             blockReason={blockReason}
             balance={balance}
-            isAdmin={user.role === "admin"}
+            canAddCredits={hasCapability(user, "administer")}
             onRetry={start.retryConnection}
           />
         )}

@@ -21,6 +21,9 @@ import ConflictNotices from "../conflicts/ConflictNotices";
 import PhotoFilterChips from "./PhotoFilterChips";
 import PhotoGrid, { PhotoGridSkeleton } from "./PhotoGrid";
 import ProjectRoofPlan from "../roofPlan/ProjectRoofPlan";
+import { canWriteRecords } from "../../../domain/permissions";
+import { getUpdateNotice } from "../../../domain/updateNotices";
+import { getErrorMessage } from "../../../domain/errorMessages";
 import SelectionActions from "./SelectionActions";
 import { usePhotoSelection } from "./usePhotoSelection";
 
@@ -40,7 +43,11 @@ function EmptyGrid({ project, filter, onClearFilter }) {
       <EmptyState
         icon="cloud-offline-outline"
         title="No photos on this phone yet"
-        message="They will appear here as soon as Parapet can be reached."
+        message={
+          getUpdateNotice(lastError)
+            ? getErrorMessage(lastError)
+            : "They will appear here as soon as Parapet can be reached."
+        }
       />
     );
   }
@@ -145,7 +152,7 @@ export default function PhotosTab({ project }) {
             <EmptyGrid project={project} filter={filter} onClearFilter={() => setFilter("all")} />
           }
           onOpenPhoto={openPhoto}
-          onStartSelection={user.role === "viewer" ? undefined : startSelection}
+          onStartSelection={canWriteRecords(user) ? startSelection : undefined}
         />
       )}
 

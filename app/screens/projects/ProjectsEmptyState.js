@@ -2,6 +2,7 @@ import EmptyState from "../../../components/ui/EmptyState";
 import SkeletonList from "../../../components/ui/SkeletonList";
 import { useSyncStatus } from "../../../hooks/useSyncStatus";
 import QueryFallback from "../QueryFallback";
+import { getUpdateNotice } from "../../../domain/updateNotices";
 
 export default function ProjectsEmptyState({ projectsQuery, onClearFilter }) {
   const { hasSynced, isOnline, lastError, syncNow } = useSyncStatus();
@@ -34,7 +35,11 @@ export default function ProjectsEmptyState({ projectsQuery, onClearFilter }) {
     <EmptyState
       icon="cloud-download-outline"
       title="Your projects aren't on this phone yet"
-      message="They'll load as soon as you're connected."
+      message={
+        getUpdateNotice(lastError)
+          ? "They'll load after the update."
+          : "They'll load as soon as you're connected."
+      }
     />
   );
 }

@@ -3,26 +3,30 @@ import { StyleSheet, View } from "react-native";
 
 import Banner from "../../../components/ui/Banner";
 import OfflineBanner from "../../../components/ui/OfflineBanner";
+import UpdateBanner from "../../../components/ui/UpdateBanner";
 import { useRemovedProjects } from "../../../hooks/uploads/useRemovedProjects";
 import { useSyncStatus } from "../../../hooks/useSyncStatus";
 import { useUnsyncedWork } from "../../../hooks/uploads/useUnsyncedWork";
 import { SPACING } from "../../../styles/theme";
 import RemovedProjectNotices from "../uploads/RemovedProjectNotices";
 import { formatCount } from "../../../domain/measurements/formatQuantity";
+import { getUpdateNotice } from "../../../domain/updateNotices";
 
-/** Says that the phone is offline, that sync is failing, or that work cannot upload. */
+/** Says that the phone is offline, that sync is failing or needs an update, or that work cannot upload. */
 export default function SyncNotice() {
   const navigation = useNavigation();
   const { isOnline, lastError, syncNow } = useSyncStatus();
   const { data: unsyncedWork } = useUnsyncedWork();
   const { data: removedProjects = [] } = useRemovedProjects();
+  const updateNotice = getUpdateNotice(lastError);
   const problemCount = unsyncedWork ? unsyncedWork.conflictCount + unsyncedWork.rejectedCount : 0;
   if (isOnline && !lastError && problemCount + removedProjects.length === 0) return null;
 
   return (
     <View style={styles.notices}>
-      {!isOnline && <OfflineBanner />}
-      {isOnline && lastError && (
+      {updateNotice && <UpdateBanner notice={updateNotice} />}
+      {!updateNotice && !isOnline && <OfflineBanner />}
+      {!updateNotice && isOnline && lastError && (
         <Banner
           icon="cloud-offline-outline"
           title="Can't reach Parapet."

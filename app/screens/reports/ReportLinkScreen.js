@@ -18,6 +18,7 @@ import { hasLinkTarget } from "../../../domain/reports/reportLinks";
 import { getReadOnlyReason } from "../../../domain/reports/reportRecords";
 import { appendReportRoutes } from "../../navigation/linkRoutes";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
+import { getUpdateNotice } from "../../../domain/updateNotices";
 
 const FAILURE_STATES = {
   offline: {
@@ -105,6 +106,7 @@ function LinkProgress({ link }) {
 
   const onlineFailure = error.code === "not_found" ? "not_found" : "unreachable";
   const failure = isOnline ? onlineFailure : "offline";
+  const updateNotice = getUpdateNotice(error);
   const footer = (
     <ButtonRow>
       <Button icon="refresh" label="Try again" isLoading={isFetching} onPress={retry} />
@@ -113,7 +115,15 @@ function LinkProgress({ link }) {
   );
   return (
     <Screen footer={footer}>
-      <EmptyState {...FAILURE_STATES[failure]} />
+      {updateNotice ? (
+        <EmptyState
+          icon="arrow-up-circle-outline"
+          title={updateNotice.title}
+          message={`This report opens after the update. ${updateNotice.instruction}`}
+        />
+      ) : (
+        <EmptyState {...FAILURE_STATES[failure]} />
+      )}
       {failure === "not_found" && <AccountCard />}
     </Screen>
   );

@@ -28,6 +28,9 @@ import { getReportPhotoIds } from "../../../domain/reports/reportPhotos";
 import { getReadOnlyReason } from "../../../domain/reports/reportRecords";
 import ConflictNotices from "../conflicts/ConflictNotices";
 import QueryFallback from "../QueryFallback";
+import { canAddToProject } from "../../../domain/permissions";
+import { getUpdateNotice } from "../../../domain/updateNotices";
+import { getErrorMessage } from "../../../domain/errorMessages";
 
 function NoReports({ query, project, emptyState, canCreate }) {
   const { isOnline, lastError } = useSyncStatus();
@@ -46,7 +49,11 @@ function NoReports({ query, project, emptyState, canCreate }) {
     <EmptyState
       icon="cloud-offline-outline"
       title="This project isn't on your phone yet"
-      message="Its reports will load as soon as you're connected."
+      message={
+        getUpdateNotice(lastError)
+          ? getErrorMessage(lastError)
+          : "Its reports will load as soon as you're connected."
+      }
     />
   );
 }
@@ -71,7 +78,7 @@ export default function ReportListTab({
   const query = useReports(reportType, project.id);
   const getAuthorName = useAuthorName();
   const refreshProps = usePullToRefresh();
-  const canCreate = user.role !== "viewer" && project.status !== "closed";
+  const canCreate = canAddToProject(project, user);
 
   const reports = useMemo(() => {
     const allReports = query.data ?? [];

@@ -3,6 +3,7 @@ import { useState } from "react";
 import MenuSheet from "../../../components/ui/MenuSheet";
 import { useSession } from "../../../hooks/useSession";
 import { getReportTitle } from "../../../domain/reports/formatReport";
+import { hasCapability } from "../../../domain/permissions";
 import ReopenSheet from "./ReopenSheet";
 
 /** `sharing` is the result of useReportSharing for a takeoff. */
@@ -17,7 +18,8 @@ export default function ReportMenu({ report, hasPhotos, sharing, isOpen, onClose
   const { user } = useSession();
   const [isReopening, setIsReopening] = useState(false);
   const isTakeoff = report.reportType === "takeoff";
-  const canReopen = user.role === "admin" && report.state !== "draft" && report.isOnServer;
+  const canReopen =
+    hasCapability(user, "reopenReports") && report.state !== "draft" && report.isOnServer;
 
   const items = [
     { label: "Copy link", icon: "copy-outline", onPress: sharing.copyLink },

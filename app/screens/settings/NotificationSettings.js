@@ -5,7 +5,7 @@ import { usePushPermission } from "../../../hooks/inbox/usePushPermission";
 import PushPermissionBanner from "../inbox/PushPermissionBanner";
 import { useSaveSetting } from "./useSaveSetting";
 
-export default function NotificationSettings({ isViewer }) {
+export default function NotificationSettings({ canWrite }) {
   const { notifyPrefs, setNotifyPref } = usePreferences();
   const { permission, requestPermission } = usePushPermission();
 
@@ -23,7 +23,7 @@ export default function NotificationSettings({ isViewer }) {
       <Card layout="rows">
         <SwitchRow title="A report is submitted" {...getSwitchProps("reportSubmitted")} />
         <SwitchRow title="Someone comments" {...getSwitchProps("reportCommented")} />
-        {!isViewer && <SwitchRow title="AI analysis is done" {...getSwitchProps("analysisDone")} />}
+        {canWrite && <SwitchRow title="AI analysis is done" {...getSwitchProps("analysisDone")} />}
       </Card>
       <PushPermissionBanner />
     </>

@@ -28,7 +28,7 @@ const PHOTO_QUALITY_OPTIONS = [
   },
 ];
 
-export default function PhoneSettings({ isViewer, onReportProblem }) {
+export default function PhoneSettings({ canWrite, onReportProblem }) {
   const { biometrics } = useServices();
   const { units, photoQuality, isBiometricEnabled, setPreference } = usePreferences();
   const biometricKind = useBiometricKind();
@@ -55,7 +55,7 @@ export default function PhoneSettings({ isViewer, onReportProblem }) {
         value={units}
         onChange={(value) => savePreference("units", value)}
       />
-      {!isViewer && (
+      {canWrite && (
         <OptionRow
           title="Photo quality"
           options={PHOTO_QUALITY_OPTIONS}

@@ -10,6 +10,7 @@ import { useServices } from "../../../hooks/useServices";
 import { useSession } from "../../../hooks/useSession";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
 import UploadSummaryCard from "../uploads/UploadSummaryCard";
+import { canWriteRecords } from "../../../domain/permissions";
 import NotificationSettings from "./NotificationSettings";
 import PhoneSettings from "./PhoneSettings";
 import SignOutSheet from "./SignOutSheet";
@@ -19,7 +20,7 @@ export default function SettingsScreen({ navigation }) {
   const { user, org } = useSession();
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
   const { appVersion, buildNumber } = system.getDeviceInfo();
-  const isViewer = user.role === "viewer";
+  const canWrite = canWriteRecords(user);
   const passwordTitle = user.hasPassword ? "Change password" : "Set a password";
   useScreenHeader({ title: "Settings" });
 
@@ -29,11 +30,11 @@ export default function SettingsScreen({ navigation }) {
       <UploadSummaryCard />
 
       <SectionTitle>Notify me when</SectionTitle>
-      <NotificationSettings isViewer={isViewer} />
+      <NotificationSettings canWrite={canWrite} />
 
       <SectionTitle>This phone</SectionTitle>
       <PhoneSettings
-        isViewer={isViewer}
+        canWrite={canWrite}
         onReportProblem={() => navigation.navigate("ReportProblem")}
       />
 

@@ -8,13 +8,16 @@ import EmptyState from "../../../components/ui/EmptyState";
 import OfflineBanner from "../../../components/ui/OfflineBanner";
 import Screen from "../../../components/ui/Screen";
 import SectionTitle from "../../../components/ui/SectionTitle";
+import UpdateBanner from "../../../components/ui/UpdateBanner";
 import UploadSummary from "../../../components/uploads/UploadSummary";
 import { usePullToRefresh } from "../../../hooks/usePullToRefresh";
+import { useSyncStatus } from "../../../hooks/useSyncStatus";
 import { useUnsyncedWork } from "../../../hooks/uploads/useUnsyncedWork";
 import { useUploads } from "../../../hooks/uploads/useUploads";
 import { LAYOUT, SPACING } from "../../../styles/theme";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
 import QueryFallback from "../QueryFallback";
+import { getUpdateNotice } from "../../../domain/updateNotices";
 import UnsyncedWorkSection from "./UnsyncedWorkSection";
 import UploadActions from "./UploadActions";
 import UploadListItem from "./UploadListItem";
@@ -23,6 +26,7 @@ export default function UploadsScreen() {
   const insets = useSafeAreaInsets();
   const uploadsQuery = useUploads();
   const workQuery = useUnsyncedWork();
+  const updateNotice = getUpdateNotice(useSyncStatus().lastError);
   const refreshProps = usePullToRefresh();
   const [selectedId, setSelectedId] = useState(null);
   const renderItem = useCallback(
@@ -56,7 +60,8 @@ export default function UploadsScreen() {
 
   const header = (
     <View style={styles.header}>
-      {!isOnline && <OfflineBanner />}
+      {updateNotice && <UpdateBanner notice={updateNotice} />}
+      {!updateNotice && !isOnline && <OfflineBanner />}
       {uploads.length > 0 && <UploadSummary summary={summary} onRetry={() => retryUploads()} />}
       {uploads.some((upload) => upload.isProjectRemoved) && (
         <Banner

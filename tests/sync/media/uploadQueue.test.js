@@ -195,17 +195,20 @@ describe("replies", () => {
     expect(await harness.getUpload(photoId)).toBeNull();
   });
 
-  test("a 401 pauses the queue, reports its code and counts no attempt", async () => {
+  test.each([
+    [401, "token_expired"],
+    [426, "update_required"],
+  ])("a %i pauses the queue, reports its code and counts no attempt", async (status, code) => {
     const onUnauthorized = jest.fn();
     harness = await createMediaHarness({ onUnauthorized });
-    failUploads({ status: 401, body: { error: { code: "token_expired" } } });
+    failUploads({ status, body: { error: { code } } });
 
     const [photoId] = await queuePhotos();
     await queuePhotos();
     await advanceTime(DAY_MS);
 
     expect(harness.getRequests()).toHaveLength(1);
-    expect(onUnauthorized).toHaveBeenCalledWith("token_expired");
+    expect(onUnauthorized).toHaveBeenCalledWith(code);
     expect(await harness.getUpload(photoId)).toMatchObject({ state: "queued", attemptCount: 0 });
   });
 

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { screen } from "@testing-library/react-native";
 
+import { buildErrorReply } from "../../../support/createFakeServer";
 import { SERVER_URL } from "../../../support/createFakeServices";
 import { createSignedInPhone } from "../../../support/createSignedInPhone";
 import { buildInspection, buildProject, buildUser } from "../../../support/factories";
@@ -78,4 +79,14 @@ test("says so when the open project is taken away", async () => {
   await screen.findByText("No inspections yet");
   server.setState({ projects: [] });
   expect(await screen.findByText("This project is no longer here")).toBeVisible();
+});
+
+test("asks for an update and still lists the projects when the server answers 426", async () => {
+  const phone = await createSignedInPhone({ projects });
+  phone.services.http.addRoute("*", () => buildErrorReply(426, "update_required"));
+
+  renderApp(phone);
+
+  expect(await screen.findByText("Update Parapet.")).toBeVisible();
+  expect(await screen.findByText("Harbor Warehouse")).toBeVisible();
 });

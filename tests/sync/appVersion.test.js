@@ -1,0 +1,39 @@
+import { countUnsyncedWork } from "../../database/sync/unsyncedWork";
+import { openSession } from "../../sync/session/openSession";
+import { acceptUploads } from "../support/acceptUploads";
+import { buildErrorReply } from "../support/createFakeServer";
+import { createSyncedClient, queuePhoto } from "../support/createSyncedClient";
+import { buildInspection, buildUser } from "../support/factories";
+
+test("an upload and an API request carry the app's version", async () => {
+  const { services, server, database, syncOnce } = await createSyncedClient();
+  const photo = await queuePhoto(database);
+  await services.files.writeBytes(`${photo.id}.jpg`, Uint8Array.of(1));
+  acceptUploads({ services, server });
+  await syncOnce();
+
+  const session = await openSession(services, buildUser());
+  await session.media.start();
+  await session.media.waitUntilIdle();
+  await session.close();
+
+  const expectedHeaders = { "X-App-Version": services.system.getDeviceInfo().appVersion };
+  expect(services.http.getRequests("POST /media")).toMatchObject([{ headers: expectedHeaders }]);
+  expect(services.http.getRequests("POST /sync")).toMatchObject([{ headers: expectedHeaders }]);
+});
+
+test("a 426 leaves an edit pending, and the next accepted sync pushes it", async () => {
+  const inspection = buildInspection();
+  const { services, server, database, editRecord, syncOnce } = await createSyncedClient({
+    reports: [inspection],
+  });
+  await editRecord("reports", inspection.id, { summary: "Edited" });
+  services.http.addRoute("*", () => buildErrorReply(426, "update_required"));
+
+  await expect(syncOnce()).rejects.toMatchObject({ code: "update_required" });
+  expect(await countUnsyncedWork(database)).toMatchObject({ editCount: 1, rejectedCount: 0 });
+
+  server.connectPhone(services);
+  await syncOnce();
+  expect(server.getRecord(inspection.id)).toMatchObject({ summary: "Edited" });
+});
