@@ -1,9 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { lightFormat } from "date-fns/lightFormat";
-import { parseISO } from "date-fns/parseISO";
 import { useEffect, useEffectEvent } from "react";
 import { Platform, StyleSheet } from "react-native";
 import Sheet from "../components/ui/Sheet";
+import { getDeviceDay, parseDeviceTime } from "../utils/formatDate";
 
 // The library's Android component reopens its dialog whenever a callback's identity changes.
 function AndroidDateDialog(props) {
@@ -20,10 +19,10 @@ function AndroidDateDialog(props) {
 /** Is open while mounted. Dates are "YYYY-MM-DD". A choice calls `onChange`, then `onClose`. */
 export default function DatePicker({ value, maximumDate, onChange, onClose }) {
   const pickerProps = {
-    value: parseISO(value),
-    maximumDate: maximumDate ? parseISO(`${maximumDate}T23:59:59`) : undefined,
+    value: parseDeviceTime(value),
+    maximumDate: maximumDate ? parseDeviceTime(`${maximumDate}T23:59:59`) : undefined,
     onValueChange(_event, date) {
-      onChange(lightFormat(date, "yyyy-MM-dd"));
+      onChange(getDeviceDay(date));
       onClose();
     },
   };

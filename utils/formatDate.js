@@ -25,6 +25,21 @@ export function parseLocalTime(localTime, timeZone) {
   return moment.tz(localTime, timeZone).toISOString();
 }
 
+/** Checks that `localTime` ("2027-01-09T09:41:00") is a date and time of the calendar. */
+export function isValidLocalTime(localTime) {
+  return moment.utc(localTime, moment.ISO_8601).isValid();
+}
+
+/** Reads `localTime`, or a day, in the phone's own time zone and returns a Date. */
+export function parseDeviceTime(localTime) {
+  return moment(localTime).toDate();
+}
+
+/** The calendar date of `instant` in the phone's own time zone. */
+export function getDeviceDay(instant) {
+  return moment(instant).format(DAY_FORMAT);
+}
+
 /** Formats `instant` in `timeZone` with a moment format `pattern`. */
 export function formatInTimeZone(instant, timeZone, pattern) {
   return moment(instant).tz(timeZone).format(pattern);
@@ -63,6 +78,11 @@ export function formatRelativeDateTime(instant, timeZone) {
   const dayText = formatRelativeDay(day, timeZone);
   const isRecent = day >= addDays(getToday(timeZone), -1);
   return isRecent ? `${dayText}, ${formatTime(instant, timeZone)}` : dayText;
+}
+
+/** "Just now", "5 minutes ago" or "3 days ago". */
+export function formatAge(instant) {
+  return moment().diff(instant, "minutes") < 1 ? "Just now" : moment(instant).fromNow();
 }
 
 /** "0:14" */

@@ -1,7 +1,7 @@
-import { differenceInMinutes, formatDistanceToNowStrict } from "date-fns";
 import { View } from "react-native";
 
 import { createStyles, LAYOUT, RADII, SPACING } from "../../styles/theme";
+import { formatAge } from "../../utils/formatDate";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";
 import IconTile from "../ui/IconTile";
@@ -11,11 +11,6 @@ const TILES_BY_KIND = {
   report_commented: { icon: "chatbubble", tone: "link" },
   analysis_done: { icon: "sparkles", tone: "ai" },
 };
-
-function formatAge(createdAt) {
-  if (differenceInMinutes(Date.now(), createdAt) < 1) return "Just now";
-  return formatDistanceToNowStrict(createdAt, { addSuffix: true });
-}
 
 export default function NotificationCard({ notification, onPress }) {
   const styles = useStyles();

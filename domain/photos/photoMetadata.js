@@ -1,7 +1,6 @@
-import { isValid, parseISO } from "date-fns";
 import { loadView } from "exifreader";
 
-import { parseLocalTime } from "../../utils/formatDate";
+import { isValidLocalTime, parseLocalTime } from "../../utils/formatDate";
 
 const EXIF_DATE_TIME_PATTERN = /^(\d{4})[:-](\d\d)[:-](\d\d)[ T](\d\d:\d\d:\d\d)/;
 const UTC_OFFSET_PATTERN = /^[+-](0\d|1[0-4]):[0-5]\d$/;
@@ -79,7 +78,7 @@ function parseDateTime(text) {
   const [, year, month, day, time] = match;
   const dateTime = `${year}-${month}-${day}T${time}`;
   const isYearInRange = Number(year) >= MIN_CAPTURE_YEAR && Number(year) <= MAX_CAPTURE_YEAR;
-  return isYearInRange && isValid(parseISO(dateTime)) ? dateTime : null;
+  return isYearInRange && isValidLocalTime(dateTime) ? dateTime : null;
 }
 
 function getTagText(tag) {

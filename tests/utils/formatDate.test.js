@@ -1,7 +1,11 @@
 import {
+  formatAge,
   formatDateTime,
   formatRelativeDateTime,
+  getDeviceDay,
   getToday,
+  isValidLocalTime,
+  parseDeviceTime,
   parseLocalTime,
 } from "../../utils/formatDate";
 
@@ -31,4 +35,28 @@ test.each([
 
 test("reads a time without an offset in the given zone", () => {
   expect(parseLocalTime("2027-01-09T09:41:00", TIME_ZONE)).toBe("2027-01-09T15:41:00.000Z");
+});
+
+test.each([
+  ["2027-01-10T03:05:00Z", "Just now"],
+  ["2027-01-10T02:59:01Z", "Just now"],
+  ["2027-01-10T02:55:00Z", "5 minutes ago"],
+  ["2027-01-07T03:00:00Z", "3 days ago"],
+])("formats the age of %s", (instant, expected) => {
+  expect(formatAge(instant)).toBe(expected);
+});
+
+test.each([
+  ["2028-02-29T09:41:00", true],
+  ["2027-02-29T09:41:00", false],
+  ["2027-01-09T25:00:00", false],
+])("validates the local time %s", (localTime, expected) => {
+  expect(isValidLocalTime(localTime)).toBe(expected);
+});
+
+test("converts a day to the phone's midnight and back", () => {
+  const date = parseDeviceTime("2027-01-09");
+
+  expect(date).toEqual(new Date(2027, 0, 9));
+  expect(getDeviceDay(date)).toBe("2027-01-09");
 });
