@@ -1,9 +1,10 @@
 import SegmentedControl from "../ui/SegmentedControl";
+import AutocompleteField from "./AutocompleteField";
 import ChipField from "./ChipField";
 import Field from "./Field";
 import MeasurementField from "./MeasurementField";
 import NumberField from "./NumberField";
-import AutocompleteField from "./AutocompleteField";
+import PickerField from "./PickerField";
 import TextField from "./TextField";
 
 function DescriptorField({ type, onChange, ...fieldProps }) {
@@ -14,6 +15,8 @@ function DescriptorField({ type, onChange, ...fieldProps }) {
       return <MeasurementField onChangeText={onChange} {...fieldProps} />;
     case "number":
       return <NumberField onChange={onChange} {...fieldProps} />;
+    case "picker":
+      return <PickerField onChange={onChange} {...fieldProps} />;
     case "segments":
       return (
         <Field label={fieldProps.label}>

@@ -34,6 +34,9 @@ test("projects and the inspection editor", async ({ page, phone, captureState })
   await getButton(page, "Review").click();
   await expect(page.getByText("needs a severity")).toBeVisible();
   await captureState("review");
+  await page.getByLabel("Membrane", { exact: true }).selectOption({ label: "EPDM" });
+  await page.getByLabel("Insurance claim number").click();
+  await captureState("review-details");
 
   await page.getByText("needs a severity").click();
   await page.getByRole("radio", { name: "Low" }).click();

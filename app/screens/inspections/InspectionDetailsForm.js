@@ -21,10 +21,9 @@ const ROOF_FIELDS = [
   },
   {
     name: "membraneType",
-    type: "chips",
+    type: "picker",
     label: "Membrane",
     options: createOptions(LABELS.membraneType),
-    collapsedCount: 5,
   },
   {
     name: "claimNumber",

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import ChecklistCell from "../../../../components/inspections/ChecklistCell";
 import { createSignedInPhone } from "../../../support/createSignedInPhone";
@@ -118,7 +118,8 @@ test("submits with the details entered at review", async () => {
   await pressControl("Review");
   await pressControl("Fair", "radio");
   await pressControl("Storm", "radio");
-  await pressControl("TPO", "radio");
+  await pressControl("Membrane: Not set");
+  fireEvent(screen.getByLabelText("Membrane"), "valueChange", 1, 1);
   await enterText("Summary", "Serviceable.");
   await pressControl("Submit inspection");
 
