@@ -63,8 +63,6 @@ const useStyles = createStyles((colors) => ({
     fontFamily: FONTS.regular,
     fontSize: 16,
     color: colors.text,
-    outlineStyle: "solid",
-    outlineWidth: 0,
   },
   box: {
     minHeight: SIZES.button,

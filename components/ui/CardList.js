@@ -35,7 +35,6 @@ export default function CardList({
 }) {
   return (
     <FlashList
-      tabIndex={0}
       keyExtractor={getItemKey}
       ItemSeparatorComponent={CardSeparator}
       keyboardShouldPersistTaps="handled"

@@ -29,7 +29,6 @@ export default function Screen({
       {isScrollable ? (
         <KeyboardAwareScrollView
           ref={scrollRef}
-          tabIndex={0}
           bottomOffset={(footer ? footerHeight : 0) + SPACING.xxl}
           keyboardShouldPersistTaps="handled"
           refreshControl={

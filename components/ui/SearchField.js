@@ -55,7 +55,5 @@ const useStyles = createStyles((colors) => ({
     fontFamily: FONTS.regular,
     fontSize: 16,
     color: colors.text,
-    outlineStyle: "solid",
-    outlineWidth: 0,
   },
 }));

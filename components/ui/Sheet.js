@@ -61,12 +61,7 @@ export default function Sheet({ isVisible = true, title, onClose, onDismiss, foo
           keyboardVerticalOffset={-insets.bottom}
           style={styles.backdrop}
         >
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={onClose}
-            style={[StyleSheet.absoluteFill, styles.dismissArea]}
-          />
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
           <View
             style={[
               LAYOUT.contentWidth,
@@ -93,7 +88,6 @@ export default function Sheet({ isVisible = true, title, onClose, onDismiss, foo
 
 const useStyles = createStyles((colors) => ({
   backdrop: { flex: 1, justifyContent: "flex-end", backgroundColor: colors.backdrop },
-  dismissArea: { outlineStyle: "solid", outlineWidth: 0 },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: RADII.sheet,

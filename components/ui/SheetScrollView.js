@@ -31,7 +31,6 @@ export default function SheetScrollView(scrollViewProps) {
   return (
     <ScrollView
       ref={scrollRef}
-      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => {

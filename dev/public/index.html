@@ -25,6 +25,23 @@
       textarea {
         field-sizing: content;
       }
+      /* A phone draws no focus ring on a TextInput or a backdrop. The app's styles override :where. */
+      :where(input[dir], textarea[dir], [aria-hidden="true"]) {
+        outline-style: solid;
+        outline-width: 0;
+      }
+      /* A phone's picker has no border or background of its own. */
+      :where(select[aria-label]) {
+        margin: 0 10px;
+        border: 0;
+        outline: 0;
+        background: none;
+        font: 16px Inter_400Regular;
+      }
+      :where(select[aria-label] option) {
+        color: CanvasText;
+        background: Canvas;
+      }
     </style>
   </head>
   <body>

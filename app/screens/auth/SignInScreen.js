@@ -49,8 +49,8 @@ export default function SignInScreen({ navigation }) {
     });
   }
 
-  const { run, isRunning } = useAsyncAction(signIn, handleError);
-  const submitForm = handleSubmit(run);
+  const { run: runSignIn, isRunning } = useAsyncAction(signIn, handleError);
+  const submitForm = handleSubmit(runSignIn);
 
   return (
     <AuthLayout title="Sign in">

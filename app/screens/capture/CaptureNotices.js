@@ -47,12 +47,7 @@ export default function CaptureNotices({
 
   // It scrolls, because large text on a small phone is taller than the viewfinder.
   return (
-    <ScrollView
-      tabIndex={0}
-      bounces={false}
-      style={styles.notices}
-      contentContainerStyle={styles.content}
-    >
+    <ScrollView bounces={false} style={styles.notices} contentContainerStyle={styles.content}>
       <GpsBadge gpsState={gpsState} accuracyM={fix?.accuracyM} units={units} />
       {renderNotice()}
     </ScrollView>

@@ -63,7 +63,6 @@ export default function ConflictComparison({ conflict, timeZone }) {
     <SectionList
       sections={groupRows(rows, serverRecord !== null)}
       stickySectionHeadersEnabled={false}
-      tabIndex={0}
       contentContainerStyle={styles.list}
       ListHeaderComponent={header}
       renderSectionHeader={({ section }) => (

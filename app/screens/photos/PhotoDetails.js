@@ -87,7 +87,6 @@ export default function PhotoDetails({ photo, project, spotPhotoId }) {
 
   return (
     <ScrollView
-      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[LAYOUT.contentWidth, styles.content]}
     >

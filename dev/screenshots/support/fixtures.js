@@ -23,6 +23,9 @@ export function getTestLogin(name) {
   return { email: `${name}@example.com`, password: testLogins.password };
 }
 
+// On a phone, a screen reader scrolls a ScrollView without a tab stop.
+const BROWSER_ONLY_RULES = ["scrollable-region-focusable"];
+
 async function applyVariant(page, session, variant) {
   const [colorScheme, width] = variant.split("-");
   const { height, insets } = SCREENS_BY_WIDTH[width];
@@ -32,7 +35,11 @@ async function applyVariant(page, session, variant) {
 }
 
 async function findSeriousViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const isPreview = (await page.locator("#root").count()) > 0;
+  const { violations } = await new AxeBuilder({ page })
+    .disableRules(isPreview ? BROWSER_ONLY_RULES : [])
+    .setLegacyMode()
+    .analyze();
   return violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
     .flatMap(({ id, nodes }) =>
