@@ -36,7 +36,7 @@ test("projects and the inspection editor", async ({ page, phone, captureState })
   await captureState("review");
   await page.getByLabel("Membrane", { exact: true }).selectOption({ label: "EPDM" });
   await page.getByLabel("Insurance claim number").click();
-  await captureState("review-details");
+  await captureState("review-details", { variants: ["light-390", "dark-390"] });
 
   await page.getByText("needs a severity").click();
   await page.getByRole("radio", { name: "Low" }).click();
