@@ -62,7 +62,6 @@ function StartControls({ start }) {
   return (
     <>
       <ScrollView
-        tabIndex={0}
         alwaysBounceVertical={false}
         style={{ maxHeight: height * MAX_PRICE_HEIGHT_FRACTION }}
         contentContainerStyle={styles.price}
