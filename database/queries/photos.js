@@ -128,8 +128,8 @@ export async function getNearbyPhotos(database, photo) {
   const position = getPhotoPosition(photo);
   if (!position) return [];
 
-  const { unproject } = createProjection(position);
-  const getLatitude = (southM) => unproject({ x: 0, y: southM }).lat;
+  const { unprojectPoint } = createProjection(position);
+  const getLatitude = (southM) => unprojectPoint({ x: 0, y: southM }).lat;
   const maxDistanceM = 2 * MAX_PRECISE_ACCURACY_M;
   const candidates = await database.getAll(
     `SELECT ${POSITION_COLUMNS} FROM photos

@@ -26,11 +26,11 @@ function getDegreeLengths(lat) {
 export function createProjection(origin) {
   const { latM, lngM } = getDegreeLengths(origin.lat);
   return {
-    project: ({ lat, lng }) => ({
+    projectPosition: ({ lat, lng }) => ({
       x: calculateAngleDelta(origin.lng, lng) * lngM,
       y: (origin.lat - lat) * latM,
     }),
-    unproject: ({ x, y }) => ({
+    unprojectPoint: ({ x, y }) => ({
       lat: origin.lat - y / latM,
       lng: calculateAngleDelta(0, origin.lng + x / lngM),
     }),
@@ -46,8 +46,8 @@ function calculateMedian(values) {
 }
 
 function findNearestPosition(positions, target) {
-  const { project } = createProjection(target);
-  const distances = positions.map((position) => getLength(project(position)));
+  const { projectPosition } = createProjection(target);
+  const distances = positions.map((position) => getLength(projectPosition(position)));
   return positions[distances.indexOf(distances.reduce((a, b) => Math.min(a, b)))];
 }
 
@@ -55,7 +55,8 @@ function findNearestPosition(positions, target) {
 function findOrigin(positions, site) {
   const siteProjection = site?.lat == null ? null : createProjection(site);
   const positionsAtSite = positions.filter(
-    (position) => siteProjection && getLength(siteProjection.project(position)) <= FINDING_RADIUS_M,
+    (position) =>
+      siteProjection && getLength(siteProjection.projectPosition(position)) <= FINDING_RADIUS_M,
   );
   const candidates = positionsAtSite.length > 0 ? positionsAtSite : positions;
   return findNearestPosition(candidates, {
@@ -104,7 +105,7 @@ export function buildRoofPlan({ photos, findings = [], site = null }) {
     photoId: photo.id,
     accuracyM: hasMovedPin(photo) ? null : photo.accuracyM,
     isOutlier: false,
-    ...projection.project(positions[index]),
+    ...projection.projectPosition(positions[index]),
   }));
   const pointsByPhotoId = new Map(points.map((point) => [point.photoId, point]));
   const pins = findings.flatMap((finding, index) => {

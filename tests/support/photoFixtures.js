@@ -6,7 +6,7 @@ import { createFakeDatabaseService } from "./fakes/database";
 
 /** Returns the coordinates that lie the given distances from the default project's site. */
 export function getPositionAt(eastM, northM) {
-  return createProjection(buildProject()).unproject({ x: eastM, y: -northM });
+  return createProjection(buildProject()).unprojectPoint({ x: eastM, y: -northM });
 }
 
 export function buildPhotoAt(eastM, northM, fields) {

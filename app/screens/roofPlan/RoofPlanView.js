@@ -91,7 +91,7 @@ function PlanWithSelection({ plan, project, report, initialSelection, onStartMov
           onMove={setMovedPoint}
           onReset={hasMovedPin(photo) ? () => pinUpdate.run(null) : undefined}
           onCancel={() => setMovedPoint(null)}
-          onSave={() => pinUpdate.run(plan.projection.unproject(movedPoint))}
+          onSave={() => pinUpdate.run(plan.projection.unprojectPoint(movedPoint))}
         />
       ) : (
         <PlanSelectionCard

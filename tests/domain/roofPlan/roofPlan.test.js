@@ -35,7 +35,7 @@ describe("createProjection", () => {
       fc.property(origins, offsets, (origin, offset) => {
         const distanceM = getPreciseDistance(
           origin,
-          createProjection(origin).unproject(offset),
+          createProjection(origin).unprojectPoint(offset),
           0.001,
         );
         expect(distanceM).toBeCloseTo(Math.hypot(offset.x, offset.y), 1);
