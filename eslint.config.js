@@ -68,6 +68,8 @@ module.exports = defineConfig([
     files: APP_DIRECTORIES.map((directory) => `${directory}/**`),
     rules: {
       "no-restricted-imports": ["error", { patterns: DEVICE_PACKAGES }],
+      // A phone has no console to read: logError records an error for problem reports.
+      "no-console": "error",
       // Hermes implements these only in part, and a phone has no DOM.
       "no-restricted-globals": ["error", "Intl", "URL", "URLSearchParams", "document", "window"],
     },
