@@ -1,13 +1,19 @@
 import { LIMITS } from "../../constants/catalog";
+import { getReportType } from "../records/reportTypes";
 
-// An "owner" is a report or one of its findings: an object with `id` and `photoIds`.
+function getPhotoLines(report) {
+  const { photoLinesKey } = getReportType(report.reportType);
+  return photoLinesKey ? report[photoLinesKey] : [];
+}
+
+// An "owner" is a report or one of its lines, such as a finding: an object with `id` and `photoIds`.
 function getOwners(report) {
-  return [report, ...(report.findings ?? [])];
+  return [report, ...getPhotoLines(report)];
 }
 
 /** Returns the finding with `findingId` (undefined if it is gone), or without one the report. */
 export function getPhotoOwner(report, findingId) {
-  return findingId ? report.findings.find((finding) => finding.id === findingId) : report;
+  return findingId ? getPhotoLines(report).find(({ id }) => id === findingId) : report;
 }
 
 /** Returns each photo ID of a report once: the general photos, then each finding's. */

@@ -5,6 +5,7 @@ import { hasCommentDrafts } from "../../database/queries/commentDrafts";
 import { createReportStore } from "../../database/createReportStore";
 import { openDatabase } from "../../database/openDatabase";
 import { countUnsyncedWork } from "../../database/sync/unsyncedWork";
+import { getUpdateNotice } from "../../domain/updateNotices";
 import { createSyncEngine } from "../createSyncEngine";
 import { createMediaManager } from "../media/createMediaManager";
 import { applyUser } from "../records/applyProfile";
@@ -27,6 +28,7 @@ export async function openSession(services, user) {
   const mediaDirectory = getMediaDirectory(user.id);
   let listeners = {};
   let token = null;
+  let isUpdateRequired = false;
   let authHeaders = {};
 
   const onUnauthorized = (code) => listeners.onUnauthorized?.(code);
@@ -73,6 +75,17 @@ export async function openSession(services, user) {
     getAuthHeaders: loadAuthHeaders,
   });
 
+  // A 426 pauses the upload queue, and an update of the server does not restart the app.
+  function handleSyncStatus(status) {
+    if (status.lastError) {
+      isUpdateRequired ||= getUpdateNotice(status.lastError) !== null;
+    } else if (isUpdateRequired) {
+      isUpdateRequired = false;
+      media.resumeUploads();
+    }
+    listeners.onSyncStatus?.(status);
+  }
+
   return {
     user,
     database,
@@ -100,7 +113,7 @@ export async function openSession(services, user) {
       const resetProjectIds = await applyUser(database, user);
       // A keychain read error must not keep the user from their data. Each request reads again.
       await loadToken().catch((error) => logError("read token", error));
-      syncEngine.start(listeners.onSyncStatus);
+      syncEngine.start(handleSyncStatus);
       await media.start();
       await voice.start();
       await Promise.all(resetProjectIds.map((projectId) => media.requeueProject(projectId)));

@@ -1,4 +1,5 @@
 import { countUnsyncedWork } from "../../database/sync/unsyncedWork";
+import { getUpload } from "../../database/queries/uploads";
 import { openSession } from "../../sync/session/openSession";
 import { acceptUploads } from "../support/acceptUploads";
 import { buildErrorReply } from "../support/createFakeServer";
@@ -36,4 +37,24 @@ test("a 426 leaves an edit pending, and the next accepted sync pushes it", async
   server.connectPhone(services);
   await syncOnce();
   expect(server.getRecord(inspection.id)).toMatchObject({ summary: "Edited" });
+});
+
+test("uploads that a 426 paused continue once a sync succeeds", async () => {
+  const { services, server, database } = await createSyncedClient();
+  const photo = await queuePhoto(database);
+  await services.files.writeBytes(`${photo.id}.jpg`, Uint8Array.of(1));
+  services.http.addRoute("*", () => buildErrorReply(426, "update_required"));
+  const session = await openSession(services, buildUser());
+  await session.start({});
+  await session.media.waitUntilIdle();
+  await session.syncEngine.requestSync();
+  expect(await getUpload(database, photo.id)).toMatchObject({ state: "queued", attemptCount: 0 });
+
+  server.connectPhone(services);
+  acceptUploads({ services, server });
+  await session.syncEngine.requestSync();
+  await session.media.waitUntilIdle();
+  await session.close();
+
+  expect(await getUpload(database, photo.id)).toBeNull();
 });

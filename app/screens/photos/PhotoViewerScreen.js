@@ -13,6 +13,7 @@ import { useReport } from "../../../hooks/reports/useReport";
 import { useSession } from "../../../hooks/useSession";
 import { useStampedCopy } from "../../../hooks/photos/useStampedCopy";
 import { createStyles, LAYOUT } from "../../../styles/theme";
+import { canWriteRecords } from "../../../domain/permissions";
 import { getViewerTitle } from "../../../domain/photos/viewerTitle";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
 import PhotoDetails from "./PhotoDetails";
@@ -53,7 +54,7 @@ function PhotoViewer({ project, report, photoIds, params }) {
   );
   useScreenHeader({
     ...getViewerTitle({ photoIds, index, report, findingId: params.findingId }),
-    right: user.role === "viewer" ? null : menuButton,
+    right: canWriteRecords(user) ? menuButton : null,
   });
 
   // The route holds the current photo so that the app reopens on it.
