@@ -13,6 +13,10 @@ import { getDayRange } from "../../domain/photos/photoGrid";
 import { getPhotoOwner, getReportPhotoIds } from "../../domain/reports/reportPhotos";
 import { useDatabaseQuery } from "../useDatabaseQuery";
 
+function getListedPhotoIds(report, findingId) {
+  return findingId ? (getPhotoOwner(report, findingId)?.photoIds ?? []) : getReportPhotoIds(report);
+}
+
 /**
  * Get the photos at the spot of `photoId`, newest first. `filter` is "nearby" for all of them, or
  * "earlier" for those taken on an earlier day in the project's time zone.
@@ -63,8 +67,7 @@ export function usePhotoSequence({ projectId, reportId, findingId, spotPhotoId, 
     async (database) => {
       if (reportId) {
         const report = await getRecord(database, "reports", reportId);
-        const owner = report && getPhotoOwner(report, findingId);
-        const photoIds = owner ? getReportPhotoIds(owner) : [];
+        const photoIds = report ? getListedPhotoIds(report, findingId) : [];
         const storedIds = new Set(
           (await getPhotoEntries(database, { photoIds })).map(({ id }) => id),
         );
