@@ -6,6 +6,11 @@ import { logError } from "../utils/errorLog";
 import { reuseUnchangedValues } from "../utils/structuralSharing";
 import { useSession } from "./useSession";
 
+/**
+ * @template Data
+ * @typedef {{data?: Data, isLoading: boolean, error: Error | null, retry: () => void}} Query
+ */
+
 const EMPTY_RESULT = { runQuery: null, data: undefined, error: null };
 const UNFOCUSED_DEBOUNCE_MS = 700;
 

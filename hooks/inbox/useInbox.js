@@ -2,7 +2,12 @@ import { getNotifications, markNotificationsRead } from "../../database/queries/
 import { useDatabaseQuery } from "../useDatabaseQuery";
 import { useSession } from "../useSession";
 
-/** The query of the notifications, newest first, with `markRead(notificationIds)`. */
+/** @typedef {import("../../api/schema").components["schemas"]} Schemas */
+
+/**
+ * The query of the notifications, newest first, with `markRead(notificationIds)`.
+ * @returns {import("../useDatabaseQuery").Query<Schemas["Notification"][]> & {markRead: Function}}
+ */
 export function useInbox() {
   const { database } = useSession();
   return {

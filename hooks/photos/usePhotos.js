@@ -5,6 +5,8 @@ import { useDatabaseQuery } from "../useDatabaseQuery";
 import { useServices } from "../useServices";
 import { useSession } from "../useSession";
 
+/** @typedef {import("../../api/schema").components["schemas"]} Schemas */
+
 const TABLE_NAMES = ["photos", "uploads", "localMedia", "reports"];
 
 function addImageSources({ path, thumbnailPath, ...photo }, { files, serverUrl }, headers) {
@@ -23,6 +25,7 @@ function addImageSources({ path, thumbnailPath, ...photo }, { files, serverUrl }
  * Query a Map of photos by ID. Each has `uploadState`, `isSubmitted` and the expo-image sources
  * `thumbnailSource` and `previewSource`, which are null until a colleague's file has arrived.
  * While other `photoIds` are loading, data is the previous Map.
+ * @returns {import("../useDatabaseQuery").Query<Map<string, Schemas["Photo"]>>}
  */
 export function usePhotos(photoIds) {
   const services = useServices();
@@ -40,7 +43,10 @@ export function usePhotos(photoIds) {
   return useDatabaseQuery(runQuery, TABLE_NAMES, { shouldKeepPreviousData: true });
 }
 
-/** Query one photo. data is null if `photoId` is absent or not on the phone. */
+/**
+ * Query one photo. data is null if `photoId` is absent or not on the phone.
+ * @returns {import("../useDatabaseQuery").Query<Schemas["Photo"] | null>}
+ */
 export function usePhoto(photoId) {
   const query = usePhotos([photoId]);
   const isSettled = !query.isLoading && !query.error;

@@ -5,7 +5,12 @@ import { useDatabaseQuery } from "../useDatabaseQuery";
 import { useServices } from "../useServices";
 import { useSession } from "../useSession";
 
-/** Query a report's comments, with addComment(text), which works offline. */
+/** @typedef {import("../../api/schema").components["schemas"]} Schemas */
+
+/**
+ * Query a report's comments, with addComment(text), which works offline.
+ * @returns {import("../useDatabaseQuery").Query<Schemas["Comment"][]> & {addComment: Function}}
+ */
 export function useComments(reportId) {
   const services = useServices();
   const { database, syncEngine, user } = useSession();

@@ -3,6 +3,8 @@ import { useCallback } from "react";
 import { getReports } from "../../database/queries/reports";
 import { useDatabaseQuery } from "../useDatabaseQuery";
 
+/** @typedef {import("../useDatabaseQuery").Query<import("./useReport").Report[]>} ReportsQuery */
+
 function useReportsQuery(reportType, projectId, tableNames) {
   const runQuery = useCallback(
     (database) => getReports(database, reportType, projectId),
@@ -11,11 +13,15 @@ function useReportsQuery(reportType, projectId, tableNames) {
   return useDatabaseQuery(runQuery, tableNames);
 }
 
+/** @returns {ReportsQuery} */
 export function useReports(reportType, projectId = null) {
   return useReportsQuery(reportType, projectId, ["reports", "pendingEdits"]);
 }
 
-/** useReports for an editor, whose every keystroke writes to reports. It refreshes after a pull. */
+/**
+ * useReports for an editor, whose every keystroke writes to reports. It refreshes after a pull.
+ * @returns {ReportsQuery}
+ */
 export function useReportHistory(reportType, projectId) {
   return useReportsQuery(reportType, projectId, ["syncCursors"]);
 }

@@ -3,7 +3,12 @@ import { useCallback } from "react";
 import { getVoiceNotes, VOICE_NOTE_TABLES } from "../../database/queries/voiceNotes";
 import { useDatabaseQuery } from "../useDatabaseQuery";
 
-/** Get the voice notes of voiceNoteIds (see getVoiceNotes). Those still loading are left out. */
+/** @typedef {import("../../api/schema").components["schemas"]} Schemas */
+
+/**
+ * Get the voice notes of voiceNoteIds (see getVoiceNotes). Those still loading are left out.
+ * @returns {Schemas["VoiceNote"][]}
+ */
 export function useVoiceNotes(voiceNoteIds) {
   const idsJson = JSON.stringify(voiceNoteIds);
   const runQuery = useCallback(

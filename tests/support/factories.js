@@ -2,6 +2,13 @@ import { randomUUID } from "node:crypto";
 
 import { createFinding } from "../../domain/inspections/findings";
 import { buildDraft } from "../../domain/reports/reportRecords";
+import { SERVER_URL } from "./createFakeServices";
+
+/** @typedef {import("../../api/schema").components["schemas"]} Schemas */
+/**
+ * @template Record
+ * @typedef {(fields?: Partial<Record>) => Record} Factory
+ */
 
 // By default every record belongs to this organisation, user and project.
 export const ORG_ID = "00000000-0000-4000-8000-000000000001";
@@ -14,10 +21,12 @@ function buildProjectRecord(fields) {
   return { id: randomUUID(), projectId: PROJECT_ID, authorId: USER_ID, ...fields };
 }
 
+/** @type {Factory<Schemas["Org"]>} */
 export function buildOrg(fields) {
-  return { id: ORG_ID, name: "Summit Roofing", creditBalance: 20, ...fields };
+  return { id: ORG_ID, name: "Summit Roofing", status: "active", creditBalance: 20, ...fields };
 }
 
+/** @type {Factory<Schemas["User"]>} */
 export function buildUser(fields) {
   return {
     id: USER_ID,
@@ -34,6 +43,7 @@ export function buildUser(fields) {
   };
 }
 
+/** @type {Factory<Schemas["Project"]>} */
 export function buildProject(fields) {
   return {
     id: PROJECT_ID,
@@ -45,6 +55,7 @@ export function buildProject(fields) {
     roofType: "flat",
     status: "active",
     timeZone: "America/Chicago",
+    changeSequence: 0,
     memberIds: [USER_ID, COLLEAGUE_ID],
     members: [
       { id: USER_ID, name: "Dana Ortiz", role: "inspector" },
@@ -54,7 +65,7 @@ export function buildProject(fields) {
   };
 }
 
-/** A state other than "draft" also sets submittedAt and snapshotNumber. */
+/** Adds the phone's reportType. A state other than "draft" sets submittedAt and snapshotNumber. */
 function buildReport(reportType, content, fields = {}) {
   const isSubmitted = (fields.state ?? "draft") !== "draft";
   return {
@@ -67,12 +78,18 @@ function buildReport(reportType, content, fields = {}) {
   };
 }
 
+/** @type {Factory<Schemas["Inspection"]>} */
 export const buildInspection = (fields) =>
   buildReport("inspection", { startedAt: RECORD_TIME }, fields);
+
+/** @type {Factory<Schemas["DailyReport"]>} */
 export const buildDailyReport = (fields) =>
   buildReport("daily_report", { date: "2026-06-15" }, fields);
+
+/** @type {Factory<Schemas["Takeoff"]>} */
 export const buildTakeoff = (fields) => buildReport("takeoff", { name: "Main roof" }, fields);
 
+/** @type {Factory<Schemas["Finding"]>} */
 export function buildFinding(fields) {
   return createFinding({
     id: randomUUID(),
@@ -83,7 +100,10 @@ export function buildFinding(fields) {
   });
 }
 
-/** Build an uploaded, located photo. */
+/**
+ * Build an uploaded, located photo.
+ * @type {Factory<Schemas["Photo"]>}
+ */
 export function buildPhoto({ id = randomUUID(), ...fields } = {}) {
   return buildProjectRecord({
     id,
@@ -112,11 +132,12 @@ export function buildPhoto({ id = randomUUID(), ...fields } = {}) {
   });
 }
 
+/** @type {Factory<Schemas["VoiceNote"]>} */
 export function buildVoiceNote({ id = randomUUID(), ...fields } = {}) {
   return buildProjectRecord({
     id,
     parentType: "inspection",
-    parentId: null,
+    parentId: randomUUID(),
     durationSec: 12,
     remoteKey: id,
     transcript: "Open lap at the north drain.",
@@ -126,9 +147,10 @@ export function buildVoiceNote({ id = randomUUID(), ...fields } = {}) {
   });
 }
 
-/** fields needs reportId. */
+/** @type {Factory<Schemas["Comment"]>} */
 export function buildComment(fields) {
   return buildProjectRecord({
+    reportId: randomUUID(),
     text: "Please add a close-up.",
     createdAt: RECORD_TIME,
     rev: 1,
@@ -136,6 +158,7 @@ export function buildComment(fields) {
   });
 }
 
+/** @type {Factory<Schemas["Observation"]>} */
 export function buildObservation(fields) {
   return {
     id: randomUUID(),
@@ -148,9 +171,10 @@ export function buildObservation(fields) {
   };
 }
 
-/** fields needs inspectionId. */
+/** @type {Factory<Schemas["AnalysisJob"]>} */
 export function buildAnalysisJob(fields) {
   return buildProjectRecord({
+    inspectionId: randomUUID(),
     photoIds: [],
     costCredits: 1,
     state: "done",
@@ -160,4 +184,19 @@ export function buildAnalysisJob(fields) {
     rev: 1,
     ...fields,
   });
+}
+
+/** @type {Factory<Schemas["Notification"]>} */
+export function buildNotification({ reportId = randomUUID(), ...fields } = {}) {
+  return {
+    id: randomUUID(),
+    kind: "report_submitted",
+    title: "Northgate Distribution",
+    body: "Sam Lee submitted an inspection",
+    reportId,
+    url: `${SERVER_URL}/r/${reportId}`,
+    createdAt: RECORD_TIME,
+    readAt: null,
+    ...fields,
+  };
 }

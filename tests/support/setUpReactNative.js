@@ -1,5 +1,7 @@
 import "react-native-gesture-handler/jestSetup";
-import { configure } from "@testing-library/react-native";
+import { cleanupAsync, configure } from "@testing-library/react-native/pure";
+
+import { assertNoConsoleOutput } from "./consoleOutput";
 
 jest.mock("react-native/Libraries/Modal/Modal", () => require("./fakes/Modal"));
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
@@ -20,4 +22,14 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 30 }),
 }));
 
+// React's development build captures a stack for every element, and Jest raises the limit to 100.
+Error.stackTraceLimit = 15;
+
 configure({ asyncUtilTimeout: 20_000 });
+
+// Testing Library's own cleanup runs later and yields to the event loop before it unmounts, which
+// lets the timers of lists and debounced saves update the tree outside act.
+afterEach(async () => {
+  await cleanupAsync();
+  assertNoConsoleOutput();
+});

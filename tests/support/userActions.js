@@ -1,14 +1,25 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { PASSWORD, SIGN_IN_CODE } from "./createFakeServer";
 import { buildUser } from "./factories";
 
+/** Press element, and apply the updates of the promises that settle without a timer. */
+export async function pressElement(element) {
+  // fireEventAsync would also wait for the handler, which may be waiting for the test's next step.
+  await act(async () => {
+    fireEvent.press(element);
+  });
+}
+
 export async function pressControl(name, role = "button") {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  await pressElement(await screen.findByRole(role, { name, disabled: false }));
 }
 
 export async function enterText(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  const input = await screen.findByLabelText(label);
+  await act(async () => {
+    fireEvent.changeText(input, text);
+  });
 }
 
 export async function requestCode(email = buildUser().email) {

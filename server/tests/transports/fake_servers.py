@@ -1,9 +1,10 @@
 """Loopback fakes of an SMTP server, APNs (HTTP/2) and FCM (HTTP/1.1)."""
 
 import json
+import ssl
 import threading
 from base64 import b64decode
-from contextlib import contextmanager
+from contextlib import contextmanager, suppress
 from dataclasses import dataclass
 from email import message_from_bytes, policy
 from http.server import BaseHTTPRequestHandler
@@ -85,6 +86,11 @@ class SmtpHandler(StreamRequestHandler):
     """Implements the commands that smtplib sends. `server.tls_mode` selects the TLS variant."""
 
     def handle(self):
+        # A client that rejects the certificate aborts the handshake with an alert or a reset.
+        with suppress(ssl.SSLError, ConnectionResetError):
+            self.run_session()
+
+    def run_session(self):
         self.is_encrypted = False
         if self.server.tls_mode == "implicit":
             self.start_tls()

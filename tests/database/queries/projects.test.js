@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { getProjects } from "../../../database/queries/projects";
 import {
   buildFinding,
@@ -55,7 +57,7 @@ test("prefers the overview photo of the last submitted inspection as the cover",
 test("orders projects by status, then by name", async () => {
   const statusesByName = { A: "closed", B: "on_hold", D: "active", c: "active" };
   const projects = Object.entries(statusesByName).map(([name, status]) =>
-    buildProject({ id: name, name, status }),
+    buildProject({ id: randomUUID(), name, status }),
   );
   const { database } = await createSyncedClient({ projects });
 

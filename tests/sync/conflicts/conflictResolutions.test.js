@@ -16,6 +16,9 @@ import {
 } from "../../support/factories";
 import { createSyncedClient } from "../../support/createSyncedClient";
 
+const FIRST_PHOTO_ID = randomUUID();
+const SECOND_PHOTO_ID = randomUUID();
+
 const user = buildUser();
 
 async function syncToConflict(client) {
@@ -51,11 +54,11 @@ describe("a duplicate daily report", () => {
 
   test("merges into the existing draft with the content of both, without repeated lines", async () => {
     const client = await createClientWithDuplicate(
-      { workCompleted: "Tear-off", crew: [buildCrewLine("Roofer")], photoIds: ["a"] },
+      { workCompleted: "Tear-off", crew: [buildCrewLine("Roofer")], photoIds: [FIRST_PHOTO_ID] },
       {
         workCompleted: "Insulation",
         crew: [buildCrewLine("Roofer"), buildCrewLine("Labourer")],
-        photoIds: ["b"],
+        photoIds: [SECOND_PHOTO_ID],
       },
     );
 
@@ -65,7 +68,7 @@ describe("a duplicate daily report", () => {
       {
         workCompleted: "Tear-off\n\nInsulation",
         crew: [{ trade: "Roofer" }, { trade: "Labourer" }],
-        photoIds: ["a", "b"],
+        photoIds: [FIRST_PHOTO_ID, SECOND_PHOTO_ID],
       },
     ]);
   });

@@ -10,11 +10,11 @@ import { buildErrorReply } from "../../support/createFakeServer";
 import {
   buildFinding,
   buildInspection,
+  buildNotification,
   buildPhoto,
   buildProject,
   buildUser,
   PROJECT_ID,
-  RECORD_TIME,
 } from "../../support/factories";
 import { createSyncedClient, queuePhoto } from "../../support/createSyncedClient";
 
@@ -194,7 +194,7 @@ describe("membership", () => {
 });
 
 test("sends the read state of a notification that was opened offline", async () => {
-  const notification = { id: randomUUID(), createdAt: RECORD_TIME, readAt: null };
+  const notification = buildNotification();
   const client = await createSyncedClient({ notifications: [notification] });
   await markNotificationsRead(client.database, [notification.id]);
 

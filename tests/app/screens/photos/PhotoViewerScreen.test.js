@@ -183,7 +183,7 @@ describe("sharing", () => {
 
   async function emitCanvasEvent(eventName) {
     const image = await screen.findByTestId("stamped-copy-image", INCLUDE_HIDDEN);
-    fireEvent(image, eventName, { nativeEvent: {} });
+    await act(async () => fireEvent(image, eventName, { nativeEvent: {} }));
   }
 
   test.each([true, false])("draws the copy with EXIF when isOnline is %p", async (isOnline) => {

@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { LIMITS } from "../../../../constants/catalog";
@@ -172,7 +174,7 @@ describe("picker", () => {
   });
 
   test("refuses to exceed the report's photo limit", async () => {
-    const photoIds = Array.from({ length: LIMITS.maxReportPhotoCount }, (_, index) => `${index}`);
+    const photoIds = Array.from({ length: LIMITS.maxReportPhotoCount }, () => randomUUID());
 
     await pickPhoto(drainPhoto, buildInspection({ photoIds }));
 

@@ -9,7 +9,7 @@ import { renderApp, restartApp } from "../../../support/renderApp";
 import { enterText, pressControl } from "../../../support/userActions";
 
 async function openDraft({ items = [], inspections = [], units = "imperial" } = {}) {
-  const draft = buildTakeoff({ items });
+  const draft = buildTakeoff({ items: items.map((item) => ({ id: randomUUID(), ...item })) });
   const phone = await createSignedInPhone({
     user: buildUser({ role: "estimator" }),
     reports: [draft, ...inspections],

@@ -66,7 +66,7 @@ describe("a recording", () => {
     const { services } = await openFinding();
     await startHandsFreeRecording(services, 60);
 
-    await services.audio.recordAudio(14, 0);
+    await act(() => services.audio.recordAudio(14, 0));
 
     expect(await screen.findByText("1:14")).toBeOnTheScreen();
     const meter = screen.getByTestId("level-meter", { includeHiddenElements: true });

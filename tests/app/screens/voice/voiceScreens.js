@@ -34,7 +34,7 @@ export async function openFinding({ voiceNotes = [], preparePhone, ...findingFie
 
 export async function advanceRecording(services, durationSec = 5) {
   await waitFor(() => expect(services.audio.getIsRecording()).toBe(true));
-  await services.audio.recordAudio(durationSec);
+  await act(() => services.audio.recordAudio(durationSec));
 }
 
 export async function startHandsFreeRecording(services, durationSec) {
