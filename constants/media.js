@@ -6,7 +6,7 @@ export const MAX_FIX_AGE_MS = 10_000;
 export const MAX_PRECISE_ACCURACY_M = 20;
 export const MAX_SITE_DISTANCE_M = 300;
 
-/** Options of `images.resize`, by the value of the `photoQuality` preference. */
+/** Options of `images.resizeImage`, by the value of the `photoQuality` preference. */
 export const PHOTO_RESIZE_OPTIONS = {
   standard: { maxPixelCount: 5_000_000, quality: 0.8 },
   full: { maxPixelCount: 50_000_000, quality: 0.9 },

@@ -5,7 +5,7 @@ import { captureRef, captureScreen } from "react-native-view-shot";
 // On iOS, view-shot returns a path without a scheme.
 const convertToFileUri = (path) => (path.startsWith("/") ? `file://${path}` : path);
 
-async function resize(uri, { maxPixelCount, quality }) {
+async function resizeImage(uri, { maxPixelCount, quality }) {
   const context = ImageManipulator.manipulate(uri);
   let image;
   try {
@@ -29,7 +29,7 @@ async function resize(uri, { maxPixelCount, quality }) {
 }
 
 export const images = {
-  resize,
+  resizeImage,
   clearCache: () => Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]),
   captureView: (ref, options) => captureRef(ref, options).then(convertToFileUri),
   captureScreen: () => captureScreen({ format: "jpg", quality: 0.8 }).then(convertToFileUri),

@@ -4,7 +4,7 @@ import { clearImageCache } from "./network";
 
 export const images = {
   // expo-image-manipulator's web version resamples in JavaScript, which blocks the shutter.
-  async resize(uri, { maxPixelCount, quality }) {
+  async resizeImage(uri, { maxPixelCount, quality }) {
     const bitmap = await createImageBitmap(await readBlob(uri));
     const scale = Math.min(1, Math.sqrt(maxPixelCount / (bitmap.width * bitmap.height)));
     const width = Math.floor(bitmap.width * scale);

@@ -25,7 +25,7 @@ export function createPhotoProcessor({ services, database, paths, getPhotoQualit
   // Resolves with null on failure: the original is a valid upload, and no thumbnail is required.
   async function writeResizedCopy(sourcePath, path, options) {
     try {
-      const { uri, width, height } = await images.resize(files.getUri(sourcePath), options);
+      const { uri, width, height } = await images.resizeImage(files.getUri(sourcePath), options);
       await files.moveIn(uri, path);
       const byteCount = await files.getSize(path);
       return byteCount ? { file: { path, byteCount }, dimensions: { width, height } } : null;

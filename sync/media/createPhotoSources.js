@@ -37,7 +37,7 @@ export function createPhotoSources({ services, database, getPhotoQuality, savePh
       // Resizing first proves that the file decodes. The library keeps the original meanwhile.
       const { exif, image } = await runMediaOperation(files, "unreadable_file", async () => ({
         exif: readPhotoMetadata(await files.readBytes(uri)),
-        image: await images.resize(uri, PHOTO_RESIZE_OPTIONS[await getPhotoQuality()]),
+        image: await images.resizeImage(uri, PHOTO_RESIZE_OPTIONS[await getPhotoQuality()]),
       }));
       const project = await getRecord(database, "projects", target.projectId);
       const metadata = {

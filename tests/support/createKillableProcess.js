@@ -1,6 +1,6 @@
 const ASYNC_METHOD_NAMES = {
   files: ["moveIn", "getSize", "list", "remove", "getFreeBytes", "upload"],
-  images: ["resize"],
+  images: ["resizeImage"],
   camera: ["takePicture"],
 };
 const STATEMENT_METHOD_NAMES = ["execAsync", "runAsync", "getAllAsync", "getFirstAsync"];

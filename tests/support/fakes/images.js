@@ -24,7 +24,7 @@ export function createFakeImageService({ files }) {
   }
 
   return {
-    async resize(uri, { maxPixelCount }) {
+    async resizeImage(uri, { maxPixelCount }) {
       const { width, height } = sizesByBytes.get(await files.readBytes(uri)) ?? CAMERA_SIZE;
       const scale = Math.min(1, Math.sqrt(maxPixelCount / (width * height)));
       return createImage({ width: Math.floor(width * scale), height: Math.floor(height * scale) });

@@ -22,7 +22,7 @@ const WRITE_STEP_NAMES = [
   "DELETE FROM incomingPhotos",
   "INSERT INTO reports",
   "COMMIT",
-  "resize",
+  "resizeImage",
   "remove",
   "UPDATE uploads SET",
   "UPDATE pendingEdits SET",
@@ -63,7 +63,7 @@ async function runSimulation() {
   services.camera.takePicture = async () => ({
     uri: services.files.createCacheFile(Buffer.from(`${shots.length - 1}`)),
   });
-  services.images.resize = async (uri) => ({
+  services.images.resizeImage = async (uri) => ({
     uri: services.files.createCacheFile(await services.files.readBytes(uri)),
     width: 4,
     height: 3,

@@ -177,7 +177,7 @@ describe("attaching", () => {
 
 describe("resizing", () => {
   test("reports a photo as saved before it is resized", async () => {
-    services.images.resize = createPendingPromise;
+    services.images.resizeImage = createPendingPromise;
 
     const { photoId } = await harness.capturePhoto();
 
@@ -205,7 +205,7 @@ describe("resizing", () => {
   });
 
   test("uploads the original when resizing fails", async () => {
-    services.images.resize = () => Promise.reject(new Error("out of memory"));
+    services.images.resizeImage = () => Promise.reject(new Error("out of memory"));
 
     const { photoId } = await harness.capturePhoto();
     await advanceTime();

@@ -81,11 +81,11 @@ test("an import without a date does not get the import time", async () => {
 });
 
 test("failure case 7: the thumbnail is made from the upright file that is uploaded", async () => {
-  const resize = jest.spyOn(services.images, "resize");
+  const resizeImage = jest.spyOn(services.images, "resizeImage");
 
   await importPhotoWithTags({});
 
-  const [thumbnailSourceUri] = resize.mock.lastCall;
+  const [thumbnailSourceUri] = resizeImage.mock.lastCall;
   expect(thumbnailSourceUri).toBe(services.files.getUri(harness.getRequests()[0].file.path));
 });
 
