@@ -111,6 +111,9 @@ describe("a photo field that has only a default", () => {
 
   test("is left out of the push of another field's edit", async () => {
     const client = await createSyncedClient({ photos: [photo] });
+    client.services.http.addRoute("POST /sync", ({ body }) => ({
+      body: { appliedRev: 2, photo: { ...body.photo, rev: 2 } },
+    }));
 
     await client.editRecord("photos", photo.id, { caption: "North drain" });
     await client.syncOnce();
