@@ -2,7 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { acceptUploads } from "../../../support/acceptUploads";
 import { createSignedInPhone } from "../../../support/createSignedInPhone";
-import { restartApp } from "../../../support/renderApp";
+import { renderApp, restartApp } from "../../../support/renderApp";
 import { renderRoute } from "../../../support/renderRoute";
 import { enterText, pressControl } from "../../../support/userActions";
 
@@ -125,10 +125,12 @@ test("a screen that throws offers a report with its screenshot and error", async
   const phone = await createSignedInPhone();
   const { http, system } = phone.services;
   acceptUploads(phone);
+  await renderApp({ services: phone.services });
+  await screen.findByRole("button", { name: "Settings" });
   const getDeviceInfo = jest.spyOn(system, "getDeviceInfo").mockImplementation(() => {
     throw new RangeError("device info is unavailable");
   });
-  await renderRoute(phone.services, "Settings");
+  await pressControl("Settings");
   await screen.findByText("Something went wrong");
   getDeviceInfo.mockRestore();
   consoleError.mockRestore();
