@@ -37,6 +37,8 @@ function createPhoneProject({ watchPlugins, ...preset }, testMatch) {
 
 module.exports = {
   testTimeout: 120_000,
+  // A worker retains memory from every screen test file, and Jest allows it only 500 ms to exit.
+  workerIdleMemoryLimit: "500MB",
   projects: [
     {
       displayName: "Node",
