@@ -23,6 +23,7 @@ def get_me(user: User) -> dict[str, Any]:
             "id": org.id,
             "name": org.name,
             "status": org.status,
+            "default_time_zone": org.default_time_zone,
             "credit_balance": credit_balance,
         },
     }

@@ -11,7 +11,7 @@ from parapet.schemas.media import MediaQuerySchema, MediaUploadReplySchema, Medi
 from parapet.services.media.media_records import get_uploaded_media, get_visible_photo_record
 from parapet.services.media.storage import get_media_path
 from parapet.services.media.uploads import MAX_UPLOAD_BYTE_COUNT, receive_upload
-from parapet.services.sync.serialization import serialize_project
+from parapet.services.projects.project_records import serialize_project
 from parapet.sql import release_connection
 
 CACHE_SECONDS = 365 * 24 * 60 * 60
@@ -49,7 +49,7 @@ def download_media(user: User, media_id: UUID, query: dict[str, Any]) -> Respons
         return _send_stored_file(media, size, "image/jpeg")
     if media.media_type == "photo" and media.project:
         photo = get_visible_photo_record(user, media)
-        project = serialize_project(media.project)
+        project = serialize_project(media.project, user)
         release_connection()
         return Response(render_stamped_photo(photo, project), mimetype="image/jpeg")
     raise InvalidFieldError("size", f"{size} is not available for mediaType {media.media_type}")

@@ -10,8 +10,8 @@ from parapet.services.projects.project_list import (
     get_visible_projects,
     wait_for_projects_change,
 )
+from parapet.services.projects.project_records import serialize_project
 from parapet.services.sync.change_listener import SubscriberLimitError
-from parapet.services.sync.serialization import serialize_project
 
 LONG_POLL_RETRY_SECONDS = 10
 
@@ -41,6 +41,7 @@ def list_projects(user: User, query: dict[str, Any]) -> Response:
     if request.if_none_match.contains_weak(etag):
         response = Response(status=304, headers=headers)
     else:
-        response = jsonify(projects=list(map(serialize_project, get_visible_projects(user))))
+        projects = [serialize_project(project, user) for project in get_visible_projects(user)]
+        response = jsonify(projects=projects)
     response.set_etag(etag)
     return response

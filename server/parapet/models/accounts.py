@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import TYPE_CHECKING
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy import ForeignKey, Index, false, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from parapet.models.base import Base, Entity, JsonObject
@@ -19,6 +19,7 @@ class Org(Entity):
 
     name: Mapped[str]
     status: Mapped[str] = mapped_column(default="active")  # active, suspended
+    default_time_zone: Mapped[str | None]
 
 
 class User(Entity):
@@ -31,6 +32,7 @@ class User(Entity):
     role: Mapped[str]
     status: Mapped[str] = mapped_column(default="active")  # active, disabled, deleted
     email_verified: Mapped[bool] = mapped_column(default=False)
+    has_access_to_all_projects: Mapped[bool] = mapped_column(server_default=false())
     password_hash: Mapped[str | None]
     notify_prefs: Mapped[JsonObject] = mapped_column(default=lambda: dict(DEFAULT_NOTIFY_PREFS))
     rev: Mapped[int] = mapped_column(default=0)  # Revision of notify_prefs.

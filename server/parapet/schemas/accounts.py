@@ -49,12 +49,14 @@ class UserSchema(AuthorSchema, PreferencesSchema):
     email_verified = Boolean(required=True)
     status = Choice(["active", "disabled", "deleted"], required=True)
     has_password = Boolean(required=True)
+    has_access_to_all_projects = Boolean()
 
 
 class OrgSchema(ApiSchema):
     id = Uuid(required=True)
     name = fields.String(required=True)
     status = Choice(["active", "suspended"], required=True)
+    default_time_zone = fields.String(allow_none=True)
     credit_balance = fields.Integer(required=True, allow_none=True)
 
 

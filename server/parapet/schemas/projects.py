@@ -6,6 +6,7 @@ from parapet.schemas.base import ApiSchema
 from parapet.schemas.fields import Choice, Number, Uuid
 
 MAX_LONG_POLL_SECONDS = 25
+STAFF_ONLY_FIELD_NAMES = ("contact_name", "contact_phone", "access_notes")
 
 
 class MemberSchema(AuthorSchema):
@@ -16,12 +17,17 @@ class ProjectSchema(ApiSchema):
     id = Uuid(required=True)
     org_id = Uuid(required=True)
     name = fields.String(required=True)
+    rev = fields.Integer()
+    customer_name = fields.String()
     site_address_label = fields.String(required=True)
     lat = fields.Float(required=True, allow_none=True)
     lng = fields.Float(required=True, allow_none=True)
     roof_type = Choice(LABELS["roofType"], required=True)
     status = Choice(LABELS["projectStatus"], required=True)
     time_zone = fields.String(required=True)
+    contact_name = fields.String()
+    contact_phone = fields.String()
+    access_notes = fields.String()
     change_sequence = fields.Integer(required=True)
     member_ids = fields.List(Uuid(), required=True)
     members = fields.List(fields.Nested(MemberSchema), required=True)

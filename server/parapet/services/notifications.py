@@ -9,7 +9,11 @@ from sqlalchemy.orm import contains_eager, defer, joinedload
 from parapet.clock import get_now
 from parapet.jobs.queue import enqueue_job
 from parapet.models import AnalysisJob, Comment, Job, Notification, Report, User, db
-from parapet.services.permissions import build_notification_filter, has_capability
+from parapet.services.permissions import (
+    build_notification_filter,
+    get_assigned_users,
+    has_capability,
+)
 
 DELIVERY_JOB_KIND = "deliver_notification"
 INBOX_SIZE = 100
@@ -21,7 +25,7 @@ PREFERENCE_BY_KIND = {
 
 
 def notify_report_submitted(report: Report, actor: User) -> None:
-    recipients = {*report.project.members, report.author} - {actor}
+    recipients = {*get_assigned_users(report.project), report.author} - {actor}
     _create_notifications("report_submitted", recipients, report_id=report.id, actor_id=actor.id)
 
 
@@ -29,7 +33,9 @@ def notify_report_commented(comment: Comment) -> None:
     report = comment.report
     commenter_ids = select(Comment.author_id).where(Comment.report_id == report.id)
     commenters = db.session.scalars(select(User).where(User.id.in_(commenter_ids)))
-    recipients = {*report.project.members, report.author, *commenters} - {comment.author}
+    recipients = {*get_assigned_users(report.project), report.author, *commenters} - {
+        comment.author
+    }
     _create_notifications(
         "report_commented",
         [

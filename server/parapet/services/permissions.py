@@ -44,10 +44,23 @@ def require_edit_permission(user: User, author_id: UUID) -> None:
         require_capability(user, "editOthersRecords")
 
 
+def reaches_all_projects(user: User) -> bool:
+    """has_access_to_all_projects counts for staff only, so it never widens a viewer's access."""
+    return has_capability(user, "readAllProjects") or (
+        user.has_access_to_all_projects and has_capability(user, "writeRecords")
+    )
+
+
+def get_assigned_users(project: Project) -> set[User]:
+    """Return project's members and the staff who are assigned to all projects."""
+    query = select(User).filter_by(org_id=project.org_id, has_access_to_all_projects=True)
+    return {*project.members, *filter(reaches_all_projects, db.session.scalars(query))}
+
+
 def build_project_filter(user: User) -> ColumnElement[bool]:
     """Return the condition on Project that selects the projects that user reaches."""
     is_same_org = Project.org_id == user.org_id
-    if has_capability(user, "readAllProjects"):
+    if reaches_all_projects(user):
         return is_same_org
     if not has_capability(user, "readAssignedProjects"):
         return false()

@@ -46,6 +46,7 @@ def update_project(
     for name, value in vars(fields).items():
         setattr(project, name, value)
     if db.session.is_modified(project):
+        project.rev += 1
         record_admin_action(admin.org, admin, "project_edited", project=project)
     _set_members(admin, project, members)
     record_project_edit(project)

@@ -7,13 +7,13 @@ from parapet.models import Comment, JsonObject, Media, Report, ReportSnapshot, U
 from parapet.report_types import REPORT_TYPES
 from parapet.schemas.stored_records import collect_media_ids
 from parapet.services.permissions import build_comment_filter, get_visible_report, has_capability
+from parapet.services.projects.project_records import serialize_project
 from parapet.services.reports.snapshots import get_snapshot_photo_fields
 from parapet.services.sync.serialization import (
     get_authors,
     get_comment_records,
     get_photo_records,
     get_voice_note_records,
-    serialize_project,
     serialize_report,
     serialize_snapshot,
 )
@@ -47,7 +47,7 @@ def get_report_view(
     return {
         "reportType": report.report_type,
         report_type.record_key: record,
-        "project": serialize_project(report.project),
+        "project": serialize_project(report.project, user),
         "authors": get_authors([record, *photos, *voice_notes, *comments]),
         "photos": photos,
         "voiceNotes": voice_notes,

@@ -13,7 +13,6 @@ from parapet.models import (
     Comment,
     JsonObject,
     Media,
-    Project,
     Report,
     ReportSnapshot,
     User,
@@ -28,7 +27,6 @@ from parapet.schemas.media import (
     PhotoSchema,
     VoiceNoteSchema,
 )
-from parapet.schemas.projects import ProjectSchema
 from parapet.schemas.reports import CommentSchema, ReportEnvelopeSchema
 from parapet.schemas.stored_records import fill_missing_keys
 from parapet.sql import match_ids
@@ -41,12 +39,7 @@ _comment_schema = CommentSchema()
 _editable_fields_schema = EditablePhotoFieldsSchema()
 _envelope_schema = ReportEnvelopeSchema()
 _photo_schema = PhotoSchema()
-_project_schema = ProjectSchema()
 _voice_note_schema = VoiceNoteSchema()
-
-
-def serialize_project(project: Project) -> JsonObject:
-    return _project_schema.dump(project)
 
 
 def serialize_report(report: Report) -> JsonObject:
