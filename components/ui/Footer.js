@@ -3,15 +3,19 @@ import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStyles, LAYOUT, SPACING } from "../../styles/theme";
+import DoubleTapGuard from "./DoubleTapGuard";
+import { useIsScreenFocused } from "./useIsScreenFocused";
 
 /** The bar of main actions. It stays above the home indicator and the keyboard. */
 export default function Footer({ onLayout, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsScreenFocused();
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
       <View onLayout={onLayout} style={[styles.footer, { paddingBottom: insets.bottom }]}>
         <View style={[LAYOUT.contentWidth, styles.content]}>{children}</View>
+        <DoubleTapGuard isVisible={isFocused} />
       </View>
     </KeyboardStickyView>
   );

@@ -1,5 +1,5 @@
 import { NavigationContext } from "@react-navigation/native";
-import { useCallback, useContext, useEffect, useSyncExternalStore } from "react";
+import { useContext, useEffect } from "react";
 import { Modal, Platform, Pressable, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { FadeIn } from "react-native-reanimated";
@@ -7,8 +7,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStyles, LAYOUT, RADII, SPACING } from "../../styles/theme";
 import AppText from "./AppText";
+import DoubleTapGuard from "./DoubleTapGuard";
 import IconButton from "./IconButton";
 import SheetScrollView from "./SheetScrollView";
+import { useIsScreenFocused } from "./useIsScreenFocused";
 
 // UIKit ignores a dismissal or presentation during another one's animation. A sheet that closed
 // early would stay as an empty layer that blocks all touches, so on iOS the content fades instead.
@@ -17,27 +19,13 @@ const ANIMATION = Platform.select({
   default: { modal: "fade" },
 });
 
-/** Like useIsFocused, but true outside a screen, where `navigation` is undefined. */
-function useIsScreenFocused(navigation) {
-  const subscribe = useCallback(
-    (listener) => {
-      const unsubscribers = ["focus", "blur"].map((type) =>
-        navigation?.addListener(type, listener),
-      );
-      return () => unsubscribers.forEach((unsubscribe) => unsubscribe?.());
-    },
-    [navigation],
-  );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
-}
-
 /** A bottom sheet for a short task. `onDismiss` fires on iOS only, once the sheet is gone. */
 export default function Sheet({ isVisible = true, title, onClose, onDismiss, footer, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useContext(NavigationContext);
   // Android also shows the modal of a covered screen, such as an editor restored beneath a link.
-  const isFocused = useIsScreenFocused(navigation);
+  const isFocused = useIsScreenFocused();
 
   // A modal covers every screen, so it would hide a report that a link opens meanwhile.
   useEffect(() => {
@@ -81,6 +69,7 @@ export default function Sheet({ isVisible = true, title, onClose, onDismiss, foo
             {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
           </View>
         </KeyboardAvoidingView>
+        <DoubleTapGuard />
       </Animated.View>
     </Modal>
   );

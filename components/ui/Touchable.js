@@ -1,6 +1,7 @@
 import { Pressable } from "react-native";
 
 import { LAYOUT } from "../../styles/theme";
+import { recordTouch } from "./DoubleTapGuard";
 
 /** The base of every control: a button role, pressed feedback and a disabled look. */
 export default function Touchable({
@@ -13,6 +14,7 @@ export default function Touchable({
     <Pressable
       role={role}
       disabled={isDisabled}
+      onPressIn={recordTouch}
       style={({ pressed }) => [style, pressed && LAYOUT.pressed, isDisabled && LAYOUT.disabled]}
       {...pressableProps}
     />
