@@ -58,6 +58,7 @@ export const COLUMN_NAMES = {
   incomingRecordings: ["id", "document"],
   comments: ["id", "projectId", "reportId", "authorId", "text", "createdAt", "rev", "addedFields"],
   analysisJobs: ["id", "projectId", "inspectionId", "rev", "document"],
+  roofs: ["id", "projectId", "rev", "document"],
   authors: ["id", "name"],
   preferences: ["id", "rev", "document"],
   conflictCopies: ["id", "tableName", "recordId", "projectId", "document"],

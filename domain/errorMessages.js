@@ -19,6 +19,7 @@ const MESSAGES_BY_CODE = {
   rev_conflict: "Someone changed this while you were editing it.",
   report_locked: "This report was submitted. Ask an admin to reopen it.",
   duplicate_daily_report: "You already have a daily report for this date.",
+  duplicate_roof: "This project's roof was also drawn on another phone.",
   insufficient_credits: "Not enough credits",
   already_analyzed: "Some of these photos were already sent to AI. You weren't charged again.",
   update_required: "Update Parapet from your phone's app store to continue.",

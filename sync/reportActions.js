@@ -2,7 +2,9 @@ import { fetchReportView, requestReopening } from "../api/reports";
 import { insertLocalRecord, updateLocalRecord } from "../database/sync/localEdits";
 import { getProject, storeProjects } from "../database/queries/projects";
 import { getDailyReport, getReport } from "../database/queries/reports";
+import { getRoof } from "../database/queries/roofs";
 import { REPORT_TYPES } from "../domain/records/reportTypes";
+import { getRoofContent } from "../domain/records/roofType";
 import { buildDraft, markSubmitted } from "../domain/reports/reportRecords";
 import { ApiError } from "../api/errors";
 import { applyChanges } from "./records/pullChanges";
@@ -84,7 +86,14 @@ export function createReportActions({
     restoreDraft: (reportId) => setDeletedAt(reportId, null),
 
     async submitReport(reportId) {
-      await changeReport(reportId, markSubmitted);
+      const storedReport = await getReport(database, reportId);
+      const roof = storedReport && (await getRoof(database, storedReport.projectId));
+      await changeReport(reportId, (report) => {
+        if (report.state === "draft" && "roof" in report) {
+          report.roof = roof && getRoofContent(roof);
+        }
+        markSubmitted(report);
+      });
       syncEngine.requestSync();
     },
 

@@ -1,5 +1,6 @@
 import initialSchema from "./001-initialSchema";
 import addedFields from "./002-addedFields";
+import roofs from "./003-roofs";
 
 /** SQL scripts in order. PRAGMA user_version counts the applied ones: append, never edit. */
-export const MIGRATIONS = [initialSchema, addedFields];
+export const MIGRATIONS = [initialSchema, addedFields, roofs];

@@ -1,5 +1,6 @@
 import { filterFields } from "../../utils/filterFields";
 import { REPORT_TYPES } from "./reportTypes";
+import { ROOF_TYPE } from "./roofType";
 
 const EDITABLE_PHOTO_DEFAULTS = {
   caption: "",
@@ -88,6 +89,7 @@ export const RECORD_TYPES = [
     mergeFields: mergeObservations,
     isComplete: (job) => ["done", "failed", "refunded"].includes(job.state),
   },
+  ROOF_TYPE,
   {
     key: "preferences",
     tableName: "preferences",

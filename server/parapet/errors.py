@@ -19,6 +19,7 @@ STATUS_BY_ERROR_CODE = {
     "rev_conflict": 409,
     "report_locked": 409,
     "duplicate_daily_report": 409,
+    "duplicate_roof": 409,
     "invalid_state": 409,
     "already_analyzed": 409,
     "payload_too_large": 413,

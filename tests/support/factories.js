@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { createFinding } from "../../domain/inspections/findings";
+import { ROOF_DEFAULTS, SECTION_DEFAULTS } from "../../domain/records/roofType";
 import { buildDraft } from "../../domain/reports/reportRecords";
 import { SERVER_URL } from "./createFakeServices";
 
@@ -145,6 +146,39 @@ export function buildVoiceNote({ id = randomUUID(), ...fields } = {}) {
     createdAt: RECORD_TIME,
     ...fields,
   });
+}
+
+/**
+ * Build a section of about 50 by 44 m around the default photo's position.
+ * @type {Factory<Schemas["RoofSection"]>}
+ */
+export function buildSection(fields) {
+  const outline = [
+    { lat: 41.8783, lng: -87.6294 },
+    { lat: 41.8783, lng: -87.6288 },
+    { lat: 41.8779, lng: -87.6288 },
+    { lat: 41.8779, lng: -87.6294 },
+  ];
+  return { ...SECTION_DEFAULTS, id: randomUUID(), name: "Warehouse", outline, ...fields };
+}
+
+/** @type {Factory<Schemas["Landmark"]>} */
+export function buildLandmark(fields) {
+  return { id: randomUUID(), kind: "drain", label: "", lat: 41.8782, lng: -87.629, ...fields };
+}
+
+/** @type {Factory<Schemas["RoofBackground"]>} */
+export function buildBackground(fields) {
+  const controlPoints = [
+    { x: 0, y: 0, lat: 41.8784, lng: -87.6295 },
+    { x: 1, y: 1, lat: 41.8778, lng: -87.6287 },
+  ];
+  return { photoId: randomUUID(), aspectRatio: 1, controlPoints, ...fields };
+}
+
+/** @type {Factory<Schemas["Roof"]>} */
+export function buildRoof(fields) {
+  return buildProjectRecord({ ...ROOF_DEFAULTS, sections: [buildSection()], rev: 1, ...fields });
 }
 
 /** @type {Factory<Schemas["Comment"]>} */

@@ -7,6 +7,7 @@ from parapet.models.mutations import AppliedMutation
 from parapet.models.notifications import Device, Notification
 from parapet.models.projects import Project, ProjectMember
 from parapet.models.reports import AnalysisJob, Comment, Report, ReportSnapshot, SnapshotMedia
+from parapet.models.roofs import Roof
 
 __all__ = [
     "AdminAction",
@@ -28,6 +29,7 @@ __all__ = [
     "ProjectMember",
     "Report",
     "ReportSnapshot",
+    "Roof",
     "SignInAttempt",
     "SignInCode",
     "SnapshotMedia",

@@ -5,7 +5,7 @@ from typing import Any
 from marshmallow import ValidationError, fields, validates_schema
 
 from parapet.catalog import DEFECT_TYPES, LABELS, LIMITS
-from parapet.schemas.base import ApiSchema
+from parapet.schemas.base import ApiSchema, mark_added_in
 from parapet.schemas.fields import (
     Boolean,
     BoundedList,
@@ -19,6 +19,7 @@ from parapet.schemas.fields import (
     Timestamp,
     Uuid,
 )
+from parapet.schemas.roofs import RoofContentSchema, SectionRatingSchema
 
 MAX_VOICE_NOTE_COUNT = 100
 MAX_LABEL_LENGTH = LIMITS["maxLabelLength"]
@@ -81,6 +82,7 @@ class FindingSchema(ApiSchema):
     severity = Choice(LABELS["severity"], load_default=None)
     note = OptionalText(LIMITS["maxNoteLength"])
     roof_section = OptionalText(MAX_LABEL_LENGTH)
+    roof_section_id = mark_added_in("1.1.0", Uuid(load_default=None))
     qty = _create_quantity_field()
     unit = Choice(LABELS["unit"], load_default=None)
     recommendation = OptionalText(LIMITS["maxRecommendationLength"])
@@ -104,6 +106,11 @@ class InspectionSchema(ReportEnvelopeSchema):
     voice_note_ids = _create_voice_note_ids_field()
     appended_voice_note_ids = _create_appended_ids_field()
     findings = _create_lines_field(FindingSchema)
+    section_ratings = mark_added_in("1.1.0", _create_lines_field(SectionRatingSchema))
+    # Not a MediaId: it only chooses among the inspection's photos.
+    cover_photo_id = mark_added_in("1.1.0", Uuid(load_default=None))
+    # The project's roof at the time of submission.
+    roof = mark_added_in("1.1.0", fields.Nested(RoofContentSchema, load_default=None))
 
     @validates_schema
     def validate_findings(self, inspection: dict[str, Any], **_kwargs: Any) -> None:

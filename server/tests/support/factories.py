@@ -6,7 +6,7 @@ from flask import current_app
 from sqlalchemy import func, select
 
 from parapet.jobs.queue import run_next_job
-from parapet.models import Comment, Media, Org, Project, Report, User, db
+from parapet.models import Comment, Media, Org, Project, Report, Roof, User, db
 from parapet.report_types import REPORT_TYPES
 from parapet.services.accounts.credits import grant_credits
 from parapet.services.accounts.passwords import hash_password
@@ -132,6 +132,25 @@ def build_photo(project, **fields):
     }
 
 
+def build_section(**fields):
+    corners = [(41.8783, -87.6294), (41.8783, -87.6288), (41.8779, -87.6288), (41.8779, -87.6294)]
+    outline = [{"lat": lat, "lng": lng} for lat, lng in corners]
+    return {"id": create_id(), "name": "Warehouse", "outline": outline, **fields}
+
+
+def build_background(photo):
+    control_points = [
+        {"x": 0, "y": 0, "lat": 41.8784, "lng": -87.6295},
+        {"x": 1, "y": 1, "lat": 41.8778, "lng": -87.6287},
+    ]
+    return {"photoId": str(photo.id), "controlPoints": control_points}
+
+
+def build_roof(project, **fields):
+    defaults = {"id": create_id(), "rev": 0, "sections": [build_section()]}
+    return {"projectId": str(project.id), **defaults, **fields}
+
+
 def build_comment(report, **fields):
     return {"id": create_id(), "reportId": str(report.id), "text": "When can you fix it?", **fields}
 
@@ -156,6 +175,10 @@ def create_photo(author, project, content=None, is_uploaded=True, **fields):
     if is_uploaded:
         _upload_file(author, record, content or build_image())
     return _push_record(author, "photo", record, Media)
+
+
+def create_roof(author, project, **fields):
+    return _push_record(author, "roof", build_roof(project, **fields), Roof)
 
 
 def create_voice_note(author, project, content=None, **fields):

@@ -23,6 +23,10 @@ export function createPushRoutes(store) {
       const code = storedRecord.submittedAt ? "report_locked" : "rev_conflict";
       return buildErrorReply(409, code, { [key]: storedRecord });
     }
+    if (key === "roof") {
+      const roof = store.listRecords(key).find(({ projectId }) => projectId === record.projectId);
+      return roof && roof.id !== record.id && buildErrorReply(409, "duplicate_roof", { roof });
+    }
     const duplicate = store
       .listRecords("dailyReport")
       .filter(({ id }) => id !== record.id)

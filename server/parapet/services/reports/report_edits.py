@@ -10,6 +10,7 @@ from parapet.models import JsonObject, Media, Project, Report, User, db
 from parapet.report_types import REPORT_TYPES, get_referenced_media_ids
 from parapet.schemas.stored_records import collect_media_ids, fill_missing_keys
 from parapet.services.permissions import get_writable_project, require_edit_permission
+from parapet.services.projects.roof_records import get_project_roof, get_roof_content
 from parapet.services.reports.submissions import submit_report
 from parapet.services.sync.changes import record_project_change
 from parapet.services.sync.conflicts import require_current_rev
@@ -28,6 +29,10 @@ def apply_report_mutation(report_type: str, user: User, values: dict[str, Any]) 
     _validate_attached_media(user, report, content)
     if report_type == "daily_report" and not values["deleted_at"]:
         _validate_unique_date(report, values)
+    if "roof" in content and values["state"] != "draft" and not values.get("roof"):
+        # The app is older than roofs, or has not pulled this one yet.
+        roof = get_project_roof(project.id)
+        content["roof"] = get_roof_content(roof) if roof else None
 
     report.content = content
     report.report_date = values.get("date")

@@ -5,9 +5,20 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
 
-from parapet.models import AnalysisJob, Comment, JsonObject, Media, Report, ReportSnapshot, User, db
+from parapet.models import (
+    AnalysisJob,
+    Comment,
+    JsonObject,
+    Media,
+    Report,
+    ReportSnapshot,
+    Roof,
+    User,
+    db,
+)
 from parapet.schemas.analysis import AnalysisJobSchema
 from parapet.services.permissions import build_comment_filter
+from parapet.services.projects.roof_records import serialize_roof
 from parapet.services.reports.snapshots import (
     IS_LATEST_SNAPSHOT,
     get_ids_in_any_snapshot,
@@ -98,3 +109,8 @@ def get_current_analysis_jobs(page: Page) -> list[JsonObject]:
         select(AnalysisJob).where(page.build_filter(AnalysisJob), AnalysisJob.state != "quoted")
     )
     return AnalysisJobSchema().dump(jobs, many=True)
+
+
+def get_roofs(page: Page) -> list[JsonObject]:
+    roofs = db.session.scalars(select(Roof).where(page.build_filter(Roof)))
+    return [serialize_roof(roof) for roof in roofs]

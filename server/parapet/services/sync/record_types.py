@@ -11,17 +11,20 @@ from typing import Any
 
 from sqlalchemy import ColumnElement
 
-from parapet.models import AnalysisJob, Comment, JsonObject, Media, Report, User
+from parapet.models import AnalysisJob, Comment, JsonObject, Media, Report, Roof, User
 from parapet.report_types import REPORT_TYPES, ReportType
 from parapet.schemas.accounts import PreferencesSchema
 from parapet.schemas.analysis import AnalysisJobSchema
 from parapet.schemas.base import ApiSchema
 from parapet.schemas.media import PhotoSchema, VoiceNoteSchema
 from parapet.schemas.reports import CommentSchema
+from parapet.schemas.roofs import RoofSchema
 from parapet.services.accounts.preferences import apply_preferences_mutation, serialize_preferences
 from parapet.services.analysis import apply_analysis_job_mutation
 from parapet.services.media.media_records import apply_photo_mutation
 from parapet.services.permissions import get_visible_project, get_writable_project
+from parapet.services.projects.roof_edits import apply_roof_mutation
+from parapet.services.projects.roof_records import serialize_roof
 from parapet.services.reports.comments import apply_comment_mutation
 from parapet.services.reports.report_edits import apply_report_mutation
 from parapet.services.sync import page_records
@@ -143,6 +146,22 @@ RECORD_TYPES = (
             list_key="analysisJobs",
             page_row_count=100,
             get_current=page_records.get_current_analysis_jobs,
+        ),
+    ),
+    RecordType(
+        key="roof",
+        model=Roof,
+        schema=RoofSchema,
+        push=PushHandler(
+            apply=apply_roof_mutation,
+            serialize=serialize_roof,
+            authorize_repeat=_require_writable_project,
+        ),
+        pull=PullHandler(
+            list_key="roofs",
+            page_row_count=100,
+            get_current=page_records.get_roofs,
+            get_published=page_records.get_roofs,
         ),
     ),
     RecordType(
