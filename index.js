@@ -4,9 +4,10 @@ import App from "./app/App";
 import { registerBackgroundTask } from "./device/backgroundTask";
 import { createDeviceServices } from "./device/createDeviceServices";
 import { runBackgroundUploads } from "./sync/media/runBackgroundUploads";
+import { addNetworkMonitor } from "./sync/networkMonitor";
 import { openErrorLog } from "./utils/errorLog";
 
-const services = createDeviceServices();
+const services = addNetworkMonitor(createDeviceServices());
 
 openErrorLog(services.keyValueStore, console.warn);
 preventAutoHideAsync();

@@ -1,9 +1,10 @@
 import { AxiosError, create as createAxios } from "axios";
 
-import { ApiError } from "./errors";
+import { ApiError, getServerError } from "./errors";
 import { getUpdateErrorCode, getVersionHeaders } from "./versions";
 
 const DEFAULT_TIMEOUT_MS = 15_000;
+const BODILESS_STATUSES = [204, 304];
 
 const CODES_BY_AXIOS_CODE = {
   [AxiosError.ECONNABORTED]: "timeout",
@@ -21,7 +22,7 @@ function convertAxiosError(services, { code, message, response }) {
   }
   // A reply without our error body comes from a proxy or a captive portal.
   const proxyCode = response.status === 413 ? "payload_too_large" : "unavailable";
-  const error = response.data?.error?.code ? response.data.error : { code: proxyCode, message };
+  const error = getServerError(response.data) ?? { code: proxyCode, message };
   return new ApiError({
     ...error,
     code:
@@ -34,8 +35,9 @@ function convertAxiosError(services, { code, message, response }) {
   });
 }
 
-function rejectHtmlReply(response) {
-  if (response.status !== 304 && typeof response.data === "string" && response.data !== "") {
+function rejectNonJsonReply(response) {
+  const isJsonObject = typeof response.data === "object" && response.data !== null;
+  if (!isJsonObject && !BODILESS_STATUSES.includes(response.status)) {
     throw new ApiError({
       code: "offline",
       message: `${response.config.url} did not reply with JSON`,
@@ -47,8 +49,9 @@ function rejectHtmlReply(response) {
 /**
  * Create an axios instance for the JSON API whose failures are ApiErrors. loadToken supplies the
  * bearer token of each request, and onUnauthorized gets the error code when the API refuses it.
+ * onResponse is awaited first for every reply, whatever its status.
  */
-export function createApiClient(services, { loadToken, onUnauthorized } = {}) {
+export function createApiClient(services, { loadToken, onUnauthorized, onResponse } = {}) {
   const apiClient = createAxios({
     baseURL: services.serverUrl,
     timeout: DEFAULT_TIMEOUT_MS,
@@ -61,7 +64,19 @@ export function createApiClient(services, { loadToken, onUnauthorized } = {}) {
       return config;
     });
   }
-  apiClient.interceptors.response.use(rejectHtmlReply, (cause) => {
+  if (onResponse) {
+    apiClient.interceptors.response.use(
+      async (response) => {
+        await onResponse(response);
+        return response;
+      },
+      async (cause) => {
+        if (cause.response) await onResponse(cause.response);
+        throw cause;
+      },
+    );
+  }
+  apiClient.interceptors.response.use(rejectNonJsonReply, (cause) => {
     const error = cause.isAxiosError ? convertAxiosError(services, cause) : cause;
     if (error.status === 401 && error.code !== "unavailable") {
       onUnauthorized?.(error.code);

@@ -32,3 +32,9 @@ export function isRejection(error) {
     error.code !== "unavailable"
   );
 }
+
+/** Get the error of a reply's parsed body, or null if a proxy or a captive portal wrote the body. */
+export function getServerError(body) {
+  const code = body?.error?.code;
+  return typeof code === "string" && /^[a-z_]+$/.test(code) ? body.error : null;
+}

@@ -1,6 +1,7 @@
 import "@expo/metro-runtime";
 import { registerRootComponent } from "expo";
 import App from "../app/App";
+import { addNetworkMonitor } from "../sync/networkMonitor";
 import { openErrorLog } from "../utils/errorLog";
 import { consumeLaunchOptions, storeLinkFromAddress } from "./launch";
 import PreviewPage from "./panel/PreviewPage";
@@ -13,7 +14,7 @@ const MIN_DESKTOP_WIDTH = 900;
 async function startApp() {
   installFontScale();
   const launchOptions = consumeLaunchOptions();
-  const services = await createPreviewServices(launchOptions);
+  const services = addNetworkMonitor(await createPreviewServices(launchOptions));
   openErrorLog(services.keyValueStore, console.warn);
   if (launchOptions.login) await signInWithTestLogin(services, launchOptions.login);
   registerRootComponent(() => <App services={services} />);

@@ -68,7 +68,7 @@ export function createDeviceServices() {
     location,
     audio,
     biometrics,
-    network: createNetworkService(serverUrl),
+    network: createNetworkService(),
     appState,
     links,
     notifications: createNotificationService(),

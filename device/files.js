@@ -1,6 +1,8 @@
-import { randomUUID } from "expo-crypto";
-import { Directory, File, Paths, UploadType } from "expo-file-system";
+import { CryptoDigestAlgorithm, digest, randomUUID } from "expo-crypto";
+import { Directory, File, FileMode, Paths, UploadType } from "expo-file-system";
 import { Platform } from "react-native";
+
+import { encodeHex } from "../utils/encodeHex";
 
 // Paths.join leaves these characters unescaped, and java.net.URI rejects them on Android.
 const buildUri = (path) => Paths.join(Paths.document, path).replace(/[[\]^|]/g, encodeURIComponent);
@@ -16,10 +18,45 @@ async function moveIn(uri, path) {
   await new File(uri).move(prepareDestination(path), { overwrite: true });
 }
 
+async function readRange(path, { offset, byteCount }) {
+  const handle = getFile(path).open(FileMode.ReadOnly);
+  try {
+    handle.offset = offset;
+    return handle.readBytes(byteCount);
+  } finally {
+    handle.close();
+  }
+}
+
+async function runWithTemporaryFile(runTask) {
+  const file = new File(Paths.cache, randomUUID());
+  try {
+    return await runTask(file);
+  } finally {
+    if (file.exists) file.delete();
+  }
+}
+
+async function uploadFile(file, { url, headers, fields, mimeType, isBackground, ...events }) {
+  const task = file.createUploadTask(url, {
+    uploadType: UploadType.MULTIPART,
+    fieldName: "file",
+    sessionType: isBackground ? "background" : "foreground",
+    parameters: fields,
+    headers,
+    mimeType,
+    signal: events.signal,
+    onProgress: ({ bytesSent, totalBytes }) => events.onProgress?.(bytesSent / totalBytes),
+  });
+  const { status, body } = await task.uploadAsync();
+  return { status, body };
+}
+
 export const files = {
   hasBackgroundTransfer: Platform.OS === "ios",
   getUri: (path) => getFile(path).uri,
   moveIn,
+  readRange,
   readBytes: async (uri) => new File(uri).bytes(),
   writeBytes: async (path, bytes) => prepareDestination(path).write(bytes),
   getFreeBytes: async () => Paths.availableDiskSpace,
@@ -27,6 +64,10 @@ export const files = {
   async getSize(path) {
     const file = getFile(path);
     return file.exists ? file.size : null;
+  },
+
+  async calculateSha256(path) {
+    return encodeHex(await digest(CryptoDigestAlgorithm.SHA256, await getFile(path).bytes()));
   },
 
   async list(path) {
@@ -40,32 +81,23 @@ export const files = {
     if (exists) (isDirectory ? new Directory(uri) : new File(uri)).delete();
   },
 
-  async upload({ path, url, headers, fields, mimeType, onProgress, signal }) {
-    const task = getFile(path).createUploadTask(url, {
-      uploadType: UploadType.MULTIPART,
-      fieldName: "file",
-      sessionType: "background",
-      parameters: fields,
-      headers,
-      mimeType,
-      signal,
-      onProgress: ({ bytesSent, totalBytes }) => onProgress?.(bytesSent / totalBytes),
+  /** Send the file at `path` as a form, or only its `range`, {offset, byteCount}. */
+  async upload({ path, range, ...request }) {
+    if (!range) return uploadFile(getFile(path), request);
+    // An upload task sends only whole files.
+    return runWithTemporaryFile(async (partFile) => {
+      partFile.write(await readRange(path, range));
+      return uploadFile(partFile, request);
     });
-    const { status, body } = await task.uploadAsync();
-    return { status, body };
   },
 
-  async download({ url, headers, path, signal }) {
-    // Android streams straight into the destination, so an interruption would leave a partial file.
-    const temporaryFile = new File(Paths.cache, randomUUID());
-    try {
+  // Android streams straight into the destination, so an interruption would leave a partial file.
+  download: ({ url, headers, path, signal }) =>
+    runWithTemporaryFile(async (temporaryFile) => {
       // A task waits 60 s for data and bypasses iOS's URL cache. downloadFileAsync waits only 10 s
       // on Android, which a weak signal or a large PDF exceeds.
       const options = { headers, signal, sessionType: "foreground" };
       await File.createDownloadTask(url, temporaryFile, options).downloadAsync();
       await moveIn(temporaryFile.uri, path);
-    } finally {
-      if (temporaryFile.exists) temporaryFile.delete();
-    }
-  },
+    }),
 };

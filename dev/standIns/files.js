@@ -1,5 +1,6 @@
 import axios from "axios";
 import * as indexedDb from "idb-keyval";
+import { encodeHex } from "../../utils/encodeHex";
 import { getSettings } from "../settings";
 import { sendHttpRequest } from "./network";
 
@@ -21,6 +22,11 @@ export async function createFileService() {
     registerFile(path, blob);
   }
 
+  const sliceBlob = (path, { offset = 0, byteCount = Infinity } = {}) => {
+    const { blob } = filesByPath.get(path);
+    return blob.slice(offset, Math.min(offset + byteCount, blob.size));
+  };
+
   const listPaths = (directory) =>
     [...filesByPath.keys()].filter((path) => path.startsWith(`${directory}/`));
 
@@ -29,6 +35,9 @@ export async function createFileService() {
     getUri: (path) => filesByPath.get(path)?.uri ?? `blob:missing/${path}`,
     moveIn: async (uri, path) => writeBlob(path, await readBlob(uri)),
     readBytes: async (uri) => new Uint8Array(await (await readBlob(uri)).arrayBuffer()),
+    readRange: async (path, range) => new Uint8Array(await sliceBlob(path, range).arrayBuffer()),
+    calculateSha256: async (path) =>
+      encodeHex(await crypto.subtle.digest("SHA-256", await sliceBlob(path).arrayBuffer())),
     writeBytes: (path, bytes) => writeBlob(path, new Blob([bytes])),
     getSize: async (path) => filesByPath.get(path)?.blob.size ?? null,
     async list(directory) {
@@ -41,8 +50,8 @@ export async function createFileService() {
       paths.forEach((removedPath) => filesByPath.delete(removedPath));
     },
     getFreeBytes: async () => getSettings().freeBytes,
-    async upload({ path, url, headers, fields, mimeType, onProgress, signal }) {
-      const file = new File([filesByPath.get(path).blob], path.split("/").pop(), {
+    async upload({ path, range, url, headers, fields, mimeType, onProgress, signal }) {
+      const file = new File([sliceBlob(path, range)], path.split("/").pop(), {
         type: mimeType,
       });
       const response = await axios.postForm(

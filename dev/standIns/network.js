@@ -8,6 +8,7 @@ const getIsOnline = () => navigator.onLine && !getSettings().isOffline;
 export const network = {
   getIsOnline: async () => getIsOnline(),
   subscribe: (listener) => watchValue(getIsOnline, listener, ["online", "offline"]),
+  refreshStatus: async () => {},
 };
 
 /** An axios adapter that fails while the phone is offline, also for a request in flight. */

@@ -2,6 +2,7 @@ import { DOCUMENT_FORMATS } from "../../api/documents";
 import { getReport } from "../../database/queries/reports";
 import { formatReportDate, getReportTitle } from "../../domain/reports/formatReport";
 import { buildReportLink } from "../../domain/reports/reportLinks";
+import { downloadFile } from "../../sync/media/downloadFile";
 import { useAsyncAction } from "../useAsyncAction";
 import { useIsOnline } from "../useIsOnline";
 import { usePreferences } from "../settings/usePreferences";
@@ -60,7 +61,7 @@ export function useReportSharing(report, project) {
     const documentDirectory = `${mediaDirectory}/documents`;
     const path = `${documentDirectory}/${createFileName(title, extension)}`;
     await files.remove(documentDirectory);
-    await files.download({
+    await downloadFile(files, {
       url: `${serverUrl}${getPath(report.id, units)}`,
       headers: await getAuthHeaders(),
       path,

@@ -17,6 +17,7 @@ import { getRecord } from "../../database/records";
 import { deleteExpiredUploads } from "../../database/queries/uploads";
 import { createTaskQueue } from "../../utils/createTaskQueue";
 import { logError } from "../../utils/errorLog";
+import { downloadFile } from "./downloadFile";
 
 const USAGE_RESOLUTION_MS = 60 * 60 * 1000;
 
@@ -65,9 +66,9 @@ export function createMediaCache({ services, database, paths, getAuthHeaders, si
       .catch((error) => logError("clean media cache", error));
   }
 
-  async function downloadFile(photoId, remoteSize, localSize, path) {
+  async function downloadPhoto(photoId, remoteSize, localSize, path) {
     const url = `${services.serverUrl}/media/${photoId}?size=${remoteSize}`;
-    await files.download({ url, headers: await getAuthHeaders(), path, signal });
+    await downloadFile(files, { url, headers: await getAuthHeaders(), path, signal });
     await setLocalFile(database, photoId, localSize, {
       path,
       byteCount: await files.getSize(path),
@@ -85,10 +86,10 @@ export function createMediaCache({ services, database, paths, getAuthHeaders, si
     const photo = await getRecord(database, "photos", photoId);
     if (!photo?.remoteKey || !(await services.network.getIsOnline())) return;
     if (!localMedia?.path) {
-      await downloadFile(photoId, "preview", "full", paths.getPhotoPath(photoId));
+      await downloadPhoto(photoId, "preview", "full", paths.getPhotoPath(photoId));
     }
     if (!localMedia?.thumbnailPath) {
-      await downloadFile(photoId, "thumbnail", "thumbnail", paths.getThumbnailPath(photoId));
+      await downloadPhoto(photoId, "thumbnail", "thumbnail", paths.getThumbnailPath(photoId));
     }
     await enqueueCleanup(evictFiles);
   }

@@ -1,4 +1,5 @@
 import { createApiClient } from "../../api/createApiClient";
+import { isRejection } from "../../api/errors";
 import { buildErrorReply } from "../support/createFakeServer";
 import { createFakeServices } from "../support/createFakeServices";
 
@@ -46,4 +47,30 @@ test.each([
   await expect(
     sendRequest(() => ({ ...buildErrorReply(426, "update_required"), headers })),
   ).rejects.toMatchObject({ code, status: 426 });
+});
+
+test.each(["<html>Hotel Wi-Fi</html>", "", null])(
+  "does not take a 200 with the body %j for the server's reply",
+  async (body) => {
+    await expect(sendRequest(() => ({ body }))).rejects.toMatchObject({ code: "offline" });
+  },
+);
+
+test.each([403, 404, 405, 408, 429])("a gateway's JSON %i is not a rejection", async (status) => {
+  const body = { error: { code: status, message: "Blocked by policy" } };
+
+  const error = await sendRequest(() => ({ status, body })).catch((cause) => cause);
+
+  expect(isRejection(error)).toBe(false);
+});
+
+test("awaits onResponse before it reports a refused token", async () => {
+  const events = [];
+
+  await sendRequest(() => buildErrorReply(401, "token_invalid"), {
+    onResponse: async ({ status }) => events.push(await status),
+    onUnauthorized: (code) => events.push(code),
+  }).catch((error) => error);
+
+  expect(events).toEqual([401, "token_invalid"]);
 });

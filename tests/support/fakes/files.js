@@ -1,3 +1,5 @@
+import { createHash } from "node:crypto";
+
 const CACHE_URI = "file:///cache/";
 
 /** The file service in memory. Uploads and downloads go to `http`. */
@@ -14,6 +16,11 @@ export function createFakeFileService({ http }) {
   function getBytes(uri) {
     if (!bytesByUri.has(uri)) throw new Error(`file does not exist: ${uri}`);
     return bytesByUri.get(uri);
+  }
+
+  function getRange(path, range) {
+    const bytes = getBytes(getUri(path));
+    return range ? bytes.subarray(range.offset, range.offset + range.byteCount) : bytes;
   }
 
   function storeBytes(uri, bytes) {
@@ -37,6 +44,8 @@ export function createFakeFileService({ http }) {
     getUri,
     moveIn: async (uri, path) => moveFile(uri, getUri(path)),
     readBytes: async (uri) => getBytes(uri),
+    readRange: async (path, range) => getRange(path, range),
+    calculateSha256: async (path) => createHash("sha256").update(getRange(path)).digest("hex"),
     writeBytes: async (path, bytes) => storeBytes(getUri(path), bytes),
     getSize: async (path) => bytesByUri.get(getUri(path))?.length ?? null,
     list: async (directory) => [...new Set(listPaths(directory).map((path) => path.split("/")[0]))],
@@ -44,8 +53,8 @@ export function createFakeFileService({ http }) {
       [getUri(path), ...listUris(getDirectoryUri(path))].forEach((uri) => bytesByUri.delete(uri));
     },
     getFreeBytes: async () => freeBytes,
-    async upload({ path, fields, mimeType, ...request }) {
-      const file = { path, mimeType, bytes: getBytes(getUri(path)) };
+    async upload({ path, range, fields, mimeType, ...request }) {
+      const file = { path, mimeType, bytes: getRange(path, range) };
       const response = await http.sendRequest({ ...request, method: "POST", body: fields, file });
       return { status: response.status, body: JSON.stringify(response.body) };
     },
@@ -53,7 +62,7 @@ export function createFakeFileService({ http }) {
       const { status, body } = await http.sendRequest({ ...request, method: "GET" });
       if (status !== 200)
         throw new Error(`Unable to download a file: response has status ${status}`);
-      storeBytes(getUri(path), ArrayBuffer.isView(body) ? body : Uint8Array.of(0));
+      storeBytes(getUri(path), Buffer.from(body));
     },
 
     /** Returns the relative paths of all files under `directory`, at any depth. */

@@ -1,17 +1,24 @@
 import { createEmitter } from "./emitter";
 import { createFakePermission } from "./permission";
 
+/** The network service as addNetworkMonitor extends it, without probes. */
 export function createFakeNetworkService() {
   const { subscribe, emit } = createEmitter();
   let isOnline = true;
+  let isServerUnavailable = false;
   return {
     getIsOnline: async () => isOnline,
+    getIsServerUnavailable: () => isServerUnavailable,
     subscribe,
     refreshStatus: async () => {},
 
     setIsOnline(value) {
       isOnline = value;
       emit(value);
+    },
+    setIsServerUnavailable(value) {
+      isServerUnavailable = value;
+      emit(isOnline);
     },
   };
 }

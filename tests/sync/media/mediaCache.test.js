@@ -129,7 +129,7 @@ describe("keepPhotoOffline", () => {
   );
 
   test("downloads a colleague's photo once", async () => {
-    services.http.addRoute("GET /media/:id", () => ({ body: Uint8Array.of(1, 2, 3) }));
+    services.http.addRoute("GET /media/:id", () => ({ body: Uint8Array.of(0xff, 0xd8, 0xff) }));
 
     await Promise.all([
       harness.media.keepPhotoOffline("photo-1"),

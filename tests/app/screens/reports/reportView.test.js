@@ -46,7 +46,7 @@ test("shares a link to one finding", async () => {
 
 test("hands the downloaded PDF to the share sheet", async () => {
   const { services } = await openReport();
-  services.http.addRoute("GET /reports/:id/pdf", () => ({ body: new Uint8Array([37, 80]) }));
+  services.http.addRoute("GET /reports/:id/pdf", () => ({ body: "%PDF-1.4" }));
 
   await pressControl("PDF");
 
