@@ -1,18 +1,11 @@
-function normalizeText(text) {
-  return text
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f'’.]/g, "")
-    .replace(/[,-]/g, " ")
-    .toLowerCase();
-}
+import { createSearchMatcher } from "../../utils/searchText";
 
-/** Matches every word of `searchText` in name or address, whatever its case, accents or punctuation. */
+/** Selects the projects with `status` whose name, customer or address match `searchText`. */
 export function filterProjects(projects, { searchText, status }) {
-  const words = normalizeText(searchText).split(/\s+/);
-  return projects.filter((project) => {
-    const text = normalizeText(`${project.name} ${project.siteAddressLabel}`);
-    return (
-      (status === "all" || project.status === status) && words.every((word) => text.includes(word))
-    );
-  });
+  const matchesSearch = createSearchMatcher(searchText);
+  return projects.filter(
+    (project) =>
+      (status === "all" || project.status === status) &&
+      matchesSearch([project.name, project.customerName, project.siteAddressLabel].join(" ")),
+  );
 }

@@ -8,6 +8,7 @@ import IconTile from "../../../components/ui/IconTile";
 import ListRow from "../../../components/ui/ListRow";
 import OfflineBanner from "../../../components/ui/OfflineBanner";
 import Screen from "../../../components/ui/Screen";
+import { extractEmail } from "../../../domain/auth/signInInput";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { useAuth } from "../../../hooks/auth/useAuth";
 import { useIsOnline } from "../../../hooks/useIsOnline";
@@ -26,7 +27,7 @@ export default function DeleteAccountScreen({ navigation }) {
   useScreenHeader({ title: "Delete account" });
 
   const validateEmail = (email) =>
-    email.trim().toLowerCase() === user.email || `That doesn't match ${user.email}.`;
+    extractEmail(email) === user.email || `That doesn't match ${user.email}.`;
   const submitForm = useAsyncAction(
     handleSubmit(({ email }) => deleteAccount(email)),
     (error) => setError("email", { message: getErrorMessage(error) }),

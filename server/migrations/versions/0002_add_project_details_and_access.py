@@ -11,6 +11,14 @@ SORT_NAME_SQL = (
     r"regexp_replace(regexp_replace(lower(name), '([0-9]+)', '000000000\1', 'g'), "
     r"'0*([0-9]{10,})', '\1', 'g')"
 )
+# Sign-in reads a typographic apostrophe as a straight one. An address that is taken stays as it is.
+STRAIGHTEN_APOSTROPHES_SQL = """
+    UPDATE user_account SET email = straightened.new_email FROM (
+        SELECT DISTINCT ON (new_email) id, regexp_replace(email, '‘|’|ʼ|′', '''', 'g') AS new_email
+        FROM user_account ORDER BY new_email, email ~ '‘|’|ʼ|′', email_verified DESC
+    ) AS straightened
+    WHERE user_account.id = straightened.id AND email != straightened.new_email
+"""
 
 
 def upgrade() -> None:
@@ -39,6 +47,7 @@ def upgrade() -> None:
         "UPDATE org SET default_time_zone = "
         "(SELECT mode() WITHIN GROUP (ORDER BY time_zone) FROM project WHERE org_id = org.id)"
     )
+    op.execute(STRAIGHTEN_APOSTROPHES_SQL)
 
 
 def downgrade() -> None:

@@ -1,7 +1,6 @@
 """Form fields shared by the pages, and the forms that identify a user."""
 
 import math
-import unicodedata
 from collections.abc import Iterator
 from contextlib import contextmanager
 from uuid import uuid4
@@ -24,12 +23,6 @@ SIGN_IN_MESSAGES = {
     "rate_limited": "Too many attempts. Try again in {delay}.",
     "unavailable": "We couldn't send the e-mail. Try again in a minute.",
 }
-
-
-def normalize_line(text: str | None) -> str:
-    """Collapse whitespace, and drop the control characters that pasted text can contain."""
-    line = " ".join((text or "").split())
-    return "".join(character for character in line if unicodedata.category(character) != "Cc")
 
 
 def limit_length(max_length: int = LIMITS["maxLabelLength"]) -> Length:

@@ -27,8 +27,7 @@ class LastAdminError(Exception):
 def parse_email_address(text: str) -> str:
     """Return the normalised address in "a@b.com" or "Name <a@b.com>", or raise ValueError."""
     address = validate_email(
-        normalize_email(text).removeprefix("mailto:").rstrip(",;"),
-        allow_display_name=True,
+        normalize_email(text),
         check_deliverability=False,
         test_environment=True,  # Accepts the .test domains of staging systems.
     )

@@ -9,12 +9,13 @@ from sqlalchemy.orm import selectinload
 from wtforms import Field, StringField, ValidationError
 
 from parapet.models import AnalysisJob, CreditEntry
+from parapet.parsing.text import normalize_line
 from parapet.presentation.formatting import format_count
 from parapet.services.accounts.credits import MAX_GRANT_AMOUNT, get_credit_balance
 from parapet.services.accounts.orgs import add_credits
 from parapet.web.console.paging import load_page
 from parapet.web.console.search import Condition, SearchTerm
-from parapet.web.forms import create_idempotency_field, limit_length, normalize_line
+from parapet.web.forms import create_idempotency_field, limit_length
 
 KIND_LABELS = {"grant": "Credits added", "charge": "AI analysis", "refund": "Refund"}
 FILTERS = {

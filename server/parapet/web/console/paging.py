@@ -1,6 +1,5 @@
 """Applies the request's search, filter and page parameters to a list's query."""
 
-import unicodedata
 from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass
 from typing import Any
@@ -9,8 +8,8 @@ from flask import request, url_for
 from sqlalchemy import Select
 
 from parapet.models import db
+from parapet.parsing.text import normalize_line, split_search_words
 from parapet.web.console.search import Condition, SearchTerm
-from parapet.web.forms import normalize_line
 
 PAGE_SIZE = 25
 MAX_PAGE_NUMBER = 1_000_000
@@ -43,8 +42,8 @@ def load_page(
 ) -> Page:
     """An item must satisfy match_term for every word of the search. filters is keyed by label."""
     search_text = normalize_line(request.args.get("search"))[:MAX_SEARCH_LENGTH]
-    for word in unicodedata.normalize("NFC", search_text).split():
-        query = query.where(match_term(SearchTerm(word.strip(",;<>"))))
+    for word in split_search_words(search_text):
+        query = query.where(match_term(SearchTerm(word)))
 
     filters = filters or {}
     filter_name = request.args.get("filter")

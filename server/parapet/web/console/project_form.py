@@ -9,13 +9,13 @@ from wtforms.widgets import CheckboxInput
 
 from parapet.catalog import LABELS
 from parapet.models import Project, User
+from parapet.parsing.coordinates import CoordinatesError, parse_coordinates
+from parapet.parsing.text import normalize_line
 from parapet.presentation.formatting import format_number
 from parapet.services.projects.project_admin import ProjectFields
-from parapet.web.console.coordinates import parse_coordinates
-from parapet.web.forms import create_idempotency_field, limit_length, normalize_line
+from parapet.web.forms import create_idempotency_field, limit_length
 
 MAX_ADDRESS_LENGTH = 240
-MAX_COORDINATES_LENGTH = 1000
 COORDINATE_DECIMAL_PLACES = 7
 US_TIME_ZONES = {
     "America/New_York": "Eastern (New York)",
@@ -79,11 +79,9 @@ class ProjectForm(FlaskForm):
         if not field.data:
             return
         try:
-            self._position = parse_coordinates(field.data[:MAX_COORDINATES_LENGTH])
-        except ValueError as error:
-            raise ValidationError(
-                "Enter a latitude up to 90, then a longitude up to 180, like 41.878, -87.629."
-            ) from error
+            self._position = parse_coordinates(field.data)
+        except CoordinatesError as error:
+            raise ValidationError(error.user_message) from error
 
     def get_project_fields(self) -> ProjectFields:
         lat, lng = self._position

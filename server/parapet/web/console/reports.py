@@ -10,11 +10,12 @@ from wtforms.validators import DataRequired
 
 from parapet.catalog import LABELS, LIMITS
 from parapet.models import Report, ReportSnapshot, db
+from parapet.parsing.text import normalize_line
 from parapet.services.permissions import get_visible_report
 from parapet.services.reports.submissions import reopen_report
 from parapet.web.console.paging import load_page
 from parapet.web.console.search import Condition, SearchTerm
-from parapet.web.forms import limit_length, normalize_line
+from parapet.web.forms import limit_length
 
 FILTERS = {
     "Submitted": Report.state != "draft",

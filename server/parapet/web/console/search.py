@@ -1,7 +1,6 @@
-"""Search conditions that ignore case, accents and the style of quotes and dashes."""
+"""Search conditions that ignore case, accents, apostrophes, periods and dashes."""
 
 import re
-import unicodedata
 from collections import defaultdict
 from collections.abc import Mapping
 from typing import Any
@@ -11,36 +10,39 @@ from sqlalchemy import ColumnElement, SQLColumnExpression, or_, select
 
 from parapet.models import Project, User
 from parapet.models.accounts import FORMER_USER_NAME
+from parapet.parsing.text import APOSTROPHES, DASHES, MARKS, PLAIN_LETTERS, fold_text
 
 Column = SQLColumnExpression[Any]
 Condition = ColumnElement[bool]
 
-LATIN_CHARACTERS = [chr(code_point) for code_point in range(0x21, 0x250)]
-PLAIN_PUNCTUATION = {"‘": "'", "’": "'", "“": '"', "”": '"', "–": "-", "—": "-"}
-
-
-def _fold_character(character: str) -> str:
-    return PLAIN_PUNCTUATION.get(character) or unicodedata.normalize("NFD", character)[0].lower()
+PROJECT_SEARCH_COLUMNS = (Project.name, Project.customer_name, Project.site_address_label)
+# Latin, Greek and Cyrillic, with the extended blocks that hold Vietnamese letters.
+FOLDED_CODE_POINTS = [*range(0x21, 0x530), *range(0x1E00, 0x2000)]
+IGNORED_PATTERN = f"[{MARKS}{APOSTROPHES}.{DASHES}]*"
+# A pair of letters that one character can stand for, as in "ss" for "ß", or a single character.
+TOKEN = re.compile("|".join([*(text for text in PLAIN_LETTERS.values() if len(text) > 1), "."]))
 
 
 def _group_variants() -> dict[str, set[str]]:
     variants = defaultdict(set)
-    for character in [*LATIN_CHARACTERS, *PLAIN_PUNCTUATION]:
-        variants[_fold_character(character)].add(character)
+    for character in map(chr, FOLDED_CODE_POINTS):
+        folded_text = fold_text(character)
+        variants[folded_text].add(character)
+        variants[folded_text[:1]].add(character)  # A search can end in the middle of a pair.
     return dict(variants)
 
 
-VARIANTS_BY_CHARACTER = _group_variants()
+VARIANTS_BY_TOKEN = _group_variants()
 
 
 class SearchTerm:
-    """One word of a search, as a regular expression that lists the variants of each character.
+    """One folded search word, as a regular expression that lists the variants of each letter.
 
     Unlike ILIKE with unaccent, it needs no extension and works in every database locale.
     """
 
     def __init__(self, word: str) -> None:
-        self._pattern = "".join(map(_build_character_pattern, word))
+        self._pattern = IGNORED_PATTERN.join(map(_build_token_pattern, TOKEN.findall(word)))
 
     def match_text(self, *columns: Column) -> Condition:
         return or_(*(column.regexp_match(self._pattern) for column in columns))
@@ -56,13 +58,15 @@ class SearchTerm:
         return user_id_column.in_(select(User.id).where(User.org_id == g.admin.org_id, is_match))
 
     def match_project(self, project_id_column: Column) -> Condition:
-        is_match = self.match_text(Project.name, Project.site_address_label)
+        is_match = self.match_text(*PROJECT_SEARCH_COLUMNS)
         return project_id_column.in_(
             select(Project.id).where(Project.org_id == g.admin.org_id, is_match)
         )
 
 
-def _build_character_pattern(character: str) -> str:
-    variants = VARIANTS_BY_CHARACTER.get(_fold_character(character), set())
-    alternatives = sorted(variants | {character, character.lower(), character.upper()})
-    return f"(?:{'|'.join(map(re.escape, alternatives))})"
+def _build_token_pattern(token: str) -> str:
+    characters = VARIANTS_BY_TOKEN.get(token) or {token, token.upper()}
+    character_class = f"[{re.escape(''.join(sorted(characters)))}]"
+    if len(token) == 1:
+        return character_class
+    return f"(?:{character_class}|{IGNORED_PATTERN.join(map(_build_token_pattern, token))})"

@@ -8,10 +8,11 @@ from wtforms.validators import DataRequired
 
 from parapet.catalog import LABELS
 from parapet.models import User
+from parapet.parsing.text import normalize_line
 from parapet.services.accounts import users
 from parapet.web.console.paging import load_page
 from parapet.web.console.search import Condition, SearchTerm
-from parapet.web.forms import limit_length, normalize_line
+from parapet.web.forms import limit_length
 
 FILTERS = {
     "Active": (User.status == "active") & User.email_verified,

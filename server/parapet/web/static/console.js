@@ -1,5 +1,8 @@
 // Progressive enhancements. Every console page also works without this script.
 
+// prettier-ignore
+const PLAIN_LETTERS = { ł: "l", ø: "o", đ: "d", ð: "d", ħ: "h", ı: "i", ß: "ss", æ: "ae", œ: "oe", þ: "th" };
+
 function localizeTimestamps() {
   const format = new Intl.DateTimeFormat("en-US", { dateStyle: "medium", timeStyle: "short" });
   for (const element of document.querySelectorAll("time")) {
@@ -17,17 +20,18 @@ function selectBrowserTimeZone(select) {
 function foldText(text) {
   return text
     .normalize("NFD")
-    .replace(/[\p{Mark}'‘’]/gu, "")
-    .toLowerCase();
+    .toLowerCase()
+    .replace(/[\p{Mark}'‘’ʼʻ`´.]/gu, "")
+    .replace(/./g, (letter) => PLAIN_LETTERS[letter] ?? letter);
 }
 
 function enableChoiceFilter(input) {
   const choices = input.closest("fieldset").querySelectorAll(".choice");
   input.hidden = false;
   input.addEventListener("input", () => {
-    const words = foldText(input.value).split(/\s+/);
+    const words = foldText(input.value).split(/[\s,;<>\p{Dash}]+/u);
     for (const choice of choices) {
-      const text = foldText(choice.textContent);
+      const text = foldText(choice.textContent).replace(/\p{Dash}/gu, "");
       choice.hidden = !words.every((word) => text.includes(word));
     }
   });
