@@ -19,6 +19,7 @@ from parapet.schemas.documents import (
     SnapshotQuerySchema,
     TakeoffExportQuerySchema,
 )
+from parapet.services.media.integrity import check_report_photos
 from parapet.services.media.storage import get_media_path
 from parapet.services.reports.report_view import get_report_view
 from parapet.sql import release_connection
@@ -102,6 +103,7 @@ def _load_document(
     user: User, report_id: UUID, snapshot_number: int | None, units: str
 ) -> ReportDocument:
     view = get_report_view(user, report_id, snapshot_number, prefer_snapshot=True)
+    check_report_photos(view)
     document = ReportDocument(view, user.org.name, current_app.config["PUBLIC_URL"], units)
     release_connection()
     return document

@@ -4,10 +4,11 @@ from uuid import UUID
 from flask import Blueprint, Response, request, send_file
 
 from parapet.api.routing import api_route
-from parapet.errors import InvalidFieldError
+from parapet.errors import InvalidFieldError, NotFoundError
 from parapet.exports.stamped_photo import render_stamped_photo
 from parapet.models import Media, User
 from parapet.schemas.media import MediaQuerySchema, MediaUploadReplySchema, MediaUploadSchema
+from parapet.services.media.integrity import check_original
 from parapet.services.media.media_records import get_uploaded_media, get_visible_photo_record
 from parapet.services.media.storage import get_media_path
 from parapet.services.media.uploads import MAX_UPLOAD_BYTE_COUNT, receive_upload
@@ -42,6 +43,8 @@ def upload_media(user: User, form: dict[str, Any]) -> dict[str, Any]:
 def download_media(user: User, media_id: UUID, query: dict[str, Any]) -> Response:
     """Download a file as it was uploaded, or a scaled or stamped copy of a photo."""
     media = get_uploaded_media(user, media_id)
+    if not check_original(media):
+        raise NotFoundError("media file")
     size = query["size"]
     if size == "full":
         return _send_stored_file(media, size, media.content_type)

@@ -1,9 +1,10 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy import ForeignKey, Index, false
+from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 
+from parapet.clock import get_now
 from parapet.models.accounts import User
 from parapet.models.base import JsonObject, SyncedEntity
 from parapet.models.projects import Project
@@ -29,6 +30,8 @@ class Media(SyncedEntity):
     heading_deg: Mapped[float | None]
     is_location_mocked: Mapped[bool] = mapped_column(default=False)
     taken_at: Mapped[datetime | None]
+    gps_time: Mapped[datetime | None]
+    has_clock_skew: Mapped[bool] = mapped_column(default=False, server_default=false())
 
     # None until the file has arrived.
     remote_key: Mapped[str | None]
@@ -37,6 +40,9 @@ class Media(SyncedEntity):
     received_at: Mapped[datetime | None]
     width: Mapped[int | None]
     height: Mapped[int | None]
+    byte_count: Mapped[int | None]  # For a file stored by 1.0, None until it is first checked.
+    # The file arrived, but has been lost, damaged or pruned since.
+    is_file_missing: Mapped[bool] = mapped_column(default=False, server_default=false())
 
     # A photo's editable fields.
     caption: Mapped[str] = mapped_column(default="")
@@ -46,6 +52,9 @@ class Media(SyncedEntity):
     before_photo_id: Mapped[UUID | None]
     deleted_at: Mapped[datetime | None]
 
+    # The server's time of the latest deletion. deleted_at comes from the phone's clock.
+    deletion_received_at: Mapped[datetime | None]
+
     # Voice notes.
     duration_sec: Mapped[int | None]
     transcript: Mapped[str | None]
@@ -53,3 +62,9 @@ class Media(SyncedEntity):
 
     project: Mapped[Project | None] = relationship()
     author: Mapped[User] = relationship()
+
+    @validates("deleted_at")
+    def record_deletion_time(self, _name: str, deleted_at: datetime | None) -> datetime | None:
+        if deleted_at and not self.deleted_at:
+            self.deletion_received_at = get_now()
+        return deleted_at

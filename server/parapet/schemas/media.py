@@ -3,7 +3,7 @@ from typing import Any
 from marshmallow import ValidationError, fields, validate, validates_schema
 
 from parapet.catalog import LABELS, LIMITS
-from parapet.schemas.base import ApiSchema, convert_to_camel_case
+from parapet.schemas.base import ApiSchema, convert_to_camel_case, mark_added_in
 from parapet.schemas.fields import (
     Boolean,
     BoundedList,
@@ -68,6 +68,8 @@ class CaptureFieldsSchema(ApiSchema):
     heading_deg = Number(0, 360, load_default=None)
     is_location_mocked = Boolean(load_default=False)
     taken_at = Timestamp(load_default=None)
+    gps_time = mark_added_in("1.1.0", Timestamp(load_default=None))
+    has_clock_skew = mark_added_in("1.1.0", Boolean(load_default=False))
 
     @validates_schema
     def validate_position(self, photo: dict[str, Any], **_kwargs: Any) -> None:
@@ -101,6 +103,7 @@ class PhotoSchema(ProjectMediaSchema, CaptureFieldsSchema, EditablePhotoFieldsSc
     height = Integer(dump_only=True, allow_none=True)
     sha256 = fields.String(dump_only=True, allow_none=True)
     received_at = Timestamp(dump_only=True, allow_none=True)
+    is_file_missing = Boolean(dump_only=True)
     rev = Integer(required=True)
 
 

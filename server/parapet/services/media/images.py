@@ -1,6 +1,7 @@
 """Validates and scales photos."""
 
 import struct
+from contextlib import closing
 from dataclasses import dataclass
 from functools import lru_cache
 from io import BytesIO
@@ -10,7 +11,8 @@ from threading import BoundedSemaphore
 from PIL import ExifTags, Image, ImageCms
 
 from parapet.errors import ApiError
-from parapet.services.media.jpeg import strip_scan_data
+from parapet.services.media.decoder_memory import read_webp_pixel_count, require_decoder_memory
+from parapet.services.media.jpeg import read_jpeg_layout
 
 MAX_MEGAPIXELS = 120
 MAX_PIXEL_COUNT = MAX_MEGAPIXELS * 1_000_000
@@ -32,7 +34,7 @@ DECODING_ERRORS = (OSError, SyntaxError, ValueError, RuntimeError, EOFError, str
 # Pillow warns above this value and raises only above twice this value.
 Image.MAX_IMAGE_PIXELS = MAX_PIXEL_COUNT
 
-# Only a baseline JPEG is decoded at a reduced scale. Any other image takes 4 bytes a pixel or more.
+# Only a single-scan JPEG is decoded row by row. Any other image takes 3 bytes a pixel or more.
 _full_decode_slots = BoundedSemaphore(1)
 _reduced_decode_slots = BoundedSemaphore(8)
 
@@ -46,9 +48,8 @@ class ImageDetails:
 
 def inspect_uploaded_image(path: Path) -> ImageDetails:
     """Measure an untrusted file, or raise an ApiError that says why it is not acceptable."""
-    stripped_jpeg = strip_scan_data(path)
     try:
-        _, details = _decode_image(BytesIO(stripped_jpeg) if stripped_jpeg else path, TRIAL_SIDE_PX)
+        _, details = _decode_image(path, TRIAL_SIDE_PX, should_skip_scan_data=True)
     except Image.DecompressionBombError as error:
         message = f"file must be at most {MAX_MEGAPIXELS} megapixels"
         raise ApiError("payload_too_large", message) from error
@@ -74,19 +75,29 @@ def encode_jpeg(image: Image.Image, quality: int) -> bytes:
     return output.getvalue()
 
 
-def _decode_image(file: Path | BytesIO, max_side_px: int) -> tuple[Image.Image, ImageDetails]:
-    with Image.open(file, formats=ACCEPTED_FORMATS) as source:
-        width, height = source.size
-        if width * height > MAX_PIXEL_COUNT:
-            raise Image.DecompressionBombError
-        is_jpeg = source.format in ("JPEG", "MPO")
-        content_type = "image/jpeg" if is_jpeg else Image.MIME[str(source.format)]
-        is_reducible = is_jpeg and "progressive" not in source.info
-        with _reduced_decode_slots if is_reducible else _full_decode_slots:
-            image = _convert_to_srgb(
-                _scale_image(source, max_side_px), source.info.get("icc_profile")
-            )
-            orientation = _read_orientation(source)
+def _decode_image(
+    path: Path, max_side_px: int, should_skip_scan_data: bool = False
+) -> tuple[Image.Image, ImageDetails]:
+    layout = read_jpeg_layout(path)
+    header = layout.stripped_content
+    pixel_count = read_webp_pixel_count(path)
+    _validate_pixel_count(pixel_count)
+    with _reduced_decode_slots if header else _full_decode_slots:
+        try:
+            file = BytesIO(header) if header and should_skip_scan_data else path
+            with closing(Image.open(file, formats=ACCEPTED_FORMATS)) as source:
+                width, height = source.size
+                pixel_count = width * height
+                _validate_pixel_count(pixel_count)
+                is_jpeg = source.format in ("JPEG", "MPO")
+                content_type = "image/jpeg" if is_jpeg else Image.MIME[str(source.format)]
+                image = _scale_image(source, max_side_px, layout.is_scalable)
+                image = _convert_to_srgb(image, source.info.get("icc_profile"))
+                orientation = _read_orientation(source)
+        except DECODING_ERRORS:
+            if not header:
+                require_decoder_memory(pixel_count)
+            raise
 
     if orientation in TRANSPOSITION_BY_ORIENTATION:
         image = image.transpose(TRANSPOSITION_BY_ORIENTATION[orientation])
@@ -96,10 +107,16 @@ def _decode_image(file: Path | BytesIO, max_side_px: int) -> tuple[Image.Image, 
     return image, ImageDetails(content_type, width, height)
 
 
-def _scale_image(source: Image.Image, max_side_px: int) -> Image.Image:
+def _validate_pixel_count(pixel_count: int) -> None:
+    if pixel_count > MAX_PIXEL_COUNT:
+        raise Image.DecompressionBombError
+
+
+def _scale_image(source: Image.Image, max_side_px: int, is_scalable: bool) -> Image.Image:
     scale = min(1, max_side_px / max(source.size))
     size = (max(1, round(source.width * scale)), max(1, round(source.height * scale)))
-    source.draft(None, size)
+    if is_scalable:
+        source.draft(None, size)
     if source.mode == "I;16":
         source = source.point(lambda value: value / 256).convert("L")
     elif source.mode in ("1", "P", "LA"):

@@ -1,11 +1,13 @@
 """Media records: creation, lookup and photo edits."""
 
 from collections.abc import Iterable
+from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import select
 
+from parapet.clock import get_now
 from parapet.errors import ApiError, NotFoundError
 from parapet.models import JsonObject, Media, User, db
 from parapet.schemas.media import CaptureFieldsSchema, EditablePhotoFieldsSchema
@@ -27,14 +29,24 @@ from parapet.sql import match_ids
 
 FIXED_FIELD_NAMES = ("id", "project_id", "parent_type", "parent_id", *CaptureFieldsSchema().fields)
 EDITABLE_FIELD_NAMES = tuple(EditablePhotoFieldsSchema().fields)
+MAX_CLOCK_LEAD = timedelta(minutes=1)
 
 
 def create_media(author_id: UUID, media_type: str, values: dict[str, Any]) -> Media:
     """Add a record at rev 0, so that its first push applies whether or not the file came first."""
     fixed_fields = {name: values[name] for name in FIXED_FIELD_NAMES if name in values}
     media = Media(author_id=author_id, media_type=media_type, rev=0, **fixed_fields)
+    if _is_taken_in_future(values):
+        media.has_clock_skew = True
     db.session.add(media)
     return media
+
+
+def _is_taken_in_future(values: dict[str, Any]) -> bool:
+    """Detect a fast phone clock where no fix did. A library photo's time may lack its zone."""
+    if values.get("source") != "camera" or not values.get("taken_at"):
+        return False
+    return values["taken_at"] > get_now() + MAX_CLOCK_LEAD
 
 
 def get_project_media(media_id: UUID, project_id: UUID | None, media_type: str) -> Media | None:

@@ -1,5 +1,6 @@
 """The files in MEDIA_DIRECTORY: originals/ never changes, and derived/ is a cache."""
 
+import hashlib
 import os
 from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
@@ -45,6 +46,11 @@ def store_original(media_id: UUID, staged_path: Path) -> None:
     _move_file(staged_path, path)
     for directory in path.parents[:3]:  # Up to MEDIA_DIRECTORY; any of them may be new.
         _sync_directory(directory)
+
+
+def calculate_sha256(path: Path) -> str:
+    with path.open("rb") as file:
+        return hashlib.file_digest(file, "sha256").hexdigest()
 
 
 def delete_media_files(media_id: UUID) -> None:

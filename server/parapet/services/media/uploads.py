@@ -1,6 +1,5 @@
 """Receives the file of a photo, voice note or screenshot."""
 
-import hashlib
 import os
 from dataclasses import asdict
 from functools import partial
@@ -9,16 +8,19 @@ from typing import IO, Any
 from uuid import UUID
 
 from parapet.clock import get_now
-from parapet.errors import ApiError, NotFoundError
+from parapet.errors import ApiError, InvalidFieldError, NotFoundError
 from parapet.jobs.queue import enqueue_job
 from parapet.models import Media, User, db
 from parapet.services.media.audio import inspect_uploaded_audio
 from parapet.services.media.images import inspect_uploaded_image
+from parapet.services.media.integrity import check_original
 from parapet.services.media.media_records import create_media, get_project_media
 from parapet.services.media.storage import (
+    calculate_sha256,
     stage_file,
     store_original,
 )
+from parapet.services.media.volume import require_writable_volume
 from parapet.services.permissions import get_writable_project
 from parapet.services.reports.submissions import lock_completed_inspections
 from parapet.services.sync.changes import record_project_change
@@ -33,21 +35,28 @@ MAX_UPLOAD_BYTE_COUNT = (
 
 
 def receive_upload(user: User, upload: dict[str, Any], stream: IO[bytes]) -> Media:
-    """Attach the file to its record, creating that if needed. A repeat changes nothing."""
+    """Attach the file to its record, creating that if needed.
+
+    A repeat changes nothing, unless the stored file is missing or damaged: then it restores it.
+    """
     if upload["media_type"] == "screenshot":
         upload = {"id": upload["id"], "media_type": "screenshot", "project_id": None}
     else:
         get_writable_project(user, upload["project_id"])
     media = _get_own_media(user.id, upload)
-    if media and media.remote_key:
+    if media and media.remote_key and check_original(media, should_verify_hash=True):
         return media
+    require_writable_volume()
     _validate_file_size(stream, upload["media_type"])
     release_connection()
 
     is_audio = upload["media_type"] == "voice_note"
     inspect_file = inspect_uploaded_audio if is_audio else inspect_uploaded_image
     with stage_file(iter(partial(stream.read, MEGABYTE), b"")) as staged_path:
-        file_fields = asdict(inspect_file(staged_path)) | {"sha256": _calculate_sha256(staged_path)}
+        file_fields = asdict(inspect_file(staged_path)) | {
+            "sha256": calculate_sha256(staged_path),
+            "byte_count": staged_path.stat().st_size,
+        }
         media = _attach_file(user.id, upload, staged_path, file_fields)
     release_connection()
     return media
@@ -61,6 +70,10 @@ def _attach_file(
     media = _get_own_media(author_id, upload)
     if media is None:
         media = create_media(author_id, upload["media_type"], upload)
+    elif media.is_file_missing:
+        _restore_file(media, staged_path, file_fields)
+        media.change_sequence = change_sequence
+        return media
     elif media.remote_key:  # A concurrent request has attached its file first.
         return media
 
@@ -80,9 +93,12 @@ def _attach_file(
     return media
 
 
-def _calculate_sha256(path: Path) -> str:
-    with path.open("rb") as file:
-        return hashlib.file_digest(file, "sha256").hexdigest()
+def _restore_file(media: Media, staged_path: Path, file_fields: dict[str, Any]) -> None:
+    if file_fields["sha256"] != media.sha256:
+        raise InvalidFieldError("file", f"must have the recorded SHA-256 {media.sha256}")
+    store_original(media.id, staged_path)
+    media.byte_count = file_fields["byte_count"]
+    media.is_file_missing = False
 
 
 def _get_own_media(author_id: UUID, upload: dict[str, Any]) -> Media | None:
