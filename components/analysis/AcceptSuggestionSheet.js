@@ -1,11 +1,12 @@
 import { useState } from "react";
 
 import { LABELS } from "../../constants/catalog";
-import { describeObservation } from "../../domain/analysis/analysis";
+import { describeObservation, findSameFinding } from "../../domain/analysis/analysis";
 import { findDefectType, getDefectTypeOptions } from "../../domain/inspections/findings";
 import { createOptions } from "../../domain/reports/formatReport";
 import ChipField from "../form/ChipField";
 import SeverityField from "../inspections/SeverityField";
+import Banner from "../ui/Banner";
 import Button from "../ui/Button";
 import Sheet from "../ui/Sheet";
 
@@ -13,17 +14,33 @@ const COLLAPSED_OPTION_COUNT = 4;
 
 /**
  * Asks for the `{category, defectType, severity}` of the finding that `suggestion` becomes. It
- * offers the defect types that the suggestion can mean, or with `isEditing` the whole catalog.
+ * offers the defect types that the suggestion can mean, or with `isEditing` the whole catalog. A
+ * defect type that one of `findings` already reports on the photo needs no severity.
  */
-export default function AcceptSuggestionSheet({ suggestion, isEditing, onAccept, onClose }) {
+export default function AcceptSuggestionSheet({
+  suggestion,
+  findings,
+  isEditing,
+  onAccept,
+  onClose,
+}) {
   const { category: suggestedCategory, defectTypeIds } = describeObservation(suggestion);
   const [category, setCategory] = useState(suggestedCategory);
-  const [defectType, setDefectType] = useState(defectTypeIds[0]);
+  const [defectType, setDefectType] = useState(
+    defectTypeIds.find((id) => findSameFinding(findings, suggestion, id)) ?? defectTypeIds[0],
+  );
   const [severity, setSeverity] = useState(null);
   const defectTypeOptions = isEditing
     ? getDefectTypeOptions(category)
     : defectTypeIds.map((id) => ({ value: id, label: findDefectType(id)?.label ?? "Other" }));
-  const acceptLabel = isEditing ? "Add and open finding" : "Add finding";
+  const sameFindingNumber = findings.indexOf(findSameFinding(findings, suggestion, defectType)) + 1;
+  const hasSameFinding = sameFindingNumber > 0;
+
+  function getAcceptLabel() {
+    if (hasSameFinding) return `Keep as finding ${sameFindingNumber}`;
+    if (!severity) return "Choose a severity";
+    return isEditing ? "Add and open finding" : "Add finding";
+  }
 
   function selectCategory(newCategory) {
     if (newCategory !== category) setDefectType(null);
@@ -41,8 +58,8 @@ export default function AcceptSuggestionSheet({ suggestion, isEditing, onAccept,
       onClose={onClose}
       footer={
         <Button
-          label={severity ? acceptLabel : "Choose a severity"}
-          isDisabled={!severity}
+          label={getAcceptLabel()}
+          isDisabled={!severity && !hasSameFinding}
           onPress={() => onAccept({ category, defectType, severity })}
         />
       }
@@ -62,11 +79,19 @@ export default function AcceptSuggestionSheet({ suggestion, isEditing, onAccept,
         value={defectType}
         onChange={selectDefectType}
       />
-      <SeverityField
-        value={severity}
-        defectType={findDefectType(defectType)}
-        onChange={setSeverity}
-      />
+      {hasSameFinding ? (
+        <Banner
+          tone="neutral"
+          icon="information-circle-outline"
+          message={`Finding ${sameFindingNumber} already reports this on the same photo, so it counts once.`}
+        />
+      ) : (
+        <SeverityField
+          value={severity}
+          defectType={findDefectType(defectType)}
+          onChange={setSeverity}
+        />
+      )}
     </Sheet>
   );
 }

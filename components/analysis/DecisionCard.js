@@ -11,6 +11,7 @@ import ListRow from "../ui/ListRow";
 export default function DecisionCard({ suggestion, onOpenFinding, onUndo }) {
   const { finding, findingIndex } = suggestion;
   const title = finding ? getFindingTitle(finding) : describeObservation(suggestion).title;
+  const relation = finding?.observationId === suggestion.id ? "Added as" : "Same as";
   return (
     <Card layout="flush" style={styles.card}>
       <View style={styles.summary}>
@@ -23,7 +24,7 @@ export default function DecisionCard({ suggestion, onOpenFinding, onUndo }) {
             />
           }
           title={title}
-          subtitle={finding ? `Added as finding ${findingIndex + 1}` : "Dismissed"}
+          subtitle={finding ? `${relation} finding ${findingIndex + 1}` : "Dismissed"}
           onPress={finding && (() => onOpenFinding(finding.id))}
           trailing={null}
         />

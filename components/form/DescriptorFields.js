@@ -19,7 +19,7 @@ function DescriptorField({ type, onChange, ...fieldProps }) {
       return <PickerField onChange={onChange} {...fieldProps} />;
     case "segments":
       return (
-        <Field label={fieldProps.label}>
+        <Field label={fieldProps.label} hint={fieldProps.hint}>
           <SegmentedControl onChange={onChange} {...fieldProps} />
         </Field>
       );
@@ -32,14 +32,23 @@ function DescriptorField({ type, onChange, ...fieldProps }) {
   }
 }
 
-/** Renders a table of `{name, type, ...props}` descriptors. `onChange` receives `{[name]: value}`. */
+/**
+ * Renders a table of `{name, type, ...props}` descriptors. `onChange` receives `{[name]: value}`.
+ * With `isClearable`, pressing the selected chip or segment sets null.
+ */
 export default function DescriptorFields({ descriptors, values, onChange }) {
-  return descriptors.map(({ name, ...descriptor }) => (
-    <DescriptorField
-      key={name}
-      value={values[name]}
-      onChange={(value) => onChange({ [name]: value })}
-      {...descriptor}
-    />
-  ));
+  return descriptors.map(({ name, isClearable, ...descriptor }) => {
+    const canClear = isClearable && values[name] !== null;
+    return (
+      <DescriptorField
+        key={name}
+        value={values[name]}
+        onChange={(value) =>
+          onChange({ [name]: canClear && value === values[name] ? null : value })
+        }
+        {...(canClear && { hint: "Tap it again to clear it." })}
+        {...descriptor}
+      />
+    );
+  });
 }

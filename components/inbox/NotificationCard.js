@@ -9,13 +9,16 @@ import IconTile from "../ui/IconTile";
 const TILES_BY_KIND = {
   report_submitted: { icon: "document-text", tone: "link" },
   report_commented: { icon: "chatbubble", tone: "link" },
+  report_reopened: { icon: "create", tone: "warning" },
   analysis_done: { icon: "sparkles", tone: "ai" },
 };
+// For a kind that a newer server sends.
+const UNKNOWN_KIND_TILE = { icon: "notifications", tone: "link" };
 
 export default function NotificationCard({ notification, onPress }) {
   const styles = useStyles();
   const { kind, title, body, createdAt, isRead } = notification;
-  const { icon, tone } = TILES_BY_KIND[kind];
+  const { icon, tone } = TILES_BY_KIND[kind] ?? UNKNOWN_KIND_TILE;
   const age = formatAge(createdAt);
   return (
     <Card

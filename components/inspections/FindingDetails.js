@@ -1,7 +1,8 @@
 import { useState } from "react";
 
-import { LIMITS } from "../../constants/catalog";
+import { LABELS, LIMITS } from "../../constants/catalog";
 import { formatExtent } from "../../domain/inspections/findingExtent";
+import { createOptions } from "../../domain/reports/formatReport";
 import ChipField from "../form/ChipField";
 import TextField from "../form/TextField";
 import Button from "../ui/Button";
@@ -24,7 +25,7 @@ const TEXT_FIELDS = {
   },
 };
 
-/** A finding's extent, recommendation and roof section, each edited in a sheet. */
+/** A finding's extent, recommendation, roof section and category, each edited in a sheet. */
 export default function FindingDetails({ finding, roofSections, units, onChange }) {
   const [openFieldName, setOpenFieldName] = useState(null);
   const closeSheet = () => setOpenFieldName(null);
@@ -47,7 +48,25 @@ export default function FindingDetails({ finding, roofSections, units, onChange 
             onPress={() => setOpenFieldName(name)}
           />
         ))}
+        <ListRow
+          title="Listed under"
+          value={LABELS.category[finding.category]}
+          onPress={() => setOpenFieldName("category")}
+        />
       </Card>
+      {openFieldName === "category" && (
+        <Sheet title="Move finding" onClose={closeSheet}>
+          <ChipField
+            label="List it under"
+            options={createOptions(LABELS.category)}
+            value={finding.category}
+            onChange={(category) => {
+              onChange({ category });
+              closeSheet();
+            }}
+          />
+        </Sheet>
+      )}
       {openFieldName === "extent" && (
         <ExtentSheet finding={finding} units={units} onChange={onChange} onClose={closeSheet} />
       )}

@@ -2,6 +2,7 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { LABELS } from "../../constants/catalog";
+import { SEVERITY_TONES } from "../../constants/severity";
 import { SIZES, SPACING } from "../../styles/theme";
 import AppText from "../ui/AppText";
 import Icon from "../ui/Icon";
@@ -11,17 +12,22 @@ import ChecklistCell from "./ChecklistCell";
 
 const STATE_LABELS = { no_issues: "No issues", unchecked: "To check" };
 
-function SectionRow({ category, sectionState, onToggleNoIssues, onAddFinding }) {
+function getStateIcon(sectionState, highestSeverity) {
+  if (sectionState === "no_issues") return { name: "checkmark-circle", color: "success" };
+  if (sectionState === "unchecked") return { name: "ellipse-outline", color: "textSecondary" };
+  return {
+    name: highestSeverity === "high" ? "warning" : "alert-circle",
+    color: SEVERITY_TONES[highestSeverity] ?? "textSecondary",
+  };
+}
+
+function SectionRow({ category, sectionState, highestSeverity, onToggleNoIssues, onAddFinding }) {
   const title = LABELS.category[category];
   const hasFindings = sectionState === "has_findings";
   const isChecked = sectionState !== "unchecked";
   const content = (
     <>
-      <Icon
-        name={isChecked ? "checkmark-circle" : "ellipse-outline"}
-        size={26}
-        color={isChecked ? "success" : "textSecondary"}
-      />
+      <Icon size={26} {...getStateIcon(sectionState, highestSeverity)} />
       <View style={styles.texts}>
         <AppText variant="heading">{title}</AppText>
         <AppText variant="small" color="textSecondary">

@@ -13,7 +13,13 @@ import ProjectStatusBadge from "./ProjectStatusBadge";
 
 const COVER_SIZE = 76;
 
-export default function ProjectCard({ project, coverPhoto, onPress, onPressUploads }) {
+export default function ProjectCard({
+  project,
+  coverPhoto,
+  reopenedCount,
+  onPress,
+  onPressUploads,
+}) {
   const uploadLabel = `${project.pendingUploadCount} to upload`;
   const isTextOversized = useIsTextOversized();
   const cover = project.coverPhotoId ? (
@@ -34,6 +40,9 @@ export default function ProjectCard({ project, coverPhoto, onPress, onPressUploa
           </AppText>
           <View style={[LAYOUT.wrapRow, styles.badges]}>
             <ProjectStatusBadge status={project.status} />
+            {reopenedCount > 0 && (
+              <Badge tone="warning" icon="create" label={`${reopenedCount} reopened`} />
+            )}
             {project.highFindingCount > 0 && (
               <SeverityBadge severity="high" count={project.highFindingCount} />
             )}

@@ -63,7 +63,11 @@ export function getSuggestions(jobs, inspection) {
     job.observations
       .filter(({ photoId }) => photoIds.has(photoId))
       .map((observation) => {
-        const findingIndex = findings.findIndex((other) => other.observationId === observation.id);
+        const findingIndex = findings.findIndex(
+          (other) =>
+            other.observationId === observation.id ||
+            other.linkedObservationIds.includes(observation.id),
+        );
         const finding = findings[findingIndex];
         const statusWithoutFinding = observation.status === "pending" ? "pending" : "dismissed";
         const status = finding ? "accepted" : statusWithoutFinding;
@@ -74,6 +78,14 @@ export function getSuggestions(jobs, inspection) {
 
 export function getPendingSuggestions(suggestions) {
   return suggestions.filter(({ status }) => status === "pending");
+}
+
+/** Returns the finding that already reports `defectType` on the photo of `suggestion`, if any. */
+export function findSameFinding(findings, suggestion, defectType) {
+  if (!findDefectType(defectType)) return undefined;
+  return findings.find(
+    (finding) => finding.defectType === defectType && finding.photoIds.includes(suggestion.photoId),
+  );
 }
 
 /** `fields` are the new finding's `id`, `category`, `defectType` and `severity`. */

@@ -1,4 +1,5 @@
 import { DEFECT_TYPES, LABELS } from "../../constants/catalog";
+import { SEVERITIES_DESCENDING } from "../../constants/severity";
 import { fillDefaults } from "../records/recordDefaults";
 import { FINDING_DEFAULTS } from "../records/reportTypes";
 import { attachPhotos } from "../reports/reportPhotos";
@@ -9,20 +10,32 @@ export function createFinding(fields) {
   return fillDefaults(fields, FINDING_DEFAULTS);
 }
 
-/** Adds `finding` to an immer draft of an inspection, once, and withdraws its section's No issues. */
-export function insertFinding(inspection, finding, index = inspection.findings.length) {
-  if (inspection.findings.some(({ id }) => id === finding.id)) return;
-  inspection.findings.splice(index, 0, finding);
-  inspection.photoIds = inspection.photoIds.filter((id) => !finding.photoIds.includes(id));
+/** A blank finding is discarded when its screen closes, so it leaves No issues in place. */
+function withdrawNoIssues(inspection, finding) {
+  if (isBlankFinding(finding)) return;
   inspection.noIssueCategories = inspection.noIssueCategories.filter(
     (category) => category !== finding.category,
   );
 }
 
-/** Reverses insertFinding. The photos of an accepted suggestion stay in the inspection. */
+/** Adds `finding` to an immer draft of an inspection, once. */
+export function insertFinding(inspection, finding, index = inspection.findings.length) {
+  if (inspection.findings.some(({ id }) => id === finding.id)) return;
+  inspection.findings.splice(index, 0, finding);
+  inspection.photoIds = inspection.photoIds.filter((id) => !finding.photoIds.includes(id));
+  withdrawNoIssues(inspection, finding);
+}
+
+/** Assigns `changes` to a finding of an immer draft of an inspection, if it still exists. */
+export function changeFinding(inspection, findingId, changes) {
+  const finding = inspection.findings.find(({ id }) => id === findingId);
+  if (finding) withdrawNoIssues(inspection, Object.assign(finding, changes));
+}
+
+/** Reverses insertFinding. Photos that no other finding has become overview photos. */
 export function removeFinding(inspection, index) {
   const [finding] = inspection.findings.splice(index, 1);
-  if (finding.observationId) attachPhotos(inspection, null, finding.photoIds);
+  attachPhotos(inspection, null, finding.photoIds);
 }
 
 export function findDefectType(defectTypeId) {
@@ -30,7 +43,10 @@ export function findDefectType(defectTypeId) {
 }
 
 export function getFindingTitle(finding) {
-  return findDefectType(finding.defectType)?.label ?? LABELS.category[finding.category];
+  const ownTitle = finding.defectType === "other" && finding.title.trim();
+  return (
+    ownTitle || (findDefectType(finding.defectType)?.label ?? LABELS.category[finding.category])
+  );
 }
 
 export function countBySeverity(findings) {
@@ -49,6 +65,10 @@ function getSectionState(inspection, category) {
 
 export function getCategoriesInState(inspection, sectionState) {
   return CATEGORIES.filter((category) => getSectionState(inspection, category) === sectionState);
+}
+
+export function isNothingInspected(inspection) {
+  return getCategoriesInState(inspection, "unchecked").length === CATEGORIES.length;
 }
 
 /** Tests whether the user has entered nothing in `finding`. */
@@ -89,15 +109,26 @@ export function buildChecklistRows(inspection) {
   }));
   return CATEGORIES.flatMap((category) => {
     const rows = findingRows.filter(({ finding }) => finding.category === category);
+    const highestSeverity = SEVERITIES_DESCENDING.find((severity) =>
+      rows.some(({ finding }) => finding.severity === severity),
+    );
     return [
-      { key: category, category, sectionState: getSectionState(inspection, category) },
+      {
+        key: category,
+        category,
+        sectionState: getSectionState(inspection, category),
+        highestSeverity,
+      },
       ...rows.map((row, index) => ({ ...row, isLast: index === rows.length - 1 })),
     ];
   });
 }
 
-export function getDefectTypeOptions(category) {
-  const defectTypes = DEFECT_TYPES.filter((defectType) => defectType.category === category);
+/** The defect types of `category`, and `selectedId`, which a moved finding keeps. */
+export function getDefectTypeOptions(category, selectedId) {
+  const defectTypes = DEFECT_TYPES.filter(
+    (defectType) => defectType.category === category || defectType.id === selectedId,
+  );
   return [
     ...defectTypes.map(({ id, label }) => ({ value: id, label })),
     { value: "other", label: "Other" },

@@ -2,6 +2,7 @@ import { filterFields } from "../../utils/filterFields";
 
 export const FINDING_DEFAULTS = {
   defectType: null,
+  title: "",
   severity: null,
   note: "",
   roofSection: "",
@@ -13,6 +14,7 @@ export const FINDING_DEFAULTS = {
   voiceNoteIds: [],
   source: "inspector",
   observationId: null,
+  linkedObservationIds: [],
   aiRegion: null,
 };
 
@@ -22,6 +24,7 @@ export const TAKEOFF_ITEM_DEFAULTS = {
   expression: "",
   isDeduction: false,
   wastePercent: null,
+  findingId: null,
 };
 
 /** The workflow fields of a report that has never been submitted. */
@@ -109,7 +112,7 @@ export const REPORT_TYPES = [
     nestedDefaults: {
       crew: { trade: "", headcount: null, hours: null },
       materials: { name: "", qty: null, unit: "" },
-      weather: { summary: "", tempC: null, windKph: null, precip: false, source: "manual" },
+      weather: { summary: "", tempC: null, windKph: null, precip: null, source: "manual" },
       delays: { cause: null, minutes: null, note: "" },
     },
     voiceNotePaths: ["voiceNoteIds"],

@@ -1,6 +1,6 @@
 import { LIMITS } from "../../constants/catalog";
 import { setObservationStatus } from "../../database/queries/analysisJobs";
-import { createFindingFromObservation } from "../../domain/analysis/analysis";
+import { createFindingFromObservation, findSameFinding } from "../../domain/analysis/analysis";
 import { getErrorMessage } from "../../domain/errorMessages";
 import { insertFinding } from "../../domain/inspections/findings";
 import { useServices } from "../useServices";
@@ -27,9 +27,24 @@ export function useSuggestionActions({ report, updateReport, deleteFinding }) {
     saveStatus(suggestion, "accepted");
   }
 
+  function setIsLinked(suggestion, findingId, isLinked) {
+    updateReport(({ findings }) => {
+      const finding = findings.find(({ id }) => id === findingId);
+      if (!finding) return;
+      const otherIds = finding.linkedObservationIds.filter((id) => id !== suggestion.id);
+      finding.linkedObservationIds = isLinked ? [...otherIds, suggestion.id] : otherIds;
+    });
+    saveStatus(suggestion, isLinked ? "accepted" : "pending");
+  }
+
   return {
-    /** Returns the new finding's ID, or null if the inspection has no room for it. */
+    /** Returns the ID of the new or the same existing finding, or null if there is no room. */
     acceptSuggestion(suggestion, fields) {
+      const sameFinding = findSameFinding(report.findings, suggestion, fields.defectType);
+      if (sameFinding) {
+        setIsLinked(suggestion, sameFinding.id, true);
+        return sameFinding.id;
+      }
       if (report.findings.length >= LIMITS.maxLineCount) {
         showToast({ message: "This inspection is full. Delete a finding to add this one." });
         return null;
@@ -43,6 +58,10 @@ export function useSuggestionActions({ report, updateReport, deleteFinding }) {
 
     undoDecision(suggestion) {
       const { finding, findingIndex } = suggestion;
+      if (finding?.linkedObservationIds.includes(suggestion.id)) {
+        setIsLinked(suggestion, finding.id, false);
+        return;
+      }
       saveStatus(suggestion, "pending");
       if (!finding) return;
       deleteFinding(finding.id);

@@ -1,6 +1,7 @@
 import { useMemo } from "react";
 
 import {
+  changeFinding,
   createFinding,
   insertFinding,
   isBlankFinding,
@@ -34,12 +35,8 @@ function createInspectionActions(updateReport, createId) {
     },
     restoreFinding: (finding, index) =>
       updateReport((inspection) => insertFinding(inspection, finding, index)),
-    updateFinding(findingId, changes) {
-      updateReport(({ findings }) => {
-        const finding = findings.find(({ id }) => id === findingId);
-        if (finding) Object.assign(finding, changes);
-      });
-    },
+    updateFinding: (findingId, changes) =>
+      updateReport((inspection) => changeFinding(inspection, findingId, changes)),
     deleteFinding: (findingId) => removeFirstMatch(({ id }) => id === findingId),
     deleteFindingIfBlank: (findingId) =>
       removeFirstMatch((finding) => finding.id === findingId && isBlankFinding(finding)),

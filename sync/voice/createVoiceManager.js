@@ -12,11 +12,13 @@ export function createVoiceManager(options) {
   const recordingStore = createRecordingStore(options);
   const recorder = createVoiceRecorder({ services, recordingStore, player });
   let unsubscribers = [];
+  const deferrals = new Set();
+  const isDeferred = (id) => [...deferrals].some(({ voiceNoteIds }) => voiceNoteIds.includes(id));
 
   // Work that fails, as on a full disk, runs again on the next return to the foreground.
   const logFailure = (error) => logError("process voice notes", error);
   const appendTranscripts = coalesceCalls(() =>
-    appendArrivedTranscripts(options).catch(logFailure),
+    appendArrivedTranscripts({ ...options, isDeferred }).catch(logFailure),
   );
 
   function resumeWork() {
@@ -32,6 +34,15 @@ export function createVoiceManager(options) {
     recorder,
     player,
 
+    /** Keep the transcripts of voiceNoteIds out of their note until the result is called. */
+    deferTranscripts(voiceNoteIds) {
+      const deferral = { voiceNoteIds };
+      deferrals.add(deferral);
+      return () => {
+        if (deferrals.delete(deferral)) appendTranscripts();
+      };
+    },
+
     async start() {
       unsubscribers = [
         database.subscribe(["voiceNotes"], appendTranscripts),
@@ -43,6 +54,7 @@ export function createVoiceManager(options) {
     /** Resolve once a recording in progress is saved. */
     async stop() {
       unsubscribers.forEach((unsubscribe) => unsubscribe());
+      deferrals.clear();
       player.stopPlayback();
       await recorder.stopRecording("interrupted");
     },

@@ -1,3 +1,4 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 
 import Button from "../../components/ui/Button";
@@ -20,7 +21,10 @@ const countGuards = () => screen.queryAllByTestId("double-tap-guard").length;
 const touchButton = () => fireEvent(screen.getByRole("button", { name: "Submit" }), "pressIn");
 const advanceTime = (durationMs) => act(() => jest.advanceTimersByTime(durationMs));
 
-beforeAll(() => jest.useFakeTimers());
+beforeAll(async () => {
+  await Ionicons.loadFont();
+  jest.useFakeTimers();
+});
 afterEach(() => advanceTime(MAX_TRANSITION_DELAY_MS + 1));
 
 test("covers the footer and the sheet that a touch opens", () => {

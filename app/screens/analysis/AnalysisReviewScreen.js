@@ -191,6 +191,7 @@ function SuggestionReview({ navigation, editor, jobs, photosById }) {
       {sheetProps && (
         <AcceptSuggestionSheet
           {...sheetProps}
+          findings={editor.report.findings}
           onAccept={addFinding}
           onClose={() => setSheetProps(null)}
         />

@@ -2,6 +2,7 @@ import { useEffect } from "react";
 
 import ChipField from "../../../components/form/ChipField";
 import Field from "../../../components/form/Field";
+import TextField from "../../../components/form/TextField";
 import FindingDetails from "../../../components/inspections/FindingDetails";
 import SeverityField from "../../../components/inspections/SeverityField";
 import Badge from "../../../components/ui/Badge";
@@ -9,7 +10,7 @@ import Button from "../../../components/ui/Button";
 import ButtonRow from "../../../components/ui/ButtonRow";
 import Screen from "../../../components/ui/Screen";
 import DictateButton from "../../../components/voice/DictateButton";
-import { LABELS } from "../../../constants/catalog";
+import { LABELS, LIMITS } from "../../../constants/catalog";
 import { useDictation } from "../../../hooks/voice/useDictation";
 import { useInspectionEditor } from "../../../hooks/inspections/useInspectionEditor";
 import { usePreferences } from "../../../hooks/settings/usePreferences";
@@ -48,7 +49,8 @@ function FindingForm({ navigation, editor, index }) {
     navigation.goBack();
     deleteFinding(finding.id);
     showToast({
-      message: "Finding deleted",
+      message:
+        finding.photoIds.length > 0 ? "Finding deleted. Its photos stay." : "Finding deleted",
       actionLabel: "Undo",
       onAction: () => restoreFinding(finding, index),
     });
@@ -78,11 +80,20 @@ function FindingForm({ navigation, editor, index }) {
       <AttachedPhotos report={inspection} findingId={finding.id} />
       <ChipField
         label="What did you find?"
-        options={getDefectTypeOptions(finding.category)}
+        options={getDefectTypeOptions(finding.category, finding.defectType)}
         collapsedCount={COMMON_DEFECT_TYPE_COUNT}
         value={finding.defectType}
         onChange={(defectTypeId) => changeFinding(getDefectTypeChanges(finding, defectTypeId))}
       />
+      {finding.defectType === "other" && (
+        <TextField
+          label="Title"
+          placeholder="For example, Loose lightning cable"
+          value={finding.title}
+          maxLength={LIMITS.maxLabelLength}
+          onChangeText={(title) => changeFinding({ title })}
+        />
+      )}
       <SeverityField
         value={finding.severity}
         defectType={findDefectType(finding.defectType)}

@@ -8,6 +8,7 @@ const CONDITION_FIELDS = [
     name: "overallCondition",
     type: "segments",
     label: "Overall condition",
+    isClearable: true,
     options: createOptions(LABELS.overallCondition),
   },
 ];
@@ -17,6 +18,7 @@ const ROOF_FIELDS = [
     name: "inspectionPurpose",
     type: "chips",
     label: "Purpose",
+    isClearable: true,
     options: createOptions(LABELS.inspectionPurpose),
   },
   {

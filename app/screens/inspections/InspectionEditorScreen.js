@@ -18,7 +18,7 @@ import { usePhotos } from "../../../hooks/photos/usePhotos";
 import { usePreferences } from "../../../hooks/settings/usePreferences";
 import { useToast } from "../../../hooks/useToast";
 import { SPACING } from "../../../styles/theme";
-import { buildChecklistRows } from "../../../domain/inspections/findings";
+import { buildChecklistRows, isNothingInspected } from "../../../domain/inspections/findings";
 import { joinDetails } from "../../../domain/measurements/formatQuantity";
 import { getReportTitle } from "../../../domain/reports/formatReport";
 import AnalysisEntryCard from "../analysis/AnalysisEntryCard";
@@ -64,7 +64,7 @@ function Checklist({ navigation, editor }) {
     findings.flatMap((finding) => finding.photoIds.slice(0, 1)),
   );
   const isFull = findings.length >= LIMITS.maxLineCount;
-  const isUntouched = findings.length === 0 && inspection.noIssueCategories.length === 0;
+  const isUntouched = isNothingInspected(inspection);
 
   const openFinding = useCallback(
     (findingId) => navigation.navigate("Finding", { reportId, findingId }),
@@ -81,7 +81,9 @@ function Checklist({ navigation, editor }) {
     [addFinding, isFull, openFinding, showToast],
   );
 
-  function renderRow({ item: { finding, number, isLast, category, sectionState } }) {
+  function renderRow({
+    item: { finding, number, isLast, category, sectionState, highestSeverity },
+  }) {
     return finding ? (
       <FindingRow
         finding={finding}
@@ -95,6 +97,7 @@ function Checklist({ navigation, editor }) {
       <SectionRow
         category={category}
         sectionState={sectionState}
+        highestSeverity={highestSeverity}
         onToggleNoIssues={setNoIssues}
         onAddFinding={openNewFinding}
       />

@@ -9,11 +9,17 @@ import {
   isJobActive,
 } from "../../../domain/analysis/analysis";
 import { formatCount } from "../../../domain/measurements/formatQuantity";
+import { isNothingInspected } from "../../../domain/inspections/findings";
 import { getInspectionIssues } from "../../../domain/inspections/inspectionReview";
 import { getReportPhotoIds } from "../../../domain/reports/reportPhotos";
 import EditorGate from "../reports/EditorGate";
 import ReviewLayout from "../reports/ReviewLayout";
 import InspectionDetailsForm from "./InspectionDetailsForm";
+
+const EMPTY_CONFIRMATION = {
+  title: "Submit with nothing inspected?",
+  message: "Every section will show as not inspected. After this, only an admin can reopen it.",
+};
 
 function InspectionReview({ navigation, editor }) {
   const { report: inspection } = editor;
@@ -56,6 +62,7 @@ function InspectionReview({ navigation, editor }) {
       editor={editor}
       issues={issues}
       submitLabel="Submit inspection"
+      confirmation={isNothingInspected(inspection) && EMPTY_CONFIRMATION}
       onBeforeSubmit={() => recorder.stopRecording("finished")}
     >
       <ConditionCard inspection={inspection} photoCount={getReportPhotoIds(inspection).length} />

@@ -13,6 +13,7 @@ import { usePendingLink } from "../../../hooks/reports/usePendingLink";
 import { usePhotos } from "../../../hooks/photos/usePhotos";
 import { useProjects } from "../../../hooks/projects/useProjects";
 import { usePullToRefresh } from "../../../hooks/usePullToRefresh";
+import { useReopenedCounts } from "../../../hooks/reports/useReopenedCounts";
 import { useUnreadCount } from "../../../hooks/inbox/useUnreadCount";
 import { SPACING } from "../../../styles/theme";
 import { createOptions } from "../../../domain/reports/formatReport";
@@ -29,6 +30,7 @@ export default function ProjectsScreen({ navigation }) {
   const projectsQuery = useProjects();
   const { openLink } = usePendingLink();
   const unreadCount = useUnreadCount();
+  const reopenedCounts = useReopenedCounts();
   const refreshProps = usePullToRefresh();
   const [filter, setFilter] = useState(NO_FILTER);
 
@@ -71,6 +73,7 @@ export default function ProjectsScreen({ navigation }) {
         renderItem={({ item: project }) => (
           <ProjectCard
             project={project}
+            reopenedCount={reopenedCounts?.[project.id]}
             coverPhoto={photosById?.get(project.coverPhotoId)}
             onPress={() => navigation.navigate("Project", { projectId: project.id })}
             onPressUploads={() => navigation.navigate("Uploads")}

@@ -28,7 +28,7 @@ import { getReportPhotoIds } from "../../../domain/reports/reportPhotos";
 import { getReadOnlyReason } from "../../../domain/reports/reportRecords";
 import ConflictNotices from "../conflicts/ConflictNotices";
 import QueryFallback from "../QueryFallback";
-import { canAddToProject } from "../../../domain/permissions";
+import { canAddToProject, canWriteRecords } from "../../../domain/permissions";
 import { getUpdateNotice } from "../../../domain/updateNotices";
 import { getErrorMessage } from "../../../domain/errorMessages";
 
@@ -132,12 +132,16 @@ export default function ReportListTab({
           tone="neutral"
           icon="archive-outline"
           title="This project is closed."
-          message="You can read it, but not add to it."
+          message={
+            canWriteRecords(user)
+              ? "You can finish your drafts, but not start anything new."
+              : "You can still read its reports."
+          }
           style={styles.notice}
         />
       )}
       <ConflictNotices projectId={project.id} reportType={reportType} style={styles.notice} />
-      {canCreate && reports.length > 0 && renderCreateOptions?.(create.run)}
+      {canCreate && query.data && renderCreateOptions?.(create.run)}
     </>
   );
 

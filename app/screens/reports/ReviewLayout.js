@@ -1,8 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 
 import ReviewIssues from "../../../components/reports/ReviewIssues";
 import AppText from "../../../components/ui/AppText";
 import Button from "../../../components/ui/Button";
+import ConfirmSheet from "../../../components/ui/ConfirmSheet";
 import Screen from "../../../components/ui/Screen";
 import { EDITOR_ROUTE_NAMES } from "../../../constants/reports";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
@@ -14,16 +16,26 @@ import EditorNotices from "./EditorNotices";
 
 /**
  * The last step of every editor. A blocking entry of `issues` (see ReviewIssues) disables
- * submitting. An issue without `onPress` returns to the editor, with its `line` open.
+ * submitting. An issue without `onPress` returns to the editor, with its `line` open. With
+ * `confirmation`, the `{title, message}` of a ConfirmSheet, submitting asks first.
  */
-export default function ReviewLayout({ editor, issues, submitLabel, onBeforeSubmit, children }) {
+export default function ReviewLayout({
+  editor,
+  issues,
+  submitLabel,
+  confirmation,
+  onBeforeSubmit,
+  children,
+}) {
   const navigation = useNavigation();
   const { haptics } = useServices();
   const { submitReport } = useReportActions();
+  const [isConfirming, setIsConfirming] = useState(false);
   const blockingIssues = issues.filter((issue) => issue.isBlocking);
   const isBlocked = blockingIssues.length > 0;
 
   const submit = useAsyncAction(async () => {
+    setIsConfirming(false);
     await onBeforeSubmit?.();
     await submitReport(editor.report.id);
     haptics.playSuccess();
@@ -47,7 +59,7 @@ export default function ReviewLayout({ editor, issues, submitLabel, onBeforeSubm
         label={submitLabel}
         isDisabled={isBlocked}
         isLoading={submit.isRunning}
-        onPress={submit.run}
+        onPress={confirmation ? () => setIsConfirming(true) : submit.run}
       />
     </>
   );
@@ -62,6 +74,14 @@ export default function ReviewLayout({ editor, issues, submitLabel, onBeforeSubm
         onPressIssue={openEditor}
       />
       {children}
+      {isConfirming && confirmation && (
+        <ConfirmSheet
+          {...confirmation}
+          confirmLabel="Submit anyway"
+          onConfirm={submit.run}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -4,11 +4,13 @@ import TextField from "../../../components/form/TextField";
 import Banner from "../../../components/ui/Banner";
 import Card from "../../../components/ui/Card";
 import { getNote } from "../../../domain/voice/voiceNotes";
+import { useTranscriptDeferral } from "../../../hooks/voice/useTranscriptDeferral";
 import VoiceNoteList from "./VoiceNoteList";
 
 /** The text and voice notes of `dictation.note` in an editor. `children` are rows above the text. */
 export default function NoteCard({ editor, dictation, label, placeholder, children }) {
-  const { findingId, text, textKey, maxLength } = dictation.note;
+  const { findingId, text, textKey, maxLength, voiceNoteIds } = dictation.note;
+  const focusHandlers = useTranscriptDeferral(voiceNoteIds);
 
   function changeText(newText) {
     editor.updateReport((report) => {
@@ -30,6 +32,7 @@ export default function NoteCard({ editor, dictation, label, placeholder, childr
             value={text}
             maxLength={maxLength}
             onChangeText={changeText}
+            {...focusHandlers}
           />
           <VoiceNoteList report={editor.report} findingId={findingId} editor={editor} />
         </View>

@@ -5,6 +5,7 @@ from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from parapet.models.accounts import AuthToken, User
+from parapet.models.administration import AdminAction
 from parapet.models.base import Entity
 from parapet.models.reports import AnalysisJob, Comment, Report
 
@@ -36,6 +37,7 @@ class Notification(Entity):
     actor_id: Mapped[UUID | None] = mapped_column(ForeignKey("user_account.id"))
     comment_id: Mapped[UUID | None] = mapped_column(ForeignKey("comment.id"))
     analysis_job_id: Mapped[UUID | None] = mapped_column(ForeignKey("analysis_job.id"))
+    admin_action_id: Mapped[UUID | None] = mapped_column(ForeignKey("admin_action.id"))
     read_at: Mapped[datetime | None]
 
     user: Mapped[User] = relationship(foreign_keys=[user_id])
@@ -43,3 +45,4 @@ class Notification(Entity):
     report: Mapped[Report] = relationship()
     comment: Mapped[Comment | None] = relationship()
     analysis_job: Mapped[AnalysisJob | None] = relationship()
+    admin_action: Mapped[AdminAction | None] = relationship()

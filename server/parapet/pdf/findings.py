@@ -2,7 +2,7 @@
 
 from reportlab.platypus import CondPageBreak, Flowable, Spacer
 
-from parapet.catalog import DEFECT_TYPES, LABELS
+from parapet.catalog import LABELS
 from parapet.models import JsonObject
 from parapet.pdf import theme
 from parapet.pdf.blocks import build_heading, build_labelled_text, build_note
@@ -14,7 +14,7 @@ from parapet.pdf.text import build_cell_text, build_text
 from parapet.presentation.finding_extent import format_extent
 from parapet.presentation.fonts import SEMIBOLD_FONT
 from parapet.presentation.formatting import join_parts
-from parapet.presentation.report_document import ReportDocument, get_finding_title
+from parapet.presentation.report_document import ReportDocument, get_defect_name, get_finding_title
 
 AI_LABEL = "AI suggestion, accepted by the inspector"
 HEADER_LINK = theme.TextStyle(SEMIBOLD_FONT, 8, 10, theme.LINK, alignment=theme.RIGHT)
@@ -68,8 +68,8 @@ def _measure_height(flowables: list[Flowable], width: float) -> float:
 
 def _build_header(document: ReportDocument, number: int, finding: JsonObject) -> Flowable:
     details = [
-        # Without a defect type, the category is already the title.
-        LABELS["category"][finding["category"]] if finding["defectType"] in DEFECT_TYPES else None,
+        # Without a defect name, the category is already the title.
+        LABELS["category"][finding["category"]] if get_defect_name(finding) else None,
         finding["roofSection"],
         format_extent(finding, document.units),
     ]

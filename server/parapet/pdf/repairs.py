@@ -5,7 +5,7 @@ from collections import defaultdict
 
 from reportlab.platypus import Flowable
 
-from parapet.catalog import DEFECT_TYPES, LABELS
+from parapet.catalog import LABELS
 from parapet.models import JsonObject
 from parapet.pdf import theme
 from parapet.pdf.blocks import build_heading
@@ -15,7 +15,7 @@ from parapet.pdf.tables import Cell, Column, build_data_table
 from parapet.pdf.text import build_cell_text, build_text
 from parapet.presentation.finding_extent import convert_extent, format_extent
 from parapet.presentation.formatting import format_quantity
-from parapet.presentation.report_document import ReportDocument, get_finding_title
+from parapet.presentation.report_document import ReportDocument, get_defect_name, get_finding_title
 
 SEVERITY_ORDER = ("high", "medium", "low", None)
 SEVERITY_GUIDE = (
@@ -69,7 +69,7 @@ def build_repair_quantities(document: ReportDocument) -> list[Flowable]:
         return []
     groups: dict[tuple[str, str], dict[int, JsonObject]] = defaultdict(dict)
     for number, finding in enumerate(document.findings, start=1):
-        label = get_finding_title(finding) if finding["defectType"] in DEFECT_TYPES else "Other"
+        label = get_defect_name(finding) or "Other"
         groups[label, LABELS["category"][finding["category"]]][number] = finding
     rows = [
         [

@@ -11,6 +11,11 @@ from parapet.models import AnalysisJob, Notification
 from parapet.presentation.formatting import format_count
 
 MAX_EXCERPT_LENGTH = 140
+VERBS_BY_KIND = {
+    "report_submitted": "submitted",
+    "report_commented": "commented on",
+    "report_reopened": "reopened",
+}
 REPORT_NOUNS = {
     "inspection": "an inspection",
     "daily_report": "a daily report",
@@ -39,16 +44,22 @@ def build_notification_text(notification: Notification) -> NotificationText:
     return NotificationText(
         title=notification.report.project.name,
         event=_describe_event(notification),
-        comment=notification.comment.text if notification.comment else None,
+        comment=_get_quote(notification),
         url=f"{current_app.config['PUBLIC_URL']}/r/{notification.report_id}",
     )
+
+
+def _get_quote(notification: Notification) -> str | None:
+    if notification.admin_action:
+        return notification.admin_action.detail or None
+    return notification.comment.text if notification.comment else None
 
 
 def _describe_event(notification: Notification) -> str:
     if notification.analysis_job:
         return _describe_analysis(notification.analysis_job)
     assert notification.actor is not None
-    verb = "commented on" if notification.comment else "submitted"
+    verb = VERBS_BY_KIND[notification.kind]
     noun = REPORT_NOUNS[notification.report.report_type]
     return f"{notification.actor.display_name} {verb} {noun}"
 

@@ -19,9 +19,15 @@ def get_report_title(report_type: str, record: JsonObject) -> str:
     return record.get("name", "").strip() or LABELS["reportType"][report_type]
 
 
+def get_defect_name(finding: JsonObject) -> str:
+    """Return the defect type's label or an Other finding's title; "" if there is neither."""
+    if defect_type := DEFECT_TYPES.get(finding["defectType"]):
+        return str(defect_type["label"])
+    return finding["title"].strip() if finding["defectType"] == "other" else ""
+
+
 def get_finding_title(finding: JsonObject) -> str:
-    defect_type = DEFECT_TYPES.get(finding["defectType"])
-    return defect_type["label"] if defect_type else LABELS["category"][finding["category"]]
+    return get_defect_name(finding) or LABELS["category"][finding["category"]]
 
 
 @dataclass(frozen=True)

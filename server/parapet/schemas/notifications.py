@@ -19,7 +19,9 @@ class DeviceSchema(ApiSchema):
 
 class NotificationSchema(ApiSchema):
     id = Uuid(required=True)
-    kind = Choice(["report_submitted", "report_commented", "analysis_done"], required=True)
+    kind = Choice(
+        ["report_submitted", "report_commented", "report_reopened", "analysis_done"], required=True
+    )
     title = fields.String(required=True)
     body = fields.String(required=True)
     report_id = Uuid(required=True)

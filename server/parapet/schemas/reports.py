@@ -79,6 +79,7 @@ class FindingSchema(ApiSchema):
     id = Uuid(required=True)
     category = Choice(LABELS["category"], required=True)
     defect_type = Choice([*DEFECT_TYPES, "other"], load_default=None)
+    title = mark_added_in("1.1.0", OptionalText(MAX_LABEL_LENGTH))
     severity = Choice(LABELS["severity"], load_default=None)
     note = OptionalText(LIMITS["maxNoteLength"])
     roof_section = OptionalText(MAX_LABEL_LENGTH)
@@ -90,6 +91,10 @@ class FindingSchema(ApiSchema):
     voice_note_ids = _create_voice_note_ids_field()
     source = Choice(["inspector", "ai_accepted"], load_default="inspector")
     observation_id = Uuid(load_default=None)
+    # Accepted suggestions that repeat this finding.
+    linked_observation_ids = mark_added_in(
+        "1.1.0", BoundedList(Uuid(), LIMITS["maxReportPhotoCount"])
+    )
     ai_region = fields.Nested(AiRegionSchema, load_default=None)
 
 
@@ -153,7 +158,7 @@ class WeatherSchema(ApiSchema):
     summary = OptionalText(MAX_LABEL_LENGTH)
     temp_c = Number(LIMITS["minTempC"], LIMITS["maxTempC"], load_default=None)
     wind_kph = Number(0, LIMITS["maxWindKph"], load_default=None)
-    precip = Boolean(load_default=False)
+    precip = Boolean(load_default=None)
     source = Choice(["manual", "service"], load_default="manual")
 
 
@@ -179,6 +184,8 @@ class TakeoffItemSchema(LineSchema):
     expression = OptionalText(LIMITS["maxExpressionLength"])
     is_deduction = Boolean(load_default=False)
     waste_percent = Number(0, LIMITS["maxWastePercent"], load_default=None)
+    # The finding that the line was imported from.
+    finding_id = mark_added_in("1.1.0", Uuid(load_default=None))
 
     @validates_schema
     def validate_unit(self, item: dict[str, Any], **_kwargs: Any) -> None:

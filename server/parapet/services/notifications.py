@@ -8,7 +8,7 @@ from sqlalchemy.orm import contains_eager, defer, joinedload
 
 from parapet.clock import get_now
 from parapet.jobs.queue import enqueue_job
-from parapet.models import AnalysisJob, Comment, Job, Notification, Report, User, db
+from parapet.models import AdminAction, AnalysisJob, Comment, Job, Notification, Report, User, db
 from parapet.services.permissions import (
     build_notification_filter,
     get_assigned_users,
@@ -49,6 +49,18 @@ def notify_report_commented(comment: Comment) -> None:
     )
 
 
+def notify_report_reopened(report: Report, action: AdminAction) -> None:
+    """Tell the author. Viewers never see the reason, so a former author among them is skipped."""
+    if report.author_id != action.actor_id and has_capability(report.author, "readDrafts"):
+        _create_notifications(
+            "report_reopened",
+            [report.author],
+            report_id=report.id,
+            actor_id=action.actor_id,
+            admin_action_id=action.id,
+        )
+
+
 def notify_analysis_done(job: AnalysisJob) -> None:
     _create_notifications(
         "analysis_done",
@@ -64,7 +76,8 @@ def notify_analysis_done(job: AnalysisJob) -> None:
 
 def accepts_notification(user: User, kind: str) -> bool:
     is_active = user.status == "active" and user.org.status == "active"
-    return is_active and user.notify_prefs[PREFERENCE_BY_KIND[kind]]
+    # A reopened report is a task for its author, so it has no toggle.
+    return is_active and (kind == "report_reopened" or user.notify_prefs[PREFERENCE_BY_KIND[kind]])
 
 
 def build_inbox_query(user: User) -> Select[Notification]:
@@ -80,6 +93,7 @@ def build_inbox_query(user: User) -> Select[Notification]:
             joinedload(Notification.actor),
             joinedload(Notification.comment),
             joinedload(Notification.analysis_job),
+            joinedload(Notification.admin_action),
         )
     )
 
@@ -107,7 +121,7 @@ def delete_delivery_jobs(user: User) -> None:
     )
 
 
-def _create_notifications(kind: str, recipients: Iterable[User], **references: UUID) -> None:
+def _create_notifications(kind: str, recipients: Iterable[User], **references: UUID | None) -> None:
     for user in recipients:
         if accepts_notification(user, kind):
             notification = Notification(id=uuid4(), user_id=user.id, kind=kind, **references)

@@ -112,7 +112,11 @@ def build_notification_filter(user: User) -> ColumnElement[bool]:
     """Return the condition on Notification, joined to its Report, for those that user may read."""
     condition = (Notification.user_id == user.id) & build_report_filter(user)
     # A viewer can have such notifications from an earlier role.
-    is_about_draft = Notification.analysis_job.has() | Notification.comment.has(is_on_draft=True)
+    is_about_draft = (
+        Notification.analysis_job.has()
+        | Notification.admin_action.has()
+        | Notification.comment.has(is_on_draft=True)
+    )
     return condition if has_capability(user, "readDrafts") else condition & ~is_about_draft
 
 

@@ -10,7 +10,7 @@ from parapet.errors import ApiError, InvalidFieldsError
 from parapet.models import AdminAction, Media, Report, SnapshotMedia, User, db
 from parapet.report_types import REPORT_TYPES, get_referenced_media_ids
 from parapet.services.media.media_records import get_media_by_id
-from parapet.services.notifications import notify_report_submitted
+from parapet.services.notifications import notify_report_reopened, notify_report_submitted
 from parapet.services.permissions import get_visible_report, require_capability
 from parapet.services.reports.snapshots import create_snapshot, get_submitted_reports
 from parapet.services.sync.changes import record_project_change
@@ -61,16 +61,17 @@ def reopen_report(user: User, report_id: UUID, reason: str = "") -> Report:
     report.rev += 1
     report.updated_at = get_now()
     report.change_sequence = change_sequence
-    db.session.add(
-        AdminAction(
-            org_id=user.org_id,
-            actor_id=user.id,
-            action="report_reopened",
-            project_id=report.project_id,
-            report_id=report.id,
-            detail=reason,
-        )
+    action = AdminAction(
+        org_id=user.org_id,
+        actor_id=user.id,
+        action="report_reopened",
+        project_id=report.project_id,
+        report_id=report.id,
+        detail=reason,
     )
+    db.session.add(action)
+    db.session.flush()
+    notify_report_reopened(report, action)
     db.session.commit()
     return report
 

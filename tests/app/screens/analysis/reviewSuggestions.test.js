@@ -228,3 +228,33 @@ test("the editor's card follows the job to its suggestions", async () => {
 
   expect(await screen.findByText("Possible rust")).toBeOnTheScreen();
 });
+
+describe("a suggestion that a finding on its photo already reports", () => {
+  const finding = buildFinding({ defectType: "corrosion", photoIds: [photo.id] });
+
+  async function acceptDuplicate() {
+    const review = await renderReview({ inspectionFields: { photoIds: [], findings: [finding] } });
+    await pressControl("Accept");
+    await pressControl("Keep as finding 1");
+    await screen.findByText("Same as finding 1");
+    const waitForLinks = (linkedObservationIds) =>
+      waitFor(() =>
+        expect(review.getStoredInspection().findings).toMatchObject([
+          { id: finding.id, linkedObservationIds },
+        ]),
+      );
+    await waitForLinks([rust.id]);
+    return { ...review, waitForLinks };
+  }
+
+  test("is accepted without a second finding", async () => {
+    const { getStoredStatuses } = await acceptDuplicate();
+    await waitFor(() => expect(getStoredStatuses()).toEqual(["accepted", "pending"]));
+  });
+
+  test("keeps the finding when it is undone", async () => {
+    const { waitForLinks } = await acceptDuplicate();
+    await pressControl("Undo: Rust");
+    await waitForLinks([]);
+  });
+});

@@ -122,6 +122,7 @@ test("submits with the details entered at review", async () => {
   fireEvent(screen.getByLabelText("Membrane"), "valueChange", 1, 1);
   await enterText("Summary", "Serviceable.");
   await pressControl("Submit inspection");
+  await pressControl("Submit anyway");
 
   await waitForStoredDraft({
     state: "submitted",
@@ -133,7 +134,7 @@ test("submits with the details entered at review", async () => {
 });
 
 test("says when the link of a report submitted offline will work", async () => {
-  const { services } = await openDraft();
+  const { services } = await openDraft({ noIssueCategories: ["seam"] });
   await act(async () => services.network.setIsOnline(false));
   await pressControl("Review");
   await pressControl("Submit inspection");

@@ -64,7 +64,7 @@ test("keeps an unfinished quantity across a restart and points it out at review"
   restartApp({ services });
   await pressControl("Mark final");
 
-  expect(await screen.findByRole("button", { name: /Roof areas: Main field/ })).toHaveTextContent(
+  expect(await screen.findByRole("button", { name: /Areas: Main field/ })).toHaveTextContent(
     /A number is missing at the end/,
   );
 });

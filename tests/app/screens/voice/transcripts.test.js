@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { LIMITS } from "../../../../constants/catalog";
 import {
@@ -48,6 +48,20 @@ describe("a transcript", () => {
     await completeTranscription(server);
 
     await waitFor(() => expect(server.getRecord(report.id)[textKey]).toBe(TRANSCRIPT));
+  });
+
+  test("waits until the user leaves the field", async () => {
+    const { services, server } = await openFinding();
+    await recordVoiceNote(services);
+    await act(async () => fireEvent(screen.getByLabelText("Note"), "focus"));
+    await enterText("Note", "East of RT");
+    await completeTranscription(server);
+    await screen.findByText(`“${TRANSCRIPT}”`);
+    await enterText("Note", "East of RTU-3.");
+
+    await act(async () => fireEvent(screen.getByLabelText("Note"), "blur"));
+
+    expect(await screen.findByDisplayValue(`East of RTU-3. ${TRANSCRIPT}`)).toBeOnTheScreen();
   });
 
   test("is appended while the editor is closed", async () => {
@@ -109,6 +123,7 @@ describe("a transcript", () => {
     await recordVoiceNote(services);
     await waitForUpload(server);
     await pressControl("Submit inspection");
+    await pressControl("Submit anyway");
     await waitFor(() => expect(server.getRecord(inspection.id).state).not.toBe("draft"));
 
     await completeTranscription(server);
