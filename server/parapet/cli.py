@@ -1,4 +1,4 @@
-"""The operator's commands for organisations."""
+"""The operator's commands."""
 
 import click
 from flask import Flask, current_app
@@ -9,6 +9,7 @@ from parapet.catalog import LIMITS
 from parapet.models import Org, User, db
 from parapet.services.accounts import orgs
 from parapet.services.accounts.users import EmailInUseError, deliver_invitation, parse_email_address
+from parapet.services.sync.epochs import start_epoch
 
 
 def parse_name(text: str) -> str:
@@ -78,8 +79,15 @@ def appoint_admin(org_reference: str, email: str, name: str | None) -> None:
     _invite_admin(admin)
 
 
+@click.command("mark-restored")
+@with_appcontext
+def mark_restored() -> None:
+    """Start a new epoch after a restore, so that phones put back what the backup lacks."""
+    click.echo(f"The epoch is now {start_epoch()}. Start the servers and workers.")
+
+
 def register_commands(app: Flask) -> None:
-    for command in (create_org, list_orgs, suspend_org, reactivate_org, appoint_admin):
+    for command in (create_org, list_orgs, suspend_org, reactivate_org, appoint_admin, mark_restored):
         app.cli.add_command(command)
 
 

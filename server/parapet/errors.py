@@ -21,6 +21,7 @@ STATUS_BY_ERROR_CODE = {
     "duplicate_daily_report": 409,
     "duplicate_roof": 409,
     "invalid_state": 409,
+    "epoch_changed": 409,
     "already_analyzed": 409,
     "payload_too_large": 413,
     "unsupported_media": 415,
@@ -51,6 +52,12 @@ class ApiError(Exception):
         self.fields = fields
         self.extra = extra or {}
         self.retry_after_seconds = retry_after_seconds
+
+    def build_body(self) -> dict[str, Any]:
+        details: dict[str, Any] = {"code": self.code, "message": self.message}
+        if self.fields:
+            details["fields"] = self.fields
+        return {"error": details, **self.extra}
 
 
 class NotFoundError(ApiError):

@@ -38,10 +38,7 @@ def register_error_handlers(app: Flask) -> None:
 
 
 def build_error_response(error: ApiError) -> Response:
-    details: dict[str, Any] = {"code": error.code, "message": error.message}
-    if error.fields:
-        details["fields"] = error.fields
-    response = jsonify({"error": details, **error.extra})
+    response = jsonify(error.build_body())
     response.status_code = error.status
     if error.status == 401:
         response.headers["WWW-Authenticate"] = "Bearer"
@@ -50,8 +47,24 @@ def build_error_response(error: ApiError) -> Response:
     return response
 
 
+def convert_item_error(error: Exception) -> ApiError:
+    """Describe the failure of one item of a batch. A transient error fails the whole request."""
+    if isinstance(error, TRANSIENT_ERROR_TYPES):
+        raise error
+    if isinstance(error, ValidationError):
+        return _convert_validation_error(error)
+    if isinstance(error, ApiError):
+        return error
+    current_app.logger.error("An item of %s failed", request.path, exc_info=error)
+    return ApiError("internal_error", "Internal Server Error")
+
+
 def _handle_validation_error(error: ValidationError) -> Response:
-    return build_error_response(InvalidFieldsError(dict(_flatten_messages(error.messages, []))))
+    return build_error_response(_convert_validation_error(error))
+
+
+def _convert_validation_error(error: ValidationError) -> ApiError:
+    return InvalidFieldsError(dict(_flatten_messages(error.messages, [])))
 
 
 def _flatten_messages(messages: Any, path: list[str]) -> Iterator[tuple[str, list[str]]]:

@@ -5,9 +5,8 @@ from flask import Blueprint
 from parapet.api.routing import api_route, get_current_auth_token
 from parapet.models import User
 from parapet.schemas.accounts import MeSchema, NewPasswordSchema
-from parapet.services.accounts.credits import get_credit_balance
 from parapet.services.accounts.passwords import set_password
-from parapet.services.permissions import has_capability
+from parapet.services.accounts.profile import get_profile
 
 blueprint = Blueprint("me", __name__)
 
@@ -15,18 +14,7 @@ blueprint = Blueprint("me", __name__)
 @api_route(blueprint, "GET", "/me", reply=MeSchema)
 def get_me(user: User) -> dict[str, Any]:
     """Get the signed-in user and their organisation."""
-    org = user.org
-    credit_balance = get_credit_balance(org.id) if has_capability(user, "readCredits") else None
-    return {
-        "user": user,
-        "org": {
-            "id": org.id,
-            "name": org.name,
-            "status": org.status,
-            "default_time_zone": org.default_time_zone,
-            "credit_balance": credit_balance,
-        },
-    }
+    return get_profile(user)
 
 
 @api_route(blueprint, "PUT", "/me/password", body=NewPasswordSchema)

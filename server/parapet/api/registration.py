@@ -18,6 +18,7 @@ from parapet.api import (
 )
 from parapet.api.error_handlers import register_error_handlers
 from parapet.api.response_hooks import (
+    add_epoch_header,
     add_security_headers,
     add_version_header,
     compress_json,
@@ -50,3 +51,4 @@ def register_api(app: Flask) -> None:
     app.after_request(compress_json)
     app.after_request(add_security_headers)
     app.after_request(add_version_header)
+    app.after_request(add_epoch_header)

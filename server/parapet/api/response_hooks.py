@@ -2,8 +2,10 @@ import zlib
 from contextlib import suppress
 
 from flask import Response, current_app, request
+from sqlalchemy.exc import SQLAlchemyError
 from werkzeug.exceptions import HTTPException
 
+from parapet.services.sync.epochs import EPOCH_HEADER, get_cached_epoch
 from parapet.versions import SERVER_VERSION, SERVER_VERSION_HEADER
 
 DISCARD_CHUNK_BYTE_COUNT = 64 * 1024
@@ -40,6 +42,12 @@ def add_security_headers(response: Response) -> Response:
 
 def add_version_header(response: Response) -> Response:
     response.headers[SERVER_VERSION_HEADER] = SERVER_VERSION
+    return response
+
+
+def add_epoch_header(response: Response) -> Response:
+    with suppress(SQLAlchemyError):  # A process that has never reached its database has no epoch.
+        response.headers[EPOCH_HEADER] = get_cached_epoch()
     return response
 
 

@@ -1,13 +1,17 @@
 """Declares API routes. One declaration drives authentication, validation and openapi.json."""
 
+import gzip
 import json
+import zlib
 from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass
 from functools import wraps
+from io import BytesIO
 from typing import Any
 
 from flask import Blueprint, Response, g, jsonify, request
 from marshmallow import Schema
+from werkzeug.exceptions import RequestEntityTooLarge
 
 from parapet.errors import ApiError
 from parapet.models import AuthToken
@@ -120,10 +124,24 @@ def _get_bearer_token() -> str:
 def _read_json_body() -> Any:
     content = request.get_data()
     request.stream.read(1)  # Raises 413 if get_data() cut a chunked body off at the limit.
+    if request.content_encoding == "gzip":
+        content = _decompress_body(content)
     try:
         return json.loads(content or b"{}")
     except (ValueError, RecursionError) as error:
         raise ApiError("malformed_json", f"Request body is not valid JSON: {error}") from error
+
+
+def _decompress_body(content: bytes) -> bytes:
+    """The limit on a request's size also applies to its decompressed body."""
+    max_byte_count = request.max_content_length or 0
+    try:
+        body = gzip.GzipFile(fileobj=BytesIO(content)).read(max_byte_count + 1)
+    except (gzip.BadGzipFile, EOFError, zlib.error) as error:
+        raise ApiError("malformed_json", f"Request body is not valid gzip: {error}") from error
+    if len(body) > max_byte_count:
+        raise RequestEntityTooLarge
+    return body
 
 
 def _decode_strings(schema: Schema, strings: Mapping[str, str]) -> dict[str, Any]:

@@ -7,6 +7,7 @@ from parapet.models.mutations import AppliedMutation
 from parapet.models.notifications import Device, Notification
 from parapet.models.projects import Project, ProjectMember
 from parapet.models.reports import AnalysisJob, Comment, Report, ReportSnapshot, SnapshotMedia
+from parapet.models.restores import Restore
 from parapet.models.roofs import Roof
 
 __all__ = [
@@ -29,6 +30,7 @@ __all__ = [
     "ProjectMember",
     "Report",
     "ReportSnapshot",
+    "Restore",
     "Roof",
     "SignInAttempt",
     "SignInCode",

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import TYPE_CHECKING
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, false, text
+from sqlalchemy import BigInteger, ForeignKey, Index, false, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from parapet.models.base import Base, Entity, JsonObject
@@ -36,6 +36,8 @@ class User(Entity):
     password_hash: Mapped[str | None]
     notify_prefs: Mapped[JsonObject] = mapped_column(default=lambda: dict(DEFAULT_NOTIFY_PREFS))
     rev: Mapped[int] = mapped_column(default=0)  # Revision of notify_prefs.
+    # The transaction that last changed the name, role, status or access.
+    change_transaction_id: Mapped[int] = mapped_column(BigInteger, server_default="0")
 
     org: Mapped[Org] = relationship()
 

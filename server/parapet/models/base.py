@@ -3,13 +3,15 @@ from typing import Any
 from uuid import UUID, uuid4
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import BigInteger, DateTime, Double, MetaData, Text, Uuid
+from sqlalchemy import BigInteger, DateTime, Double, MetaData, Text, Uuid, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
 from parapet.clock import get_now
 
 JsonObject = dict[str, Any]
+
+CURRENT_TRANSACTION_ID = text("pg_current_xact_id()::text::bigint")
 
 
 class Base(DeclarativeBase):

@@ -1,10 +1,11 @@
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Computed, ForeignKey, Index
+from sqlalchemy import BigInteger, Computed, ForeignKey, Index, func
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from parapet.models.accounts import Org, User
-from parapet.models.base import Base, Entity
+from parapet.models.base import CURRENT_TRANSACTION_ID, Base, Entity
 
 # Pads each number to 10 digits, so that "Building 21" sorts before "Building 111".
 SORT_NAME_SQL = (
@@ -15,7 +16,10 @@ SORT_NAME_SQL = (
 
 class Project(Entity):
     __tablename__ = "project"
-    __table_args__ = (Index("ix_project_name", "org_id", "sort_name", "id"),)
+    __table_args__ = (
+        Index("ix_project_name", "org_id", "sort_name", "id"),
+        Index(None, "org_id", "change_transaction_id"),
+    )
 
     org_id: Mapped[UUID] = mapped_column(ForeignKey("org.id"))
     name: Mapped[str]
@@ -34,6 +38,13 @@ class Project(Entity):
     field_creator_id: Mapped[UUID | None] = mapped_column(ForeignKey("user_account.id"))
     rev: Mapped[int] = mapped_column(server_default="1")  # Revision of the columns above.
     change_sequence: Mapped[int] = mapped_column(BigInteger, default=0)
+    # change_sequence in the backup from which the database was last restored.
+    backup_sequence: Mapped[int] = mapped_column(BigInteger, server_default="0")
+    # The transaction that last wrote this row, which every write to the project's records does.
+    change_transaction_id: Mapped[int] = mapped_column(
+        BigInteger, server_default=CURRENT_TRANSACTION_ID, onupdate=CURRENT_TRANSACTION_ID
+    )
+    last_activity_at: Mapped[datetime] = mapped_column(server_default=func.now())
 
     org: Mapped[Org] = relationship()
     field_creator: Mapped[User | None] = relationship()

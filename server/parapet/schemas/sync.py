@@ -6,13 +6,15 @@ from parapet.catalog import LABELS
 from parapet.report_types import REPORT_TYPES
 from parapet.schemas.accounts import AuthorSchema
 from parapet.schemas.base import ApiSchema, ErrorReplySchema
-from parapet.schemas.fields import Boolean, Choice, Integer, Uuid
+from parapet.schemas.fields import Boolean, BoundedList, Choice, Integer, Text, Uuid
 from parapet.schemas.media import PhotoSchema, VoiceNoteSchema
 from parapet.schemas.projects import ProjectSchema
 from parapet.schemas.reports import CommentSchema
 from parapet.services.sync.record_types import RECORD_TYPES
 
 MAX_CURSOR = 2**53 - 1
+MAX_BATCH_SIZE = 500
+MAX_EPOCH_LENGTH = 36
 
 
 def _create_list_field(schema: type[ApiSchema]) -> fields.List[Any]:
@@ -49,9 +51,33 @@ class ConflictReplySchema(ErrorReplySchema, KeyedRecordSchema):
     pass
 
 
+class BatchSchema(ApiSchema):
+    epoch = Text(MAX_EPOCH_LENGTH)
+    # Each is validated by itself, so that an invalid one does not fail the others.
+    mutations = BoundedList(fields.Dict(), MAX_BATCH_SIZE, required=True)
+
+
+class BatchResultSchema(ApiSchema):
+    status = fields.Integer(required=True)
+    body = fields.Dict(required=True)
+    unchanged_keys = fields.List(fields.String())
+
+
+class CoveredRangeSchema(ApiSchema):
+    project_id = Uuid(required=True)
+    start = fields.Integer(required=True)
+    end = fields.Integer(required=True)
+
+
+class BatchReplySchema(ApiSchema):
+    results = _create_list_field(BatchResultSchema)
+    covered_ranges = _create_list_field(CoveredRangeSchema)
+
+
 class PullQuerySchema(ApiSchema):
     project_id = Uuid(required=True)
     since = Integer(0, MAX_CURSOR, load_default=0)
+    backup_epoch = Text(MAX_EPOCH_LENGTH)
 
 
 class PullReplySchema(ApiSchema):
@@ -65,6 +91,7 @@ class PullReplySchema(ApiSchema):
     authors = _create_list_field(AuthorSchema)
     cursor = Integer(0, MAX_CURSOR, required=True)
     has_more = Boolean(required=True)
+    is_from_backup = Boolean()
     role = Choice(LABELS["role"], required=True)
 
 

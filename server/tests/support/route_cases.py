@@ -82,6 +82,12 @@ API_CASES = [
         "DELETE /me", SIGNED_IN, lambda scenario: {"email": scenario.user and scenario.user.email}
     ),
     RouteCase("GET /projects", SIGNED_IN),
+    RouteCase("GET /projects?since=0", SIGNED_IN),
+    RouteCase(
+        "POST /sync/batch",
+        SIGNED_IN,
+        lambda scenario: {"mutations": [build_mutation(photo=build_photo(scenario.project))]},
+    ),
     RouteCase("GET /sync?projectId={project}", MEMBERS),
     RouteCase(
         "POST /sync (new inspection)",

@@ -6,6 +6,7 @@ from sqlalchemy import func, select
 
 from parapet.errors import ApiError, InvalidFieldError
 from parapet.models import AnalysisJob, CreditEntry, Org, User, db
+from parapet.services.sync.changes import publish_org_change
 
 MAX_GRANT_AMOUNT = 1_000_000
 
@@ -73,6 +74,8 @@ def refund_credits(analysis_job: AnalysisJob) -> None:
 
 
 def _lock_ledger(org_id: UUID) -> None:
+    """Serialise the changes to the balance, and have open apps read it after the commit."""
+    publish_org_change(org_id)
     db.session.execute(select(Org.id).where(Org.id == org_id).with_for_update(key_share=True))
 
 

@@ -1,9 +1,10 @@
 """A user's projects, and the long poll that waits for them to change."""
 
 import time
+from collections.abc import Callable
 
 from flask import current_app
-from sqlalchemy import func, select
+from sqlalchemy import ColumnElement, Text, func, select
 from sqlalchemy.orm import selectinload
 
 from parapet.models import AuthToken, Project, User, db
@@ -11,11 +12,14 @@ from parapet.services.accounts.sessions import get_active_session
 from parapet.services.permissions import build_project_filter
 from parapet.sql import release_connection
 
+# A long poll whose user reaches more projects is woken by every project of the organisation.
+MAX_WATCHED_PROJECT_COUNT = 200
 
-def get_visible_projects(user: User) -> list[Project]:
+
+def get_visible_projects(user: User, *conditions: ColumnElement[bool]) -> list[Project]:
     query = (
         select(Project)
-        .where(build_project_filter(user))
+        .where(build_project_filter(user), *conditions)
         .order_by(Project.name, Project.id)
         .options(selectinload(Project.members))
     )
@@ -29,25 +33,29 @@ def calculate_projects_etag(user: User) -> str:
     return f"{user.role}-{int(hash_sum or 0) % 2**64:x}"
 
 
-def wait_for_projects_change(auth_token: AuthToken, known_etag: str, timeout_seconds: float) -> str:
-    """Return the projects' ETag once it differs from known_etag, or at the timeout.
+def wait_for_projects_change(
+    auth_token: AuthToken, has_changed: Callable[[User], bool], timeout_seconds: float
+) -> None:
+    """Call has_changed at once and after each announced change, until it is true or time is up.
 
     Raises SubscriberLimitError if too many requests are waiting in this process.
     """
     deadline = time.monotonic() + timeout_seconds
     auth_token_id = auth_token.id
     with current_app.extensions["change_listener"].subscribe(
-        {str(auth_token.user.org_id)}, current_app.config["MAX_WAITING_REQUEST_COUNT"]
+        str(auth_token.user.org_id), current_app.config["MAX_WAITING_REQUEST_COUNT"]
     ) as subscription:
-        project_ids = db.session.scalars(
-            select(Project.id).where(build_project_filter(auth_token.user))
-        )
-        subscription.topics.update(map(str, project_ids))
+        subscription.project_ids = _get_watched_project_ids(auth_token.user)
         while True:
             subscription.change_event.clear()
-            etag = calculate_projects_etag(get_active_session(auth_token_id).user)
-            if etag != known_etag:
-                return etag
+            if has_changed(get_active_session(auth_token_id).user):
+                return
             release_connection()
             if not subscription.change_event.wait(max(0, deadline - time.monotonic())):
-                return etag
+                return
+
+
+def _get_watched_project_ids(user: User) -> set[str] | None:
+    query = select(Project.id.cast(Text)).where(build_project_filter(user))
+    project_ids = set(db.session.scalars(query.limit(MAX_WATCHED_PROJECT_COUNT + 1)))
+    return project_ids if len(project_ids) <= MAX_WATCHED_PROJECT_COUNT else None

@@ -1,11 +1,13 @@
+from datetime import datetime
 from typing import Any
 
 from parapet.clock import get_now
 from parapet.errors import ApiError, NotFoundError
-from parapet.models import Comment, User, db
+from parapet.models import Comment, Report, User, db
 from parapet.services.notifications import notify_report_commented
 from parapet.services.permissions import get_visible_report, require_capability
 from parapet.services.sync.changes import record_project_change
+from parapet.services.sync.resending import is_resending
 from parapet.services.sync.serialization import serialize_comment
 
 
@@ -19,20 +21,28 @@ def apply_comment_mutation(user: User, values: dict[str, Any]) -> Comment:
         return stored_comment
 
     now = get_now()
+    created_at = min(values["created_at"] or now, now)
     comment = Comment(
         id=values["id"],
         project_id=report.project_id,
         report=report,
         author=user,
         text=values["text"],
-        created_at=min(values["created_at"] or now, now),
-        is_on_draft=report.snapshot_number == 0,
+        created_at=created_at,
+        is_on_draft=_is_on_draft(report, created_at),
         change_sequence=change_sequence,
     )
     db.session.add(comment)
     db.session.flush()
     notify_report_commented(comment)
     return comment
+
+
+def _is_on_draft(report: Report, created_at: datetime) -> bool:
+    """After a restore, a comment can be resent later than the submission that followed it."""
+    if is_resending() and report.submitted_at:
+        return created_at < report.submitted_at
+    return report.snapshot_number == 0
 
 
 def _validate_repeat(user: User, comment: Comment, values: dict[str, Any]) -> None:

@@ -24,8 +24,15 @@ class SubscriberLimitError(Exception):
 
 @dataclass(eq=False)
 class Subscription:
-    topics: set[str]  # Organisation and project IDs.
+    org_id: str
+    project_ids: set[str] | None = None  # None stands for all of the organisation's projects.
     change_event: Event = field(default_factory=Event)
+
+    def matches_topic(self, topic: str) -> bool:
+        org_id, _, project_id = topic.partition("/")
+        return org_id == self.org_id and (
+            not project_id or self.project_ids is None or project_id in self.project_ids
+        )
 
 
 class ChangeListener:
@@ -39,8 +46,8 @@ class ChangeListener:
         self._thread: Thread | None = None
 
     @contextmanager
-    def subscribe(self, topics: set[str], max_subscription_count: int) -> Iterator[Subscription]:
-        subscription = Subscription(topics)
+    def subscribe(self, org_id: str, max_subscription_count: int) -> Iterator[Subscription]:
+        subscription = Subscription(org_id)
         with self._lock:
             if len(self._subscriptions) >= max_subscription_count:
                 raise SubscriberLimitError
@@ -86,5 +93,5 @@ class ChangeListener:
     def _wake_subscribers(self, topic: str | None) -> None:
         with self._lock:
             for subscription in self._subscriptions:
-                if topic is None or topic in subscription.topics:
+                if topic is None or subscription.matches_topic(topic):
                     subscription.change_event.set()

@@ -2,10 +2,13 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import ColumnElement, func, select, update
 
+from parapet.clock import get_now
 from parapet.models import Project, ProjectMember, User, db
+from parapet.models.base import CURRENT_TRANSACTION_ID
 
+# A notification's payload is "<org ID>" or "<org ID>/<project ID>".
 CHANGE_CHANNEL = "parapet_changes"
 
 
@@ -15,11 +18,12 @@ def record_project_change(project_id: UUID) -> int:
     Call this before reading the rows to change, and assign the result to their change_sequence.
     The row lock makes sequence order equal commit order.
     """
+    topic = func.concat(Project.org_id, "/", Project.id)
     statement = (
         update(Project)
         .where(Project.id == project_id)
-        .values(change_sequence=Project.change_sequence + 1)
-        .returning(Project.change_sequence, func.pg_notify(CHANGE_CHANNEL, str(project_id)))
+        .values(change_sequence=Project.change_sequence + 1, last_activity_at=get_now())
+        .returning(Project.change_sequence, func.pg_notify(CHANGE_CHANNEL, topic))
     )
     return db.session.execute(statement).one().change_sequence
 
@@ -33,12 +37,20 @@ def record_project_edit(project: Project) -> None:
 
 def record_user_change(user: User) -> None:
     """Announce that user's name, role or status changed. Call it before removing memberships."""
-    if user.status == "deleted":  # Phones may hold the name as an author's in any project.
-        project_ids = select(Project.id).where(Project.org_id == user.org_id)
-    else:
-        project_ids = select(ProjectMember.project_id).where(ProjectMember.user_id == user.id)
-    for project_id in sorted(db.session.scalars(project_ids)):
-        record_project_change(project_id)
+    db.session.execute(
+        update(User).where(User.id == user.id).values(change_transaction_id=CURRENT_TRANSACTION_ID)
+    )
+    is_affected: ColumnElement[bool] = Project.org_id == user.org_id
+    if user.status != "deleted":  # Phones may hold a deleted user's name in any project.
+        is_affected &= Project.id.in_(select(ProjectMember.project_id).filter_by(user_id=user.id))
+    locked_ids = (
+        select(Project.id).where(is_affected).order_by(Project.id).with_for_update(key_share=True)
+    )
+    db.session.execute(
+        update(Project)
+        .where(Project.id.in_(locked_ids))
+        .values(change_sequence=Project.change_sequence + 1)
+    )
     publish_org_change(user.org_id)
 
 

@@ -5,8 +5,9 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 
-from parapet.models import JsonObject, Project, User, db
+from parapet.models import JsonObject, User, db
 from parapet.services.permissions import get_visible_project, has_capability
+from parapet.services.sync.epochs import load_epochs
 from parapet.services.sync.page_records import Page
 from parapet.services.sync.record_types import RECORD_TYPES, PullHandler
 from parapet.services.sync.serialization import get_authors
@@ -20,13 +21,20 @@ PAGE_ROW_COUNTS = {
 }
 
 
-def pull_changes(user: User, project_id: UUID, since: int) -> JsonObject:
+def pull_changes(user: User, project_id: UUID, since: int, backup_epoch: str | None = None) -> JsonObject:
     """Return the body of GET /sync.
 
     A row that changes between these queries moves past the page's end and is in a later page.
+    If the restored backup was made in backup_epoch, its unchanged rows get pages of their own.
     """
     project = get_visible_project(user, project_id)
-    page = _get_page(user, project, since)
+    is_from_backup = (
+        backup_epoch is not None
+        and since < project.backup_sequence
+        and backup_epoch == load_epochs().backup
+    )
+    end = project.backup_sequence if is_from_backup else project.change_sequence
+    page = _get_page(Page(user, project.id, since, end))
     records = {handler.list_key: _get_records(handler, page) for handler in PULL_HANDLERS}
     # Deleted users are always listed, so that phones overwrite the names that they hold.
     is_former_user = (User.org_id == user.org_id) & (User.status == "deleted")
@@ -35,12 +43,12 @@ def pull_changes(user: User, project_id: UUID, since: int) -> JsonObject:
         "authors": get_authors(chain.from_iterable(records.values()), is_former_user),
         "cursor": page.end,
         "hasMore": page.end < project.change_sequence,
+        "isFromBackup": is_from_backup,
         "role": user.role,
     }
 
 
-def _get_page(user: User, project: Project, since: int) -> Page:
-    remaining = Page(user, project.id, since, project.change_sequence)
+def _get_page(remaining: Page) -> Page:
     end_candidates = [
         select(model.change_sequence)
         .where(remaining.build_filter(model))

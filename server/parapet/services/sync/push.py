@@ -1,6 +1,6 @@
 """Applies one mutation, exactly once."""
 
-from typing import Any
+from typing import Any, NamedTuple
 from uuid import UUID
 
 from sqlalchemy import select
@@ -17,10 +17,17 @@ PUSHED_TYPES_BY_KEY = {
 }
 
 
+class PushResult(NamedTuple):
+    applied_rev: int
+    record_key: str
+    record: JsonObject  # As it is now.
+    change: tuple[UUID, UUID, int] | None  # A pulled row's project_id, id and change_sequence.
+
+
 def push_mutation(
     user: User, mutation_id: UUID, record_key: str, values: dict[str, Any]
-) -> JsonObject:
-    """Apply values, or acknowledge a repeat of mutation_id. Return the body of the reply."""
+) -> PushResult:
+    """Apply values, or acknowledge a repeat of mutation_id."""
     record_type, handler = PUSHED_TYPES_BY_KEY[record_key]
     record_id = values.get("id", user.id)
     # A repeat may arrive while the first request is still running.
@@ -36,9 +43,10 @@ def push_mutation(
             user_id=user.id, mutation_id=mutation_id, record_id=record_id, rev=row.rev
         )
         db.session.add(mutation)
-    reply = {"appliedRev": mutation.rev, record_key: handler.serialize(row)}
+    change = (row.project_id, row.id, row.change_sequence) if record_type.pull else None
+    result = PushResult(mutation.rev, record_key, handler.serialize(row), change)
     db.session.commit()
-    return reply
+    return result
 
 
 def _get_mutated_row(mutation: AppliedMutation, record_type: RecordType, record_id: UUID) -> Any:

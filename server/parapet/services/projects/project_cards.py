@@ -1,0 +1,71 @@
+"""What a project's card shows on a phone that does not hold the project's records."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import Text, Uuid, cast, func, null, select, true
+from sqlalchemy.dialects.postgresql import JSONPATH
+
+from parapet.models import JsonObject, Media, Project, Report, ReportSnapshot, User, db
+from parapet.schemas.fields import format_timestamp
+from parapet.services.permissions import has_capability
+from parapet.services.projects.project_records import serialize_project
+from parapet.services.reports.snapshots import IS_LATEST_SNAPSHOT
+from parapet.sql import match_ids
+
+HIGH_FINDINGS_PATH = '$.findings[*] ? (@.severity == "high")'
+
+
+def serialize_listed_projects(projects: Sequence[Project], reader: User) -> list[JsonObject]:
+    cards = _get_cards([project.id for project in projects], reader) if projects else {}
+    return [
+        serialize_project(project, reader)
+        | cards[project.id]
+        | {"lastActivityAt": format_timestamp(project.last_activity_at)}
+        for project in projects
+    ]
+
+
+def _get_cards(project_ids: list[UUID], reader: User) -> dict[UUID, JsonObject]:
+    """The cover is the last submitted inspection's first overview photo, else the latest photo."""
+    can_read_drafts = has_capability(reader, "readDrafts")
+    inspection = (
+        select(ReportSnapshot.record)
+        .join(Report, IS_LATEST_SNAPSHOT)
+        .where(
+            Report.project_id == Project.id,
+            Report.report_type == "inspection",
+            Report.state != "draft" if can_read_drafts else true(),
+        )
+        .order_by(func.coalesce(Report.submitted_at, ReportSnapshot.created_at).desc())
+        .limit(1)
+        .lateral()
+    )
+    photo_ids = select(cast(Media.id, Text)).where(
+        Media.project_id == Project.id,
+        Media.media_type == "photo",
+        Media.deleted_at.is_(None),
+        Media.remote_key.is_not(None),
+    )
+    overview_id = photo_ids.where(Media.id == cast(inspection.c.record["photoIds"][0].astext, Uuid))
+    latest_id = photo_ids.order_by(Media.change_sequence.desc()).limit(1)
+    high_findings = func.jsonb_path_query_array(
+        inspection.c.record, cast(HIGH_FINDINGS_PATH, JSONPATH)
+    )
+    query = (
+        select(
+            Project.id,
+            func.coalesce(func.jsonb_array_length(high_findings), 0),
+            func.coalesce(
+                overview_id.scalar_subquery(),
+                latest_id.scalar_subquery() if can_read_drafts else null(),
+            ),
+        )
+        .select_from(Project)
+        .outerjoin(inspection, true())
+        .where(match_ids(Project.id, project_ids))
+    )
+    return {
+        project_id: {"highFindingCount": high_finding_count, "coverPhotoId": cover_photo_id}
+        for project_id, high_finding_count, cover_photo_id in db.session.execute(query)
+    }
