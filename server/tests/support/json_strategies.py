@@ -86,6 +86,8 @@ class SchemaStrategies:
                 return strategies.none()
             case "boolean":
                 return strategies.booleans()
+            case "object":
+                return strategies.dictionaries(ANY_TEXT, ANY_JSON, max_size=MAX_LIST_LENGTH)
             case "array":
                 return strategies.lists(
                     self.build_strategy(schema["items"]),
