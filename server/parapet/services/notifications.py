@@ -14,6 +14,7 @@ from parapet.services.permissions import (
     get_assigned_users,
     has_capability,
 )
+from parapet.services.sync.resending import is_resending
 
 DELIVERY_JOB_KIND = "deliver_notification"
 INBOX_SIZE = 100
