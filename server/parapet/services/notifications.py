@@ -123,6 +123,8 @@ def delete_delivery_jobs(user: User) -> None:
 
 
 def _create_notifications(kind: str, recipients: Iterable[User], **references: UUID | None) -> None:
+    if is_resending():  # The recipients were notified before the restore.
+        return
     for user in recipients:
         if accepts_notification(user, kind):
             notification = Notification(id=uuid4(), user_id=user.id, kind=kind, **references)
