@@ -52,7 +52,13 @@ def create_dev_app(config: Mapping[str, Any] | None = None, **services: Any) -> 
     # The browser preview runs on another port.
     CORS(
         app,
-        expose_headers=["ETag", "Retry-After", "Content-Disposition", "X-Server-Version", "X-Epoch"],
+        expose_headers=[
+            "ETag",
+            "Retry-After",
+            "Content-Disposition",
+            "X-Server-Version",
+            "X-Epoch",
+        ],
         max_age=CORS_MAX_AGE_SECONDS,
     )
     app.register_blueprint(create_outbox_blueprint(mailbox, push_log))

@@ -87,7 +87,14 @@ def mark_restored() -> None:
 
 
 def register_commands(app: Flask) -> None:
-    for command in (create_org, list_orgs, suspend_org, reactivate_org, appoint_admin, mark_restored):
+    for command in (
+        create_org,
+        list_orgs,
+        suspend_org,
+        reactivate_org,
+        appoint_admin,
+        mark_restored,
+    ):
         app.cli.add_command(command)
 
 

@@ -12,7 +12,9 @@ export function createProjectRoutes(store) {
   async function handleProjectList({ headers, query }) {
     const isUnchanged = () => headers["If-None-Match"] === getEtag();
     if (query.timeoutSeconds && isUnchanged()) await store.waitForChange();
-    const projects = store.state.projects.map((project) => serializeProject(store, { ...CARD_DEFAULTS, ...project }));
+    const projects = store.state.projects.map((project) =>
+      serializeProject(store, { ...CARD_DEFAULTS, ...project }),
+    );
     const reply = isUnchanged() ? { status: 304 } : { body: { projects } };
     return { ...reply, headers: { etag: getEtag() } };
   }

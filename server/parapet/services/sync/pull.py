@@ -21,7 +21,9 @@ PAGE_ROW_COUNTS = {
 }
 
 
-def pull_changes(user: User, project_id: UUID, since: int, backup_epoch: str | None = None) -> JsonObject:
+def pull_changes(
+    user: User, project_id: UUID, since: int, backup_epoch: str | None = None
+) -> JsonObject:
     """Return the body of GET /sync.
 
     A row that changes between these queries moves past the page's end and is in a later page.
