@@ -13,6 +13,7 @@ export const MARKUP_TOOLS = [
   { type: "circle", label: "Circle", icon: "ellipse-outline", hint: "Drag across the area." },
   { type: "freehand", label: "Draw", icon: "pencil", hint: "Draw with your finger." },
   { type: "text", label: "Text", icon: "text", hint: "Tap where the text should start." },
+  { type: "erase", label: "Erase", icon: "backspace-outline", hint: "Tap a mark to remove it." },
 ];
 
 /** Stored in markup, so they do not follow the theme. Each stands out on white and black roofs. */

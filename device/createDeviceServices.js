@@ -4,9 +4,7 @@ import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
 import * as Haptics from "expo-haptics";
 import * as Linking from "expo-linking";
-import { shareAsync } from "expo-sharing";
 import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
-import { Share } from "react-native";
 import { appState } from "./appState";
 import { audio } from "./audio";
 import { biometrics } from "./biometrics";
@@ -19,6 +17,7 @@ import { createNetworkService } from "./network";
 import { createNotificationService } from "./notifications";
 import { photoLibrary } from "./photoLibrary";
 import { secureStorage } from "./secureStorage";
+import { sharing } from "./sharing";
 import { system } from "./system";
 
 const database = {
@@ -40,12 +39,6 @@ const links = {
     const subscription = Linking.addEventListener("url", ({ url }) => listener(url));
     return () => subscription.remove();
   },
-};
-
-const sharing = {
-  shareText: ({ message, title }) => Share.share({ message, title }, { subject: title }),
-  shareFile: ({ path, mimeType, title }) =>
-    shareAsync(files.getUri(path), { mimeType, dialogTitle: title }),
 };
 
 const haptics = {

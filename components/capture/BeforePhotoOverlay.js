@@ -1,6 +1,8 @@
-import { Image } from "expo-image";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+
+import { getAspectRatio } from "../../utils/imageFrame";
+import PhotoImage from "../photos/PhotoImage";
 
 /**
  * A translucent earlier photo over the viewfinder. If its orientation differs from the
@@ -8,7 +10,7 @@ import { StyleSheet, View } from "react-native";
  */
 export default function BeforePhotoOverlay({ photo }) {
   const [frame, setFrame] = useState({ width: 0, height: 0 });
-  const isPhotoLandscape = photo.width > photo.height;
+  const isPhotoLandscape = getAspectRatio(photo) > 1;
   const isFrameLandscape = frame.width > frame.height;
   const imageStyle =
     isPhotoLandscape === isFrameLandscape
@@ -20,12 +22,13 @@ export default function BeforePhotoOverlay({ photo }) {
       style={[StyleSheet.absoluteFill, styles.overlay]}
       onLayout={(event) => setFrame(event.nativeEvent.layout)}
     >
-      <Image
-        source={photo.previewSource}
-        accessibilityLabel="Earlier photo"
-        contentFit="cover"
-        style={imageStyle}
-      />
+      <View style={imageStyle}>
+        <PhotoImage
+          source={photo.previewSource}
+          accessibilityLabel="Earlier photo"
+          contentFit="cover"
+        />
+      </View>
     </View>
   );
 }

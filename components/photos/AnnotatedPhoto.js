@@ -1,6 +1,5 @@
 import { StyleSheet } from "react-native";
 
-import { getAspectRatio } from "../../utils/imageFrame";
 import MarkupLayer from "./MarkupLayer";
 import PhotoImage from "./PhotoImage";
 import PhotoPlaceholder from "./PhotoPlaceholder";
@@ -33,7 +32,7 @@ export default function AnnotatedPhoto({
         contentFit="contain"
         style={isZoomable && styles.oversampled}
       />
-      <MarkupLayer markup={markup} region={region} aspectRatio={getAspectRatio(photo)} />
+      <MarkupLayer markup={markup} region={region} photo={photo} />
     </>
   );
 }

@@ -16,6 +16,7 @@ import AnnotatedPhoto from "./AnnotatedPhoto";
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 const STROKE_THRESHOLD = 8;
+const STROKE_TOOLS = ["arrow", "circle", "freehand"];
 const EMPTY_PATH = "M0 0";
 const IMAGE_CENTER = [0.5, 0.5];
 const ACCESSIBILITY_ACTIONS = [{ name: "activate" }];
@@ -48,7 +49,7 @@ export default function MarkupCanvas({ photo, markup, size, tool, color, onStrok
 
   const stroke = Gesture.Pan()
     .withTestId("markup-stroke")
-    .enabled(tool !== "text")
+    .enabled(STROKE_TOOLS.includes(tool))
     .minDistance(STROKE_THRESHOLD)
     .maxPointers(1)
     .onBegin(({ x, y }) => {

@@ -2,17 +2,18 @@ import { StyleSheet, View } from "react-native";
 import Svg, { G, Path, Rect, Text } from "react-native-svg";
 
 import { FONTS, PALETTES } from "../../styles/theme";
-import { fitSize } from "../../utils/imageFrame";
-import { buildShapePath, getMarkupMetrics } from "../../domain/photos/markup";
+import { fitSize, getAspectRatio } from "../../utils/imageFrame";
+import { buildShapePath, getMarkupMetrics, layOutText } from "../../domain/photos/markup";
+import { rotateRegion, rotateShape } from "../../domain/photos/photoRotation";
 
 const VIEW_BOX = { width: 1000, height: 1000 };
 // Drawn on a photo, so these do not follow the colour scheme.
 const { ai: REGION_COLOR, black: TEXT_OUTLINE_COLOR, white: REGION_OUTLINE_COLOR } = PALETTES.light;
 
 function MarkupText({ shape, size }) {
-  const { fontSize, strokeWidth } = getMarkupMetrics(size);
-  const [[x, y]] = shape.points;
-  const textProps = { x: x * size.width, y: y * size.height, fontSize, fontFamily: FONTS.bold };
+  const { strokeWidth } = getMarkupMetrics(size);
+  const { x, y, fontSize } = layOutText(shape, size);
+  const textProps = { x, y, fontSize, fontFamily: FONTS.bold };
   return (
     <>
       <Text {...textProps} stroke={TEXT_OUTLINE_COLOR} strokeWidth={strokeWidth / 2}>
@@ -43,13 +44,14 @@ function RegionBox({ region, size }) {
 }
 
 /**
- * Draws `markup` and an AI `region` over an image of `aspectRatio`. It scales like an image with
+ * Draws `markup` and an AI `region` over the rotated `photo`. It scales like an image with
  * contentFit "contain", so the two coincide in a parent of any shape.
  */
-export default function MarkupLayer({ markup, region, aspectRatio }) {
+export default function MarkupLayer({ markup, region, photo }) {
   if (markup.length === 0 && !region) return null;
 
-  const size = fitSize(aspectRatio, VIEW_BOX);
+  const size = fitSize(getAspectRatio(photo), VIEW_BOX);
+  const shapes = markup.map((shape) => rotateShape(shape, photo.rotationDeg));
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.layer]}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${size.width} ${size.height}`}>
@@ -59,8 +61,8 @@ export default function MarkupLayer({ markup, region, aspectRatio }) {
           strokeLinecap="round"
           strokeLinejoin="round"
         >
-          {region && <RegionBox region={region} size={size} />}
-          {markup.map((shape, index) => (
+          {region && <RegionBox region={rotateRegion(region, photo.rotationDeg)} size={size} />}
+          {shapes.map((shape, index) => (
             <G key={index} testID={`markup-${shape.type}`}>
               {shape.type === "text" ? (
                 <MarkupText shape={shape} size={size} />

@@ -2,11 +2,16 @@ import { Image } from "expo-image";
 import { useEffect, useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 
+import RotatedView from "./RotatedView";
+
 const RETRY_DELAY_MS = 8000;
 
-/** An image that fills its parent. After a failed load it shows `fallback` and retries. */
+/**
+ * An image that fills its parent, turned by `source.rotationDeg`. After a failed load it shows
+ * `fallback` and retries.
+ */
 export default function PhotoImage({ source, fallback = null, style, ...imageProps }) {
-  const { uri, headers } = source;
+  const { uri, headers, rotationDeg } = source;
   // Each query result has new source objects, and a new object would reload the image.
   const stableSource = useMemo(() => ({ uri, headers }), [uri, headers]);
   const [failure, setFailure] = useState(null);
@@ -21,16 +26,18 @@ export default function PhotoImage({ source, fallback = null, style, ...imagePro
 
   return (
     <>
-      <Image
-        key={attemptCount}
-        accessibilityLabel=""
-        source={stableSource}
-        cachePolicy="memory-disk"
-        onError={() => setFailure({ uri })}
-        onLoad={() => setFailure(null)}
-        style={[StyleSheet.absoluteFill, styles.image, style]}
-        {...imageProps}
-      />
+      <RotatedView rotationDeg={rotationDeg}>
+        <Image
+          key={attemptCount}
+          accessibilityLabel=""
+          source={stableSource}
+          cachePolicy="memory-disk"
+          onError={() => setFailure({ uri })}
+          onLoad={() => setFailure(null)}
+          style={[StyleSheet.absoluteFill, styles.image, style]}
+          {...imageProps}
+        />
+      </RotatedView>
       {currentFailure && fallback}
     </>
   );

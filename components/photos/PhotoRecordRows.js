@@ -5,7 +5,11 @@ import {
   formatDistance,
   formatSignedCoordinates,
 } from "../../domain/measurements/formatLocation";
-import { formatFixDetails, formatPhotoTime } from "../../domain/photos/formatPhoto";
+import {
+  formatDifferingGpsTime,
+  formatFixDetails,
+  formatPhotoTime,
+} from "../../domain/photos/formatPhoto";
 import { joinDetails } from "../../domain/measurements/formatQuantity";
 import {
   calculateDistanceM,
@@ -59,11 +63,13 @@ export function CaptureRow({ photo, timeZone, authorName }) {
     <ListRow
       icon="time-outline"
       title={formatPhotoTime(photo, timeZone)}
-      subtitle={
+      subtitle={joinDetails(
+        formatDifferingGpsTime(photo, timeZone),
+        photo.hasClockSkew && "Phone clock was wrong",
         photo.source === "library"
           ? `From library, added by ${authorName}`
-          : `Taken in the app by ${authorName}`
-      }
+          : `Taken in the app by ${authorName}`,
+      )}
     />
   );
 }
@@ -76,10 +82,11 @@ export function PlanRow({ photo, units, onPress }) {
   return (
     <ListRow
       icon="map-outline"
-      title="Show on roof plan"
+      title={getPhotoPosition(photo) ? "Show on roof plan" : "Place on roof plan"}
       subtitle={
-        movedDistanceM !== null &&
-        `Pin moved ${formatDistance(movedDistanceM, units)} from the recorded position`
+        movedDistanceM === null
+          ? hasMovedPin(photo) && "Placed by hand"
+          : `Pin moved ${formatDistance(movedDistanceM, units)} from the recorded position`
       }
       onPress={onPress}
     />

@@ -5,15 +5,24 @@ import { createStyles, FONTS } from "../../styles/theme";
 import { getStampLines } from "../../domain/photos/formatPhoto";
 import { fitSize, getAspectRatio } from "../../utils/imageFrame";
 import MarkupLayer from "./MarkupLayer";
+import RotatedView from "./RotatedView";
 
-const MAX_SIDE_PX = 2048;
+const MAX_SIDE_PX = 2600;
 const FONT_SIZE_RATIO = 0.025;
 
 /**
- * The view from which a stamped copy is captured, laid out like the server's. It has one device
- * pixel per image pixel, so it is larger than the screen: mount it behind an opaque view.
+ * The view from which a stamped copy is captured, with the stamp below the image of `source`. It has
+ * one device pixel per image pixel, so it is larger than the screen: mount it behind an opaque view.
  */
-export default function StampedCopyCanvas({ ref, photo, project, onDisplay, onError }) {
+export default function StampedCopyCanvas({
+  ref,
+  photo,
+  source,
+  project,
+  units,
+  onDisplay,
+  onError,
+}) {
   const styles = useStyles();
   const aspectRatio = getAspectRatio(photo);
   const sidePx = Math.min(MAX_SIDE_PX, Math.max(photo.width, photo.height) || MAX_SIDE_PX);
@@ -24,19 +33,24 @@ export default function StampedCopyCanvas({ ref, photo, project, onDisplay, onEr
 
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.container]}>
-      <View ref={ref} collapsable={false} style={[styles.canvas, size]}>
-        <Image
-          testID="stamped-copy-image"
-          accessibilityLabel=""
-          source={photo.previewSource}
-          contentFit="contain"
-          onDisplay={onDisplay}
-          onError={onError}
-          style={StyleSheet.absoluteFill}
-        />
-        <MarkupLayer markup={photo.markup} aspectRatio={aspectRatio} />
-        <View style={[styles.stamp, { margin: padding, padding, borderRadius: 0.7 * padding }]}>
-          {getStampLines(photo, project).map((line, index) => (
+      <View ref={ref} collapsable={false} style={[styles.canvas, { width: size.width }]}>
+        <View style={size}>
+          <RotatedView rotationDeg={photo.rotationDeg}>
+            <Image
+              key={source.uri}
+              testID="stamped-copy-image"
+              accessibilityLabel=""
+              source={source}
+              contentFit="contain"
+              onDisplay={onDisplay}
+              onError={onError}
+              style={StyleSheet.absoluteFill}
+            />
+          </RotatedView>
+          <MarkupLayer markup={photo.markup} photo={photo} />
+        </View>
+        <View style={{ padding }}>
+          {getStampLines(photo, project, units).map((line, index) => (
             <Text
               key={index}
               allowFontScaling={false}
@@ -57,8 +71,7 @@ export default function StampedCopyCanvas({ ref, photo, project, onDisplay, onEr
 
 const useStyles = createStyles((colors) => ({
   container: { overflow: "hidden", pointerEvents: "none" },
-  canvas: { alignItems: "flex-start", justifyContent: "flex-end", backgroundColor: colors.black },
-  stamp: { maxWidth: "94%", backgroundColor: colors.photoOverlay },
+  canvas: { position: "absolute", backgroundColor: colors.navy },
   line: { fontFamily: FONTS.regular, color: colors.white },
   title: { fontFamily: FONTS.bold },
 }));

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 
+import { MAX_PRECISE_ACCURACY_M } from "../../constants/media";
 import { createStyles, LAYOUT, SPACING } from "../../styles/theme";
 import { formatDate, formatTime } from "../../utils/formatDate";
 import { describePhoto, formatPhotoFix } from "../../domain/photos/formatPhoto";
@@ -58,6 +59,7 @@ export default function StampedPhoto({
         {number && <PhotoBadge label={`Photo ${number}`} />}
         {photo.takenAt && <PhotoBadge label={formatDate(photo.takenAt, timeZone)} />}
         {photo.source === "library" && <PhotoBadge icon="images" label="From library" />}
+        {photo.accuracyM > MAX_PRECISE_ACCURACY_M && <PhotoBadge label="Approximate position" />}
         {photo.isLocationMocked && <PhotoBadge isAlert icon="warning" label="Simulated position" />}
       </View>
       <View style={styles.stampRow}>

@@ -12,16 +12,19 @@ export const clipboard = {
 
 /** Replaces the share sheet: text goes to the clipboard, and a file is downloaded. */
 export function createSharingService(files) {
+  function downloadFile(path) {
+    const anchor = document.createElement("a");
+    Object.assign(anchor, { href: files.getUri(path), download: path.split("/").pop() });
+    anchor.click();
+  }
+
   return {
     async shareText({ message }) {
       updateSettings({ sharedText: message });
       await clipboard.setText(message);
       showSystemNotice(`Copied to the clipboard:\n${message}`);
     },
-    async shareFile({ path }) {
-      const anchor = document.createElement("a");
-      Object.assign(anchor, { href: files.getUri(path), download: path.split("/").pop() });
-      anchor.click();
-    },
+    shareFile: async ({ path }) => downloadFile(path),
+    shareFiles: async ({ paths }) => paths.forEach(downloadFile),
   };
 }

@@ -1,6 +1,11 @@
 // Closer than this to vertical, a slight tilt of the hand changes the direction completely.
 const MIN_ANGLE_FROM_VERTICAL_RAD = (20 * Math.PI) / 180;
 
+/** Test whether a camera at `pitchDeg` from the horizon is too near vertical to have a heading. */
+export function isNearlyVertical(pitchDeg) {
+  return Math.abs(Math.cos((pitchDeg * Math.PI) / 180)) < Math.sin(MIN_ANGLE_FROM_VERTICAL_RAD);
+}
+
 /**
  * Get the direction of the back camera's axis in degrees, clockwise from the reference frame's
  * y axis and not normalised, or null if the camera points nearly straight down or up.

@@ -1,3 +1,4 @@
+import { MAX_PRECISE_ACCURACY_M } from "../../constants/media";
 import { UPLOAD_STATES } from "../../constants/photos";
 import { formatDateTime, formatDay } from "../../utils/formatDate";
 import {
@@ -9,6 +10,8 @@ import { formatCount, joinDetails } from "../measurements/formatQuantity";
 import { groupPhotosByDay } from "./photoGrid";
 import { hasRecordedFix } from "./photoPosition";
 
+const MAX_GPS_TIME_DIFFERENCE_MS = 10 * 60 * 1000;
+
 /** "41.87811, -87.62980" or "No location". */
 export function formatPhotoFix(photo) {
   return hasRecordedFix(photo) ? formatSignedCoordinates(photo) : "No location";
@@ -17,6 +20,21 @@ export function formatPhotoFix(photo) {
 /** "Jan 9, 2027, 9:41 AM CST" or "No date". */
 export function formatPhotoTime(photo, timeZone) {
   return photo.takenAt ? formatDateTime(photo.takenAt, timeZone) : "No date";
+}
+
+/** "approximate, ±2 mi" for a fix that is not precise; else null. */
+export function formatFixCaveat({ accuracyM }, units) {
+  return accuracyM > MAX_PRECISE_ACCURACY_M
+    ? `approximate, ${formatAccuracy(accuracyM, units)}`
+    : null;
+}
+
+/** "GPS time Jan 9, 2027, 9:41 AM CST" if the camera's clock disagrees with it; else null. */
+export function formatDifferingGpsTime({ takenAt, gpsTime }, timeZone) {
+  const differenceMs = Math.abs(Date.parse(takenAt) - Date.parse(gpsTime));
+  return differenceMs > MAX_GPS_TIME_DIFFERENCE_MS
+    ? `GPS time ${formatDateTime(gpsTime, timeZone)}`
+    : null;
 }
 
 /** "±13 ft · facing NE", without the parts that were not recorded. */
@@ -28,16 +46,22 @@ export function formatFixDetails({ accuracyM, headingDeg }, units) {
 }
 
 /** Returns the lines of a stamped copy. They state the recorded fix, never a moved pin. */
-export function getStampLines(photo, project) {
+export function getStampLines(photo, project, units) {
   return [
     project.name,
     hasRecordedFix(photo)
-      ? joinDetails(formatPhotoFix(photo), formatFixDetails({ headingDeg: photo.headingDeg }))
+      ? joinDetails(
+          formatPhotoFix(photo),
+          formatFixCaveat(photo, units),
+          formatFixDetails({ headingDeg: photo.headingDeg }),
+        )
       : "No location",
     joinDetails(
       formatPhotoTime(photo, project.timeZone),
+      formatDifferingGpsTime(photo, project.timeZone),
       photo.source === "library" && "From library",
       photo.isLocationMocked && "Simulated position",
+      photo.hasClockSkew && "Phone clock was wrong",
     ),
   ];
 }

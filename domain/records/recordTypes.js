@@ -7,6 +7,7 @@ const EDITABLE_PHOTO_DEFAULTS = {
   markup: [],
   planLat: null,
   planLng: null,
+  rotationDeg: 0,
   beforePhotoId: null,
   deletedAt: null,
 };

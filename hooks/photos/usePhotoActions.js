@@ -5,6 +5,7 @@ import { getErrorMessage } from "../../domain/errorMessages";
 import { describeDeletion } from "../../domain/photos/formatPhoto";
 import { formatCount, formatNumber } from "../../domain/measurements/formatQuantity";
 import { canAttachPhoto } from "../../domain/photos/photoPermissions";
+import { addRotation } from "../../domain/photos/photoRotation";
 import {
   countExcessPhotos,
   findAttachments,
@@ -34,6 +35,9 @@ export function usePhotoActions() {
   return {
     setCaption: (photoId, caption) => setFields(photoId, { caption }),
     setMarkup: (photoId, markup) => setFields(photoId, { markup }),
+
+    rotatePhoto: ({ id, rotationDeg }, deltaDeg) =>
+      setFields(id, { rotationDeg: addRotation(rotationDeg, deltaDeg) }),
 
     /** Set the plan position apart from the recorded fix. A null `position` resets it. */
     async movePin({ id, planLat, planLng }, position) {

@@ -10,9 +10,16 @@ import { useSession } from "../useSession";
 const TABLE_NAMES = ["photos", "uploads", "localMedia", "reports"];
 
 function addImageSources({ path, thumbnailPath, ...photo }, { files, serverUrl }, headers) {
+  const { rotationDeg } = photo;
   function getSource(localPath, size) {
-    if (localPath) return { uri: files.getUri(localPath) };
-    return photo.remoteKey && { uri: `${serverUrl}/media/${photo.id}?size=${size}`, headers };
+    if (localPath) return { uri: files.getUri(localPath), rotationDeg };
+    return (
+      photo.remoteKey && {
+        uri: `${serverUrl}/media/${photo.id}?size=${size}`,
+        rotationDeg,
+        headers,
+      }
+    );
   }
   return {
     ...photo,

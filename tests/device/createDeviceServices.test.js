@@ -15,6 +15,7 @@ jest.mock("expo-constants", () => ({
   expoConfig: { extra: { serverUrl: "https://roofs.example.com" } },
 }));
 // These need their native module at import time.
+jest.mock("react-native-share", () => ({}));
 jest.mock("expo-audio", () => ({}));
 jest.mock("expo-media-library", () => ({}));
 jest.mock("expo-notifications", () => ({ setNotificationHandler: jest.fn() }));

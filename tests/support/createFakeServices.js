@@ -64,7 +64,11 @@ export function createFakeServices({ serverUrl = SERVER_URL, ...overrides } = {}
     appState: createFakeAppStateService(),
     links: createFakeLinkService(),
     notifications: createFakeNotificationService(),
-    sharing: { shareText: createCallRecorder(), shareFile: createCallRecorder() },
+    sharing: {
+      shareText: createCallRecorder(),
+      shareFile: createCallRecorder(),
+      shareFiles: createCallRecorder(),
+    },
     clipboard: { setText: createCallRecorder() },
     haptics: { playImpact: createCallRecorder(), playSuccess: createCallRecorder() },
     DatePicker,

@@ -129,6 +129,7 @@ export function buildPhoto({ id = randomUUID(), ...fields } = {}) {
     markup: [],
     planLat: null,
     planLng: null,
+    rotationDeg: 0,
     beforePhotoId: null,
     deletedAt: null,
     rev: 1,

@@ -19,13 +19,15 @@ import { useMarkupEditor } from "../../../hooks/photos/useMarkupEditor";
 import { usePhoto } from "../../../hooks/photos/usePhotos";
 import { useToast } from "../../../hooks/useToast";
 import { createStyles, LAYOUT, SPACING } from "../../../styles/theme";
-import { fitSize, getAspectRatio } from "../../../utils/imageFrame";
+import { fitSize, getAspectRatio, getRotatedSize } from "../../../utils/imageFrame";
 import {
   createStrokeShape,
   createTapShape,
   createTextShape,
+  findShapeIndex,
   getMaxTextLength,
 } from "../../../domain/photos/markup";
+import { rotateShape } from "../../../domain/photos/photoRotation";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
 import RecordsFallback from "./RecordsFallback";
 
@@ -37,6 +39,7 @@ function MarkupEditor({ photo }) {
   const [tool, setTool] = useState(MARKUP_TOOLS[0]);
   const [color, setColor] = useState(MARKUP_COLORS[0].hex);
   const [textPoint, setTextPoint] = useState(null);
+  const imageSize = getRotatedSize(photo);
   useScreenHeader({
     title: "Mark up",
     right: <SaveIndicator saveState={editor.saveState} onRetry={editor.retrySave} />,
@@ -45,22 +48,31 @@ function MarkupEditor({ photo }) {
   function addShape(shape) {
     if (!shape) return;
     if (editor.markup.length < LIMITS.maxMarkupShapeCount) {
-      editor.changeMarkup([...editor.markup, shape]);
+      editor.changeMarkup([...editor.markup, rotateShape(shape, -photo.rotationDeg)]);
     } else {
       showToast({ message: `A photo holds up to ${LIMITS.maxMarkupShapeCount} marks.` });
     }
   }
 
+  function eraseShape(point) {
+    const shapes = editor.markup.map((shape) => rotateShape(shape, photo.rotationDeg));
+    const shapeIndex = findShapeIndex(shapes, point, imageSize);
+    if (shapeIndex >= 0)
+      editor.changeMarkup(editor.markup.filter((_, index) => index !== shapeIndex));
+  }
+
   function handleTap(point) {
     if (tool.type === "text") {
       setTextPoint(point);
+    } else if (tool.type === "erase") {
+      eraseShape(point);
     } else if (tool.type !== "freehand") {
-      addShape(createTapShape({ type: tool.type, color, point, size: photo }));
+      addShape(createTapShape({ type: tool.type, color, point, size: imageSize }));
     }
   }
 
   function addText(text) {
-    addShape(createTextShape({ text, color, point: textPoint, size: photo }));
+    addShape(createTextShape({ text, color, point: textPoint }));
     setTextPoint(null);
   }
 
@@ -129,9 +141,10 @@ function MarkupEditor({ photo }) {
         <TextEntrySheet
           title="Add text"
           label="Text on the photo"
-          maxLength={getMaxTextLength(photo)}
+          maxLength={getMaxTextLength(imageSize)}
           submitLabel="Add to photo"
           onSubmit={addText}
+          onCancel={() => setTextPoint(null)}
         />
       )}
     </View>

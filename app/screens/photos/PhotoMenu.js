@@ -12,7 +12,8 @@ import SortPhotosSheet from "./SortPhotosSheet";
 /** The viewer's menu. `report` and `findingId` (both optional) are where it was opened from. */
 export default function PhotoMenu({ photo, project, report, findingId, isVisible, onClose }) {
   const { user } = useSession();
-  const { deletePhotos, detachPhoto } = usePhotoActions();
+  const { deletePhotos, detachPhoto, rotatePhoto } = usePhotoActions();
+  const { run: turnPhoto } = useAsyncAction((deltaDeg) => rotatePhoto(photo, deltaDeg));
   const { run: deletePhoto } = useAsyncAction(() => deletePhotos([photo.id]));
   const { run: removePhoto } = useAsyncAction(() => detachPhoto(report, findingId, photo.id));
   const [sortMode, setSortMode] = useState(null);
@@ -22,6 +23,16 @@ export default function PhotoMenu({ photo, project, report, findingId, isVisible
   const items = [
     { label: "Make a finding", icon: "add-circle-outline", onPress: () => setSortMode("create") },
     { label: "Add to a finding", icon: "albums-outline", onPress: () => setSortMode("add") },
+    !readOnlyReason && {
+      label: "Rotate left",
+      icon: "return-up-back",
+      onPress: () => turnPhoto(-90),
+    },
+    !readOnlyReason && {
+      label: "Rotate right",
+      icon: "return-up-forward",
+      onPress: () => turnPhoto(90),
+    },
     draft && {
       label: findingId ? "Remove from this finding" : "Remove from this report",
       icon: "remove-circle-outline",

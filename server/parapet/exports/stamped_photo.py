@@ -10,28 +10,25 @@ from PIL.TiffImagePlugin import IFDRational
 from parapet.models import JsonObject
 from parapet.presentation.fonts import BOLD_FONT, REGULAR_FONT, get_font_path, to_printable_line
 from parapet.presentation.formatting import to_project_time
-from parapet.presentation.markup import (
-    FONT_SIZE_RATIO,
-    STROKE_WIDTH_RATIO,
-    build_polylines,
-    scale_points,
-)
+from parapet.presentation.markup import STROKE_WIDTH_RATIO, build_polylines, lay_out_text
+from parapet.presentation.photo_rotation import get_rotated_markup
 from parapet.presentation.photo_stamp import get_stamp_lines
 from parapet.services.media.storage import get_media_path, open_upright_image
 
 MAX_SIDE_PX = 2600
 JPEG_QUALITY = 88
 STAMP_FONT_SIZE_RATIO = 0.025
-STAMP_BACKGROUND = (14, 21, 29, 190)
+STAMP_BACKGROUND = (14, 21, 29)
 TEXT_OUTLINE_COLOR = (14, 21, 29)
 
 
 def render_stamped_photo(photo: JsonObject, project: JsonObject) -> bytes:
     """Return an upright JPEG of the uploaded `photo`. The stored file is not modified."""
     image = open_upright_image(get_media_path(photo["id"], "full"), MAX_SIDE_PX)
-    for shape in photo["markup"]:
+    image = image.rotate(-photo["rotationDeg"], expand=True)
+    for shape in get_rotated_markup(photo):
         _draw_shape(image, shape)
-    _draw_stamp(image, photo, project)
+    image = _append_stamp(image, photo, project)
     output = io.BytesIO()
     image.save(output, "JPEG", quality=JPEG_QUALITY, exif=_build_exif(photo, project["timeZone"]))
     return output.getvalue()
@@ -46,11 +43,12 @@ def _draw_shape(image: Image.Image, shape: JsonObject) -> None:
     long_side = max(image.size)
     stroke_width = math.ceil(STROKE_WIDTH_RATIO * long_side)
     if shape["type"] == "text":
+        text, x, y, font_size = lay_out_text(shape, *image.size)
         draw.text(
-            scale_points(shape, *image.size)[0],
-            to_printable_line(shape["text"]),
+            (x, y),
+            text,
             fill=shape["color"],
-            font=_load_font(BOLD_FONT, FONT_SIZE_RATIO * long_side),
+            font=_load_font(BOLD_FONT, font_size),
             anchor="ls",
             stroke_width=stroke_width / 4,
             stroke_fill=TEXT_OUTLINE_COLOR,
@@ -63,24 +61,24 @@ def _draw_shape(image: Image.Image, shape: JsonObject) -> None:
             draw.circle(point, (stroke_width - 1) / 2, fill=shape["color"])
 
 
-def _draw_stamp(image: Image.Image, photo: JsonObject, project: JsonObject) -> None:
+def _append_stamp(image: Image.Image, photo: JsonObject, project: JsonObject) -> Image.Image:
+    """Return `image` with the stamp in a band below it, where it hides nothing."""
     title, *details = get_stamp_lines(photo, project)
     lines = [(BOLD_FONT, to_printable_line(title)), *((REGULAR_FONT, text) for text in details)]
     font_size = STAMP_FONT_SIZE_RATIO * min(image.size)
     line_height, padding = font_size * 1.35, font_size * 0.7
-    max_text_width = image.width - 4 * padding
+    max_text_width = image.width - 2 * padding
     text_widths = [_load_font(name, font_size).getlength(text) for name, text in lines]
-    top = image.height - 3 * padding - line_height * len(lines)
-    right = 3 * padding + min(max(text_widths), max_text_width)
+    band_height = math.ceil(2 * padding + line_height * len(lines))
 
-    draw = ImageDraw.Draw(image, "RGBA")
-    draw.rounded_rectangle(
-        (padding, top, right, image.height - padding), padding * 0.7, fill=STAMP_BACKGROUND
-    )
+    stamped = Image.new("RGB", (image.width, image.height + band_height), STAMP_BACKGROUND)
+    stamped.paste(image)
+    draw = ImageDraw.Draw(stamped)
     for index, (font_name, text) in enumerate(lines):
         fitted_size = font_size * max_text_width / max(text_widths[index], max_text_width)
-        position = (2 * padding, top + padding + line_height * (index + 0.5))
+        position = (padding, image.height + padding + line_height * (index + 0.5))
         draw.text(position, text, "white", _load_font(font_name, fitted_size), anchor="lm")
+    return stamped
 
 
 def _build_exif(photo: JsonObject, time_zone: str) -> Image.Exif:

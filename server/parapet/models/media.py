@@ -49,6 +49,7 @@ class Media(SyncedEntity):
     markup: Mapped[list[JsonObject]] = mapped_column(default=list)
     plan_lat: Mapped[float | None]
     plan_lng: Mapped[float | None]
+    rotation_deg: Mapped[int] = mapped_column(default=0, server_default="0")
     before_photo_id: Mapped[UUID | None]
     deleted_at: Mapped[datetime | None]
 

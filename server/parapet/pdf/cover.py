@@ -11,12 +11,14 @@ from parapet.pdf.blocks import (
     format_submission_date,
 )
 from parapet.pdf.graphics import draw_logo
-from parapet.pdf.images import ImagePaths
+from parapet.pdf.images import ImagePaths, get_cover_photo_id
 from parapet.pdf.page import FOOTER_BASELINE, RIGHT_EDGE
+from parapet.pdf.photo import draw_rotated_image
 from parapet.pdf.tables import build_layout
 from parapet.pdf.text import build_fitted, build_text
 from parapet.presentation.fonts import REGULAR_FONT, SEMIBOLD_FONT
 from parapet.presentation.formatting import format_date
+from parapet.presentation.photo_rotation import get_rotated_size
 from parapet.presentation.report_document import ReportDocument
 
 # Edges of the page's horizontal bands, measured from the bottom.
@@ -74,19 +76,20 @@ class Cover(Flowable):
         self.canv.drawRightString(RIGHT_EDGE, middle - 4, "Roof inspection report")
 
     def _draw_picture(self) -> None:
-        """Fill the band with the report's first photo, or with a grid if it has none."""
+        """Fill the band with the cover photo, or with a grid if it has none."""
         height = PHOTO_TOP - TITLE_TOP
         self.canv.saveState()
         self.canv.translate(0, TITLE_TOP)
         band = self.canv.beginPath()
         band.rect(0, 0, self.width, height)
         self.canv.clipPath(band, stroke=0)
-        if self.images:
-            photo = self.document.photos[next(iter(self.images))]
-            scale = max(self.width / photo["width"], height / photo["height"])
-            size = (photo["width"] * scale, photo["height"] * scale)
-            corner = ((self.width - size[0]) / 2, (height - size[1]) / 2)
-            self.canv.drawImage(str(self.images[photo["id"]]), *corner, *size)
+        if photo_id := get_cover_photo_id(self.document):
+            photo = self.document.photos[photo_id]
+            pixel_width, pixel_height = get_rotated_size(photo)
+            scale = max(self.width / pixel_width, height / pixel_height)
+            size = (pixel_width * scale, pixel_height * scale)
+            self.canv.translate((self.width - size[0]) / 2, (height - size[1]) / 2)
+            draw_rotated_image(self.canv, self.images[photo_id], photo["rotationDeg"], *size)
         else:
             offsets = list(range(0, int(self.width) + 1, GRID_SPACING))
             self.canv.setStrokeColor(theme.WHITE, alpha=0.1)

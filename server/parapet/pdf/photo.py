@@ -3,22 +3,22 @@
 from pathlib import Path
 
 from reportlab.lib.colors import HexColor
-from reportlab.pdfbase.pdfmetrics import stringWidth
+from reportlab.lib.utils import simpleSplit
 from reportlab.pdfgen.canvas import Canvas
 from reportlab.platypus import Flowable
 
 from parapet.models import JsonObject
 from parapet.pdf import theme
 from parapet.presentation import markup
-from parapet.presentation.fonts import BOLD_FONT, SEMIBOLD_FONT, to_printable_line
+from parapet.presentation.fonts import BOLD_FONT, SEMIBOLD_FONT
 from parapet.presentation.formatting import join_parts
+from parapet.presentation.photo_rotation import get_rotated_markup, get_rotated_size, rotate_region
 from parapet.presentation.photo_stamp import format_photo_position, format_photo_time
 from parapet.presentation.report_document import ReportDocument
 
 STAMP_FONT_SIZE = 6.5
 STAMP_LINE_HEIGHT = 8.5
-STAMP_INSET = 5
-STAMP_PADDING = 4
+STAMP_PADDING = 6
 ROUND = 1  # The PDF code of round line caps and joins.
 FILL_TEXT, STROKE_TEXT = 0, 1  # PDF text rendering modes.
 
@@ -30,8 +30,23 @@ def clip_to_rounded_box(canvas: Canvas, width: float, height: float) -> None:
     canvas.clipPath(path, stroke=0, fill=1)
 
 
+def draw_rotated_image(
+    canvas: Canvas, path: Path, rotation_deg: int, width: float, height: float
+) -> None:
+    """Fill the box from the origin to (`width`, `height`) with the image, turned clockwise."""
+    image_width, image_height = (height, width) if rotation_deg % 180 else (width, height)
+    canvas.saveState()
+    canvas.translate(width / 2, height / 2)
+    canvas.rotate(-rotation_deg)
+    canvas.drawImage(str(path), -image_width / 2, -image_height / 2, image_width, image_height)
+    canvas.restoreState()
+
+
 class StampedPhoto(Flowable):
-    """The whole photo, never cropped, centred in `size`. Without `path` it is still uploading."""
+    """The whole photo, never cropped, centred in `size`, with its stamp in a band below.
+
+    Without `path` it is still uploading.
+    """
 
     def __init__(
         self,
@@ -43,7 +58,10 @@ class StampedPhoto(Flowable):
     ) -> None:
         super().__init__()
         self.document, self.photo_id, self.path, self.region = document, photo_id, path, region
-        self.width, self.height = size
+        self.width, self.image_height = size
+        self.stamp_lines = self._build_stamp_lines()
+        self.stamp_height = len(self.stamp_lines) * STAMP_LINE_HEIGHT + 4 if self.stamp_lines else 0
+        self.height = self.image_height + self.stamp_height
 
     def draw(self) -> None:
         canvas = self.canv
@@ -53,43 +71,56 @@ class StampedPhoto(Flowable):
         clip_to_rounded_box(canvas, self.width, self.height)
         photo = self.document.photos.get(self.photo_id)
         if photo and self.path:
-            self._draw_image(photo)
+            self._draw_image(photo, self.path)
         else:
             canvas.setFillColor(theme.SECONDARY_TEXT)
             canvas.setFont(SEMIBOLD_FONT, 9)
             canvas.drawCentredString(self.width / 2, self.height / 2, "Still uploading")
         if photo:
-            self._draw_stamp(photo)
+            self._draw_stamp()
 
-    def _draw_image(self, photo: JsonObject) -> None:
-        scale = min(self.width / photo["width"], self.height / photo["height"])
-        width, height = photo["width"] * scale, photo["height"] * scale
+    def _draw_image(self, photo: JsonObject, path: Path) -> None:
+        pixel_width, pixel_height = get_rotated_size(photo)
+        scale = min(self.width / pixel_width, self.image_height / pixel_height)
+        width, height = pixel_width * scale, pixel_height * scale
         self.canv.saveState()
-        self.canv.translate((self.width - width) / 2, (self.height - height) / 2)
-        self.canv.drawImage(str(self.path), 0, 0, width, height)
+        self.canv.translate(
+            (self.width - width) / 2, self.stamp_height + (self.image_height - height) / 2
+        )
+        draw_rotated_image(self.canv, path, photo["rotationDeg"], width, height)
         self.canv.setLineCap(ROUND)
         self.canv.setLineJoin(ROUND)
         if self.region:
-            _draw_region(self.canv, self.region, width, height)
-        for shape in photo["markup"]:
+            _draw_region(self.canv, rotate_region(self.region, photo["rotationDeg"]), width, height)
+        for shape in get_rotated_markup(photo):
             draw_shape = _draw_text_shape if shape["type"] == "text" else _draw_stroke_shape
             draw_shape(self.canv, shape, width, height)
         self.canv.restoreState()
 
-    def _draw_stamp(self, photo: JsonObject) -> None:
-        lines = [format_photo_position(photo), format_photo_time(photo, self.document.time_zone)]
-        max_text_width = self.width - 2 * (STAMP_INSET + STAMP_PADDING)
-        if stringWidth(join_parts(lines), SEMIBOLD_FONT, STAMP_FONT_SIZE) <= max_text_width:
-            lines = [join_parts(lines)]
-        text_width = max(stringWidth(line, SEMIBOLD_FONT, STAMP_FONT_SIZE) for line in lines)
-        box_size = (text_width + 2 * STAMP_PADDING, len(lines) * STAMP_LINE_HEIGHT + 4)
-        self.canv.setFillColor(theme.TEXT, alpha=0.82)
-        self.canv.roundRect(STAMP_INSET, STAMP_INSET, *box_size, 3, stroke=0, fill=1)
-        self.canv.setFillColor(theme.WHITE, alpha=1)
+    def _build_stamp_lines(self) -> list[str]:
+        photo = self.document.photos.get(self.photo_id)
+        if photo is None:
+            return []
+        parts = [
+            format_photo_position(photo, self.document.units),
+            format_photo_time(photo, self.document.time_zone),
+        ]
+        lines = self._wrap_stamp_text(join_parts(parts))
+        if len(lines) == 1:
+            return lines
+        return [line for part in parts for line in self._wrap_stamp_text(part)]
+
+    def _wrap_stamp_text(self, text: str) -> list[str]:
+        return simpleSplit(text, SEMIBOLD_FONT, STAMP_FONT_SIZE, self.width - 2 * STAMP_PADDING)
+
+    def _draw_stamp(self) -> None:
+        self.canv.setFillColor(theme.TEXT)
+        self.canv.rect(0, 0, self.width, self.stamp_height, stroke=0, fill=1)
+        self.canv.setFillColor(theme.WHITE)
         self.canv.setFont(SEMIBOLD_FONT, STAMP_FONT_SIZE)
-        for index, line in enumerate(lines):
-            baseline = STAMP_INSET + 3.9 + (len(lines) - 1 - index) * STAMP_LINE_HEIGHT
-            self.canv.drawString(STAMP_INSET + STAMP_PADDING, baseline, line)
+        for index, line in enumerate(self.stamp_lines, start=1):
+            baseline = self.stamp_height - index * STAMP_LINE_HEIGHT
+            self.canv.drawString(STAMP_PADDING, baseline, line)
 
 
 def _draw_region(canvas: Canvas, region: JsonObject, width: float, height: float) -> None:
@@ -112,12 +143,12 @@ def _draw_stroke_shape(canvas: Canvas, shape: JsonObject, width: float, height: 
 
 
 def _draw_text_shape(canvas: Canvas, shape: JsonObject, width: float, height: float) -> None:
-    x, y = markup.scale_points(shape, width, height)[0]
-    canvas.setFont(BOLD_FONT, markup.FONT_SIZE_RATIO * max(width, height))
+    text, x, y, font_size = markup.lay_out_text(shape, width, height)
+    canvas.setFont(BOLD_FONT, font_size)
     canvas.setFillColor(HexColor(shape["color"]))
     canvas.setStrokeColor(theme.TEXT)
     canvas.setLineWidth(markup.STROKE_WIDTH_RATIO * max(width, height) / 2)
     for mode in (STROKE_TEXT, FILL_TEXT):
         canvas.saveState()
-        canvas.drawString(x, height - y, to_printable_line(shape["text"]), mode=mode)
+        canvas.drawString(x, height - y, text, mode=mode)
         canvas.restoreState()

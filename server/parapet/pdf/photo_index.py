@@ -12,6 +12,7 @@ from parapet.presentation.photo_stamp import (
     format_photo_flags,
     format_photo_position,
     format_photo_time,
+    is_fix_approximate,
 )
 from parapet.presentation.report_document import ReportDocument
 
@@ -52,7 +53,9 @@ def _build_row(document: ReportDocument, photo_id: str) -> list[Cell]:
 
     accuracy, sha256 = photo["accuracyM"], photo["sha256"]
     remarks = [
-        None if accuracy is None else f"±{format_distance(accuracy, document.units)}",
+        None
+        if accuracy is None or is_fix_approximate(photo)
+        else f"±{format_distance(accuracy, document.units)}",
         format_photo_flags(photo),
         None if photo["planLat"] is None else "Pin placed by hand",
     ]
@@ -60,6 +63,6 @@ def _build_row(document: ReportDocument, photo_id: str) -> list[Cell]:
     return [
         reference,
         f"{format_photo_time(photo, document.time_zone)}\n{author_name}",
-        f"{format_photo_position(photo)}\n{join_parts(remarks)}",
+        f"{format_photo_position(photo, document.units)}\n{join_parts(remarks)}",
         f"{sha256[:32]}\n{sha256[32:]}" if sha256 else "Still uploading",
     ]

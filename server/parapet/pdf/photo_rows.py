@@ -11,6 +11,7 @@ from parapet.pdf.tables import ALL_CELLS, build_layout
 from parapet.pdf.text import Prefix, build_fitted, build_text
 from parapet.presentation.fonts import to_printable_line
 from parapet.presentation.formatting import join_parts
+from parapet.presentation.photo_rotation import get_rotated_size
 from parapet.presentation.photo_stamp import format_photo_flags
 from parapet.presentation.report_document import ReportDocument
 
@@ -92,7 +93,8 @@ def _get_aspect_ratio(document: ReportDocument, photo_id: str) -> float:
     photo = document.photos.get(photo_id)
     if not photo or not photo["remoteKey"]:
         return DEFAULT_ASPECT_RATIO
-    return min(max(photo["width"] / photo["height"], MIN_ASPECT_RATIO), MAX_ASPECT_RATIO)
+    width, height = get_rotated_size(photo)
+    return min(max(width / height, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO)
 
 
 def _build_caption(document: ReportDocument, photo_id: str) -> Flowable:

@@ -28,6 +28,16 @@ def to_printable_line(text: str) -> str:
     return "".join(_replace_unsupported(character) for character in line)
 
 
+def get_text_width_em(text: str, font_name: str) -> float:
+    widths = _get_glyph_widths(font_name)
+    return sum(widths.get(ord(character), 0) for character in text) / 1000
+
+
+@cache
+def _get_glyph_widths(font_name: str) -> dict[int, float]:
+    return TTFontFile(get_font_path(font_name)).charWidths
+
+
 @cache
 def _get_supported_characters() -> frozenset[str]:
     font = TTFontFile(get_font_path(REGULAR_FONT))

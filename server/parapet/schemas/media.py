@@ -19,6 +19,7 @@ from parapet.schemas.fields import (
 
 PARENT_TYPES = [*LABELS["reportType"], "project"]
 MAX_ACCURACY_M = 20_000_000
+ROTATIONS_DEG = (0, 90, 180, 270)
 POINT_COUNT_BY_SHAPE_TYPE = {"arrow": 2, "circle": 2, "text": 1}
 
 
@@ -26,6 +27,15 @@ def _require_together(record: dict[str, Any], first_name: str, second_name: str)
     if (record[first_name] is None) != (record[second_name] is None):
         other_key = convert_to_camel_case(second_name)
         raise ValidationError(f"must be given together with {other_key}", first_name)
+
+
+class Rotation(Integer):
+    """Clockwise quarter turns, in degrees."""
+
+    def __init__(self, **options: Any) -> None:
+        validator = validate.OneOf(ROTATIONS_DEG, error="must be one of {choices}, got {input}")
+        super().__init__(0, max(ROTATIONS_DEG), validate=validator, **options)
+        self.metadata = {**self.metadata, "multipleOf": 90}
 
 
 class MarkupShapeSchema(ApiSchema):
@@ -81,6 +91,7 @@ class EditablePhotoFieldsSchema(ApiSchema):
     markup = BoundedList(fields.Nested(MarkupShapeSchema), LIMITS["maxMarkupShapeCount"])
     plan_lat = Number(-90, 90, load_default=None)
     plan_lng = Number(-180, 180, load_default=None)
+    rotation_deg = mark_added_in("1.1.0", Rotation(load_default=0))
     before_photo_id = Uuid(load_default=None)
     deleted_at = Timestamp(load_default=None)
 

@@ -5,6 +5,7 @@ import pytest
 from parapet.presentation import markup
 from parapet.presentation.finding_extent import format_extent
 from parapet.presentation.formatting import format_date
+from parapet.presentation.photo_rotation import rotate_point
 from parapet.presentation.photo_stamp import get_stamp_lines
 from parapet.presentation.plan_geometry import build_plan_geometry
 from parapet.presentation.report_document import ReportDocument
@@ -103,3 +104,8 @@ def test_markup_ellipse(case):
     assert {"left": min(xs), "top": min(ys), "right": max(xs), "bottom": max(ys)} == case[
         "expected"
     ]
+
+
+@parametrize_cases(MARKUP_TABLE["rotationCases"])
+def test_markup_rotation(case):
+    assert round_point(rotate_point(case["point"], case["rotationDeg"])) == case["expected"]

@@ -111,3 +111,47 @@ test("keeps a mark whose save failed, and saves it on retry", async () => {
 
   await waitForServerRecord(server, photo.id, { markup: [EXISTING_SHAPE, { type: "arrow" }] });
 });
+
+test("closing the text sheet adds nothing", async () => {
+  await openEditor();
+  await pressControl("Text", "radio");
+  await performTap("markup-tap", { x: 20, y: 200 });
+  await enterText("Text on the photo", "6 ft");
+
+  await pressControl("Close");
+
+  expect(screen.getByRole("button", { name: "Undo" })).toBeDisabled();
+});
+
+test("Erase removes one mark that was saved earlier", async () => {
+  const { server } = await openEditor();
+  await drawStroke();
+  await pressControl("Erase", "radio");
+
+  await performTap("markup-tap", { x: 100, y: 395 });
+
+  await waitForServerRecord(server, photo.id, { markup: [{ type: "arrow" }] });
+});
+
+test("stores a mark on a rotated photo in the coordinates of its file", async () => {
+  const rotatedPhoto = buildPhoto({ width: 2000, height: 1000, rotationDeg: 90 });
+  const { server } = await openScreen(
+    "PhotoMarkup",
+    { photoId: rotatedPhoto.id },
+    { photos: [rotatedPhoto] },
+  );
+  await emitLayout("markup-stage");
+
+  await drawStroke();
+
+  await waitForServerRecord(server, rotatedPhoto.id, {
+    markup: [
+      {
+        points: [
+          [0.1, 0.9],
+          [0.5, 0],
+        ],
+      },
+    ],
+  });
+});

@@ -201,6 +201,18 @@ describe("sharing", () => {
     });
   });
 
+  test("draws the copy from the original when the phone has only the preview", async () => {
+    const { services } = await openViewer([photo]);
+    services.http.addRoute(`GET /media/${photo.id}`, () => ({ body: Uint8Array.of(0xff, 0xd8) }));
+
+    await pressControl("Share");
+
+    const image = await screen.findByTestId("stamped-copy-image", INCLUDE_HIDDEN);
+    expect(JSON.stringify(image.props.source)).toContain(`${photo.id}-original.jpg`);
+    await emitCanvasEvent("display");
+    await readSharedFile(services);
+  });
+
   test("says so when the image does not load", async () => {
     await openViewer([photo]);
 
@@ -223,4 +235,15 @@ describe("sharing", () => {
       ]),
     );
   });
+});
+
+test("rotating a photo changes its record and not its file", async () => {
+  const { server } = await openViewer([photo]);
+  await emitLayout("photo-gallery");
+
+  await pressControl("Photo options");
+  await pressControl("Rotate left");
+
+  await waitForServerRecord(server, photo.id, { rotationDeg: 270, sha256: photo.sha256 });
+  expect(screen.getAllByTestId("rotated-view").length).toBeGreaterThan(0);
 });
