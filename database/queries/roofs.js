@@ -1,6 +1,7 @@
 import { produce } from "immer";
 
 import { ROOF_DEFAULTS } from "../../domain/records/roofType";
+import { isDeepEqual } from "../../utils/structuralSharing";
 import { selectRecords } from "../records";
 import { insertLocalRecord, updateLocalRecord } from "../sync/localEdits";
 
@@ -22,8 +23,10 @@ export function updateRoof(database, { id, projectId, authorId }, recipe) {
     if (roof) {
       await updateLocalRecord(transaction, "roofs", roof.id, recipe);
     } else {
-      const newRoof = produce({ id, projectId, authorId, ...ROOF_DEFAULTS }, recipe);
-      await insertLocalRecord(transaction, "roofs", newRoof);
+      const content = produce(ROOF_DEFAULTS, recipe);
+      if (!isDeepEqual(content, ROOF_DEFAULTS)) {
+        await insertLocalRecord(transaction, "roofs", { id, projectId, authorId, ...content });
+      }
     }
   });
 }

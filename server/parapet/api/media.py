@@ -42,10 +42,10 @@ def upload_media(user: User, form: dict[str, Any]) -> dict[str, Any]:
 )
 def download_media(user: User, media_id: UUID, query: dict[str, Any]) -> Response:
     """Download a file as it was uploaded, or a scaled or stamped copy of a photo."""
-    media = get_uploaded_media(user, media_id)
+    size = query["size"]
+    media = get_uploaded_media(user, media_id, is_picture_only=size in ("thumbnail", "preview"))
     if not check_original(media):
         raise NotFoundError("media file")
-    size = query["size"]
     if size == "full":
         return _send_stored_file(media, size, media.content_type)
     if size != "stamped" and media.media_type != "voice_note":

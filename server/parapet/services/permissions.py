@@ -8,7 +8,8 @@ from sqlalchemy import ColumnElement, false, select, true
 from parapet.catalog import CAPABILITIES_BY_ROLE
 from parapet.errors import ApiError, NotFoundError
 from parapet.models import Comment, Media, Notification, Project, ProjectMember, Report, User, db
-from parapet.services.reports.snapshots import get_published_photo_fields
+from parapet.services.projects.roof_records import is_roof_background
+from parapet.services.reports.snapshots import IS_LATEST_SNAPSHOT, get_published_photo_fields
 
 Capability = Literal[
     "readAssignedProjects",
@@ -120,14 +121,15 @@ def build_notification_filter(user: User) -> ColumnElement[bool]:
     return condition if has_capability(user, "readDrafts") else condition & ~is_about_draft
 
 
-def get_visible_media(user: User, media_id: UUID) -> Media:
+def get_visible_media(user: User, media_id: UUID, *, is_picture_only: bool = False) -> Media:
+    """With is_picture_only, the caller reveals neither the record nor the file's metadata."""
     media = db.session.get(Media, media_id)
-    if media is None or not _can_see_media(user, media):
+    if media is None or not _can_see_media(user, media, is_picture_only):
         raise NotFoundError("media")
     return media
 
 
-def _can_see_media(user: User, media: Media) -> bool:
+def _can_see_media(user: User, media: Media, is_picture_only: bool) -> bool:
     if media.media_type == "screenshot":
         return has_capability(user, "administer") and media.author.org_id == user.org_id
     project_query = select(Project.id).where(
@@ -138,4 +140,10 @@ def _can_see_media(user: User, media: Media) -> bool:
         return False
     if has_capability(user, "readDrafts"):
         return True
-    return media.id in get_published_photo_fields(project_id, [media.id])
+    if media.id in get_published_photo_fields(project_id, [media.id]):
+        return True
+    return (
+        is_picture_only
+        and not media.deleted_at
+        and is_roof_background(media, IS_LATEST_SNAPSHOT, build_report_filter(user))
+    )

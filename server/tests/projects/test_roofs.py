@@ -2,11 +2,14 @@ import pytest
 
 from parapet.services.projects.roof_records import serialize_roof
 from parapet.services.reports.submissions import reopen_report
+from parapet.services.sync.serialization import serialize_photo
 from tests.support.assertions import assert_error
 from tests.support.cases import load_case_table
 from tests.support.factories import (
+    build_background,
     build_roof,
     build_section,
+    create_photo,
     create_project,
     create_report,
     create_roof,
@@ -93,3 +96,51 @@ def test_resubmission_without_a_roof_takes_the_current_one(project, roof, inspec
     update_report(report, state="submitted", roof=None)
 
     assert get_snapshot_section_names(viewer, report) == ["Dock"]
+
+
+@pytest.fixture
+def background_photo(project, roof, inspector):
+    photo = create_photo(inspector, project, caption="Internal note")
+    sign_in(inspector).push(roof=serialize_roof(roof) | {"background": build_background(photo)})
+    return photo
+
+
+def delete_photo(photo):
+    deleted_photo = serialize_photo(photo) | {"deletedAt": "2026-05-05T10:00:00.000Z"}
+    return sign_in(photo.author).push(photo=deleted_photo)
+
+
+def remove_background(roof, user):
+    sign_in(user).push(roof=serialize_roof(roof) | {"background": None})
+
+
+@pytest.mark.parametrize(("size", "status"), [("preview", 200), ("full", 404), ("stamped", 404)])
+def test_viewer_gets_only_a_scaled_copy_of_the_background(background_photo, viewer, size, status):
+    assert sign_in(viewer).get(f"/media/{background_photo.id}?size={size}").status_code == status
+
+
+def test_viewer_gets_no_record_of_the_background(project, background_photo, inspector, viewer):
+    report = create_report(inspector, project, is_submitted=True)
+    client = sign_in(viewer)
+
+    assert client.pull(project).json["photos"] == []
+    assert client.get(f"/reports/{report.id}").json["photos"] == []
+
+
+def test_background_cannot_be_deleted(background_photo):
+    assert_error(delete_photo(background_photo), 409, "invalid_state")
+
+
+def test_removed_background_is_private_again(roof, background_photo, inspector, viewer):
+    remove_background(roof, inspector)
+
+    assert sign_in(viewer).get(f"/media/{background_photo.id}?size=preview").status_code == 404
+
+
+def test_snapshot_keeps_its_background(project, roof, background_photo, inspector, viewer):
+    create_report(inspector, project, is_submitted=True)
+
+    remove_background(roof, inspector)
+
+    assert_error(delete_photo(background_photo), 409, "invalid_state")
+    assert sign_in(viewer).get(f"/media/{background_photo.id}?size=preview").status_code == 200

@@ -17,6 +17,7 @@ from parapet.services.permissions import (
     has_capability,
     require_edit_permission,
 )
+from parapet.services.projects.roof_records import is_roof_background
 from parapet.services.reports.snapshots import (
     get_published_photo_fields,
     get_submitted_reports,
@@ -62,8 +63,8 @@ def get_media_by_id(project_id: UUID, media_ids: Iterable[UUID]) -> dict[UUID, M
     return {media.id: media for media in db.session.scalars(query)}
 
 
-def get_uploaded_media(user: User, media_id: UUID) -> Media:
-    media = get_visible_media(user, media_id)
+def get_uploaded_media(user: User, media_id: UUID, *, is_picture_only: bool = False) -> Media:
+    media = get_visible_media(user, media_id, is_picture_only=is_picture_only)
     if media.remote_key is None:
         raise NotFoundError("media")
     return media
@@ -115,4 +116,6 @@ def _validate_photo_edit(user: User, photo: Media, values: dict[str, Any]) -> No
         raise ApiError(
             "report_locked", "photo is part of a submitted report", extra={"photo": record}
         )
+    if values["deleted_at"] and not photo.deleted_at and is_roof_background(photo):
+        raise ApiError("invalid_state", "photo is a roof's background", extra={"photo": record})
     require_current_rev(values["rev"], "photo", record)
