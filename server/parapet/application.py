@@ -15,10 +15,11 @@ from parapet.jobs import (  # noqa: F401 (registers handlers)
     print_images,
     transcription,
 )
-from parapet.jobs.worker import run_worker_command
+from parapet.jobs.supervisor import run_worker_command
 from parapet.mail import Mailer, SmtpMailer
 from parapet.models import db
 from parapet.openapi import generate_openapi_command
+from parapet.operations.commands import check_media_command, prune_command
 from parapet.push import PushSender, create_push_sender
 from parapet.services.sync.change_listener import ChangeListener
 from parapet.sql import close_session
@@ -61,5 +62,7 @@ def create_app(
     register_web(app)
     register_commands(app)
     app.cli.add_command(run_worker_command)
+    app.cli.add_command(check_media_command)
+    app.cli.add_command(prune_command)
     app.cli.add_command(generate_openapi_command)
     return app

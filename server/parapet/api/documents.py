@@ -1,6 +1,7 @@
 """Report downloads. The web pages call the `send_` functions with their own session's user."""
 
 from collections.abc import Iterator
+from functools import partial
 from uuid import UUID
 
 from flask import Blueprint, Response, current_app
@@ -9,6 +10,7 @@ from parapet.api.routing import api_route
 from parapet.errors import NotFoundError
 from parapet.exports.file_names import build_download_name
 from parapet.exports.photo_archive import stream_photo_archive
+from parapet.exports.render_limits import render_within_limits
 from parapet.exports.takeoff_export import render_takeoff_csv, render_takeoff_xlsx
 from parapet.models import JsonObject, User
 from parapet.pdf import render_report_pdf
@@ -75,7 +77,10 @@ def send_report_pdf(
     user: User, report_id: UUID, snapshot_number: int | None = None, units: str = DEFAULT_UNITS
 ) -> Response:
     document = _load_document(user, report_id, snapshot_number, units)
-    return _build_download(render_report_pdf(document), document, "pdf", disposition="inline")
+    pdf = render_within_limits(partial(render_report_pdf, document), len(document.photos))
+    response = _build_download(pdf.chunks, document, "pdf", disposition="inline")
+    response.content_length = pdf.byte_count
+    return response
 
 
 def send_photo_archive(user: User, report_id: UUID, snapshot_number: int | None = None) -> Response:

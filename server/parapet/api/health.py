@@ -1,13 +1,14 @@
-import os
+from typing import Any
 
-from flask import Blueprint, current_app
-from sqlalchemy import select
+from flask import Blueprint
+from marshmallow import fields
 
 from parapet.api.routing import api_route
 from parapet.errors import ApiError
-from parapet.models import db
+from parapet.operations.health import get_queue_statuses, require_current_schema
 from parapet.schemas.base import ApiSchema
-from parapet.schemas.fields import Choice
+from parapet.schemas.fields import Boolean, Choice, Integer
+from parapet.services.media.volume import require_writable_volume
 
 blueprint = Blueprint("health", __name__)
 
@@ -16,10 +17,30 @@ class HealthSchema(ApiSchema):
     status = Choice(["ok"], required=True)
 
 
+class QueueStatusSchema(ApiSchema):
+    kind = fields.String(required=True)
+    is_worker_running = Boolean(required=True)
+    oldest_job_age_seconds = Integer(required=True)
+
+
+class JobHealthSchema(HealthSchema):
+    queues = fields.List(fields.Nested(QueueStatusSchema), required=True)
+
+
 @api_route(blueprint, "GET", "/health", reply=HealthSchema, is_public=True)
 def get_health() -> dict[str, str]:
-    """Check that the database answers and that the media directory is writable."""
-    db.session.execute(select(1))
-    if not os.access(current_app.config["MEDIA_DIRECTORY"], os.W_OK):
-        raise ApiError("unavailable", "MEDIA_DIRECTORY is not writable")
+    """Check that the database is migrated and that the media volume can take an upload."""
+    require_current_schema()
+    require_writable_volume()
     return {"status": "ok"}
+
+
+@api_route(blueprint, "GET", "/health/jobs", reply=JobHealthSchema, is_public=True)
+def get_job_health() -> dict[str, Any]:
+    """Report each job kind's worker and oldest job. A 503 for a problem also carries queues."""
+    require_current_schema()
+    queues = get_queue_statuses()
+    if problems := [problem for queue in queues if (problem := queue.describe_problem())]:
+        extra = {"queues": QueueStatusSchema().dump(queues, many=True)}
+        raise ApiError("unavailable", "; ".join(problems), extra=extra)
+    return {"status": "ok", "queues": queues}

@@ -47,5 +47,5 @@ def _build_observation(photo_id: UUID, detection: Detection) -> JsonObject:
 
 
 register_job_handler(
-    analysis.JOB_KIND, run_analysis, refund_failed_analysis, MAX_ATTEMPT_COUNT, is_urgent=True
+    analysis.JOB_KIND, run_analysis, refund_failed_analysis, MAX_ATTEMPT_COUNT
 )

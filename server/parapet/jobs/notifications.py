@@ -4,7 +4,7 @@ from uuid import UUID
 
 from flask import current_app
 
-from parapet.jobs.queue import ClaimedJob, register_job_handler
+from parapet.jobs.queue import ClaimedJob, enqueue_job, register_job_handler
 from parapet.mail import MailContent, MailLink, send_mail
 from parapet.models import Device, Notification, db
 from parapet.presentation.notification_text import NotificationText, build_notification_text
@@ -16,6 +16,8 @@ from parapet.services.notifications import (
     build_inbox_query,
 )
 
+# A kind of its own, so that a hanging mail server delays no push.
+MAIL_JOB_KIND = "mail_notification"
 MAX_PUSH_ATTEMPT_COUNT = 3
 MAX_ATTEMPT_COUNT = 10
 
@@ -35,7 +37,12 @@ def deliver_notification(job: ClaimedJob) -> None:
         return
     if PushStatus.UNAVAILABLE in statuses and job.attempt_count < MAX_PUSH_ATTEMPT_COUNT:
         raise PushUnavailableError
-    send_mail(notification.user, _build_mail_content(text))
+    enqueue_job(MAIL_JOB_KIND, job.payload)
+
+
+def mail_notification(job: ClaimedJob) -> None:
+    if notification := _find_deliverable_notification(UUID(job.payload["notificationId"])):
+        send_mail(notification.user, _build_mail_content(build_notification_text(notification)))
 
 
 def _find_deliverable_notification(notification_id: UUID) -> Notification | None:
@@ -70,5 +77,6 @@ def _build_mail_content(text: NotificationText) -> MailContent:
 
 
 register_job_handler(
-    DELIVERY_JOB_KIND, deliver_notification, max_attempt_count=MAX_ATTEMPT_COUNT, is_urgent=True
+    DELIVERY_JOB_KIND, deliver_notification, max_attempt_count=MAX_ATTEMPT_COUNT
 )
+register_job_handler(MAIL_JOB_KIND, mail_notification, max_attempt_count=MAX_ATTEMPT_COUNT)

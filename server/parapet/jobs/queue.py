@@ -1,6 +1,6 @@
 """A job queue in PostgreSQL. A job runs at least once; its database writes commit at most once."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from datetime import timedelta
 
@@ -44,7 +44,6 @@ class JobHandler:
     run: Callable[[ClaimedJob], None]
     on_failure: Callable[[ClaimedJob], None] | None
     max_attempt_count: int
-    is_urgent: bool
 
 
 _handlers_by_kind: dict[str, JobHandler] = {}
@@ -55,15 +54,22 @@ def register_job_handler(
     run: Callable[[ClaimedJob], None],
     on_failure: Callable[[ClaimedJob], None] | None = None,
     max_attempt_count: int = 5,
-    is_urgent: bool = False,
 ) -> None:
     """Register the functions for jobs of kind.
 
     What run leaves uncommitted is committed together with the job's completion. on_failure is
-    called once the last attempt has raised or its worker has died, and must not commit. With
-    is_urgent, the jobs are claimed before those of other kinds.
+    called once the last attempt has raised or its worker has died, and must not commit.
     """
-    _handlers_by_kind[kind] = JobHandler(run, on_failure, max_attempt_count, is_urgent)
+    _handlers_by_kind[kind] = JobHandler(run, on_failure, max_attempt_count)
+
+
+def get_job_kinds() -> list[str]:
+    return list(_handlers_by_kind)
+
+
+def build_application_name(kind: str) -> str:
+    """Return the name under which the worker process of kind connects to PostgreSQL."""
+    return f"parapet-worker:{kind}"
 
 
 def enqueue_job(kind: str, payload: JsonObject) -> None:
@@ -71,11 +77,10 @@ def enqueue_job(kind: str, payload: JsonObject) -> None:
     db.session.add(Job(kind=kind, payload=payload))
 
 
-def run_next_job() -> bool:
-    """Run the job that has been due longest, urgent kinds first. Return False if none is due."""
+def run_next_job(kinds: Sequence[str] | None = None) -> bool:
+    """Run the job of kinds (default: all) that has been due longest, or return False."""
     # A kind without a handler belongs to a newer release and is left for its workers.
-    urgent_kinds = [kind for kind, handler in _handlers_by_kind.items() if handler.is_urgent]
-    job = _claim_job(urgent_kinds) or _claim_job(list(_handlers_by_kind))
+    job = _claim_job(kinds or get_job_kinds())
     if job is None:
         return False
     handler = _handlers_by_kind[job.kind]
@@ -94,7 +99,7 @@ def run_next_job() -> bool:
     return True
 
 
-def _claim_job(kinds: list[str]) -> ClaimedJob | None:
+def _claim_job(kinds: Sequence[str]) -> ClaimedJob | None:
     due_job_id = (
         select(Job.id)
         .where(Job.failed_at.is_(None), Job.run_at <= get_now(), Job.kind.in_(kinds))

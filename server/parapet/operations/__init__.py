@@ -1,0 +1,1 @@
+"""What an operator runs and monitors: health checks, file checks and pruning."""
