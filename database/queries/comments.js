@@ -2,12 +2,15 @@ import { discardLocalRecord, insertLocalRecord } from "../sync/localEdits";
 import { decodeSyncState, SYNC_STATE_COLUMNS } from "../sync/pendingEdits";
 import { decodeRow, getRecord } from "../records";
 
-/** Get a report's comments, oldest first, each with isPending and rejection. */
+/**
+ * Get a report's comments, oldest first, each with isPending and rejection. Unsent ones come last,
+ * since only the server's times are in thread order.
+ */
 export async function getComments(database, reportId) {
   const rows = await database.getAll(
     `SELECT comments.*, ${SYNC_STATE_COLUMNS}
      FROM comments LEFT JOIN pendingEdits ON pendingEdits.recordId = comments.id
-     WHERE reportId = ? ORDER BY julianday(createdAt), comments.rowid`,
+     WHERE reportId = ? ORDER BY CASE WHEN comments.rev > 0 THEN julianday(createdAt) END NULLS LAST, comments.rowid`,
     [reportId],
   );
   return rows.map((row) => ({ ...decodeRow("comments", row), ...decodeSyncState(row) }));

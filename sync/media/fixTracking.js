@@ -3,8 +3,42 @@ import { createObservableState } from "../../utils/createObservableState";
 
 const INITIAL_READING = { fix: null, headingDeg: null, isSearching: true };
 
+// Two fixes are live if their timestamps are as far apart as their deliveries, within the jitter.
+const MIN_LIVE_INTERVAL_MS = 500;
+const MAX_DELIVERY_JITTER_MS = 1000;
+const MAX_CLOCK_SKEW_MS = 60_000;
+
+/** Get the time of a fix on the phone's clock. */
+const getLocalTimeMs = ({ timestamp, clockOffsetMs = 0 }) => timestamp + clockOffsetMs;
+
 export function isFixFresh(fix, timeMs) {
-  return Boolean(fix) && Math.abs(timeMs - fix.timestamp) <= MAX_FIX_AGE_MS;
+  return Boolean(fix) && Math.abs(timeMs - getLocalTimeMs(fix)) <= MAX_FIX_AGE_MS;
+}
+
+/**
+ * Watch the position, adding to each fix the clockOffsetMs by which the phone's clock is ahead of
+ * the fixes'. One fix cannot tell a wrong clock from a cached position, so it takes two live ones.
+ */
+function watchCalibratedPosition(location, onFix, onError) {
+  let clockOffsetMs = 0;
+  let previousDelivery = null;
+  return location.watchPosition((fix) => {
+    const delivery = { timestamp: fix.timestamp, receivedAtMs: Date.now() };
+    if (previousDelivery && isLiveSequence(previousDelivery, delivery)) {
+      clockOffsetMs = delivery.receivedAtMs - fix.timestamp;
+    }
+    previousDelivery = delivery;
+    onFix({ ...fix, clockOffsetMs });
+  }, onError);
+}
+
+function isLiveSequence(previousDelivery, delivery) {
+  const fixIntervalMs = delivery.timestamp - previousDelivery.timestamp;
+  const deliveryIntervalMs = delivery.receivedAtMs - previousDelivery.receivedAtMs;
+  return (
+    Math.min(fixIntervalMs, deliveryIntervalMs) >= MIN_LIVE_INTERVAL_MS &&
+    Math.abs(fixIntervalMs - deliveryIntervalMs) <= MAX_DELIVERY_JITTER_MS
+  );
 }
 
 /**
@@ -19,9 +53,13 @@ export async function waitForFix(location, takenAtMs, signal) {
   const resolveNull = () => resolveFix(null);
   const timer = setTimeout(resolveNull, MAX_FIX_AGE_MS);
   signal.addEventListener("abort", resolveNull);
-  const unsubscribe = location.watchPosition((fix) => {
-    if (isFixFresh(fix, takenAtMs)) resolveFix(fix);
-  }, resolveNull);
+  const unsubscribe = watchCalibratedPosition(
+    location,
+    (fix) => {
+      if (isFixFresh(fix, takenAtMs)) resolveFix(fix);
+    },
+    resolveNull,
+  );
 
   const fix = await result;
   clearTimeout(timer);
@@ -37,6 +75,20 @@ export function getPositionFields(fix) {
     lng: fix?.lng ?? null,
     accuracyM: fix?.accuracyM ?? null,
     isLocationMocked: fix?.isMocked ?? false,
+  };
+}
+
+/**
+ * Map a fix, or null, and the shutter's time on the phone's clock to a camera photo's position and
+ * time fields. If the fix shows that clock to be wrong, takenAt is corrected to GPS time.
+ */
+export function getCaptureFields(fix, takenAtMs) {
+  const hasClockSkew = Math.abs(fix?.clockOffsetMs ?? 0) > MAX_CLOCK_SKEW_MS;
+  return {
+    ...getPositionFields(fix),
+    takenAt: new Date(takenAtMs - (hasClockSkew ? fix.clockOffsetMs : 0)).toISOString(),
+    gpsTime: fix ? new Date(fix.timestamp).toISOString() : null,
+    hasClockSkew,
   };
 }
 
@@ -60,7 +112,7 @@ export function createFixTracker(location, headingSource = "compass") {
     if (!isFixFresh(fix, Date.now()) || fix.timestamp < getState().fix?.timestamp) return;
     updateState({ fix });
     clearTimeout(timer);
-    timer = setTimeout(startSearch, fix.timestamp + MAX_FIX_AGE_MS - Date.now());
+    timer = setTimeout(startSearch, getLocalTimeMs(fix) + MAX_FIX_AGE_MS - Date.now());
   }
 
   return {
@@ -71,7 +123,7 @@ export function createFixTracker(location, headingSource = "compass") {
     startTracking() {
       startSearch();
       const unsubscribers = [
-        location.watchPosition(handleFix, () => updateState({ isSearching: false })),
+        watchCalibratedPosition(location, handleFix, () => updateState({ isSearching: false })),
         watchHeading((degrees) =>
           updateState({ headingDeg: degrees === null ? null : Math.round(degrees) % 360 }),
         ),

@@ -4,7 +4,6 @@ from flask import Blueprint
 from marshmallow import fields
 
 from parapet.api.routing import api_route
-from parapet.errors import ApiError
 from parapet.operations.health import get_queue_statuses, require_current_schema
 from parapet.schemas.base import ApiSchema
 from parapet.schemas.fields import Boolean, Choice, Integer
@@ -23,7 +22,8 @@ class QueueStatusSchema(ApiSchema):
     oldest_job_age_seconds = Integer(required=True)
 
 
-class JobHealthSchema(HealthSchema):
+class JobHealthSchema(ApiSchema):
+    status = Choice(["ok", "degraded"], required=True)
     queues = fields.List(fields.Nested(QueueStatusSchema), required=True)
 
 
@@ -37,10 +37,10 @@ def get_health() -> dict[str, str]:
 
 @api_route(blueprint, "GET", "/health/jobs", reply=JobHealthSchema, is_public=True)
 def get_job_health() -> dict[str, Any]:
-    """Report each job kind's worker and oldest job. A 503 for a problem also carries queues."""
+    """Report each job kind's worker and oldest job. A problem is a status, not an HTTP error."""
     require_current_schema()
     queues = get_queue_statuses()
-    if problems := [problem for queue in queues if (problem := queue.describe_problem())]:
-        extra = {"queues": QueueStatusSchema().dump(queues, many=True)}
-        raise ApiError("unavailable", "; ".join(problems), extra=extra)
-    return {"status": "ok", "queues": queues}
+    return {
+        "status": "ok" if all(queue.is_healthy for queue in queues) else "degraded",
+        "queues": queues,
+    }

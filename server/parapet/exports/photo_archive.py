@@ -12,6 +12,7 @@ from parapet.exports.file_names import build_file_name
 from parapet.models import JsonObject
 from parapet.presentation.formatting import to_project_time
 from parapet.presentation.report_document import ReportDocument, get_finding_title
+from parapet.services.media.images import ACCEPTED_FORMATS
 
 MANIFEST_NAME = "photos.csv"
 MANIFEST_COLUMNS = (
@@ -66,7 +67,7 @@ def stream_photo_archive(
 ) -> Iterator[bytes]:
     """Return the archive in chunks of one photo. `photo_paths` maps photo IDs to original files.
 
-    Every file is opened before the first chunk, so a missing file fails the request instead of
+    Every file is opened before the first chunk, so an absent volume fails the request instead of
     truncating the download.
     """
     entry_names = {
@@ -92,7 +93,7 @@ def _build_entry_name(document: ReportDocument, photo_id: str, path: Path) -> st
     if finding_numbers := document.finding_numbers_by_photo[photo_id]:
         number = finding_numbers[0]
         parts += [f"finding {number}", get_finding_title(document.findings[number - 1]).lower()]
-    with Image.open(path) as image:
+    with Image.open(path, formats=ACCEPTED_FORMATS) as image:
         return build_file_name(parts, EXTENSIONS[str(image.format)])
 
 
@@ -102,7 +103,9 @@ def _build_manifest(document: ReportDocument, entry_names: Mapping[str, str]) ->
         values: dict[str, object] = {
             "Photo": number,
             "File": entry_names.get(photo_id),
-            "Status": "Uploaded" if photo_id in entry_names else "Still uploading",
+            "Status": "Uploaded"
+            if photo_id in entry_names
+            else document.describe_absent_photo(photo_id),
             "Findings": "; ".join(map(str, document.finding_numbers_by_photo[photo_id])),
             "Link": document.get_photo_link(photo_id),
         }

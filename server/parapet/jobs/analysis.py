@@ -46,6 +46,4 @@ def _build_observation(photo_id: UUID, detection: Detection) -> JsonObject:
     }
 
 
-register_job_handler(
-    analysis.JOB_KIND, run_analysis, refund_failed_analysis, MAX_ATTEMPT_COUNT
-)
+register_job_handler(analysis.JOB_KIND, run_analysis, refund_failed_analysis, MAX_ATTEMPT_COUNT)

@@ -76,7 +76,5 @@ def _build_mail_content(text: NotificationText) -> MailContent:
     )
 
 
-register_job_handler(
-    DELIVERY_JOB_KIND, deliver_notification, max_attempt_count=MAX_ATTEMPT_COUNT
-)
+register_job_handler(DELIVERY_JOB_KIND, deliver_notification, max_attempt_count=MAX_ATTEMPT_COUNT)
 register_job_handler(MAIL_JOB_KIND, mail_notification, max_attempt_count=MAX_ATTEMPT_COUNT)

@@ -23,12 +23,9 @@ class QueueStatus:
     is_worker_running: bool
     oldest_job_age_seconds: int  # Of the jobs that wait, run or await a retry. 0 if there is none.
 
-    def describe_problem(self) -> str | None:
-        if not self.is_worker_running:
-            return f"no worker runs {self.kind} jobs"
-        if self.oldest_job_age_seconds > MAX_JOB_AGE_SECONDS:
-            return f"the oldest {self.kind} job is {self.oldest_job_age_seconds} s old"
-        return None
+    @property
+    def is_healthy(self) -> bool:
+        return self.is_worker_running and self.oldest_job_age_seconds <= MAX_JOB_AGE_SECONDS
 
 
 def require_current_schema() -> None:
@@ -43,8 +40,10 @@ def get_queue_statuses() -> list[QueueStatus]:
     application_names = db.session.scalars(
         text("SELECT application_name FROM pg_stat_activity WHERE datname = current_database()")
     ).all()
-    query = select(Job.kind, func.min(Job.created_at)).where(Job.failed_at.is_(None)).group_by(Job.kind)
-    oldest_times = {kind: created_at for kind, created_at in db.session.execute(query)}
+    query = (
+        select(Job.kind, func.min(Job.created_at)).where(Job.failed_at.is_(None)).group_by(Job.kind)
+    )
+    oldest_times = {row[0]: row[1] for row in db.session.execute(query)}
     now = get_now()
     return [
         QueueStatus(

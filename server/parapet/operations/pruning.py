@@ -69,7 +69,9 @@ def prune_derived_images() -> int:
     """Keep the copies of a missing original, since they cannot be made again."""
     missing_ids = set(db.session.scalars(select(Media.id).filter_by(is_file_missing=True)))
     release_connection()
-    paths = (path for path in _list_files("derived/*/*/*.jpg") if UUID(path.stem) not in missing_ids)
+    paths = (
+        path for path in _list_files("derived/*/*/*.jpg") if UUID(path.stem) not in missing_ids
+    )
     return _delete_unused_files(paths, DERIVED_IMAGE_RETENTION)
 
 

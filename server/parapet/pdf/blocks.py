@@ -116,6 +116,9 @@ def build_notices(document: ReportDocument) -> list[Flowable]:
     if document.pending_photo_count:
         title = f"{format_count(document.pending_photo_count, 'photo')} still uploading."
         notices[title] = "Download this PDF again later for the full set."
+    if document.missing_photo_ids:
+        title, detail = document.missing_photo_notice
+        notices[title] = detail
 
     color = theme.TONES["medium"][0]
     story: list[Flowable] = []

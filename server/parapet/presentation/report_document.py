@@ -7,7 +7,12 @@ from functools import cached_property
 
 from parapet.catalog import DEFECT_TYPES, LABELS
 from parapet.models import JsonObject
-from parapet.presentation.formatting import format_minutes, join_parts, to_project_time
+from parapet.presentation.formatting import (
+    format_count,
+    format_minutes,
+    join_parts,
+    to_project_time,
+)
 from parapet.presentation.units import DEFAULT_UNITS
 from parapet.report_types import REPORT_TYPES
 
@@ -133,11 +138,30 @@ class ReportDocument:
 
     @cached_property
     def uploaded_photo_ids(self) -> list[str]:
-        return [photo_id for photo_id, photo in self.photos.items() if photo["remoteKey"]]
+        """The photos that can be shown: their file has arrived, and is not missing since."""
+        return [
+            photo_id
+            for photo_id, photo in self.photos.items()
+            if photo["remoteKey"] and not photo["isFileMissing"]
+        ]
+
+    @cached_property
+    def missing_photo_ids(self) -> list[str]:
+        return [photo_id for photo_id, photo in self.photos.items() if photo["isFileMissing"]]
+
+    def describe_absent_photo(self, photo_id: str) -> str:
+        """Say why a photo that is not in uploaded_photo_ids cannot be shown."""
+        return "File missing" if photo_id in self.missing_photo_ids else "Still uploading"
+
+    @property
+    def missing_photo_notice(self) -> tuple[str, str]:
+        """The title and detail of the notice for missing_photo_ids."""
+        title = f"{format_count(len(self.missing_photo_ids), 'photo')} missing."
+        return title, "Lost or damaged on the server. The recorded time and place remain."
 
     @property
     def pending_photo_count(self) -> int:
-        return len(self.photo_numbers) - len(self.uploaded_photo_ids)
+        return len(self.photo_numbers) - len(self.uploaded_photo_ids) - len(self.missing_photo_ids)
 
     @cached_property
     def finding_numbers_by_photo(self) -> dict[str, list[int]]:

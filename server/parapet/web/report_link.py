@@ -10,6 +10,7 @@ from flask.typing import ResponseReturnValue
 
 from parapet.errors import NotFoundError
 from parapet.presentation.report_document import ReportDocument
+from parapet.services.media.integrity import check_report_photos
 from parapet.services.reports.report_view import get_report_view
 from parapet.web.authentication import get_signed_in_user, is_signed_in
 from parapet.web.display_units import get_browser_units
@@ -64,6 +65,7 @@ def show_report(link_text: str) -> ResponseReturnValue:
         view = get_report_view(user, UUID(report_id), prefer_snapshot=True)
     except NotFoundError:
         return render_template("report_link/unavailable.html", user=user, **context), 404
+    check_report_photos(view)
     document = ReportDocument(view, user.org.name, public_url, get_browser_units())
     return render_template(
         "report_link/report.html",

@@ -31,13 +31,19 @@ def test_viewer_comment_reaches_the_author_without_changing_the_report(
     assert (page["comments"], page["inspections"]) == ([serialize_comment(comment)], [])
 
 
-def test_comments_are_ordered_by_the_time_they_were_written(inspector, viewer, report):
-    online_comment = create_comment(viewer, report)
-    offline_comment = create_comment(inspector, report, createdAt="2020-05-04T15:00:00.000Z")
+def test_answer_from_phone_with_slow_clock_follows_its_question(inspector, viewer, report):
+    question = create_comment(viewer, report)
+    answer = create_comment(inspector, report, createdAt="2020-05-04T15:00:00.000Z")
 
     comments = sign_in(viewer).get(f"/reports/{report.id}").json["comments"]
 
-    assert get_ids(comments) == [str(offline_comment.id), str(online_comment.id)]
+    assert get_ids(comments) == [str(question.id), str(answer.id)]
+
+
+def test_comment_written_offline_keeps_its_time(viewer, report):
+    comment = create_comment(viewer, report, createdAt="2026-05-04T15:00:00.000Z")
+
+    assert serialize_comment(comment)["createdAt"] == "2026-05-04T15:00:00.000Z"
 
 
 def test_comment_cannot_be_dated_in_the_future(viewer, report):

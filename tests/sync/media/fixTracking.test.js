@@ -75,3 +75,30 @@ test("releases the watcher and its timer on stop", () => {
 
   expect([location.getWatcherCount(), jest.getTimerCount()]).toEqual([0, 0]);
 });
+
+test.each([15_000, -15_000, 365 * 86_400_000])(
+  "accepts live fixes while the clock is %d ms ahead",
+  (clockOffsetMs) => {
+    location.emitFix({ timestamp: Date.now() - clockOffsetMs });
+    jest.advanceTimersByTime(1000);
+    location.emitFix({ timestamp: Date.now() - clockOffsetMs });
+
+    jest.advanceTimersByTime(9999);
+
+    expect(tracker.getState().fix).toMatchObject({ clockOffsetMs });
+  },
+);
+
+test.each([
+  ["a cached fix that is delivered twice", 1000, 0],
+  ["a burst of cached fixes", 0, 1000],
+  ["two cached fixes from different times", 1000, 30_000],
+])("does not take %s for a wrong clock", (_name, deliveryIntervalMs, fixIntervalMs) => {
+  const timestamp = Date.now() - 60_000;
+
+  location.emitFix({ timestamp });
+  jest.advanceTimersByTime(deliveryIntervalMs);
+  location.emitFix({ timestamp: timestamp + fixIntervalMs });
+
+  expect(tracker.getState().fix).toBeNull();
+});

@@ -1,5 +1,7 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from typing import Any
+
+from sqlalchemy import func, select
 
 from parapet.clock import get_now
 from parapet.errors import ApiError, NotFoundError
@@ -10,9 +12,11 @@ from parapet.services.sync.changes import record_project_change
 from parapet.services.sync.resending import is_resending
 from parapet.services.sync.serialization import serialize_comment
 
+TIMESTAMP_RESOLUTION = timedelta(milliseconds=1)  # Of the API, by which phones sort.
+
 
 def apply_comment_mutation(user: User, values: dict[str, Any]) -> Comment:
-    """Append a comment. It keeps the time at which it was written, unless that is in the future."""
+    """Append a comment to its report's thread."""
     report = get_visible_report(user, values["report_id"])
     require_capability(user, "writeComments")
     change_sequence = record_project_change(report.project_id)
@@ -20,8 +24,7 @@ def apply_comment_mutation(user: User, values: dict[str, Any]) -> Comment:
         _validate_repeat(user, stored_comment, values)
         return stored_comment
 
-    now = get_now()
-    created_at = min(values["created_at"] or now, now)
+    created_at = _choose_creation_time(report, values["created_at"])
     comment = Comment(
         id=values["id"],
         project_id=report.project_id,
@@ -36,6 +39,20 @@ def apply_comment_mutation(user: User, values: dict[str, Any]) -> Comment:
     db.session.flush()
     notify_report_commented(comment)
     return comment
+
+
+def _choose_creation_time(report: Report, written_at: datetime | None) -> datetime:
+    """Keep written_at, from the phone's clock, only if it sorts the comment last and is not ahead.
+
+    A comment that is resent after a restore has a time that the server chose before.
+    """
+    now = get_now()
+    created_at = min(written_at or now, now)
+    query = select(func.max(Comment.created_at)).where(Comment.report_id == report.id)
+    latest_time = db.session.scalar(query)
+    if latest_time is None or is_resending() or created_at >= latest_time + TIMESTAMP_RESOLUTION:
+        return created_at
+    return max(now, latest_time + TIMESTAMP_RESOLUTION)
 
 
 def _is_on_draft(report: Report, created_at: datetime) -> bool:

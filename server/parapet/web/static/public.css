@@ -207,6 +207,15 @@
   object-fit: cover;
 }
 
+.missing-photo {
+  display: grid;
+  aspect-ratio: 1;
+  place-content: center;
+  border-radius: 8px;
+  background: var(--muted);
+  text-align: center;
+}
+
 @media (min-width: 900px) {
   .split {
     grid-template: 1fr / minmax(0, 5fr) minmax(0, 6fr);

@@ -16,12 +16,16 @@
 
 {% macro thumbnails(document, photo_ids) %}
 {% set uploaded_ids = photo_ids | select("in", document.uploaded_photo_ids) | list %}
-{% if uploaded_ids %}
+{% set missing_ids = photo_ids | select("in", document.missing_photo_ids) | list %}
+{% if uploaded_ids or missing_ids %}
 <div class="thumbnails">
   {% for photo_id in uploaded_ids %}
   <a href="{{ image_url(photo_id, 'stamped') }}">
     <img src="{{ image_url(photo_id, 'thumbnail') }}" loading="lazy" alt="{{ document.photos[photo_id].caption or 'Photo %d' % document.photo_numbers[photo_id] }}">
   </a>
+  {% endfor %}
+  {% for photo_id in missing_ids %}
+  <p class="missing-photo secondary small">Photo {{ document.photo_numbers[photo_id] }}<br>{{ document.describe_absent_photo(photo_id) }}</p>
   {% endfor %}
 </div>
 {% endif %}

@@ -36,6 +36,9 @@
     {% if document.pending_photo_count %}
     {{ ui.banner("%d of %s still uploading." % (document.pending_photo_count, document.photo_numbers | length | count_of("photo")), "info") }}
     {% endif %}
+    {% if document.missing_photo_ids %}
+    {{ ui.banner(document.missing_photo_notice | join(" "), "warning") }}
+    {% endif %}
 
     {% if link.target_ids.photo in document.uploaded_photo_ids %}
     <section class="card padded stack">
