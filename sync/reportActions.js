@@ -7,6 +7,7 @@ import { REPORT_TYPES } from "../domain/records/reportTypes";
 import { getRoofContent } from "../domain/records/roofType";
 import { buildDraft, markSubmitted } from "../domain/reports/reportRecords";
 import { ApiError } from "../api/errors";
+import { settleDeferredConflict } from "./conflicts/createOpenEditors";
 import { applyChanges } from "./records/pullChanges";
 import { clearProjectsEtag } from "./records/applyProjects";
 
@@ -62,7 +63,10 @@ export function createReportActions({
   }
 
   return {
-    /** Create a draft and return its ID, or that of the user's daily report for the same date. */
+    /**
+     * Create a draft, which is not pushed before its first edit. Returns its ID, or that of the
+     * user's daily report for the same date.
+     */
     createReport(reportType, fields) {
       const draft = buildDraft(reportType, {
         id: services.createId(),
@@ -75,7 +79,7 @@ export function createReportActions({
         if (existingReport) {
           return existingReport.id;
         }
-        await insertLocalRecord(transaction, "reports", draft);
+        await insertLocalRecord(transaction, "reports", draft, { isReady: false });
         return draft.id;
       });
     },
@@ -86,6 +90,10 @@ export function createReportActions({
     restoreDraft: (reportId) => setDeletedAt(reportId, null),
 
     async submitReport(reportId) {
+      await reportStore.flushReport(reportId);
+      if (await settleDeferredConflict(database, reportId)) {
+        throw new ApiError({ code: "rev_conflict", message: `report ${reportId} has a conflict` });
+      }
       const storedReport = await getReport(database, reportId);
       const roof = storedReport && (await getRoof(database, storedReport.projectId));
       await changeReport(reportId, (report) => {

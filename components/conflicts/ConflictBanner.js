@@ -2,10 +2,11 @@ import { explainConflict } from "../../domain/conflicts/conflictMessages";
 import Banner from "../ui/Banner";
 
 export default function ConflictBanner({ conflict, onReview }) {
+  const isError = conflict.isRejection || conflict.isSubmissionUndone;
   return (
     <Banner
-      tone={conflict.isRejection ? "error" : "warning"}
-      icon={conflict.isRejection ? "alert-circle-outline" : "copy-outline"}
+      tone={isError ? "error" : "warning"}
+      icon={isError ? "alert-circle-outline" : "copy-outline"}
       {...explainConflict(conflict)}
       actionLabel="View"
       onAction={onReview}

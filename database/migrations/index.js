@@ -1,6 +1,7 @@
 import initialSchema from "./001-initialSchema";
 import addedFields from "./002-addedFields";
 import roofs from "./003-roofs";
+import conflictVersions from "./004-conflictVersions";
 
 /** SQL scripts in order. PRAGMA user_version counts the applied ones: append, never edit. */
-export const MIGRATIONS = [initialSchema, addedFields, roofs];
+export const MIGRATIONS = [initialSchema, addedFields, roofs, conflictVersions];

@@ -1,3 +1,4 @@
+import { mergeSets } from "../../domain/conflicts/mergeSets";
 import { getPhotoReadOnlyReason } from "../../domain/photos/photoPermissions";
 import {
   findAttachments,
@@ -25,6 +26,18 @@ export function updatePhoto(database, user, photoId, fields) {
       throw Object.assign(new Error(`photo ${photoId} is read-only: ${readOnlyReason}`), { code });
     }
     await setPhotoFields(transaction, photoId, fields);
+  });
+}
+
+/** Apply `changes`, each {before, after}, to the stored markup, which may have a colleague's marks. */
+export function updateMarkup(database, user, photoId, changes) {
+  return database.runTransaction(async (transaction) => {
+    const [photo] = await getPhotos(transaction, [photoId]);
+    const markup = changes.reduce(
+      (marks, { before, after }) => mergeSets(before, after, marks),
+      photo.markup,
+    );
+    await updatePhoto(transaction, user, photoId, { markup });
   });
 }
 

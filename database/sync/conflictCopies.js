@@ -1,8 +1,14 @@
 import { addDefaults } from "../../domain/records/recordDefaults";
 import { selectRecords, upsertRecords } from "../records";
 
-/** Keep localRecord, which lost to serverRecord for the reason code (an API error code). */
-export function insertConflictCopy(database, { tableName, localRecord, serverRecord, code }) {
+/**
+ * Keep localRecord, which lost to serverRecord for the reason code (an API error code). baseRecord
+ * is the version that both started from, if any, and editedAt the time of the last local edit.
+ */
+export function insertConflictCopy(
+  database,
+  { tableName, baseRecord = null, localRecord, serverRecord, code, editedAt = null },
+) {
   const createdAt = new Date().toISOString();
   return upsertRecords(database, "conflictCopies", [
     {
@@ -12,7 +18,9 @@ export function insertConflictCopy(database, { tableName, localRecord, serverRec
       projectId: localRecord.projectId,
       code,
       createdAt,
+      editedAt,
       record: localRecord,
+      baseRecord,
     },
   ]);
 }

@@ -7,24 +7,27 @@ import { deleteRecord, getStoredRecord, upsertRecords } from "../records";
 async function writeEdit(transaction, tableName, storedRecord, record, isReady) {
   await upsertRecords(transaction, tableName, [record]);
   // Without a pending edit, storedRecord is the server's version. A new edit may correct what the
-  // server rejected, so it clears the rejection.
+  // server rejected, so it clears the rejection. A new draft is ready from its first edit on.
   await transaction.run(
-    `INSERT INTO pendingEdits (recordId, tableName, projectId, isReady, editCount, serverRecord)
-     VALUES (?, ?, ?, ?, 1, ?)
-     ON CONFLICT (recordId) DO UPDATE SET editCount = editCount + 1, rejection = NULL`,
+    `INSERT INTO pendingEdits
+       (recordId, tableName, projectId, isReady, editCount, serverRecord, editedAt)
+     VALUES (?, ?, ?, ?, 1, ?, ?)
+     ON CONFLICT (recordId) DO UPDATE SET editCount = editCount + 1, rejection = NULL,
+       editedAt = excluded.editedAt, isReady = isReady OR tableName = 'reports'`,
     [
       record.id,
       tableName,
       record.projectId ?? null,
       Number(isReady),
       storedRecord && JSON.stringify(storedRecord),
+      new Date().toISOString(),
     ],
   );
 }
 
 /**
  * Insert a record that was created on this phone and queue it for a push. With isReady false, the
- * push waits for markRecordReady.
+ * push waits for markRecordReady, or for a report's first edit.
  */
 export function insertLocalRecord(database, tableName, record, { isReady = true } = {}) {
   return database.runTransaction((transaction) =>

@@ -23,7 +23,7 @@ const HAS_PENDING_DEPENDENCY = `EXISTS (
     )
 )`;
 
-const IS_PUSHABLE = `edit.isReady AND edit.rejection IS NULL
+const IS_PUSHABLE = `edit.isReady AND edit.rejection IS NULL AND edit.deferredConflict IS NULL
   AND NOT EXISTS (SELECT 1 FROM projects WHERE id = edit.projectId AND isRemoved)
   AND (edit.mutation IS NOT NULL OR NOT ${HAS_PENDING_DEPENDENCY})`;
 
@@ -31,6 +31,8 @@ function decodePendingEdit(row) {
   return {
     ...row,
     serverRecord: JSON.parse(row.serverRecord),
+    baseRecord: JSON.parse(row.baseRecord),
+    deferredConflict: JSON.parse(row.deferredConflict),
     mutation: JSON.parse(row.mutation),
     rejection: JSON.parse(row.rejection),
   };
@@ -79,6 +81,10 @@ export function getRejectedEdits(database) {
   return selectPendingEdits(database, "rejection IS NOT NULL");
 }
 
+export function getDeferredEdits(database) {
+  return selectPendingEdits(database, "deferredConflict IS NOT NULL");
+}
+
 /** Store the request body that carries the record's current version, or null once it is answered. */
 export function setMutation(database, recordId, mutation) {
   return database.run(
@@ -95,10 +101,20 @@ export function setRejection(database, recordId, rejection) {
   ]);
 }
 
-export function setServerRecord(database, serverRecord) {
-  return database.run("UPDATE pendingEdits SET serverRecord = ? WHERE recordId = ?", [
-    JSON.stringify(serverRecord),
-    serverRecord.id,
+/** Store the server's latest version. The previous one is kept if its rev is the edit's baseRev. */
+export function setServerRecord(database, serverRecord, baseRev) {
+  return database.run(
+    `UPDATE pendingEdits SET serverRecord = ?, deferredConflict = NULL,
+       baseRecord = iif(serverRecord ->> 'rev' = ?, serverRecord, baseRecord)
+     WHERE recordId = ?`,
+    [JSON.stringify(serverRecord), baseRev, serverRecord.id],
+  );
+}
+
+export function setBaseRecord(database, recordId, baseRecord) {
+  return database.run("UPDATE pendingEdits SET baseRecord = ? WHERE recordId = ?", [
+    JSON.stringify(baseRecord),
+    recordId,
   ]);
 }
 

@@ -31,7 +31,8 @@ export async function countUnsyncedWork(database) {
   const counts = await database.getFirst(
     `SELECT
        (SELECT count(*) FROM pendingEdits
-        WHERE rejection IS NULL AND recordId NOT IN (SELECT id FROM pendingUploads)) AS editCount,
+        WHERE rejection IS NULL AND (isReady OR tableName != 'reports')
+          AND recordId NOT IN (SELECT id FROM pendingUploads)) AS editCount,
        (SELECT count(*) FROM pendingEdits
         WHERE rejection IS NOT NULL AND recordId NOT IN (SELECT id FROM pendingUploads))
          AS rejectedCount,

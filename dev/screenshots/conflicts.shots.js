@@ -11,11 +11,13 @@ test("conflict copy", async ({ page, phone, server, org, captureState }) => {
   await captureState("notice");
 
   await getButton(page, "View").click();
-  await expect(getButton(page, "Keep as new draft")).toBeVisible();
+  await expect(getButton(page, "Combine")).toBeVisible();
   await captureState("copy");
   await captureState("copy-large-text", { textScale: 2, variants: ["dark-320"] });
 
-  await getButton(page, "Discard").click();
+  await getButton(page, "More").click();
+  await captureState("more");
+  await getButton(page, "Discard my version").click();
   await expect(getButton(page, "Discard mine")).toBeVisible();
   await captureState("discard");
 });
@@ -48,7 +50,7 @@ test("photo conflict", async ({ page, phone, server, org, captureState }) => {
   await captureState("photo-notice");
 
   await getButton(page, "View").click();
-  await expect(getButton(page, "Use my version")).toBeVisible();
+  await expect(getButton(page, "Combine")).toBeVisible();
   await captureState("photo");
 });
 
@@ -71,6 +73,43 @@ test("daily report conflict", async ({ page, phone, server, org, captureState })
   await captureState("daily-report-notice");
 
   await getButton(page, "View").click();
-  await expect(getButton(page, "Add to the draft")).toBeVisible();
+  await expect(getButton(page, "Combine")).toBeVisible();
   await captureState("daily-report");
+});
+
+test("undone submission", async ({ page, phone, server, org, captureState }) => {
+  const api = await server.createApiClient(org.users.foreman);
+  const draft = await api.pushRecord("dailyReport", {
+    projectId: org.project.id,
+    date: getToday("America/Chicago"),
+    workCompleted: "Tore off section A.",
+    crew: [{ trade: "Roofers", headcount: 6, hours: 8 }],
+  });
+  await phone.signIn(org.users.foreman);
+  await page.getByText(org.project.name).click();
+  await page.getByText("Tore off section A.").click();
+  await phone.setOffline(true);
+  await page.getByRole("radio", { name: "Cloudy" }).click();
+  await page.getByRole("radio", { name: "Yes" }).last().click();
+  await getButton(page, "Review").click();
+  await getButton(page, "Submit report").click();
+  await expect(getButton(page, "Share link")).toBeVisible();
+  const photo = await api.uploadPhoto(org.project);
+  await api.pushRecord("dailyReport", {
+    ...draft,
+    crew: [{ ...draft.crew[0], headcount: 8 }],
+    materials: [{ name: "TPO", qty: 14, unit: "rolls" }],
+    isRoofWatertight: false,
+    photoIds: [photo.id],
+  });
+  for (let index = 0; index < 2; index += 1) {
+    await page.getByLabel(/back$/i).filter({ visible: true }).click();
+  }
+  await phone.setOffline(false);
+  await expect(getButton(page, "View")).toBeVisible();
+  await captureState("not-submitted");
+
+  await getButton(page, "View").click();
+  await page.getByRole("radio", { name: /^No, In the project/ }).click();
+  await captureState("combine");
 });

@@ -1,137 +1,45 @@
-import { LABELS } from "../../constants/catalog";
-import { getFindingTitle } from "../inspections/findings";
-import { formatDay } from "../../utils/formatDate";
-import { formatCoordinates } from "../measurements/formatLocation";
-import { formatCount, formatNumber, joinDetails } from "../measurements/formatQuantity";
 import { isDeepEqual } from "../../utils/structuralSharing";
-import { formatWeather } from "../dailyReports/formatWeather";
+import { formatField, formatItems, formatLine } from "./formatFields";
+import { getChildFields, getRootField } from "./recordFields";
 
 // An entry is {key, label, text, photoIds}. Its key identifies it across versions of the record.
 
-const joinLines = (...lines) => lines.filter(Boolean).join("\n");
-const describeField = (label, text) => ({ key: label, label, text: text || "", photoIds: [] });
-const describePhotos = (photoIds) => ({ key: "Photos", label: "Photos", text: "", photoIds });
-const formatAmount = (amount, unit) =>
-  (amount ?? null) !== null && `${formatNumber(amount)} ${unit ?? ""}`.trim();
-const formatVoiceNotes = ({ voiceNoteIds }) =>
-  voiceNoteIds.length > 0 && formatCount(voiceNoteIds.length, "voice note");
+const getVisibleFields = (parentField, object) =>
+  getChildFields(parentField, [object]).filter((field) => !field.isHidden);
 
-function describeLines(label, lines, formatLine) {
-  return lines.map((line, index) => ({
-    key: `${label} ${line.id ?? index}`,
-    label: `${label} ${index + 1}`,
-    text: formatLine(line),
-    photoIds: line.photoIds ?? [],
-  }));
+/** A line's summary, followed by the texts and media that the summary leaves out. */
+function describeLine(field, line, index) {
+  const summary = formatLine(field, line);
+  const lineFields = getVisibleFields(field, line).filter(({ key }) => line[key]?.length > 0);
+  const details = lineFields.map((child) => {
+    const value = line[child.key];
+    if (child.kind === "set") return !child.isPhotoList && formatItems(child, value);
+    return child.maxLength && !summary.includes(value) && `${child.label}: ${value}`;
+  });
+  return {
+    key: `${field.key} ${line[field.idKey] ?? index}`,
+    label: `${field.label} ${index + 1}`,
+    text: [summary, ...details].filter(Boolean).join("\n"),
+    photoIds: lineFields.filter((child) => child.isPhotoList).flatMap(({ key }) => line[key]),
+  };
 }
 
-function formatFinding(finding) {
-  const extent = formatAmount(finding.qty, LABELS.unit[finding.unit]);
-  return joinLines(
-    joinDetails(
-      getFindingTitle(finding),
-      LABELS.severity[finding.severity],
-      extent,
-      finding.roofSection,
-    ),
-    finding.note,
-    finding.recommendation && `Recommendation: ${finding.recommendation}`,
-    formatVoiceNotes(finding),
-  );
+function describeObject(parentField, object, units) {
+  return getVisibleFields(parentField, object).flatMap((field) => {
+    const { key, kind, label, isPhotoList } = field;
+    const value = object[key];
+    if (kind === "lines") return value.map((line, index) => describeLine(field, line, index));
+    if (kind === "object") return value ? describeObject(field, value, units) : [];
+    const content = isPhotoList ? { photoIds: value } : { text: formatField(field, object, units) };
+    return { key: label, label, ...content };
+  });
 }
-
-function describeInspection(inspection) {
-  const noIssueLabels = inspection.noIssueCategories.map((category) => LABELS.category[category]);
-  return [
-    describeField("Purpose", LABELS.inspectionPurpose[inspection.inspectionPurpose]),
-    describeField("Membrane", LABELS.membraneType[inspection.membraneType]),
-    describeField("Overall condition", LABELS.overallCondition[inspection.overallCondition]),
-    describeField("Claim number", inspection.claimNumber),
-    describeField("Summary", joinLines(inspection.summary, formatVoiceNotes(inspection))),
-    describeField("No issues", noIssueLabels.sort().join(", ")),
-    ...describeLines("Finding", inspection.findings, formatFinding),
-    describePhotos(inspection.photoIds),
-  ];
-}
-
-function describeDailyReport(report, units) {
-  return [
-    describeField("Date", formatDay(report.date)),
-    ...describeLines("Crew", report.crew, ({ trade, headcount, hours }) =>
-      joinDetails(
-        trade,
-        formatAmount(headcount, headcount === 1 ? "person" : "people"),
-        formatAmount(hours, "h"),
-      ),
-    ),
-    describeField("Work completed", joinLines(report.workCompleted, formatVoiceNotes(report))),
-    ...describeLines("Material", report.materials, ({ name, qty, unit }) =>
-      joinDetails(name, formatAmount(qty, unit)),
-    ),
-    describeField("Weather", formatWeather(report.weather, units)),
-    ...describeLines("Delay", report.delays, ({ cause, minutes, note }) =>
-      joinLines(joinDetails(LABELS.delayCause[cause], formatAmount(minutes, "min")), note),
-    ),
-    describeField("Roof left watertight", { true: "Yes", false: "No" }[report.isRoofWatertight]),
-    describePhotos(report.photoIds),
-  ];
-}
-
-function describeTakeoff(takeoff) {
-  return [
-    describeField("Name", takeoff.name),
-    ...describeLines("Line", takeoff.items, (item) =>
-      joinDetails(
-        item.label,
-        formatAmount(item.qty, LABELS.unit[item.unit]) || item.expression,
-        item.isDeduction && "Deduction",
-        item.wastePercent && `${item.wastePercent}% waste`,
-      ),
-    ),
-    describePhotos(takeoff.photoIds),
-  ];
-}
-
-function describePhoto({ caption, markup, planLat, planLng }) {
-  return [
-    describeField("Caption", caption),
-    describeField(
-      "Markup",
-      markup.length > 0 &&
-        joinDetails(formatCount(markup.length, "mark"), ...markup.map(({ text }) => text)),
-    ),
-    describeField(
-      "Pin on the roof plan",
-      planLat !== null && formatCoordinates({ lat: planLat, lng: planLng }),
-    ),
-  ];
-}
-
-function describeAnalysisJob({ observations }) {
-  const formatDecisions = (status) =>
-    `${observations.filter((observation) => observation.status === status).length} ${status}`;
-  return [
-    describeField(
-      "AI suggestions",
-      joinDetails(formatDecisions("accepted"), formatDecisions("dismissed")),
-    ),
-  ];
-}
-
-const DESCRIBERS = {
-  inspection: describeInspection,
-  daily_report: describeDailyReport,
-  takeoff: describeTakeoff,
-  photos: describePhoto,
-  comments: ({ text }) => [describeField("Comment", text)],
-  analysisJobs: describeAnalysisJob,
-};
 
 function getEntriesByKey(tableName, record, units) {
   const entries = record
     ? [
-        describeField("Status", record.deletedAt && "Deleted"),
-        ...DESCRIBERS[record.reportType ?? tableName](record, units),
+        { key: "deletedAt", label: "Status", text: record.deletedAt ? "Deleted" : "" },
+        ...describeObject(getRootField(tableName, record), record, units),
       ]
     : [];
   return new Map(entries.map((entry) => [entry.key, entry]));

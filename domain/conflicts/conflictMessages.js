@@ -1,10 +1,12 @@
 import { LABELS } from "../../constants/catalog";
 import { formatDay } from "../../utils/formatDate";
+import { joinDetails } from "../measurements/formatQuantity";
+import { getRecordType } from "../records/recordTypes";
 import { getReportTitle } from "../reports/formatReport";
 
 const MAX_LISTED_FIELD_COUNT = 5;
 
-const NOUNS_BY_TABLE = { photos: "photo", comments: "comment", analysisJobs: "AI review" };
+const NOUNS_BY_KEY = { analysisJob: "AI review" };
 
 const FIELD_LABELS = {
   findings: "finding",
@@ -19,7 +21,18 @@ const FIELD_LABELS = {
 };
 
 export function getConflictNoun({ tableName, record }) {
-  return NOUNS_BY_TABLE[tableName] ?? LABELS.reportType[record.reportType].toLowerCase();
+  const { key, reportType } = getRecordType(tableName, record);
+  return LABELS.reportType[reportType]?.toLowerCase() ?? NOUNS_BY_KEY[key] ?? key;
+}
+
+/** "Daily report · Jan 9", "Storm inspection" or "Photo". */
+export function getConflictSubject(conflict) {
+  const { record } = conflict;
+  if (record.reportType) {
+    return joinDetails(getReportTitle(record), record.date && formatDay(record.date, "MMM D"));
+  }
+  const noun = getConflictNoun(conflict);
+  return noun[0].toUpperCase() + noun.slice(1);
 }
 
 /** Convert a path such as "inspection.findings.0.roofSection" to "finding 1 roof section". */
@@ -49,29 +62,73 @@ function explainRejection({ code, fields }) {
     : "Some details weren't accepted.";
 }
 
-function getCopyTitle({ code, tableName, record }) {
+/** Get what happened on the server, as the predicate of a sentence about the record. */
+function describeCause({ code, serverRecord }) {
+  if (serverRecord?.deletedAt) return "was deleted on another phone";
+  return code === "report_locked" ? "was already submitted" : "was changed on another phone";
+}
+
+function getCopyTitle(conflict) {
+  const { code, tableName, record } = conflict;
   if (code === "duplicate_daily_report")
     return `${formatDay(record.date, "MMM D")} already has a daily report.`;
-  const subject = tableName === "photos" ? "A photo" : `“${getReportTitle(record)}”`;
-  return `${subject} was ${code === "report_locked" ? "already submitted" : "changed on another phone"}.`;
+  if (tableName === "photos")
+    return `A photo${code === "report_locked" ? "'s report" : ""} ${describeCause(conflict)}.`;
+  const subject = record.reportType
+    ? `“${getReportTitle(record)}”`
+    : `The ${getConflictNoun(conflict)}`;
+  return `${subject} ${describeCause(conflict)}.`;
 }
 
 /** Get the {title, message} that tell the user what happened to their version. */
 export function explainConflict(conflict) {
-  return conflict.isRejection
-    ? {
-        title: `Your ${getConflictNoun(conflict)} wasn't sent.`,
-        message: explainRejection(conflict),
-      }
-    : { title: getCopyTitle(conflict), message: "Your version is saved as a copy." };
+  const { isRejection, isDeferred, isSubmissionUndone } = conflict;
+  const noun = getConflictNoun(conflict);
+  if (isSubmissionUndone) {
+    return {
+      title: `Your ${noun} is not submitted.`,
+      message: isRejection
+        ? explainRejection(conflict)
+        : `${getCopyTitle(conflict)} Your version is saved as a copy.`,
+    };
+  }
+  if (isRejection) {
+    return { title: `Your ${noun} wasn't sent.`, message: explainRejection(conflict) };
+  }
+  return {
+    title: getCopyTitle(conflict),
+    message: isDeferred
+      ? "You can finish what you're entering. Your version is kept."
+      : "Your version is saved as a copy.",
+  };
 }
+
+/** Get the {title, message} that say what discarding the user's version loses. */
+export function getDiscardWarning(conflict) {
+  const { serverRecord } = conflict;
+  const noun = getConflictNoun(conflict);
+  if (serverRecord && !serverRecord.deletedAt) {
+    return {
+      title: "Discard your version?",
+      message: "The version in the project stays, and so do your photos. This can't be undone.",
+    };
+  }
+  const reason = serverRecord ? "was deleted from the project" : "is only on this phone";
+  return {
+    title: "Discard the last copy?",
+    message: `This ${noun} ${reason}, so yours is the last copy. It will be deleted for good.`,
+  };
+}
+
+export const RESOLUTION_LABELS = {
+  keepAsDraft: "Keep as new draft",
+  edit: "Fix it",
+  retry: "Try again",
+};
 
 const HINTS_BY_RESOLUTION = {
   keepAsDraft:
     "Keep your version as a new draft, with its photos. The one in the project stays as it is.",
-  mergeIntoDraft:
-    "Add your lines, notes and photos to that day's draft, then check it before you submit.",
-  applyToPhoto: "Your version replaces the caption, markup and pin that the photo has now.",
   edit: "Nothing is lost. Correct it and it's sent again.",
   retry: "It stays on this phone until it's sent or you discard it.",
 };
@@ -82,4 +139,17 @@ export function getResolutionHint({ resolutions }) {
     HINTS_BY_RESOLUTION[resolutions[0]] ??
     "You can't edit the report now. Ask an admin to reopen it for you; your version waits here."
   );
+}
+
+/** Get the toast that confirms resolution, if it needs one. */
+export function getResolvedMessage(conflict, resolution) {
+  if (resolution === "combine") {
+    const outcome = conflict.serverRecord.deletedAt ? "Restored" : "Combined";
+    return conflict.isSubmissionUndone ? `${outcome}. Check it, then submit it again.` : outcome;
+  }
+  return {
+    keepAsDraft: "Kept as a new draft",
+    retry: "Sending again",
+    discard: "Your version was discarded",
+  }[resolution];
 }

@@ -70,11 +70,8 @@ export const FIELD_RULES = {
       describeLine: describeFinding,
       getName: (finding) => finding.observationId,
       fields: {
-        category: {
-          label: "Defect",
-          linkedKeys: ["defectType"],
-          format: (_, { owner }) => getFindingTitle(owner),
-        },
+        category: createChoiceRule("Section", LABELS.category),
+        defectType: { label: "Defect", format: (_, { owner }) => getFindingTitle(owner) },
         severity: createChoiceRule("Severity", LABELS.severity),
         note: NOTE,
         qty: {
@@ -87,11 +84,13 @@ export const FIELD_RULES = {
         voiceNoteIds: VOICE_NOTES,
         source: HIDDEN,
         observationId: HIDDEN,
+        linkedObservationIds: HIDDEN,
         aiRegion: HIDDEN,
       },
     },
     photoIds: PHOTOS,
     startedAt: HIDDEN,
+    roof: HIDDEN,
     appendedVoiceNoteIds: HIDDEN,
   },
   dailyReport: {
@@ -153,6 +152,7 @@ export const FIELD_RULES = {
           format: (unit, { owner }) =>
             owner.qty === null ? owner.expression : formatQuantity(owner.qty, unit),
         },
+        findingId: HIDDEN,
         isDeduction: { label: "Deduction" },
         wastePercent: { label: "Waste", format: (percent) => `${percent}%` },
       },
@@ -167,6 +167,7 @@ export const FIELD_RULES = {
       linkedKeys: ["planLng"],
       format: (lat, { owner }) => formatCoordinates({ lat, lng: owner.planLng }),
     },
+    rotationDeg: { label: "Rotation", format: (rotationDeg) => `${rotationDeg}° clockwise` },
     beforePhotoId: HIDDEN,
   },
   comment: { text: { label: "Comment" } },

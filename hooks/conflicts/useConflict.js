@@ -1,12 +1,13 @@
 import { useCallback } from "react";
 
 import { CONFLICT_TABLES } from "../../database/sync/conflicts";
+import { PULLED_TYPES } from "../../domain/records/recordTypes";
 import { applyResolution, getConflictDetails } from "../../sync/conflicts/conflictResolutions";
 import { useDatabaseQuery } from "../useDatabaseQuery";
 import { useServices } from "../useServices";
 import { useSession } from "../useSession";
 
-/** Query one conflict. resolveConflict(resolution) returns the ID of the draft to open, if any. */
+/** Query one conflict. resolveConflict(resolution, choices) is applyResolution for it. */
 export function useConflict(conflictId) {
   const { createId } = useServices();
   const { database, user } = useSession();
@@ -15,8 +16,11 @@ export function useConflict(conflictId) {
     [database, conflictId, user],
   );
   return {
-    ...useDatabaseQuery(runQuery, [...CONFLICT_TABLES, "reports", "photos"]),
-    resolveConflict: (resolution) =>
-      applyResolution(database, conflictId, resolution, { user, createId }),
+    ...useDatabaseQuery(runQuery, [
+      ...CONFLICT_TABLES,
+      ...PULLED_TYPES.map(({ tableName }) => tableName),
+    ]),
+    resolveConflict: (resolution, choices) =>
+      applyResolution(database, conflictId, resolution, { user, createId, choices }),
   };
 }

@@ -1,19 +1,35 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 
+import { updateMarkup } from "../../database/queries/photoEdits";
+import { mergeSets } from "../../domain/conflicts/mergeSets";
 import { logError } from "../../utils/errorLog";
-import { usePhotoActions } from "./usePhotoActions";
+import { useSession } from "../useSession";
 
-/** Edit the markup of `photo` with undo and redo. Each change shows at once and is saved. */
+/**
+ * Edit the markup of `photo` with undo and redo. Each change shows at once and is saved. A change is
+ * the difference between its {before, after}, so it leaves the marks that sync brings meanwhile.
+ */
 export function useMarkupEditor(photo) {
-  const { setMarkup } = usePhotoActions();
-  const [{ versions, index }, setHistory] = useState({ versions: [photo.markup], index: 0 });
+  const { database, user } = useSession();
+  const [markup, setMarkup] = useState(photo.markup);
+  const [storedMarkup, setStoredMarkup] = useState(photo.markup);
+  const [{ changes, appliedCount }, setHistory] = useState({ changes: [], appliedCount: 0 });
   const [saveState, setSaveState] = useState("saved");
+  const unsavedChangesRef = useRef([]);
 
-  async function selectVersion(nextVersions, nextIndex) {
-    setHistory({ versions: nextVersions, index: nextIndex });
+  if (photo.markup !== storedMarkup) {
+    setStoredMarkup(photo.markup);
+    setMarkup(mergeSets(storedMarkup, markup, photo.markup));
+  }
+
+  async function saveChanges() {
+    const savedChanges = unsavedChangesRef.current;
     setSaveState("saving");
     try {
-      await setMarkup(photo.id, nextVersions[nextIndex]);
+      await updateMarkup(database, user, photo.id, savedChanges);
+      unsavedChangesRef.current = unsavedChangesRef.current.filter(
+        (change) => !savedChanges.includes(change),
+      );
       setSaveState("saved");
     } catch (error) {
       logError("save markup", error);
@@ -21,14 +37,34 @@ export function useMarkupEditor(photo) {
     }
   }
 
+  function applyChange({ before, after }, history) {
+    setHistory(history);
+    setMarkup(mergeSets(before, after, markup));
+    unsavedChangesRef.current = [...unsavedChangesRef.current, { before, after }];
+    return saveChanges();
+  }
+
   return {
-    markup: versions[index],
+    markup,
     saveState,
-    canUndo: index > 0,
-    canRedo: index < versions.length - 1,
-    changeMarkup: (markup) => selectVersion([...versions.slice(0, index + 1), markup], index + 1),
-    undoChange: () => selectVersion(versions, index - 1),
-    redoChange: () => selectVersion(versions, index + 1),
-    retrySave: () => selectVersion(versions, index),
+    canUndo: appliedCount > 0,
+    canRedo: appliedCount < changes.length,
+    changeMarkup(newMarkup) {
+      const change = { before: markup, after: newMarkup };
+      return applyChange(change, {
+        changes: [...changes.slice(0, appliedCount), change],
+        appliedCount: appliedCount + 1,
+      });
+    },
+    undoChange() {
+      const { before, after } = changes[appliedCount - 1];
+      return applyChange(
+        { before: after, after: before },
+        { changes, appliedCount: appliedCount - 1 },
+      );
+    },
+    redoChange: () =>
+      applyChange(changes[appliedCount], { changes, appliedCount: appliedCount + 1 }),
+    retrySave: saveChanges,
   };
 }

@@ -1,5 +1,3 @@
-import { original } from "immer";
-
 import { discardComments, moveComments } from "../../database/queries/comments";
 import { getConflicts } from "../../database/sync/conflicts";
 import {
@@ -11,10 +9,9 @@ import { setRejection } from "../../database/sync/pendingEdits";
 import { deleteRecord, getRecord, getStoredRecord } from "../../database/records";
 import { getDailyReport, isInSubmittedReport } from "../../database/queries/reports";
 import { deleteUpload } from "../../database/queries/uploads";
-import { mergeDailyReports } from "../../domain/conflicts/mergeDailyReports";
-import { getRecordType } from "../../domain/records/recordTypes";
 import { buildDraft, getReadOnlyReason } from "../../domain/reports/reportRecords";
 import { canWriteRecords } from "../../domain/permissions";
+import { combineVersions } from "./combineVersions";
 
 const DENIAL_CODES = ["forbidden", "not_found"];
 
@@ -28,67 +25,89 @@ async function getDailyReportForConflict(database, { record, recordId, isRejecti
   return isRejection && ownReport?.id === recordId ? null : ownReport;
 }
 
-async function getReportResolutions(database, conflict, user) {
+/** Get {resolutions, combinedId} for a report. combinedId names the report that Combine edits. */
+async function getReportOptions(database, conflict, user) {
+  const { record, serverRecord, isRejection, reportType } = conflict;
   const dailyReport =
-    conflict.reportType === "daily_report" &&
-    (await getDailyReportForConflict(database, conflict, user));
-  if (!dailyReport) {
-    return ["keepAsDraft"];
-  }
-  return getReadOnlyReason(dailyReport, user) ? [] : ["mergeIntoDraft"];
+    reportType === "daily_report"
+      ? await getDailyReportForConflict(database, conflict, user)
+      : null;
+  const sameReport = !isRejection && serverRecord?.id === record.id ? serverRecord : null;
+  // A deleted daily report cannot be restored once another has taken its date.
+  const target = sameReport?.deletedAt ? (dailyReport ?? sameReport) : (sameReport ?? dailyReport);
+  const canCombine = target && !getReadOnlyReason(target, user);
+  return {
+    resolutions: [canCombine && "combine", !dailyReport && "keepAsDraft"].filter(Boolean),
+    combinedId: canCombine ? target.id : null,
+  };
 }
 
-/** Get the keys of RESOLUTIONS that apply besides "discard", the recommended one first. */
-async function getResolutions(database, conflict, user) {
-  const { tableName, recordId, isRejection, code } = conflict;
-  const canKeepReport = tableName === "reports" && canWriteRecords(user);
-  if (isRejection && canKeepReport && !DENIAL_CODES.includes(code)) {
-    return ["edit"];
+/** Get {resolutions, combinedId}: the keys of RESOLUTIONS that apply besides "discard", best first. */
+async function getOptions(database, conflict, user) {
+  const { tableName, recordId, serverRecord, isRejection, code } = conflict;
+  if (tableName === "reports" && canWriteRecords(user)) {
+    if (isRejection && !DENIAL_CODES.includes(code)) {
+      return { resolutions: ["edit"] };
+    }
+    const options = await getReportOptions(database, conflict, user);
+    return isRejection ? { ...options, resolutions: ["retry", ...options.resolutions] } : options;
   }
-  const reportResolutions = canKeepReport
-    ? await getReportResolutions(database, conflict, user)
-    : [];
   if (isRejection) {
-    return ["retry", ...reportResolutions];
+    return { resolutions: ["retry"] };
   }
-  const canEditPhoto =
-    tableName === "photos" &&
-    canWriteRecords(user) &&
-    !(await isInSubmittedReport(database, recordId));
-  return canEditPhoto ? ["applyToPhoto"] : reportResolutions;
+  const canCombine =
+    serverRecord && canWriteRecords(user) && !(await isInSubmittedReport(database, recordId));
+  return canCombine ? { resolutions: ["combine"], combinedId: recordId } : { resolutions: [] };
 }
 
-/** Get one of getConflicts with serverRecord (or null) and resolutions. Null once it is resolved. */
+/** Get the arguments of mergeRecords as they are stored: a default must not count as an edit. */
+async function getStoredVersions(database, conflict, combinedId) {
+  const { id, tableName, isRejection } = conflict;
+  const { record, baseRecord = null } = isRejection
+    ? { record: await getStoredRecord(database, tableName, id) }
+    : await getStoredRecord(database, "conflictCopies", id);
+  return {
+    baseRecord: record.id === combinedId ? baseRecord : null,
+    localRecord: record,
+    serverRecord: await getStoredRecord(database, tableName, combinedId),
+  };
+}
+
+/**
+ * Get one of getConflicts with its resolutions, or null once it is resolved. If it can be combined,
+ * serverRecord is the record that Combine edits, and `versions` are the input of mergeRecords.
+ */
 export function getConflictDetails(database, conflictId, user) {
   return database.runTransaction(async (transaction) => {
-    // A rejection's id is its recordId, which still matches once a pull has turned it into a copy.
-    const conflicts = await getConflicts(transaction);
+    // The ID of a rejection or a deferred conflict is its record's, which its later copy still has.
+    const conflicts = (await getConflicts(transaction)).filter(({ isDeferred }) => !isDeferred);
     const conflict =
       conflicts.find(({ id }) => id === conflictId) ??
-      conflicts.find(({ recordId }) => recordId === conflictId);
+      conflicts.find(({ record }) => record.id === conflictId);
     if (!conflict) {
       return null;
     }
-    const serverRecord = conflict.isRejection
-      ? conflict.serverRecord
-      : await getRecord(transaction, conflict.tableName, conflict.recordId);
+    const { resolutions, combinedId } = await getOptions(transaction, conflict, user);
     return {
       ...conflict,
-      serverRecord,
-      resolutions: await getResolutions(transaction, conflict, user),
+      resolutions,
+      ...(combinedId && {
+        serverRecord: await getRecord(transaction, conflict.tableName, combinedId),
+        versions: await getStoredVersions(transaction, conflict, combinedId),
+      }),
     };
   });
 }
 
 /** Delete the local version. The comments of an unsent report follow it to draftId, if given. */
 async function discardLocalVersion(transaction, conflict, draftId) {
-  const { id, recordId, isRejection, serverRecord } = conflict;
+  const { id, tableName, recordId, isRejection } = conflict;
   if (!isRejection) {
     await deleteRecord(transaction, "conflictCopies", id);
     return;
   }
   await revertLocalRecord(transaction, recordId);
-  if (!serverRecord) {
+  if (!(await getRecord(transaction, tableName, recordId))) {
     await deleteUpload(transaction, recordId);
     await (draftId
       ? moveComments(transaction, recordId, draftId)
@@ -122,32 +141,25 @@ const RESOLUTIONS = {
     return draft.id;
   },
 
-  async mergeIntoDraft(transaction, conflict, { user }) {
-    const { id } = await getDailyReportForConflict(transaction, conflict, user);
-    await updateLocalRecord(transaction, "reports", id, (draft) =>
-      mergeDailyReports(original(draft), conflict.record),
-    );
-    await discardLocalVersion(transaction, conflict, id);
-    return id;
-  },
-
-  async applyToPhoto(transaction, conflict) {
-    // conflict.record has defaults, which would replace the values of fields that the copy lacks.
-    const { record } = await getStoredRecord(transaction, "conflictCopies", conflict.id);
-    await updateLocalRecord(transaction, "photos", conflict.recordId, (photo) => {
-      Object.assign(photo, getRecordType("photos", record).getEditableFields(record));
-    });
-    await discardLocalVersion(transaction, conflict);
+  async combine(transaction, conflict, { user, choices }) {
+    const { tableName, versions } = conflict;
+    await combineVersions(transaction, { tableName, versions, choices, user });
+    const draftId = tableName === "reports" ? versions.serverRecord.id : undefined;
+    await discardLocalVersion(transaction, conflict, draftId);
+    return draftId;
   },
 };
 
-/** Apply resolution to a conflict, and return the ID of the draft to open, if any. */
-export function applyResolution(database, conflictId, resolution, { user, createId }) {
+/**
+ * Apply resolution to a conflict, and return the ID of the draft to open, if any. "combine" needs
+ * the `choices` of mergeRecords, with an answer to each conflict.
+ */
+export function applyResolution(database, conflictId, resolution, { user, createId, choices }) {
   return database.runTransaction(async (transaction) => {
     const conflict = await getConflictDetails(transaction, conflictId, user);
     if (!conflict || !["discard", ...conflict.resolutions].includes(resolution)) {
       throw new Error(`resolution ${resolution} does not apply to conflict ${conflictId}`);
     }
-    return RESOLUTIONS[resolution](transaction, conflict, { user, createId });
+    return RESOLUTIONS[resolution](transaction, conflict, { user, createId, choices });
   });
 }

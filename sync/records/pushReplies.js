@@ -1,17 +1,15 @@
-import { moveComments } from "../../database/queries/comments";
-import { insertConflictCopy } from "../../database/sync/conflictCopies";
-import { revertLocalRecord } from "../../database/sync/localEdits";
+import { deferConflict, hasOpenEditor } from "../../database/sync/deferredConflicts";
 import {
   deletePendingEdit,
   getPendingEdit,
+  setBaseRecord,
   setMutation,
   setRejection,
 } from "../../database/sync/pendingEdits";
 import { getStoredRecord, upsertRecords } from "../../database/records";
-import { moveIncomingRecordings } from "../../database/queries/voiceNotes";
 import { getRecordType } from "../../domain/records/recordTypes";
 import { applyServerRecords } from "./applyServerRecords";
-import { resolveConflict } from "./reconcilePendingEdit";
+import { handleConflict, resolveDuplicate } from "./reconcilePendingEdit";
 
 /** Get the record in a reply's body with the keys that only the phone stores, or null. */
 function readServerRecord(tableName, localRecord, body) {
@@ -43,7 +41,10 @@ export function applyAcknowledgement(database, recordId, body) {
   return settleMutation(database, recordId, body, async (transaction, reply) => {
     const { edit, localRecord, serverRecord, hasNewerEdit } = reply;
     await upsertRecords(transaction, edit.tableName, [{ ...localRecord, rev: body.appliedRev }]);
-    if (!hasNewerEdit) {
+    if (hasNewerEdit) {
+      const sentRecord = edit.mutation[getRecordType(edit.tableName, localRecord).key];
+      await setBaseRecord(transaction, recordId, { ...sentRecord, rev: body.appliedRev });
+    } else {
       await deletePendingEdit(transaction, recordId);
     }
     // Another reply may have brought a later version while this one was on its way.
@@ -54,16 +55,14 @@ export function applyAcknowledgement(database, recordId, body) {
   });
 }
 
-/** The author already has serverRecord for that date, so the local report becomes its copy. */
-async function resolveDuplicate(transaction, { edit, localRecord, serverRecord }, code) {
-  const { tableName } = edit;
-  await insertConflictCopy(transaction, { tableName, localRecord, serverRecord, code });
-  await revertLocalRecord(transaction, localRecord.id);
-  if (localRecord.rev === 0) {
-    await moveComments(transaction, localRecord.id, serverRecord.id);
-    await moveIncomingRecordings(transaction, localRecord.id, serverRecord.id);
+/** The server allows one record where the edit would make two, as for a daily report's date. */
+async function handleDuplicate(transaction, edit, serverRecord, code) {
+  if (await hasOpenEditor(transaction, edit.recordId)) {
+    await deferConflict(transaction, edit.recordId, { code, serverRecord });
+  } else {
+    await resolveDuplicate(transaction, edit, serverRecord, code);
+    await applyServerRecords(transaction, edit.tableName, [serverRecord]);
   }
-  await applyServerRecords(transaction, tableName, [serverRecord]);
 }
 
 /** Store a 4xx reply: a conflict if it carries the server's record, otherwise a rejection. */
@@ -73,11 +72,11 @@ export function applyRejection(database, recordId, { code, message, fields, body
     if (serverRecord?.id === recordId) {
       await (code === "rev_conflict" && serverRecord.rev > localRecord.rev
         ? applyServerRecords(transaction, edit.tableName, [serverRecord])
-        : resolveConflict(transaction, edit, serverRecord, code));
+        : handleConflict(transaction, edit, serverRecord, code));
     } else if (!hasNewerEdit) {
       // A newer edit may have removed the cause, so it is pushed before anything is decided.
       await (serverRecord
-        ? resolveDuplicate(transaction, reply, code)
+        ? handleDuplicate(transaction, edit, serverRecord, code)
         : setRejection(transaction, recordId, { code, message, fields }));
     }
   });

@@ -6,6 +6,7 @@ import { createReportStore } from "../../database/createReportStore";
 import { openDatabase } from "../../database/openDatabase";
 import { countUnsyncedWork } from "../../database/sync/unsyncedWork";
 import { getUpdateNotice } from "../../domain/updateNotices";
+import { createOpenEditors } from "../conflicts/createOpenEditors";
 import { createSyncEngine } from "../createSyncEngine";
 import { createMediaManager } from "../media/createMediaManager";
 import { applyUser } from "../records/applyProfile";
@@ -74,6 +75,7 @@ export async function openSession(services, user) {
     reportStore,
     getAuthHeaders: loadAuthHeaders,
   });
+  const openEditors = createOpenEditors({ database, reportStore, voice });
 
   // A 426 pauses the upload queue, and an update of the server does not restart the app.
   function handleSyncStatus(status) {
@@ -95,6 +97,7 @@ export async function openSession(services, user) {
     voice,
     mediaDirectory,
     reportStore,
+    openEditors,
     reportActions: createReportActions({
       services,
       database,
@@ -116,12 +119,15 @@ export async function openSession(services, user) {
       syncEngine.start(handleSyncStatus);
       await media.start();
       await voice.start();
+      // A recovered recording must be in its finding before that version becomes a conflict copy.
+      await openEditors.start();
       await Promise.all(resetProjectIds.map((projectId) => media.requeueProject(projectId)));
     },
 
     /** Stop all work and close the database. Resolves to whether it holds unsynced work. */
     async close() {
       listeners = {};
+      openEditors.stop();
       try {
         await Promise.all([syncEngine.stop(), media.stop(), voice.stop()]);
         const { totalCount } = await countUnsyncedWork(database);

@@ -127,6 +127,9 @@ describe("sign-out", () => {
     const reportId = await result.current.session.reportActions.createReport("inspection", {
       projectId: PROJECT_ID,
     });
+    await result.current.session.reportActions.updateReport(reportId, (draft) => {
+      draft.summary = "Unsynced";
+    });
     await act(() => result.current.signOut());
     act(() => phone.services.network.setIsOnline(true));
     return { ...phone, result, reportId };
@@ -217,8 +220,11 @@ describe("sign-out", () => {
 test("erases everything about a deleted account, unsynced work included", async () => {
   const { services } = await createSignedInPhone();
   const { result } = await startApp({ services }, "signed_in");
-  await act(() =>
-    result.current.session.reportActions.createReport("inspection", { projectId: PROJECT_ID }),
+  const { createReport, updateReport } = result.current.session.reportActions;
+  await act(async () =>
+    updateReport(await createReport("inspection", { projectId: PROJECT_ID }), (draft) => {
+      draft.summary = "Unsynced";
+    }),
   );
 
   await act(() => result.current.deleteAccount(email));

@@ -2,17 +2,10 @@ import { useState } from "react";
 
 import Button from "../../../components/ui/Button";
 import ButtonRow from "../../../components/ui/ButtonRow";
-import ConfirmSheet from "../../../components/ui/ConfirmSheet";
-import { getConflictNoun } from "../../../domain/conflicts/conflictMessages";
+import { RESOLUTION_LABELS } from "../../../domain/conflicts/conflictMessages";
+import DiscardSheet from "./DiscardSheet";
 
-const RESOLUTION_LABELS = {
-  keepAsDraft: "Keep as new draft",
-  mergeIntoDraft: "Add to the draft",
-  applyToPhoto: "Use my version",
-  edit: "Fix it",
-  retry: "Try again",
-};
-
+/** The footer for a conflict that cannot be combined. */
 export default function ConflictActions({ conflict, isResolving, onResolve }) {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
@@ -34,20 +27,10 @@ export default function ConflictActions({ conflict, isResolving, onResolve }) {
           onPress={() => setIsConfirming(true)}
         />
       </ButtonRow>
-      <ConfirmSheet
+      <DiscardSheet
+        conflict={conflict}
         isVisible={isConfirming}
-        title="Discard your version?"
-        message={
-          conflict.serverRecord
-            ? "The version in the project stays, and so do your photos. This can't be undone."
-            : `This ${getConflictNoun(conflict)} is only on this phone. It will be deleted for good.`
-        }
-        confirmLabel="Discard mine"
-        isDestructive
-        onConfirm={() => {
-          setIsConfirming(false);
-          onResolve("discard");
-        }}
+        onDiscard={() => onResolve("discard")}
         onClose={() => setIsConfirming(false)}
       />
     </>

@@ -5,6 +5,8 @@ import { StyleSheet, View } from "react-native";
 import ConflictBanner from "../../../components/conflicts/ConflictBanner";
 import Button from "../../../components/ui/Button";
 import { useConflictCopies } from "../../../hooks/conflicts/useConflictCopies";
+import { useAsyncAction } from "../../../hooks/useAsyncAction";
+import { useSession } from "../../../hooks/useSession";
 import { SPACING } from "../../../styles/theme";
 
 const COLLAPSED_NOTICE_COUNT = 2;
@@ -24,6 +26,11 @@ export default function ConflictNotices({ projectId, reportType, reportId, style
   const navigation = useNavigation();
   const { data = [] } = useConflictCopies(projectId);
   const [isExpanded, setIsExpanded] = useState(false);
+  const { openEditors } = useSession();
+  const openConflict = useAsyncAction(async ({ id, isDeferred }) => {
+    if (isDeferred) await openEditors.settleConflict(id);
+    navigation.navigate("Conflict", { conflictId: id });
+  });
   const conflicts = data.filter((conflict) => matchesScope(conflict, { reportId, reportType }));
   if (conflicts.length === 0) {
     return null;
@@ -37,7 +44,7 @@ export default function ConflictNotices({ projectId, reportType, reportId, style
         <ConflictBanner
           key={conflict.id}
           conflict={conflict}
-          onReview={() => navigation.navigate("Conflict", { conflictId: conflict.id })}
+          onReview={() => openConflict.run(conflict)}
         />
       ))}
       {hiddenCount > 0 && (

@@ -3,28 +3,25 @@ import { useState } from "react";
 import EmptyState from "../../../components/ui/EmptyState";
 import Screen from "../../../components/ui/Screen";
 import { EDITOR_ROUTE_NAMES } from "../../../constants/reports";
+import { getConflictSubject, getResolvedMessage } from "../../../domain/conflicts/conflictMessages";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { useConflict } from "../../../hooks/conflicts/useConflict";
 import { useProject } from "../../../hooks/projects/useProject";
 import { useToast } from "../../../hooks/useToast";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
 import QueryFallback from "../QueryFallback";
+import CombineVersions from "./CombineVersions";
 import ConflictActions from "./ConflictActions";
 import ConflictComparison from "./ConflictComparison";
 
-const TOAST_MESSAGES = {
-  keepAsDraft: "Kept as a new draft",
-  mergeIntoDraft: "Added to the draft",
-  applyToPhoto: "Your version is saved",
-  retry: "Sending again",
-  discard: "Your version was discarded",
-};
-
-/** Open a draft's editor in place of this screen and of the editor that led to it. */
-function openDraft(navigation, reportType, reportId) {
-  const name = EDITOR_ROUTE_NAMES[reportType];
-  const { routes } = navigation.getState();
-  const keptRoutes = routes.slice(0, routes.at(-2).name === name ? -2 : -1);
+/** Open a draft's editor in place of this screen and of the report's screens that led to it. */
+function openDraft(navigation, conflict, reportId) {
+  const name = EDITOR_ROUTE_NAMES[conflict.reportType];
+  const replacedIds = [reportId, conflict.recordId, conflict.record.id];
+  const keptRoutes = navigation
+    .getState()
+    .routes.slice(0, -1)
+    .filter(({ params }) => !replacedIds.includes(params?.reportId));
   navigation.reset({
     index: keptRoutes.length,
     routes: [...keptRoutes, { name, params: { reportId } }],
@@ -39,18 +36,23 @@ export default function ConflictScreen({ navigation, route }) {
   const conflict = conflictQuery.data ?? resolvedConflict;
   const projectQuery = useProject(conflict?.projectId);
   const project = projectQuery.data;
-  useScreenHeader({ title: "Your version", subtitle: project?.name });
+  const canCombine = conflict?.resolutions.includes("combine");
+  useScreenHeader({
+    title: canCombine ? "Combine versions" : "Your version",
+    subtitle: conflict ? getConflictSubject(conflict) : undefined,
+  });
 
-  const resolveAction = useAsyncAction(async (resolution) => {
+  const resolveAction = useAsyncAction(async (resolution, choices) => {
     setResolvedConflict(conflict);
-    const draftId = await conflictQuery.resolveConflict(resolution);
+    const draftId = await conflictQuery.resolveConflict(resolution, choices);
     if (draftId) {
-      openDraft(navigation, conflict.reportType, draftId);
+      openDraft(navigation, conflict, draftId);
     } else {
       navigation.goBack();
     }
-    if (TOAST_MESSAGES[resolution]) {
-      showToast({ message: TOAST_MESSAGES[resolution] });
+    const message = getResolvedMessage(conflict, resolution);
+    if (message) {
+      showToast({ message });
     }
   });
 
@@ -74,6 +76,16 @@ export default function ConflictScreen({ navigation, route }) {
           onAction={() => navigation.goBack()}
         />
       </Screen>
+    );
+  }
+  if (canCombine) {
+    return (
+      <CombineVersions
+        conflict={conflict}
+        timeZone={project.timeZone}
+        isResolving={resolveAction.isRunning}
+        onResolve={resolveAction.run}
+      />
     );
   }
   return (

@@ -4,10 +4,12 @@ import { StyleSheet, View } from "react-native";
 import Banner from "../../../components/ui/Banner";
 import OfflineBanner from "../../../components/ui/OfflineBanner";
 import UpdateBanner from "../../../components/ui/UpdateBanner";
+import { useConflictCopies } from "../../../hooks/conflicts/useConflictCopies";
 import { useRemovedProjects } from "../../../hooks/uploads/useRemovedProjects";
 import { useSyncStatus } from "../../../hooks/useSyncStatus";
 import { useUnsyncedWork } from "../../../hooks/uploads/useUnsyncedWork";
 import { SPACING } from "../../../styles/theme";
+import UnsubmittedReportNotices from "../conflicts/UnsubmittedReportNotices";
 import RemovedProjectNotices from "../uploads/RemovedProjectNotices";
 import { formatCount } from "../../../domain/measurements/formatQuantity";
 import { getUpdateNotice } from "../../../domain/updateNotices";
@@ -18,9 +20,12 @@ export default function SyncNotice() {
   const { isOnline, lastError, syncNow } = useSyncStatus();
   const { data: unsyncedWork } = useUnsyncedWork();
   const { data: removedProjects = [] } = useRemovedProjects();
+  const { data: conflicts = [] } = useConflictCopies();
   const updateNotice = getUpdateNotice(lastError);
   const problemCount = unsyncedWork ? unsyncedWork.conflictCount + unsyncedWork.rejectedCount : 0;
   if (isOnline && !lastError && problemCount + removedProjects.length === 0) return null;
+  const undoneSubmissions = conflicts.filter(({ isSubmissionUndone }) => isSubmissionUndone);
+  const otherProblemCount = problemCount - undoneSubmissions.length;
 
   return (
     <View style={styles.notices}>
@@ -36,10 +41,11 @@ export default function SyncNotice() {
         />
       )}
       <RemovedProjectNotices projects={removedProjects} />
-      {problemCount > 0 && (
+      <UnsubmittedReportNotices conflicts={undoneSubmissions} />
+      {otherProblemCount > 0 && (
         <Banner
           icon="git-compare-outline"
-          title={`${formatCount(problemCount, "change needs", "changes need")} your attention.`}
+          title={`${formatCount(otherProblemCount, "change needs", "changes need")} your attention.`}
           actionLabel="Show"
           onAction={() => navigation.navigate("Uploads")}
         />

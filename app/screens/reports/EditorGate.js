@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import EmptyState from "../../../components/ui/EmptyState";
 import SaveIndicator from "../../../components/ui/SaveIndicator";
 import Screen from "../../../components/ui/Screen";
+import { useOpenEditor } from "../../../hooks/conflicts/useOpenEditor";
 import { replaceEditorRoutes } from "../../navigation/editorRoutes";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
 import MissingRecordScreen from "../MissingRecordScreen";
@@ -31,6 +32,7 @@ export default function EditorGate({ editor, title, subtitle = editor.project?.n
   const navigation = useNavigation();
   const { report, project, isLoading, error, readOnlyReason, saveState, retrySave } = editor;
   const isPresent = Boolean(report && project && !report.deletedAt);
+  useOpenEditor(report?.id);
 
   useScreenHeader({
     title,

@@ -3,6 +3,7 @@ import { AxiosError, getAdapter } from "axios";
 import { verifyCredentials } from "../../../api/auth";
 import { createApiClient } from "../../../api/createApiClient";
 import { createReportStore } from "../../../database/createReportStore";
+import { createOpenEditors } from "../../../sync/conflicts/createOpenEditors";
 import { applyServerRecords } from "../../../sync/records/applyServerRecords";
 import { createReportActions } from "../../../sync/reportActions";
 import { createTaskQueue } from "../../../utils/createTaskQueue";
@@ -67,6 +68,11 @@ export class SimulatedClient {
     // The test decides when to sync, so that a seed reproduces a run.
     const syncEngine = { requestSync() {} };
     this.reportActions = createReportActions({ ...this, syncEngine, userId: this.user.id });
+  }
+
+  /** Close every editor, which turns their deferred conflicts into copies. */
+  closeEditors() {
+    return createOpenEditors(this).start();
   }
 
   async uploadPhoto(photo) {

@@ -60,6 +60,7 @@ async function restoreAccessAndSync({ clients, projectIds, setAccess }) {
   for (let round = 0; round < FINAL_SYNC_ROUND_COUNT; round += 1) {
     for (const client of clients) {
       client.isOnline = true;
+      await client.closeEditors();
       for (const photo of client.queuedPhotos) await client.uploadPhoto(photo);
       await requeueDeniedEdits(client.database);
       await client.sync();

@@ -3,11 +3,14 @@ import * as fc from "fast-check";
 
 import { insertComment } from "../../../database/queries/comments";
 import { getConflictCopies } from "../../../database/sync/conflictCopies";
+import { setOpenEditors } from "../../../database/sync/deferredConflicts";
 import { insertLocalRecord, updateLocalRecord } from "../../../database/sync/localEdits";
 import { getProjects } from "../../../database/queries/projects";
-import { selectRecords } from "../../../database/records";
+import { discardUntouchedDraft } from "../../../database/sync/untouchedDrafts";
+import { getRecord, selectRecords } from "../../../database/records";
 import { isInSubmittedReport } from "../../../database/queries/reports";
 import { applyResolution, getConflictDetails } from "../../../sync/conflicts/conflictResolutions";
+import { mergeRecords } from "../../../domain/conflicts/mergeRecords";
 import { getReadOnlyReason, REPORT_KEYS } from "../../../domain/reports/reportRecords";
 import { buildPhoto } from "../../support/factories";
 import { createNetworkError } from "./SimulatedClient";
@@ -55,12 +58,19 @@ async function syncWithInterruption({ client, choice }, interrupt) {
 
 // Each operation gets {simulation, client, choice}, and does nothing if it has no record to work on.
 export const OPERATIONS = {
-  async createReport({ client, choice }) {
+  async createReport({ simulation, client, choice }) {
     const project = pickItem(await getProjects(client.database), choice);
     if (!project || client.user.role === "viewer") return;
     const reportType = pickItem(Object.keys(REPORT_KEYS), choice);
     const fields = reportType === "daily_report" ? { date: `2026-06-1${choice % 5}` } : {};
-    await client.reportActions.createReport(reportType, { projectId: project.id, ...fields });
+    const reportId = await client.reportActions.createReport(reportType, {
+      projectId: project.id,
+      ...fields,
+    });
+    const report = await getRecord(client.database, "reports", reportId);
+    if (choice % 7 !== 0 && !getReadOnlyReason(report, client.user))
+      await client.reportStore.updateReport(reportId, appendMarker(simulation.createMarker()));
+    await discardUntouchedDraft(client.database, reportId);
   },
 
   async editReport(step) {
@@ -74,7 +84,7 @@ export const OPERATIONS = {
 
   async submitReport(step) {
     const draft = await pickDraft(step);
-    if (draft) await step.client.reportActions.submitReport(draft.id);
+    if (draft) await allowFailure(step.client.reportActions.submitReport(draft.id), "rev_conflict");
   },
 
   async deleteDraft(step) {
@@ -150,12 +160,27 @@ export const OPERATIONS = {
       });
   },
 
-  async keepConflictCopy({ client: { database, user }, choice }) {
+  /** Combine a copy, or else keep it as a draft. Each answer keeps both versions' markers. */
+  async resolveConflictCopy({ client: { database, user }, choice }) {
     const copy = pickItem(await getConflictCopies(database), choice);
-    if (copy?.tableName !== "reports") return;
-    const [resolution] = (await getConflictDetails(database, copy.id, user)).resolutions;
-    if (resolution)
-      await applyResolution(database, copy.id, resolution, { user, createId: randomUUID });
+    if (!copy) return;
+    const { resolutions, versions } = await getConflictDetails(database, copy.id, user);
+    const conflicts = versions ? mergeRecords(copy.tableName, versions).conflicts : [];
+    const choices = Object.fromEntries(
+      conflicts.filter(({ options }) => options.includes("both")).map(({ id }) => [id, "both"]),
+    );
+    if (resolutions.length > 0 && conflicts.every(({ id, choice }) => choice || choices[id]))
+      await applyResolution(database, copy.id, resolutions[0], {
+        user,
+        choices,
+        createId: randomUUID,
+      });
+  },
+
+  async toggleEditor(step) {
+    const { database } = step.client;
+    const draft = step.choice % 2 === 0 && (await pickDraft(step));
+    await (draft ? setOpenEditors(database, [draft.id]) : step.client.closeEditors());
   },
 
   sync: ({ client }) => allowFailure(client.sync()),
@@ -212,6 +237,8 @@ const WEIGHTS = {
   reopenReport: 2,
   addPhoto: 2,
   editPhoto: 3,
+  resolveConflictCopy: 4,
+  toggleEditor: 2,
   sync: 6,
   syncWithLostReply: 4,
   syncWithEdit: 2,

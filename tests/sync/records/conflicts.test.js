@@ -12,6 +12,7 @@ import {
   buildObservation,
   buildPhoto,
   buildUser,
+  buildVoiceNote,
   PROJECT_ID,
   RECORD_TIME,
   USER_ID,
@@ -79,6 +80,53 @@ describe("a report changed on both sides", () => {
   });
 });
 
+describe("an appended transcript", () => {
+  const voiceNote = buildVoiceNote();
+  const draft = buildInspection({ summary: "Dry.", voiceNoteIds: [voiceNote.id] });
+  const submission = { state: "submitted", submittedAt: RECORD_TIME };
+  const transcriptEdit = {
+    summary: `Dry. ${voiceNote.transcript}`,
+    appendedVoiceNoteIds: [voiceNote.id],
+  };
+
+  async function syncConcurrentEdits(localChanges, serverChanges) {
+    const client = await createSyncedClient({ reports: [draft], voiceNotes: [voiceNote] });
+    await client.editRecord("reports", draft.id, localChanges);
+    client.server.updateRecord(draft.id, serverChanges);
+    await client.syncOnce();
+    return { serverReport: client.server.getRecord(draft.id), copies: await getCopies(client) };
+  }
+
+  test("does not undo this phone's submission", async () => {
+    expect(await syncConcurrentEdits(submission, transcriptEdit)).toMatchObject({
+      serverReport: { state: "submitted", ...transcriptEdit },
+      copies: [],
+    });
+  });
+
+  test("is left out of another phone's submission, without a copy", async () => {
+    expect(await syncConcurrentEdits(transcriptEdit, submission)).toMatchObject({
+      serverReport: { state: "submitted", summary: "Dry." },
+      copies: [],
+    });
+  });
+
+  test("follows the text that another phone typed", async () => {
+    expect(await syncConcurrentEdits(transcriptEdit, { summary: "Wet." })).toMatchObject({
+      serverReport: { summary: `Wet. ${voiceNote.transcript}` },
+      copies: [],
+    });
+  });
+
+  test("is kept in a copy if the user typed after it and the report is submitted", async () => {
+    const summary = `${transcriptEdit.summary} Call the owner.`;
+
+    const { copies } = await syncConcurrentEdits({ ...transcriptEdit, summary }, submission);
+
+    expect(copies).toMatchObject([{ record: { summary } }]);
+  });
+});
+
 describe("one daily report per author and date", () => {
   test("turns the second phone's report into a copy of the first's", async () => {
     const client = await createSyncedClient();
@@ -117,6 +165,29 @@ describe("one daily report per author and date", () => {
 });
 
 describe("photos", () => {
+  test("merges one user's caption and marks with another's marks, without a copy", async () => {
+    const [localMark, serverMark] = ["arrow", "circle"].map((type) => ({
+      type,
+      color: "#EF4444",
+      points: [
+        [0, 0],
+        [1, 1],
+      ],
+    }));
+    const photo = buildPhoto();
+    const client = await createSyncedClient({ photos: [photo] });
+    await client.editRecord("photos", photo.id, { markup: [localMark] });
+    client.server.updateRecord(photo.id, { caption: "Theirs", markup: [serverMark] });
+
+    await client.syncOnce();
+
+    expect(client.server.getRecord(photo.id)).toMatchObject({
+      caption: "Theirs",
+      markup: [serverMark, localMark],
+    });
+    expect(await getCopies(client)).toEqual([]);
+  });
+
   test("pushes the caption of a photo whose file reached the server first", async () => {
     const client = await createSyncedClient();
     const photo = await queuePhoto(client.database, { caption: "North drain" });

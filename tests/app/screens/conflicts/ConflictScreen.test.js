@@ -1,22 +1,19 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { insertLocalRecord } from "../../../../database/sync/localEdits";
 import { buildErrorReply } from "../../../support/createFakeServer";
-import { buildFinding, buildInspection, buildPhoto } from "../../../support/factories";
+import { buildFinding, buildInspection, buildPhoto, RECORD_TIME } from "../../../support/factories";
 import { renderApp } from "../../../support/renderApp";
 import { createSyncedClient } from "../../../support/createSyncedClient";
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-}
+import { pressControl } from "../../../support/userActions";
 
 async function openConflict(client) {
   await client.syncOnce();
   client.server.connectPhone(client.services);
   renderApp(client);
-  await pressButton(/Harbor Warehouse/);
-  await pressButton("View");
-  await screen.findByRole("button", { name: "Discard" });
+  await pressControl(/Harbor Warehouse/);
+  await pressControl("View");
+  await screen.findByRole("button", { name: /^(Discard|More)$/ });
   return client;
 }
 
@@ -40,10 +37,25 @@ describe("a conflict copy", () => {
     expect(screen.getByText(/Lap is open/)).toBeOnTheScreen();
   });
 
+  test("combines into the same report once its question is answered", async () => {
+    const { server } = await openCopy();
+    expect(screen.getByRole("button", { name: "Combine" })).toBeDisabled();
+
+    fireEvent.press(screen.getByRole("radio", { name: /^Their summary/ }));
+    await pressControl("Combine");
+
+    await waitFor(() =>
+      expect(server.listRecords("inspection")).toMatchObject([
+        { id: report.id, summary: "Their summary", findings: [finding] },
+      ]),
+    );
+  });
+
   test("becomes a new draft with its findings and photos", async () => {
     const { server } = await openCopy();
 
-    await pressButton("Keep as new draft");
+    await pressControl("More");
+    await pressControl("Keep as new draft");
 
     await waitFor(() =>
       expect(server.listRecords("inspection")).toMatchObject([
@@ -56,14 +68,60 @@ describe("a conflict copy", () => {
   test("is discarded after a confirmation", async () => {
     await openCopy();
 
-    await pressButton("Discard");
-    await pressButton("Discard mine");
+    await pressControl("More");
+    await pressControl("Discard my version");
+    await pressControl("Discard mine");
 
     await screen.findByText("Your version was discarded");
     await waitFor(() =>
       expect(screen.queryByText(/changed on another phone/)).not.toBeOnTheScreen(),
     );
   });
+});
+
+test("warns before discarding the last copy of a draft that another phone deleted", async () => {
+  const report = buildInspection();
+  const client = await createSyncedClient({ reports: [report] });
+  await client.editRecord("reports", report.id, { summary: "My summary" });
+  client.server.updateRecord(report.id, { deletedAt: RECORD_TIME });
+  await openConflict(client);
+
+  await pressControl("More");
+  await pressControl("Discard my version");
+
+  expect(await screen.findByText(/yours is the last copy/)).toBeOnTheScreen();
+});
+
+test("Projects says that a report is not submitted when a conflict undid that", async () => {
+  const report = buildInspection();
+  const client = await createSyncedClient({ reports: [report] });
+  await client.editRecord("reports", report.id, { state: "submitted", submittedAt: RECORD_TIME });
+  client.server.updateRecord(report.id, { summary: "Their summary" });
+  await client.syncOnce();
+
+  renderApp(client);
+
+  expect(await screen.findByText(/Your inspection is not submitted\.$/)).toBeOnTheScreen();
+});
+
+test("keeps a sentence whole when a conflict arrives in the middle of it", async () => {
+  const finding = buildFinding();
+  const report = buildInspection({ findings: [finding] });
+  const client = await createSyncedClient({ reports: [report] });
+  const { network } = client.services;
+  renderApp(client);
+  for (const name of [/Harbor Warehouse/, /Roof inspection/, /Open lap/]) await pressControl(name);
+  const noteField = await screen.findByLabelText("Note");
+  await act(async () => network.setIsOnline(false));
+  fireEvent.changeText(noteField, "Lap is");
+  client.server.updateRecord(report.id, { findings: [{ ...finding, note: "Their note" }] });
+  await act(async () => network.setIsOnline(true));
+  await screen.findByRole("button", { name: "View" });
+
+  fireEvent.changeText(noteField, `${noteField.props.value} open`);
+  await pressControl("View");
+
+  expect(await screen.findByRole("radio", { name: /^Lap is open, Yours/ })).toBeOnTheScreen();
 });
 
 describe("a rejected submission", () => {
@@ -91,7 +149,7 @@ describe("a rejected submission", () => {
   test("returns to a draft that syncs", async () => {
     const { server } = await openRejection();
 
-    await pressButton("Fix it");
+    await pressControl("Fix it");
 
     await waitFor(() => expect(server.getRecord(report.id)).toMatchObject({ state: "draft" }));
   });

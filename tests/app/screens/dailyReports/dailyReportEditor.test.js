@@ -44,6 +44,7 @@ test.each(["Pacific/Kiritimati", "Pacific/Pago_Pago"])(
     await pressControl(/Harbor Warehouse/);
 
     await pressControl("New daily report");
+    await enterText("Work completed", "Tear-off");
     const expectedDate = getToday(timeZone);
 
     await waitFor(() =>

@@ -3,7 +3,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { getToday } from "../../../../utils/formatDate";
 import { buildDailyReport, buildProject, buildUser } from "../../../support/factories";
 import { renderApp, restartApp } from "../../../support/renderApp";
-import { pressControl } from "../../../support/userActions";
+import { enterText, pressControl } from "../../../support/userActions";
 import {
   createVoicePhone,
   emitHoldEvent,
@@ -156,8 +156,11 @@ describe("a recording", () => {
     await pressControl(/Harbor Warehouse/);
     await pressControl("New daily report");
     await startHandsFreeRecording(services);
+    await enterText("Work completed", "Tear-off");
 
     await act(async () => services.network.setIsOnline(true));
+    await pressControl("View");
+    await pressControl("Combine");
 
     const voiceNote = await waitForUpload(server);
     await waitFor(() =>

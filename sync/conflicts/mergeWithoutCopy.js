@@ -1,0 +1,48 @@
+import { getVoiceNotes } from "../../database/queries/voiceNotes";
+import { getConflictPolicy } from "../../domain/conflicts/conflictPolicy";
+import { mergeRecords } from "../../domain/conflicts/mergeRecords";
+import { mergeTranscripts } from "../../domain/conflicts/mergeTranscripts";
+import { addDefaults, omitUnchangedDefaults } from "../../domain/records/recordDefaults";
+import { getRecordType } from "../../domain/records/recordTypes";
+
+async function mergeReportTranscripts(database, versions) {
+  const [baseRecord, localRecord, serverRecord] = [
+    versions.baseRecord,
+    versions.localRecord,
+    versions.serverRecord,
+  ].map((record) => addDefaults("reports", record));
+  const voiceNotes = await getVoiceNotes(database, [
+    ...localRecord.appendedVoiceNoteIds,
+    ...serverRecord.appendedVoiceNoteIds,
+  ]);
+  const transcriptsById = new Map(voiceNotes.map(({ id, transcript }) => [id, transcript]));
+  const record = mergeTranscripts({ baseRecord, localRecord, serverRecord }, transcriptsById);
+  return record && omitUnchangedDefaults("reports", record, versions.localRecord);
+}
+
+function mergeIndependentEdits(tableName, versions) {
+  const { baseRecord, localRecord, serverRecord } = versions;
+  const isDeletionInvolved = [baseRecord, localRecord, serverRecord].some(
+    (version) => version?.deletedAt,
+  );
+  const { record, conflicts } = mergeRecords(tableName, versions);
+  return baseRecord && !isDeletionInvolved && conflicts.length === 0 ? record : null;
+}
+
+/**
+ * Merge the stored versions {baseRecord, localRecord, serverRecord} of a record if its type allows
+ * that without asking the user. code is the conflict's API error code. Returns the record, or null.
+ */
+export async function mergeWithoutCopy(database, tableName, versions, code) {
+  const conflictPolicy = getConflictPolicy(tableName, versions.serverRecord);
+  const { defaults } = getRecordType(tableName, versions.serverRecord);
+  if (defaults.appendedVoiceNoteIds && versions.baseRecord) {
+    return mergeReportTranscripts(database, versions);
+  }
+  if (code !== "rev_conflict" || conflictPolicy === "copy") {
+    return null;
+  }
+  return conflictPolicy === "merge"
+    ? mergeRecords(tableName, versions).record
+    : mergeIndependentEdits(tableName, versions);
+}
