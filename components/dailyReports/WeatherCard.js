@@ -5,11 +5,9 @@ import { WEATHER_CONDITIONS } from "../../constants/autocomplete";
 import { SPACING } from "../../styles/theme";
 import { formatWeather, WEATHER_RULES } from "../../domain/dailyReports/formatWeather";
 import ChipField from "../form/ChipField";
-import DescriptorFields from "../form/DescriptorFields";
-import Button from "../ui/Button";
+import FieldsSheet from "../form/FieldsSheet";
 import Card from "../ui/Card";
 import ListRow from "../ui/ListRow";
-import Sheet from "../ui/Sheet";
 
 const CONDITION_OPTIONS = WEATHER_CONDITIONS.map(({ summary, icon }) => ({
   value: summary,
@@ -35,7 +33,7 @@ function getWeatherFields({ tempC, windKph }) {
       autoFocus: true,
     },
     { name: "windKph", type: "number", label: `Wind (${windKph.unitLabel})`, rule: windKph },
-    { name: "precip", type: "segments", label: "Precipitation", options: PRECIPITATION_OPTIONS },
+    { name: "precip", type: "segments", label: "Precipitation", options: PRECIPITATION_OPTIONS, isClearable: true },
   ];
 }
 
@@ -44,8 +42,8 @@ export default function WeatherCard({ weather, units, onChange }) {
   const closeSheet = () => setIsSheetOpen(false);
 
   function selectCondition(summary) {
-    const hasEnteredPrecipitation = weather.precip && !impliesPrecipitation(weather.summary);
-    onChange({ summary, precip: hasEnteredPrecipitation || impliesPrecipitation(summary) });
+    // A dry condition does not say that the whole day was dry.
+    onChange(impliesPrecipitation(summary) ? { summary, precip: true } : { summary });
   }
 
   return (
@@ -60,17 +58,7 @@ export default function WeatherCard({ weather, units, onChange }) {
         <ChipField options={CONDITION_OPTIONS} value={weather.summary} onChange={selectCondition} />
       </View>
       {isSheetOpen && (
-        <Sheet
-          title="Weather"
-          onClose={closeSheet}
-          footer={<Button label="Done" onPress={closeSheet} />}
-        >
-          <DescriptorFields
-            descriptors={getWeatherFields(WEATHER_RULES[units])}
-            values={weather}
-            onChange={onChange}
-          />
-        </Sheet>
+        <FieldsSheet title="Weather" descriptors={getWeatherFields(WEATHER_RULES[units])} values={weather} onChange={onChange} onClose={closeSheet} />
       )}
     </Card>
   );

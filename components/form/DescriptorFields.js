@@ -1,3 +1,5 @@
+import { useCallback } from "react";
+
 import SegmentedControl from "../ui/SegmentedControl";
 import AutocompleteField from "./AutocompleteField";
 import ChipField from "./ChipField";
@@ -7,14 +9,15 @@ import NumberField from "./NumberField";
 import PickerField from "./PickerField";
 import TextField from "./TextField";
 
-function DescriptorField({ type, onChange, ...fieldProps }) {
+function DescriptorField({ name, type, onChange, onErrorChange, ...fieldProps }) {
+  const reportError = useCallback((error) => onErrorChange?.(name, error), [onErrorChange, name]);
   switch (type) {
     case "chips":
       return <ChipField onChange={onChange} {...fieldProps} />;
     case "measurement":
       return <MeasurementField onChangeText={onChange} {...fieldProps} />;
     case "number":
-      return <NumberField onChange={onChange} {...fieldProps} />;
+      return <NumberField onChange={onChange} onErrorChange={reportError} {...fieldProps} />;
     case "picker":
       return <PickerField onChange={onChange} {...fieldProps} />;
     case "segments":
@@ -34,14 +37,17 @@ function DescriptorField({ type, onChange, ...fieldProps }) {
 
 /**
  * Renders a table of `{name, type, ...props}` descriptors. `onChange` receives `{[name]: value}`.
- * With `isClearable`, pressing the selected chip or segment sets null.
+ * With `isClearable`, pressing the selected chip or segment sets null. `onErrorChange(name, error)`
+ * reports the errors of number fields, and must be stable.
  */
-export default function DescriptorFields({ descriptors, values, onChange }) {
+export default function DescriptorFields({ descriptors, values, onChange, onErrorChange }) {
   return descriptors.map(({ name, isClearable, ...descriptor }) => {
     const canClear = isClearable && values[name] !== null;
     return (
       <DescriptorField
         key={name}
+        name={name}
+        onErrorChange={onErrorChange}
         value={values[name]}
         onChange={(value) =>
           onChange({ [name]: canClear && value === values[name] ? null : value })

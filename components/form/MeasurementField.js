@@ -5,18 +5,12 @@ import { LIMITS } from "../../constants/catalog";
 import { createStyles, RADII, SIZES, SPACING } from "../../styles/theme";
 import { formatQuantity } from "../../domain/measurements/formatQuantity";
 import { getUnitKind, parseMeasurement } from "../../domain/measurements/measurement";
+import { MEASUREMENT_KEY_ROWS } from "../../domain/measurements/measurementKeys";
 import AppText from "../ui/AppText";
+import Card from "../ui/Card";
+import ListRow from "../ui/ListRow";
 import Touchable from "../ui/Touchable";
 import TextField from "./TextField";
-
-const KEYS = [
-  { label: "Feet", text: "'", kinds: ["area", "length"] },
-  { label: "Inches", text: '"', kinds: ["area", "length"] },
-  { label: "Times", text: " x ", kinds: ["area", "length", "count"] },
-  { label: "Plus", text: " + ", kinds: ["area", "length", "count"] },
-  { label: "Minus", text: " - ", kinds: ["area", "length", "count"] },
-  { label: "Squares", text: " sq", kinds: ["area"] },
-];
 
 const EXAMPLES = {
   sq_ft: `120'6" x 80, or 96 sq`,
@@ -26,15 +20,41 @@ const EXAMPLES = {
   each: "6",
 };
 
-/** A quantity expression with its parsed value and the keys that a number pad lacks. */
+function MeasurementKey({ label, caption, onPress }) {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={styles.key}>
+      <AppText variant={caption.length > 2 ? "caption" : "title"} weight="semibold" maxFontSizeMultiplier={1.2}>
+        {caption}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** A quantity expression with its parsed value, its readings to choose from, and the keys that a number pad lacks. */
 export default function MeasurementField({ unit, value, onChangeText, ...textFieldProps }) {
   const styles = useStyles();
   const inputRef = useRef(null);
   // Offsets from the end of the text, where a native input keeps its caret when the text changes.
   const [selectionOffsets, setSelectionOffsets] = useState({ start: 0, end: 0 });
+  // Null until the user switches keyboards.
+  const [inputMode, setInputMode] = useState(null);
   const textLengthRef = useRef(value.length);
   const kind = getUnitKind(unit);
-  const { qty, error } = value.trim() === "" ? {} : parseMeasurement(value, { kind, unit });
+  const { qty, error, readings } = value.trim() === "" ? {} : parseMeasurement(value, { kind, unit });
+
+  const hasLetters = inputMode === "text";
+  const keyboardKey = {
+    label: hasLetters ? "Number pad" : "Full keyboard",
+    caption: hasLetters ? "123" : "ABC",
+    onPress: () => setInputMode(hasLetters ? "decimal" : "text"),
+  };
+  const keyRows = MEASUREMENT_KEY_ROWS.map((keys) =>
+    keys
+      .filter(({ kinds }) => kinds.includes(kind))
+      .map(({ label, text, caption = text.trim() }) => ({ label, caption, onPress: () => insertText(text) })),
+  ).filter((keys) => keys.length > 0);
+  keyRows.at(-1).push(keyboardKey);
 
   function changeText(text) {
     textLengthRef.current = text.length;
@@ -57,11 +77,13 @@ export default function MeasurementField({ unit, value, onChangeText, ...textFie
   return (
     <View style={styles.field}>
       <TextField
+        // A focused input keeps its keyboard, so a new mode needs a new input.
+        key={inputMode}
         ref={inputRef}
         value={value}
         onChangeText={changeText}
         onSelectionChange={trackSelection}
-        error={error}
+        error={readings ? `${error} Tap the one you mean.` : error}
         hint={
           qty ? (
             <AppText weight="semibold" color="link">{`= ${formatQuantity(qty, unit)}`}</AppText>
@@ -69,24 +91,33 @@ export default function MeasurementField({ unit, value, onChangeText, ...textFie
             `For example ${EXAMPLES[unit]}`
           )
         }
-        inputMode="decimal"
+        inputMode={inputMode ?? "decimal"}
         autoCapitalize="none"
         autoCorrect={false}
         maxLength={LIMITS.maxExpressionLength}
         {...textFieldProps}
+        {...(inputMode && { autoFocus: true })}
       />
-      <View style={styles.keys}>
-        {KEYS.filter((key) => key.kinds.includes(kind)).map((key) => (
-          <Touchable
-            key={key.label}
-            aria-label={key.label}
-            onPress={() => insertText(key.text)}
-            style={styles.key}
-          >
-            <AppText variant="title" weight="semibold" maxFontSizeMultiplier={1.3}>
-              {key.text.trim()}
-            </AppText>
-          </Touchable>
+      {readings && (
+        <Card layout="rows">
+          {readings.map((reading) => (
+            <ListRow
+              key={reading.text}
+              title={reading.text}
+              color="link"
+              value={formatQuantity(reading.qty, unit)}
+              onPress={() => changeText(reading.text)}
+            />
+          ))}
+        </Card>
+      )}
+      <View style={styles.keyRows}>
+        {keyRows.map((keys, index) => (
+          <View key={index} style={styles.keys}>
+            {keys.map((key) => (
+              <MeasurementKey key={key.label} {...key} />
+            ))}
+          </View>
         ))}
       </View>
     </View>
@@ -95,6 +126,7 @@ export default function MeasurementField({ unit, value, onChangeText, ...textFie
 
 const useStyles = createStyles((colors) => ({
   field: { gap: SPACING.sm },
+  keyRows: { gap: SPACING.xs },
   keys: { flexDirection: "row", gap: SPACING.xs },
   key: {
     flex: 1,

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { Platform } from "react-native";
 
 import { convertToTypedValue, parseNumberInput } from "../../domain/form/numberInput";
@@ -10,25 +10,38 @@ const SIGNED_KEYBOARD_TYPE = Platform.select({
   default: "numeric",
 });
 
-/** A number checked against a `rule` of NUMBER_RULES. `onChange` gets null for invalid text. */
-export default function NumberField({ rule, units, value, onChange, ...textFieldProps }) {
-  const [typedText, setTypedText] = useState("");
-  const parseText = (text) => ({ value: null, ...parseNumberInput(text, rule, units) });
+/**
+ * A number checked against a `rule` of NUMBER_RULES. While its text is invalid, the value is the one
+ * from before the edit. `onErrorChange`, whose identity must be stable, gets the message or
+ * undefined; with `isErrorHidden` the caller shows it.
+ */
+export default function NumberField({ rule, units, value, onChange, onErrorChange, isErrorHidden, ...textFieldProps }) {
+  // `{text, value, earlierValue}`. The user's spelling stays until something else changes the value.
+  const [lastEdit, setLastEdit] = useState(null);
+  const edit = lastEdit?.value === value ? lastEdit : null;
   const storedText = value === null ? "" : String(convertToTypedValue(value, rule));
-  // The user's spelling stays until something else changes the value.
-  const text = parseText(typedText).value === value ? typedText : storedText;
+  const error = edit ? parseNumberInput(edit.text, rule, units).error : undefined;
   const unsignedKeyboardType = rule.isInteger ? "number-pad" : "decimal-pad";
 
-  function changeText(newText) {
-    setTypedText(newText);
-    onChange(parseText(newText).value);
+  useEffect(() => {
+    onErrorChange?.(error);
+    return () => onErrorChange?.(undefined);
+  }, [error, onErrorChange]);
+
+  function changeText(text) {
+    // Typing 240 passes through 24, so the last valid text is not what the user had before.
+    const earlierValue = edit ? edit.earlierValue : value;
+    const { value: newValue = earlierValue } = parseNumberInput(text, rule, units);
+    setLastEdit({ text, value: newValue, earlierValue });
+    onChange(newValue);
   }
 
   return (
     <TextField
-      value={text}
-      error={parseText(text).error}
+      value={edit?.text ?? storedText}
+      error={isErrorHidden ? undefined : error}
       onChangeText={changeText}
+      onBlur={() => setLastEdit(edit && { ...edit, earlierValue: value })}
       keyboardType={rule.min < 0 ? SIGNED_KEYBOARD_TYPE : unsignedKeyboardType}
       selectTextOnFocus
       autoCorrect={false}

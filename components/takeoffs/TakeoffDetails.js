@@ -3,7 +3,6 @@ import { TAKEOFF_KIND_ICONS } from "../../constants/reports";
 import { describeItem } from "../../domain/takeoffs/takeoffItems";
 import { TAKEOFF_KINDS } from "../../domain/takeoffs/takeoffTotals";
 import LinesCard from "../reports/LinesCard";
-import SubtotalsCard from "./SubtotalsCard";
 import TakeoffTotalsCard from "./TakeoffTotalsCard";
 
 /** A takeoff for reading. */
@@ -19,7 +18,6 @@ export default function TakeoffDetails({ takeoff, totals }) {
           rows={takeoff.items.filter((item) => item.kind === kind).map(describeItem)}
         />
       ))}
-      <SubtotalsCard totals={totals} />
     </>
   );
 }

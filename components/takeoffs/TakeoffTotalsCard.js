@@ -1,59 +1,80 @@
+import { useState } from "react";
 import { View } from "react-native";
 
 import { LABELS } from "../../constants/catalog";
-import { createStyles, LAYOUT, RADII, SPACING } from "../../styles/theme";
-import {
-  formatCount,
-  formatNumber,
-  formatQuantity,
-} from "../../domain/measurements/formatQuantity";
+import { formatCount, formatQuantity, joinDetails } from "../../domain/measurements/formatQuantity";
+import { convertQuantity } from "../../domain/measurements/measurement";
+import { listLabelTotals } from "../../domain/takeoffs/takeoffTotals";
+import { createStyles, RADII, SIZES, SPACING } from "../../styles/theme";
 import AppText from "../ui/AppText";
-import Statistic from "../ui/Statistic";
+import Touchable from "../ui/Touchable";
 
+const COLLAPSED_LABEL_COUNT = 4;
+
+function describeSum({ kind, unit, total, totalWithWaste }) {
+  return joinDetails(
+    kind === "area" && formatCount(convertQuantity(total, unit, "square"), "square"),
+    total !== totalWithWaste && `${formatQuantity(totalWithWaste, unit)} with waste`,
+  );
+}
+
+function TotalRow({ label, total, unit, details, isProminent }) {
+  const styles = useStyles();
+  const color = isProminent ? "onNavy" : "onNavySecondary";
+  return (
+    <View accessible>
+      <View style={styles.row}>
+        <AppText variant={isProminent ? "body" : "small"} color={color} style={styles.label}>
+          {label}
+        </AppText>
+        <AppText variant={isProminent ? "title" : "small"} color={color} isTabular style={styles.end}>
+          {formatQuantity(total, unit)}
+        </AppText>
+      </View>
+      {details ? (
+        <AppText variant="caption" color="onNavySecondary" style={styles.end}>
+          {details}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+/** The totals by label, then the sum of each kind, which may add up layers of the same roof. */
 export default function TakeoffTotalsCard({ totals }) {
   const styles = useStyles();
-  const { area, length, count } = totals;
-  const totalsWithWaste = Object.values(totals)
-    .filter(({ total, totalWithWaste }) => total !== totalWithWaste)
-    .map(({ totalWithWaste, unit }) => formatQuantity(totalWithWaste, unit));
+  const [isExpanded, setIsExpanded] = useState(false);
+  const labelTotals = listLabelTotals(totals);
+  const visibleTotals = isExpanded ? labelTotals : labelTotals.slice(0, COLLAPSED_LABEL_COUNT);
+  const kindTotals = Object.entries(totals).filter(([, { subtotals }]) => subtotals.length > 0);
 
   return (
     <View style={styles.card}>
-      <View accessible>
-        <AppText variant="caption" color="onNavySecondary">
-          Roof area
-        </AppText>
-        <View style={styles.area}>
-          <AppText variant="display" color="onNavy" maxFontSizeMultiplier={1.5}>
-            {formatNumber(area.total)}
+      <AppText role="heading" variant="caption" color="onNavySecondary">
+        Totals by label
+      </AppText>
+      {labelTotals.length === 0 && <AppText color="onNavy">Add a line to see its total.</AppText>}
+      {visibleTotals.map((sum, index) => (
+        <TotalRow key={index} isProminent details={describeSum(sum)} {...sum} />
+      ))}
+      {labelTotals.length > COLLAPSED_LABEL_COUNT && (
+        <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} style={styles.toggle}>
+          <AppText variant="small" weight="semibold" color="onNavy">
+            {isExpanded ? "Show fewer" : `Show all ${labelTotals.length} labels`}
           </AppText>
-          <AppText color="onNavy">{LABELS.unit[area.unit]}</AppText>
-          <AppText
-            variant="small"
-            color="onNavySecondary"
-          >{`· ${formatCount(area.squares, "square")}`}</AppText>
+        </Touchable>
+      )}
+      {kindTotals.length > 0 && (
+        <View style={styles.kindTotals}>
+          {kindTotals.map(([kind, sum]) => (
+            <TotalRow
+              key={kind}
+              label={`All ${LABELS.takeoffKind[kind].toLowerCase()} added up`}
+              details={sum.subtotals.length > 1 && describeSum({ kind, ...sum })}
+              {...sum}
+            />
+          ))}
         </View>
-      </View>
-      <View style={LAYOUT.wrapRow}>
-        <Statistic
-          label={LABELS.takeoffKind.length}
-          value={formatQuantity(length.total, length.unit)}
-          color="onNavy"
-          labelColor="onNavySecondary"
-        />
-        <Statistic
-          label={LABELS.takeoffKind.count}
-          value={formatNumber(count.total)}
-          color="onNavy"
-          labelColor="onNavySecondary"
-        />
-      </View>
-      {totalsWithWaste.length > 0 && (
-        <AppText
-          variant="small"
-          color="onNavySecondary"
-          style={styles.waste}
-        >{`With waste: ${totalsWithWaste.join(" · ")}`}</AppText>
       )}
     </View>
   );
@@ -66,6 +87,14 @@ const useStyles = createStyles((colors) => ({
     borderRadius: RADII.card,
     backgroundColor: colors.navy,
   },
-  area: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: SPACING.xs },
-  waste: { paddingTop: SPACING.sm, borderTopWidth: 1, borderTopColor: colors.navyRaised },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: SPACING.md },
+  label: { flexGrow: 1, flexBasis: "40%" },
+  end: { marginLeft: "auto", textAlign: "right" },
+  toggle: { minHeight: SIZES.touchTarget, justifyContent: "center", marginVertical: -SPACING.xs },
+  kindTotals: {
+    gap: SPACING.xs,
+    paddingTop: SPACING.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.navyRaised,
+  },
 }));

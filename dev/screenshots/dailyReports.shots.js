@@ -19,13 +19,17 @@ test("daily report", async ({ page, phone, captureState }) => {
   await page
     .getByLabel(/^Quantity of/)
     .first()
-    .fill("4");
+    .fill("4 or 5");
+  await page.getByText("Enter a quantity as a number.").evaluate((error) => error.scrollIntoView({ block: "center" }));
+  await captureState("material-invalid");
+  await page.getByLabel(/^Quantity of/).first().fill("4");
   await captureState("editor");
   await captureState("editor-large-text", { textScale: 2 });
 
   await getButton(page, "Add crew").click();
   await page.getByLabel("People").fill("240");
   await captureState("crew-line-invalid");
+  await page.getByLabel("People").fill("3");
   await getButton(page, "Done").click();
 
   await page.getByRole("radio", { name: "Cloudy" }).click();

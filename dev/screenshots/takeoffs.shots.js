@@ -31,13 +31,13 @@ test("takeoff editor", async ({ page, phone, captureState }) => {
   await getButton(page, "Done").click();
   await expect(getButton(page, "Undo")).toBeHidden();
   await page
-    .getByText("Roof area", { exact: true })
+    .getByText("Totals by label")
     .evaluate((label) => label.scrollIntoView(false));
   await captureState("editor");
   await captureState("editor-large-text", { textScale: 2 });
 
   await getButton(page, "Add length").click();
-  await page.getByLabel("Quantity").fill("42'-6");
+  await page.getByLabel("Quantity").fill("5-2");
   await captureState("line-ambiguous");
   await getButton(page, "Done").click();
   await getButton(page, "Mark final").click();

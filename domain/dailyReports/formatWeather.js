@@ -18,6 +18,6 @@ export function formatWeather({ summary, tempC, windKph, precip }, units) {
     summary,
     tempC !== null && formatReading(tempC, rules.tempC),
     windKph !== null && `Wind ${formatReading(windKph, rules.windKph)}`,
-    precip && "Precipitation",
+    precip !== null && (precip ? "Precipitation" : "Dry"),
   );
 }

@@ -1,6 +1,6 @@
 import { LIMITS } from "../../constants/catalog";
 import { formatNumber, roundNumber } from "../measurements/formatQuantity";
-import { MeasurementError, parseNumberText } from "../measurements/measurementTokens";
+import { MeasurementError, normalizeMeasurement, parseNumberText } from "../measurements/measurementTokens";
 
 const KPH_PER_MPH = 1.609344;
 
@@ -9,7 +9,7 @@ const WIND_RULE = { noun: "a wind speed", min: 0, max: LIMITS.maxWindKph };
 
 /**
  * `min` and `max` bound the stored value. The typed value is `stored * scale + offset`, and may end
- * in `suffixPattern`.
+ * in `suffixPattern`. A rule with `minutesPerUnit` also takes a duration, such as 7:30 or 7h 30m.
  */
 export const NUMBER_RULES = {
   headcount: {
@@ -23,8 +23,7 @@ export const NUMBER_RULES = {
     noun: "hours",
     min: 0,
     max: LIMITS.maxHours,
-    acceptsClockTime: true,
-    suffixPattern: /h(ou)?r?s?$/,
+    minutesPerUnit: 60,
   },
   materialQty: { noun: "a quantity", min: 0, excludesMin: true, max: LIMITS.maxQuantity },
   delayMinutes: {
@@ -32,7 +31,7 @@ export const NUMBER_RULES = {
     min: 0,
     max: LIMITS.maxDelayMinutes,
     isInteger: true,
-    suffixPattern: /min(ute)?s?$/,
+    minutesPerUnit: 1,
   },
   wastePercent: {
     noun: "a waste percentage",
@@ -56,10 +55,25 @@ export function convertToTypedValue(storedValue, { scale = 1, offset = 0 }) {
   return roundNumber(storedValue * scale + offset, 4);
 }
 
+const CLOCK_PATTERN = /^(\d*):([0-5]\d)(?: ?h(?:ou)?r?s?)?$/;
+const DURATION_PATTERN = /^(?:([\d.,]+|(?:\d+ )?\d+\/\d+) ?h(?:ou)?r?s?\.?,? ?(?:and )?)?(?:([\d.,]+) ?(m(?:in(?:ute)?s?)?\.?)?)?$/;
+
+/** Returns the minutes of `text`, or null unless it is a clock time or names hours or minutes. */
+function parseDuration(text) {
+  const [, clockHours, clockMinutes] = text.match(CLOCK_PATTERN) ?? [];
+  if (clockMinutes) return clockHours * 60 + Number(clockMinutes);
+  const [, hoursText, minutesText, minutesUnit] = text.match(DURATION_PATTERN) ?? [];
+  if (!hoursText && !minutesUnit) return null;
+  const [hours, minutes] = [hoursText, minutesText].map((part) => parseNumberText(part ?? "0"));
+  if (hoursText && minutes >= 60)
+    throw new MeasurementError("Minutes after hours must be less than 60.");
+  return roundNumber(hours * 60 + minutes, 4);
+}
+
 function parseSignedNumber(text, rule, units) {
-  if (/^[-−–]/.test(text)) return -parseSignedNumber(text.slice(1).trim(), rule, units);
-  const clockTime = rule.acceptsClockTime && text.match(/^(\d+):([0-5]\d)$/);
-  if (clockTime) return Number(clockTime[1]) + clockTime[2] / 60;
+  if (text.startsWith("-")) return -parseSignedNumber(text.slice(1).trim(), rule, units);
+  const minutes = rule.minutesPerUnit ? parseDuration(text) : null;
+  if (minutes !== null) return minutes / rule.minutesPerUnit;
   if (!/^([\d.,]*\d[.,]?|(\d+ )?\d+\/\d+)$/.test(text))
     throw new MeasurementError(`Enter ${rule.noun} as a number.`);
   return parseNumberText(text.replace(/,$/, ""), units === "metric");
@@ -75,9 +89,7 @@ function describeRange(rule) {
 /** Returns `{value}` to store, which is null for blank `text`, or `{error}` for the user. */
 export function parseNumberInput(text, rule, units) {
   if (text.trim() === "") return { value: null };
-  const numberText = text
-    .trim()
-    .toLowerCase()
+  const numberText = normalizeMeasurement(text)
     .replace(rule.suffixPattern ?? "", "")
     .trim();
   try {

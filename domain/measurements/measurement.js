@@ -1,6 +1,7 @@
 import { LIMITS } from "../../constants/catalog";
 import { formatNumber } from "./formatQuantity";
-import { MeasurementError, tokenizeMeasurement, UNITS } from "./measurementTokens";
+import { resolveDashes } from "./measurementDashes";
+import { AmbiguityError, MeasurementError, normalizeMeasurement, tokenizeMeasurement, UNITS } from "./measurementTokens";
 
 const QUANTITY_DIGITS = 4;
 
@@ -28,34 +29,45 @@ export function convertQuantity(qty, sourceUnit, targetUnit) {
   return qty * (UNITS[sourceUnit].scale / UNITS[targetUnit].scale);
 }
 
-// A value is `{amount, dimension, hasBareNumber, ambiguousUnits}`, with `amount` in the line's unit
-// system. `dimension` counts typed units only: a bare number supplies whatever dimension is missing.
-function assertDimension(value, dimension) {
+/** Gives each of `bareTokens`, which are in the order of `text`, the symbol of `unit`. */
+function insertUnit(text, bareTokens, unit) {
+  return bareTokens.reduce(
+    (result, { remainder }) =>
+      result.slice(0, result.length - remainder.length) + unit.symbol + remainder,
+    text,
+  );
+}
+
+// A value is `{amount, dimension, bareTokens, possibleUnits}`, with `amount` in the line's unit
+// system. `dimension` counts typed units only: the numbers in `bareTokens` supply a missing one, in
+// either of `possibleUnits` if those are set. A `source` is `{text, tokens, lineUnit}`.
+function assertDimension(value, dimension, { text }) {
   if (value.dimension === dimension) return;
-  if (value.dimension > dimension || !value.hasBareNumber) {
+  if (value.dimension > dimension || value.bareTokens.length === 0) {
     throw new MeasurementError(
       `That is ${KIND_NAMES[value.dimension] ?? "a volume"}. Enter ${KIND_NAMES[dimension]}, such as ${KIND_EXAMPLES[dimension]}.`,
     );
   }
-  if (value.ambiguousUnits) {
-    throw new MeasurementError(
-      `One side could be in ${value.ambiguousUnits}. Give both sides a unit.`,
+  if (value.possibleUnits) {
+    throw new AmbiguityError(
+      `One side could be in ${value.possibleUnits.map(({ name }) => name).join(" or ")}.`,
+      "unit",
+      value.possibleUnits.map((unit) => insertUnit(text, value.bareTokens, unit)),
     );
   }
 }
 
-/** Names the two units that a bare number beside one in `unit` could have, or returns null. */
-function findAmbiguousUnits(unit, targetUnit) {
-  if (unit.isMetric !== targetUnit.isMetric) return "feet or metres";
-  // A metric size states its unit once, as in 1200 x 2400 mm.
-  if (unit === UNITS.mm) return "metres or millimetres";
-  return unit === UNITS.cm ? "metres or centimetres" : null;
+/** The two units that a bare side could have beside one in `unit`, or null if it has only one. */
+function findPossibleUnits(unit, targetUnit) {
+  // A size often states its unit once, as in 48 x 96" and 1200 x 2400 mm.
+  return unit.dimension === 1 && unit !== targetUnit ? [targetUnit, unit] : null;
 }
 
-function parseFactor(tokens, lineUnit) {
+function parseFactor(source) {
+  const { tokens, lineUnit } = source;
   const token = tokens.shift();
   if (token === "(") {
-    const value = parseSum(tokens, lineUnit);
+    const value = parseSum(source);
     if (tokens.shift() !== ")") throw new MeasurementError("A closing bracket is missing.");
     return value;
   }
@@ -65,54 +77,72 @@ function parseFactor(tokens, lineUnit) {
     throw new MeasurementError(`A number is missing before "${token}".`);
 
   const { amount, unit } = token;
-  if (!unit) return { amount, dimension: 0, hasBareNumber: true, ambiguousUnits: null };
+  if (!unit) return { amount, dimension: 0, bareTokens: [token], possibleUnits: null };
   const targetUnit =
     UNITS[getDefaultUnit(KINDS[unit.dimension], lineUnit.isMetric ? "metric" : "imperial")];
   return {
     amount: (amount * unit.scale) / targetUnit.scale,
     dimension: unit.dimension,
-    hasBareNumber: false,
-    ambiguousUnits: findAmbiguousUnits(unit, targetUnit),
+    bareTokens: [],
+    possibleUnits: findPossibleUnits(unit, targetUnit),
   };
 }
 
-function parseProduct(tokens, lineUnit) {
-  const left = parseFactor(tokens, lineUnit);
-  if (tokens[0] !== "x") return left;
-  tokens.shift();
-  const right = parseProduct(tokens, lineUnit);
+function multiplyValues(left, right) {
   return {
     amount: left.amount * right.amount,
     dimension: left.dimension + right.dimension,
-    hasBareNumber: left.hasBareNumber || right.hasBareNumber,
-    ambiguousUnits: left.ambiguousUnits ?? right.ambiguousUnits,
+    // The last bare factor is a side, and any earlier one a number of pieces.
+    bareTokens: right.bareTokens.length > 0 ? right.bareTokens : left.bareTokens,
+    possibleUnits: left.possibleUnits ?? right.possibleUnits,
   };
 }
 
-function parseSum(tokens, lineUnit) {
-  const terms = [parseProduct(tokens, lineUnit)];
+function divideValue(dividend, divisor) {
+  if (divisor.dimension > 0 || divisor.amount <= 0)
+    throw new MeasurementError("Divide by a plain number above 0, such as 2.");
+  return { ...dividend, amount: dividend.amount / divisor.amount };
+}
+
+function parseProduct(source) {
+  const { tokens } = source;
+  let product = parseFactor(source);
+  while (["x", "/", "("].includes(tokens[0])) {
+    // A bracket multiplies without a sign, as in 2(120+80).
+    const operator = tokens[0] === "(" ? "x" : tokens.shift();
+    product = (operator === "x" ? multiplyValues : divideValue)(product, parseFactor(source));
+  }
+  return product;
+}
+
+function parseSum(source) {
+  const { tokens } = source;
+  const terms = [parseProduct(source)];
   while (tokens[0] === "+" || tokens[0] === "-") {
     const sign = tokens.shift() === "-" ? -1 : 1;
-    const term = parseProduct(tokens, lineUnit);
+    const term = parseProduct(source);
     terms.push({ ...term, amount: sign * term.amount });
   }
   const dimension = Math.max(...terms.map((term) => term.dimension));
-  terms.forEach((term) => assertDimension(term, dimension));
+  terms.forEach((term) => assertDimension(term, dimension, source));
+  const isEachTermBare = terms.every((term) => term.bareTokens.length > 0);
   return {
     amount: terms.reduce((sum, term) => sum + term.amount, 0),
     dimension,
-    hasBareNumber: terms.every((term) => term.hasBareNumber),
-    ambiguousUnits: terms.find((term) => term.ambiguousUnits)?.ambiguousUnits,
+    bareTokens: isEachTermBare ? terms.flatMap((term) => term.bareTokens) : [],
+    possibleUnits: terms.find((term) => term.possibleUnits)?.possibleUnits,
   };
 }
 
-function evaluateQuantity(text, kind, lineUnit) {
+function evaluateQuantity(typedText, kind, lineUnit) {
+  const text = resolveDashes(normalizeMeasurement(typedText), lineUnit);
   const tokens = tokenizeMeasurement(text, lineUnit);
   if (tokens.length === 0) throw new MeasurementError("Enter a quantity.");
-  const value = parseSum(tokens, lineUnit);
+  const source = { text, tokens, lineUnit };
+  const value = parseSum(source);
   if (tokens[0] === ")") throw new MeasurementError("An opening bracket is missing.");
   if (tokens.length > 0) throw new MeasurementError("Put x, + or - between the numbers.");
-  assertDimension(value, KINDS.indexOf(kind));
+  assertDimension(value, KINDS.indexOf(kind), source);
 
   const qty = Number(value.amount.toFixed(QUANTITY_DIGITS));
   if (!(qty > 0)) throw new MeasurementError("Enter a quantity above 0.");
@@ -124,14 +154,35 @@ function evaluateQuantity(text, kind, lineUnit) {
 }
 
 /**
- * Evaluates a quantity as estimators write it, such as `120'6" x 80` or `96 sq`. Returns `{qty}` in
- * `unit`, or `{error}` with a message for the user.
+ * Returns `{text, qty}` or `{error}` for each way to read `text`. `choices` maps the topic of an
+ * AmbiguityError to the index of its alternative, so that one text follows one convention.
  */
-export function parseMeasurement(text, { kind, unit }) {
+function listOutcomes(text, line, choices = {}) {
   try {
-    return { qty: evaluateQuantity(text, kind, UNITS[unit]) };
+    return [{ text, qty: evaluateQuantity(text, line.kind, UNITS[line.unit]) }];
   } catch (error) {
-    if (error instanceof MeasurementError) return { error: error.message };
-    throw error;
+    if (!(error instanceof MeasurementError)) throw error;
+    if (!(error instanceof AmbiguityError)) return [{ error: error.message }];
+    const indexes = error.topic in choices ? [choices[error.topic]] : [0, 1];
+    return indexes
+      .flatMap((index) =>
+        listOutcomes(error.alternatives[index], line, { ...choices, [error.topic]: index }),
+      )
+      .map((outcome) => ({ ...outcome, question: error.message }));
   }
+}
+
+/**
+ * Evaluates a quantity as estimators write it, such as `120'6" x 80` or `96 sq`, for a `line` of
+ * `{kind, unit}`. Returns `{qty}` in that unit, or `{error}` with a message for the user. If several
+ * readings are valid, `readings` lists them as `{text, qty}`, where `text` has only that reading.
+ */
+export function parseMeasurement(text, line) {
+  const outcomes = listOutcomes(text, line);
+  const readings = outcomes
+    .filter(({ qty }, index) => qty && outcomes.findIndex((other) => other.qty === qty) === index)
+    .map((outcome) => ({ text: outcome.text, qty: outcome.qty }));
+  if (readings.length === 0) return { error: outcomes[0].error };
+  if (readings.length === 1) return { qty: readings[0].qty };
+  return { error: outcomes[0].question, readings };
 }

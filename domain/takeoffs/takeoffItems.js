@@ -1,4 +1,5 @@
-import { LABELS } from "../../constants/catalog";
+import { LABELS, LIMITS } from "../../constants/catalog";
+import { removeInvalidCharacters } from "../../utils/removeInvalidCharacters";
 import { getFindingTitle } from "../inspections/findings";
 import { formatNumber, formatQuantity, joinDetails } from "../measurements/formatQuantity";
 import { getUnitKind, parseMeasurement } from "../measurements/measurement";
@@ -16,16 +17,29 @@ export function getItemExpression(item) {
 
 /** Adds the resulting `qty` to `changes` of a line's expression or unit. It is null while invalid. */
 export function completeItemChanges(item, changes) {
-  if (!("expression" in changes || "unit" in changes)) return changes;
+  if (!("expression" in changes) && (changes.unit ?? item.unit) === item.unit) return changes;
   const { expression = getItemExpression(item), unit = item.unit } = changes;
   return { ...changes, qty: parseMeasurement(expression, { kind: item.kind, unit }).qty ?? null };
 }
 
-export function createItemsFromFindings(findings) {
+function isImportedFrom(item, finding) {
+  if (item.findingId) return item.findingId === finding.id;
+  // Version 1.0 stored no findingId, and no expression on an imported line.
+  const { label, qty, unit, expression } = item;
+  return !expression && label === getFindingTitle(finding) && qty === finding.qty && unit === finding.unit;
+}
+
+/** A line for each measured finding that `existingItems` lack, labelled with its roof section. */
+export function createItemsFromFindings(findings, existingItems = []) {
   return findings
     .filter((finding) => finding.qty && finding.unit)
+    .filter((finding) => !existingItems.some((item) => isImportedFrom(item, finding)))
     .map((finding) =>
-      createTakeoffItem(finding.unit, { label: getFindingTitle(finding), qty: finding.qty }),
+      createTakeoffItem(finding.unit, {
+        label: removeInvalidCharacters(joinDetails(getFindingTitle(finding), finding.roofSection.trim()).slice(0, LIMITS.maxLabelLength)),
+        qty: finding.qty,
+        findingId: finding.id,
+      }),
     );
 }
 

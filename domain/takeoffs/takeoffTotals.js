@@ -1,8 +1,15 @@
 import { LABELS } from "../../constants/catalog";
+import { roundNumber } from "../measurements/formatQuantity";
 import { convertQuantity, getDefaultUnit } from "../measurements/measurement";
 import { getLabelKey, normalizeSpacing } from "../form/autocomplete";
 
 export const TAKEOFF_KINDS = Object.keys(LABELS.takeoffKind);
+
+/** The waste of a line of `qty`. Pieces are bought whole, so a count's waste is rounded up. */
+function calculateWaste(qty, { kind, wastePercent }) {
+  const waste = (qty * (wastePercent ?? 0)) / 100;
+  return kind === "count" ? Math.sign(waste) * Math.ceil(roundNumber(Math.abs(waste), 6)) : waste;
+}
 
 function sumItems(items, unit) {
   let total = 0;
@@ -10,7 +17,7 @@ function sumItems(items, unit) {
   for (const item of items) {
     const qty = convertQuantity(item.isDeduction ? -item.qty : item.qty, item.unit, unit);
     total += qty;
-    totalWithWaste += qty + (qty * (item.wastePercent ?? 0)) / 100;
+    totalWithWaste += qty + calculateWaste(qty, item);
   }
   return { total, totalWithWaste };
 }
@@ -46,5 +53,12 @@ export function calculateTakeoffTotals(items, units) {
       const measuredItems = items.filter((item) => item.kind === kind && item.qty !== null);
       return [kind, calculateKindTotal(kind, measuredItems, getDefaultUnit(kind, units))];
     }),
+  );
+}
+
+/** The subtotals of calculateTakeoffTotals in one list, each with its `kind` and `unit`. */
+export function listLabelTotals(totals) {
+  return Object.entries(totals).flatMap(([kind, { unit, subtotals }]) =>
+    subtotals.map((subtotal) => ({ ...subtotal, label: subtotal.label || "No label", kind, unit })),
   );
 }

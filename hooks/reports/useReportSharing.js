@@ -1,6 +1,7 @@
 import { DOCUMENT_FORMATS } from "../../api/documents";
 import { getReport } from "../../database/queries/reports";
 import { formatReportDate, getReportTitle } from "../../domain/reports/formatReport";
+import { buildReportFileName } from "../../domain/reports/reportFileName";
 import { buildReportLink } from "../../domain/reports/reportLinks";
 import { downloadFile } from "../../sync/media/downloadFile";
 import { useAsyncAction } from "../useAsyncAction";
@@ -9,14 +10,6 @@ import { usePreferences } from "../settings/usePreferences";
 import { useServices } from "../useServices";
 import { useSession } from "../useSession";
 import { useToast } from "../useToast";
-
-// In UTF-8, this many characters fit a file system's limit of 255 bytes.
-const MAX_FILE_NAME_LENGTH = 60;
-
-function createFileName(title, extension) {
-  const characters = Array.from(title.replace(/[\s\\/:*?"<>|%#,.]+/g, " "));
-  return `${characters.slice(0, MAX_FILE_NAME_LENGTH).join("").trim()}.${extension}`;
-}
 
 function getLinkCaveat(report) {
   if (report.snapshotNumber > 0) return null;
@@ -33,7 +26,8 @@ export function useReportSharing(report, project) {
   const { units } = usePreferences();
   const isOnline = useIsOnline();
   const showToast = useToast();
-  const title = `${project.name}: ${getReportTitle(report)}, ${formatReportDate(report, project.timeZone)}`;
+  const date = formatReportDate(report, project.timeZone);
+  const title = `${project.name}: ${getReportTitle(report)}, ${date}`;
   const linkCaveat = getLinkCaveat(report);
 
   const shareLink = useAsyncAction(async (target) => {
@@ -59,7 +53,8 @@ export function useReportSharing(report, project) {
     }
     const { getPath, mimeType } = DOCUMENT_FORMATS[extension];
     const documentDirectory = `${mediaDirectory}/documents`;
-    const path = `${documentDirectory}/${createFileName(title, extension)}`;
+    const fileName = buildReportFileName({ projectName: project.name, title: getReportTitle(report), date, extension });
+    const path = `${documentDirectory}/${fileName}`;
     await files.remove(documentDirectory);
     await downloadFile(files, {
       url: `${serverUrl}${getPath(report.id, units)}`,

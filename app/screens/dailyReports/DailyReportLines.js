@@ -41,7 +41,7 @@ function renderHeadcountStepper(line, title, onChange) {
   );
 }
 
-function MaterialQuantity({ line, title, onChange }) {
+function MaterialQuantity({ line, title, onChange, onErrorChange }) {
   const { units } = usePreferences();
   return (
     <View style={LAYOUT.row}>
@@ -52,6 +52,8 @@ function MaterialQuantity({ line, title, onChange }) {
         units={units}
         value={line.qty}
         onChange={(qty) => onChange({ qty })}
+        onErrorChange={onErrorChange}
+        isErrorHidden
         style={styles.quantity}
         inputStyle={styles.quantityInput}
       />
@@ -68,8 +70,8 @@ function MaterialQuantity({ line, title, onChange }) {
   );
 }
 
-function renderMaterialQuantity(line, title, onChange) {
-  return <MaterialQuantity line={line} title={title} onChange={onChange} />;
+function renderMaterialQuantity(line, title, onChange, onErrorChange) {
+  return <MaterialQuantity line={line} title={title} onChange={onChange} onErrorChange={onErrorChange} />;
 }
 
 export function CrewLines({ editor, otherReports }) {
@@ -108,7 +110,7 @@ export function MaterialLines({ editor, otherReports }) {
   function addUsualUnit(line, changes) {
     const hasOwnUnit = line.unit !== "" && line.unit !== findUsualUnit(line.name);
     return "name" in changes && !hasOwnUnit
-      ? { ...changes, unit: findUsualUnit(changes.name) }
+      ? { ...changes, unit: findUsualUnit(changes.name) || line.unit }
       : changes;
   }
 

@@ -1,16 +1,17 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
-import { memo, useCallback } from "react";
+import { memo, useCallback, useState } from "react";
+import { StyleSheet, View } from "react-native";
 
-import DescriptorFields from "../../../components/form/DescriptorFields";
+import Field from "../../../components/form/Field";
+import FieldsSheet from "../../../components/form/FieldsSheet";
 import Button from "../../../components/ui/Button";
-import ButtonRow from "../../../components/ui/ButtonRow";
 import Card from "../../../components/ui/Card";
 import CardHeader from "../../../components/ui/CardHeader";
 import ListRow from "../../../components/ui/ListRow";
-import Sheet from "../../../components/ui/Sheet";
 import { LIMITS } from "../../../constants/catalog";
 import { useServices } from "../../../hooks/useServices";
 import { useToast } from "../../../hooks/useToast";
+import { SPACING } from "../../../styles/theme";
 import { findLineIndex, getLineKey } from "../../../domain/reports/reportLines";
 
 const LineRow = memo(function LineRow({
@@ -22,8 +23,10 @@ const LineRow = memo(function LineRow({
   onChange,
 }) {
   const { title, subtitle, value } = describeLine(line);
-  const control = renderControl?.(line, title, (changes) => onChange(lineKey, changes));
+  const [error, setError] = useState();
+  const control = renderControl?.(line, title, (changes) => onChange(lineKey, changes), setError);
   return (
+<View>
     <ListRow
       title={title}
       subtitle={subtitle}
@@ -32,6 +35,8 @@ const LineRow = memo(function LineRow({
       trailing={null}
       onPress={() => onOpen(lineKey)}
     />
+    {error && <Field error={value ? `${error} It is still ${value}.` : error} style={styles.error} />}
+    </View>
   );
 });
 
@@ -121,11 +126,8 @@ export default function EditableLines({
       onPress={addLine}
     />
   );
-  const sheetFooter = (
-    <ButtonRow>
+  const deleteButton = (
       <Button variant="plainDanger" icon="trash-outline" label="Delete line" onPress={deleteLine} />
-      <Button label="Done" onPress={finishLine} />
-    </ButtonRow>
   );
 
   return (
@@ -148,14 +150,16 @@ export default function EditableLines({
         )}
       </Card>
       {line && includesLine(line) && (
-        <Sheet title={headerProps.title} footer={sheetFooter} onClose={finishLine}>
-          <DescriptorFields
+        <FieldsSheet title={headerProps.title} secondaryAction={deleteButton} onClose={finishLine}
             descriptors={getFields(line)}
             values={line}
             onChange={(changes) => changeLine(openLine.lineKey, completeChanges(line, changes))}
           />
-        </Sheet>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  error: { paddingHorizontal: SPACING.card, paddingBottom: SPACING.md },
+});

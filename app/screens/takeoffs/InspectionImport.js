@@ -12,6 +12,11 @@ import { formatCount } from "../../../domain/measurements/formatQuantity";
 import { formatReportDate, getReportTitle } from "../../../domain/reports/formatReport";
 import { createItemsFromFindings } from "../../../domain/takeoffs/takeoffItems";
 
+function describeImport(newCount, measuredCount) {
+  if (newCount === 0) return "Already in this takeoff";
+  return formatCount(newCount, newCount < measuredCount ? "more measured finding" : "measured finding");
+}
+
 /** Turns the measured findings of one of the project's inspections into takeoff lines. */
 export default function InspectionImport({ editor }) {
   const { report: takeoff, project, updateReport } = editor;
@@ -37,13 +42,14 @@ export default function InspectionImport({ editor }) {
   }
 
   const menuItems = inspections.map((inspection) => {
-    const items = createItemsFromFindings(inspection.findings);
+    const measuredCount = createItemsFromFindings(inspection.findings).length;
+    const items = createItemsFromFindings(inspection.findings, takeoff.items);
     return (
-      items.length > 0 && {
+      measuredCount > 0 && {
         label: `${getReportTitle(inspection)}, ${formatReportDate(inspection, project.timeZone)}`,
-        description: formatCount(items.length, "measured finding"),
+        description: describeImport(items.length, measuredCount),
         icon: "clipboard-outline",
-        isDisabled: takeoff.items.length + items.length > LIMITS.maxLineCount,
+        isDisabled: items.length === 0 || takeoff.items.length + items.length > LIMITS.maxLineCount,
         onPress: () => addItems(items),
       }
     );

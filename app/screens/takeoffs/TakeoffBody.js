@@ -23,7 +23,7 @@ export default function TakeoffBody({
       {header}
       <View style={LAYOUT.row}>
         <AppText role="heading" variant="heading" style={LAYOUT.fill}>
-          Totals
+          Quantities
         </AppText>
         <ReportStateBadge report={takeoff} />
       </View>

@@ -1,7 +1,6 @@
 import { useState } from "react";
 
 import TextField from "../../../components/form/TextField";
-import SubtotalsCard from "../../../components/takeoffs/SubtotalsCard";
 import TakeoffTotalsCard from "../../../components/takeoffs/TakeoffTotalsCard";
 import Button from "../../../components/ui/Button";
 import ButtonRow from "../../../components/ui/ButtonRow";
@@ -66,7 +65,6 @@ function TakeoffForm({ navigation, editor }) {
         <TakeoffLines key={kind} editor={editor} kind={kind} />
       ))}
       <InspectionImport editor={editor} />
-      <SubtotalsCard totals={totals} />
       <SectionTitle>Photos</SectionTitle>
       <AttachedPhotos report={takeoff} />
       <DeleteDraftButton report={takeoff} />

@@ -1,4 +1,4 @@
-"""A takeoff as CSV or XLSX. Both hold the same table: lines, subtotals by label and totals."""
+"""A takeoff as CSV or XLSX. Both hold the same table: subtotals by label, totals and lines."""
 
 import io
 from decimal import Decimal
@@ -50,7 +50,7 @@ class Row(NamedTuple):
 
 def render_takeoff_csv(document: ReportDocument) -> bytes:
     line_rows, total_rows = _build_rows(document)
-    return write_csv([list(COLUMN_WIDTHS), *line_rows, *total_rows])
+    return write_csv([list(COLUMN_WIDTHS), *total_rows, *line_rows])
 
 
 def render_takeoff_xlsx(document: ReportDocument) -> bytes:
@@ -59,9 +59,9 @@ def render_takeoff_xlsx(document: ReportDocument) -> bytes:
     output = io.BytesIO()
     with xlsxwriter.Workbook(output, {"in_memory": True}) as workbook:
         workbook.set_properties({"title": document.title, "company": document.org_name})
-        _write_sheet(workbook, "Lines", document, line_rows, list(COLUMN_WIDTHS))
         total_columns = ["Row", "Kind", "Label", "Quantity", "With waste", "Unit"]
         _write_sheet(workbook, "Totals", document, total_rows, total_columns)
+        _write_sheet(workbook, "Lines", document, line_rows, list(COLUMN_WIDTHS))
     return output.getvalue()
 
 

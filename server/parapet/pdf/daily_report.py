@@ -29,6 +29,7 @@ from parapet.presentation.formatting import (
 from parapet.presentation.report_document import ReportDocument
 
 WATERTIGHT_RESULTS = {True: ("Yes", "success"), False: ("No", "high"), None: ("Not stated", "low")}
+PRECIPITATION_RESULTS = {True: "Yes", False: "None", None: None}
 CREW_COLUMNS = [
     Column("Trade"),
     Column("People", 90, is_numeric=True),
@@ -82,11 +83,10 @@ def _build_weather(weather: JsonObject, units: str) -> list[Flowable]:
         "Conditions": weather["summary"],
         "Temperature": None if temperature is None else format_temperature(temperature, units),
         "Wind": None if wind_speed is None else format_speed(wind_speed, units),
+        "Precipitation": PRECIPITATION_RESULTS[weather["precip"]],
     }
-    # `precip` defaults to false, so alone it does not show that the weather was recorded.
-    if not any(facts.values()) and not weather["precip"]:
+    if not any(facts.values()):
         return []
-    facts["Precipitation"] = "Yes" if weather["precip"] else "None"
     return [build_facts(facts, theme.CONTENT_WIDTH, column_count=4)]
 
 

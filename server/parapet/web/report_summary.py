@@ -5,7 +5,7 @@ from typing import NamedTuple
 from parapet.catalog import LABELS
 from parapet.presentation.formatting import format_number, format_quantity
 from parapet.presentation.report_document import ReportDocument
-from parapet.services.reports.takeoff_totals import calculate_takeoff_totals
+from parapet.services.reports.takeoff_totals import calculate_takeoff_totals, describe_kind_total
 
 
 class Figure(NamedTuple):
@@ -50,7 +50,13 @@ def _summarize_daily_report(document: ReportDocument) -> ReportSummary:
 def _summarize_takeoff(document: ReportDocument) -> ReportSummary:
     totals = calculate_takeoff_totals(document.record["items"], document.units)
     figures = [
-        Figure(LABELS["takeoffKind"][kind], format_quantity(total.total, total.unit))
-        for kind, total in totals.items()
+        Figure(subtotal.label or "No label", format_quantity(subtotal.total, total.unit))
+        for total in totals.values()
+        for subtotal in total.subtotals
     ]
-    return ReportSummary("Totals before waste", figures)
+    sums = [
+        f"{describe_kind_total(kind)}: {format_quantity(total.total, total.unit)}"
+        for kind, total in totals.items()
+        if total.subtotals
+    ]
+    return ReportSummary("Totals by label, before waste", figures, "\n".join(sums))

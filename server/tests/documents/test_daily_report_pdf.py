@@ -50,3 +50,16 @@ def test_draft_prints_half_filled_lines(submit_report):
     )
 
     assert "Primer" in download_pdf_text(report)
+
+
+def test_unanswered_precipitation_is_omitted(submit_report):
+    report = submit_report("daily_report", weather={"summary": "Windy"})
+
+    assert "Precipitation" not in download_pdf_text(report)
+
+
+@pytest.mark.parametrize(("precip", "expected"), [(True, "Yes"), (False, "None")])
+def test_answered_precipitation_is_printed(submit_report, precip, expected):
+    report = submit_report("daily_report", weather={"precip": precip})
+
+    assert f"Precipitation {expected}" in download_pdf_text(report)

@@ -112,8 +112,8 @@ def test_permitted_user_reads_the_summary(report, viewer):
     ("report_type", "language", "expected_text"),
     [
         ("daily_report", "en-US", "People on site 4 Delays None Tore off section A"),
-        ("takeoff", "en-US", "Areas 9,600 sq ft"),
-        ("takeoff", "en-GB", "Areas 891.87 m²"),
+        ("takeoff", "en-US", "All areas added up: 9,600 sq ft"),
+        ("takeoff", "en-GB", "All areas added up: 891.87 m²"),
     ],
 )
 def test_other_report_types_have_a_summary(

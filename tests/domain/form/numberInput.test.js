@@ -29,6 +29,8 @@ test.each([
   ["7:30", "hours", 7.5],
   ["7 1/2", "hours", 7.5],
   [" 8 Hrs ", "hours", 8],
+  ["1h 30m", "delayMinutes", 90],
+  ["45 mins", "delayMinutes", 45],
   ["10%", "wastePercent", 10],
   ["−4 °F", "fahrenheit", -20],
   ["1,250", "materialQty", 1250],

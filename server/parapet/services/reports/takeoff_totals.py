@@ -4,6 +4,7 @@ import math
 from collections import defaultdict
 from dataclasses import dataclass
 
+from parapet.catalog import LABELS
 from parapet.models import JsonObject
 from parapet.presentation.units import DISPLAY_UNITS, convert_quantity, convert_to_squares
 
@@ -45,10 +46,22 @@ def sum_items(items: list[JsonObject], unit: str) -> tuple[float, float]:
         for item in items
     ]
     waste_quantities = [
-        quantity * (item["wastePercent"] or 0) / 100
+        _calculate_waste(quantity, item)
         for item, quantity in zip(items, quantities, strict=True)
     ]
     return math.fsum(quantities), math.fsum(quantities + waste_quantities)
+
+
+def describe_kind_total(kind: str) -> str:
+    """Name the sum of a kind, which may add up several layers of the same roof."""
+    return f"All {LABELS['takeoffKind'][kind].lower()} added up"
+
+
+def _calculate_waste(quantity: float, item: JsonObject) -> float:
+    """Pieces are bought whole, so a count's waste is rounded up."""
+    waste: float = quantity * (item["wastePercent"] or 0) / 100
+    is_count = item["kind"] == "count"
+    return math.copysign(math.ceil(round(abs(waste), 6)), waste) if is_count else waste
 
 
 def _calculate_kind_total(kind: str, items: list[JsonObject], unit: str) -> KindTotal:

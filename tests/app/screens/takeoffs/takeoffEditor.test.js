@@ -131,3 +131,27 @@ test("points out a missing name at review without blocking it", async () => {
   expect(await screen.findByText("This takeoff has no name")).toBeVisible();
   expect(screen.getByRole("button", { name: "Confirm as final" })).toBeEnabled();
 });
+
+test("stores the reading that the user taps", async () => {
+  const { waitForStoredDraft } = await openDraft();
+  await startAreaLine(`6 x 48 x 96"`);
+  await pressControl(/192 sq ft/);
+  await waitForStoredDraft({ items: [{ qty: 192, expression: `6 x 48" x 96"` }] });
+});
+
+test("keeps a stored quantity whose text now has two readings", async () => {
+  const item = createTakeoffItem("sq_ft", { label: "Strip", qty: 600, expression: `400 x 18"` });
+  const { waitForStoredDraft } = await openDraft({ items: [item] });
+  await pressControl(/Strip/);
+
+  await pressControl("sq ft", "radio");
+  await enterText("Waste (%)", "5");
+
+  await waitForStoredDraft({ items: [{ qty: 600, wastePercent: 5 }] });
+});
+
+test("names the sum of several layers for what it is", async () => {
+  const items = ["Tear-off", "Membrane"].map((label) => createTakeoffItem("sq_ft", { label, qty: 9600 }));
+  await openDraft({ items });
+  expect(await screen.findByText("All areas added up")).toBeVisible();
+});
