@@ -33,7 +33,13 @@ function getWeatherFields({ tempC, windKph }) {
       autoFocus: true,
     },
     { name: "windKph", type: "number", label: `Wind (${windKph.unitLabel})`, rule: windKph },
-    { name: "precip", type: "segments", label: "Precipitation", options: PRECIPITATION_OPTIONS, isClearable: true },
+    {
+      name: "precip",
+      type: "segments",
+      label: "Precipitation",
+      options: PRECIPITATION_OPTIONS,
+      isClearable: true,
+    },
   ];
 }
 
@@ -58,7 +64,13 @@ export default function WeatherCard({ weather, units, onChange }) {
         <ChipField options={CONDITION_OPTIONS} value={weather.summary} onChange={selectCondition} />
       </View>
       {isSheetOpen && (
-        <FieldsSheet title="Weather" descriptors={getWeatherFields(WEATHER_RULES[units])} values={weather} onChange={onChange} onClose={closeSheet} />
+        <FieldsSheet
+          title="Weather"
+          descriptors={getWeatherFields(WEATHER_RULES[units])}
+          values={weather}
+          onChange={onChange}
+          onClose={closeSheet}
+        />
       )}
     </Card>
   );

@@ -18,7 +18,11 @@ export default function FieldsSheet({ title, secondaryAction, onClose, ...fields
   const footer = (
     <ButtonRow>
       {secondaryAction}
-      <Button label="Done" isDisabled={Object.values(errorsByName).some(Boolean)} onPress={onClose} />
+      <Button
+        label="Done"
+        isDisabled={Object.values(errorsByName).some(Boolean)}
+        onPress={onClose}
+      />
     </ButtonRow>
   );
   return (

@@ -24,7 +24,11 @@ function MeasurementKey({ label, caption, onPress }) {
   const styles = useStyles();
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.key}>
-      <AppText variant={caption.length > 2 ? "caption" : "title"} weight="semibold" maxFontSizeMultiplier={1.2}>
+      <AppText
+        variant={caption.length > 2 ? "caption" : "title"}
+        weight="semibold"
+        maxFontSizeMultiplier={1.2}
+      >
         {caption}
       </AppText>
     </Touchable>
@@ -41,7 +45,8 @@ export default function MeasurementField({ unit, value, onChangeText, ...textFie
   const [inputMode, setInputMode] = useState(null);
   const textLengthRef = useRef(value.length);
   const kind = getUnitKind(unit);
-  const { qty, error, readings } = value.trim() === "" ? {} : parseMeasurement(value, { kind, unit });
+  const { qty, error, readings } =
+    value.trim() === "" ? {} : parseMeasurement(value, { kind, unit });
 
   const hasLetters = inputMode === "text";
   const keyboardKey = {
@@ -52,7 +57,11 @@ export default function MeasurementField({ unit, value, onChangeText, ...textFie
   const keyRows = MEASUREMENT_KEY_ROWS.map((keys) =>
     keys
       .filter(({ kinds }) => kinds.includes(kind))
-      .map(({ label, text, caption = text.trim() }) => ({ label, caption, onPress: () => insertText(text) })),
+      .map(({ label, text, caption = text.trim() }) => ({
+        label,
+        caption,
+        onPress: () => insertText(text),
+      })),
   ).filter((keys) => keys.length > 0);
   keyRows.at(-1).push(keyboardKey);
 

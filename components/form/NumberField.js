@@ -15,7 +15,15 @@ const SIGNED_KEYBOARD_TYPE = Platform.select({
  * from before the edit. `onErrorChange`, whose identity must be stable, gets the message or
  * undefined; with `isErrorHidden` the caller shows it.
  */
-export default function NumberField({ rule, units, value, onChange, onErrorChange, isErrorHidden, ...textFieldProps }) {
+export default function NumberField({
+  rule,
+  units,
+  value,
+  onChange,
+  onErrorChange,
+  isErrorHidden,
+  ...textFieldProps
+}) {
   // `{text, value, earlierValue}`. The user's spelling stays until something else changes the value.
   const [lastEdit, setLastEdit] = useState(null);
   const edit = lastEdit?.value === value ? lastEdit : null;

@@ -15,7 +15,11 @@ export default function TakeoffSummary({ totals }) {
     <View style={LAYOUT.wrapRow}>
       {labelTotals.length === 0 && <Badge label="Nothing measured yet" />}
       {labelTotals.slice(0, MAX_LABEL_COUNT).map(({ kind, label, total, unit }, index) => (
-        <Badge key={index} icon={TAKEOFF_KIND_ICONS[kind]} label={`${label}: ${formatQuantity(total, unit)}`} />
+        <Badge
+          key={index}
+          icon={TAKEOFF_KIND_ICONS[kind]}
+          label={`${label}: ${formatQuantity(total, unit)}`}
+        />
       ))}
       {hiddenCount > 0 && <Badge label={`${hiddenCount} more`} />}
     </View>

@@ -27,7 +27,12 @@ function TotalRow({ label, total, unit, details, isProminent }) {
         <AppText variant={isProminent ? "body" : "small"} color={color} style={styles.label}>
           {label}
         </AppText>
-        <AppText variant={isProminent ? "title" : "small"} color={color} isTabular style={styles.end}>
+        <AppText
+          variant={isProminent ? "title" : "small"}
+          color={color}
+          isTabular
+          style={styles.end}
+        >
           {formatQuantity(total, unit)}
         </AppText>
       </View>
@@ -58,7 +63,11 @@ export default function TakeoffTotalsCard({ totals }) {
         <TotalRow key={index} isProminent details={describeSum(sum)} {...sum} />
       ))}
       {labelTotals.length > COLLAPSED_LABEL_COUNT && (
-        <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} style={styles.toggle}>
+        <Touchable
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+          style={styles.toggle}
+        >
           <AppText variant="small" weight="semibold" color="onNavy">
             {isExpanded ? "Show fewer" : `Show all ${labelTotals.length} labels`}
           </AppText>

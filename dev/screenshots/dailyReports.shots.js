@@ -20,9 +20,14 @@ test("daily report", async ({ page, phone, captureState }) => {
     .getByLabel(/^Quantity of/)
     .first()
     .fill("4 or 5");
-  await page.getByText("Enter a quantity as a number.").evaluate((error) => error.scrollIntoView({ block: "center" }));
+  await page
+    .getByText("Enter a quantity as a number.")
+    .evaluate((error) => error.scrollIntoView({ block: "center" }));
   await captureState("material-invalid");
-  await page.getByLabel(/^Quantity of/).first().fill("4");
+  await page
+    .getByLabel(/^Quantity of/)
+    .first()
+    .fill("4");
   await captureState("editor");
   await captureState("editor-large-text", { textScale: 2 });
 

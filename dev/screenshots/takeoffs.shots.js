@@ -30,9 +30,7 @@ test("takeoff editor", async ({ page, phone, captureState }) => {
   await captureState("line");
   await getButton(page, "Done").click();
   await expect(getButton(page, "Undo")).toBeHidden();
-  await page
-    .getByText("Totals by label")
-    .evaluate((label) => label.scrollIntoView(false));
+  await page.getByText("Totals by label").evaluate((label) => label.scrollIntoView(false));
   await captureState("editor");
   await captureState("editor-large-text", { textScale: 2 });
 

@@ -1,6 +1,10 @@
 import { LIMITS } from "../../constants/catalog";
 import { formatNumber, roundNumber } from "../measurements/formatQuantity";
-import { MeasurementError, normalizeMeasurement, parseNumberText } from "../measurements/measurementTokens";
+import {
+  MeasurementError,
+  normalizeMeasurement,
+  parseNumberText,
+} from "../measurements/measurementTokens";
 
 const KPH_PER_MPH = 1.609344;
 
@@ -56,7 +60,8 @@ export function convertToTypedValue(storedValue, { scale = 1, offset = 0 }) {
 }
 
 const CLOCK_PATTERN = /^(\d*):([0-5]\d)(?: ?h(?:ou)?r?s?)?$/;
-const DURATION_PATTERN = /^(?:([\d.,]+|(?:\d+ )?\d+\/\d+) ?h(?:ou)?r?s?\.?,? ?(?:and )?)?(?:([\d.,]+) ?(m(?:in(?:ute)?s?)?\.?)?)?$/;
+const DURATION_PATTERN =
+  /^(?:([\d.,]+|(?:\d+ )?\d+\/\d+) ?h(?:ou)?r?s?\.?,? ?(?:and )?)?(?:([\d.,]+) ?(m(?:in(?:ute)?s?)?\.?)?)?$/;
 
 /** Returns the minutes of `text`, or null unless it is a clock time or names hours or minutes. */
 function parseDuration(text) {

@@ -1,7 +1,13 @@
 import { LIMITS } from "../../constants/catalog";
 import { formatNumber } from "./formatQuantity";
 import { resolveDashes } from "./measurementDashes";
-import { AmbiguityError, MeasurementError, normalizeMeasurement, tokenizeMeasurement, UNITS } from "./measurementTokens";
+import {
+  AmbiguityError,
+  MeasurementError,
+  normalizeMeasurement,
+  tokenizeMeasurement,
+  UNITS,
+} from "./measurementTokens";
 
 const QUANTITY_DIGITS = 4;
 

@@ -26,7 +26,12 @@ function isImportedFrom(item, finding) {
   if (item.findingId) return item.findingId === finding.id;
   // Version 1.0 stored no findingId, and no expression on an imported line.
   const { label, qty, unit, expression } = item;
-  return !expression && label === getFindingTitle(finding) && qty === finding.qty && unit === finding.unit;
+  return (
+    !expression &&
+    label === getFindingTitle(finding) &&
+    qty === finding.qty &&
+    unit === finding.unit
+  );
 }
 
 /** A line for each measured finding that `existingItems` lack, labelled with its roof section. */
@@ -36,7 +41,12 @@ export function createItemsFromFindings(findings, existingItems = []) {
     .filter((finding) => !existingItems.some((item) => isImportedFrom(item, finding)))
     .map((finding) =>
       createTakeoffItem(finding.unit, {
-        label: removeInvalidCharacters(joinDetails(getFindingTitle(finding), finding.roofSection.trim()).slice(0, LIMITS.maxLabelLength)),
+        label: removeInvalidCharacters(
+          joinDetails(getFindingTitle(finding), finding.roofSection.trim()).slice(
+            0,
+            LIMITS.maxLabelLength,
+          ),
+        ),
         qty: finding.qty,
         findingId: finding.id,
       }),

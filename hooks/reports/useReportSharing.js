@@ -53,7 +53,12 @@ export function useReportSharing(report, project) {
     }
     const { getPath, mimeType } = DOCUMENT_FORMATS[extension];
     const documentDirectory = `${mediaDirectory}/documents`;
-    const fileName = buildReportFileName({ projectName: project.name, title: getReportTitle(report), date, extension });
+    const fileName = buildReportFileName({
+      projectName: project.name,
+      title: getReportTitle(report),
+      date,
+      extension,
+    });
     const path = `${documentDirectory}/${fileName}`;
     await files.remove(documentDirectory);
     await downloadFile(files, {

@@ -71,7 +71,9 @@ function MaterialQuantity({ line, title, onChange, onErrorChange }) {
 }
 
 function renderMaterialQuantity(line, title, onChange, onErrorChange) {
-  return <MaterialQuantity line={line} title={title} onChange={onChange} onErrorChange={onErrorChange} />;
+  return (
+    <MaterialQuantity line={line} title={title} onChange={onChange} onErrorChange={onErrorChange} />
+  );
 }
 
 export function CrewLines({ editor, otherReports }) {

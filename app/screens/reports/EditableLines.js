@@ -26,16 +26,18 @@ const LineRow = memo(function LineRow({
   const [error, setError] = useState();
   const control = renderControl?.(line, title, (changes) => onChange(lineKey, changes), setError);
   return (
-<View>
-    <ListRow
-      title={title}
-      subtitle={subtitle}
-      value={control ? null : value}
-      control={control}
-      trailing={null}
-      onPress={() => onOpen(lineKey)}
-    />
-    {error && <Field error={value ? `${error} It is still ${value}.` : error} style={styles.error} />}
+    <View>
+      <ListRow
+        title={title}
+        subtitle={subtitle}
+        value={control ? null : value}
+        control={control}
+        trailing={null}
+        onPress={() => onOpen(lineKey)}
+      />
+      {error && (
+        <Field error={value ? `${error} It is still ${value}.` : error} style={styles.error} />
+      )}
     </View>
   );
 });
@@ -127,7 +129,7 @@ export default function EditableLines({
     />
   );
   const deleteButton = (
-      <Button variant="plainDanger" icon="trash-outline" label="Delete line" onPress={deleteLine} />
+    <Button variant="plainDanger" icon="trash-outline" label="Delete line" onPress={deleteLine} />
   );
 
   return (
@@ -150,11 +152,14 @@ export default function EditableLines({
         )}
       </Card>
       {line && includesLine(line) && (
-        <FieldsSheet title={headerProps.title} secondaryAction={deleteButton} onClose={finishLine}
-            descriptors={getFields(line)}
-            values={line}
-            onChange={(changes) => changeLine(openLine.lineKey, completeChanges(line, changes))}
-          />
+        <FieldsSheet
+          title={headerProps.title}
+          secondaryAction={deleteButton}
+          onClose={finishLine}
+          descriptors={getFields(line)}
+          values={line}
+          onChange={(changes) => changeLine(openLine.lineKey, completeChanges(line, changes))}
+        />
       )}
     </>
   );

@@ -14,7 +14,10 @@ import { createItemsFromFindings } from "../../../domain/takeoffs/takeoffItems";
 
 function describeImport(newCount, measuredCount) {
   if (newCount === 0) return "Already in this takeoff";
-  return formatCount(newCount, newCount < measuredCount ? "more measured finding" : "measured finding");
+  return formatCount(
+    newCount,
+    newCount < measuredCount ? "more measured finding" : "measured finding",
+  );
 }
 
 /** Turns the measured findings of one of the project's inspections into takeoff lines. */

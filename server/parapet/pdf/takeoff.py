@@ -12,7 +12,12 @@ from parapet.pdf.photo_rows import build_photo_section
 from parapet.pdf.tables import Column, build_data_table
 from parapet.presentation.formatting import format_number, format_quantity
 from parapet.presentation.report_document import ReportDocument
-from parapet.services.reports.takeoff_totals import KindTotal, calculate_takeoff_totals, describe_kind_total, sum_items
+from parapet.services.reports.takeoff_totals import (
+    KindTotal,
+    calculate_takeoff_totals,
+    describe_kind_total,
+    sum_items,
+)
 
 QUANTITY_COLUMNS = [
     Column("Quantity", 96, is_numeric=True),

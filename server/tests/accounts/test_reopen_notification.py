@@ -1,5 +1,5 @@
 from parapet.models import db
-from tests.support.factories import create_report, sign_in
+from tests.support.factories import create_report, run_due_jobs, sign_in
 
 
 def reopen_report(admin, report, reason="Wrong roof section"):
@@ -39,3 +39,13 @@ def test_author_who_became_a_viewer_does_not_see_the_reason(project, inspector, 
     db.session.commit()
 
     assert get_bodies(inspector) == []
+
+
+def test_reason_is_pushed_to_the_author(project, inspector, admin, push_sender):
+    sign_in(inspector).post("/devices", json={"platform": "ios", "token": "ab12"})
+    reopen_report(admin, create_report(inspector, project, is_submitted=True))
+
+    run_due_jobs()
+
+    [(_platform, _token, message)] = push_sender.deliveries
+    assert "Wrong roof section" in message.body

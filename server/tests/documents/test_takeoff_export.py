@@ -3,7 +3,12 @@ import codecs
 import openpyxl
 import pytest
 
-from tests.documents.downloads import download_csv_rows, download_export, download_pdf_text, download_sheet_rows
+from tests.documents.downloads import (
+    download_csv_rows,
+    download_export,
+    download_pdf_text,
+    download_sheet_rows,
+)
 
 
 @pytest.fixture

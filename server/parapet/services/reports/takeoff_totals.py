@@ -46,8 +46,7 @@ def sum_items(items: list[JsonObject], unit: str) -> tuple[float, float]:
         for item in items
     ]
     waste_quantities = [
-        _calculate_waste(quantity, item)
-        for item, quantity in zip(items, quantities, strict=True)
+        _calculate_waste(quantity, item) for item, quantity in zip(items, quantities, strict=True)
     ]
     return math.fsum(quantities), math.fsum(quantities + waste_quantities)
 

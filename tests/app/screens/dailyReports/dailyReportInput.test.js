@@ -19,7 +19,9 @@ async function openDraft(fields) {
 }
 
 test("keeps a material's unit while its name is edited", async () => {
-  const { waitForStoredDraft } = await openDraft({ materials: [{ ...MATERIALS[0], name: "Membrane" }] });
+  const { waitForStoredDraft } = await openDraft({
+    materials: [{ ...MATERIALS[0], name: "Membrane" }],
+  });
   await pressControl("Membrane");
   await enterText("Material", "Membrane, grey");
   await waitForStoredDraft({ materials: [{ name: "Membrane, grey", unit: "rolls" }] });

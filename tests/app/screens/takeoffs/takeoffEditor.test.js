@@ -151,7 +151,9 @@ test("keeps a stored quantity whose text now has two readings", async () => {
 });
 
 test("names the sum of several layers for what it is", async () => {
-  const items = ["Tear-off", "Membrane"].map((label) => createTakeoffItem("sq_ft", { label, qty: 9600 }));
+  const items = ["Tear-off", "Membrane"].map((label) =>
+    createTakeoffItem("sq_ft", { label, qty: 9600 }),
+  );
   await openDraft({ items });
   expect(await screen.findByText("All areas added up")).toBeVisible();
 });
