@@ -1,8 +1,28 @@
 import { StyleSheet } from "react-native";
 
 import MarkupLayer from "./MarkupLayer";
+import PhotoBadge from "./PhotoBadge";
 import PhotoImage from "./PhotoImage";
 import PhotoPlaceholder from "./PhotoPlaceholder";
+
+/** A colleague's photo whose file has not arrived. Markup is left off: it needs the photo's size. */
+function PendingPhoto({ photo }) {
+  const notice = { icon: "cloud-upload-outline", label: "Still uploading" };
+  const placeholder = <PhotoPlaceholder isLarge {...notice} />;
+  if (!photo.thumbnailSource) return placeholder;
+
+  return (
+    <>
+      <PhotoImage
+        source={photo.thumbnailSource}
+        recyclingKey={photo.id}
+        contentFit="contain"
+        fallback={placeholder}
+      />
+      <PhotoBadge {...notice} style={styles.pendingBadge} />
+    </>
+  );
+}
 
 /** The uncropped photo with its markup and an optional AI `region`, centred in its parent. */
 export default function AnnotatedPhoto({
@@ -11,9 +31,7 @@ export default function AnnotatedPhoto({
   region,
   isZoomable = false,
 }) {
-  if (!photo.previewSource) {
-    return <PhotoPlaceholder isLarge icon="cloud-upload-outline" label="Still uploading" />;
-  }
+  if (!photo.previewSource) return <PendingPhoto photo={photo} />;
 
   return (
     <>
@@ -38,6 +56,7 @@ export default function AnnotatedPhoto({
 }
 
 const styles = StyleSheet.create({
+  pendingBadge: { position: "absolute", top: "20%", alignSelf: "center" },
   // expo-image downscales to the view's layout size. Tripling that size keeps a zoomed photo sharp,
   // whereas turning downscaling off would hold 200 MB for a 50-megapixel photo.
   oversampled: {

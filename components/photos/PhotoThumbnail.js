@@ -11,13 +11,19 @@ import PhotoImage from "./PhotoImage";
 import PhotoPlaceholder from "./PhotoPlaceholder";
 
 const MIN_LABELLED_SIZE = 84;
-const BADGE_LABELS = { queued: "Queued", uploading: "Sending", failed: "Retry" };
+const BADGE_LABELS = {
+  queued: "Queued",
+  uploading: "Sending",
+  failed: "Retry",
+  remote_pending: "Uploading",
+};
 
 function UploadBadge({ uploadState, uploadProgress, hasLabel }) {
   const styles = useStyles();
   if (!(uploadState in BADGE_LABELS)) return null;
 
-  const hasProgress = uploadState === "uploading" && uploadProgress != null;
+  // At 100% the server has yet to confirm the file.
+  const hasProgress = uploadState === "uploading" && uploadProgress != null && uploadProgress < 1;
   const label = hasProgress ? `${Math.round(uploadProgress * 100)}%` : BADGE_LABELS[uploadState];
   return (
     <PhotoBadge
@@ -76,11 +82,13 @@ export default function PhotoThumbnail({
   const content = (
     <>
       <ThumbnailImage photo={photo} hasLabel={hasLabels} />
-      <UploadBadge
-        uploadState={photo.uploadState}
-        uploadProgress={uploadProgress}
-        hasLabel={hasLabels && !isSelectable}
-      />
+      {photo.thumbnailSource && (
+        <UploadBadge
+          uploadState={photo.uploadState}
+          uploadProgress={uploadProgress}
+          hasLabel={hasLabels && !isSelectable}
+        />
+      )}
       {hasLabels && photo.thumbnailSource && !hasRecordedFix(photo) && (
         <PhotoBadge label="No location" style={styles.locationBadge} />
       )}

@@ -17,12 +17,8 @@ export default function ReportCover({ title, subtitle, photo }) {
         photo && { minHeight: isCard ? 300 : 196 },
       ]}
     >
-      {photo?.previewSource && (
-        <>
-          <PhotoImage source={photo.thumbnailSource} />
-          <PhotoImage source={photo.previewSource} />
-        </>
-      )}
+      {photo?.thumbnailSource && <PhotoImage source={photo.thumbnailSource} />}
+      {photo?.previewSource && <PhotoImage source={photo.previewSource} />}
       <View style={styles.caption}>
         {photo && <PhotoGradient />}
         <AppText role="heading" variant="title" color="white">

@@ -73,7 +73,7 @@ test("empty, offline and failed", async ({ page, phone, org, server, captureStat
   await captureState("grid-no-match");
 
   await getButton(page, "Show all photos").click();
-  await page.route("**/media", (route) =>
+  await page.route(/\/media(\/parts)?$/, (route) =>
     route.fulfill({
       status: 415,
       headers: { "access-control-allow-origin": "*" },
@@ -218,4 +218,20 @@ test("markup and sorting", async ({ page, phone, org, server, captureState }) =>
   await getButton(page, "Sort into findings").click();
   await page.getByRole("checkbox").first().click();
   await captureState("sort");
+});
+
+test("thumbnails ahead of their files", async ({ page, phone, org, server, captureState }) => {
+  const colleague = await server.createApiClient(org.users.foreman);
+  await colleague.uploadPhoto(org.project, { fileName: "overview-1.jpg" });
+  for (const fileName of ["ponding.jpg", "open-lap-1.jpg"]) {
+    await colleague.uploadPhoto(org.project, { fileName, route: "/media/thumbnails" });
+  }
+  await phone.signIn(org.users.inspector);
+  await openPhotosTab(page, org.project);
+  await expect(page.getByRole("button", { name: /Still uploading/ })).toHaveCount(2);
+  await captureState("grid-thumbnails-ahead");
+
+  await getTile(page, /Still uploading/).click();
+  await waitForText(page, "Still uploading");
+  await captureState("viewer-thumbnail-ahead", DARK_SCREEN);
 });

@@ -66,6 +66,7 @@ export const RECORD_TYPES = [
       gpsTime: null,
       hasClockSkew: false,
       isFileMissing: false,
+      hasThumbnail: false,
       rev: 0,
     },
     waitsFor: ["beforePhotoId"],

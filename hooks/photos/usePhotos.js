@@ -11,26 +11,26 @@ const TABLE_NAMES = ["photos", "uploads", "localMedia", "reports"];
 
 function addImageSources({ path, thumbnailPath, ...photo }, { files, serverUrl }, headers) {
   const { rotationDeg } = photo;
+  const getRemoteSource = (route) => ({
+    uri: `${serverUrl}/media/${photo.id}${route}`,
+    rotationDeg,
+    headers,
+  });
   function getSource(localPath, size) {
     if (localPath) return { uri: files.getUri(localPath), rotationDeg };
-    return (
-      photo.remoteKey && {
-        uri: `${serverUrl}/media/${photo.id}?size=${size}`,
-        rotationDeg,
-        headers,
-      }
-    );
+    return photo.remoteKey && getRemoteSource(`?size=${size}`);
   }
+  const provisionalSource = photo.hasThumbnail ? getRemoteSource("/provisional") : null;
   return {
     ...photo,
-    thumbnailSource: getSource(thumbnailPath ?? path, "thumbnail"),
+    thumbnailSource: getSource(thumbnailPath ?? path, "thumbnail") ?? provisionalSource,
     previewSource: getSource(path, "preview"),
   };
 }
 
 /**
  * Query a Map of photos by ID. Each has `uploadState`, `isSubmitted` and the expo-image sources
- * `thumbnailSource` and `previewSource`, which are null until a colleague's file has arrived.
+ * `thumbnailSource` and `previewSource`, which are null until a colleague's thumbnail or file arrives.
  * While other `photoIds` are loading, data is the previous Map.
  * @returns {import("../useDatabaseQuery").Query<Map<string, Schemas["Photo"]>>}
  */

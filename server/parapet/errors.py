@@ -23,6 +23,8 @@ STATUS_BY_ERROR_CODE = {
     "invalid_state": 409,
     "epoch_changed": 409,
     "already_analyzed": 409,
+    "wrong_offset": 409,
+    "checksum_mismatch": 409,
     "payload_too_large": 413,
     "unsupported_media": 415,
     "validation_failed": 422,

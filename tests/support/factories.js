@@ -120,6 +120,7 @@ export function buildPhoto({ id = randomUUID(), ...fields } = {}) {
     gpsTime: null,
     hasClockSkew: false,
     isFileMissing: false,
+    hasThumbnail: false,
     remoteKey: id,
     width: 2560,
     height: 1920,

@@ -14,6 +14,7 @@ from parapet.api import (
     projects,
     reports,
     sync,
+    uploads,
     voice,
 )
 from parapet.api.error_handlers import register_error_handlers
@@ -39,6 +40,7 @@ ROUTE_MODULES = (
     projects,
     reports,
     sync,
+    uploads,
     voice,
 )
 

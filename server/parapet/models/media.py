@@ -43,6 +43,8 @@ class Media(SyncedEntity):
     byte_count: Mapped[int | None]  # For a file stored by 1.0, None until it is first checked.
     # The file arrived, but has been lost, damaged or pruned since.
     is_file_missing: Mapped[bool] = mapped_column(default=False, server_default=false())
+    # The phone's thumbnail stands in for a file that has not arrived.
+    has_thumbnail: Mapped[bool] = mapped_column(default=False, server_default=false())
 
     # A photo's editable fields.
     caption: Mapped[str] = mapped_column(default="")

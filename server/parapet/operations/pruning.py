@@ -23,6 +23,8 @@ DELETED_PHOTO_RETENTION = timedelta(days=30)
 MUTATION_RETENTION = timedelta(days=30)
 DERIVED_IMAGE_RETENTION = timedelta(days=90)
 STAGED_FILE_RETENTION = timedelta(days=1)
+PART_RETENTION = timedelta(days=7)
+PROVISIONAL_THUMBNAIL_RETENTION = timedelta(days=90)
 
 
 def prune_installation() -> dict[str, int]:
@@ -32,6 +34,10 @@ def prune_installation() -> dict[str, int]:
         "deleted photos": prune_deleted_photos(),
         "derived images": prune_derived_images(),
         "staged files": _delete_unused_files(_list_files("staging/*"), STAGED_FILE_RETENTION),
+        "abandoned parts": _delete_unused_files(_list_files("parts/*"), PART_RETENTION),
+        "provisional thumbnails": _delete_unused_files(
+            _list_files("provisional/*/*.jpg"), PROVISIONAL_THUMBNAIL_RETENTION
+        ),
         "mutations": prune_mutations(),
     }
 

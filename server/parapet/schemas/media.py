@@ -115,6 +115,7 @@ class PhotoSchema(ProjectMediaSchema, CaptureFieldsSchema, EditablePhotoFieldsSc
     sha256 = fields.String(dump_only=True, allow_none=True)
     received_at = Timestamp(dump_only=True, allow_none=True)
     is_file_missing = Boolean(dump_only=True)
+    has_thumbnail = Boolean(dump_only=True)
     rev = Integer(required=True)
 
 

@@ -124,7 +124,7 @@ def send_generated_request(user, operation, request):
     strings = {key: convert_to_string(value) for key, value in request.items() if key != "body"}
     path = operation["path"].format(id=quote(strings.pop("id", "").replace("/", "") or "-"))
     body = request["body"]
-    if path == "/media":
+    if operation["method"] == "POST" and path.startswith("/media"):
         form_items = body.items() if isinstance(body, dict) else ()
         body = {key: convert_to_string(value) for key, value in form_items if key.isalnum()}
     return sign_in(user).send_request(

@@ -24,13 +24,13 @@ class ApiClient(FlaskClient):
     def pull(self, project, since=0):
         return self.get("/sync", query_string={"projectId": str(project.id), "since": since})
 
-    def upload(self, record, content):
-        """POST /media with the fields of record."""
+    def upload(self, record, content, path="/media"):
+        """Post content as a form with the fields of record."""
         form = {key: str(value) for key, value in record.items() if value is not None}
-        return self.post("/media", data={**form, "file": (BytesIO(content), "upload")})
+        return self.post(path, data={**form, "file": (BytesIO(content), "upload")})
 
     def send_request(self, method, path, body=None):
-        """Send body as JSON or, to POST /media, as the form that accompanies a photo."""
-        if (method, path) == ("POST", "/media"):
-            return self.upload(body, build_image((160, 120)))
+        """Send body as JSON or, to the upload routes, as the form that accompanies a photo."""
+        if method == "POST" and path.startswith("/media"):
+            return self.upload(body, build_image((160, 120)), path)
         return self.open(path, method=method, json=body)

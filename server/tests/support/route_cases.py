@@ -64,6 +64,7 @@ def build_project_form(_scenario):
 
 API_CASES = [
     RouteCase("GET /health", PUBLIC),
+    RouteCase("GET /health/jobs", PUBLIC),
     RouteCase("POST /auth/code", PUBLIC, lambda scenario: {"email": scenario.colleague.email}),
     RouteCase(
         "POST /auth/verify",
@@ -145,6 +146,16 @@ API_CASES = [
         SIGNED_IN,
         lambda scenario: {"id": create_id(), "mediaType": "screenshot"},
     ),
+    RouteCase(
+        "POST /media/parts",
+        FIELD_WRITERS,
+        lambda scenario: build_photo(scenario.project, offset=0, byteCount=10**6, sha256="a" * 64),
+    ),
+    RouteCase(
+        "POST /media/thumbnails", FIELD_WRITERS, lambda scenario: build_photo(scenario.project)
+    ),
+    RouteCase("GET /media/{published_photo}/provisional", MEMBERS),
+    RouteCase("GET /media/{photo}/provisional", FIELD_READERS),
     RouteCase("GET /media/{published_photo}?size=thumbnail", MEMBERS),
     RouteCase("GET /media/{published_photo}?size=stamped", MEMBERS),
     RouteCase("GET /media/{photo}", FIELD_READERS),

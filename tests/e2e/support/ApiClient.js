@@ -38,7 +38,7 @@ export class ApiClient {
   }
 
   /** Uploads a file of server/tests/samples/photos, located on the project, and returns the stored photo. */
-  async uploadPhoto(project, { fileName = "open-lap-1.jpg", ...fields } = {}) {
+  async uploadPhoto(project, { fileName = "open-lap-1.jpg", route = "/media", ...fields } = {}) {
     const bytes = await readFile(getDemoPhotoPath(fileName));
     const form = toFormData(
       {
@@ -55,7 +55,7 @@ export class ApiClient {
       },
       new FormData(),
     );
-    return (await this.http.post("/media", form)).photo;
+    return (await this.http.post(route, form)).photo;
   }
 
   /** Stores an inspection, by default submitted and with one finding, and returns it. */

@@ -48,6 +48,15 @@ def store_original(media_id: UUID, staged_path: Path) -> None:
         _sync_directory(directory)
 
 
+def store_provisional_thumbnail(media_id: UUID, staged_path: Path) -> None:
+    _move_file(staged_path, build_provisional_path(media_id))
+
+
+def build_provisional_path(media_id: UUID | str) -> Path:
+    """Return the path of the thumbnail that a phone sent ahead of the photo's file."""
+    return _build_sharded_path("provisional", f"{media_id}.jpg")
+
+
 def calculate_sha256(path: Path) -> str:
     with path.open("rb") as file:
         return hashlib.file_digest(file, "sha256").hexdigest()
@@ -55,6 +64,7 @@ def calculate_sha256(path: Path) -> str:
 
 def delete_media_files(media_id: UUID) -> None:
     _build_original_path(media_id).unlink(missing_ok=True)
+    build_provisional_path(media_id).unlink(missing_ok=True)
     for size in DERIVED_SIZES:
         _build_derived_path(media_id, size).unlink(missing_ok=True)
 

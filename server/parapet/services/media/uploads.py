@@ -16,6 +16,7 @@ from parapet.services.media.images import inspect_uploaded_image
 from parapet.services.media.integrity import check_original
 from parapet.services.media.media_records import create_media, get_project_media
 from parapet.services.media.storage import (
+    build_provisional_path,
     calculate_sha256,
     stage_file,
     store_original,
@@ -39,15 +40,12 @@ def receive_upload(user: User, upload: dict[str, Any], stream: IO[bytes]) -> Med
 
     A repeat changes nothing, unless the stored file is missing or damaged: then it restores it.
     """
-    if upload["media_type"] == "screenshot":
-        upload = {"id": upload["id"], "media_type": "screenshot", "project_id": None}
-    else:
-        get_writable_project(user, upload["project_id"])
-    media = _get_own_media(user.id, upload)
-    if media and media.remote_key and check_original(media, should_verify_hash=True):
+    upload = _remove_unused_fields(upload)
+    media = authorize_upload(user, upload)
+    if media and has_intact_file(media):
         return media
     require_writable_volume()
-    _validate_file_size(stream, upload["media_type"])
+    validate_file_size(measure_stream(stream), upload["media_type"])
     release_connection()
 
     is_audio = upload["media_type"] == "voice_note"
@@ -59,7 +57,34 @@ def receive_upload(user: User, upload: dict[str, Any], stream: IO[bytes]) -> Med
         }
         media = _attach_file(user.id, upload, staged_path, file_fields)
     release_connection()
+    build_provisional_path(upload["id"]).unlink(missing_ok=True)
     return media
+
+
+def authorize_upload(user: User, upload: dict[str, Any]) -> Media | None:
+    """Raise unless user may upload the file. Return its record, or None if there is none yet."""
+    upload = _remove_unused_fields(upload)
+    if upload["project_id"]:
+        get_writable_project(user, upload["project_id"])
+    return _get_own_media(user.id, upload)
+
+
+def has_intact_file(media: Media) -> bool:
+    return media.remote_key is not None and check_original(media, should_verify_hash=True)
+
+
+def measure_stream(stream: IO[bytes]) -> int:
+    """Return the number of bytes in stream, and rewind it."""
+    byte_count = stream.seek(0, os.SEEK_END)
+    stream.seek(0)
+    return byte_count
+
+
+def validate_file_size(byte_count: int, media_type: str) -> None:
+    max_mb = MAX_FILE_MB_BY_MEDIA_TYPE[media_type]
+    if byte_count > max_mb * MEGABYTE:
+        message = f"file must be at most {max_mb} MB for {media_type}, got {byte_count} bytes"
+        raise ApiError("payload_too_large", message)
 
 
 def _attach_file(
@@ -81,6 +106,7 @@ def _attach_file(
         setattr(media, name, value)
     media.remote_key = str(media.id)
     media.received_at = get_now()
+    media.has_thumbnail = False
     media.change_sequence = change_sequence
     if media.media_type == "photo":
         enqueue_job("print_image", {"photoId": str(media.id)})
@@ -110,10 +136,7 @@ def _get_own_media(author_id: UUID, upload: dict[str, Any]) -> Media | None:
     return media
 
 
-def _validate_file_size(stream: IO[bytes], media_type: str) -> None:
-    max_mb = MAX_FILE_MB_BY_MEDIA_TYPE[media_type]
-    byte_count = stream.seek(0, os.SEEK_END)
-    stream.seek(0)
-    if byte_count > max_mb * MEGABYTE:
-        message = f"file must be at most {max_mb} MB for {media_type}, got {byte_count} bytes"
-        raise ApiError("payload_too_large", message)
+def _remove_unused_fields(upload: dict[str, Any]) -> dict[str, Any]:
+    if upload["media_type"] == "screenshot":
+        return {"id": upload["id"], "media_type": "screenshot", "project_id": None}
+    return upload

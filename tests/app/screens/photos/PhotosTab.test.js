@@ -54,6 +54,14 @@ test("labels a colleague's photo whose file has not arrived", async () => {
   expect(await screen.findByText("Still uploading")).toBeOnTheScreen();
 });
 
+test("shows the thumbnail that a colleague sent ahead, marked as uploading", async () => {
+  const photo = buildPhoto({ authorId: COLLEAGUE_ID, remoteKey: null, hasThumbnail: true });
+
+  await openPhotosTab({ photos: [photo] });
+
+  expect(await screen.findByText("Uploading")).toBeOnTheScreen();
+});
+
 test.each([
   ["a viewer", { user: buildUser({ role: "viewer" }) }],
   ["a closed project", { projects: [buildProject({ status: "closed" })] }],
