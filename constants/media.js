@@ -17,7 +17,8 @@ export const MAX_CONCURRENT_UPLOAD_COUNT = 2;
 export const MAX_UPLOAD_ATTEMPT_COUNT = 10;
 export const INITIAL_RETRY_DELAY_MS = 30_000;
 export const MAX_RETRY_DELAY_MS = 30 * MINUTE_MS;
-export const UPLOAD_STALL_TIMEOUT_MS = 2 * MINUTE_MS;
+/** Below the 60 s after which the systems end a silent request without saying why. */
+export const UPLOAD_STALL_TIMEOUT_MS = 45_000;
 /** Below the 10 minutes that Android's WorkManager allows a task. */
 export const BACKGROUND_RUN_TIMEOUT_MS = 9 * MINUTE_MS;
 

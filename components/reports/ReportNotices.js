@@ -1,9 +1,11 @@
-import { formatCount } from "../../domain/measurements/formatQuantity";
 import Banner from "../ui/Banner";
 import ReopenedBanner from "./ReopenedBanner";
 
-/** Says what is not final about a report. `onEdit` is given when the user may edit it. */
-export default function ReportNotices({ report, photoCount, pendingPhotoCount, onEdit }) {
+/**
+ * Says what is not final about a report. `pendingPhotos` comes from describePendingPhotos, and
+ * `onEdit` is given when the user may edit the report.
+ */
+export default function ReportNotices({ report, pendingPhotos, onShowUploads, onEdit }) {
   const isDraft = report.state === "draft";
   const isAwaitingUpload = !isDraft && !report.isOnServer;
   return (
@@ -40,12 +42,16 @@ export default function ReportNotices({ report, photoCount, pendingPhotoCount, o
           message="It uploads by itself when you have signal. Its link works from then on."
         />
       )}
-      {pendingPhotoCount > 0 && (
+      {pendingPhotos.failedMessage && (
         <Banner
-          tone="link"
-          icon="cloud-upload-outline"
-          message={`${pendingPhotoCount} of ${formatCount(photoCount, "photo")} still uploading`}
+          tone="error"
+          message={pendingPhotos.failedMessage}
+          actionLabel="Show"
+          onAction={onShowUploads}
         />
+      )}
+      {pendingPhotos.pendingMessage && (
+        <Banner tone="link" icon="cloud-upload-outline" message={pendingPhotos.pendingMessage} />
       )}
     </>
   );

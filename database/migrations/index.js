@@ -2,6 +2,7 @@ import initialSchema from "./001-initialSchema";
 import addedFields from "./002-addedFields";
 import roofs from "./003-roofs";
 import conflictVersions from "./004-conflictVersions";
+import uploadParts from "./005-uploadParts";
 
 /** SQL scripts in order. PRAGMA user_version counts the applied ones: append, never edit. */
-export const MIGRATIONS = [initialSchema, addedFields, roofs, conflictVersions];
+export const MIGRATIONS = [initialSchema, addedFields, roofs, conflictVersions, uploadParts];

@@ -1,6 +1,8 @@
+import { BACKGROUND_PHOTO_IDS } from "./roofs";
+
 const ID_LIST = "(SELECT value FROM json_each(?))";
 
-function decodeUpload(row) {
+export function decodeUpload(row) {
   return { ...row, fields: JSON.parse(row.fields) };
 }
 
@@ -49,21 +51,6 @@ export async function getPreparingUploadIds(database) {
     "SELECT id FROM uploads WHERE state = 'preparing' ORDER BY createdAt",
   );
   return rows.map((row) => row.id);
-}
-
-/** Mark up to maxCount due uploads as uploading and return them, oldest first. */
-export function claimDueUploads(database, maxCount) {
-  return database.runTransaction(async (transaction) => {
-    const rows = await transaction.getAll(
-      `SELECT * FROM pendingUploads WHERE state = 'queued' AND nextAttemptAt <= ?
-       ORDER BY nextAttemptAt, createdAt LIMIT ?`,
-      [Date.now(), Number.isFinite(maxCount) ? maxCount : -1],
-    );
-    await transaction.run(`UPDATE uploads SET state = 'uploading' WHERE id IN ${ID_LIST}`, [
-      JSON.stringify(rows.map((row) => row.id)),
-    ]);
-    return rows.map(decodeUpload);
-  });
 }
 
 /** Get the earliest nextAttemptAt of the queued uploads, or null if none is queued. */
@@ -115,6 +102,7 @@ export function deleteExpiredUploads(database, deletedBefore) {
     `DELETE FROM uploads
      WHERE EXISTS (SELECT 1 FROM photos WHERE photos.id = uploads.id AND deletedAt < ?)
        AND NOT EXISTS (SELECT 1 FROM reportPhotos WHERE photoId = uploads.id)
+       AND id NOT IN (${BACKGROUND_PHOTO_IDS})
        AND NOT EXISTS (SELECT 1 FROM conflictCopies WHERE instr(document, uploads.id))`,
     [deletedBefore],
   );

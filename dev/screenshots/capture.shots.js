@@ -114,7 +114,12 @@ test("uploads", async ({ page, phone, org, server, captureState }) => {
     replyWithError(415, "unsupported_media"),
     replyWithError(503, "unavailable"),
   ];
-  await page.route("**/media", (route) => handlers.shift()?.(route));
+  const handlersById = new Map();
+  await page.route(/\/media(\/parts)?$/, (route) => {
+    const [, id] = /name="id"\s+(\S+)/.exec(route.request().postData());
+    if (!handlersById.has(id)) handlersById.set(id, handlers.shift());
+    return handlersById.get(id)?.(route);
+  });
   await phone.setOffline(false);
   await expect(page.getByText("Next try in")).toBeVisible();
   await expect(page.getByRole("progressbar", { name: "Sent" })).toHaveCount(2);
@@ -129,6 +134,29 @@ test("uploads", async ({ page, phone, org, server, captureState }) => {
   await getButton(page, "Retry now").click();
   await expect(page.getByText("Everything is uploaded")).toBeVisible();
   await captureState("uploads-empty");
+});
+
+test("uploads while the server is unavailable", async ({
+  page,
+  phone,
+  org,
+  server,
+  captureState,
+}) => {
+  await openDraftInspection(phone, server, org);
+  await page.route(/\/(health|sync|media)\b/, (route) =>
+    route.fulfill({ status: 502, headers: REPLY_HEADERS, body: "<html>Bad Gateway</html>" }),
+  );
+  await phone.setOffline(true);
+  await getButton(page, "Take photos").click();
+  await takePhotos(page, 2);
+  await getButton(page, "Done").click();
+  await page.getByRole("link", { name: `${org.project.name}, back` }).click();
+  await page.getByRole("link", { name: "Projects, back" }).click();
+  await getButton(page, "Show uploads").click();
+  await phone.setOffline(false);
+  await expect(page.getByText("The server is unavailable. Your work")).toBeVisible();
+  await captureState("uploads-server-unavailable");
 });
 
 test("uploads of a removed project", async ({ page, phone, org, server, captureState }) => {

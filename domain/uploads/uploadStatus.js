@@ -10,6 +10,11 @@ import {
 const FAILURE_REASONS = {
   connection_failed: "The connection dropped",
   timeout: "The connection was too slow",
+  no_reply: "The server didn't answer",
+  network_blocked: "This network is blocking Parapet",
+  proxy_size_limit: "This network refused the file's size",
+  wrong_offset: "The upload has to start again",
+  checksum_mismatch: "The file was damaged on the way",
   unavailable: "The server is unavailable",
   not_found: "You no longer have access to this project",
   forbidden: "Your role can't add to this project",
@@ -33,6 +38,26 @@ function formatRetryDelay(delayMs) {
   return seconds < 60 ? `${seconds} s` : `${Math.round(seconds / 60)} min`;
 }
 
+/** Never "100%": a file is uploaded only once the server has confirmed it. */
+function formatUploadProgress(fraction) {
+  return fraction < 1 ? `${Math.round(fraction * 100)}%` : "Finishing";
+}
+
+/** Describe a report's photos that the server lacks: {failedMessage, pendingMessage}, each or null. */
+export function describePendingPhotos(photoIds, photosById) {
+  const states = photoIds.map((photoId) => photosById.get(photoId)?.uploadState);
+  const failedCount = states.filter((state) => state === "failed").length;
+  const pendingCount = photoIds.filter(
+    (photoId, index) => states[index] !== "failed" && !photosById.get(photoId)?.remoteKey,
+  ).length;
+  const formatMessage = (count, text) =>
+    count > 0 ? `${formatNumber(count)} of ${formatCount(photoIds.length, "photo")} ${text}` : null;
+  return {
+    failedMessage: formatMessage(failedCount, "didn't upload"),
+    pendingMessage: formatMessage(pendingCount, "still uploading"),
+  };
+}
+
 /** "Photo · 9:41 AM" for a file queued today, else "Photo · Jan 8". */
 export function getUploadTitle({ mediaType, createdAt, timeZone }) {
   if (!timeZone) return MEDIA_TYPE_LABELS[mediaType];
@@ -53,7 +78,8 @@ export function describeUpload(upload, { isOnline, nowMs, fraction }) {
     return { label: "Failed", icon: "alert-circle", tone: "error", detail };
   }
   if (isOnline && state === "uploading") {
-    return { label: `${Math.round((fraction ?? 0) * 100)}%`, icon: "arrow-up", tone: "link" };
+    const detail = fraction === 1 ? "Waiting for the server to confirm it." : undefined;
+    return { label: formatUploadProgress(fraction ?? 0), icon: "arrow-up", tone: "link", detail };
   }
   if (isOnline && errorCode && nextAttemptAt > nowMs) {
     const delay = formatRetryDelay(nextAttemptAt - nowMs);
@@ -63,17 +89,33 @@ export function describeUpload(upload, { isOnline, nowMs, fraction }) {
   return { label: "Queued", icon: "time-outline", tone: "neutral" };
 }
 
-/** Describe the whole queue: {title, detail, icon, tone, fraction, canRetry}. */
-export function summarizeUploads(uploads, { fractionsById, completedCount }, isOnline) {
-  if (uploads.length === 0) {
+/** Describe the unsynced work of a phone with no pending upload, from countUnsyncedWork. */
+function summarizeOtherWork({ totalCount, conflictCount, rejectedCount }) {
+  if (totalCount === 0) {
     return {
       title: "Uploads",
-      detail: "All photos are uploaded",
+      detail: "Everything is uploaded",
       icon: "cloud-done",
       tone: "success",
     };
   }
+  const problemCount = conflictCount + rejectedCount;
+  return {
+    title:
+      problemCount > 0
+        ? `${formatCount(problemCount, "change needs", "changes need")} your attention`
+        : `${formatCount(totalCount, "change")} to send`,
+    detail: "Saved on this phone",
+    icon: problemCount > 0 ? "alert-circle" : "time",
+    tone: "warning",
+  };
+}
 
+/** Describe the whole queue: {title, detail, icon, tone, fraction, canRetry}. */
+export function summarizeUploads(uploads, { progress, workCounts, isOnline, isServerUnavailable }) {
+  if (uploads.length === 0) return summarizeOtherWork(workCounts);
+
+  const { fractionsById, completedCount } = progress;
   const remaining = uploads.filter((upload) => upload.state !== "failed");
   const failedCount = uploads.length - remaining.length;
   if (remaining.length === 0) {
@@ -87,7 +129,8 @@ export function summarizeUploads(uploads, { fractionsById, completedCount }, isO
     };
   }
 
-  const getFraction = (upload) => fractionsById[upload.id] ?? 0;
+  const getFraction = (upload) =>
+    fractionsById[upload.id] ?? upload.storedByteCount / upload.byteCount;
   const sumRemaining = (getValue) => remaining.reduce((sum, upload) => sum + getValue(upload), 0);
   const byteCount = sumRemaining((upload) => upload.byteCount * (1 - getFraction(upload)));
   const summary = {
@@ -96,10 +139,16 @@ export function summarizeUploads(uploads, { fractionsById, completedCount }, isO
       `${formatByteCount(byteCount)} left`,
       failedCount > 0 && `${failedCount} failed`,
     ),
-    canRetry: failedCount > 0 || (isOnline && remaining.some((upload) => upload.errorCode)),
+    canRetry:
+      failedCount > 0 ||
+      isServerUnavailable ||
+      (isOnline && remaining.some((upload) => upload.errorCode)),
   };
   if (!isOnline) return { ...summary, icon: "cloud-offline", tone: "warning" };
-  if (remaining.every((upload) => upload.state === "queued" && upload.errorCode)) {
+  if (
+    isServerUnavailable ||
+    remaining.every((upload) => upload.state === "queued" && upload.errorCode)
+  ) {
     return { ...summary, icon: "time", tone: "warning" };
   }
 

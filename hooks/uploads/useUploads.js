@@ -5,8 +5,10 @@ import { summarizeUploads } from "../../domain/uploads/uploadStatus";
 import { useAsyncAction } from "../useAsyncAction";
 import { useDatabaseQuery } from "../useDatabaseQuery";
 import { useIsOnline } from "../useIsOnline";
+import { useServices } from "../useServices";
 import { useSession } from "../useSession";
 import { useToast } from "../useToast";
+import { useUnsyncedWork } from "./useUnsyncedWork";
 
 const TABLE_NAMES = ["uploads", "photos", "localMedia", "projects"];
 
@@ -14,6 +16,12 @@ const TABLE_NAMES = ["uploads", "photos", "localMedia", "projects"];
 export function useUploads() {
   const { media } = useSession();
   const isOnline = useIsOnline();
+  const { network } = useServices();
+  const isServerUnavailable = useSyncExternalStore(
+    network.subscribe,
+    network.getIsServerUnavailable,
+  );
+  const workQuery = useUnsyncedWork();
   const showToast = useToast();
   const query = useDatabaseQuery(getPendingUploads, TABLE_NAMES);
   const { subscribe, getState } = media.uploadProgress;
@@ -24,6 +32,7 @@ export function useUploads() {
     if (!isOnline) showToast({ message: "You're offline. Uploads start when you have signal." });
   });
 
-  const summary = query.data ? summarizeUploads(query.data, progress, isOnline) : null;
-  return { ...query, summary, isOnline, retryUploads };
+  const status = { progress, workCounts: workQuery.data, isOnline, isServerUnavailable };
+  const summary = query.data && workQuery.data ? summarizeUploads(query.data, status) : null;
+  return { ...query, summary, workQuery, isOnline, isServerUnavailable, retryUploads };
 }

@@ -106,7 +106,10 @@ export function createMediaManager(options) {
     resumeUploads: () => queue.resumeQueue(),
 
     /** Attempt the given failed or queued uploads now; all of them if uploadIds is omitted. */
-    retryUploads: (uploadIds) => queue.retryUploads({ uploadIds }),
+    async retryUploads(uploadIds) {
+      if (services.network.getIsServerUnavailable()) await services.network.refreshStatus();
+      await queue.retryUploads({ uploadIds });
+    },
 
     requeueProject: (projectId) => queue.retryUploads({ projectId }),
 

@@ -1,7 +1,7 @@
 import { INITIAL_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS } from "../../constants/media";
 import { getRecord } from "../../database/records";
+import { claimDueUploads } from "../../database/queries/uploadOrder";
 import {
-  claimDueUploads,
   clearRetryDelays,
   deleteUpload,
   getNextAttemptTime,
@@ -11,12 +11,13 @@ import {
 } from "../../database/queries/uploads";
 import { coalesceCalls } from "../../utils/concurrency";
 import { createTaskQueue } from "../../utils/createTaskQueue";
+import { createTransferPriority } from "../createTransferPriority";
 import { applyServerRecords } from "../records/applyServerRecords";
 import { logError } from "../../utils/errorLog";
 import { createTransferPool } from "./createTransferPool";
 import { createUploadProgress } from "./createUploadProgress";
+import { CONTINUED, createUploadSender } from "./createUploadSender";
 import { getFailureChanges } from "./retryPolicy";
-import { sendUpload } from "./sendUpload";
 
 function confirmUpload(database, uploadId, { photo, voiceNote }) {
   return database.runTransaction(async (transaction) => {
@@ -33,17 +34,21 @@ export function createUploadQueue({
   getAuthHeaders,
   onUnauthorized,
   onConfirmed,
+  transferPriority = createTransferPriority(),
 }) {
   const { network, appState } = services;
   const progress = createUploadProgress();
   const pool = createTransferPool(services);
+  const sendUpload = createUploadSender({ services, database, transferPriority });
   const dispatchQueue = createTaskQueue();
   // Uploads whose next or running attempt does not count towards MAX_UPLOAD_ATTEMPT_COUNT.
   const uncountedIds = new Set();
+  // Uploads whose running attempt was aborted to move it to or from the background transfer.
+  const movedIds = new Set();
   let unsubscribers = [];
   let isRunning = false;
   let isPaused = false;
-  let isOnline = null;
+  let isReachable = null;
   let wakeTimer;
 
   function setWakeTimer(callback, delayMs) {
@@ -61,7 +66,7 @@ export function createUploadQueue({
   async function attemptUpload(upload, headers, signal) {
     // A pull may already have brought the acknowledgement whose reply was lost.
     const photo = await getRecord(database, "photos", upload.id);
-    if (photo?.remoteKey) return { outcome: "confirmed", reply: {} };
+    if (photo?.remoteKey && !photo.isFileMissing) return { outcome: "confirmed", reply: {} };
 
     let isSending = true;
     function onProgress(fraction) {
@@ -69,17 +74,18 @@ export function createUploadQueue({
       progress.setFraction(upload.id, fraction);
       pool.restartStallTimer();
     }
-    progress.setFraction(upload.id, 0);
-    const result = await sendUpload(services, upload, { headers, onProgress, signal });
+    const isBackground = pool.isManagedBySystem();
+    progress.setFraction(upload.id, isBackground ? 0 : upload.storedByteCount / upload.byteCount);
+    const result = await sendUpload(upload, { headers, onProgress, signal, isBackground });
     isSending = false;
-    return result;
+    return movedIds.has(upload.id) && result.outcome === "retryable" ? CONTINUED : result;
   }
 
   async function transferUpload(upload, headers, signal) {
     let isConfirmed = false;
     try {
       const result = await attemptUpload(upload, headers, signal);
-      const isCounted = !uncountedIds.delete(upload.id) && isRunning && isOnline;
+      const isCounted = !uncountedIds.delete(upload.id) && isRunning && isReachable;
       if (result.outcome === "confirmed") {
         await confirmUpload(database, upload.id, result.reply);
         isConfirmed = true;
@@ -92,13 +98,14 @@ export function createUploadQueue({
     } catch (error) {
       pauseAfterError(error);
     } finally {
+      movedIds.delete(upload.id);
       progress.finishTransfer(upload.id, isConfirmed);
     }
   }
 
   async function dispatchUploads() {
     // The system's background transfer waits for a connection, which a suspended app cannot do.
-    const canTransfer = isOnline || pool.isManagedBySystem();
+    const canTransfer = isReachable || pool.isManagedBySystem();
     if (!isRunning || isPaused || !canTransfer || pool.getFreeSlotCount() === 0) return;
 
     const nextAttemptAt = await getNextAttemptTime(database);
@@ -140,10 +147,12 @@ export function createUploadQueue({
       .catch(pauseAfterError);
   }
 
-  function handleNetworkChange(isNowOnline) {
-    if (isNowOnline === isOnline) return;
-    isOnline = isNowOnline;
-    if (isOnline) {
+  const checkReachability = (isOnline) => isOnline && !network.getIsServerUnavailable();
+
+  function handleNetworkChange(isOnline) {
+    if (checkReachability(isOnline) === isReachable) return;
+    isReachable = checkReachability(isOnline);
+    if (isReachable) {
       resumeQueue();
     } else {
       pool.getActiveIds().forEach((uploadId) => uncountedIds.add(uploadId));
@@ -152,8 +161,11 @@ export function createUploadQueue({
 
   function handleAppStateChange(isActive) {
     pool.restartStallTimer();
-    // Transfers that were handed over offline would otherwise be shown as sending.
-    if (isActive && !isOnline) pool.abortTransfers();
+    if (services.files.hasBackgroundTransfer) {
+      // Parts stop when iOS suspends the app, and whole files may never cross a weak link.
+      pool.getActiveIds().forEach((uploadId) => movedIds.add(uploadId));
+      pool.abortTransfers();
+    }
     // No retry timer fires while iOS suspends the app, so waiting files are handed over as well.
     if (isActive || services.files.hasBackgroundTransfer) resumeQueue();
   }
@@ -179,7 +191,7 @@ export function createUploadQueue({
         database.subscribe(["uploads", "photos"], requestDispatch),
       ];
       const wasOnline = await network.getIsOnline();
-      isOnline ??= wasOnline;
+      isReachable ??= checkReachability(wasOnline);
       await resumeQueue();
     },
 

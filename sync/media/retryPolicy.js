@@ -10,6 +10,7 @@ export function calculateRetryDelay(attemptCount) {
 
 /** Get the changes to an upload row after an attempt that the server did not confirm. */
 export function getFailureChanges(upload, { outcome, errorCode }, isCounted) {
+  if (outcome === "continued") return { state: "queued", errorCode: null };
   if (outcome === "paused") return { state: "queued", errorCode };
   if (outcome === "rejected") return { state: "failed", errorCode };
 

@@ -1,5 +1,5 @@
 const ASYNC_METHOD_NAMES = {
-  files: ["moveIn", "getSize", "list", "remove", "getFreeBytes", "upload"],
+  files: ["moveIn", "getSize", "list", "remove", "getFreeBytes", "calculateSha256", "upload"],
   images: ["resizeImage"],
   camera: ["takePicture"],
 };

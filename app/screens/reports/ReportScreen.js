@@ -20,6 +20,7 @@ import { formatCount, joinDetails } from "../../../domain/measurements/formatQua
 import { formatReportDate, getReportTitle } from "../../../domain/reports/formatReport";
 import { getPhotoNumbers } from "../../../domain/reports/reportPhotos";
 import { getReadOnlyReason } from "../../../domain/reports/reportRecords";
+import { describePendingPhotos } from "../../../domain/uploads/uploadStatus";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
 import ConflictNotices from "../conflicts/ConflictNotices";
 import MissingRecordScreen from "../MissingRecordScreen";
@@ -65,8 +66,8 @@ function ReportContent({ navigation, report, project, findingId, isMenuOpen, onC
       <ConflictNotices projectId={project.id} reportId={report.id} />
       <ReportNotices
         report={report}
-        photoCount={photoIds.length}
-        pendingPhotoCount={photoIds.filter((photoId) => !photosById.get(photoId)?.remoteKey).length}
+        pendingPhotos={describePendingPhotos(photoIds, photosById)}
+        onShowUploads={() => navigation.navigate("Uploads")}
         onEdit={getReadOnlyReason(report, user) ? undefined : openEditor}
       />
     </>

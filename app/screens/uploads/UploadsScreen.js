@@ -12,7 +12,6 @@ import UpdateBanner from "../../../components/ui/UpdateBanner";
 import UploadSummary from "../../../components/uploads/UploadSummary";
 import { usePullToRefresh } from "../../../hooks/usePullToRefresh";
 import { useSyncStatus } from "../../../hooks/useSyncStatus";
-import { useUnsyncedWork } from "../../../hooks/uploads/useUnsyncedWork";
 import { useUploads } from "../../../hooks/uploads/useUploads";
 import { LAYOUT, SPACING } from "../../../styles/theme";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
@@ -25,7 +24,6 @@ import UploadListItem from "./UploadListItem";
 export default function UploadsScreen() {
   const insets = useSafeAreaInsets();
   const uploadsQuery = useUploads();
-  const workQuery = useUnsyncedWork();
   const updateNotice = getUpdateNotice(useSyncStatus().lastError);
   const refreshProps = usePullToRefresh();
   const [selectedId, setSelectedId] = useState(null);
@@ -35,7 +33,14 @@ export default function UploadsScreen() {
   );
   useScreenHeader({ title: "Uploads" });
 
-  const { data: uploads, summary, isOnline, retryUploads } = uploadsQuery;
+  const {
+    data: uploads,
+    summary,
+    workQuery,
+    isOnline,
+    isServerUnavailable,
+    retryUploads,
+  } = uploadsQuery;
   if (!uploads || !workQuery.data) {
     return (
       <Screen>
@@ -62,6 +67,13 @@ export default function UploadsScreen() {
     <View style={styles.header}>
       {updateNotice && <UpdateBanner notice={updateNotice} />}
       {!updateNotice && !isOnline && <OfflineBanner />}
+      {isServerUnavailable && (
+        <Banner
+          icon="server-outline"
+          title="The server is unavailable."
+          message="Your work is saved on this phone and will upload by itself."
+        />
+      )}
       {uploads.length > 0 && <UploadSummary summary={summary} onRetry={() => retryUploads()} />}
       {uploads.some((upload) => upload.isProjectRemoved) && (
         <Banner

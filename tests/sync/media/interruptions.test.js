@@ -1,15 +1,19 @@
 import { createHash } from "node:crypto";
 
+import { THUMBNAIL_RESIZE_OPTIONS } from "../../../constants/media";
 import { openDatabase } from "../../../database/openDatabase";
 import { getRecord, upsertRecords } from "../../../database/records";
 import { createMediaManager } from "../../../sync/media/createMediaManager";
 import { createFakeServices } from "../../support/createFakeServices";
 import { createKillableProcess } from "../../support/createKillableProcess";
+import { createPartStore } from "../../support/createPartStore";
 import { advanceTime, createFix, MEDIA_DIRECTORY, PROJECT } from "../../support/createMediaHarness";
 
 const SEED = process.env.INTERRUPTION_SEED ?? "1";
 const SAVED_PHOTO_COUNT = 500;
 const PHOTOS_PER_REPORT = 25;
+// Of every ten files, one is this large and goes in parts, after its thumbnail.
+const LARGE_FILE_BYTE_COUNT = 1_500_000;
 const DEATH_PROBABILITY = 0.004;
 // Each of these is interrupted at least once, both before and after it takes effect.
 const WRITE_STEP_NAMES = [
@@ -27,6 +31,7 @@ const WRITE_STEP_NAMES = [
   "UPDATE uploads SET",
   "UPDATE pendingEdits SET",
   "upload",
+  "calculateSha256",
   "DELETE FROM uploads",
 ].flatMap((name) => [`before ${name}`, `after ${name}`]);
 
@@ -44,6 +49,7 @@ async function runSimulation() {
   const services = createFakeServices();
   const shots = [];
   const serverPhotosById = new Map();
+  const thumbnailShotIndexesById = new Map();
   const faultNames = new Set();
   let areFaultsEnabled = true;
   let app;
@@ -59,23 +65,47 @@ async function runSimulation() {
     return injectFault(stepName, isUncovered ? 0.1 : DEATH_PROBABILITY);
   }
 
-  // A file's content is the index of its shot, and resizing preserves it.
-  services.camera.takePicture = async () => ({
-    uri: services.files.createCacheFile(Buffer.from(`${shots.length - 1}`)),
-  });
-  services.images.resizeImage = async (uri) => ({
-    uri: services.files.createCacheFile(await services.files.readBytes(uri)),
-    width: 4,
-    height: 3,
-  });
+  // A file starts with the index of its shot, and resizing preserves that.
+  const readShotIndex = (bytes) => Buffer.from(bytes.subarray(0, 4)).readUInt32BE();
+  services.camera.takePicture = async () => {
+    const shotIndex = shots.length - 1;
+    const bytes = Buffer.alloc(shotIndex % 10 === 0 ? LARGE_FILE_BYTE_COUNT : 4, shotIndex);
+    bytes.writeUInt32BE(shotIndex);
+    return { uri: services.files.createCacheFile(bytes) };
+  };
+  services.images.resizeImage = async (uri, options) => {
+    const bytes = await services.files.readBytes(uri);
+    const copy = options === THUMBNAIL_RESIZE_OPTIONS ? bytes.subarray(0, 4) : bytes;
+    return { uri: services.files.createCacheFile(copy), width: 4, height: 3 };
+  };
 
-  services.http.addRoute("POST /media", ({ body, file }) => {
-    if (injectFault("401", 0.03)) return { status: 401 };
-    if (injectFault("5xx", 0.1)) return { status: 503 };
-    const received = { ...body, shotIndex: Number(Buffer.from(file.bytes)) };
-    serverPhotosById.set(body.id, [...(serverPhotosById.get(body.id) ?? []), received]);
-    if (injectFault("lost reply", 0.1)) throw new Error("connection reset");
-    return { body: { remoteKey: body.id } };
+  function addFaultyRoute(pattern, handleRequest) {
+    services.http.addRoute(pattern, (request) => {
+      if (injectFault("401", 0.03))
+        return { status: 401, body: { error: { code: "token_invalid" } } };
+      if (injectFault("5xx", 0.1)) return { status: 503 };
+      if (injectFault("dropped body", 0.1)) throw new Error("connection reset");
+      const reply = handleRequest(request);
+      if (injectFault("lost reply", 0.1)) throw new Error("connection reset");
+      return reply;
+    });
+  }
+
+  function storeFile(fields, bytes) {
+    const received = { ...fields, shotIndex: readShotIndex(bytes) };
+    serverPhotosById.set(fields.id, [...(serverPhotosById.get(fields.id) ?? []), received]);
+    return { body: { remoteKey: fields.id } };
+  }
+
+  const partStore = createPartStore(storeFile);
+  addFaultyRoute("POST /media", ({ body, file }) => storeFile(body, file.bytes));
+  addFaultyRoute("POST /media/parts", (request) => {
+    if (injectFault("expired parts", 0.01)) partStore.expireParts();
+    return partStore.handlePart(request);
+  });
+  addFaultyRoute("POST /media/thumbnails", ({ body, file }) => {
+    thumbnailShotIndexesById.set(body.id, readShotIndex(file.bytes));
+    return { body: { photo: { id: body.id } } };
   });
 
   async function launchApp(launchedApp) {
@@ -156,7 +186,14 @@ async function runSimulation() {
   services.network.setIsOnline(true);
   await advanceTime(3_600_000);
 
-  return { services, database: app.database, shots, serverPhotosById, faultNames };
+  return {
+    services,
+    database: app.database,
+    shots,
+    serverPhotosById,
+    thumbnailShotIndexesById,
+    faultNames,
+  };
 }
 
 describe(`${SAVED_PHOTO_COUNT} photos interrupted at random steps, seed ${SEED}`, () => {
@@ -176,6 +213,8 @@ describe(`${SAVED_PHOTO_COUNT} photos interrupted at random steps, seed ${SEED}`
       "401",
       "5xx",
       "lost reply",
+      "dropped body",
+      "expired parts",
       "cleared cache",
       "moved document directory",
       "late fix",
@@ -199,6 +238,15 @@ describe(`${SAVED_PHOTO_COUNT} photos interrupted at random steps, seed ${SEED}`
 
     expect(actual).toEqual(expected);
     expect(actual).toHaveLength(SAVED_PHOTO_COUNT);
+  });
+
+  test("every thumbnail is that of its own photo", () => {
+    const entries = [...result.thumbnailShotIndexesById];
+
+    expect(entries).not.toHaveLength(0);
+    expect(entries).toEqual(
+      entries.map(([photoId]) => [photoId, result.serverPhotosById.get(photoId)[0].shotIndex]),
+    );
   });
 
   test("no shot becomes two photos", () => {

@@ -67,6 +67,16 @@ test("says that the PDF needs a connection", async () => {
   expect(await screen.findByText("You're offline. Connect to get this file.")).toBeVisible();
 });
 
+test("does not share a captive portal's page as the PDF", async () => {
+  const { services } = await openReport();
+  services.http.addRoute("GET /reports/:id/pdf", () => ({ body: "<html>Hotel Wi-Fi</html>" }));
+
+  await pressControl("PDF");
+
+  expect(await screen.findByText(/^The file didn't download/)).toBeVisible();
+  expect(services.sharing.shareFile.calls).toEqual([]);
+});
+
 test("counts photos that are still uploading until they arrive", async () => {
   const photos = [buildPhoto(), buildPhoto({ remoteKey: null })];
   const { server } = await openReport({ photos, photoIds: photos.map(({ id }) => id) });

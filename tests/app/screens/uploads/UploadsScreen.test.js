@@ -40,13 +40,13 @@ async function renderWithQueuedPhoto() {
   await renderRoute(services, "Uploads");
 }
 
-async function renderWithPendingEdit() {
+async function renderWithPendingEdit(routeName = "Uploads") {
   await runWithStoredSession(services, ({ database }) =>
     updateLocalRecord(database, "reports", inspection.id, (report) => {
       report.summary = "Ponding at the north drain.";
     }),
   );
-  await renderRoute(services, "Uploads");
+  await renderRoute(services, routeName);
 }
 
 test("shows a photo as queued offline, and uploads it on reconnecting", async () => {
@@ -67,6 +67,24 @@ test("shows a transfer's progress", async () => {
 
   expect(await screen.findByText("64%")).toBeOnTheScreen();
   expect(screen.getByText("Uploading 1 of 1")).toBeOnTheScreen();
+});
+
+test("does not show 100% while the server has not answered", async () => {
+  services.http.addRoute("POST /media", ({ onProgress }) => new Promise(() => onProgress(1)));
+
+  await renderWithQueuedPhoto();
+
+  expect(await screen.findByText("Waiting for the server to confirm it.")).toBeOnTheScreen();
+  expect(screen.queryByText("100%")).not.toBeOnTheScreen();
+});
+
+test("names an unavailable server and offers Retry now", async () => {
+  services.network.setIsServerUnavailable(true);
+
+  await renderWithQueuedPhoto();
+
+  expect(await screen.findByText("The server is unavailable.")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Retry now" })).toBeOnTheScreen();
 });
 
 test("shows why an attempt failed and when the next one is", async () => {
@@ -122,6 +140,14 @@ test("lists an edit that waits for a connection", async () => {
   services.network.setIsOnline(false);
 
   await renderWithPendingEdit();
+
+  expect(await screen.findByText("1 change to send")).toBeOnTheScreen();
+});
+
+test("Settings does not call everything uploaded while an edit is unsent", async () => {
+  services.network.setIsOnline(false);
+
+  await renderWithPendingEdit("Settings");
 
   expect(await screen.findByText("1 change to send")).toBeOnTheScreen();
 });
