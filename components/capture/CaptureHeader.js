@@ -10,16 +10,26 @@ const FLASH_MODES = {
   on: { icon: "flash", color: "accent", next: "off" },
 };
 
-/** The flash button is shown only when `flash` ("off", "auto" or "on") is given. */
-export default function CaptureHeader({ title, subtitle, flash, onChangeFlash, onClose }) {
+/**
+ * The flash button is shown only when `flash` ("off", "auto" or "on") is given. With `isDone`, the
+ * close button is the screen's Done.
+ */
+export default function CaptureHeader({
+  title,
+  subtitle,
+  flash,
+  isDone = false,
+  onChangeFlash,
+  onClose,
+}) {
   const styles = useStyles();
   const flashMode = FLASH_MODES[flash];
 
   return (
     <View style={styles.header}>
       <IconButton
-        icon="close"
-        label="Close camera"
+        icon={isDone ? "checkmark" : "close"}
+        label={isDone ? "Done" : "Close camera"}
         color="white"
         style={styles.button}
         onPress={onClose}

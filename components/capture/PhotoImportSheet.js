@@ -1,4 +1,5 @@
 import {
+  describeDuplicates,
   describeImportCount,
   describeMissingMetadata,
   getSaveFailureMessage,
@@ -33,6 +34,7 @@ export default function PhotoImportSheet({ importState, onDismiss, onStop }) {
   }
 
   const missingMetadata = describeMissingMetadata(importState);
+  const duplicates = describeDuplicates(importState);
   return (
     <Sheet
       title={describeImportCount(importState)}
@@ -40,6 +42,7 @@ export default function PhotoImportSheet({ importState, onDismiss, onStop }) {
       footer={<Button label="OK" onPress={onDismiss} />}
     >
       {missingMetadata ? <AppText color="textSecondary">{missingMetadata}</AppText> : null}
+      {duplicates ? <Banner icon="copy-outline" message={duplicates} /> : null}
       {errorCode && (
         <Banner tone="error" title="Import stopped." message={getSaveFailureMessage(errorCode)} />
       )}

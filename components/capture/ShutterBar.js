@@ -1,15 +1,15 @@
-import { Image } from "expo-image";
 import { View } from "react-native";
 
 import { createStyles, LAYOUT, RADII, SIZES, SPACING } from "../../styles/theme";
 import { formatCount, joinDetails } from "../../domain/measurements/formatQuantity";
+import PhotoImage from "../photos/PhotoImage";
 import AppText from "../ui/AppText";
 import Icon from "../ui/Icon";
-import IconButton from "../ui/IconButton";
 import Touchable from "../ui/Touchable";
 
 const SHUTTER_SIZE = 80;
 
+/** `sideButton` is an icon button beside the last photo. `action` is `{label, isDisabled?, onPress}`. */
 export default function ShutterBar({
   savedCount,
   pendingCount,
@@ -17,8 +17,8 @@ export default function ShutterBar({
   isShutterEnabled,
   onShutter,
   onOpenLastPhoto,
-  onOpenLibrary,
-  onDone,
+  sideButton,
+  action,
 }) {
   const styles = useStyles();
   const status = joinDetails(
@@ -43,21 +43,10 @@ export default function ShutterBar({
               onPress={onOpenLastPhoto}
               style={styles.thumbnail}
             >
-              <Image
-                source={thumbnailSource}
-                accessibilityLabel=""
-                contentFit="cover"
-                style={LAYOUT.fill}
-              />
+              <PhotoImage source={thumbnailSource} />
             </Touchable>
           )}
-          <IconButton
-            icon="images-outline"
-            label="Choose from library"
-            color="white"
-            style={styles.libraryButton}
-            onPress={onOpenLibrary}
-          />
+          <View style={styles.sideButton}>{sideButton}</View>
         </View>
         <Touchable
           aria-label="Take photo"
@@ -68,9 +57,14 @@ export default function ShutterBar({
           <View style={styles.shutter} />
         </Touchable>
         <View style={[styles.side, styles.trailingSide]}>
-          <Touchable aria-label="Done" onPress={onDone} style={styles.doneButton}>
-            <AppText weight="semibold" color="onPrimary" maxFontSizeMultiplier={1.3}>
-              Done
+          <Touchable
+            aria-label={action.label}
+            isDisabled={action.isDisabled}
+            onPress={action.onPress}
+            style={styles.actionButton}
+          >
+            <AppText weight="semibold" color="onPrimary" isCentered maxFontSizeMultiplier={1.15}>
+              {action.label}
             </AppText>
           </Touchable>
         </View>
@@ -80,7 +74,7 @@ export default function ShutterBar({
 }
 
 const useStyles = createStyles((colors) => ({
-  bar: { gap: SPACING.card, paddingHorizontal: SPACING.md, paddingVertical: SPACING.card },
+  bar: { gap: SPACING.sm, padding: SPACING.md, paddingTop: SPACING.sm },
   status: {
     flexDirection: "row",
     alignItems: "center",
@@ -99,7 +93,7 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.white,
     borderRadius: RADII.photo,
   },
-  libraryButton: { backgroundColor: colors.neutralTint },
+  sideButton: { borderRadius: RADII.pill, backgroundColor: colors.neutralTint },
   shutterRing: {
     width: SHUTTER_SIZE,
     height: SHUTTER_SIZE,
@@ -109,10 +103,13 @@ const useStyles = createStyles((colors) => ({
     borderRadius: RADII.pill,
   },
   shutter: { flex: 1, borderRadius: RADII.pill, backgroundColor: colors.white },
-  doneButton: {
+  actionButton: {
     justifyContent: "center",
     alignItems: "center",
-    width: 92,
+    flexShrink: 1,
+    minWidth: 92,
+    marginLeft: SPACING.sm,
+    paddingHorizontal: SPACING.md,
     minHeight: SIZES.button,
     borderRadius: RADII.pill,
     backgroundColor: colors.primary,

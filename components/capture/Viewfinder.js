@@ -13,7 +13,10 @@ const ZOOM_PER_PINCH_DOUBLING = 0.15;
 
 const clampZoom = (zoom) => Math.min(Math.max(zoom, 0), MAX_ZOOM);
 
-/** The camera preview with its zoom and overlay controls. `stamp` and `notices` are elements. */
+/**
+ * The camera preview with its zoom and overlay controls. `stamp`, `notices` and the optional
+ * `extraControl` are elements.
+ */
 export default function Viewfinder({
   CameraView,
   cameraRef,
@@ -23,6 +26,7 @@ export default function Viewfinder({
   onError,
   stamp,
   notices,
+  extraControl,
 }) {
   const styles = useStyles();
   const [zoom, setZoom] = useState(0);
@@ -55,6 +59,7 @@ export default function Viewfinder({
         />
         {beforePhoto && isOverlayVisible && <BeforePhotoOverlay photo={beforePhoto} />}
         <View style={styles.controls}>
+          {extraControl}
           {beforePhoto && (
             <IconButton
               icon={isOverlayVisible ? "layers" : "layers-outline"}

@@ -15,7 +15,7 @@ export function usePhotoCapture({ target, getReading, onSaved }) {
   const cameraRef = useRef(null);
   const [shotQueue] = useState(createTaskQueue);
   const [pendingCount, setPendingCount] = useState(0);
-  // {code, count}. It outlasts later successes, so that a lost shot cannot go unnoticed.
+  // {code, lostCount, recoverableCount}. It outlasts later successes, so that it is noticed.
   const [failure, setFailure] = useState(null);
 
   async function capturePhoto() {
@@ -24,7 +24,11 @@ export function usePhotoCapture({ target, getReading, onSaved }) {
       onSaved(await media.capturePhoto({ takePicture, reading: getReading(), target }));
     } catch (error) {
       logError("capture photo", error);
-      setFailure((previous) => ({ code: error.code, count: (previous?.count ?? 0) + 1 }));
+      setFailure((previous) => ({
+        code: error.code,
+        lostCount: (previous?.lostCount ?? 0) + Number(!error.isRecoverable),
+        recoverableCount: (previous?.recoverableCount ?? 0) + Number(Boolean(error.isRecoverable)),
+      }));
     } finally {
       setPendingCount((count) => count - 1);
     }

@@ -1,11 +1,15 @@
 import { DISK_FULL_BYTES } from "../../constants/media";
 
-/** `code` is disk_full, camera_failed, unreadable_file or save_failed. */
+/**
+ * `code` is disk_full, camera_failed, unreadable_file or save_failed. `isRecoverable` is true if the
+ * photo's file is stored, so that recovery will finish its save.
+ */
 export class MediaError extends Error {
   constructor(code, cause) {
     super(`${code}: ${cause?.message}`, { cause });
     this.name = "MediaError";
     this.code = code;
+    this.isRecoverable = cause?.isRecoverable ?? false;
   }
 }
 

@@ -1,6 +1,8 @@
 import {
   createLibraryFile,
   getButton,
+  makeFindingInCamera,
+  moveCamera,
   openDraftInspection,
   openPhotosTab,
   takePhotos,
@@ -138,4 +140,37 @@ test("failure case 7: a photo with any EXIF orientation is uploaded upright", as
   const photos = await waitForUploadedPhotos(server, org, orientations.length);
   const portraitPhotos = photos.filter(({ width, height }) => height > width);
   expect(portraitPhotos.map((photo) => photo.headingDeg).sort()).toEqual([5, 6, 7, 8]);
+});
+
+test("three findings made offline in the camera reach the server with their photos", async ({
+  page,
+  phone,
+  org,
+  server,
+}) => {
+  await openDraftInspection(phone, server, org);
+  await phone.setOffline(true);
+  await getButton(page, "Take photos").click();
+
+  await makeFindingInCamera(page, { defectType: "Open lap", severity: "High" });
+  await moveCamera(phone, { lat: 41.8783, lng: -87.6295 });
+  await makeFindingInCamera(page, { defectType: "Ponding", severity: "Low" });
+  await makeFindingInCamera(page, { defectType: "Puncture", severity: "Medium", photoCount: 1 });
+  await getButton(page, "Done").click();
+  await phone.setOffline(false);
+
+  const api = await server.createApiClient(org.users.inspector);
+  async function getFindings() {
+    const [{ findings }] = (await api.pullProject(org.project.id)).inspections;
+    return findings.map(({ defectType, severity, photoIds }) => [
+      defectType,
+      severity,
+      photoIds.length,
+    ]);
+  }
+  await expect.poll(getFindings, { timeout: UPLOAD_TIMEOUT_MS }).toEqual([
+    ["open_seam", "high", 2],
+    ["ponding", "low", 2],
+    ["puncture", "medium", 1],
+  ]);
 });

@@ -6,8 +6,11 @@ import Banner from "../../../components/ui/Banner";
 import { usePreferences } from "../../../hooks/settings/usePreferences";
 import { useServices } from "../../../hooks/useServices";
 import { SPACING } from "../../../styles/theme";
-import { getSaveFailureMessage, UNATTACHED_MESSAGE } from "../../../domain/capture/captureMessages";
-import { formatCount } from "../../../domain/measurements/formatQuantity";
+import {
+  describeCaptureFailure,
+  UNATTACHED_MESSAGE,
+} from "../../../domain/capture/captureMessages";
+import InterruptedImportBanner from "./InterruptedImportBanner";
 
 /** The GPS state and the most urgent notice, drawn over the top of the camera preview. */
 export default function CaptureNotices({
@@ -26,8 +29,7 @@ export default function CaptureNotices({
       return (
         <Banner
           tone="error"
-          title={`${formatCount(failure.count, "photo")} not saved.`}
-          message={getSaveFailureMessage(failure.code)}
+          {...describeCaptureFailure(failure)}
           actionLabel="OK"
           onAction={onDismissFailure}
         />
@@ -50,6 +52,7 @@ export default function CaptureNotices({
     <ScrollView bounces={false} style={styles.notices} contentContainerStyle={styles.content}>
       <GpsBadge gpsState={gpsState} accuracyM={fix?.accuracyM} units={units} />
       {renderNotice()}
+      <InterruptedImportBanner projectId={project.id} />
     </ScrollView>
   );
 }

@@ -9,8 +9,10 @@ import LiveStamp from "../../../components/capture/LiveStamp";
 import PhotoImportSheet from "../../../components/capture/PhotoImportSheet";
 import ShutterBar from "../../../components/capture/ShutterBar";
 import Viewfinder from "../../../components/capture/Viewfinder";
+import IconButton from "../../../components/ui/IconButton";
 import { LABELS } from "../../../constants/catalog";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
+import { useCameraFinding } from "../../../hooks/capture/useCameraFinding";
 import { useLiveLocation } from "../../../hooks/capture/useLiveLocation";
 import { usePermission } from "../../../hooks/usePermission";
 import { usePhotoCapture } from "../../../hooks/capture/usePhotoCapture";
@@ -18,15 +20,21 @@ import { usePhotoImport } from "../../../hooks/capture/usePhotoImport";
 import { usePhotos } from "../../../hooks/photos/usePhotos";
 import { useProject } from "../../../hooks/projects/useProject";
 import { useReport } from "../../../hooks/reports/useReport";
+import { useRoof } from "../../../hooks/roofPlan/useRoof";
 import { useServices } from "../../../hooks/useServices";
 import { createStyles } from "../../../styles/theme";
+import { describeRoofPosition } from "../../../domain/capture/cameraFindings";
+import { formatCount } from "../../../domain/measurements/formatQuantity";
 import { getFindingTitle } from "../../../domain/inspections/findings";
+import CameraDictation from "./CameraDictation";
 import CaptureNotices from "./CaptureNotices";
+import FindingPanel from "./FindingPanel";
 import { useLeaveWhenSaved } from "./useLeaveWhenSaved";
 
 const PICTURE_ASPECT_RATIO = 4 / 3;
 
-function getCaptureTitle({ findingId, beforePhotoId }, report) {
+function getCaptureTitle({ findingId, beforePhotoId }, report, { finding: newFinding, number }) {
+  if (newFinding) return `Finding ${number} · ${formatCount(newFinding.photoIds.length, "photo")}`;
   if (beforePhotoId) return "After photo";
   const index = report?.findings?.findIndex((finding) => finding.id === findingId) ?? -1;
   if (index >= 0) return `Finding ${index + 1} · ${getFindingTitle(report.findings[index])}`;
@@ -43,12 +51,18 @@ export default function CaptureScreen({ navigation, route }) {
   const { camera, system } = useServices();
   const { data: project } = useProject(projectId);
   const { data: report } = useReport(reportId ?? null);
+  const { data: roof } = useRoof(projectId);
+  const cameraFinding = useCameraFinding(findingId || beforePhotoId ? null : (reportId ?? null));
 
   const [flash, setFlash] = useState("off");
   const [isCameraReady, setIsCameraReady] = useState(false);
   const [hasMountError, setHasMountError] = useState(false);
   const [savedPhotos, setSavedPhotos] = useState([]);
-  const addSavedPhotos = (photos) => setSavedPhotos((previous) => previous.concat(photos));
+
+  function addSavedPhotos(photos) {
+    setSavedPhotos((previous) => [...previous, ...photos.filter((photo) => !photo.isDuplicate)]);
+    cameraFinding.addShots(photos);
+  }
 
   const cameraPermission = usePermission(camera);
   const isCameraGranted = cameraPermission?.status === "granted";
@@ -57,14 +71,44 @@ export default function CaptureScreen({ navigation, route }) {
   const capture = usePhotoCapture({
     target,
     getReading: liveLocation.getReading,
-    onSaved: addSavedPhotos,
+    onSaved: (photo) => addSavedPhotos([photo]),
   });
   const { importPhotos, importState, dismissImport, stopImport } = usePhotoImport(addSavedPhotos);
   useLeaveWhenSaved(capture);
 
-  const lastPhoto = savedPhotos.at(-1);
+  const photoIds = [...savedPhotos.map(({ photoId }) => photoId), beforePhotoId].filter(Boolean);
+  const { data: photosById } = usePhotos(photoIds);
+  const remainingPhotos = savedPhotos.filter(({ photoId }) => !photosById?.get(photoId)?.deletedAt);
+  const lastPhoto = remainingPhotos.at(-1);
   const lastPhotoId = lastPhoto?.photoId;
-  const { data: photosById } = usePhotos([lastPhotoId, beforePhotoId].filter(Boolean));
+
+  function takePhoto() {
+    cameraFinding.startShot();
+    capture.takePhoto();
+  }
+
+  function openLibrary() {
+    cameraFinding.startShot();
+    importPhotos(target);
+  }
+
+  const libraryButton = (
+    <IconButton
+      icon="images-outline"
+      label="Choose from library"
+      color="white"
+      onPress={openLibrary}
+    />
+  );
+  // The microphone takes the library's position beside the shutter, while there is a viewfinder.
+  const hasMicrophone = cameraFinding.isEnabled && isCameraOpen;
+  const action = cameraFinding.isEnabled
+    ? {
+        label: "Next finding",
+        isDisabled: !cameraFinding.isStarted,
+        onPress: cameraFinding.finishFinding,
+      }
+    : { label: "Done", onPress: navigation.goBack };
 
   if (project === null) {
     return (
@@ -78,8 +122,9 @@ export default function CaptureScreen({ navigation, route }) {
   return (
     <SafeAreaView style={styles.screen}>
       <CaptureHeader
-        title={getCaptureTitle(target, report)}
-        subtitle={project?.name}
+        title={getCaptureTitle(target, report, cameraFinding)}
+        subtitle={describeRoofPosition(roof, liveLocation.fix) || project?.name}
+        isDone={cameraFinding.isEnabled}
         flash={isCameraOpen ? flash : undefined}
         onChangeFlash={setFlash}
         onClose={navigation.goBack}
@@ -93,6 +138,7 @@ export default function CaptureScreen({ navigation, route }) {
             beforePhoto={photosById?.get(beforePhotoId)}
             onChangeIsReady={setIsCameraReady}
             onError={() => setHasMountError(true)}
+            extraControl={hasMicrophone && libraryButton}
             stamp={
               project && (
                 <LiveStamp
@@ -123,15 +169,18 @@ export default function CaptureScreen({ navigation, route }) {
           <CameraUnavailable reason="denied" onAction={() => system.openSettings()} />
         )}
       </View>
+      {cameraFinding.isEnabled && <FindingPanel cameraFinding={cameraFinding} />}
       <ShutterBar
-        savedCount={savedPhotos.length}
+        savedCount={remainingPhotos.length}
         pendingCount={capture.pendingCount}
         thumbnailSource={photosById?.get(lastPhotoId)?.thumbnailSource}
         isShutterEnabled={isCameraReady}
-        onShutter={capture.takePhoto}
+        onShutter={takePhoto}
         onOpenLastPhoto={() => navigation.push("PhotoViewer", { projectId, photoId: lastPhotoId })}
-        onOpenLibrary={() => importPhotos(target)}
-        onDone={navigation.goBack}
+        sideButton={
+          hasMicrophone ? <CameraDictation cameraFinding={cameraFinding} /> : libraryButton
+        }
+        action={action}
       />
       <PhotoImportSheet importState={importState} onDismiss={dismissImport} onStop={stopImport} />
     </SafeAreaView>

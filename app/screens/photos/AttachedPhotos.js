@@ -15,6 +15,7 @@ import { usePhotos } from "../../../hooks/photos/usePhotos";
 import { SPACING } from "../../../styles/theme";
 import { formatCount } from "../../../domain/measurements/formatQuantity";
 import { getPhotoOwner, getReportPhotoIds } from "../../../domain/reports/reportPhotos";
+import InterruptedImportBanner from "../capture/InterruptedImportBanner";
 
 /** The photos of `report`, or of its finding `findingId`, with the ways to add and remove them. */
 export default function AttachedPhotos({ report, findingId, isReadOnly = false }) {
@@ -69,6 +70,7 @@ export default function AttachedPhotos({ report, findingId, isReadOnly = false }
   }
   return (
     <View style={styles.container}>
+      {!isReadOnly && <InterruptedImportBanner projectId={report.projectId} />}
       <PhotoStrip
         photos={photos}
         onAdd={isReadOnly ? undefined : openAddMenu}

@@ -1,6 +1,7 @@
 import { readFile } from "node:fs/promises";
 import { expect } from "@playwright/test";
 
+import { formatCoordinates } from "../../../domain/measurements/formatLocation";
 import { createExifJpeg } from "../../support/createExifJpeg";
 import { getDemoPhotoPath } from "./ApiClient";
 
@@ -32,4 +33,23 @@ export async function openDraftInspection(phone, server, org) {
 export async function takePhotos(page, photoCount) {
   for (let index = 0; index < photoCount; index += 1) await getButton(page, "Take photo").click();
   await expect(page.getByText(new RegExp(`^${photoCount} photos? saved$`))).toBeVisible();
+}
+
+/**
+ * In an inspection's camera, make a finding with one tap a photo and three more. `defectType` is the
+ * label of a recent or common type, such as "Open lap", "Puncture" or "Ponding".
+ */
+export async function makeFindingInCamera(page, { defectType, severity, photoCount = 2 }) {
+  for (let index = 0; index < photoCount; index += 1) await getButton(page, "Take photo").click();
+  await page.getByRole("radio", { name: defectType, exact: true }).click();
+  await page.getByRole("radio", { name: severity, exact: true }).click();
+  const title = new RegExp(`^Finding \\d+ · ${photoCount} photos?$`);
+  await expect(page.getByRole("heading", { name: title })).toBeVisible();
+  await getButton(page, "Next finding").click();
+}
+
+/** Move the phone, and wait until the open camera shows the new position. */
+export async function moveCamera(phone, { lat, lng }) {
+  await phone.updateSettings({ lat, lng });
+  await expect(phone.page.getByText(formatCoordinates({ lat, lng }))).toBeVisible();
 }

@@ -46,6 +46,8 @@ describe("position", () => {
       lng: "-87.6298",
       accuracyM: "4",
       headingDeg: "45",
+      gpsTime: "2027-01-09T15:41:00.000Z",
+      hasClockSkew: "false",
       isLocationMocked: "true",
       takenAt: "2027-01-09T15:41:00.000Z",
     });
@@ -244,7 +246,10 @@ describe("failures", () => {
 
   test("recovers, with its own metadata, a photo whose record could not be written", async () => {
     failPhotoInserts();
-    await expect(harness.capturePhoto()).rejects.toMatchObject({ code: "save_failed" });
+    await expect(harness.capturePhoto()).rejects.toMatchObject({
+      code: "save_failed",
+      isRecoverable: true,
+    });
     services.database.setStatementInterceptor(null);
     await advanceTime(3_600_000);
 

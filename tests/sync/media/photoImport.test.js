@@ -1,3 +1,5 @@
+import { updateLocalRecord } from "../../../database/sync/localEdits";
+import { selectRecords } from "../../../database/records";
 import { importPhotos } from "../../../sync/media/importPhotos";
 import { formatDateTime } from "../../../utils/formatDate";
 import { createExifJpeg } from "../../support/createExifJpeg";
@@ -113,4 +115,64 @@ test("finishes the current file when it is cancelled", async () => {
   });
 
   expect(summary.photos).toHaveLength(1);
+});
+
+describe("the same file again", () => {
+  const bytes = createExifJpeg({ DateTimeOriginal: "2026:12:14 18:30:00" });
+
+  test("is reported and not stored twice", async () => {
+    const { photoId } = await harness.importPhoto(bytes);
+
+    expect(await harness.importPhoto(bytes)).toMatchObject({ photoId, isDuplicate: true });
+    expect(await selectRecords(harness.database, "photos")).toHaveLength(1);
+  });
+
+  test("is imported once its photo has been deleted", async () => {
+    const { photoId } = await harness.importPhoto(bytes);
+    await updateLocalRecord(harness.database, "photos", photoId, (photo) => {
+      photo.deletedAt = new Date().toISOString();
+    });
+
+    expect((await harness.importPhoto(bytes)).photoId).not.toBe(photoId);
+  });
+});
+
+test("a photo that was reported as not saved does not appear later", async () => {
+  services.database.setStatementInterceptor((sql) => {
+    if (/INTO photos|DELETE FROM incomingPhotos/.test(sql)) throw new Error("disk is full");
+  });
+  const summary = await importFiles(["a.jpg"]);
+  services.database.setStatementInterceptor(null);
+
+  await harness.restartProcess();
+
+  expect(summary.photos).toEqual([]);
+  expect(await selectRecords(harness.database, "photos")).toEqual([]);
+});
+
+test("an import during which the process died is reported at the next start", async () => {
+  const { resizeImage } = services.images;
+  importFiles(["a.jpg", "b.jpg", "c.jpg"], {
+    onProgress({ photos }) {
+      if (photos.length === 1) services.images.resizeImage = () => new Promise(() => {});
+    },
+  });
+  await advanceTime();
+  expect(await harness.media.getInterruptedImport()).toBeNull();
+  services.images.resizeImage = resizeImage;
+
+  await harness.restartProcess();
+
+  expect(await harness.media.getInterruptedImport()).toMatchObject({
+    processedCount: 1,
+    totalCount: 3,
+  });
+});
+
+test("a finished import is not reported as interrupted", async () => {
+  await importFiles(["a.jpg"]);
+
+  await harness.restartProcess();
+
+  expect(await harness.media.getInterruptedImport()).toBeNull();
 });
