@@ -6,6 +6,7 @@ export const UPLOAD_STATES = {
   failed: { label: "Upload failed", icon: "alert-circle", tone: "error" },
   uploaded: { label: "Uploaded", icon: "cloud-done", tone: "success" },
   remote_pending: { label: "Still uploading", icon: "cloud-upload-outline", tone: "neutral" },
+  missing: { label: "File missing", icon: "alert-circle-outline", tone: "warning" },
 };
 
 export const MARKUP_TOOLS = [

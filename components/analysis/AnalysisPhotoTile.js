@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { UPLOAD_STATES } from "../../constants/photos";
 import { createStyles, RADII, SPACING } from "../../styles/theme";
 import { describePhoto } from "../../domain/photos/formatPhoto";
 import PhotoImage from "../photos/PhotoImage";
@@ -10,6 +11,7 @@ import Icon from "../ui/Icon";
 const OVERLAYS_BY_AVAILABILITY = {
   uploading: { icon: "cloud-upload-outline", label: "Still uploading" },
   upload_failed: { icon: "alert-circle-outline", label: "Upload failed" },
+  missing: UPLOAD_STATES.missing,
   checking: { icon: "sparkles", label: "Checking" },
   checked: { icon: "checkmark-done", label: "Checked" },
 };

@@ -61,6 +61,7 @@ export default function StampedPhoto({
         {photo.source === "library" && <PhotoBadge icon="images" label="From library" />}
         {photo.accuracyM > MAX_PRECISE_ACCURACY_M && <PhotoBadge label="Approximate position" />}
         {photo.isLocationMocked && <PhotoBadge isAlert icon="warning" label="Simulated position" />}
+        {photo.hasClockSkew && <PhotoBadge icon="time" label="Phone clock was wrong" />}
       </View>
       <View style={styles.stampRow}>
         <PhotoBadge

@@ -60,6 +60,7 @@ export async function getPhotos(database, photoIds) {
          WHEN uploads.state = 'preparing' THEN 'queued'
          WHEN uploads.state IS NOT NULL THEN uploads.state
          WHEN photos.remoteKey IS NULL THEN 'remote_pending'
+         WHEN photos.addedFields ->> 'isFileMissing' THEN 'missing'
          ELSE 'uploaded'
        END AS uploadState,
        ${buildReportCondition("reports.state != 'draft'")} AS isSubmitted

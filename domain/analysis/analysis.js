@@ -43,11 +43,12 @@ export function formatJobProgress({ state, processedCount, photoIds }) {
     : `${processedCount} of ${photoIds.length} checked`;
 }
 
-/** Returns "checked", "checking", "upload_failed", "uploading" or "available". */
+/** Returns "checked", "checking", "upload_failed", "missing", "uploading" or "available". */
 export function getPhotoAvailability(photo, jobs) {
   const job = jobs.find((other) => !isJobFailed(other) && other.photoIds.includes(photo.id));
   if (job) return isJobActive(job) ? "checking" : "checked";
   if (photo.uploadState === "failed") return "upload_failed";
+  if (photo.uploadState === "missing") return "missing";
   return photo.uploadState === "uploaded" ? "available" : "uploading";
 }
 

@@ -102,6 +102,13 @@ export default function PhotoDetails({ photo, project, spotPhotoId }) {
           onAction={() => media.retryUploads([photo.id])}
         />
       )}
+      {photo.uploadState === "missing" && (
+        <Banner
+          icon="alert-circle-outline"
+          title="The server no longer has this photo's file."
+          message="The phone that took it sends it again if it still has it. Otherwise, ask your admin about a backup."
+        />
+      )}
       {photo.isLocationMocked && (
         <Banner
           icon="warning-outline"

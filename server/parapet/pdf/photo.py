@@ -45,7 +45,7 @@ def draw_rotated_image(
 class StampedPhoto(Flowable):
     """The whole photo, never cropped, centred in `size`, with its stamp in a band below.
 
-    Without `path` it is still uploading.
+    Without `path` it is still uploading or missing.
     """
 
     def __init__(
@@ -75,7 +75,8 @@ class StampedPhoto(Flowable):
         else:
             canvas.setFillColor(theme.SECONDARY_TEXT)
             canvas.setFont(SEMIBOLD_FONT, 9)
-            canvas.drawCentredString(self.width / 2, self.height / 2, "Still uploading")
+            label = self.document.describe_absent_photo(self.photo_id)
+            canvas.drawCentredString(self.width / 2, self.height / 2, label)
         if photo:
             self._draw_stamp()
 

@@ -53,6 +53,7 @@ def _build_row(document: ReportDocument, photo_id: str) -> list[Cell]:
 
     accuracy, sha256 = photo["accuracyM"], photo["sha256"]
     remarks = [
+        document.describe_absent_photo(photo_id) if photo["isFileMissing"] else None,
         None
         if accuracy is None or is_fix_approximate(photo)
         else f"±{format_distance(accuracy, document.units)}",

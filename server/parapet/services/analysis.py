@@ -155,6 +155,7 @@ def _require_uploaded_photos(project_id: UUID, photo_ids: list[UUID]) -> None:
             Media.project_id == project_id,
             Media.media_type == "photo",
             Media.remote_key.is_not(None),
+            Media.is_file_missing.is_(False),
             Media.deleted_at.is_(None),
         )
     )

@@ -24,6 +24,8 @@ def test_pdf_shows_one_photo_as_missing(report):
     text = download_pdf_text(report)
 
     assert "1 photo missing." in text
+    assert text.count("File missing") == 2  # In its frame and in the photo index.
+    assert "uploading" not in text
 
 
 def test_archive_holds_the_other_photo(report):

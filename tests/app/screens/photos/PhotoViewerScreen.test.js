@@ -51,6 +51,18 @@ test("flags a simulated position", async () => {
   expect(await screen.findByText("Simulated position.")).toBeOnTheScreen();
 });
 
+test("flags a photo whose phone clock was wrong", async () => {
+  await openViewer([buildPhoto({ hasClockSkew: true })]);
+
+  expect(await screen.findByText(/Phone clock was wrong/)).toBeOnTheScreen();
+});
+
+test("says that the server has lost a photo's file", async () => {
+  await openViewer([buildPhoto({ isFileMissing: true })]);
+
+  expect(await screen.findByText("The server no longer has this photo's file.")).toBeOnTheScreen();
+});
+
 test("copies coordinates in the form that map apps accept", async () => {
   const { services } = await openViewer([photo]);
 
