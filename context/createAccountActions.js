@@ -13,11 +13,11 @@ function createAuthActions(services, lifecycle) {
   const anonymousClient = createApiClient(services);
 
   async function signIn(pendingReply) {
-    const { token, expiresAt, user, org } = await pendingReply;
+    const { token, user, org } = await pendingReply;
     // The code is already spent, so no further request may fail the sign-in. The first sync
     // completes the organisation.
     const knownOrg = org ?? { id: user.orgId, name: "", creditBalance: null };
-    await lifecycle.signIn({ token, expiresAt, user, org: knownOrg });
+    await lifecycle.signIn({ token, user, org: knownOrg });
   }
 
   return {

@@ -2,6 +2,7 @@ import { getRecord } from "../database/records";
 import { createTokenRevoker } from "../sync/session/createTokenRevoker";
 import { getSessionRegistry } from "../sync/session/sessionRegistry";
 import {
+  calculateExpiry,
   isExpired,
   loadAccount,
   loadLastEmail,
@@ -43,7 +44,10 @@ export function createSessionLifecycle(services, { dispatch }) {
   }
 
   async function storeProfile(profile) {
-    const newAccount = account && reuseUnchangedValues(account, { ...account, ...profile });
+    // The server has just accepted the token, so a passed expiry means that the clock has jumped.
+    const expiry = account && isExpired(account) ? { expiresAt: calculateExpiry() } : {};
+    const newAccount =
+      account && reuseUnchangedValues(account, { ...account, ...profile, ...expiry });
     if (newAccount !== account) {
       account = newAccount;
       dispatch(setProfile(account));
@@ -97,8 +101,13 @@ export function createSessionLifecycle(services, { dispatch }) {
     tokenRevoker.revokeQueuedTokens();
   }
 
+  /** With a connection, the server decides: it answers 401 to a token that has really expired. */
+  async function getIsExpiredOffline(candidateAccount) {
+    return isExpired(candidateAccount) && !(await services.network.getIsOnline());
+  }
+
   async function endExpiredSession() {
-    if (account && isExpired(account)) {
+    if (account && (await getIsExpiredOffline(account))) {
       await endSession({ reason: "token_expired" });
     }
   }
@@ -112,7 +121,7 @@ export function createSessionLifecycle(services, { dispatch }) {
   async function restoreAccount() {
     handleNetworkChange(await services.network.getIsOnline());
     const storedAccount = await loadAccount(services);
-    if (!storedAccount || isExpired(storedAccount)) {
+    if (!storedAccount || (await getIsExpiredOffline(storedAccount))) {
       const reason = storedAccount ? "token_expired" : null;
       dispatch(setSignedOut({ reason, lastEmail: await loadLastEmail(services) }));
       return;
@@ -155,7 +164,7 @@ export function createSessionLifecycle(services, { dispatch }) {
       };
     },
 
-    signIn: ({ token, ...newAccount }) =>
+    signIn: ({ token, user, org }) =>
       enqueueTransition(async () => {
         if (session) {
           return;
@@ -166,6 +175,7 @@ export function createSessionLifecycle(services, { dispatch }) {
           await revokeStoredToken(previousAccount.user.id);
           await removeAccount(services, previousAccount.user.id);
         }
+        const newAccount = { user, org, expiresAt: calculateExpiry() };
         await saveAccount(services, { token, ...newAccount });
         account = newAccount;
         await loadUserPreferences();

@@ -1,13 +1,14 @@
 import { StyleSheet } from "react-native";
 
+import { getAbsentFileNotice } from "../../domain/photos/absentFileNotice";
 import MarkupLayer from "./MarkupLayer";
 import PhotoBadge from "./PhotoBadge";
 import PhotoImage from "./PhotoImage";
 import PhotoPlaceholder from "./PhotoPlaceholder";
 
-/** A colleague's photo whose file has not arrived. Markup is left off: it needs the photo's size. */
+/** A photo whose file has not arrived or is missing. Markup is left off: it needs the image. */
 function PendingPhoto({ photo }) {
-  const notice = { icon: "cloud-upload-outline", label: "Still uploading" };
+  const notice = getAbsentFileNotice(photo);
   const placeholder = <PhotoPlaceholder isLarge {...notice} />;
   if (!photo.thumbnailSource) return placeholder;
 

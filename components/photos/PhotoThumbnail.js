@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { UPLOAD_STATES } from "../../constants/photos";
 import { createStyles, RADII, SPACING } from "../../styles/theme";
+import { getAbsentFileNotice } from "../../domain/photos/absentFileNotice";
 import { describePhoto } from "../../domain/photos/formatPhoto";
 import { hasRecordedFix } from "../../domain/photos/photoPosition";
 import Icon from "../ui/Icon";
@@ -37,7 +38,8 @@ function UploadBadge({ uploadState, uploadProgress, hasLabel }) {
 
 function ThumbnailImage({ photo, hasLabel }) {
   if (!photo.thumbnailSource) {
-    return <PhotoPlaceholder icon="cloud-upload-outline" label={hasLabel && "Still uploading"} />;
+    const { icon, label } = getAbsentFileNotice(photo);
+    return <PhotoPlaceholder icon={icon} label={hasLabel && label} />;
   }
   return (
     <PhotoImage

@@ -41,6 +41,21 @@ test("grid", async ({ page, phone, captureState }) => {
   await captureState("add-to-finding");
 });
 
+test("missing file and wrong clock", async ({ page, phone, org, server, captureState }) => {
+  const colleague = await server.createApiClient(org.users.foreman);
+  await colleague.uploadPhoto(org.project);
+  const lostPhoto = await colleague.uploadPhoto(org.project, { hasClockSkew: true });
+  await server.deleteOriginal(lostPhoto.id);
+  await phone.signIn(org.users.inspector);
+  await openPhotosTab(page, org.project);
+  await waitForText(page, "File missing");
+  await captureState("grid-missing");
+
+  await getTile(page, /File missing/).click();
+  await waitForText(page, "The server no longer has this photo's file.");
+  await captureState("viewer-missing", DARK_SCREEN);
+});
+
 test("empty, offline and failed", async ({ page, phone, org, server, captureState }) => {
   await phone.signIn(org.users.inspector);
   await openPhotosTab(page, org.project);

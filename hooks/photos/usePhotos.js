@@ -18,7 +18,7 @@ function addImageSources({ path, thumbnailPath, ...photo }, { files, serverUrl }
   });
   function getSource(localPath, size) {
     if (localPath) return { uri: files.getUri(localPath), rotationDeg };
-    return photo.remoteKey && getRemoteSource(`?size=${size}`);
+    return photo.remoteKey && !photo.isFileMissing ? getRemoteSource(`?size=${size}`) : null;
   }
   const provisionalSource = photo.hasThumbnail ? getRemoteSource("/provisional") : null;
   return {

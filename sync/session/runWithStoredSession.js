@@ -1,5 +1,5 @@
 import { getSessionRegistry } from "./sessionRegistry";
-import { isExpired, loadAccount } from "./storedAccount";
+import { loadAccount } from "./storedAccount";
 
 /**
  * Await runTask(session) for the signed-in user, without a biometric prompt. The session is the
@@ -7,7 +7,7 @@ import { isExpired, loadAccount } from "./storedAccount";
  */
 export async function runWithStoredSession(services, runTask) {
   const account = await loadAccount(services);
-  if (!account || isExpired(account)) {
+  if (!account) {
     return;
   }
   const registry = getSessionRegistry(services);

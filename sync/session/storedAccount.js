@@ -1,5 +1,6 @@
 const ACCOUNT_KEY = "account";
 const LAST_EMAIL_KEY = "lastEmail";
+const TOKEN_LIFETIME_MS = 30 * 24 * 60 * 60 * 1000;
 
 // The key names its user, so that an interrupted sign-in cannot pair one user's data with another
 // user's token.
@@ -30,6 +31,11 @@ export async function removeAccount(services, userId) {
 export async function removeUserSettings(services, userId) {
   await services.keyValueStore.removeItem(LAST_EMAIL_KEY);
   await services.keyValueStore.removeItem(getPreferencesKey(userId));
+}
+
+/** Get a new token's expiresAt on this phone's clock, which may be far from the server's. */
+export function calculateExpiry() {
+  return new Date(Date.now() + TOKEN_LIFETIME_MS).toISOString();
 }
 
 export function isExpired(account) {

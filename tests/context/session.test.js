@@ -43,8 +43,9 @@ describe("start-up", () => {
     expect(await getProjects(result.current.session.database)).toHaveLength(1);
   });
 
-  test("asks for a new sign-in once the token has expired", async () => {
+  test("asks for a new sign-in offline once the token has expired", async () => {
     const phone = await createSignedInPhone();
+    phone.services.network.setIsOnline(false);
     await saveProfile(phone.services, {
       ...phone.server.createAccount(),
       expiresAt: new Date().toISOString(),
@@ -53,6 +54,41 @@ describe("start-up", () => {
     const { result } = await startApp(phone, "signed_out");
 
     expect(result.current).toMatchObject({ signOutReason: "token_expired", lastEmail: email });
+  });
+
+  test("keeps a session that the server accepts after the clock has jumped ahead", async () => {
+    const phone = await createSignedInPhone();
+    await saveProfile(phone.services, {
+      ...phone.server.createAccount(),
+      expiresAt: "2020-01-01T00:00:00Z",
+    });
+    const { result, unmount } = await startApp(phone, "signed_in");
+    await act(() => result.current.session.syncEngine.syncNow());
+    unmount();
+    phone.services.network.setIsOnline(false);
+
+    const restartedApp = await startApp(phone, "signed_in");
+
+    expect(restartedApp.result.current.user.email).toBe(email);
+  });
+
+  test("keeps a new session offline although the clock is a year fast", async () => {
+    const services = createFakeServices();
+    const server = createFakeServer();
+    server.connectPhone(services);
+    const expiresAt = "2020-01-01T00:00:00Z";
+    services.http.addRoute("POST /auth/verify", () => ({
+      body: { ...server.createAccount(), expiresAt },
+    }));
+    const { result, unmount, waitForStatus } = await startApp({ services }, "signed_out");
+    await act(() => result.current.signInWithPassword(email, PASSWORD));
+    await waitForStatus("signed_in");
+    unmount();
+    services.network.setIsOnline(false);
+
+    const restartedApp = await startApp({ services }, "signed_in");
+
+    expect(restartedApp.result.current.user.email).toBe(email);
   });
 
   test("stays signed in while the keychain cannot be read", async () => {

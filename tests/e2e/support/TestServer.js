@@ -23,6 +23,10 @@ export class TestServer {
     return new ApiClient(this.url, token);
   }
 
+  deleteOriginal(photoId) {
+    return this.http.post(`/test/lost-files/${photoId}`, {});
+  }
+
   getReportUrl(reportId) {
     return `${this.url}/r/${reportId}`;
   }

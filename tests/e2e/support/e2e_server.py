@@ -20,6 +20,8 @@ from parapet.jobs.worker import run_worker
 from parapet.models import Media, Org, Project, User, db
 from parapet.services.accounts.credits import grant_credits
 from parapet.services.accounts.passwords import hash_password
+from parapet.services.media.integrity import check_original
+from parapet.services.media.storage import get_media_path
 from tests.support.databases import create_temporary_database, migrate_database
 
 PASSWORD = "end-to-end-password"
@@ -92,9 +94,17 @@ def create_org():
     }
 
 
+def delete_original(media_id):
+    get_media_path(media_id).unlink()
+    return {"isFileMissing": not check_original(db.session.get(Media, media_id))}
+
+
 def create_app():
     app = create_dev_app({"BCRYPT_ROUNDS": 4}, detector=FallibleDetector())
     app.add_url_rule("/test/orgs", view_func=create_org, methods=["POST"])
+    app.add_url_rule(
+        "/test/lost-files/<uuid:media_id>", view_func=delete_original, methods=["POST"]
+    )
     return app
 
 

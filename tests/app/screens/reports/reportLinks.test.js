@@ -99,6 +99,7 @@ describe("a link opens its report when", () => {
   test("the stored token has expired", async () => {
     const { services, server } = await createPhone();
     await saveAccount(services, { ...server.createAccount(), expiresAt: "2020-01-01T00:00:00Z" });
+    server.setState({ unauthorizedCode: "token_expired" });
     renderApp({ services, initialUrl: link });
     await screen.findByText(/Your sign-in ended after 30 days/);
     await signInWithCode();
