@@ -1,26 +1,27 @@
 import { getRetryAfterSeconds } from "./createApiClient";
+import { ApiError } from "./errors";
 
 /** @typedef {import("./schema").components["schemas"]} Schemas */
 
+// The whole list of a large company takes longer than the default timeout on a weak connection.
+const LIST_TIMEOUT_MS = 60_000;
+
 /**
- * Get the user's projects, or null for projects if they still match etag. With timeoutSeconds, the
- * server holds the request until they change.
+ * Get the changes to the user's projects and profile after the cursor since. With timeoutSeconds,
+ * the server holds the request until there is one. Without one, the reply's cursor equals since.
  *
- * @returns {Promise<{projects: ?Schemas["Project"][], etag: string, retryAfterSeconds: ?number}>}
+ * @returns {Promise<Schemas["ProjectList"] & {since: string, retryAfterSeconds: ?number}>}
  */
-export async function fetchProjects(apiClient, { etag, timeoutSeconds, signal }) {
+export async function fetchProjectChanges(apiClient, { since, timeoutSeconds, signal }) {
   const response = await apiClient.get("/projects", {
-    params: { timeoutSeconds },
-    headers: etag ? { "If-None-Match": etag } : {},
-    timeout: apiClient.defaults.timeout + (timeoutSeconds ?? 0) * 1000,
-    validateStatus: (status) => status === 200 || status === 304,
+    params: { since, timeoutSeconds },
+    timeout: LIST_TIMEOUT_MS,
     signal,
   });
-  // The phone's HTTP cache can turn a 304 into a 200 with the cached body.
-  const isUnchanged = response.status === 304 || response.headers.etag === etag;
-  return {
-    projects: isUnchanged ? null : response.data.projects,
-    etag: response.headers.etag ?? null,
-    retryAfterSeconds: getRetryAfterSeconds(response),
-  };
+  if (!response.data.profile) {
+    // A 1.0 server sends only projects; a captive portal sends neither.
+    const code = response.data.projects ? "server_update_required" : "offline";
+    throw new ApiError({ code, message: "the reply to GET /projects has no profile" });
+  }
+  return { ...response.data, since, retryAfterSeconds: getRetryAfterSeconds(response) };
 }

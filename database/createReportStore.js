@@ -1,4 +1,4 @@
-import { produce } from "immer";
+import { original, produce } from "immer";
 
 import { coalesceCalls } from "../utils/concurrency";
 import { logError } from "../utils/errorLog";
@@ -43,9 +43,10 @@ export function createReportStore(database) {
       if (!(await hasReport(transaction, reportId))) {
         return null;
       }
-      for (const recipe of recipes) {
-        await updateLocalRecord(transaction, "reports", reportId, recipe);
-      }
+      // The keystrokes that queued up during the last save cost one write together.
+      await updateLocalRecord(transaction, "reports", reportId, (draft) =>
+        applyRecipes(original(draft), recipes),
+      );
       return getReport(transaction, reportId);
     });
   }

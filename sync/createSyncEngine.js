@@ -1,10 +1,15 @@
 import { requeueDeniedEdits } from "../database/sync/pendingEdits";
-import { getNextOutdatedCursor } from "../database/sync/syncCursors";
+import {
+  getNextUrgentCursor,
+  markProjectOpened,
+  setProjectKept,
+} from "../database/sync/projectSelection";
+import { getListCursor, INITIAL_LIST_CURSOR } from "../database/sync/syncCursors";
 import { coalesceCalls } from "../utils/concurrency";
 import { logError } from "../utils/errorLog";
-import { getProjectsEtag } from "./records/applyProjects";
 import { runLongPoll } from "./records/runLongPoll";
 import { hasOutgoingChanges, OUTGOING_TABLES, runSync } from "./records/runSync";
+import { markInboxStale } from "./records/syncNotifications";
 
 export const EDIT_DEBOUNCE_MS = 1000;
 export const MAX_EDIT_DELAY_MS = 10_000;
@@ -27,13 +32,16 @@ function calculateRetryDelay(failureCount, error) {
  * Create the scheduler of runSync. Between start() and stop() it syncs after edits, on
  * foregrounding and reconnecting, when the long poll reports a change, and again after a failure.
  */
-export function createSyncEngine({ services, database, apiClient, onProfile, onAccessChange }) {
+export function createSyncEngine(options) {
+  const { services, database, apiClient } = options;
   let status = INITIAL_SYNC_STATUS;
   let onStatusChange = null;
   let isStarted = false;
   const unsubscribers = [];
   let openProjectId = null;
-  let shouldRequeueDeniedEdits = true;
+  let shouldRefresh = true;
+  // What the sync that has not started yet was requested for: {isRequested, polledDelta}, or null.
+  let waitingSync = null;
   let failureCount = 0;
   let retryTimer = null;
   let editTimer = null;
@@ -53,42 +61,34 @@ export function createSyncEngine({ services, database, apiClient, onProfile, onA
       pollController = null;
     } else if (!pollController) {
       pollController = new AbortController();
-      runLongPoll({ database, apiClient, signal: pollController.signal, onChange: pullChange });
+      const onChange = (polledDelta) => queueSync({ polledDelta });
+      runLongPoll({ database, apiClient, signal: pollController.signal, onChange });
     }
   }
 
-  async function pullChange(etag) {
-    // This phone's own push also ends the poll, and the sync that made it pulls the change.
-    await latestSync;
-    if (etag === null || etag !== (await getProjectsEtag(database))) {
-      await requestSync();
-    }
-  }
-
-  async function syncIfOnline(signal) {
-    const [isOnline, etag] = await Promise.all([
+  async function syncIfOnline({ isRequested, polledDelta }, signal) {
+    const [isOnline, listCursor] = await Promise.all([
       services.network.getIsOnline(),
-      getProjectsEtag(database),
+      getListCursor(database),
     ]);
-    updateStatus({ isOnline, isSyncing: isOnline, hasSynced: status.hasSynced || etag !== null });
+    const hasSynced = status.hasSynced || listCursor !== INITIAL_LIST_CURSOR;
+    updateStatus({ isOnline, isSyncing: isOnline, hasSynced });
     if (!isOnline) {
       setPolling(false);
       return;
     }
-    if (shouldRequeueDeniedEdits) {
-      shouldRequeueDeniedEdits = false;
+    if (shouldRefresh) {
+      shouldRefresh = false;
       await requeueDeniedEdits(database);
+      await markInboxStale(database);
     }
-    const getOpenProjectId = () => openProjectId;
-    await runSync({
-      services,
-      database,
-      apiClient,
+    const context = {
+      ...options,
       signal,
-      getOpenProjectId,
-      onProfile,
-      onAccessChange,
-    });
+      getOpenProjectId: () => openProjectId,
+      hasWaitingSync: () => waitingSync !== null,
+    };
+    await runSync(context, { isListPolled: !isRequested && pollController !== null, polledDelta });
     failureCount = 0;
     updateStatus({ isSyncing: false, hasSynced: true, lastError: null });
     setPolling(!signal.aborted && services.appState.getIsActive());
@@ -105,15 +105,18 @@ export function createSyncEngine({ services, database, apiClient, onProfile, onA
     updateStatus({ isSyncing: false, lastError: { code: error.code, message: error.message } });
   }
 
-  const queueSync = coalesceCalls(async () => {
-    if (!isStarted) {
+  const runWaitingSync = coalesceCalls(async () => {
+    const reasons = waitingSync;
+    waitingSync = null;
+    // After a failure, the retry timer decides when to try again, unless a sync was requested.
+    if (!isStarted || (failureCount > 0 && !reasons.isRequested)) {
       return;
     }
     clearTimeout(retryTimer);
     syncController = new AbortController();
     const { signal } = syncController;
     try {
-      await syncIfOnline(signal);
+      await syncIfOnline(reasons, signal);
     } catch (error) {
       if (signal.aborted) {
         updateStatus({ isSyncing: false });
@@ -124,14 +127,19 @@ export function createSyncEngine({ services, database, apiClient, onProfile, onA
     }
   });
 
-  /** Sync without delay. Resolves when it ends; a failure is reported in the status. */
-  function requestSync() {
-    latestSync = queueSync();
+  function queueSync(reasons) {
+    waitingSync = { ...waitingSync, ...reasons };
+    latestSync = runWaitingSync();
     return latestSync;
   }
 
-  function requestSyncIf(isNeeded) {
-    isNeeded.then((result) => result && requestSync(), scheduleRetry);
+  /** Sync without delay. Resolves when it ends; a failure is reported in the status. */
+  function requestSync() {
+    return queueSync({ isRequested: true });
+  }
+
+  function queueSyncIf(isNeeded, reasons) {
+    isNeeded.then((result) => result && queueSync(reasons), scheduleRetry);
   }
 
   function scheduleOutgoingChanges() {
@@ -145,8 +153,7 @@ export function createSyncEngine({ services, database, apiClient, onProfile, onA
 
   function pushOutgoingChanges() {
     editDeadline = null;
-    // After a failure, the retry timer decides when to try again.
-    requestSyncIf(latestSync.then(() => failureCount === 0 && hasOutgoingChanges(database)));
+    queueSyncIf(hasOutgoingChanges(database), {});
   }
 
   function cancelRequests() {
@@ -179,14 +186,23 @@ export function createSyncEngine({ services, database, apiClient, onProfile, onA
 
     /** Sync at the user's request, which also retries edits that were rejected for lack of access. */
     syncNow() {
-      shouldRequeueDeniedEdits = true;
+      shouldRefresh = true;
       return requestSync();
     },
 
     /** Pull projectId before the others, even if it is closed. */
     setOpenProject(projectId) {
       openProjectId = projectId;
-      requestSyncIf(getNextOutdatedCursor(database, projectId));
+      const outdatedCursor = markProjectOpened(database, projectId).then(() =>
+        getNextUrgentCursor(database, projectId),
+      );
+      queueSyncIf(outdatedCursor, { isRequested: true });
+    },
+
+    /** Store whether projectId stays on the phone. A kept project is pulled, even if it is closed. */
+    async setProjectKept(projectId, isKept) {
+      await setProjectKept(database, projectId, isKept);
+      requestSync();
     },
 
     start(statusListener) {

@@ -1,5 +1,6 @@
 import { fetchReportView, requestReopening } from "../api/reports";
 import { insertLocalRecord, updateLocalRecord } from "../database/sync/localEdits";
+import { clearListCursor } from "../database/sync/syncCursors";
 import { getProject, storeProjects } from "../database/queries/projects";
 import { getDailyReport, getReport } from "../database/queries/reports";
 import { getRoof } from "../database/queries/roofs";
@@ -9,7 +10,6 @@ import { buildDraft, markSubmitted } from "../domain/reports/reportRecords";
 import { ApiError } from "../api/errors";
 import { settleDeferredConflict } from "./conflicts/createOpenEditors";
 import { applyChanges } from "./records/pullChanges";
-import { clearProjectsEtag } from "./records/applyProjects";
 
 /** Get the report of a reply that holds it under its own key, in the shape of a GET /sync reply. */
 function getReportChanges(body) {
@@ -120,7 +120,7 @@ export function createReportActions({
       await database.runTransaction(async (transaction) => {
         if (!(await getProject(transaction, view.project.id))) {
           await storeProjects(transaction, [view.project]);
-          await clearProjectsEtag(transaction);
+          await clearListCursor(transaction);
         }
         await applyChanges(transaction, { ...view, ...getReportChanges(view) });
       });

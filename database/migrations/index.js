@@ -3,6 +3,14 @@ import addedFields from "./002-addedFields";
 import roofs from "./003-roofs";
 import conflictVersions from "./004-conflictVersions";
 import uploadParts from "./005-uploadParts";
+import syncSelection from "./006-syncSelection";
 
 /** SQL scripts in order. PRAGMA user_version counts the applied ones: append, never edit. */
-export const MIGRATIONS = [initialSchema, addedFields, roofs, conflictVersions, uploadParts];
+export const MIGRATIONS = [
+  initialSchema,
+  addedFields,
+  roofs,
+  conflictVersions,
+  uploadParts,
+  syncSelection,
+];

@@ -1,4 +1,6 @@
-const IS_CONFIRMED = "id NOT IN (SELECT id FROM uploads)";
+// After a restore, the server's earlier confirmation no longer holds.
+const IS_CONFIRMED = `id NOT IN (SELECT id FROM uploads UNION ALL SELECT id FROM lostFiles
+  UNION ALL SELECT recordId FROM unverifiedRecords WHERE isOwn)`;
 
 const FILE_COLUMNS = {
   full: { pathColumn: "path", byteCountColumn: "byteCount" },
@@ -40,7 +42,9 @@ export function getEvictableFiles(database, size) {
   const { pathColumn, byteCountColumn } = FILE_COLUMNS[size];
   return database.getAll(
     `SELECT id, ${pathColumn} AS path, ${byteCountColumn} AS byteCount FROM localMedia
-     WHERE ${pathColumn} IS NOT NULL AND ${IS_CONFIRMED} ORDER BY usedAt`,
+     WHERE ${pathColumn} IS NOT NULL AND ${IS_CONFIRMED} AND NOT EXISTS (
+       SELECT 1 FROM photos WHERE photos.id = localMedia.id AND addedFields ->> 'isFileMissing'
+     ) ORDER BY usedAt`,
   );
 }
 

@@ -25,7 +25,25 @@ const HAS_PENDING_DEPENDENCY = `EXISTS (
 
 const IS_PUSHABLE = `edit.isReady AND edit.rejection IS NULL AND edit.deferredConflict IS NULL
   AND NOT EXISTS (SELECT 1 FROM projects WHERE id = edit.projectId AND isRemoved)
+  AND NOT EXISTS (SELECT 1 FROM unverifiedRecords WHERE projectId = edit.projectId)
   AND (edit.mutation IS NOT NULL OR NOT ${HAS_PENDING_DEPENDENCY})`;
+
+/** A deleted report goes first, because a daily report frees its date for a new one. */
+export const PUSH_RANKS = { deletion: 0, submission: 1, edit: 2, largeDraft: 3 };
+const LARGE_DRAFT_CHARACTER_COUNT = 100_000;
+
+const IDS_AWAITED_BY_SUBMISSIONS = buildReferenceQuery(
+  (type) => type.waitsFor,
+  `record.id IN (
+    SELECT id FROM pendingEdits CROSS JOIN reports ON id = recordId WHERE state != 'draft')`,
+);
+
+const PUSH_RANK = `CASE
+  WHEN reports.deletedAt IS NOT NULL THEN ${PUSH_RANKS.deletion}
+  WHEN reports.state != 'draft' OR edit.recordId IN (${IDS_AWAITED_BY_SUBMISSIONS})
+    THEN ${PUSH_RANKS.submission}
+  WHEN length(reports.document) > ${LARGE_DRAFT_CHARACTER_COUNT} THEN ${PUSH_RANKS.largeDraft}
+  ELSE ${PUSH_RANKS.edit} END`;
 
 function decodePendingEdit(row) {
   return {
@@ -57,24 +75,14 @@ export async function getPendingEdit(database, recordId) {
   return edit;
 }
 
-/** Get the pending edit of recordId if it can be pushed now, else null. */
-export async function getPushableEdit(database, recordId) {
-  const [edit = null] = await selectPendingEdits(database, `recordId = ? AND ${IS_PUSHABLE}`, [
-    recordId,
-  ]);
-  return edit;
-}
-
-/** Get the IDs of the records that can be pushed now, in the order in which to push them. */
-export async function getPushableRecordIds(database) {
-  // A deleted daily report goes first, because it frees its date for a new one.
+/** Get the edits that can be pushed now, each with its rank, in the order in which to push them. */
+export async function getPushableEdits(database) {
   const rows = await database.getAll(
-    `SELECT edit.recordId FROM pendingEdits AS edit
-     LEFT JOIN reports ON reports.id = edit.recordId
-     WHERE ${IS_PUSHABLE}
-     ORDER BY edit.mutation IS NULL, reports.deletedAt IS NULL, edit.rowid`,
+    `SELECT edit.recordId, edit.tableName, editCount, isResent, mutation, ${PUSH_RANK} AS rank
+     FROM pendingEdits AS edit LEFT JOIN reports ON reports.id = edit.recordId
+     WHERE ${IS_PUSHABLE} ORDER BY rank, edit.mutation IS NULL, edit.rowid`,
   );
-  return rows.map((row) => row.recordId);
+  return rows.map((row) => ({ ...row, mutation: JSON.parse(row.mutation) }));
 }
 
 export function getRejectedEdits(database) {
@@ -139,6 +147,17 @@ export function requeueReportsWithPhotos(database, photoIds) {
        WHERE reportId = recordId AND photoId IN (SELECT value FROM json_each(?))
      )`,
     [JSON.stringify(photoIds)],
+  );
+}
+
+/** Push again the resent comments that were refused before a colleague had resent their report. */
+export function requeueResentComments(database) {
+  return database.run(
+    `UPDATE pendingEdits SET rejection = NULL
+     WHERE isResent AND rejection ->> 'code' = 'not_found' AND EXISTS (
+       SELECT 1 FROM comments JOIN reports ON reports.id = reportId
+       WHERE comments.id = recordId AND reports.rev > 0 AND reports.deletedAt IS NULL
+     )`,
   );
 }
 

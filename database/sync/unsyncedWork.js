@@ -1,6 +1,6 @@
 import { PULLED_TYPES } from "../../domain/records/recordTypes";
 import { buildConflictCopyReferenceQuery, buildReferenceQuery } from "./references";
-import { deleteCursor } from "./syncCursors";
+import { deleteCursors, rewindCursors } from "./syncCursors";
 
 export const UNSYNCED_WORK_TABLES = [
   "pendingEdits",
@@ -9,8 +9,11 @@ export const UNSYNCED_WORK_TABLES = [
   "incomingRecordings",
   "conflictCopies",
   "problemReports",
+  "unverifiedRecords",
+  "lostFiles",
 ];
 
+const ID_LIST = "(SELECT value FROM json_each(?))";
 const PROJECT_TABLES = new Set(PULLED_TYPES.map((type) => type.tableName));
 
 const getMediaPaths = (type) => [...type.photoPaths, ...type.voiceNotePaths];
@@ -19,6 +22,8 @@ const getMediaPaths = (type) => [...type.photoPaths, ...type.voiceNotePaths];
 const UNSYNCED_RECORD_IDS = `
   SELECT recordId FROM pendingEdits
   UNION SELECT id FROM uploads
+  UNION SELECT id FROM lostFiles
+  UNION SELECT recordId FROM unverifiedRecords WHERE isOwn
   UNION SELECT recordId FROM conflictCopies WHERE tableName = 'photos'
   UNION ${buildReferenceQuery(getMediaPaths, "record.id IN (SELECT recordId FROM pendingEdits)")}
   UNION ${buildConflictCopyReferenceQuery(getMediaPaths)}`;
@@ -26,51 +31,58 @@ const UNSYNCED_RECORD_IDS = `
 /**
  * Count what only this phone holds: editCount, rejectedCount, uploadCount, conflictCount,
  * problemCount and their sum, totalCount. A photo that awaits upload counts once, as an upload.
+ * After a restore of the server, the user's records count as edits until they have been compared.
  */
 export async function countUnsyncedWork(database) {
   const counts = await database.getFirst(
     `SELECT
        (SELECT count(*) FROM pendingEdits
         WHERE rejection IS NULL AND (isReady OR tableName != 'reports')
-          AND recordId NOT IN (SELECT id FROM pendingUploads)) AS editCount,
+          AND recordId NOT IN (SELECT id FROM pendingUploads))
+         + (SELECT count(*) FROM unverifiedRecords
+            WHERE isOwn AND recordId NOT IN (SELECT recordId FROM pendingEdits)) AS editCount,
        (SELECT count(*) FROM pendingEdits
         WHERE rejection IS NOT NULL AND recordId NOT IN (SELECT id FROM pendingUploads))
          AS rejectedCount,
        (SELECT count(*) FROM (SELECT id FROM pendingUploads UNION SELECT id FROM incomingPhotos
-        UNION SELECT id FROM incomingRecordings)) AS uploadCount,
+        UNION SELECT id FROM incomingRecordings UNION SELECT id FROM lostFiles)) AS uploadCount,
        (SELECT count(*) FROM conflictCopies) AS conflictCount,
        (SELECT count(*) FROM problemReports) AS problemCount`,
   );
   return { ...counts, totalCount: Object.values(counts).reduce((sum, count) => sum + count) };
 }
 
-/** Delete a project's cursor and every row of it that is not unsynced work. */
-export function deleteSyncedRecords(database, projectId) {
+/** Delete every row of the projects that is not unsynced work, and rewind their cursors. */
+export function deleteSyncedRecords(database, projectIds) {
   return database.runTransaction(async (transaction) => {
-    await deleteCursor(transaction, projectId);
+    await rewindCursors(transaction, projectIds);
     for (const tableName of PROJECT_TABLES) {
       await transaction.run(
-        `DELETE FROM ${tableName} WHERE projectId = ? AND id NOT IN (${UNSYNCED_RECORD_IDS})`,
-        [projectId],
+        `DELETE FROM ${tableName} WHERE projectId IN ${ID_LIST} AND id NOT IN (${UNSYNCED_RECORD_IDS})`,
+        [JSON.stringify(projectIds)],
       );
     }
   });
 }
 
-/** Delete a project that the user has lost. If it holds unsynced work, keep that and hide it. */
-export function removeProject(database, projectId) {
+/** Delete projects that the user has lost. If one holds unsynced work, keep that and hide it. */
+export function removeProjects(database, projectIds) {
+  const parameters = [JSON.stringify(projectIds)];
   return database.runTransaction(async (transaction) => {
-    await deleteSyncedRecords(transaction, projectId);
+    await deleteSyncedRecords(transaction, projectIds);
+    await deleteCursors(transaction, projectIds);
     await transaction.run(
-      `DELETE FROM projects WHERE id = ? AND NOT EXISTS (
+      `DELETE FROM projects WHERE id IN ${ID_LIST} AND NOT EXISTS (
          SELECT 1 FROM pendingEdits WHERE projectId = projects.id
          UNION ALL SELECT 1 FROM uploads WHERE projectId = projects.id
+         UNION ALL SELECT 1 FROM lostFiles WHERE projectId = projects.id
          UNION ALL SELECT 1 FROM conflictCopies WHERE projectId = projects.id
        )`,
-      [projectId],
+      parameters,
     );
-    await transaction.run("UPDATE projects SET isRemoved = 1 WHERE id = ? AND NOT isRemoved", [
-      projectId,
-    ]);
+    await transaction.run(
+      `UPDATE projects SET isRemoved = 1 WHERE id IN ${ID_LIST} AND NOT isRemoved`,
+      parameters,
+    );
   });
 }

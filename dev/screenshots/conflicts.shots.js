@@ -25,7 +25,8 @@ test("conflict copy", async ({ page, phone, server, org, captureState }) => {
 test("rejected record", async ({ page, phone, server, org, captureState }) => {
   await editFindingOffline({ phone, server, org });
   const error = { code: "validation_failed", fields: { "inspection.findings.0.note": [] } };
-  await page.route("**/sync", (route) => route.fulfill({ status: 422, json: { error } }));
+  const json = { results: [{ status: 422, body: { error } }], coveredRanges: [] };
+  await page.route("**/sync/batch", (route) => route.fulfill({ json }));
   await phone.setOffline(false);
 
   await getButton(page, "View").click();

@@ -74,7 +74,7 @@ test("a new project with a long name", async ({ page, phone, server, captureStat
 
 test("no projects", async ({ page, phone, server, captureState }) => {
   const org = await server.createOrg({ projects: [] });
-  await page.route("**/projects", () => {});
+  await page.route(/\/projects\?/, () => {});
   await phone.signIn(org.users.inspector);
   await expect(page.getByLabel("Loading")).toBeVisible();
   await captureState("projects-loading");

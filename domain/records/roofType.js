@@ -21,5 +21,6 @@ export const ROOF_TYPE = {
   nestedDefaults: { sections: SECTION_DEFAULTS, landmarks: { label: "" } },
   photoPaths: ["background.photoId"],
   waitsFor: ["background.photoId"],
+  isShared: true, // Any field member edits it, and so may create it again after a restore.
   getEditableFields: getRoofContent,
 };

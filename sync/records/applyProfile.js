@@ -1,32 +1,36 @@
 import { requeueDeniedEdits } from "../../database/sync/pendingEdits";
-import { getProjectStates } from "../../database/queries/projects";
+import { getProjectIdsWithUploads, getProjectStates } from "../../database/queries/projects";
 import { upsertRecords } from "../../database/records";
 import { getSetting, setSetting } from "../../database/queries/settings";
 import { deleteSyncedRecords } from "../../database/sync/unsyncedWork";
+import { hasCapability } from "../../domain/permissions";
 import { applyServerRecords } from "./applyServerRecords";
-import { clearProjectsEtag } from "./applyProjects";
 
 const ROLE_SETTING = "syncedRole";
 
-/** Delete what was pulled under the previous role. Returns the IDs of the affected projects. */
-async function resetProjects(transaction) {
-  const projectIds = (await getProjectStates(transaction)).map(({ id }) => id);
-  for (const projectId of projectIds) {
-    await deleteSyncedRecords(transaction, projectId);
-  }
-  await clearProjectsEtag(transaction);
-  await requeueDeniedEdits(transaction);
-  return projectIds;
+/** Check whether the server sends both roles the same records of a project. */
+export function readsSameRecords(role, otherRole) {
+  return hasCapability({ role }, "readDrafts") === hasCapability({ role: otherRole }, "readDrafts");
 }
 
-/** Store the user's name, preferences and role. Returns the projects that a new role has reset. */
+/** Returns the IDs of the projects whose refused work the new role may be allowed to send. */
+async function changeRole(transaction, previousRole, role) {
+  if (!readsSameRecords(previousRole, role)) {
+    const projectIds = (await getProjectStates(transaction)).map(({ id }) => id);
+    await deleteSyncedRecords(transaction, projectIds);
+  }
+  await requeueDeniedEdits(transaction);
+  return getProjectIdsWithUploads(transaction);
+}
+
+/** Store the user's name, preferences and role. Returns the projects whose uploads to requeue. */
 export function applyUser(database, { id, name, role, rev, notifyPrefs }) {
   return database.runTransaction(async (transaction) => {
     await upsertRecords(transaction, "authors", [{ id, name }]);
     await applyServerRecords(transaction, "preferences", [{ id, rev, notifyPrefs }]);
     const previousRole = await getSyncedRole(transaction);
     await setSetting(transaction, ROLE_SETTING, role);
-    return previousRole && previousRole !== role ? resetProjects(transaction) : [];
+    return previousRole && previousRole !== role ? changeRole(transaction, previousRole, role) : [];
   });
 }
 
@@ -34,10 +38,8 @@ export function getSyncedRole(database) {
   return getSetting(database, ROLE_SETTING);
 }
 
-/** Store the reply of GET /me. Resolves to whether a new role has reset any project. */
 export async function applyProfile({ database, onProfile, onAccessChange }, profile) {
   await onProfile(profile);
-  const resetProjectIds = await applyUser(database, profile.user);
-  await Promise.all(resetProjectIds.map((projectId) => onAccessChange(projectId)));
-  return resetProjectIds.length > 0;
+  const projectIds = await applyUser(database, profile.user);
+  await Promise.all(projectIds.map((projectId) => onAccessChange(projectId)));
 }

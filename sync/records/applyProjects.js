@@ -1,48 +1,92 @@
+import { fetchProjectChanges } from "../../api/projects";
 import { requeueDeniedEdits } from "../../database/sync/pendingEdits";
-import { getProjectStates, restoreProject, storeProjects } from "../../database/queries/projects";
+import { getProjectStates, restoreProjects, storeProjects } from "../../database/queries/projects";
 import { upsertRecords } from "../../database/records";
-import { getSetting, setSetting } from "../../database/queries/settings";
-import { PROJECTS_ETAG_SETTING, setChangeSequences } from "../../database/sync/syncCursors";
-import { removeProject } from "../../database/sync/unsyncedWork";
+import {
+  clearListCursor,
+  getListCursor,
+  setChangeSequences,
+  setListCursor,
+} from "../../database/sync/syncCursors";
+import { removeProjects } from "../../database/sync/unsyncedWork";
+import { settleLostRecords } from "../restore/verifyRecords";
+import { applyProfile } from "./applyProfile";
+import { markInboxStale } from "./syncNotifications";
 
-export function getProjectsEtag(database) {
-  return getSetting(database, PROJECTS_ETAG_SETTING);
+/** Remove projects that the server no longer lists. After a restore, the user's work in them stays. */
+export function removeLostProjects(database, projectIds) {
+  return database.runTransaction(async (transaction) => {
+    await settleLostRecords(transaction, projectIds);
+    await removeProjects(transaction, projectIds);
+  });
 }
 
-/** Make the next sync fetch and apply the whole project list. */
-export function clearProjectsEtag(database) {
-  return setSetting(database, PROJECTS_ETAG_SETTING, null);
-}
-
-/** Make the stored projects match the server's. Returns the IDs of those whose access returned. */
-async function applyProjectList(transaction, projects) {
-  const listedIds = new Set(projects.map(({ id }) => id));
-  const restoredIds = [];
-  for (const { id, isRemoved } of await getProjectStates(transaction)) {
-    if (!listedIds.has(id)) {
-      await removeProject(transaction, id);
-    } else if (isRemoved) {
-      await restoreProject(transaction, id);
-      await requeueDeniedEdits(transaction);
-      restoredIds.push(id);
-    }
-  }
+async function storeChangedProjects(transaction, projects) {
   const members = projects.flatMap((project) => project.members);
   const membersById = new Map(members.map((member) => [member.id, member]));
   await upsertRecords(transaction, "authors", [...membersById.values()]);
   await storeProjects(transaction, projects);
   await setChangeSequences(transaction, projects);
+}
+
+/** Remove the stored projects that are not among projectIds. */
+async function removeUnlistedProjects(transaction, projectIds) {
+  const listedIds = new Set(projectIds);
+  const projects = await getProjectStates(transaction);
+  const unlistedIds = projects.map(({ id }) => id).filter((id) => !listedIds.has(id));
+  if (unlistedIds.length > 0) {
+    await removeLostProjects(transaction, unlistedIds);
+  }
+  // A project whose record was in no delta comes with the whole list.
+  const shownProjects = projects.filter(({ id, isRemoved }) => listedIds.has(id) && !isRemoved);
+  if (shownProjects.length < listedIds.size) {
+    await clearListCursor(transaction);
+  }
+}
+
+/** Returns the IDs of the projects whose access has returned. */
+async function storeDelta(transaction, { cursor, projects, projectIds, authors, hasInboxChange }) {
+  await setListCursor(transaction, cursor);
+  await upsertRecords(transaction, "authors", authors);
+  await storeChangedProjects(transaction, projects);
+  const restoredIds = await restoreProjects(
+    transaction,
+    projects.map(({ id }) => id),
+  );
+  if (restoredIds.length > 0) {
+    await requeueDeniedEdits(transaction);
+  }
+  if (projectIds) {
+    await removeUnlistedProjects(transaction, projectIds);
+  }
+  if (hasInboxChange) {
+    await markInboxStale(transaction);
+  }
   return restoredIds;
 }
 
-/** Store the result of fetchProjects. */
-export async function applyProjectsReply({ database, onAccessChange }, { projects, etag }) {
-  if (!projects) {
-    return;
+/** Store a result of fetchProjectChanges. Resolves to false if the cursor has moved since. */
+export async function applyProjectDelta(context, delta) {
+  const { database, onAccessChange } = context;
+  const isCurrent = async (source) => delta.since === (await getListCursor(source));
+  if (!(await isCurrent(database))) {
+    return false;
   }
-  const restoredIds = await database.runTransaction(async (transaction) => {
-    await setSetting(transaction, PROJECTS_ETAG_SETTING, etag);
-    return applyProjectList(transaction, projects);
-  });
-  await Promise.all(restoredIds.map((projectId) => onAccessChange(projectId)));
+  await applyProfile(context, delta.profile);
+  const restoredIds = await database.runTransaction(async (transaction) =>
+    (await isCurrent(transaction)) ? storeDelta(transaction, delta) : null,
+  );
+  await Promise.all((restoredIds ?? []).map((projectId) => onAccessChange(projectId)));
+  return restoredIds !== null;
+}
+
+/** Fetch and store the changes to the profile and the project list. */
+export async function pullProjectList(context) {
+  const { database, apiClient, signal } = context;
+  let isApplied = false;
+  while (!isApplied) {
+    const since = await getListCursor(database);
+    const delta = await fetchProjectChanges(apiClient, { since, signal });
+    isApplied = await applyProjectDelta(context, delta);
+  }
 }

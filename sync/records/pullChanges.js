@@ -1,12 +1,19 @@
 import { fetchChanges } from "../../api/sync";
-import { requeueReportsWithPhotos } from "../../database/sync/pendingEdits";
 import { upsertRecords } from "../../database/records";
-import { advanceCursor, getNextOutdatedCursor } from "../../database/sync/syncCursors";
-import { removeProject } from "../../database/sync/unsyncedWork";
+import { getEpoch, getUnverifiedEpoch, insertLostFile } from "../../database/sync/epochs";
+import { requeueReportsWithPhotos, requeueResentComments } from "../../database/sync/pendingEdits";
+import {
+  getEvictableProjectIds,
+  getNextBackgroundCursor,
+  getNextUrgentCursor,
+} from "../../database/sync/projectSelection";
+import { advanceCursor } from "../../database/sync/syncCursors";
+import { deleteSyncedRecords } from "../../database/sync/unsyncedWork";
 import { PULLED_TYPES } from "../../domain/records/recordTypes";
+import { settleLostRecords, verifyRecords } from "../restore/verifyRecords";
 import { applyServerRecords } from "./applyServerRecords";
-import { getSyncedRole } from "./applyProfile";
-import { clearProjectsEtag } from "./applyProjects";
+import { getSyncedRole, readsSameRecords } from "./applyProfile";
+import { removeLostProjects } from "./applyProjects";
 
 /** Store lists of records that have the keys of a GET /sync reply. Any list may be absent. */
 export async function applyChanges(transaction, changes) {
@@ -15,43 +22,94 @@ export async function applyChanges(transaction, changes) {
     const records = (changes[listKey] ?? []).map((record) =>
       reportType ? { ...record, reportType } : record,
     );
-    await applyServerRecords(transaction, tableName, records);
+    if (records.length > 0) {
+      const remainingRecords = await verifyRecords(transaction, records, changes.isFromBackup);
+      await applyServerRecords(transaction, tableName, remainingRecords);
+    }
   }
-  const uploadedPhotoIds = (changes.photos ?? [])
-    .filter(({ remoteKey }) => remoteKey)
-    .map(({ id }) => id);
+  const photos = changes.photos ?? [];
+  for (const photo of photos.filter(
+    ({ isFileMissing, deletedAt }) => isFileMissing && !deletedAt,
+  )) {
+    await insertLostFile(transaction, "photos", photo);
+  }
+  const uploadedPhotoIds = photos.filter(({ remoteKey }) => remoteKey).map(({ id }) => id);
   await requeueReportsWithPhotos(transaction, uploadedPhotoIds);
+  await requeueResentComments(transaction);
 }
 
-/** Resolves to false if the server filtered the page for a role other than the stored one. */
-async function pullPage({ database, apiClient, signal }, { projectId, cursor }) {
-  try {
-    const page = await fetchChanges(apiClient, { projectId, cursor, signal });
-    if (page.role !== (await getSyncedRole(database))) {
-      // Its cursor could skip records. Without an ETag, the long poll starts another sync.
-      await clearProjectsEtag(database);
-      return false;
-    }
-    await database.runTransaction(async (transaction) => {
+/** Resolves to false if the page was discarded, because its cursor could skip records. */
+function storePage(database, { projectId, epoch }, page) {
+  return database.runTransaction(async (transaction) => {
+    const isCurrent =
+      epoch === (await getEpoch(transaction)) &&
+      readsSameRecords(page.role, await getSyncedRole(transaction));
+    if (isCurrent) {
       await applyChanges(transaction, page);
       await advanceCursor(transaction, projectId, page);
-    });
+      if (!page.hasMore) {
+        await settleLostRecords(transaction, [projectId]);
+      }
+    }
+    return isCurrent;
+  });
+}
+
+async function pullPage({ database, apiClient, signal }, { projectId, cursor, epoch }) {
+  try {
+    const backupEpoch = (await getUnverifiedEpoch(database, projectId)) ?? undefined;
+    const page = await fetchChanges(apiClient, { projectId, cursor, backupEpoch, signal });
+    return await storePage(database, { projectId, epoch }, page);
   } catch (error) {
     if (error.code !== "not_found") {
       throw error;
     }
     // The user lost the project after GET /projects.
-    await clearProjectsEtag(database);
-    await removeProject(database, projectId);
+    await removeLostProjects(database, [projectId]);
+    return true;
   }
+}
+
+/** Pull pages until none is left or another sync waits. Resolves to false if one was discarded. */
+async function pullPages(context, getNextCursor) {
+  do {
+    const next = await context.database.runTransaction(async (transaction) => {
+      const row = await getNextCursor(transaction);
+      return row && { ...row, epoch: await getEpoch(transaction) };
+    });
+    if (!next) {
+      break;
+    }
+    // The long poll reports the new role or epoch, which starts another sync.
+    if (!(await pullPage(context, next))) {
+      return false;
+    }
+  } while (!context.hasWaitingSync());
   return true;
 }
 
-/** Pull every project that is behind. Opening a project gives it priority from the next page on. */
-export async function pullChanges(context) {
-  const getNextCursor = () => getNextOutdatedCursor(context.database, context.getOpenProjectId());
-  for (let next = await getNextCursor(); next; next = await getNextCursor()) {
-    if (!(await pullPage(context, next))) {
+function evictNextProjects({ database, getOpenProjectId }) {
+  return database.runTransaction(async (transaction) => {
+    const projectIds = await getEvictableProjectIds(transaction, getOpenProjectId());
+    if (projectIds.length > 0) {
+      await deleteSyncedRecords(transaction, projectIds);
+    }
+    return projectIds.length > 0;
+  });
+}
+
+/** Pull the open project, and those whose edits wait for the comparison after a restore. */
+export function pullUrgentProjects(context) {
+  return pullPages(context, (database) =>
+    getNextUrgentCursor(database, context.getOpenProjectId()),
+  );
+}
+
+/** Evict the projects that the phone no longer chooses, and pull the others that are behind. */
+export async function pullBackgroundProjects(context) {
+  while (!context.hasWaitingSync() && !context.signal?.aborted) {
+    if (!(await evictNextProjects(context))) {
+      await pullPages(context, getNextBackgroundCursor);
       return;
     }
   }

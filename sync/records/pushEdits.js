@@ -1,75 +1,123 @@
+import { MAX_BATCH_SIZE, postMutations } from "../../api/sync";
 import { isRejection } from "../../api/errors";
-import { postMutation } from "../../api/sync";
 import {
-  getPushableEdit,
-  getPushableRecordIds,
+  getPendingEdits,
+  getPushableEdits,
+  PUSH_RANKS,
   setMutation,
 } from "../../database/sync/pendingEdits";
 import { getStoredRecord } from "../../database/records";
+import { getEpoch, markCoeditedRecords } from "../../database/sync/epochs";
+import { skipCoveredRange } from "../../database/sync/syncCursors";
 import { getRecordType } from "../../domain/records/recordTypes";
 import { removeInvalidCharacters } from "../../utils/removeInvalidCharacters";
 import { applyAcknowledgement, applyRejection } from "./pushReplies";
 
-/** Get the record's unanswered mutation, or store a new one. Null if it cannot be pushed now. */
-function prepareMutation({ database, services }, recordId) {
-  return database.runTransaction(async (transaction) => {
-    const edit = await getPushableEdit(transaction, recordId);
-    if (!edit || edit.mutation) {
-      return edit?.mutation ?? null;
-    }
-    const record = await getStoredRecord(transaction, edit.tableName, recordId);
-    const { key } = getRecordType(edit.tableName, record);
-    const mutation = { mutationId: services.createId(), [key]: removeInvalidCharacters(record) };
-    await setMutation(transaction, recordId, mutation);
-    return mutation;
-  });
-}
-
-async function pushRecord(context, recordId) {
-  const { database, apiClient, signal } = context;
-  const mutation = await prepareMutation(context, recordId);
-  if (!mutation) {
-    return;
-  }
-  try {
-    await applyAcknowledgement(database, recordId, await postMutation(apiClient, mutation, signal));
-  } catch (error) {
-    if (!isRejection(error)) {
-      throw error;
-    }
-    await applyRejection(database, recordId, error);
-  }
-}
-
+// Of JSON, before compression. A larger record is sent alone.
+const MAX_BATCH_CHARACTER_COUNT = 300_000;
 // One request for a resent or rebased mutation and one for the current version. The limit keeps a
 // record that is being typed in from being pushed in a loop.
 const MAX_REQUESTS_PER_RECORD = 2;
 
-/**
- * Push the pending edits, one record per request.
- *
- * A 500 may be caused by one record, which must not stop the others or the pull. Its mutation stays
- * stored, and the error is returned instead of thrown. Returns null if there was none.
- */
-export async function pushEdits(context) {
-  const requestCounts = new Map();
-  const canRequest = (recordId) => (requestCounts.get(recordId) ?? 0) < MAX_REQUESTS_PER_RECORD;
-  let serverError = null;
-  let recordIds;
-  do {
-    recordIds = (await getPushableRecordIds(context.database)).filter(canRequest);
-    for (const recordId of recordIds) {
-      requestCounts.set(recordId, (requestCounts.get(recordId) ?? 0) + 1);
-      try {
-        await pushRecord(context, recordId);
-      } catch (error) {
-        if (error.status !== 500) {
-          throw error;
-        }
-        serverError = error;
-        requestCounts.set(recordId, MAX_REQUESTS_PER_RECORD);
+async function buildMutation(transaction, services, edit) {
+  const record = await getStoredRecord(transaction, edit.tableName, edit.recordId);
+  const { key } = getRecordType(edit.tableName, record);
+  return {
+    mutationId: services.createId(),
+    [key]: removeInvalidCharacters(record),
+    // A further edit, such as a submission, is news to the colleagues.
+    ...(edit.isResent && edit.editCount === 1 ? { isResent: true } : {}),
+  };
+}
+
+/** Get the next batch, whose edits share one rank. Their mutations are stored until answered. */
+function prepareBatch({ database, services }, canRequest, maxSize) {
+  return database.runTransaction(async (transaction) => {
+    const edits = (await getPushableEdits(transaction)).filter(canRequest);
+    const rank = edits[0]?.rank;
+    const items = [];
+    let characterCount = 0;
+    for (const edit of edits.filter((candidate) => candidate.rank === rank).slice(0, maxSize)) {
+      const mutation = edit.mutation ?? (await buildMutation(transaction, services, edit));
+      characterCount += JSON.stringify(mutation).length;
+      if (items.length > 0 && characterCount > MAX_BATCH_CHARACTER_COUNT) {
+        break;
+      }
+      if (!edit.mutation) {
+        await setMutation(transaction, edit.recordId, mutation);
+      }
+      items.push({ recordId: edit.recordId, mutation });
+    }
+    return { rank, items, epoch: await getEpoch(transaction) };
+  });
+}
+
+function applyResults(database, recordIds, { results, coveredRanges }) {
+  return database.runTransaction(async (transaction) => {
+    // The reply to an edit that was discarded meanwhile is not stored, so the pull must bring it.
+    if ((await getPendingEdits(transaction, recordIds)).length === recordIds.length) {
+      for (const range of coveredRanges) {
+        await skipCoveredRange(transaction, range);
       }
     }
-  } while (recordIds.length > 0);
-  return serverError;
+    const bodies = results.flatMap(({ body }) => body ?? []);
+    await markCoeditedRecords(
+      transaction,
+      bodies.flatMap(({ appliedRev, ...records }) => Object.values(records)),
+    );
+    for (const [index, { body, error }] of results.entries()) {
+      if (!error) {
+        await applyAcknowledgement(transaction, recordIds[index], body);
+      } else if (isRejection(error)) {
+        await applyRejection(transaction, recordIds[index], error);
+      }
+    }
+  });
+}
+
+/**
+ * Push the pending edits in batches, rank by rank.
+ *
+ * A 500 for one record, or a connection too weak for a large draft, must not stop the others or the
+ * pull. Its mutation stays stored, and the error is returned instead of thrown; otherwise null.
+ */
+export async function pushEdits(context) {
+  const { database, apiClient, signal } = context;
+  const requestCounts = new Map();
+  const getRequestCount = (recordId) => requestCounts.get(recordId) ?? 0;
+  const canRequest = ({ recordId, rank }) =>
+    getRequestCount(recordId) < (rank === PUSH_RANKS.largeDraft ? 1 : MAX_REQUESTS_PER_RECORD);
+  let maxSize = MAX_BATCH_SIZE;
+  let deferredError = null;
+
+  for (;;) {
+    const { rank, items, epoch } = await prepareBatch(context, canRequest, maxSize);
+    if (items.length === 0) {
+      return deferredError;
+    }
+    const recordIds = items.map(({ recordId }) => recordId);
+    const mutations = items.map(({ mutation }) => mutation);
+    let reply;
+    try {
+      reply = await postMutations(apiClient, { epoch, mutations, signal });
+    } catch (error) {
+      if (error.code === "epoch_changed") {
+        return deferredError; // The edits wait until the pull has compared their projects.
+      } else if (error.status === 413 && items.length > 1) {
+        maxSize = Math.ceil(items.length / 2);
+        continue;
+      } else if (error.status === 413 || (rank === PUSH_RANKS.largeDraft && !error.status)) {
+        reply = { results: items.map(() => ({ error })), coveredRanges: [] };
+      } else {
+        throw error;
+      }
+    }
+    await applyResults(database, recordIds, reply);
+    for (const [index, { error }] of reply.results.entries()) {
+      const recordId = recordIds[index];
+      const isDeferred = error && !isRejection(error);
+      requestCounts.set(recordId, isDeferred ? Infinity : getRequestCount(recordId) + 1);
+      deferredError = isDeferred ? error : deferredError;
+    }
+  }
 }

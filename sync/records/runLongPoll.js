@@ -1,25 +1,25 @@
-import { fetchProjects } from "../../api/projects";
+import { fetchProjectChanges } from "../../api/projects";
+import { getListCursor } from "../../database/sync/syncCursors";
 import { waitForDelay } from "../../utils/concurrency";
 import { logError } from "../../utils/errorLog";
-import { getProjectsEtag } from "./applyProjects";
 
 const TIMEOUT_SECONDS = 25;
 const ERROR_DELAY_SECONDS = 5;
 
 /**
- * Hold a GET /projects open until signal aborts, and await onChange(etag) whenever the projects
- * differ from the stored ones. A failed request is repeated after a delay.
+ * Hold a GET /projects open until signal aborts, and await onChange(delta) for each reply that has
+ * changes. A failed request is repeated after a delay.
  */
 export async function runLongPoll({ database, apiClient, signal, onChange }) {
   while (!signal.aborted) {
     try {
-      const { projects, etag, retryAfterSeconds } = await fetchProjects(apiClient, {
-        etag: await getProjectsEtag(database),
+      const { retryAfterSeconds, ...delta } = await fetchProjectChanges(apiClient, {
+        since: await getListCursor(database),
         timeoutSeconds: TIMEOUT_SECONDS,
         signal,
       });
-      if (projects) {
-        await onChange(etag);
+      if (delta.cursor !== delta.since) {
+        await onChange(delta);
       }
       if (retryAfterSeconds) {
         await waitForDelay(retryAfterSeconds * 1000, signal);

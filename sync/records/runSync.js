@@ -1,33 +1,53 @@
-import { getPushableRecordIds } from "../../database/sync/pendingEdits";
+import { getPushableEdits } from "../../database/sync/pendingEdits";
 import { getQueuedProblemReports } from "../../database/queries/problemReports";
-import { pullAccess } from "./pullAccess";
-import { pullChanges } from "./pullChanges";
+import { requeueLostFiles } from "../restore/requeueLostFiles";
+import { applyProjectDelta, pullProjectList } from "./applyProjects";
+import { pullBackgroundProjects, pullUrgentProjects } from "./pullChanges";
 import { pushEdits } from "./pushEdits";
 import { pushProblemReports } from "./pushProblemReports";
 import { getUnsentReadIds, syncNotifications } from "./syncNotifications";
 
 /** The tables whose changes can make hasOutgoingChanges true. */
-export const OUTGOING_TABLES = ["pendingEdits", "problemReports", "notifications"];
+export const OUTGOING_TABLES = [
+  "pendingEdits",
+  "unverifiedRecords",
+  "problemReports",
+  "notifications",
+];
 
 export async function hasOutgoingChanges(database) {
-  const queries = [getPushableRecordIds, getQueuedProblemReports, getUnsentReadIds];
+  const queries = [getPushableEdits, getQueuedProblemReports, getUnsentReadIds];
   const results = await Promise.all(queries.map((runQuery) => runQuery(database)));
   return results.some((rows) => rows.length > 0);
 }
 
 /**
- * Run one sync: push, then pull.
+ * Run one sync. The push, the project list and the open project go ahead of the uploads; the pulls
+ * of other projects come last, and end after any page if another sync is waiting.
  *
- * context holds services, database, apiClient, an abort signal, getOpenProjectId(),
- * onProfile({user, org}) and onAccessChange(projectId), which is called for a project whose queued
- * work may be accepted again.
+ * context holds services, database, apiClient, transferPriority, an abort signal,
+ * getOpenProjectId(), hasWaitingSync(), onProfile({user, org}) and onAccessChange(projectId), which
+ * is called for a project whose queued work may be accepted again. If isListPolled, a long poll
+ * follows the project list, and polledDelta may hold its reply.
  */
-export async function runSync(context) {
-  const pushError = await pushEdits(context);
-  await pullAccess(context);
-  await pullChanges(context);
+export async function runSync(context, { isListPolled = false, polledDelta = null } = {}) {
+  let pushError = null;
+  const canPull = await context.transferPriority.runWithPriority(async () => {
+    pushError = await pushEdits(context);
+    if (polledDelta) {
+      await applyProjectDelta(context, polledDelta);
+    }
+    if (!isListPolled) {
+      await pullProjectList(context);
+    }
+    return pullUrgentProjects(context);
+  });
   await syncNotifications(context);
   await pushProblemReports(context);
+  if (canPull) {
+    await pullBackgroundProjects(context);
+  }
+  await requeueLostFiles(context);
   if (pushError) {
     throw pushError;
   }

@@ -8,9 +8,11 @@ import { countUnsyncedWork } from "../../database/sync/unsyncedWork";
 import { getUpdateNotice } from "../../domain/updateNotices";
 import { createOpenEditors } from "../conflicts/createOpenEditors";
 import { createSyncEngine } from "../createSyncEngine";
+import { createTransferPriority } from "../createTransferPriority";
 import { createMediaManager } from "../media/createMediaManager";
 import { applyUser } from "../records/applyProfile";
 import { createReportActions } from "../reportActions";
+import { createEpochObserver } from "../restore/createEpochObserver";
 import { createVoiceManager } from "../voice/createVoiceManager";
 import { logError } from "../../utils/errorLog";
 import { loadPreferences, readToken } from "./storedAccount";
@@ -47,12 +49,15 @@ export async function openSession(services, user) {
   }
 
   const loadAuthHeaders = () => loadToken().then(() => authHeaders);
-  const apiClient = createApiClient(services, { loadToken, onUnauthorized });
+  const onResponse = createEpochObserver(database);
+  const apiClient = createApiClient(services, { loadToken, onUnauthorized, onResponse });
+  const transferPriority = createTransferPriority();
   const reportStore = createReportStore(database);
   const syncEngine = createSyncEngine({
     services,
     database,
     apiClient,
+    transferPriority,
     onProfile: (profile) => listeners.onProfile?.(profile),
     onAccessChange: (projectId) => media.requeueProject(projectId),
   });
@@ -61,6 +66,7 @@ export async function openSession(services, user) {
     database,
     user,
     mediaDirectory,
+    transferPriority,
     getAuthHeaders: loadAuthHeaders,
     getPhotoQuality: async () => (await loadPreferences(services, user.id)).photoQuality,
     // The sync's own 401 or 426 leads to the sign-out or the update notice.
@@ -113,7 +119,7 @@ export async function openSession(services, user) {
     /** Start syncing and uploading, and report to {onUnauthorized, onProfile, onSyncStatus}. */
     async start(sessionListeners) {
       listeners = sessionListeners;
-      const resetProjectIds = await applyUser(database, user);
+      const requeuedProjectIds = await applyUser(database, user);
       // A keychain read error must not keep the user from their data. Each request reads again.
       await loadToken().catch((error) => logError("read token", error));
       syncEngine.start(handleSyncStatus);
@@ -121,7 +127,7 @@ export async function openSession(services, user) {
       await voice.start();
       // A recovered recording must be in its finding before that version becomes a conflict copy.
       await openEditors.start();
-      await Promise.all(resetProjectIds.map((projectId) => media.requeueProject(projectId)));
+      await Promise.all(requeuedProjectIds.map((projectId) => media.requeueProject(projectId)));
     },
 
     /** Stop all work and close the database. Resolves to whether it holds unsynced work. */

@@ -2,6 +2,7 @@ import { enforceApiContract } from "./apiContract";
 import { buildOrg, buildProject, buildUser } from "./factories";
 import { createAccountRoutes } from "./fakeServer/account";
 import { buildSession, createSignInRoutes } from "./fakeServer/auth";
+import { createBatchHandler } from "./fakeServer/batch";
 import { createStore } from "./fakeServer/createStore";
 import { createNotificationRoutes } from "./fakeServer/notifications";
 import { createProblemRoutes } from "./fakeServer/problems";
@@ -39,6 +40,13 @@ function createRoutes(store) {
   return routes;
 }
 
+function addEpochHeader({ state }, handleRequest) {
+  return async (request) => {
+    const reply = await handleRequest(request);
+    return { ...reply, headers: { ...reply.headers, "x-epoch": state.epoch } };
+  };
+}
+
 /**
  * Create an in-memory API for one user, with one module of fakeServer/ per resource. It checks
  * revisions but not permissions. A request or reply that violates server/openapi.json fails the
@@ -59,8 +67,9 @@ export function createFakeServer({
   return {
     /** Answer the requests of the phone that services simulates. */
     connectPhone({ http }) {
-      for (const [pattern, handleRequest] of Object.entries(routes)) {
-        http.addRoute(pattern, enforceApiContract(pattern, handleRequest));
+      const phoneRoutes = { ...routes, "POST /sync/batch": createBatchHandler(store, http) };
+      for (const [pattern, handleRequest] of Object.entries(phoneRoutes)) {
+        http.addRoute(pattern, enforceApiContract(pattern, addEpochHeader(store, handleRequest)));
       }
     },
     /** Get what a sign-in stores, for saveAccount. */
@@ -68,6 +77,7 @@ export function createFakeServer({
     getState: () => store.state,
     setState: store.setState,
     putRecords: store.putRecords,
+    restoreBackup: store.restoreBackup,
     updateRecord: store.updateRecord,
     getRecord: store.getRecord,
     listRecords: store.listRecords,

@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { getReport } from "../../database/queries/reports";
 import { createSyncEngine, EDIT_DEBOUNCE_MS, MAX_EDIT_DELAY_MS } from "../../sync/createSyncEngine";
 import { buildErrorReply } from "../support/createFakeServer";
@@ -15,10 +17,10 @@ afterEach(async () => {
   jest.useRealTimers();
 });
 
-async function startEngine(options) {
+async function startEngine(options, engineOptions) {
   const client = await createSyncedClient({ reports: [report], ...options });
   const { http } = client.services;
-  engine = createSyncEngine(client);
+  engine = createSyncEngine({ ...client, ...engineOptions });
   engine.start();
   await advanceTime();
   return {
@@ -26,7 +28,12 @@ async function startEngine(options) {
     http,
     typeSummary: (summary) => client.editRecord("reports", report.id, { summary }),
     getPolls: () => http.getRequests("GET /projects").filter(({ query }) => query.timeoutSeconds),
-    countSyncs: () => http.getRequests("GET /me").length,
+    // The fake server passes each mutation of a batch on to POST /sync.
+    getRoutes: () =>
+      http
+        .getRequests()
+        .map(({ method, path }) => `${method} ${path}`)
+        .filter((route) => route !== "POST /sync"),
   };
 }
 
@@ -54,14 +61,36 @@ test("pushes during continuous typing once the maximum delay has passed", async 
   expect(client.getPushedBodies()).toHaveLength(1);
 });
 
-test("does not sync a second time for its own push", async () => {
+test("needs only the batch and the next long poll for an edit", async () => {
   const client = await startEngine();
-  const initialSyncCount = client.countSyncs();
+  const initialCount = client.getRoutes().length;
 
   await client.typeSummary("Ponding");
   await advanceTime(20_000);
 
-  expect(client.countSyncs()).toBe(initialSyncCount + 1);
+  expect(client.getRoutes().slice(initialCount)).toEqual(["POST /sync/batch", "GET /projects"]);
+});
+
+test("pushes a submission after one page of the background pulls", async () => {
+  const newProjects = Array.from({ length: 5 }, () => buildProject({ id: randomUUID() }));
+  const client = await startEngine();
+  const initialCount = client.getRoutes().length;
+  client.http.addRoute("GET /sync", async () => {
+    client.server.connectPhone(client.services);
+    await client.editRecord("reports", report.id, { state: "submitted" });
+    engine.requestSync();
+    return { body: { cursor: 0, hasMore: false, role: "inspector" } };
+  });
+
+  client.server.setState({ projects: [buildProject(), ...newProjects] });
+  await advanceTime();
+
+  const routes = client.getRoutes().slice(initialCount);
+  expect(routes.filter((route) => route.includes("/sync")).slice(0, 3)).toEqual([
+    "GET /sync",
+    "POST /sync/batch",
+    "GET /sync",
+  ]);
 });
 
 test("pushes at once on going to the background", async () => {
@@ -127,10 +156,20 @@ describe("long poll", () => {
     expect((await getReport(client.database, report.id)).summary).toBe("Colleague");
   });
 
+  test("brings added credits", async () => {
+    const onProfile = jest.fn();
+    const client = await startEngine({}, { onProfile });
+
+    client.server.setState({ org: { ...client.server.getState().org, creditBalance: 777 } });
+    await advanceTime();
+
+    expect(onProfile.mock.lastCall[0].org.creditBalance).toBe(777);
+  });
+
   test("waits for Retry-After before the next request", async () => {
     const client = await startEngine();
-    client.http.addRoute("GET /projects", () => ({
-      status: 304,
+    client.http.addRoute("GET /projects", ({ query }) => ({
+      body: { cursor: query.since, profile: {} },
       headers: { "retry-after": "10" },
     }));
     client.server.setState({});

@@ -124,7 +124,8 @@ def _get_bearer_token() -> str:
 def _read_json_body() -> Any:
     content = request.get_data()
     request.stream.read(1)  # Raises 413 if get_data() cut a chunked body off at the limit.
-    if request.content_encoding == "gzip":
+    # Some clients cannot set Content-Encoding on a binary body.
+    if request.content_encoding == "gzip" or request.mimetype == "application/gzip":
         content = _decompress_body(content)
     try:
         return json.loads(content or b"{}")

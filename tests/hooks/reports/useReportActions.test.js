@@ -17,7 +17,7 @@ import { renderSessionHook } from "../../support/renderSessionHook";
 /** Render the actions on a phone whose sync requests all fail. */
 async function renderActions(options) {
   const { services } = await createSignedInPhone(options);
-  ["GET /me", "POST /sync"].forEach((route) =>
+  ["GET /projects", "POST /sync"].forEach((route) =>
     services.http.addRoute(route, () => buildErrorReply(503, "unavailable")),
   );
   const { result } = await renderSessionHook(

@@ -1,9 +1,17 @@
+import { randomUUID } from "node:crypto";
+
 import { PULLED_TYPES } from "../../../domain/records/recordTypes";
 import { REPORT_KEYS } from "../../../domain/reports/reportRecords";
 
 /** Create the state that the fake server's routes share. A row is {key, record, sequence}. */
 export function createStore(initialState) {
-  const state = { ...initialState, unauthorizedCode: null, lostPushReplyCount: 0 };
+  const state = {
+    ...initialState,
+    unauthorizedCode: null,
+    lostPushReplyCount: 0,
+    epoch: "0",
+    backupSequence: 0,
+  };
   const rowsById = new Map();
   const changeResolvers = [];
   let sequence = 0;
@@ -19,8 +27,17 @@ export function createStore(initialState) {
     return record;
   }
 
+  /** Store {reports, photos, voiceNotes, comments, analysisJobs} as they are. */
+  function putRecords({ reports = [], ...lists }) {
+    reports.forEach((report) => writeRecord(REPORT_KEYS[report.reportType], report));
+    for (const { key, listKey } of PULLED_TYPES) {
+      lists[listKey]?.forEach((record) => writeRecord(key, record));
+    }
+  }
+
   return {
     state,
+    putRecords,
     writeRecord,
     getSequence: () => sequence,
     waitForChange: () => new Promise((resolve) => changeResolvers.push(resolve)),
@@ -44,12 +61,12 @@ export function createStore(initialState) {
       announceChange();
     },
 
-    /** Store {reports, photos, voiceNotes, comments, analysisJobs} as they are. */
-    putRecords({ reports = [], ...lists }) {
-      reports.forEach((report) => writeRecord(REPORT_KEYS[report.reportType], report));
-      for (const { key, listKey } of PULLED_TYPES) {
-        lists[listKey]?.forEach((record) => writeRecord(key, record));
-      }
+    /** Replace all records with those that putRecords takes, and start a new epoch. */
+    restoreBackup(records) {
+      rowsById.clear();
+      putRecords(records);
+      Object.assign(state, { epoch: randomUUID(), backupSequence: sequence });
+      announceChange();
     },
 
     /** Change a record as another phone would, which increments its rev if it has one. */

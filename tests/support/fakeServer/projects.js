@@ -7,16 +7,30 @@ const CARD_DEFAULTS = {
 };
 
 export function createProjectRoutes(store) {
-  const getEtag = () => `"${store.getSequence()}"`;
+  const { state } = store;
+  const getInboxText = () => JSON.stringify(state.notifications);
+  const inboxTextsByCursor = new Map();
 
-  async function handleProjectList({ headers, query }) {
-    const isUnchanged = () => headers["If-None-Match"] === getEtag();
-    if (query.timeoutSeconds && isUnchanged()) await store.waitForChange();
-    const projects = store.state.projects.map((project) =>
+  // Unlike the real server's, a delta lists every project if any has changed.
+  async function handleProjectList({ query: { since, timeoutSeconds } }) {
+    const getCursor = () => `sequence-${store.getSequence()}`;
+    if (timeoutSeconds && since === getCursor()) await store.waitForChange();
+    const hasChanges = since !== getCursor();
+    const hasInboxChange = inboxTextsByCursor.get(since) !== getInboxText();
+    inboxTextsByCursor.set(getCursor(), getInboxText());
+    const projects = (hasChanges ? state.projects : []).map((project) =>
       serializeProject(store, { ...CARD_DEFAULTS, ...project }),
     );
-    const reply = isUnchanged() ? { status: 304 } : { body: { projects } };
-    return { ...reply, headers: { etag: getEtag() } };
+    return {
+      body: {
+        cursor: getCursor(),
+        projects,
+        projectIds: hasChanges ? projects.map(({ id }) => id) : null,
+        authors: [],
+        profile: { user: state.user, org: state.org },
+        hasInboxChange,
+      },
+    };
   }
 
   return { "GET /projects": handleProjectList };

@@ -2,12 +2,14 @@ import { PULLED_TYPES } from "../../../domain/records/recordTypes";
 import { buildErrorReply, listAuthors } from "./replies";
 
 export function createPullRoutes(store) {
-  function handlePull({ query: { projectId, since } }) {
-    const { pageSize, user } = store.state;
+  function handlePull({ query: { projectId, since, backupEpoch } }) {
+    const { pageSize, user, backupSequence } = store.state;
     const project = store.findProject(projectId);
     if (!project) return buildErrorReply(404, "not_found");
     const rows = store.listProjectRows(projectId).filter((row) => row.sequence > since);
-    const page = rows.slice(0, pageSize);
+    const backupRows = backupEpoch ? rows.filter((row) => row.sequence <= backupSequence) : [];
+    const isFromBackup = backupRows.length > 0;
+    const page = (isFromBackup ? backupRows : rows).slice(0, pageSize);
     return {
       body: {
         ...Object.fromEntries(
@@ -15,7 +17,8 @@ export function createPullRoutes(store) {
         ),
         authors: listAuthors(project),
         cursor: page.at(-1)?.sequence ?? since,
-        hasMore: rows.length > pageSize,
+        hasMore: rows.length > page.length,
+        isFromBackup,
         role: user.role,
       },
     };

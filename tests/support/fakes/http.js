@@ -1,9 +1,16 @@
+import { gunzipSync } from "node:zlib";
+
 import { AxiosError, CanceledError } from "axios";
 
 function matchRoute(pattern, method, path) {
   const source = pattern.replaceAll(".", "\\.").replace(/:(\w+)/g, "(?<$1>[^/]+)");
   const match = new RegExp(pattern === "*" ? "" : `^${source}$`).exec(`${method} ${path}`);
   return match && { ...match.groups };
+}
+
+function parseBody({ data, headers }) {
+  const isCompressed = headers.getContentType() === "application/gzip";
+  return JSON.parse(isCompressed ? gunzipSync(Buffer.from(data)) : data);
 }
 
 /** An in-process HTTP server behind `services.httpAdapter`, `files.upload` and `files.download`. */
@@ -48,7 +55,7 @@ export function createFakeHttp({ serverUrl, network }) {
       url: config.url,
       query: config.params,
       headers: config.headers.toJSON(),
-      body: config.data ? JSON.parse(config.data) : undefined,
+      body: config.data ? parseBody(config) : undefined,
       signal: config.signal,
       timeoutMs: config.timeout,
     });

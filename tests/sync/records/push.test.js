@@ -1,9 +1,17 @@
+import { AxiosError } from "axios";
+
 import { getConflictCopies } from "../../../database/sync/conflictCopies";
 import { insertLocalRecord, markRecordReady } from "../../../database/sync/localEdits";
 import { getReport } from "../../../database/queries/reports";
 import { countUnsyncedWork } from "../../../database/sync/unsyncedWork";
 import { buildErrorReply } from "../../support/createFakeServer";
-import { buildComment, buildInspection, buildPhoto, buildTakeoff } from "../../support/factories";
+import {
+  buildComment,
+  buildFinding,
+  buildInspection,
+  buildPhoto,
+  buildTakeoff,
+} from "../../support/factories";
 import { createSyncedClient } from "../../support/createSyncedClient";
 
 const report = buildInspection();
@@ -129,6 +137,93 @@ describe("push order", () => {
   });
 });
 
+describe("batches", () => {
+  const getBatchKeys = ({ services }) =>
+    services.http
+      .getRequests("POST /sync/batch")
+      .map(({ body }) => body.mutations.map((mutation) => Object.keys(mutation)[1]));
+
+  async function insertPhotos({ database }, count) {
+    const photos = Array.from({ length: count }, () => buildPhoto());
+    for (const photo of photos) await insertLocalRecord(database, "photos", photo);
+    return photos;
+  }
+
+  test("sends a submission and its photos ahead of earlier edits", async () => {
+    const client = await createSyncedClient();
+    await insertLocalRecord(client.database, "reports", buildTakeoff());
+    const photoIds = (await insertPhotos(client, 2)).map(({ id }) => id);
+    await insertLocalRecord(client.database, "reports", {
+      ...report,
+      state: "submitted",
+      photoIds,
+    });
+
+    await client.syncOnce();
+
+    expect(getBatchKeys(client)).toEqual([["photo", "photo"], ["inspection"], ["takeoff"]]);
+  });
+
+  test("halves a batch that a proxy finds too large", async () => {
+    const client = await createSyncedClient();
+    await insertPhotos(client, 4);
+    client.services.http.addRoute("POST /sync/batch", () => {
+      client.server.connectPhone(client.services);
+      return { status: 413, body: "<html>Too large</html>" };
+    });
+
+    await client.syncOnce();
+
+    expect(getBatchKeys(client).map((keys) => keys.length)).toEqual([4, 2, 2]);
+  });
+
+  test("rejects no record when the server lacks the route", async () => {
+    const client = await createClientWithEdit();
+    client.services.http.addRoute("POST /sync/batch", () => buildErrorReply(404, "not_found"));
+
+    await expect(client.syncOnce()).rejects.toThrow();
+
+    expect((await getReport(client.database, report.id)).rejection).toBeNull();
+  });
+
+  test("completes an acknowledged record from the lists that it sent", async () => {
+    const client = await createSyncedClient({ reports: [report] });
+    const findings = [buildFinding()];
+    await client.editRecord("reports", report.id, { findings });
+    const inspection = { ...report, findings: undefined, rev: 2 };
+    const result = {
+      status: 200,
+      body: { appliedRev: 2, inspection },
+      unchangedKeys: ["findings"],
+    };
+    client.services.http.addRoute("POST /sync/batch", () => ({
+      body: { results: [result], coveredRanges: [] },
+    }));
+
+    await client.syncOnce();
+
+    expect(await getReport(client.database, report.id)).toMatchObject({ findings, rev: 2 });
+  });
+
+  test("syncs the rest when the connection drops during a large draft", async () => {
+    const client = await createSyncedClient({ reports: [report] });
+    const findings = Array.from({ length: 100 }, () => buildFinding({ note: "x".repeat(2000) }));
+    await client.editRecord("reports", report.id, { findings });
+    await insertPhotos(client, 1);
+    const pulledReport = buildTakeoff();
+    client.server.putRecords({ reports: [pulledReport] });
+    client.services.http.addRoute("POST /sync", (request) => {
+      if (request.body.inspection) throw new AxiosError("Network Error", AxiosError.ERR_NETWORK);
+      return client.server.handlePush(request);
+    });
+
+    await expect(client.syncOnce()).rejects.toMatchObject({ code: "offline" });
+
+    expect(client.server.listRecords("photo")).toHaveLength(1);
+    expect(await getReport(client.database, pulledReport.id)).not.toBeNull();
+  });
+});
+
 describe("a rejected record", () => {
   const fields = { summary: "must be at most 5000 characters long" };
 
@@ -202,10 +297,11 @@ test.each([
   ["a 503", buildErrorReply(503, "unavailable")],
   ["a 429", buildErrorReply(429, "rate_limited")],
   ["a proxy's 403", { status: 403, body: "<html>Blocked</html>" }],
+  ["a captive portal's JSON", { status: 200, body: { login: "required" } }],
   ["a captive portal's 200", { status: 200, body: "<html>Guest Wi-Fi</html>" }],
 ])("keeps an edit queued after %s", async (_, reply) => {
   const client = await createClientWithEdit();
-  failInspectionPushes(client, reply);
+  client.services.http.addRoute("POST /sync/batch", () => reply);
 
   await expect(client.syncOnce()).rejects.toThrow();
 

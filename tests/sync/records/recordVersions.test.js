@@ -159,7 +159,7 @@ test.each([
   });
   await createWork(client, inspection);
 
-  await deleteSyncedRecords(client.database, PROJECT_ID);
+  await deleteSyncedRecords(client.database, [PROJECT_ID]);
 
   expect(
     await client.database.getAll("SELECT id FROM photos UNION ALL SELECT id FROM voiceNotes"),

@@ -46,6 +46,7 @@ def _get_cards(project_ids: list[UUID], reader: User) -> dict[UUID, JsonObject]:
         Media.media_type == "photo",
         Media.deleted_at.is_(None),
         Media.remote_key.is_not(None),
+        ~Media.is_file_missing,
     )
     overview_id = photo_ids.where(Media.id == cast(inspection.c.record["photoIds"][0].astext, Uuid))
     latest_id = photo_ids.order_by(Media.change_sequence.desc()).limit(1)

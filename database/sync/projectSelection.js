@@ -1,0 +1,88 @@
+// Decides which projects' records the phone holds. The project list itself is always whole.
+import { COMMENT_DRAFT_PREFIX } from "../queries/commentDrafts";
+
+export const MAX_AUTOMATIC_PROJECT_COUNT = 200;
+const MAX_EVICTIONS_PER_TRANSACTION = 20;
+const RECENT_OPENING_MS = 30 * 24 * 60 * 60 * 1000;
+
+const IS_HELD = "(cursor > 0 OR pulledSequence IS NOT NULL)";
+const IS_OUTDATED = "(pulledSequence IS NULL OR pulledSequence < changeSequence)";
+const KEPT_IDS = "SELECT projectId FROM projectUsage WHERE isKept";
+const HAS_UNVERIFIED_RECORDS = `EXISTS (
+  SELECT 1 FROM unverifiedRecords WHERE unverifiedRecords.projectId = syncCursors.projectId)`;
+
+const IDS_WITH_UNSYNCED_WORK = `
+  SELECT projectId FROM pendingEdits WHERE projectId IS NOT NULL
+  UNION SELECT projectId FROM uploads WHERE projectId IS NOT NULL
+  UNION SELECT projectId FROM conflictCopies
+  UNION SELECT projectId FROM lostFiles
+  UNION SELECT details ->> '$.target.projectId' FROM incomingPhotos
+  UNION SELECT document ->> 'projectId' FROM incomingRecordings
+  UNION SELECT projectId FROM settings JOIN reports ON id = substr(name, ${COMMENT_DRAFT_PREFIX.length + 1})
+    WHERE name GLOB '${COMMENT_DRAFT_PREFIX}*' AND trim(value ->> '$') != ''`;
+
+// Within one day of activity a held project goes first, so that projects do not evict each other.
+const AUTOMATIC_IDS = `
+  SELECT projectId, row_number() OVER (
+    ORDER BY iif(openedAt > ?1, openedAt, 0) DESC, status != 'active',
+      substr(lastActivityAt, 1, 10) DESC, ${IS_HELD} DESC, lastActivityAt DESC, name
+  ) AS position
+  FROM syncCursors CROSS JOIN projects ON id = projectId LEFT JOIN projectUsage USING (projectId)
+  WHERE isKept IS NOT 1 AND (status != 'closed' OR ${IS_HELD})
+  ORDER BY position LIMIT ${MAX_AUTOMATIC_PROJECT_COUNT}`;
+
+const getRecentOpeningTime = () => Date.now() - RECENT_OPENING_MS;
+
+/** Get the outdated cursor of the open project, or of one whose edits await a comparison; or null. */
+export function getNextUrgentCursor(database, openProjectId) {
+  return database.getFirst(
+    `SELECT projectId, cursor FROM syncCursors
+     WHERE projectId IN (SELECT ?1 UNION SELECT projectId FROM pendingEdits) AND ${IS_OUTDATED}
+       AND (projectId IS ?1 OR ${HAS_UNVERIFIED_RECORDS})
+     ORDER BY projectId IS NOT ?1 LIMIT 1`,
+    [openProjectId],
+  );
+}
+
+/** Get the next outdated cursor of an unverified, kept or automatically chosen project, or null. */
+export function getNextBackgroundCursor(database) {
+  return database.getFirst(
+    `SELECT projectId, cursor FROM (
+       SELECT DISTINCT projectId, -1 AS position FROM unverifiedRecords
+       UNION ALL SELECT projectId, 0 FROM (${KEPT_IDS})
+       UNION ALL SELECT * FROM (${AUTOMATIC_IDS})
+     ) CROSS JOIN syncCursors USING (projectId) CROSS JOIN projects ON id = projectId
+     WHERE ${IS_OUTDATED} AND (position <= 0 OR status != 'closed') ORDER BY position LIMIT 1`,
+    [getRecentOpeningTime()],
+  );
+}
+
+/** Get some of the held projects that are not open, kept or chosen and have no unsynced work. */
+export async function getEvictableProjectIds(database, openProjectId) {
+  const rows = await database.getAll(
+    `SELECT projectId FROM syncCursors
+     WHERE ${IS_HELD} AND projectId IS NOT ?2 AND NOT ${HAS_UNVERIFIED_RECORDS}
+       AND projectId NOT IN (SELECT projectId FROM (${AUTOMATIC_IDS}))
+       AND projectId NOT IN (${KEPT_IDS} UNION ${IDS_WITH_UNSYNCED_WORK})
+     LIMIT ${MAX_EVICTIONS_PER_TRANSACTION}`,
+    [getRecentOpeningTime(), openProjectId],
+  );
+  return rows.map(({ projectId }) => projectId);
+}
+
+export function markProjectOpened(database, projectId) {
+  return database.run(
+    `INSERT INTO projectUsage (projectId, openedAt) VALUES (?, ?)
+     ON CONFLICT (projectId) DO UPDATE SET openedAt = excluded.openedAt`,
+    [projectId, Date.now()],
+  );
+}
+
+/** Store whether the user has chosen to keep the project on this phone. */
+export function setProjectKept(database, projectId, isKept) {
+  return database.run(
+    `INSERT INTO projectUsage (projectId, isKept) VALUES (?, ?)
+     ON CONFLICT (projectId) DO UPDATE SET isKept = excluded.isKept`,
+    [projectId, Number(isKept)],
+  );
+}
