@@ -7,6 +7,8 @@ import {
   restoreAttachments,
 } from "../../domain/reports/reportPhotos";
 import { getReadOnlyReason } from "../../domain/reports/reportRecords";
+import { getStoredRecord } from "../records";
+import { insertConflictCopy } from "../sync/conflictCopies";
 import { updateLocalRecord } from "../sync/localEdits";
 import { getPhotos, getReportsWithPhotos } from "./photos";
 
@@ -26,6 +28,29 @@ export function updatePhoto(database, user, photoId, fields) {
       throw Object.assign(new Error(`photo ${photoId} is read-only: ${readOnlyReason}`), { code });
     }
     await setPhotoFields(transaction, photoId, fields);
+  });
+}
+
+/**
+ * Change a caption from `before` to `after`. If sync has brought another caption meanwhile, that
+ * one stays and `after` becomes a conflict copy. Resolves to whether it did.
+ */
+export function updateCaption(database, user, photoId, { before, after }) {
+  return database.runTransaction(async (transaction) => {
+    if (after === before) return false;
+    const photo = await getStoredRecord(transaction, "photos", photoId);
+    if ([before, after].includes(photo.caption)) {
+      await updatePhoto(transaction, user, photoId, { caption: after });
+      return false;
+    }
+    await insertConflictCopy(transaction, {
+      tableName: "photos",
+      baseRecord: { ...photo, caption: before },
+      localRecord: { ...photo, caption: after },
+      serverRecord: photo,
+      code: "rev_conflict",
+    });
+    return true;
   });
 }
 

@@ -12,30 +12,6 @@ const EDITABLE_PHOTO_DEFAULTS = {
   deletedAt: null,
 };
 
-function getObservationStatus(job, observationId) {
-  return job?.observations.find(({ id }) => id === observationId)?.status ?? "pending";
-}
-
-/** Keep the local status of each observation, unless the server's has changed meanwhile. */
-function mergeObservations({ localRecord, serverRecord, baseRecord }) {
-  return {
-    observations: serverRecord.observations.map((observation) =>
-      observation.status === getObservationStatus(baseRecord, observation.id)
-        ? { ...observation, status: getObservationStatus(localRecord, observation.id) }
-        : observation,
-    ),
-  };
-}
-
-/** Apply the toggles that were changed on this phone to the server's. */
-function mergeNotifyPrefs({ localRecord, serverRecord, baseRecord }) {
-  const changedPrefs = filterFields(
-    localRecord.notifyPrefs,
-    (name, value) => value !== baseRecord?.notifyPrefs[name],
-  );
-  return { notifyPrefs: { ...serverRecord.notifyPrefs, ...changedPrefs } };
-}
-
 /**
  * One descriptor per synced type, in the order in which a pulled page is stored. A path names IDs
  * in a record: "reportId", "background.photoId" or "findings[].photoIds".
@@ -50,7 +26,6 @@ function mergeNotifyPrefs({ localRecord, serverRecord, baseRecord }) {
  * - isParent: whether the records that wait for it cannot exist on the server without it.
  * - getEditableFields: the fields that a push can change.
  * - newRecordFields: the editable fields of a record that the server created without a push.
- * - mergeFields: resolves a conflict without a copy, for records that hold only switches.
  * - provisionalKeys: server-set fields whose local value stands until the server has one.
  * - isComplete: whether the server has finished the work that it does without changing rev.
  */
@@ -95,7 +70,6 @@ export const RECORD_TYPES = [
     tableName: "analysisJobs",
     waitsFor: ["inspectionId"],
     getEditableFields: ({ observations }) => ({ observations }),
-    mergeFields: mergeObservations,
     isComplete: (job) => ["done", "failed", "refunded"].includes(job.state),
   },
   ROOF_TYPE,
@@ -103,7 +77,6 @@ export const RECORD_TYPES = [
     key: "preferences",
     tableName: "preferences",
     getEditableFields: ({ notifyPrefs }) => ({ notifyPrefs }),
-    mergeFields: mergeNotifyPrefs,
   },
 ].map((descriptor) => ({
   defaults: {},

@@ -1,5 +1,10 @@
 import { LIMITS } from "../../constants/catalog";
-import { deletePhotos, restorePhotos, updatePhoto } from "../../database/queries/photoEdits";
+import {
+  deletePhotos,
+  restorePhotos,
+  updateCaption,
+  updatePhoto,
+} from "../../database/queries/photoEdits";
 import { getPhotos } from "../../database/queries/photos";
 import { getErrorMessage } from "../../domain/errorMessages";
 import { describeDeletion } from "../../domain/photos/formatPhoto";
@@ -33,8 +38,7 @@ export function usePhotoActions() {
   const setFields = (photoId, fields) => updatePhoto(database, user, photoId, fields);
 
   return {
-    setCaption: (photoId, caption) => setFields(photoId, { caption }),
-    setMarkup: (photoId, markup) => setFields(photoId, { markup }),
+    setCaption: (photoId, change) => updateCaption(database, user, photoId, change),
 
     rotatePhoto: ({ id, rotationDeg }, deltaDeg) =>
       setFields(id, { rotationDeg: addRotation(rotationDeg, deltaDeg) }),

@@ -156,3 +156,12 @@ test("combines the findings and voice notes of two phones in one inspection", as
     .poll(getInspections)
     .toMatchObject([{ id, findings: [findingWithVoiceNote, findingWithVoiceNote] }]);
 });
+
+test("drops a new daily report that is left untouched", async ({ page, phone, org }) => {
+  await openInProject(phone, org.users.foreman, org.project, ["New daily report"]);
+  await expect(getButton(page, "Review")).toBeVisible();
+
+  await page.getByLabel(/back$/i).filter({ visible: true }).click();
+
+  await expect(page.getByText("No daily reports yet")).toBeVisible();
+});

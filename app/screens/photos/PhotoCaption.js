@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -13,16 +14,19 @@ import { getErrorMessage } from "../../../domain/errorMessages";
 import { logError } from "../../../utils/errorLog";
 
 export default function PhotoCaption({ photo, isReadOnly }) {
+  const navigation = useNavigation();
   const showToast = useToast();
   const { setCaption } = usePhotoActions();
-  const [isEditing, setIsEditing] = useState(false);
+  // The caption as it was when the sheet opened, or null while the sheet is closed.
+  const [baseCaption, setBaseCaption] = useState(null);
   const [unsavedCaption, setUnsavedCaption] = useState(null);
 
   async function saveCaption(caption) {
-    setIsEditing(false);
+    setBaseCaption(null);
     try {
-      await setCaption(photo.id, caption);
+      const isConflict = await setCaption(photo.id, { before: baseCaption, after: caption });
       setUnsavedCaption(null);
+      if (isConflict) navigation.navigate("Conflict", { conflictId: photo.id });
     } catch (error) {
       logError("save caption", error);
       setUnsavedCaption(caption);
@@ -47,7 +51,7 @@ export default function PhotoCaption({ photo, isReadOnly }) {
     <>
       <Touchable
         aria-label={photo.caption ? `Edit caption: ${photo.caption}` : "Add a caption"}
-        onPress={() => setIsEditing(true)}
+        onPress={() => setBaseCaption(photo.caption)}
         style={[LAYOUT.row, styles.caption]}
       >
         <AppText variant="heading" color={photo.caption ? "text" : "link"} style={LAYOUT.shrink}>
@@ -55,13 +59,13 @@ export default function PhotoCaption({ photo, isReadOnly }) {
         </AppText>
         <Icon name="create-outline" size={18} color="link" />
       </Touchable>
-      {isEditing && (
+      {baseCaption !== null && (
         <TextEntrySheet
           title="Caption"
           label="What does this photo show?"
           multiline
           maxLength={LIMITS.maxCaptionLength}
-          initialText={unsavedCaption ?? photo.caption}
+          initialText={unsavedCaption ?? baseCaption}
           submitLabel="Save caption"
           onSubmit={saveCaption}
         />

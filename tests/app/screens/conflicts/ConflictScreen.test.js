@@ -2,10 +2,17 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { insertLocalRecord } from "../../../../database/sync/localEdits";
 import { buildErrorReply } from "../../../support/createFakeServer";
-import { buildFinding, buildInspection, buildPhoto, RECORD_TIME } from "../../../support/factories";
+import {
+  buildFinding,
+  buildInspection,
+  buildPhoto,
+  PROJECT_ID,
+  RECORD_TIME,
+} from "../../../support/factories";
 import { renderApp } from "../../../support/renderApp";
 import { createSyncedClient } from "../../../support/createSyncedClient";
-import { pressControl } from "../../../support/userActions";
+import { renderRoute } from "../../../support/renderRoute";
+import { enterText, pressControl } from "../../../support/userActions";
 
 async function openConflict(client) {
   await client.syncOnce();
@@ -122,6 +129,22 @@ test("keeps a sentence whole when a conflict arrives in the middle of it", async
   await pressControl("View");
 
   expect(await screen.findByRole("radio", { name: /^Lap is open, Yours/ })).toBeOnTheScreen();
+});
+
+test("asks which caption to keep when a colleague's arrives during typing", async () => {
+  const photo = buildPhoto();
+  const { services, server } = await createSyncedClient({ photos: [photo] });
+  await renderRoute(services, "PhotoViewer", { projectId: PROJECT_ID, photoId: photo.id });
+  await pressControl("Add a caption");
+  await enterText("What does this photo show?", "Mine");
+  await act(async () => server.updateRecord(photo.id, { caption: "Theirs" }));
+  await screen.findByText("Theirs", { includeHiddenElements: true });
+
+  await pressControl("Save caption");
+  await pressControl(/^Keep both/, "radio");
+  await pressControl("Combine");
+
+  await waitFor(() => expect(server.getRecord(photo.id).caption).toBe("Theirs\nMine"));
 });
 
 describe("a rejected submission", () => {

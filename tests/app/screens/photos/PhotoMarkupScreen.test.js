@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { State } from "react-native-gesture-handler";
 
 import { buildPhoto } from "../../../support/factories";
@@ -154,4 +154,17 @@ test("stores a mark on a rotated photo in the coordinates of its file", async ()
       },
     ],
   });
+});
+
+test("undoing a mark leaves one that a colleague added while the editor was open", async () => {
+  const colleagueShape = { ...EXISTING_SHAPE, color: "#FFFFFF" };
+  const { server } = await openEditor();
+  await drawStroke();
+  await waitForServerRecord(server, photo.id, { markup: [EXISTING_SHAPE, { type: "arrow" }] });
+  const markup = [...server.getRecord(photo.id).markup, colleagueShape];
+  await act(async () => server.updateRecord(photo.id, { markup }));
+
+  await pressControl("Undo");
+
+  await waitForServerRecord(server, photo.id, { markup: [EXISTING_SHAPE, colleagueShape] });
 });
