@@ -16,6 +16,7 @@ test("console lists", async ({ server, page, captureState }) => {
     "problems",
     "deletions",
     "activity",
+    "settings",
   ]) {
     await page.goto(`${server.url}/console/${section}`);
     await captureState(section, WEB_PAGE);
@@ -93,4 +94,64 @@ test("console states", async ({ server, page, captureState }) => {
     await page.goto(`${server.url}/console/${path}`);
     await captureState(name, WEB_PAGE);
   }
+});
+
+test("console setup", async ({ server, page, captureState }) => {
+  const inspectorId = randomUUID();
+  const customerName = "Harbor Point Properties";
+  const org = await server.createOrg({
+    users: { inspector: { id: inspectorId }, estimator: { email_verified: false } },
+    projects: [
+      { name: "Building 111", customer_name: customerName, lat: 41.9 },
+      { name: "Building 21", customer_name: customerName },
+      { name: "Wharf St roof", site_address_label: "", field_creator_id: inspectorId },
+    ],
+  });
+  await page.goto(`${server.url}/console`);
+  await signInWithPassword(page, org.users.admin);
+  await page.getByText("Likely duplicate").waitFor();
+  await captureState("projects-by-customer", WEB_PAGE);
+
+  await getLink(page, "Wharf St roof").click();
+  await page.getByText("Is this the same roof?").waitFor();
+  await captureState("likely-duplicate", WEB_PAGE);
+
+  await page.goto(`${server.url}/console/users/${org.users.estimator.id}`);
+  await captureState("invited-user", WEB_PAGE);
+
+  const otherPage = await page.context().newPage();
+  await otherPage.goto(page.url());
+  for (const [editor, name] of [
+    [otherPage, "Priya Shah-Lee"],
+    [page, "Priya R. Shah"],
+  ]) {
+    await editor.getByLabel("Full name").fill(name);
+    await getButton(editor, "Save changes").click();
+    await editor.getByText(/Saved Priya|Someone changed/).waitFor();
+  }
+  await otherPage.close();
+  await captureState("edit-conflict", WEB_PAGE);
+
+  await page.goto(`${server.url}/console/users/import`);
+  await captureState("import-users", WEB_PAGE);
+  await page.goto(`${server.url}/console/projects/import`);
+  await captureState("import-projects", WEB_PAGE);
+
+  const rows = [
+    "Project name;Customer;Site address;Latitude;Longitude;Status;Sq ft",
+    "Building 21;;;;;On hold;",
+    "Building 111;;;;;;",
+    "Café Nuñez;Elm Street Retail;310 Elm Street;41,9031;-87,6369;;4200",
+    "Annex;Elm Street Retail;312 Elm Street;;;Sold;900",
+  ];
+  await page
+    .getByLabel("Spreadsheet")
+    .setInputFiles({
+      name: "roofs.csv",
+      mimeType: "text/csv",
+      buffer: Buffer.from(rows.join("\n")),
+    });
+  await getButton(page, "Preview import").click();
+  await getButton(page, "Import 2 projects").waitFor();
+  await captureState("import-preview", WEB_PAGE);
 });

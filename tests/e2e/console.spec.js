@@ -146,3 +146,19 @@ test("a new project starts in the browser's time zone", async ({ server, org, pa
 
   await expect(page.getByLabel("Time zone")).toHaveValue("America/Chicago");
 });
+
+test("an imported project can be filtered by its customer", async ({ server, org, page }) => {
+  await page.goto(`${server.url}/console/projects/import`);
+  await signInWithPassword(page, org.users.admin);
+  const buffer = Buffer.from("Project name;Customer\nCafé Nuñez;Harbor REIT", "latin1");
+
+  await page
+    .getByLabel("Spreadsheet")
+    .setInputFiles({ name: "a.csv", mimeType: "text/csv", buffer });
+  await getButton(page, "Preview import").click();
+  await getButton(page, "Import 1 project").click();
+  await page.getByLabel("Customer").selectOption("Harbor REIT");
+
+  await expect(getLink(page, org.project.name)).toBeHidden();
+  await expect(getLink(page, "Café Nuñez")).toBeVisible();
+});

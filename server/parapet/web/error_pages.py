@@ -32,7 +32,7 @@ MESSAGES_BY_STATUS = {
     ),
     404: NOT_FOUND,
     405: NOT_FOUND,
-    413: Message("alert", "That's too much text", "Go back, shorten it and try again."),
+    413: Message("alert", "That's too large", "Go back, and use less text or a file under 4 MB."),
     503: Message("time", "Parapet is unavailable", "Nothing is lost. Try again in a minute."),
 }
 

@@ -6,7 +6,7 @@ from contextlib import contextmanager
 from uuid import uuid4
 
 from flask_wtf import FlaskForm
-from wtforms import EmailField, Field, HiddenField, PasswordField, StringField
+from wtforms import Field, HiddenField, PasswordField, StringField
 from wtforms.validators import UUID, DataRequired, Length
 
 from parapet.catalog import LIMITS
@@ -15,6 +15,8 @@ from parapet.errors import ApiError
 from parapet.presentation.formatting import format_count
 from parapet.schemas.accounts import MAX_EMAIL_LENGTH
 
+# For a text input, because "Name <address>" is not a valid value of type="email".
+EMAIL_INPUT_ATTRIBUTES = {"inputmode": "email", "autocapitalize": "none", "spellcheck": "false"}
 SIGN_IN_MESSAGES = {
     "unknown_email": "Ask your organisation admin for access",
     "invalid_code": "That code is wrong or has expired. Check it, or send a new one.",
@@ -47,11 +49,11 @@ def show_sign_in_errors(field: Field) -> Iterator[None]:
 
 
 class EmailForm(FlaskForm):
-    email = EmailField(
+    email = StringField(
         "Work e-mail",
         [DataRequired("Enter your work e-mail."), limit_length(MAX_EMAIL_LENGTH)],
         filters=[lambda text: normalize_email(text or "")],
-        render_kw={"autocomplete": "username", "autocapitalize": "none"},
+        render_kw={"autocomplete": "username", **EMAIL_INPUT_ATTRIBUTES},
     )
 
 

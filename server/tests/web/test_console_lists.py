@@ -4,7 +4,7 @@ import re
 import pytest
 
 from tests.support.factories import create_org, create_project, create_report, create_user, sign_in
-from tests.web.support import get_text, sign_in_browser, submit_form
+from tests.web.support import get_row_titles, get_text, sign_in_browser, submit_form
 
 EMPTY_STATES = {
     "projects": "No projects yet",
@@ -14,10 +14,6 @@ EMPTY_STATES = {
     "deletions": "No deletion requests",
     "activity": "No activity yet",
 }
-
-
-def get_row_titles(response):
-    return [html.unescape(title) for title in re.findall(r'"row-link"[^>]*>([^<]*)', response.text)]
 
 
 def search_projects(console, search_text):

@@ -3,6 +3,7 @@
 from sqlalchemy import delete, update
 
 from parapet.errors import InvalidFieldError
+from parapet.jobs.invitations import delete_invitation_jobs
 from parapet.models import (
     AuthToken,
     DeletionRequest,
@@ -31,13 +32,7 @@ def delete_account(user: User, confirmed_email: str, source: str) -> None:
 
     user.status = "deleted"
     record_user_change(user)
-    user.name = ""
-    user.email = None
-    user.email_verified = False
-    user.password_hash = None
-    delete_delivery_jobs(user)
-    for model in PERSONAL_MODELS:
-        db.session.execute(delete(model).filter_by(user_id=user.id))
+    erase_personal_data(user)
 
     # A screenshot can show the user's name and address.
     db.session.execute(
@@ -51,3 +46,17 @@ def delete_account(user: User, confirmed_email: str, source: str) -> None:
     db.session.commit()
     for screenshot_id in screenshot_ids:
         delete_media_files(screenshot_id)
+
+
+def erase_personal_data(user: User) -> None:
+    """Mark user as deleted, and erase the name, address, sessions and inbox. The caller commits."""
+    user.status = "deleted"
+    user.name = ""
+    user.email = None
+    user.email_verified = False
+    user.password_hash = None
+    user.has_access_to_all_projects = False
+    delete_delivery_jobs(user)
+    delete_invitation_jobs(user)
+    for model in PERSONAL_MODELS:
+        db.session.execute(delete(model).filter_by(user_id=user.id))

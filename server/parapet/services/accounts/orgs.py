@@ -32,6 +32,19 @@ def set_org_status(org: Org, status: str) -> None:
     db.session.commit()
 
 
+def lock_org(org: Org) -> None:
+    """Reload org, and block other writes to it until the transaction ends."""
+    db.session.refresh(org, with_for_update={"key_share": True})
+
+
+def set_default_time_zone(admin: User, time_zone: str | None) -> None:
+    org = admin.org
+    if time_zone != org.default_time_zone:
+        org.default_time_zone = time_zone
+        record_admin_action(org, admin, "time_zone_changed", detail=time_zone or "none")
+    db.session.commit()
+
+
 def appoint_admin(org: Org, *, email: str, name: str) -> User:
     """Make the org's user with email an active admin. name is used if that user must be created."""
     user = db.session.scalar(select(User).filter_by(org_id=org.id, email=email))

@@ -75,23 +75,37 @@ def deliver_invitation(actor: User | None, user: User) -> bool:
 
 
 def update_user(actor: User | None, user: User, *, name: str, role: str) -> None:
-    if role not in get_roles_with_capability("administer"):
+    lock_user_and_admins(user)
+    apply_user_edit(actor, user, name, role, user.has_access_to_all_projects)
+    db.session.commit()
+
+
+def apply_user_edit(
+    actor: User | None, user: User, name: str, role: str, has_access_to_all_projects: bool
+) -> None:
+    """The caller has locked user and the admins, and commits."""
+    if role != user.role and role not in get_roles_with_capability("administer"):
         _require_other_admin(user)
-    _lock_user(user)
+    has_access = has_access_to_all_projects and role in get_roles_with_capability("writeRecords")
+    if (name, role, has_access) == (user.name, user.role, user.has_access_to_all_projects):
+        return
     if name != user.name:
         record_admin_action(user.org, actor, "user_renamed", target_user=user)
     if role != user.role:
         record_admin_action(user.org, actor, "role_changed", target_user=user, detail=role)
+    if has_access != user.has_access_to_all_projects:
+        action = "all_projects_granted" if has_access else "all_projects_revoked"
+        record_admin_action(user.org, actor, action, target_user=user)
     user.name = name
     user.role = role
+    user.has_access_to_all_projects = has_access
     record_user_change(user)
-    db.session.commit()
 
 
 def disable_user(actor: User, user: User) -> None:
     """The sessions are kept, so that the user's next request is refused with the reason."""
     _require_other_admin(user)
-    _lock_user(user)
+    lock_user(user)
     if user.status == "active":
         user.status = "disabled"
         record_admin_action(user.org, actor, "user_disabled", target_user=user)
@@ -100,7 +114,7 @@ def disable_user(actor: User, user: User) -> None:
 
 
 def enable_user(actor: User | None, user: User) -> None:
-    _lock_user(user)
+    lock_user(user)
     if user.status == "disabled":
         # A session from before, for example on a lost phone, must not become valid again.
         db.session.execute(delete(AuthToken).filter_by(user_id=user.id))
@@ -110,21 +124,31 @@ def enable_user(actor: User | None, user: User) -> None:
     db.session.commit()
 
 
-def _lock_user(user: User) -> None:
+def lock_user(user: User) -> None:
     """Serialise with account deletion, so that an edit cannot restore erased data."""
     db.session.refresh(user, with_for_update={"key_share": True, "of": User})
     if user.status == "deleted":
         raise NotFoundError("user")
 
 
-def _require_other_admin(user: User) -> None:
-    # The row locks prevent two admins from removing each other concurrently.
-    admin_ids = db.session.scalars(
+def lock_user_and_admins(user: User) -> None:
+    """Lock the admins first, as every change of role or status does, to avoid a deadlock."""
+    lock_admins(user.org_id)
+    lock_user(user)
+
+
+def lock_admins(org_id: UUID) -> list[UUID]:
+    """Return the active admins' IDs. The locks prevent two admins from removing each other."""
+    query = (
         select(User.id)
-        .filter_by(org_id=user.org_id, status="active")
+        .filter_by(org_id=org_id, status="active")
         .where(User.role.in_(get_roles_with_capability("administer")))
         .order_by(User.id)
         .with_for_update(key_share=True)
-    ).all()
-    if admin_ids == [user.id]:
+    )
+    return list(db.session.scalars(query))
+
+
+def _require_other_admin(user: User) -> None:
+    if lock_admins(user.org_id) == [user.id]:
         raise LastAdminError(f"user {user.id} is the only active admin")

@@ -5,9 +5,19 @@ from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
 
+from parapet.catalog import LIMITS
 from parapet.models import Project, User, db
 from parapet.services.accounts.admin_log import record_admin_action
 from parapet.services.sync.changes import record_project_edit
+
+MAX_LENGTH_BY_FIELD_NAME = {
+    "name": LIMITS["maxLabelLength"],
+    "customer_name": LIMITS["maxLabelLength"],
+    "site_address_label": 240,
+    "contact_name": LIMITS["maxLabelLength"],
+    "contact_phone": LIMITS["maxLabelLength"],
+    "access_notes": LIMITS["maxNoteLength"],
+}
 
 
 @dataclass(frozen=True)
@@ -19,6 +29,15 @@ class ProjectFields:
     roof_type: str
     status: str
     time_zone: str
+    customer_name: str = ""
+    contact_name: str = ""
+    contact_phone: str = ""
+    access_notes: str = ""
+
+
+def lock_project(project: Project) -> None:
+    """Reload project, and block other writes to it until the transaction ends."""
+    db.session.refresh(project, with_for_update={"key_share": True})
 
 
 def create_project(
@@ -42,7 +61,7 @@ def create_project(
 def update_project(
     admin: User, project: Project, fields: ProjectFields, members: list[User]
 ) -> None:
-    db.session.refresh(project, with_for_update={"key_share": True})
+    """The caller has held lock_project since it read the values that fields and members keep."""
     for name, value in vars(fields).items():
         setattr(project, name, value)
     if db.session.is_modified(project):

@@ -1,5 +1,6 @@
 """Orders the writes to a project and announces them to waiting long polls. Nothing here commits."""
 
+from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select, update
@@ -7,6 +8,7 @@ from sqlalchemy import ColumnElement, func, select, update
 from parapet.clock import get_now
 from parapet.models import Project, ProjectMember, User, db
 from parapet.models.base import CURRENT_TRANSACTION_ID
+from parapet.sql import match_ids
 
 # A notification's payload is "<org ID>" or "<org ID>/<project ID>".
 CHANGE_CHANNEL = "parapet_changes"
@@ -35,6 +37,12 @@ def record_project_edit(project: Project) -> None:
     publish_org_change(project.org_id)
 
 
+def record_project_edits(org_id: UUID, project_ids: Collection[UUID]) -> None:
+    """Lock many projects and announce their edits, without making them recently active."""
+    if project_ids:
+        _record_changes(org_id, match_ids(Project.id, project_ids))
+
+
 def record_user_change(user: User) -> None:
     """Announce that user's name, role or status changed. Call it before removing memberships."""
     db.session.execute(
@@ -43,6 +51,10 @@ def record_user_change(user: User) -> None:
     is_affected: ColumnElement[bool] = Project.org_id == user.org_id
     if user.status != "deleted":  # Phones may hold a deleted user's name in any project.
         is_affected &= Project.id.in_(select(ProjectMember.project_id).filter_by(user_id=user.id))
+    _record_changes(user.org_id, is_affected)
+
+
+def _record_changes(org_id: UUID, is_affected: ColumnElement[bool]) -> None:
     locked_ids = (
         select(Project.id).where(is_affected).order_by(Project.id).with_for_update(key_share=True)
     )
@@ -51,7 +63,7 @@ def record_user_change(user: User) -> None:
         .where(Project.id.in_(locked_ids))
         .values(change_sequence=Project.change_sequence + 1)
     )
-    publish_org_change(user.org_id)
+    publish_org_change(org_id)
 
 
 def publish_org_change(org_id: UUID) -> None:

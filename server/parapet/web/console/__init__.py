@@ -6,10 +6,19 @@ from flask_login import login_required
 
 from parapet.services.permissions import has_capability
 from parapet.web.authentication import get_signed_in_user
-from parapet.web.console import activity, credits, deletions, problems, projects, reports, users
+from parapet.web.console import (
+    activity,
+    credits,
+    deletions,
+    problems,
+    projects,
+    reports,
+    settings,
+    users,
+)
 
 blueprint = Blueprint("console", __name__, url_prefix="/console")
-for module in (activity, credits, deletions, problems, projects, reports, users):
+for module in (activity, credits, deletions, problems, projects, reports, settings, users):
     blueprint.register_blueprint(module.blueprint)
 
 

@@ -1,59 +1,46 @@
 from collections.abc import Sequence
-from functools import cache
-from zoneinfo import available_timezones
 
-from flask_wtf import FlaskForm
-from wtforms import Field, SelectField, SelectMultipleField, StringField, ValidationError
+from wtforms import (
+    Field,
+    SelectField,
+    SelectMultipleField,
+    StringField,
+    TelField,
+    TextAreaField,
+    ValidationError,
+)
 from wtforms.validators import DataRequired
 from wtforms.widgets import CheckboxInput
 
 from parapet.catalog import LABELS
-from parapet.models import Project, User
+from parapet.models import Org, Project, User
 from parapet.parsing.coordinates import CoordinatesError, parse_coordinates
-from parapet.parsing.text import normalize_line
+from parapet.parsing.text import normalize_line, normalize_lines
+from parapet.parsing.time_zones import get_time_zone_choices
 from parapet.presentation.formatting import format_number
-from parapet.services.projects.project_admin import ProjectFields
+from parapet.services.projects.project_admin import MAX_LENGTH_BY_FIELD_NAME, ProjectFields
+from parapet.web.console.edit_form import EditForm
 from parapet.web.forms import create_idempotency_field, limit_length
 
-MAX_ADDRESS_LENGTH = 240
 COORDINATE_DECIMAL_PLACES = 7
-US_TIME_ZONES = {
-    "America/New_York": "Eastern (New York)",
-    "America/Chicago": "Central (Chicago)",
-    "America/Denver": "Mountain (Denver)",
-    "America/Phoenix": "Arizona (Phoenix)",
-    "America/Los_Angeles": "Pacific (Los Angeles)",
-    "America/Anchorage": "Alaska (Anchorage)",
-    "Pacific/Honolulu": "Hawaii (Honolulu)",
-}
+LENGTH_LIMITS = {name: limit_length(length) for name, length in MAX_LENGTH_BY_FIELD_NAME.items()}
 
 
-@cache
-def get_time_zone_choices() -> dict[str, list[tuple[str, str]]]:
-    # Names without an area, such as "localtime" and "Factory", are unknown to the app.
-    names = [
-        name
-        for name in sorted(available_timezones() - set(US_TIME_ZONES))
-        if "/" in name and not name.startswith("Etc/")
-    ]
-    return {
-        "United States": list(US_TIME_ZONES.items()),
-        "Other time zones": [(name, name.replace("_", " ")) for name in [*names, "UTC"]],
-    }
-
-
-class ProjectForm(FlaskForm):
+class ProjectForm(EditForm):
     idempotency_key = create_idempotency_field()
     name = StringField(
-        "Project name", [DataRequired("Enter a name."), limit_length()], filters=[normalize_line]
+        "Project name",
+        [DataRequired("Enter a name."), LENGTH_LIMITS["name"]],
+        filters=[normalize_line],
     )
+    customer_name = StringField("Customer", [LENGTH_LIMITS["customer_name"]], [normalize_line])
     site_address_label = StringField(
-        "Site address", [limit_length(MAX_ADDRESS_LENGTH)], filters=[normalize_line]
+        "Site address", [LENGTH_LIMITS["site_address_label"]], [normalize_line]
     )
     coordinates = StringField(
         "Coordinates",
         filters=[normalize_line],
-        description="Optional. Paste them from a map, like 41.878, -87.629.",
+        description="Optional. Paste a map link, or numbers like 41.878, -87.629.",
     )
     roof_type = SelectField("Roof type", choices=list(LABELS["roofType"].items()), default="flat")
     status = SelectField("Status", choices=list(LABELS["projectStatus"].items()), default="active")
@@ -62,6 +49,14 @@ class ProjectForm(FlaskForm):
         choices=get_time_zone_choices,
         description="Photo stamps and report dates use the time at the site.",
     )
+    contact_name = StringField("Site contact", [LENGTH_LIMITS["contact_name"]], [normalize_line])
+    contact_phone = TelField("Contact phone", [LENGTH_LIMITS["contact_phone"]], [normalize_line])
+    access_notes = TextAreaField(
+        "Access notes",
+        [LENGTH_LIMITS["access_notes"]],
+        [normalize_lines],
+        description="Viewers never see the contact or these notes.",
+    )
     member_ids = SelectMultipleField(
         "Members",
         option_widget=CheckboxInput(),
@@ -69,31 +64,33 @@ class ProjectForm(FlaskForm):
         validate_choice=False,  # get_members skips a user who was deleted while the form was open.
     )
 
-    def __init__(self, users: Sequence[User], project: Project | None = None) -> None:
-        super().__init__(obj=project, coordinates=_format_position(project))
+    def __init__(self, org: Org, users: Sequence[User], project: Project | None = None) -> None:
+        super().__init__(
+            project, coordinates=_format_position(project), time_zone=org.default_time_zone
+        )
         self.users = users
         self.member_ids.choices = [(str(user.id), user.name) for user in users]
-        self._position: tuple[float | None, float | None] = (None, None)
+        self._position = (project.lat, project.lng) if project else (None, None)
+        if project:
+            self._offer_time_zone(project.time_zone)
+
+    def _offer_time_zone(self, name: str) -> None:
+        """A phone can report a zone that is not listed, and a browser would select another one."""
+        if all(choice[0] != name for choice in self.time_zone.iter_choices()):
+            self.time_zone.choices = {"Current": [(name, name)], **get_time_zone_choices()}
 
     def validate_coordinates(self, field: Field) -> None:
-        if not field.data:
+        if field.data == field.object_data:
             return
         try:
-            self._position = parse_coordinates(field.data)
+            self._position = parse_coordinates(field.data) if field.data else (None, None)
         except CoordinatesError as error:
             raise ValidationError(error.user_message) from error
 
     def get_project_fields(self) -> ProjectFields:
         lat, lng = self._position
-        return ProjectFields(
-            name=self.name.data,
-            site_address_label=self.site_address_label.data,
-            lat=lat,
-            lng=lng,
-            roof_type=self.roof_type.data,
-            status=self.status.data,
-            time_zone=self.time_zone.data,
-        )
+        names = (*MAX_LENGTH_BY_FIELD_NAME, "roof_type", "status", "time_zone")
+        return ProjectFields(lat=lat, lng=lng, **{name: self[name].data for name in names})
 
     def get_members(self) -> list[User]:
         member_ids = set(self.member_ids.data)

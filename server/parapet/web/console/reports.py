@@ -5,7 +5,7 @@ from flask.typing import ResponseReturnValue
 from flask_wtf import FlaskForm
 from sqlalchemy import select
 from sqlalchemy.orm import defer, selectinload
-from wtforms import TextAreaField
+from wtforms import HiddenField, TextAreaField
 from wtforms.validators import DataRequired
 
 from parapet.catalog import LABELS, LIMITS
@@ -27,6 +27,7 @@ blueprint = Blueprint("reports", __name__, url_prefix="/reports")
 
 
 class ReopenForm(FlaskForm):
+    shown_snapshot_number = HiddenField()
     reason = TextAreaField(
         "Reason",
         [DataRequired("Say why you're reopening it."), limit_length(LIMITS["maxCaptionLength"])],
@@ -61,10 +62,18 @@ def manage_report(report_id: UUID) -> ResponseReturnValue:
     report = get_visible_report(g.admin, report_id)
     form = ReopenForm()
     if form.validate_on_submit():
-        if report.state != "draft":
+        if report.state == "draft":
+            flash("The report is already a draft, and can be edited in the app.", "info")
+            return redirect(url_for(".manage_report", report_id=report_id))
+        if form.shown_snapshot_number.data == str(report.snapshot_number):
             reopen_report(g.admin, report_id, form.reason.data)
-        flash("The report is a draft again, and can be edited in the app.", "success")
-        return redirect(url_for(".manage_report", report_id=report_id))
+            flash("The report is a draft again, and can be edited in the app.", "success")
+            return redirect(url_for(".manage_report", report_id=report_id))
+        form.reason.errors = [
+            f"Revision {report.snapshot_number} was submitted while you had this page open. "
+            "Read it before you reopen the report."
+        ]
+    form.shown_snapshot_number.data = report.snapshot_number
     snapshots = db.session.scalars(
         select(ReportSnapshot)
         .filter_by(report_id=report_id)

@@ -1,44 +1,27 @@
 from uuid import UUID
 
-from flask import Blueprint, flash, g, redirect, render_template, url_for
+from flask import Blueprint, flash, g, redirect, render_template, request, url_for
 from flask.typing import ResponseReturnValue
-from flask_wtf import FlaskForm
-from wtforms import EmailField, Field, RadioField, StringField, ValidationError
-from wtforms.validators import DataRequired
 
 from parapet.catalog import LABELS
 from parapet.models import User
-from parapet.parsing.text import normalize_line
-from parapet.services.accounts import users
+from parapet.services.accounts import user_edits, users
+from parapet.services.imports.user_import import USER_IMPORT
+from parapet.web.console.imports import add_import_routes
 from parapet.web.console.paging import load_page
 from parapet.web.console.search import Condition, SearchTerm
-from parapet.web.forms import limit_length
+from parapet.web.console.user_forms import InvitationForm, UserForm
 
 FILTERS = {
     "Active": (User.status == "active") & User.email_verified,
     "Invited": (User.status == "active") & ~User.email_verified,
     "Disabled": User.status == "disabled",
 }
+EMAIL_IN_USE_MESSAGE = "This address already has a Parapet account."
 LAST_ADMIN_MESSAGE = "This is the only admin. Make someone else an admin first."
 
 blueprint = Blueprint("users", __name__, url_prefix="/users")
-
-
-class UserForm(FlaskForm):
-    name = StringField(
-        "Full name", [DataRequired("Enter a name."), limit_length()], filters=[normalize_line]
-    )
-    role = RadioField("Role", choices=list(LABELS["role"].items()), default="inspector")
-
-
-class InvitationForm(UserForm):
-    email = EmailField("Work e-mail", [DataRequired("Enter an e-mail address.")])
-
-    def validate_email(self, field: Field) -> None:
-        try:
-            field.data = users.parse_email_address(field.data)
-        except ValueError as error:
-            raise ValidationError("Enter one address, like name@company.com.") from error
+add_import_routes(blueprint, USER_IMPORT, ".list_users")
 
 
 def match_user(term: SearchTerm) -> Condition:
@@ -64,7 +47,7 @@ def invite_user() -> ResponseReturnValue:
                 role=form.role.data,
             )
         except users.EmailInUseError:
-            form.email.errors = ["This address already has a Parapet account."]
+            form.email.errors = [EMAIL_IN_USE_MESSAGE]
         else:
             return _send_invitation(user)
     return render_template("console/invite_user.html", form=form)
@@ -73,14 +56,25 @@ def invite_user() -> ResponseReturnValue:
 @blueprint.route("/<uuid:user_id>", methods=["GET", "POST"])
 def edit_user(user_id: UUID) -> ResponseReturnValue:
     user = users.get_org_user(g.admin, user_id)
-    form = UserForm(obj=user)
+    if request.method == "POST":
+        users.lock_user_and_admins(user)
+    form = UserForm(user)
     if form.validate_on_submit():
+        previous_email = user.email
         try:
-            users.update_user(g.admin, user, name=form.name.data, role=form.role.data)
+            user_edits.save_user_edit(g.admin, user, form.get_edit())
+        except users.EmailInUseError:
+            form.email.errors = [EMAIL_IN_USE_MESSAGE]
+        except user_edits.InvitationChangedError:
+            form.email.errors = [
+                f"{user.name} has signed in, so the address can't change any more."
+            ]
         except users.LastAdminError:
             form.role.errors = [LAST_ADMIN_MESSAGE]
         else:
             flash(f"Saved {user.name}.", "success")
+            if user.email != previous_email and user.status == "active":
+                return _send_invitation(user)
             return redirect(url_for(".list_users"))
     return render_template("console/edit_user.html", form=form, user=user)
 
@@ -88,6 +82,20 @@ def edit_user(user_id: UUID) -> ResponseReturnValue:
 @blueprint.post("/<uuid:user_id>/invitation")
 def resend_invitation(user_id: UUID) -> ResponseReturnValue:
     return _send_invitation(users.get_org_user(g.admin, user_id))
+
+
+@blueprint.post("/<uuid:user_id>/withdraw")
+def withdraw_invitation(user_id: UUID) -> ResponseReturnValue:
+    user = users.get_org_user(g.admin, user_id)
+    shown_email = request.form.get("shown_email", "")
+    try:
+        user_edits.withdraw_invitation(g.admin, user, shown_email)
+    except user_edits.InvitationChangedError:
+        change = "has signed in" if user.email_verified else "has a new address"
+        flash(f"Nothing was withdrawn, because {user.name} {change}.", "error")
+        return redirect(url_for(".edit_user", user_id=user_id))
+    flash(f"Withdrew the invitation of {shown_email}.", "success")
+    return redirect(url_for(".list_users"))
 
 
 @blueprint.post("/<uuid:user_id>/disable")

@@ -95,6 +95,10 @@
   margin-top: 4px;
 }
 
+.page-actions .button {
+  flex: 1 1 auto;
+}
+
 .back-link {
   justify-self: start;
   margin: -16px 0 -12px -16px;
@@ -107,10 +111,30 @@
   gap: 16px;
 }
 
+@media (min-width: 960px) {
+  .columns.even {
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+  }
+}
+
 .field-row {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(160px, 1fr));
   gap: 16px;
+}
+
+.totals {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: space-between;
+  gap: 8px 16px;
+  max-width: 480px;
+}
+
+.totals dd {
+  font-size: 1.75rem;
+  font-weight: 700;
+  font-variant-numeric: tabular-nums;
 }
 
 .amount {
@@ -218,4 +242,21 @@
   .page-header > * {
     flex: 1 1 100%;
   }
+}
+
+.input[type="file"] {
+  padding: 6px;
+}
+
+.input::file-selector-button {
+  min-height: 44px;
+  margin-right: 12px;
+  padding: 0 16px;
+  border: 0;
+  border-radius: 8px;
+  background: var(--link-tint);
+  color: var(--link);
+  font: inherit;
+  font-weight: 600;
+  cursor: pointer;
 }

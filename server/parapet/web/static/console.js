@@ -41,6 +41,11 @@ function enableChoiceFilter(input) {
   });
 }
 
+function submitOnChange(select) {
+  select.addEventListener("change", () => select.form.requestSubmit());
+}
+
 localizeTimestamps();
+document.querySelectorAll("[data-submits-form]").forEach(submitOnChange);
 document.querySelectorAll("[data-defaults-to-browser]").forEach(selectBrowserTimeZone);
 document.querySelectorAll("[data-filters-choices]").forEach(enableChoiceFilter);

@@ -5,6 +5,15 @@
   border-bottom: 1px solid var(--border);
 }
 
+.search-form {
+  flex: 1 1 400px;
+}
+
+.search-form select {
+  flex: 0 1 200px;
+  min-width: 0;
+}
+
 .search {
   position: relative;
   flex: 1 1 240px;
@@ -151,6 +160,10 @@ tbody tr:has(.row-link):hover {
 
   .search {
     max-width: none;
+  }
+
+  .search-form select {
+    flex-grow: 1;
   }
 
   .chips {

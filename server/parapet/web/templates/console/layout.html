@@ -10,6 +10,7 @@
   ("problems", "list_problems", "flag", "Problem reports"),
   ("deletions", "list_deletions", "trash", "Deletion requests"),
   ("activity", "list_actions", "time", "Activity log"),
+  ("settings", "edit_settings", "settings", "Settings"),
 ] %}
 
 {% block head %}<script type="module" src="{{ url_for('web.static', filename='console.js') }}"></script>{% endblock %}

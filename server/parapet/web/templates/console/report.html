@@ -22,6 +22,7 @@
   </section>
   {% if report.state != "draft" %}
   {% call forms.post(class="card padded stack") %}
+    {{ form.shown_snapshot_number }}
     <h2>Reopen for changes</h2>
     <p class="secondary">The report becomes a draft again. Links that were sent keep showing revision {{ report.snapshot_number }} until it's resubmitted.</p>
     {{ forms.field(form.reason, rows=3) }}

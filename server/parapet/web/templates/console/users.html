@@ -5,7 +5,12 @@
 
 {% block title %}Users{% endblock %}
 {% block description %}Only people you invite can sign in.{% endblock %}
-{% block action %}<a class="button primary" href="{{ url_for('.invite_user') }}">{{ ui.icon("add") }}Invite user</a>{% endblock %}
+{% block action %}
+<div class="page-actions row">
+  <a class="button" href="{{ url_for('.preview_import') }}">{{ ui.icon("upload") }}Import</a>
+  <a class="button primary" href="{{ url_for('.invite_user') }}">{{ ui.icon("add") }}Invite user</a>
+</div>
+{% endblock %}
 
 {% block content %}
 {% call(user) lists.table(

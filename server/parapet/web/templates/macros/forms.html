@@ -1,7 +1,7 @@
 {% import "macros/ui.html" as ui %}
 
-{% macro post(action=none, class="stack") %}
-<form method="post" novalidate{{ {"action": action, "class": class} | xmlattr }}>
+{% macro post(action=none, class="stack", enctype=none) %}
+<form method="post" novalidate{{ {"action": action, "class": class, "enctype": enctype} | xmlattr }}>
   <input type="hidden" name="csrf_token" value="{{ csrf_token() }}">
   {{ caller() }}
 </form>
@@ -26,6 +26,20 @@
   ) }}
   {{ field_message(field) }}
 </div>
+{% endmacro %}
+
+{% macro checkbox(field) %}
+<div class="field">
+  <div class="choices">
+    <label class="choice">{{ field() }}<span><strong>{{ field.label.text }}</strong> <small>{{ field.description }}</small></span></label>
+  </div>
+  {% if field.errors %}{{ field_message(field) }}{% endif %}
+</div>
+{% endmacro %}
+
+{# For a form that is longer than a phone's screen, where an error can be out of sight. #}
+{% macro error_summary(form) %}
+{% if form.errors %}{{ ui.banner("Not saved yet. Check the marked fields.", "error") }}{% endif %}
 {% endmacro %}
 
 {# Radio buttons or checkboxes. The caller renders the second line of the option at an index. #}

@@ -1,10 +1,13 @@
 {% import "macros/ui.html" as ui %}
 
-{% macro toolbar(page, search_label) %}
+{% macro toolbar(page, search_label, search_controls) %}
 <div class="toolbar row spread">
-  <form class="search" role="search">
-    {{ ui.icon("search") }}
-    <input class="input" type="search" name="search" value="{{ page.search_text }}" placeholder="{{ search_label }}" aria-label="{{ search_label }}">
+  <form class="search-form row wrap" role="search">
+    <div class="search">
+      {{ ui.icon("search") }}
+      <input class="input" type="search" name="search" value="{{ page.search_text }}" placeholder="{{ search_label }}" aria-label="{{ search_label }}">
+    </div>
+    {{ search_controls }}
     {% if page.filter_name %}<input type="hidden" name="filter" value="{{ page.filter_name }}">{% endif %}
   </form>
   {% if page.filter_names %}
@@ -28,9 +31,9 @@
 {% endmacro %}
 
 {# The caller renders the cells of one item. `empty` is the (icon, title, text) of the empty state. #}
-{% macro table(page, search_label, columns, empty, numeric_columns=[]) %}
+{% macro table(page, search_label, columns, empty, numeric_columns=[], search_controls="") %}
 <section class="card list">
-  {% if page.items or page.is_narrowed %}{{ toolbar(page, search_label) }}{% endif %}
+  {% if page.items or page.is_narrowed %}{{ toolbar(page, search_label, search_controls) }}{% endif %}
   {% if page.items %}
   <table>
     <thead>
@@ -46,7 +49,7 @@
   {% if page.number > 1 or page.has_next %}{{ pager(page) }}{% endif %}
   {% elif page.is_narrowed %}
   {% call ui.empty_state("search", "No matches", "Check the spelling, or try fewer words.") %}
-    <a class="button" href="{{ page.get_url(search=none, filter=none) }}">Show all</a>
+    <a class="button" href="{{ url_for(request.endpoint) }}">Show all</a>
   {% endcall %}
   {% else %}
   {{ ui.empty_state(*empty) }}
