@@ -42,6 +42,7 @@ def set_default_time_zone(admin: User, time_zone: str | None) -> None:
     if time_zone != org.default_time_zone:
         org.default_time_zone = time_zone
         record_admin_action(org, admin, "time_zone_changed", detail=time_zone or "none")
+        publish_org_change(org.id)
     db.session.commit()
 
 

@@ -97,6 +97,8 @@
 
 .page-actions .button {
   flex: 1 1 auto;
+  padding-inline: 14px;
+  white-space: nowrap;
 }
 
 .back-link {
