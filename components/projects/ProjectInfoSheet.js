@@ -8,7 +8,7 @@ import SectionTitle from "../ui/SectionTitle";
 import Sheet from "../ui/Sheet";
 import ProjectStatusBadge from "./ProjectStatusBadge";
 
-export default function ProjectInfoSheet({ project, onCopyAddress, onClose }) {
+export default function ProjectInfoSheet({ project, onCopyAddress, onClose, children }) {
   return (
     <Sheet title={project.name} onClose={onClose}>
       <Card layout="rows">
@@ -33,6 +33,7 @@ export default function ProjectInfoSheet({ project, onCopyAddress, onClose }) {
           subtitle="Dates and times here are the site's."
         />
       </Card>
+      {children}
       {project.members.length > 0 && (
         <>
           <SectionTitle>Team</SectionTitle>

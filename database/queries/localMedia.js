@@ -1,3 +1,5 @@
+import { IS_KEPT_MEDIA } from "./keptPhotos";
+
 // After a restore, the server's earlier confirmation no longer holds.
 const IS_CONFIRMED = `id NOT IN (SELECT id FROM uploads UNION ALL SELECT id FROM lostFiles
   UNION ALL SELECT recordId FROM unverifiedRecords WHERE isOwn)`;
@@ -37,14 +39,18 @@ export function getLocalByteCounts(database) {
   );
 }
 
-/** Get the files of one size that the server has confirmed, least recently used first. */
-export function getEvictableFiles(database, size) {
+/**
+ * Get the files of one size that the server has confirmed, least recently used first: with `isKept`
+ * those of the projects that are kept on this phone, and otherwise the rest.
+ */
+export function getEvictableFiles(database, size, isKept = false) {
   const { pathColumn, byteCountColumn } = FILE_COLUMNS[size];
   return database.getAll(
     `SELECT id, ${pathColumn} AS path, ${byteCountColumn} AS byteCount FROM localMedia
-     WHERE ${pathColumn} IS NOT NULL AND ${IS_CONFIRMED} AND NOT EXISTS (
+     WHERE ${pathColumn} IS NOT NULL AND ${IS_KEPT_MEDIA} = ? AND ${IS_CONFIRMED} AND NOT EXISTS (
        SELECT 1 FROM photos WHERE photos.id = localMedia.id AND addedFields ->> 'isFileMissing'
      ) ORDER BY usedAt`,
+    [Number(isKept)],
   );
 }
 

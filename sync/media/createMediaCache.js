@@ -27,25 +27,29 @@ export function createMediaCache({ services, database, paths, getAuthHeaders, si
   const cleanupQueue = createTaskQueue();
   const downloadingIds = new Set();
 
+  // Resolves with the bytes freed.
   // The file goes before its row: a full disk may refuse the write until the file is gone.
-  async function evictOldestFiles(size, excessByteCount) {
-    if (excessByteCount <= 0) return;
+  async function evictOldestFiles(size, excessByteCount, { isKept = false } = {}) {
+    if (excessByteCount <= 0) return 0;
     let remainingByteCount = excessByteCount;
-    for (const { id, path, byteCount } of await getEvictableFiles(database, size)) {
-      if (remainingByteCount <= 0) return;
+    for (const { id, path, byteCount } of await getEvictableFiles(database, size, isKept)) {
+      if (remainingByteCount <= 0) break;
       await files.remove(path);
       await setLocalFile(database, id, size, { path: null, byteCount: 0 });
       remainingByteCount -= byteCount;
     }
+    return excessByteCount - remainingByteCount;
   }
 
   async function evictFiles() {
     const byteCounts = await getLocalByteCounts(database);
     const missingFreeBytes = MIN_FREE_BYTES - (await files.getFreeBytes());
-    await evictOldestFiles(
+    const freedByteCount = await evictOldestFiles(
       "full",
       Math.max(byteCounts.full - MAX_FULL_SIZE_BYTES, missingFreeBytes),
     );
+    // Room for new photos matters more than a kept project.
+    await evictOldestFiles("full", missingFreeBytes - freedByteCount, { isKept: true });
     await evictOldestFiles("thumbnail", byteCounts.thumbnail - MAX_THUMBNAIL_BYTES);
   }
 

@@ -2,6 +2,7 @@ import { setLocalFile } from "../../database/queries/localMedia";
 import { deleteUpload, insertUpload } from "../../database/queries/uploads";
 import { createTaskQueue } from "../../utils/createTaskQueue";
 import { logError } from "../../utils/errorLog";
+import { createKeptPhotoDownloader } from "./createKeptPhotoDownloader";
 import { createMediaCache } from "./createMediaCache";
 import { createPhotoProcessor } from "./createPhotoProcessor";
 import { createPhotoSources } from "./createPhotoSources";
@@ -21,6 +22,10 @@ export function createMediaManager(options) {
   const store = createPhotoStore(context);
   const processor = createPhotoProcessor(context);
   const cache = createMediaCache(context);
+  const downloader = createKeptPhotoDownloader({
+    ...context,
+    keepPhotoOffline: cache.keepPhotoOffline,
+  });
   const queue = createUploadQueue({ ...context, onConfirmed: cache.evictFiles });
   // Saves take turns with recovery, which would otherwise adopt a save in progress.
   const saveQueue = createTaskQueue();
@@ -48,6 +53,7 @@ export function createMediaManager(options) {
     unsubscribeFromAppState = services.appState.subscribe((isActive) => {
       if (isActive) recoverInterruptedWork();
     });
+    downloader.start();
     await Promise.all([recoverInterruptedWork(), queue.start()]);
     cache.removeUnreferencedFiles();
     cache.evictFiles();
@@ -78,6 +84,7 @@ export function createMediaManager(options) {
       lifetime.abort();
       unsubscribeFromAppState?.();
       await queue.stop();
+      await downloader.stop();
       await waitUntilIdle();
     },
 

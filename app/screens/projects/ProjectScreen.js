@@ -11,6 +11,7 @@ import { useToast } from "../../../hooks/useToast";
 import { joinDetails } from "../../../domain/measurements/formatQuantity";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
 import MissingRecordScreen from "../MissingRecordScreen";
+import KeepOnPhoneCard from "../photos/KeepOnPhoneCard";
 import ProjectTabs from "./ProjectTabs";
 
 export default function ProjectScreen({ route }) {
@@ -48,7 +49,9 @@ export default function ProjectScreen({ route }) {
           project={project}
           onCopyAddress={copyAddress.run}
           onClose={() => setIsInfoOpen(false)}
-        />
+        >
+          <KeepOnPhoneCard project={project} />
+        </ProjectInfoSheet>
       )}
     </>
   );
