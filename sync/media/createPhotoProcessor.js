@@ -4,7 +4,6 @@ import { getLocalMedia, setLocalFile } from "../../database/queries/localMedia";
 import { getPreparingUploadIds, getUpload, updateUpload } from "../../database/queries/uploads";
 import { createTaskQueue } from "../../utils/createTaskQueue";
 import { logError } from "../../utils/errorLog";
-import { getPositionFields } from "./fixTracking";
 
 function updatePhoto(transaction, photoId, changes) {
   return updateLocalRecord(transaction, "photos", photoId, (draft) => {
@@ -59,13 +58,12 @@ export function createPhotoProcessor({ services, database, paths, getPhotoQualit
   }
 
   async function storeLateFix(photoId, lateFix) {
-    const fix = await lateFix;
-    if (!fix) return;
-    const position = getPositionFields(fix);
+    const changes = await lateFix;
+    if (!changes) return;
     await database.runTransaction(async (transaction) => {
       const { fields } = await getUpload(transaction, photoId);
-      await updateUpload(transaction, photoId, { fields: { ...fields, ...position } });
-      await updatePhoto(transaction, photoId, position);
+      await updateUpload(transaction, photoId, { fields: { ...fields, ...changes } });
+      await updatePhoto(transaction, photoId, changes);
     });
   }
 
@@ -89,7 +87,7 @@ export function createPhotoProcessor({ services, database, paths, getPhotoQualit
     });
   }
 
-  /** Process a saved photo. Never rejects. `lateFix` is an optional promise of a fix or null. */
+  /** Process a saved photo. Never rejects. `lateFix` optionally promises a fix's fields. */
   function processPhoto(photoId, lateFix) {
     if (tasksByPhotoId.has(photoId)) return tasksByPhotoId.get(photoId);
     const task = runSteps(photoId, lateFix)

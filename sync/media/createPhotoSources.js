@@ -45,13 +45,17 @@ export function createPhotoSources({
     });
   }
 
+  async function waitForLateFields(takenAtMs) {
+    const fix = await waitForFix(location, takenAtMs, signal);
+    return fix && getCaptureFields(fix, takenAtMs);
+  }
+
   return {
     /** `reading` is the camera screen's latest {fix, headingDeg, isLocationPermitted}. */
     async capturePhoto({ takePicture, reading, target }) {
       const takenAtMs = Date.now();
       const fix = isFixFresh(reading.fix, takenAtMs) ? reading.fix : null;
-      const lateFix =
-        !fix && reading.isLocationPermitted ? waitForFix(location, takenAtMs, signal) : null;
+      const lateFix = !fix && reading.isLocationPermitted ? waitForLateFields(takenAtMs) : null;
 
       const uri = await runMediaOperation(files, "camera_failed", async () => {
         const picture = await takePicture();

@@ -75,6 +75,23 @@ describe("position", () => {
     expect(harness.getRequests()[0].body.lat).toBe("41.87838");
   });
 
+  test.each([
+    [15_000, { takenAt: "2027-01-09T15:41:00.000Z", hasClockSkew: false }],
+    [3_600_000, { takenAt: "2027-01-09T14:41:00.000Z", hasClockSkew: true }],
+    [-3_600_000, { takenAt: "2027-01-09T16:41:00.000Z", hasClockSkew: true }],
+  ])("locates a photo while the clock is %d ms ahead of GPS", async (offsetMs, expected) => {
+    const { photoId } = await harness.capturePhoto({ fix: null });
+
+    services.location.emitFix({ lat: 42, timestamp: Date.now() - offsetMs });
+    await advanceTime(1000);
+    const timestamp = Date.now() - offsetMs;
+    services.location.emitFix({ lat: 42, timestamp });
+    await advanceTime();
+
+    const gpsTime = new Date(timestamp).toISOString();
+    expect(await harness.getPhoto(photoId)).toMatchObject({ lat: 42, gpsTime, ...expected });
+  });
+
   test("failure case 2: saves without a fix and uploads with no location after 10 s", async () => {
     await harness.capturePhoto({ fix: null });
 
