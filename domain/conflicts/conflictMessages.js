@@ -85,11 +85,12 @@ export function explainConflict(conflict) {
   const { isRejection, isDeferred, isSubmissionUndone } = conflict;
   const noun = getConflictNoun(conflict);
   if (isSubmissionUndone) {
+    const { code, record } = conflict;
+    const cause =
+      code === "duplicate_daily_report" ? getCopyTitle(conflict) : `It ${describeCause(conflict)}.`;
     return {
-      title: `Your ${noun} is not submitted.`,
-      message: isRejection
-        ? explainRejection(conflict)
-        : `${getCopyTitle(conflict)} Your version is saved as a copy.`,
+      title: `Your ${record.date ? `${formatDay(record.date, "MMM D")} ` : ""}${noun} is not submitted.`,
+      message: isRejection ? explainRejection(conflict) : `${cause} Your version is kept.`,
     };
   }
   if (isRejection) {

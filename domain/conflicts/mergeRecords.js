@@ -1,4 +1,5 @@
 import { filterFields } from "../../utils/filterFields";
+import { isDeepEqual } from "../../utils/structuralSharing";
 import { addDefaults, fillDefaults } from "../records/recordDefaults";
 import { getValueKey, isSameValue, mergeSets, subtractItems } from "./mergeSets";
 import { pairLines } from "./pairLines";
@@ -127,6 +128,10 @@ function mergePairedLine(merge, node) {
   }
   if (isPairedByName && localId && serverId) {
     merge.serverIdsByLocalId[localId] = serverId;
+  }
+  // Most lines are unchanged, and comparing them whole is faster than field by field.
+  if (isDeepEqual(renamedLocal, server)) {
+    return [server];
   }
   return [mergeObjects(merge, { ...node, line: { field, value: server } })];
 }

@@ -118,7 +118,8 @@ async function checkConvergence(steps) {
   const copies = await Promise.all(
     simulation.clients.map(({ database }) => getConflictCopies(database)),
   );
-  const storedText = JSON.stringify([serverRecords, copies, rejectedComments]);
+  const copiedRecords = copies.flat().map(({ record }) => record);
+  const storedText = JSON.stringify([serverRecords, copiedRecords, rejectedComments]);
   expect(simulation.markers).not.toHaveLength(0);
   expect(simulation.markers.filter((marker) => !storedText.includes(marker))).toEqual([]);
 }
