@@ -1,3 +1,5 @@
+import { createHash } from "node:crypto";
+
 import { AxiosError, getAdapter } from "axios";
 
 import { verifyCredentials } from "../../../api/auth";
@@ -15,6 +17,8 @@ const ONE_PIXEL_PNG = Buffer.from(
   "iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAAAAAA6fptVAAAACklEQVR4nGNgAAAAAgABSK+kcQAAAABJRU5ErkJggg==",
   "base64",
 );
+const PNG_SHA256 = createHash("sha256").update(ONE_PIXEL_PNG).digest("hex");
+const PART_BYTE_COUNT = 30;
 
 export function createNetworkError() {
   return new AxiosError("Network Error", AxiosError.ERR_NETWORK);
@@ -26,6 +30,7 @@ export class SimulatedClient {
   /** If set, it is awaited after the server has handled a request and before the reply arrives. */
   onReply = null;
   queuedPhotos = new Set();
+  startedPhotos = new Set();
   requestQueue = createTaskQueue();
 
   static async signIn(serverUrl, { email, password }) {
@@ -75,14 +80,42 @@ export class SimulatedClient {
     return createOpenEditors(this).start();
   }
 
-  async uploadPhoto(photo) {
+  async postFile(route, photo, bytes, fields = {}) {
     const form = new FormData();
     for (const key of ["id", "projectId", "parentType", "parentId", "source", "lat", "lng"]) {
       form.append(key, photo[key]);
     }
-    form.append("file", new Blob([ONE_PIXEL_PNG]), "photo.png");
-    const { data } = await this.apiClient.post("/media", form);
-    await applyServerRecords(this.database, "photos", [data.photo]);
+    Object.entries(fields).forEach(([key, value]) => form.append(key, value));
+    form.append("file", new Blob([bytes]), "photo.png");
+    return (await this.apiClient.post(route, form)).data;
+  }
+
+  postPart(photo, offset, endOffset) {
+    const fields = { offset, byteCount: ONE_PIXEL_PNG.length, sha256: PNG_SHA256 };
+    return this.postFile("/media/parts", photo, ONE_PIXEL_PNG.subarray(offset, endOffset), fields);
+  }
+
+  /** Send a photo's thumbnail and first part. uploadPhoto then finishes it in parts. */
+  async startUpload(photo) {
+    this.startedPhotos.add(photo);
+    await this.postFile("/media/thumbnails", photo, ONE_PIXEL_PNG);
+    await this.postPart(photo, 0, PART_BYTE_COUNT);
+  }
+
+  async uploadRemainingParts(photo) {
+    let reply = { storedByteCount: 0 };
+    while (!reply.remoteKey) {
+      const offset = reply.storedByteCount;
+      reply = await this.postPart(photo, offset, offset + PART_BYTE_COUNT);
+    }
+    return reply;
+  }
+
+  async uploadPhoto(photo) {
+    const reply = await (this.startedPhotos.has(photo)
+      ? this.uploadRemainingParts(photo)
+      : this.postFile("/media", photo, ONE_PIXEL_PNG));
+    await applyServerRecords(this.database, "photos", [reply.photo]);
     this.queuedPhotos.delete(photo);
   }
 

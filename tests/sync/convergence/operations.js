@@ -129,6 +129,11 @@ export const OPERATIONS = {
     });
   },
 
+  async startUpload({ client, choice }) {
+    const photo = pickItem([...client.queuedPhotos], choice);
+    if (photo) await allowFailure(client.startUpload(photo), "not_found", "forbidden");
+  },
+
   async uploadPhoto({ client, choice }) {
     const photo = pickItem([...client.queuedPhotos], choice);
     if (photo) await allowFailure(client.uploadPhoto(photo), "not_found", "forbidden");
@@ -236,6 +241,7 @@ const WEIGHTS = {
   submitReport: 2,
   reopenReport: 2,
   addPhoto: 2,
+  startUpload: 2,
   editPhoto: 3,
   resolveConflictCopy: 4,
   toggleEditor: 2,
