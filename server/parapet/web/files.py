@@ -7,6 +7,7 @@ from flask_login import login_required
 
 from parapet.api.documents import send_photo_archive, send_report_pdf, send_takeoff_export
 from parapet.api.media import download_media
+from parapet.api.uploads import download_provisional_thumbnail
 from parapet.web.authentication import get_signed_in_user
 from parapet.web.display_units import get_browser_units
 
@@ -32,7 +33,9 @@ def download_takeoff(report_id: UUID) -> Response:
     return send_takeoff_export(get_signed_in_user(), report_id, "xlsx", get_browser_units())
 
 
-@blueprint.get("/images/<uuid:media_id>/<any(thumbnail, preview, stamped):size>")
+@blueprint.get("/images/<uuid:media_id>/<any(thumbnail, preview, stamped, provisional):size>")
 @login_required
 def download_image(media_id: UUID, size: str) -> Response:
+    if size == "provisional":
+        return download_provisional_thumbnail(get_signed_in_user(), media_id)
     return download_media(get_signed_in_user(), media_id, {"size": size})

@@ -6,6 +6,7 @@ import pytest
 
 from tests.support.factories import (
     build_finding,
+    build_photo,
     create_id,
     create_photo,
     create_report,
@@ -13,6 +14,7 @@ from tests.support.factories import (
     sign_in,
     update_report,
 )
+from tests.support.files import build_image
 from tests.web.support import follow_redirect, get_text, sign_in_browser, submit_form
 
 REPORT_ID = "3f2b8c1e-7a4d-4e9b-b1c6-5d8e2a9f0c47"
@@ -179,3 +181,17 @@ def test_page_counts_the_photos_that_are_still_uploading(inspector, project, pho
     page = sign_in_browser(viewer).get(f"/r/{report.id}")
 
     assert "1 of 2 photos still uploading" in get_text(page)
+
+
+def test_page_shows_a_thumbnail_that_came_ahead_of_its_file(inspector, project, viewer):
+    record = build_photo(project)
+    sign_in(inspector).upload(record, build_image(), "/media/thumbnails")
+    report = create_report(inspector, project, is_submitted=True, photoIds=[record["id"]])
+    image_path = f"/files/images/{record['id']}/provisional"
+    browser = sign_in_browser(viewer)
+
+    page = browser.get(f"/r/{report.id}")
+
+    assert image_path in page.text
+    assert "1 of 1 photo still uploading" in get_text(page)
+    assert browser.get(image_path).mimetype == "image/jpeg"

@@ -207,6 +207,18 @@
   object-fit: cover;
 }
 
+.pending-photo {
+  position: relative;
+  margin: 0;
+}
+
+.pending-photo figcaption {
+  position: absolute;
+  inset: auto 0 4px;
+  display: flex;
+  justify-content: center;
+}
+
 .missing-photo {
   display: grid;
   aspect-ratio: 1;

@@ -17,12 +17,19 @@
 {% macro thumbnails(document, photo_ids) %}
 {% set uploaded_ids = photo_ids | select("in", document.uploaded_photo_ids) | list %}
 {% set missing_ids = photo_ids | select("in", document.missing_photo_ids) | list %}
-{% if uploaded_ids or missing_ids %}
+{% set pending_photos = document.photos.values() | selectattr("id", "in", photo_ids) | selectattr("hasThumbnail") | list %}
+{% if uploaded_ids or pending_photos or missing_ids %}
 <div class="thumbnails">
   {% for photo_id in uploaded_ids %}
   <a href="{{ image_url(photo_id, 'stamped') }}">
     <img src="{{ image_url(photo_id, 'thumbnail') }}" loading="lazy" alt="{{ document.photos[photo_id].caption or 'Photo %d' % document.photo_numbers[photo_id] }}">
   </a>
+  {% endfor %}
+  {% for photo in pending_photos %}
+  <figure class="pending-photo">
+    <img src="{{ image_url(photo.id, 'provisional') }}" loading="lazy" alt="{{ photo.caption or 'Photo %d' % document.photo_numbers[photo.id] }}">
+    <figcaption>{{ ui.badge("Uploading") }}</figcaption>
+  </figure>
   {% endfor %}
   {% for photo_id in missing_ids %}
   <p class="missing-photo secondary small">Photo {{ document.photo_numbers[photo_id] }}<br>{{ document.describe_absent_photo(photo_id) }}</p>
