@@ -5,9 +5,9 @@ import { summarizeUploads } from "../../domain/uploads/uploadStatus";
 import { useAsyncAction } from "../useAsyncAction";
 import { useDatabaseQuery } from "../useDatabaseQuery";
 import { useIsOnline } from "../useIsOnline";
-import { useServices } from "../useServices";
 import { useSession } from "../useSession";
 import { useToast } from "../useToast";
+import { useIsServerUnavailable } from "./useIsServerUnavailable";
 import { useUnsyncedWork } from "./useUnsyncedWork";
 
 const TABLE_NAMES = ["uploads", "photos", "localMedia", "projects"];
@@ -16,11 +16,7 @@ const TABLE_NAMES = ["uploads", "photos", "localMedia", "projects"];
 export function useUploads() {
   const { media } = useSession();
   const isOnline = useIsOnline();
-  const { network } = useServices();
-  const isServerUnavailable = useSyncExternalStore(
-    network.subscribe,
-    network.getIsServerUnavailable,
-  );
+  const isServerUnavailable = useIsServerUnavailable();
   const workQuery = useUnsyncedWork();
   const showToast = useToast();
   const query = useDatabaseQuery(getPendingUploads, TABLE_NAMES);
