@@ -18,6 +18,7 @@ import { LAYOUT, SIZES, SPACING } from "../../../styles/theme";
 import { formatNumber } from "../../../domain/measurements/formatQuantity";
 import { canTakePhotos } from "../../../domain/photos/photoPermissions";
 import ConflictNotices from "../conflicts/ConflictNotices";
+import MissingHistoryNotice from "../projects/MissingHistoryNotice";
 import PhotoFilterChips from "./PhotoFilterChips";
 import PhotoGrid, { PhotoGridSkeleton } from "./PhotoGrid";
 import ProjectRoofPlan from "../roofPlan/ProjectRoofPlan";
@@ -145,6 +146,7 @@ export default function PhotosTab({ project }) {
                   <OfflineBanner />
                 </View>
               )}
+              <MissingHistoryNotice project={project} style={styles.notice} />
               <ConflictNotices projectId={projectId} style={styles.notice} />
             </>
           }

@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -10,7 +10,7 @@ import Screen from "../../../components/ui/Screen";
 import SearchField from "../../../components/ui/SearchField";
 import { LABELS } from "../../../constants/catalog";
 import { usePendingLink } from "../../../hooks/reports/usePendingLink";
-import { usePhotos } from "../../../hooks/photos/usePhotos";
+import { useCoverPhotos } from "../../../hooks/projects/useCoverPhotos";
 import { useProjects } from "../../../hooks/projects/useProjects";
 import { usePullToRefresh } from "../../../hooks/usePullToRefresh";
 import { useReopenedCounts } from "../../../hooks/reports/useReopenedCounts";
@@ -35,11 +35,7 @@ export default function ProjectsScreen({ navigation }) {
   const [filter, setFilter] = useState(NO_FILTER);
 
   const { data: projects } = projectsQuery;
-  const coverPhotoIds = useMemo(
-    () => (projects ?? []).flatMap((project) => project.coverPhotoId ?? []),
-    [projects],
-  );
-  const { data: photosById } = usePhotos(coverPhotoIds);
+  const getCoverPhoto = useCoverPhotos(projects);
 
   function changeSearchText(searchText) {
     // A link that is being typed is incomplete, so only a pasted one opens at once.
@@ -74,7 +70,7 @@ export default function ProjectsScreen({ navigation }) {
           <ProjectCard
             project={project}
             reopenedCount={reopenedCounts?.[project.id]}
-            coverPhoto={photosById?.get(project.coverPhotoId)}
+            coverPhoto={getCoverPhoto(project)}
             onPress={() => navigation.navigate("Project", { projectId: project.id })}
             onPressUploads={() => navigation.navigate("Uploads")}
           />
