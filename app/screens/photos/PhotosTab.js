@@ -146,7 +146,7 @@ export default function PhotosTab({ project }) {
                   <OfflineBanner />
                 </View>
               )}
-              <MissingHistoryNotice project={project} style={styles.notice} />
+              {photoCount > 0 && <MissingHistoryNotice project={project} style={styles.notice} />}
               <ConflictNotices projectId={projectId} style={styles.notice} />
             </>
           }

@@ -38,6 +38,7 @@ class ListedProjectSchema(ProjectSchema):
     last_activity_at = Timestamp(required=True)
     high_finding_count = fields.Integer(required=True)
     cover_photo_id = Uuid(required=True, allow_none=True)
+    cover_rotation_deg = fields.Integer(required=True)
 
 
 class ProjectListQuerySchema(ApiSchema):

@@ -4,6 +4,7 @@ const CARD_DEFAULTS = {
   lastActivityAt: "2026-05-04T14:00:00.000Z",
   highFindingCount: 0,
   coverPhotoId: null,
+  coverRotationDeg: 0,
 };
 
 export function createProjectRoutes(store) {

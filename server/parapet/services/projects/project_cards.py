@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Text, Uuid, cast, func, null, select, true
+from sqlalchemy import Uuid, cast, func, null, select, true
 from sqlalchemy.dialects.postgresql import JSONPATH
 
 from parapet.models import JsonObject, Media, Project, Report, ReportSnapshot, User, db
@@ -41,15 +41,15 @@ def _get_cards(project_ids: list[UUID], reader: User) -> dict[UUID, JsonObject]:
         .limit(1)
         .lateral()
     )
-    photo_ids = select(cast(Media.id, Text)).where(
+    photos = select(func.jsonb_build_array(Media.id, Media.rotation_deg)).where(
         Media.project_id == Project.id,
         Media.media_type == "photo",
         Media.deleted_at.is_(None),
         Media.remote_key.is_not(None),
         ~Media.is_file_missing,
     )
-    overview_id = photo_ids.where(Media.id == cast(inspection.c.record["photoIds"][0].astext, Uuid))
-    latest_id = photo_ids.order_by(Media.change_sequence.desc()).limit(1)
+    overview_photo = photos.where(Media.id == cast(inspection.c.record["photoIds"][0].astext, Uuid))
+    latest_photo = photos.order_by(Media.change_sequence.desc()).limit(1)
     high_findings = func.jsonb_path_query_array(
         inspection.c.record, cast(HIGH_FINDINGS_PATH, JSONPATH)
     )
@@ -58,8 +58,9 @@ def _get_cards(project_ids: list[UUID], reader: User) -> dict[UUID, JsonObject]:
             Project.id,
             func.coalesce(func.jsonb_array_length(high_findings), 0),
             func.coalesce(
-                overview_id.scalar_subquery(),
-                latest_id.scalar_subquery() if can_read_drafts else null(),
+                overview_photo.scalar_subquery(),
+                latest_photo.scalar_subquery() if can_read_drafts else null(),
+                func.jsonb_build_array(null(), 0),
             ),
         )
         .select_from(Project)
@@ -67,6 +68,6 @@ def _get_cards(project_ids: list[UUID], reader: User) -> dict[UUID, JsonObject]:
         .where(match_ids(Project.id, project_ids))
     )
     return {
-        project_id: {"highFindingCount": high_finding_count, "coverPhotoId": cover_photo_id}
-        for project_id, high_finding_count, cover_photo_id in db.session.execute(query)
+        project_id: {"highFindingCount": high_finding_count, "coverPhotoId": photo_id, "coverRotationDeg": rotation_deg}
+        for project_id, high_finding_count, (photo_id, rotation_deg) in db.session.execute(query)
     }

@@ -2,9 +2,11 @@ import { randomUUID } from "node:crypto";
 
 import { screen } from "@testing-library/react-native";
 
+import { insertLocalRecord } from "../../../../database/sync/localEdits";
 import { buildErrorReply } from "../../../support/createFakeServer";
 import { SERVER_URL } from "../../../support/createFakeServices";
 import { createSignedInPhone } from "../../../support/createSignedInPhone";
+import { createSyncClient } from "../../../support/createSyncClient";
 import { buildInspection, buildProject, buildUser } from "../../../support/factories";
 import { renderApp } from "../../../support/renderApp";
 import { enterText, pressControl } from "../../../support/userActions";
@@ -89,4 +91,17 @@ test("asks for an update and still lists the projects when the server answers 42
 
   expect(await screen.findByText("Update Parapet.")).toBeVisible();
   expect(await screen.findByText("Harbor Warehouse")).toBeVisible();
+});
+
+test("says that a project's history is missing above a draft made offline", async () => {
+  const phone = await createSignedInPhone({ projects: [buildProject({ status: "closed" })] });
+  const { database } = await createSyncClient(phone.services, phone.server.createAccount());
+  await insertLocalRecord(database, "reports", buildInspection());
+  await database.close();
+  phone.services.network.setIsOnline(false);
+  renderApp(phone);
+
+  await pressControl(/Harbor Warehouse/);
+
+  expect(await screen.findByText(/Earlier work on this project isn't on your phone/)).toBeVisible();
 });
