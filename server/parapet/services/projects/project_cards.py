@@ -68,6 +68,10 @@ def _get_cards(project_ids: list[UUID], reader: User) -> dict[UUID, JsonObject]:
         .where(match_ids(Project.id, project_ids))
     )
     return {
-        project_id: {"highFindingCount": high_finding_count, "coverPhotoId": photo_id, "coverRotationDeg": rotation_deg}
+        project_id: {
+            "highFindingCount": high_finding_count,
+            "coverPhotoId": photo_id,
+            "coverRotationDeg": rotation_deg,
+        }
         for project_id, high_finding_count, (photo_id, rotation_deg) in db.session.execute(query)
     }

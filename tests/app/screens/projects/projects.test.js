@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
 
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
-import { insertLocalRecord } from "../../../../database/sync/localEdits";
 import { buildErrorReply } from "../../../support/createFakeServer";
 import { SERVER_URL } from "../../../support/createFakeServices";
 import { createSignedInPhone } from "../../../support/createSignedInPhone";
 import { createSyncClient } from "../../../support/createSyncClient";
+import { queuePhoto } from "../../../support/createSyncedClient";
 import { buildInspection, buildProject, buildUser } from "../../../support/factories";
 import { renderApp } from "../../../support/renderApp";
 import { enterText, pressControl } from "../../../support/userActions";
@@ -93,15 +93,16 @@ test("asks for an update and still lists the projects when the server answers 42
   expect(await screen.findByText("Harbor Warehouse")).toBeVisible();
 });
 
-test("says that a project's history is missing above a draft made offline", async () => {
+test("says that a project's history is missing above a photo taken offline", async () => {
   const phone = await createSignedInPhone({ projects: [buildProject({ status: "closed" })] });
   const { database } = await createSyncClient(phone.services, phone.server.createAccount());
-  await insertLocalRecord(database, "reports", buildInspection());
+  await queuePhoto(database);
   await database.close();
   phone.services.network.setIsOnline(false);
   renderApp(phone);
 
   await pressControl(/Harbor Warehouse/);
+  fireEvent.press(await screen.findByLabelText("Photos"));
 
   expect(await screen.findByText(/Earlier work on this project isn't on your phone/)).toBeVisible();
 });
