@@ -7,10 +7,8 @@ import { LAYOUT } from "../../styles/theme";
 import { getFindingTitle } from "../../domain/inspections/findings";
 import { toPlanPoint, toScreenPoint } from "../../domain/roofPlan/roofPlanViewport";
 import Touchable from "../ui/Touchable";
-import PlanPin, { PIN_FRAME } from "./PlanPin";
+import PlanPin, { PIN_DRAG_THRESHOLD, PIN_FRAME } from "./PlanPin";
 
-// Below the plan's pan threshold, so that a drag on the pin activates first.
-const DRAG_THRESHOLD = 3;
 const NO_OFFSET = { x: 0, y: 0 };
 
 /** A pin that follows `liveViewport`. If `isDraggable`, a drag ends with `onDrop(planPoint)`. */
@@ -47,7 +45,7 @@ export default function InteractivePin({
   const drag = Gesture.Pan()
     .withTestId(isSelected ? "selected-pin-drag" : "pin-drag")
     .enabled(isDraggable)
-    .minDistance(DRAG_THRESHOLD)
+    .minDistance(PIN_DRAG_THRESHOLD)
     .onChange(({ changeX, changeY }) => {
       const { x, y } = getScreenPosition(dragPoint.get(), liveViewport.get());
       const target = {

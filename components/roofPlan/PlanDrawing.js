@@ -1,23 +1,15 @@
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
-import Svg, { Circle, Path } from "react-native-svg";
+import { Circle, Path } from "react-native-svg";
 
 import { useColors } from "../../styles/theme";
-import {
-  calculateScaleBar,
-  getVisibleDots,
-  toScreenPoint,
-} from "../../domain/roofPlan/roofPlanViewport";
-
-const DOT_RADIUS = 4;
-
-function buildDotsPath(dots) {
-  const arc = `a${DOT_RADIUS} ${DOT_RADIUS} 0 1 0`;
-  const circle = `${arc} ${2 * DOT_RADIUS} 0${arc} ${-2 * DOT_RADIUS} 0`;
-  return dots
-    .map(({ x, y }) => `M${(x - DOT_RADIUS).toFixed(1)} ${y.toFixed(1)}${circle}`)
-    .join("");
-}
+import { clusterDots, isInView } from "../../domain/roofPlan/planLayout";
+import { calculateScaleBar, toScreenPoint } from "../../domain/roofPlan/roofPlanViewport";
+import { CONDITION_TONES } from "../../domain/roofPlan/roofSummary";
+import PlanBackground from "./PlanBackground";
+import PlanDots from "./PlanDots";
+import PlanLandmark from "./PlanLandmark";
+import { SectionLabels, SectionShapes } from "./PlanSections";
+import PlanSvg from "./PlanSvg";
 
 function buildGridPath(viewport, size, margin, spacing) {
   const getLinePositions = (offset, length) => {
@@ -36,52 +28,67 @@ function buildGridPath(viewport, size, margin, spacing) {
 }
 
 /**
- * The grid, photo dots and `accuracyCircles` (`{point, tone}`), extending `margin` beyond the view.
- * All dots share one path, because thousands of SVG elements are too slow to mount.
+ * Draws a `plan` without its pins, to `margin` beyond the view. The rest is optional: `conditions`
+ * by section ID, `accuracyCircles` (`{point, tone}`) and the picture's `backgroundSource`.
  */
-function PlanDrawing({ points, accuracyCircles, viewport, size, units, margin = 0 }) {
+function PlanDrawing({
+  plan,
+  conditions = {},
+  accuracyCircles = [],
+  backgroundSource,
+  hasDots = true,
+  viewport,
+  size,
+  units,
+  margin = 0,
+}) {
   const colors = useColors();
-  const dots = getVisibleDots(points, viewport, size, margin);
-  const dotsPath = buildDotsPath(dots.filter((dot) => !dot.isOutlier));
+  const toView = (point) => toScreenPoint(point, viewport, size);
+  const hasPicture = Boolean(backgroundSource && plan.backgroundFrame);
   const gridSpacing = calculateScaleBar(viewport.scale, units).width / 2;
-  const width = size.width + 2 * margin;
-  const height = size.height + 2 * margin;
+  const sections = plan.sections.map((entry) => ({
+    ...entry,
+    polygon: entry.polygon.map(toView),
+    tone: CONDITION_TONES[conditions[entry.section.id]] ?? "neutral",
+  }));
+  const landmarks = plan.landmarks
+    .map((entry) => ({ landmark: entry.landmark, ...toView(entry) }))
+    .filter((position) => isInView(position, size, margin));
 
   return (
-    <View aria-hidden style={[styles.drawing, { left: -margin, top: -margin }]}>
-      <Svg width={width} height={height} viewBox={`${-margin} ${-margin} ${width} ${height}`}>
-        <Path d={buildGridPath(viewport, size, margin, gridSpacing)} stroke={colors.border} />
+    <>
+      {hasPicture && (
+        <PlanBackground
+          source={backgroundSource}
+          frame={plan.backgroundFrame}
+          viewport={viewport}
+        />
+      )}
+      <PlanSvg size={size} margin={margin}>
+        {sections.length === 0 && !hasPicture && (
+          <Path d={buildGridPath(viewport, size, margin, gridSpacing)} stroke={colors.border} />
+        )}
+        <SectionShapes sections={sections} isOverPicture={hasPicture} />
         {accuracyCircles
           .filter(({ point }) => point.accuracyM && !point.isOutlier)
-          .map(({ point, tone }, index) => {
-            const center = toScreenPoint(point, viewport, size);
-            return (
-              <Circle
-                key={index}
-                cx={center.x}
-                cy={center.y}
-                r={point.accuracyM * viewport.scale}
-                fill={colors[tone]}
-                fillOpacity={0.16}
-              />
-            );
-          })}
-        {/* The outlines lie beneath all fills, so that overlapping dots merge. */}
-        <Path d={dotsPath} stroke={colors.surface} strokeWidth={3} />
-        <Path d={dotsPath} fill={colors.control} />
-        <Path
-          d={buildDotsPath(dots.filter((dot) => dot.isOutlier))}
-          fill={colors.surface}
-          stroke={colors.warning}
-          strokeWidth={2}
-        />
-      </Svg>
-    </View>
+          .map(({ point, tone }, index) => (
+            <Circle
+              key={index}
+              cx={toView(point).x}
+              cy={toView(point).y}
+              r={point.accuracyM * viewport.scale}
+              fill={colors[tone]}
+              fillOpacity={0.16}
+            />
+          ))}
+        {hasDots && <PlanDots {...clusterDots(plan.points, viewport, size, margin)} />}
+        {landmarks.map((entry) => (
+          <PlanLandmark key={entry.landmark.id} {...entry} />
+        ))}
+        <SectionLabels sections={sections} scale={viewport.scale} units={units} />
+      </PlanSvg>
+    </>
   );
 }
 
 export default memo(PlanDrawing);
-
-const styles = StyleSheet.create({
-  drawing: { position: "absolute", pointerEvents: "none" },
-});

@@ -13,6 +13,6 @@ const useStyles = createStyles((colors) => ({
     borderRadius: RADII.card,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.muted,
+    backgroundColor: colors.surface,
   },
 }));

@@ -4,6 +4,9 @@ import { createStyles, RADII, SIZES } from "../../styles/theme";
 import FindingNumber from "../ui/FindingNumber";
 import Icon from "../ui/Icon";
 
+// Below the plan's pan threshold, so that a drag on a pin activates first.
+export const PIN_DRAG_THRESHOLD = 3;
+
 /** Positions a touch-target-sized box so that its centre is at its translation. */
 export const PIN_FRAME = {
   position: "absolute",

@@ -5,7 +5,7 @@ import { getFindingTitle } from "../../domain/inspections/findings";
 import { formatRelativeDateTime } from "../../utils/formatDate";
 import { formatAccuracy, formatDistance } from "../../domain/measurements/formatLocation";
 import { formatCount, joinDetails } from "../../domain/measurements/formatQuantity";
-import { hasMovedPin } from "../../domain/photos/photoPosition";
+import { hasMovedPin, hasRecordedFix } from "../../domain/photos/photoPosition";
 import PhotoThumbnail from "../photos/PhotoThumbnail";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";
@@ -16,7 +16,7 @@ import SeverityBadge from "../ui/SeverityBadge";
 function describeCapture(photo, point, timeZone, units) {
   return joinDetails(
     photo.takenAt ? formatRelativeDateTime(photo.takenAt, timeZone) : "No date",
-    hasMovedPin(photo) && "Pin moved",
+    hasMovedPin(photo) && (hasRecordedFix(photo) ? "Pin moved" : "Placed by hand"),
     point.accuracyM != null && formatAccuracy(point.accuracyM, units),
   );
 }

@@ -4,75 +4,136 @@ import { StyleSheet, View } from "react-native";
 import { SEVERITY_TONES } from "../../constants/severity";
 import { SPACING } from "../../styles/theme";
 import { formatCount } from "../../domain/measurements/formatQuantity";
+import { calculatePinOffsets } from "../../domain/roofPlan/planLayout";
+import { translatePoint } from "../../domain/roofPlan/polygons";
 import { buildRoofPlan } from "../../domain/roofPlan/roofPlan";
-import {
-  calculatePinOffsets,
-  fitViewport,
-  toScreenPoint,
-} from "../../domain/roofPlan/roofPlanViewport";
+import { fitViewport, toScreenPoint } from "../../domain/roofPlan/roofPlanViewport";
 import Touchable from "../ui/Touchable";
+import OwnPosition from "./OwnPosition";
+import PinLeaders from "./PinLeaders";
 import PlanDrawing from "./PlanDrawing";
 import PlanFrame from "./PlanFrame";
 import PlanLegend from "./PlanLegend";
 import PlanOmissions from "./PlanOmissions";
 import PlanPin, { PIN_FRAME } from "./PlanPin";
+import { useExtendedBounds } from "./useExtendedBounds";
 
-function FittedPlan({ plan, size, units }) {
-  const viewport = fitViewport(plan.bounds, size);
-  const pinOffsets = calculatePinOffsets(plan.pins, viewport, size);
-  const accuracyCircles = plan.pins.map(({ point, finding }) => ({
-    point,
-    tone: SEVERITY_TONES[finding.severity] ?? "neutral",
-  }));
+// An outline may come close to the frame, while a pin needs room around it.
+const OUTLINE_PADDING = 22;
+const LEGEND_CLEARANCE = 16;
+
+function PositionedPin({ position: { x, y }, ...pinProps }) {
+  return (
+    <View aria-hidden style={[PIN_FRAME, { transform: [{ translateX: x }, { translateY: y }] }]}>
+      <PlanPin {...pinProps} />
+    </View>
+  );
+}
+
+function fitPlan(plan, bounds, size) {
+  return plan.sections.length > 0
+    ? fitViewport(bounds, { ...size, height: size.height - LEGEND_CLEARANCE }, OUTLINE_PADDING)
+    : fitViewport(bounds, size);
+}
+
+function FittedPlan({ plan, size, units, location, targetPhotoId, ...drawingProps }) {
+  const targetPoint = plan.pointsByPhotoId.get(targetPhotoId);
+  const bounds = useExtendedBounds(plan, targetPoint && location?.fix);
+  const viewport = useMemo(() => fitPlan(plan, bounds, size), [plan, bounds, size]);
+  const layerProps = { viewport, size };
+  const pinOffsets = useMemo(
+    () => calculatePinOffsets(plan.pins, viewport, size),
+    [plan, viewport, size],
+  );
+  const accuracyCircles = useMemo(
+    () =>
+      [...plan.pins, ...(targetPoint ? [{ point: targetPoint }] : [])].map(
+        ({ point, finding }) => ({
+          point,
+          tone: SEVERITY_TONES[finding?.severity] ?? "neutral",
+        }),
+      ),
+    [plan, targetPoint],
+  );
 
   return (
     <>
       <PlanDrawing
-        points={plan.points}
+        plan={plan}
         accuracyCircles={accuracyCircles}
-        viewport={viewport}
-        size={size}
         units={units}
+        {...layerProps}
+        {...drawingProps}
       />
-      <PlanLegend scale={viewport.scale} units={units} />
-      {plan.pins.map((pin, index) => {
-        const { x, y } = toScreenPoint(pin.point, viewport, size);
-        const offset = pinOffsets[index];
-        const transform = [{ translateX: x + offset.x }, { translateY: y + offset.y }];
-        return (
-          <View key={pin.finding.id} aria-hidden style={[PIN_FRAME, { transform }]}>
-            <PlanPin pin={pin} isOutlier={pin.point.isOutlier} />
-          </View>
-        );
-      })}
+      <PinLeaders pins={plan.pins} offsets={pinOffsets} {...layerProps} />
+      <PlanLegend
+        scale={viewport.scale}
+        units={units}
+        isOverPicture={Boolean(drawingProps.backgroundSource)}
+        hiddenPinCount={pinOffsets.filter((offset) => !offset).length}
+      />
+      <OwnPosition location={location} projection={plan.projection} {...layerProps} />
+      {plan.pins.map(
+        (pin, index) =>
+          pinOffsets[index] && (
+            <PositionedPin
+              key={pin.finding.id}
+              position={translatePoint(toScreenPoint(pin.point, viewport, size), pinOffsets[index])}
+              pin={pin}
+              isOutlier={pin.point.isOutlier}
+            />
+          ),
+      )}
+      {targetPoint && (
+        <PositionedPin
+          position={toScreenPoint(targetPoint, viewport, size)}
+          isOutlier={targetPoint.isOutlier}
+        />
+      )}
     </>
   );
 }
 
 /**
- * A static plan of `photos` and a report's `findings`; nothing if no photo has a position.
- * `site` is the project's `{lat, lng}`.
+ * A static plan of a `roof`, `photos` and the pins of `findings`; nothing if none has a position.
+ * `site` is the project's `{lat, lng}`. It marks the photo `targetPhotoId` and the user's
+ * `location`, and takes PlanDrawing's `conditions`, `backgroundSource` and `hasDots`.
  */
-export default function RoofPlan({ photos, findings, site, units, height = 200, onPress }) {
-  const plan = useMemo(() => buildRoofPlan({ photos, findings, site }), [photos, findings, site]);
+export default function RoofPlan({
+  roof,
+  photos,
+  findings,
+  site,
+  height = 200,
+  onPress,
+  ...planProps
+}) {
+  const plan = useMemo(
+    () => buildRoofPlan({ roof, photos, findings, site }),
+    [roof, photos, findings, site],
+  );
   if (!plan) return null;
 
   const Container = onPress ? Touchable : View;
-  const contents = `${formatCount(plan.pins.length, "finding")}, ${formatCount(plan.points.length, "photo")}`;
+  const contents = [
+    plan.sections.length > 0 && formatCount(plan.sections.length, "section"),
+    formatCount(plan.pins.length, "finding"),
+    formatCount(plan.points.length, "photo"),
+  ].filter(Boolean);
 
   return (
     <View style={styles.plan}>
       <Container
         accessible
         role={onPress ? "button" : "img"}
-        aria-label={`Roof plan, ${contents}`}
+        aria-label={`Roof plan, ${contents.join(", ")}`}
         onPress={onPress}
       >
         <PlanFrame style={{ height }}>
-          {(size) => <FittedPlan plan={plan} size={size} units={units} />}
+          {(size) => <FittedPlan plan={plan} size={size} {...planProps} />}
         </PlanFrame>
       </Container>
-      <PlanOmissions plan={plan} />
+      {planProps.hasDots !== false && <PlanOmissions plan={plan} />}
     </View>
   );
 }

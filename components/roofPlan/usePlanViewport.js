@@ -75,6 +75,7 @@ export function usePlanViewport(bounds, size) {
   );
 
   return {
+    size,
     viewport: movedViewport ?? fittedViewport,
     liveViewport,
     gesture,

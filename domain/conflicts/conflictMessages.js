@@ -10,6 +10,8 @@ const NOUNS_BY_KEY = { analysisJob: "AI review" };
 
 const FIELD_LABELS = {
   findings: "finding",
+  sections: "section",
+  landmarks: "landmark",
   items: "line",
   materials: "material",
   delays: "delay",
@@ -72,6 +74,7 @@ function getCopyTitle(conflict) {
   const { code, tableName, record } = conflict;
   if (code === "duplicate_daily_report")
     return `${formatDay(record.date, "MMM D")} already has a daily report.`;
+  if (code === "duplicate_roof") return "The roof was also drawn on another phone.";
   if (tableName === "photos")
     return `A photo${code === "report_locked" ? "'s report" : ""} ${describeCause(conflict)}.`;
   const subject = record.reportType

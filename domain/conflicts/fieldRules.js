@@ -10,6 +10,7 @@ import { formatWeather } from "../dailyReports/formatWeather";
 import { getFindingTitle } from "../inspections/findings";
 import { formatCoordinates } from "../measurements/formatLocation";
 import { formatQuantity, joinDetails } from "../measurements/formatQuantity";
+import { ROOF_FIELD_RULES, SECTION_RATINGS_RULE } from "../roofPlan/roofFieldRules";
 import { describeItem } from "../takeoffs/takeoffItems";
 
 const HIDDEN = { isHidden: true };
@@ -90,6 +91,7 @@ export const FIELD_RULES = {
     },
     photoIds: PHOTOS,
     startedAt: HIDDEN,
+    sectionRatings: SECTION_RATINGS_RULE,
     roof: HIDDEN,
     appendedVoiceNoteIds: HIDDEN,
   },
@@ -170,6 +172,7 @@ export const FIELD_RULES = {
     rotationDeg: { label: "Rotation", format: (rotationDeg) => `${rotationDeg}° clockwise` },
     beforePhotoId: HIDDEN,
   },
+  roof: ROOF_FIELD_RULES,
   comment: { text: { label: "Comment" } },
   analysisJob: {
     observations: {

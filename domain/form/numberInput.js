@@ -43,6 +43,13 @@ export const NUMBER_RULES = {
     max: LIMITS.maxWastePercent,
     suffixPattern: /%$/,
   },
+  installYear: {
+    noun: "a year",
+    min: LIMITS.minInstallYear,
+    max: LIMITS.maxInstallYear,
+    isInteger: true,
+    formatBound: String,
+  },
   celsius: { ...TEMPERATURE_RULE, unitLabel: "°C", suffixPattern: /°? ?c?$/ },
   fahrenheit: {
     ...TEMPERATURE_RULE,
@@ -86,7 +93,7 @@ function parseSignedNumber(text, rule, units) {
 
 function describeRange(rule) {
   const [min, max] = [rule.min, rule.max].map((bound) =>
-    formatNumber(Math.trunc(convertToTypedValue(bound, rule))),
+    (rule.formatBound ?? formatNumber)(Math.trunc(convertToTypedValue(bound, rule))),
   );
   return rule.excludesMin ? `above ${min}, up to ${max}` : `from ${min} to ${max}`;
 }

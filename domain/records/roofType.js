@@ -22,5 +22,6 @@ export const ROOF_TYPE = {
   photoPaths: ["background.photoId"],
   waitsFor: ["background.photoId"],
   isShared: true, // Any field member edits it, and so may create it again after a restore.
+  lineReferencePaths: ["findings[].roofSectionId", "sectionRatings[].roofSectionId"],
   getEditableFields: getRoofContent,
 };

@@ -1,7 +1,23 @@
 import { LABELS } from "../../constants/catalog";
-import { joinDetails } from "../measurements/formatQuantity";
+import { METERS_PER_FOOT } from "../../constants/units";
+import {
+  formatCount,
+  formatNumber,
+  formatQuantity,
+  joinDetails,
+} from "../measurements/formatQuantity";
 
 const LETTER_COUNT = 26;
+
+const LANDMARK_NOUNS = {
+  drain: ["drain"],
+  rooftop_unit: ["rooftop unit"],
+  hatch: ["hatch", "hatches"],
+  skylight: ["skylight"],
+  other: ["other", "other"],
+};
+
+const LANDMARK_LABEL_PREFIXES = { rooftop_unit: "RTU-", other: "Landmark " };
 
 /** Returns "A" to "Z", then "AA", for the section at `index`. */
 export function getSectionLetter(index) {
@@ -17,4 +33,50 @@ export function getSectionTitle(sections, section) {
 
 export function getLandmarkTitle({ kind, label }) {
   return label.trim() || LABELS.landmarkKind[kind];
+}
+
+/** Tests whether the area of any of `sections` was walked or traced. */
+export function isApproximate(sections) {
+  return sections.some(({ outlineSource }) => outlineSource !== "measured");
+}
+
+/** "39,900 sq ft" or "3,707 m²". */
+export function formatArea(areaSqM, units) {
+  return units === "metric"
+    ? formatQuantity(Math.round(areaSqM), "sq_m")
+    : formatQuantity(Math.round(areaSqM / METERS_PER_FOOT ** 2), "sq_ft");
+}
+
+/** "952 ft" or "290 m". */
+export function formatPerimeter(lengthM, units) {
+  return units === "metric"
+    ? formatQuantity(Math.round(lengthM), "m")
+    : formatQuantity(Math.round(lengthM / METERS_PER_FOOT), "ft");
+}
+
+/** `180'`, `42'6"` or "12.5 m". */
+export function formatSideLength(lengthM, units) {
+  if (units === "metric") return formatQuantity(lengthM, "m");
+  const inchCount = Math.round((lengthM / METERS_PER_FOOT) * 12);
+  const inches = inchCount % 12 > 0 ? `${inchCount % 12}"` : "";
+  return `${formatNumber(Math.floor(inchCount / 12))}'${inches}`;
+}
+
+/** "3 drains, 1 hatch", or "" without landmarks. */
+export function describeLandmarks(landmarks) {
+  return Object.entries(LANDMARK_NOUNS)
+    .map(([kind, nouns]) => [landmarks.filter((landmark) => landmark.kind === kind).length, nouns])
+    .filter(([count]) => count > 0)
+    .map(([count, nouns]) => formatCount(count, ...nouns))
+    .join(", ");
+}
+
+/** Returns the next label in the series of `kind`, such as "RTU-3" or "Drain 2". */
+export function createLandmarkLabel(landmarks, kind) {
+  const prefix = LANDMARK_LABEL_PREFIXES[kind] ?? `${LABELS.landmarkKind[kind]} `;
+  const numbers = landmarks
+    .filter(({ label }) => label.startsWith(prefix))
+    .map(({ label }) => Number(label.slice(prefix.length)))
+    .filter(Number.isSafeInteger);
+  return `${prefix}${Math.max(0, ...numbers) + 1}`;
 }

@@ -18,6 +18,16 @@ export function rotatePoint(point, center, angleRad) {
   return translatePoint(center, { x: x * cosine - y * sine, y: x * sine + y * cosine });
 }
 
+/** Rotates and scales `point` about `center`, then translates it. Each part is optional. */
+export function transformPoint(
+  point,
+  center,
+  { offset = { x: 0, y: 0 }, angleRad = 0, factor = 1 },
+) {
+  const vector = subtractPoints(rotatePoint(point, center, angleRad), center);
+  return translatePoint(translatePoint(center, vector, factor), offset);
+}
+
 /** Returns `{start, end, length, direction, midpoint}` per edge. `direction` is a unit vector. */
 export function getEdges(polygon) {
   return polygon.map((start, index) => {
@@ -61,6 +71,17 @@ export function calculateBounds(points) {
   return bounds;
 }
 
+export function getBoundsCorners({ minX, maxX, minY, maxY }) {
+  return [
+    { x: minX, y: minY },
+    { x: maxX, y: maxY },
+  ];
+}
+
+export function extendBounds(bounds, points) {
+  return calculateBounds([...getBoundsCorners(bounds), ...points]);
+}
+
 export function calculateBoundsCenter(points) {
   const { minX, maxX, minY, maxY } = calculateBounds(points);
   return { x: (minX + maxX) / 2, y: (minY + maxY) / 2 };
@@ -87,7 +108,7 @@ export function findNearestPointOnEdge(edge, point) {
   return translatePoint(edge.start, edge.direction, calculateOffsetAlongEdge(edge, point));
 }
 
-function calculateEdgeDistance(edge, point) {
+export function calculateEdgeDistance(edge, point) {
   return calculateDistance(point, findNearestPointOnEdge(edge, point));
 }
 

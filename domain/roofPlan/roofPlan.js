@@ -1,4 +1,8 @@
 import { calculateAngleDelta, getPhotoPosition, hasMovedPin } from "../photos/photoPosition";
+import { ROOF_DEFAULTS } from "../records/roofType";
+import { calculateBackgroundFrame, getFrameCorners } from "./background";
+import { getSectionLetter, getSectionTitle } from "./formatRoof";
+import { calculateBounds } from "./polygons";
 
 const EQUATORIAL_RADIUS_M = 6378137;
 const ECCENTRICITY_SQUARED = 0.00669438;
@@ -8,9 +12,10 @@ const RADIANS_PER_DEGREE = Math.PI / 180;
 // ROOF_GROWTH_FACTOR times as far from the origin as the previous one.
 const MIN_ROOF_RADIUS_M = 150;
 const ROOF_GROWTH_FACTOR = 2;
-const MAX_ROOF_RADIUS_M = 1000;
+export const MAX_ROOF_RADIUS_M = 1000;
 // A finding this close to the origin is on the roof even if no photo lies between them.
 const FINDING_RADIUS_M = 400;
+const OUTLINE_MARGIN_M = 30;
 
 /** Returns the WGS 84 length of one degree of latitude and of longitude at `lat`. */
 function getDegreeLengths(lat) {
@@ -65,68 +70,99 @@ function findOrigin(positions, site) {
   });
 }
 
-function calculateRoofRadius(points, findingPoints) {
+function calculateRoofRadius(points, findingPoints, drawnPoints) {
   const findingDistances = findingPoints.map(getLength).filter((m) => m <= FINDING_RADIUS_M);
-  let radiusM = Math.max(MIN_ROOF_RADIUS_M, ...findingDistances);
+  let radiusM = drawnPoints.reduce(
+    (maxM, point) => Math.max(maxM, getLength(point) + OUTLINE_MARGIN_M),
+    Math.max(MIN_ROOF_RADIUS_M, ...findingDistances),
+  );
   for (const distanceM of Float64Array.from(points, getLength).sort()) {
     if (distanceM > radiusM) {
       break;
     }
-    radiusM = Math.min(Math.max(radiusM, distanceM * ROOF_GROWTH_FACTOR), MAX_ROOF_RADIUS_M);
+    radiusM = Math.max(radiusM, Math.min(distanceM * ROOF_GROWTH_FACTOR, MAX_ROOF_RADIUS_M));
   }
   return radiusM;
 }
 
-function calculateBounds(points) {
-  const bounds = { minX: 0, maxX: 0, minY: 0, maxY: 0 };
-  for (const { x, y } of points) {
-    bounds.minX = Math.min(bounds.minX, x);
-    bounds.maxX = Math.max(bounds.maxX, x);
-    bounds.minY = Math.min(bounds.minY, y);
-    bounds.maxY = Math.max(bounds.maxY, y);
-  }
-  return bounds;
+/** Returns the most central position of what `roof` draws, else of `photos`, else null. */
+export function findPlanOrigin({ photos, roof, site }) {
+  const { sections, landmarks, background } = roof ?? ROOF_DEFAULTS;
+  const positions = [
+    sections.flatMap(({ outline }) => outline),
+    landmarks,
+    background?.controlPoints ?? [],
+  ].find(({ length }) => length > 0);
+  const candidates = positions ?? photos.map(getPhotoPosition).filter(Boolean);
+  return candidates.length > 0 ? findOrigin(candidates, site) : null;
+}
+
+function projectRoof({ sections, landmarks, background }, { projectPosition }) {
+  return {
+    sections: sections.map((section) => ({
+      section,
+      title: getSectionTitle(sections, section),
+      letter: getSectionLetter(sections.indexOf(section)),
+      polygon: section.outline.map(projectPosition),
+    })),
+    landmarks: landmarks.map((landmark) => ({ landmark, ...projectPosition(landmark) })),
+    backgroundFrame: background && calculateBackgroundFrame(background, projectPosition),
+  };
 }
 
 /**
- * Projects photos and findings to metres. Returns null if no photo has a position.
+ * Projects a roof, photos and findings to metres from `origin`, which defaults to findPlanOrigin's.
+ * Returns null without an origin.
  *
- * `points` has one entry per located photo, and `pins` one per finding with a located photo.
- * `bounds` excludes points with `isOutlier`, so that a distant photo does not change the scale.
+ * `points` has one entry per located photo, and `pins` one per finding with a located photo. A pin
+ * shows its finding's `number`, else its index from 1. `bounds` excludes points with `isOutlier`,
+ * so that a distant photo does not change the scale.
  */
-export function buildRoofPlan({ photos, findings = [], site = null }) {
-  const locatedPhotos = photos.filter(getPhotoPosition);
-  if (locatedPhotos.length === 0) {
+export function buildRoofPlan({ photos, findings = [], site = null, roof = null, origin }) {
+  const planOrigin = origin ?? findPlanOrigin({ photos, roof, site });
+  if (!planOrigin) {
     return null;
   }
-  const positions = locatedPhotos.map(getPhotoPosition);
-  const projection = createProjection(findOrigin(positions, site));
-  const points = locatedPhotos.map((photo, index) => ({
+  const projection = createProjection(planOrigin);
+  const points = photos.filter(getPhotoPosition).map((photo) => ({
     photoId: photo.id,
     accuracyM: hasMovedPin(photo) ? null : photo.accuracyM,
     isOutlier: false,
-    ...projection.projectPosition(positions[index]),
+    ...projection.projectPosition(getPhotoPosition(photo)),
   }));
   const pointsByPhotoId = new Map(points.map((point) => [point.photoId, point]));
   const pins = findings.flatMap((finding, index) => {
     const point = finding.photoIds.map((id) => pointsByPhotoId.get(id)).find(Boolean);
-    return point ? [{ finding, number: index + 1, point }] : [];
+    return point ? [{ finding, number: finding.number ?? index + 1, point }] : [];
   });
+  const { sections, landmarks, backgroundFrame } = projectRoof(roof ?? ROOF_DEFAULTS, projection);
+  const corners = sections.flatMap(({ polygon }) => polygon);
 
   const roofRadiusM = calculateRoofRadius(
     points,
     pins.map(({ point }) => point),
+    corners,
   );
-  for (const point of points) {
+  for (const point of [...points, ...landmarks]) {
     point.isOutlier = getLength(point) > roofRadiusM;
   }
-  const roofPoints = points.filter(({ isOutlier }) => !isOutlier);
+  const isOnRoof = ({ isOutlier }) => !isOutlier;
+  const roofPoints = points.filter(isOnRoof);
+  const backgroundCorners = backgroundFrame ? getFrameCorners(backgroundFrame) : [];
   return {
     projection,
     points,
     pointsByPhotoId,
     pins,
-    bounds: calculateBounds(roofPoints),
+    sections,
+    landmarks,
+    backgroundFrame,
+    bounds: calculateBounds([
+      { x: 0, y: 0 },
+      ...roofPoints,
+      ...landmarks.filter(isOnRoof),
+      ...(corners.length > 0 ? corners : backgroundCorners),
+    ]),
     outlierCount: points.length - roofPoints.length,
     unlocatedCount: photos.length - points.length,
   };

@@ -8,15 +8,11 @@ const OUTLIER_INSET = 16;
 const MIN_FITTED_SPAN_M = 20;
 const MIN_SCALE = 0.1;
 const MAX_SCALE = 120;
-const DOT_CELL_SIZE = 9;
-const PIN_SPACING = 24;
-const MAX_PIN_DISPLACEMENT_COUNT = 24;
-const GOLDEN_ANGLE_RAD = Math.PI * (3 - Math.sqrt(5));
 const MAX_SCALE_BAR_WIDTH = 110;
 
-export function fitViewport({ minX, maxX, minY, maxY }, { width, height }) {
+export function fitViewport({ minX, maxX, minY, maxY }, { width, height }, padding = FIT_PADDING) {
   const getScale = (length, spanM) =>
-    Math.max(length - 2 * FIT_PADDING, length / 2) / Math.max(spanM, MIN_FITTED_SPAN_M);
+    Math.max(length - 2 * padding, length / 2) / Math.max(spanM, MIN_FITTED_SPAN_M);
   const scale = Math.min(getScale(width, maxX - minX), getScale(height, maxY - minY));
   return {
     scale,
@@ -65,24 +61,6 @@ export function zoomViewport(viewport, factor, focalPoint) {
   return { scale, offsetX: focalPoint.x - x * scale, offsetY: focalPoint.y - y * scale };
 }
 
-/**
- * Returns at most one view position per grid cell within `margin` of the view, so that the
- * drawing cost depends on the view's size and not on the photo count.
- */
-export function getVisibleDots(points, viewport, size, margin = 0) {
-  const columnCount = Math.ceil((size.width + 2 * margin) / DOT_CELL_SIZE) + 1;
-  const getCellIndex = (value) => Math.floor((value + margin) / DOT_CELL_SIZE);
-  const dotsByCell = new Map();
-  for (const point of points) {
-    const { x, y } = toScreenPoint(point, viewport, size);
-    if (x >= -margin && y >= -margin && x <= size.width + margin && y <= size.height + margin) {
-      const cellKey = getCellIndex(y) * columnCount + getCellIndex(x);
-      dotsByCell.set(cellKey, { x, y, isOutlier: point.isOutlier });
-    }
-  }
-  return [...dotsByCell.values()];
-}
-
 /** Returns the point nearest to the view position `target` within `maxDistance`, else null. */
 export function findNearestPoint(points, target, { viewport, size, maxDistance }) {
   let nearest = { point: null, distance: maxDistance };
@@ -96,28 +74,6 @@ export function findNearestPoint(points, target, { viewport, size, maxDistance }
   return nearest.point;
 }
 
-/** Returns one view offset per pin that moves it, along a spiral, off the pins before it. */
-export function calculatePinOffsets(pins, viewport, size) {
-  const occupiedPositions = [];
-  const candidateOffsets = Array.from({ length: MAX_PIN_DISPLACEMENT_COUNT }, (_, index) => {
-    const radius = index === 0 ? 0 : PIN_SPACING * Math.sqrt(1 + index / 6);
-    const angle = (index - 1) * GOLDEN_ANGLE_RAD;
-    return { x: radius * Math.cos(angle), y: radius * Math.sin(angle) };
-  });
-  return pins.map(({ point }) => {
-    const { x, y } = toScreenPoint(point, viewport, size);
-    const isFree = (offset) =>
-      occupiedPositions.every(
-        (other) => Math.hypot(x + offset.x - other.x, y + offset.y - other.y) >= PIN_SPACING,
-      );
-    const freeOffset = candidateOffsets.find(isFree);
-    if (freeOffset) {
-      occupiedPositions.push({ x: x + freeOffset.x, y: y + freeOffset.y });
-    }
-    return freeOffset ?? candidateOffsets[0];
-  });
-}
-
 /** Returns the longest bar of 1, 2 or 5 times a power of ten that fits, at `scale` points a metre. */
 export function calculateScaleBar(scale, units) {
   const isImperial = units === "imperial";
@@ -129,4 +85,8 @@ export function calculateScaleBar(scale, units) {
     width: length * unitWidth,
     label: `${formatNumber(length)} ${isImperial ? "ft" : "m"}`,
   };
+}
+
+export function formatSvgPoints(points) {
+  return points.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`).join(" ");
 }

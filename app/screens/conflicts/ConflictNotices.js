@@ -11,18 +11,21 @@ import { SPACING } from "../../../styles/theme";
 
 const COLLAPSED_NOTICE_COUNT = 2;
 
-function matchesScope(conflict, { reportId, reportType }) {
+function matchesScope(conflict, { reportId, reportType, tableName }) {
   if (reportId) {
     return conflict.recordId === reportId || conflict.reportId === reportId;
+  }
+  if ([tableName, conflict.tableName].includes("roofs")) {
+    return conflict.tableName === tableName;
   }
   return conflict.reportType === (reportType ?? null);
 }
 
 /**
  * A banner for each conflict copy and rejected record of one report (`reportId`), of one kind of
- * report (`reportType`), or, with neither, of what belongs to no report: the project's photos.
+ * report (`reportType`), of the roof (`tableName` "roofs"), or, with none of these, of the photos.
  */
-export default function ConflictNotices({ projectId, reportType, reportId, style }) {
+export default function ConflictNotices({ projectId, reportType, reportId, tableName, style }) {
   const navigation = useNavigation();
   const { data = [] } = useConflictCopies(projectId);
   const [isExpanded, setIsExpanded] = useState(false);
@@ -31,7 +34,9 @@ export default function ConflictNotices({ projectId, reportType, reportId, style
     if (isDeferred) await openEditors.settleConflict(id);
     navigation.navigate("Conflict", { conflictId: id });
   });
-  const conflicts = data.filter((conflict) => matchesScope(conflict, { reportId, reportType }));
+  const conflicts = data.filter((conflict) =>
+    matchesScope(conflict, { reportId, reportType, tableName }),
+  );
   if (conflicts.length === 0) {
     return null;
   }

@@ -1,6 +1,7 @@
 import InspectionSummary from "../../../components/inspections/InspectionSummary";
 import { useReportActions } from "../../../hooks/reports/useReportActions";
 import ReportListTab from "../reports/ReportListTab";
+import ProjectRoofCard from "../roofPlan/ProjectRoofCard";
 
 const EMPTY_STATE = {
   icon: "clipboard-outline",
@@ -24,6 +25,9 @@ export default function InspectionsTab({ project }) {
       emptyState={EMPTY_STATE}
       renderSummary={(inspection, canEdit) => (
         <InspectionSummary inspection={inspection} canEdit={canEdit} />
+      )}
+      renderHeader={(inspections, style) => (
+        <ProjectRoofCard project={project} inspections={inspections} style={style} />
       )}
       createReport={createInspection}
     />

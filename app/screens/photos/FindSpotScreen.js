@@ -21,6 +21,7 @@ import {
   getPositionAccuracyM,
 } from "../../../domain/photos/photoPosition";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
+import SpotPlan from "../roofPlan/SpotPlan";
 import RecordsFallback from "./RecordsFallback";
 
 function LiveGuidance({ photo }) {
@@ -38,12 +39,15 @@ function LiveGuidance({ photo }) {
 
   if (gpsState === "denied") {
     return (
-      <EmptyState
-        icon="navigate-outline"
-        title="Location is off"
-        message="Allow location for Parapet to be guided to this spot."
-        {...settingsAction}
-      />
+      <>
+        <EmptyState
+          icon="navigate-outline"
+          title="Location is off"
+          message="Allow location for Parapet to be guided to this spot."
+          {...settingsAction}
+        />
+        <SpotPlan photo={photo} />
+      </>
     );
   }
   return (
@@ -54,6 +58,7 @@ function LiveGuidance({ photo }) {
         isSearching={gpsState === "searching"}
         units={units}
       />
+      <SpotPlan photo={photo} location={{ fix, headingDeg }} />
       {permission && !permission.isPrecise && (
         <Banner message="Precise location is off for Parapet." {...settingsAction} />
       )}

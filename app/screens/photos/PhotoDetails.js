@@ -149,8 +149,12 @@ export default function PhotoDetails({ photo, project, spotPhotoId }) {
             onPress={() => openScreen("EarlierPhotos")}
           />
         )}
-        {getPhotoPosition(photo) && (
-          <PlanRow photo={photo} units={units} onPress={() => openScreen("RoofPlan")} />
+        {(getPhotoPosition(photo) || !readOnlyReason) && (
+          <PlanRow
+            photo={photo}
+            units={units}
+            onPress={() => openScreen(getPhotoPosition(photo) ? "RoofPlan" : "PlacePhoto")}
+          />
         )}
       </Card>
       <Card layout="rows">

@@ -62,6 +62,7 @@ function NoReports({ query, project, emptyState, canCreate }) {
  * A project tab that lists the reports of one type, drafts first. `renderSummary(report, canEdit)`
  * fills a card. `createReport(reports, option)` resolves to the ID of the report to open; `option`
  * comes from the controls of `renderCreateOptions(createAndOpen)`.
+ * `renderHeader(reports, style)` leads the list.
  */
 export default function ReportListTab({
   project,
@@ -71,6 +72,7 @@ export default function ReportListTab({
   getCardTitle = getReportTitle,
   renderSummary,
   renderCreateOptions,
+  renderHeader,
   createReport,
 }) {
   const navigation = useNavigation();
@@ -140,6 +142,7 @@ export default function ReportListTab({
           style={styles.notice}
         />
       )}
+      {query.data && renderHeader?.(query.data, styles.notice)}
       <ConflictNotices projectId={project.id} reportType={reportType} style={styles.notice} />
       {canCreate && query.data && renderCreateOptions?.(create.run)}
     </>

@@ -6,6 +6,7 @@ import { useReports } from "../../../hooks/reports/useReports";
 import { SPACING } from "../../../styles/theme";
 import { joinDetails } from "../../../domain/measurements/formatQuantity";
 import { formatReportDate, getReportTitle } from "../../../domain/reports/formatReport";
+import { hasPinnableFinding } from "../../../domain/roofPlan/roofSummary";
 import RoofPlanView from "./RoofPlanView";
 
 /** Every photo of a project, with one inspection's findings: each inspection numbers its own. */
@@ -13,9 +14,7 @@ export default function ProjectRoofPlan({ project }) {
   const { data: allInspections = [] } = useReports("inspection", project.id);
   const [inspectionId, setInspectionId] = useState(null);
   const scope = useMemo(() => ({ projectId: project.id }), [project.id]);
-  const inspections = allInspections.filter(({ findings }) =>
-    findings.some(({ photoIds }) => photoIds.length > 0),
-  );
+  const inspections = allInspections.filter(hasPinnableFinding);
   const inspection = inspections.find(({ id }) => id === inspectionId) ?? inspections[0];
 
   return (

@@ -9,6 +9,7 @@ import { getReportTitle } from "../../../domain/reports/formatReport";
 import { getReportPhotoIds } from "../../../domain/reports/reportPhotos";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
 import RecordsFallback from "../photos/RecordsFallback";
+import ProjectRoofPlan from "./ProjectRoofPlan";
 import RoofPlanView from "./RoofPlanView";
 
 /** The plan of one report or, without `reportId`, of the project. */
@@ -33,12 +34,16 @@ export default function RoofPlanScreen({ route }) {
   }
   return (
     <Screen isScrollable={false} contentStyle={{ paddingBottom: insets.bottom }}>
-      <RoofPlanView
-        project={project}
-        scope={scope}
-        report={report}
-        initialSelection={{ findingId, photoId }}
-      />
+      {reportId || photoId ? (
+        <RoofPlanView
+          project={project}
+          scope={scope}
+          report={report}
+          initialSelection={{ findingId, photoId }}
+        />
+      ) : (
+        <ProjectRoofPlan project={project} />
+      )}
     </Screen>
   );
 }

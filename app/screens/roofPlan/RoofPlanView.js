@@ -13,6 +13,9 @@ import { usePhotoActions } from "../../../hooks/photos/usePhotoActions";
 import { usePhoto } from "../../../hooks/photos/usePhotos";
 import { usePreferences } from "../../../hooks/settings/usePreferences";
 import { usePhotoPositions, useSpotPhotos } from "../../../hooks/photos/useRelatedPhotos";
+import { useBackgroundSource } from "../../../hooks/roofPlan/useBackgroundSource";
+import { useOwnPosition } from "../../../hooks/roofPlan/useOwnPosition";
+import { useRoof } from "../../../hooks/roofPlan/useRoof";
 import { useSession } from "../../../hooks/useSession";
 import { SPACING } from "../../../styles/theme";
 import { getPhotoReadOnlyReason } from "../../../domain/photos/photoPermissions";
@@ -24,26 +27,30 @@ import QueryFallback from "../QueryFallback";
 function resolveSelection(plan, { photoId, findingId }) {
   const point = plan.pointsByPhotoId.get(photoId);
   if (point) return { point };
+  if (plan.points.length === 0) return null;
   const pin = plan.pins.find(({ finding }) => finding.id === findingId) ?? plan.pins[0];
   return pin
     ? { point: pin.point, pin }
-    : { point: plan.points.find(({ isOutlier }) => !isOutlier) };
+    : { point: plan.points.find(({ isOutlier }) => !isOutlier) ?? plan.points[0] };
 }
 
-function PlanWithSelection({ plan, project, report, initialSelection, onStartMove }) {
+function PlanWithSelection({ plan, roof, project, report, initialSelection, onStartMove }) {
   const navigation = useNavigation();
   const { user } = useSession();
   const { units } = usePreferences();
+  const location = useOwnPosition();
+  const backgroundSource = useBackgroundSource(roof);
   const { movePin } = usePhotoActions();
   const [selectedIds, setSelectedIds] = useState(initialSelection);
   const [movedPoint, setMovedPoint] = useState(null);
 
   const selection = resolveSelection(plan, selectedIds);
-  const { point, pin } = selection;
-  const photoParams = { projectId: project.id, photoId: point.photoId };
+  const { point, pin } = selection ?? {};
+  const photoId = point?.photoId ?? null;
+  const photoParams = { projectId: project.id, photoId };
   const findingParams = pin && { reportId: report.id, findingId: pin.finding.id };
-  const { data: photo } = usePhoto(point.photoId);
-  const { data: nearbyPhotos } = useSpotPhotos(point.photoId, "nearby");
+  const { data: photo } = usePhoto(photoId);
+  const { data: nearbyPhotos } = useSpotPhotos(photoId, "nearby");
   const isMovable = Boolean(photo) && !getPhotoReadOnlyReason(photo, user);
 
   const pinUpdate = useAsyncAction(async (position) => {
@@ -75,6 +82,8 @@ function PlanWithSelection({ plan, project, report, initialSelection, onStartMov
             plan={plan}
             size={size}
             units={units}
+            location={location}
+            backgroundSource={backgroundSource}
             selection={selection}
             movedPoint={movedPoint}
             isMovable={isMovable}
@@ -83,7 +92,7 @@ function PlanWithSelection({ plan, project, report, initialSelection, onStartMov
           />
         )}
       </PlanFrame>
-      {movedPoint && photo ? (
+      {movedPoint && photo && (
         <MovePinCard
           point={movedPoint}
           units={units}
@@ -93,7 +102,8 @@ function PlanWithSelection({ plan, project, report, initialSelection, onStartMov
           onCancel={() => setMovedPoint(null)}
           onSave={() => pinUpdate.run(plan.projection.unprojectPoint(movedPoint))}
         />
-      ) : (
+      )}
+      {selection && !(movedPoint && photo) && (
         <PlanSelectionCard
           selection={selection}
           photo={photo}
@@ -122,10 +132,13 @@ export default function RoofPlanView({ project, scope, report, initialSelection 
   const positionsQuery = usePhotoPositions(scope);
   const photos = positionsQuery.data;
   const findings = report?.findings;
+  const { data: projectRoof } = useRoof(project.id);
+  // A submitted report's own plan shows the roof as it was then.
+  const roof = scope.photoIds && report.state !== "draft" ? report.roof : projectRoof;
   const { lat, lng } = project;
   const plan = useMemo(
-    () => photos && buildRoofPlan({ photos, findings, site: { lat, lng } }),
-    [photos, findings, lat, lng],
+    () => photos && buildRoofPlan({ roof, photos, findings, site: { lat, lng } }),
+    [roof, photos, findings, lat, lng],
   );
 
   // The content scrolls only on a small phone or with large text.
@@ -143,6 +156,7 @@ export default function RoofPlanView({ project, scope, report, initialSelection 
         <PlanWithSelection
           key={report?.id}
           plan={plan}
+          roof={roof}
           project={project}
           report={report}
           initialSelection={initialSelection}

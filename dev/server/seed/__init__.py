@@ -8,6 +8,7 @@ from sqlalchemy import select
 from dev.server.seed.accounts import seed_projects, seed_users
 from dev.server.seed.daily_reports import seed_daily_reports
 from dev.server.seed.inspections import seed_inspections
+from dev.server.seed.roofs import seed_roofs
 from dev.server.seed.takeoffs import seed_takeoffs
 from parapet.clock import get_now
 from parapet.models import Org, User, db
@@ -32,6 +33,7 @@ def seed_database() -> None:
     with time_machine.travel(get_now() - ORG_AGE):
         users = seed_users()
         projects = seed_projects(users)
+        seed_roofs(users, projects)
     seed_inspections(users, projects)
     seed_daily_reports(users, projects["northgate"])
     seed_takeoffs(users["estimator"], projects)

@@ -4,6 +4,7 @@ from typing import Any
 from uuid import uuid4
 
 from dev.server.seed.images import MARKUP
+from dev.server.seed.roofs import build_ratings
 from dev.server.seed.visit import start_visit
 from parapet.catalog import DEFECT_TYPES
 from parapet.models import JsonObject, Project, User
@@ -150,7 +151,7 @@ def _seed_northgate_storm(users: dict[str, User], project: Project) -> None:
                 "damaged_pipe_boot",
                 "medium",
                 1,
-                "Section A",
+                "Section B",
                 "Boot on the 4 in vent stack is cracked below the clamp. No opening yet.",
                 visit.take_photo("pipe-boot", (36, -11), "Vent stack", markup=MARKUP["pipe-boot"]),
             ),
@@ -189,6 +190,9 @@ def _seed_northgate_storm(users: dict[str, User], project: Project) -> None:
             inspectionPurpose="storm",
             membraneType="tpo",
             overallCondition="fair",
+            sectionRatings=build_ratings(
+                project, {"Warehouse": "fair", "Dock": "poor", "Office": "good"}
+            ),
             claimNumber="CLM-48213",
             appendedVoiceNoteIds=voice_note_ids,
             summary=(

@@ -30,6 +30,15 @@ MAX_VISIT_DURATION = timedelta(minutes=90)
 _mutation_schema = MutationSchema()
 
 
+def get_position(project: Project, east: float, north: float) -> JsonObject:
+    """Return the lat and lng that lie east and north meters from the site."""
+    meters_per_lng_degree = METERS_PER_DEGREE * math.cos(math.radians(project.lat))
+    return {
+        "lat": round(project.lat + north / METERS_PER_DEGREE, 7),
+        "lng": round(project.lng + east / meters_per_lng_degree, 7),
+    }
+
+
 @contextmanager
 def set_clock(project: Project, days_ago: int, hour: int) -> Iterator[time_machine.Traveller]:
     """Set the clock to a local hour at the project, early enough for a visit to have ended."""
@@ -78,10 +87,8 @@ class Visit:
         """Save the demo photo `name` at `offset` meters east and north of the site."""
         self.clock.shift(PHOTO_INTERVAL)
         east, north = (meters + self.generator.uniform(-0.6, 0.6) for meters in offset)
-        meters_per_lng_degree = METERS_PER_DEGREE * math.cos(math.radians(self.project.lat))
         fix = {
-            "lat": round(self.project.lat + north / METERS_PER_DEGREE, 7),
-            "lng": round(self.project.lng + east / meters_per_lng_degree, 7),
+            **get_position(self.project, east, north),
             "accuracyM": round(self.generator.uniform(3, 5), 1),
             "headingDeg": self.generator.randrange(360),
             "takenAt": get_now().isoformat(),
@@ -122,7 +129,7 @@ class Visit:
             "startedAt": self.started_at.isoformat(),
             "date": self.date.isoformat(),
         }
-        _push_record(self.user, report_type.record_key, record | fields)
+        push_record(self.user, report_type.record_key, record | fields)
         return self.report_id
 
     def submit_report(self, **fields: Any) -> str:
@@ -132,13 +139,13 @@ class Visit:
 
     def add_comment(self, author: User, text: str) -> None:
         self.clock.shift(timedelta(hours=2))
-        _push_record(
+        push_record(
             author, "comment", {"id": str(uuid4()), "reportId": self.report_id, "text": text}
         )
 
     def _save_photo(self, name: str, crop: Crop | None, fields: JsonObject) -> str:
         photo = self._build_media({"rev": 0, **fields})
-        _push_record(self.user, "photo", photo)
+        push_record(self.user, "photo", photo)
         return self._upload_file(photo, render_demo_photo(name, crop, photo["id"]))
 
     def _build_media(self, fields: JsonObject) -> JsonObject:
@@ -157,5 +164,5 @@ class Visit:
         return media["id"]
 
 
-def _push_record(user: User, record_key: str, record: JsonObject) -> None:
+def push_record(user: User, record_key: str, record: JsonObject) -> None:
     push_mutation(user, **_mutation_schema.load({"mutationId": str(uuid4()), record_key: record}))

@@ -1,0 +1,84 @@
+import { getButton } from "../../tests/e2e/support/camera";
+import { dragPointer, getPointIn } from "../../tests/e2e/support/gestures";
+import { goBack, typeSides } from "../../tests/e2e/support/roof";
+import { expect, getDemoPhotoPath, getTestLogin, test } from "./support/fixtures";
+
+const getRadio = (page, name) => page.getByRole("radio", { name });
+
+async function tapPlan(page, fractions) {
+  const { x, y } = await getPointIn(page.getByTestId("roof-plan").last(), fractions);
+  await page.mouse.click(x, y);
+}
+
+test("seeded roof", async ({ page, phone, captureState }) => {
+  await phone.signIn(getTestLogin("inspector"));
+  await page.getByText("Northgate Distribution").first().click();
+  await expect(page.getByText(/^3 sections/)).toBeVisible();
+  await phone.setOffline(true);
+  await captureState("card");
+
+  await page.getByText(/^3 sections/).click();
+  await expect(page.getByTestId("own-position")).toBeAttached();
+  await captureState("roof");
+  await getRadio(page, "Photos").click();
+  await captureState("roof-photos");
+
+  await page.getByRole("button", { name: /^Roof plan,/ }).click();
+  await expect(getButton(page, "Find this spot")).toBeVisible();
+  await captureState("plan");
+  await getButton(page, "Find this spot").click();
+  await captureState("find-spot");
+});
+
+test("roof editors", async ({ page, phone, org, captureState }) => {
+  await phone.updateSettings({ lat: org.project.lat, lng: org.project.lng });
+  await phone.signIn(org.users.inspector);
+  await page.getByText(org.project.name).click();
+  await page.getByText("Outline the roof").click();
+  await captureState("empty");
+
+  await getButton(page, "Outline a section").click();
+  await getRadio(page, "Walk it").click();
+  await page.getByRole("button", { name: /^Add corner here/ }).click();
+  await captureState("outline-walk");
+  await getRadio(page, "Measure").click();
+  await getRadio(page, "Other").click();
+  for (const length of ["120", "60"]) {
+    await page.getByRole("textbox", { name: "Length" }).fill(length);
+    await getButton(page, "Next side").click();
+  }
+  await getRadio(page, "Turn left").click();
+  await page.getByRole("textbox", { name: "Length" }).fill("45");
+  await captureState("outline-other");
+  await getButton(page, "Close outline").click();
+  await getRadio(page, "L shape").click();
+  await typeSides(page, [180, 80, 96, 120]);
+  await captureState("outline");
+  await getButton(page, "Move the outline").click();
+  const turnHandle = await getPointIn(getButton(page, "Turn the outline"));
+  await dragPointer(page, turnHandle, { x: turnHandle.x, y: turnHandle.y - 14 });
+  await captureState("outline-turned");
+
+  await getButton(page, "Done").click();
+  await page.getByRole("textbox", { name: "Name" }).fill("Warehouse");
+  await captureState("section");
+  await getButton(page, "Done").click();
+
+  await page.getByRole("button", { name: /^Landmarks/ }).click();
+  await getRadio(page, "Rooftop unit").click();
+  await tapPlan(page, [0.4, 0.4]);
+  await expect(page.getByRole("textbox", { name: "Label" })).toHaveValue("RTU-1");
+  await captureState("landmarks");
+  await goBack(page);
+
+  await page.getByRole("button", { name: /^Background picture/ }).click();
+  await phone.pickPhotos([getDemoPhotoPath("overview-1.jpg")], () =>
+    getButton(page, "From library").click(),
+  );
+  await expect(page.getByText("Point 1 of 2.")).toBeVisible();
+  await tapPlan(page, [0.3, 0.35]);
+  await captureState("background-points");
+  await getRadio(page, "By hand").click();
+  await getButton(page, "Turn 15° right").click();
+  await captureState("background-manual");
+});

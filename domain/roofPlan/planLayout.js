@@ -1,0 +1,135 @@
+// Positions the dots, pins and labels of a plan in its view, so that each stays readable.
+import {
+  calculateBounds,
+  calculateDistance,
+  containsPoint,
+  findHorizontalCrossings,
+  getEdges,
+  getOutwardNormals,
+  translatePoint,
+} from "./polygons";
+import { toScreenPoint } from "./roofPlanViewport";
+
+export const CLUSTER_RADIUS = 12;
+const CLUSTER_CELL_SIZE = 44;
+const MIN_CLUSTER_COUNT = 4;
+const PIN_SPACING = 30;
+const GOLDEN_ANGLE_RAD = Math.PI * (3 - Math.sqrt(5));
+const PIN_OFFSETS = Array.from({ length: 240 }, (_, index) => {
+  const radius = index === 0 ? 0 : PIN_SPACING * Math.sqrt(1 + index / 12);
+  const angleRad = (index - 1) * GOLDEN_ANGLE_RAD;
+  return { x: radius * Math.cos(angleRad), y: radius * Math.sin(angleRad) };
+});
+const LABEL_CHARACTER_WIDTH = 6.5;
+const LABEL_INSET = 16;
+const DIMENSION_OFFSET = 11;
+const MIN_DIMENSION_WIDTH = 48;
+
+export function isInView({ x, y }, { width, height }, margin = 0) {
+  return x >= -margin && y >= -margin && x <= width + margin && y <= height + margin;
+}
+
+function groupIntoCells(points, viewport, size, margin) {
+  const cellsByKey = new Map();
+  for (const point of points) {
+    const dot = toScreenPoint(point, viewport, size);
+    if (!isInView(dot, size, margin)) continue;
+    // The grid is fixed to the plan, so that panning does not regroup the dots.
+    const column = Math.floor((dot.x - viewport.offsetX) / CLUSTER_CELL_SIZE);
+    const row = Math.floor((dot.y - viewport.offsetY) / CLUSTER_CELL_SIZE);
+    const key = `${column} ${row} ${point.isOutlier}`;
+    const cell = cellsByKey.get(key) ?? { column, row, isOutlier: point.isOutlier, dots: [] };
+    cell.dots.push(dot);
+    cellsByKey.set(key, cell);
+  }
+  return [...cellsByKey.values()];
+}
+
+/** Returns the mean of `values`, limited so that a cluster stays within the cell at `start`. */
+function calculateClusterCoordinate(values, start) {
+  const mean = values.reduce((sum, value) => sum + value) / values.length;
+  const end = start + CLUSTER_CELL_SIZE;
+  return Math.min(Math.max(mean, start + CLUSTER_RADIUS), end - CLUSTER_RADIUS);
+}
+
+/**
+ * Returns the view positions within `margin` of the view: `dots`, `outlierDots`, and `clusters`
+ * with a `count` where they are crowded. Their number depends on the view's size alone.
+ */
+export function clusterDots(points, viewport, size, margin = 0) {
+  const layout = { dots: [], outlierDots: [], clusters: [] };
+  for (const { column, row, isOutlier, dots } of groupIntoCells(points, viewport, size, margin)) {
+    if (isOutlier) {
+      layout.outlierDots.push(dots[0]);
+    } else if (dots.length < MIN_CLUSTER_COUNT) {
+      layout.dots.push(...dots);
+    } else {
+      const [xValues, yValues] = [dots.map(({ x }) => x), dots.map(({ y }) => y)];
+      layout.clusters.push({
+        x: calculateClusterCoordinate(xValues, column * CLUSTER_CELL_SIZE + viewport.offsetX),
+        y: calculateClusterCoordinate(yValues, row * CLUSTER_CELL_SIZE + viewport.offsetY),
+        count: dots.length,
+      });
+    }
+  }
+  return layout;
+}
+
+/**
+ * Returns one view offset per pin that moves it, along a spiral, off the pins before it and the
+ * view's edge. The offset is null for a pin that has no room at this scale.
+ */
+export function calculatePinOffsets(pins, viewport, size) {
+  const occupiedPositions = [];
+  const isFree = (position) =>
+    isInView(position, size, -PIN_SPACING / 2) &&
+    occupiedPositions.every((other) => calculateDistance(position, other) >= PIN_SPACING);
+
+  return pins.map(({ point }) => {
+    const position = toScreenPoint(point, viewport, size);
+    if (!isInView(position, size)) return PIN_OFFSETS[0];
+    const offset = PIN_OFFSETS.find((candidate) => isFree(translatePoint(position, candidate)));
+    if (offset) occupiedPositions.push(translatePoint(position, offset));
+    return offset ?? null;
+  });
+}
+
+export function estimateLabelWidth(text) {
+  return text.length * LABEL_CHARACTER_WIDTH + 8;
+}
+
+function findSpans(polygon, y) {
+  const crossings = findHorizontalCrossings(polygon, y);
+  return crossings
+    .filter((_, index) => index % 2 === 0)
+    .map((start, index) => ({ start, width: crossings[2 * index + 1] - start, y }))
+    .sort((a, b) => b.width - a.width);
+}
+
+/** Returns `{text, x, y}` for the first of `texts` that fits into a view `polygon`, or null. */
+export function layOutSectionLabel(polygon, texts) {
+  const { minY, maxY } = calculateBounds(polygon);
+  const height = maxY - minY;
+  const insets = [Math.min(LABEL_INSET, height / 2), height / 4, height / 2, (3 * height) / 4];
+  const spans = insets.flatMap((inset) => findSpans(polygon, maxY - inset));
+  for (const text of texts) {
+    const span = spans.find(({ width }) => width >= estimateLabelWidth(text));
+    if (span) return { text, x: span.start + span.width / 2, y: span.y };
+  }
+  return null;
+}
+
+/** Returns `{length, x, y, angleDeg}` above the longest free north edge of a view `polygon`. */
+export function layOutDimension(polygon, allPolygons) {
+  const normals = getOutwardNormals(polygon);
+  const [dimension = null] = getEdges(polygon)
+    .map(({ length, midpoint, direction }, index) => ({
+      length,
+      ...translatePoint(midpoint, normals[index], DIMENSION_OFFSET),
+      angleDeg: (Math.atan(direction.y / direction.x) * 180) / Math.PI,
+    }))
+    .filter(({ length }, index) => length >= MIN_DIMENSION_WIDTH && normals[index].y < -0.7)
+    .filter((position) => !allPolygons.some((other) => containsPoint(other, position)))
+    .sort((a, b) => b.length - a.length);
+  return dimension;
+}

@@ -1,0 +1,73 @@
+import { LABELS } from "../../constants/catalog";
+import { formatDay } from "../../utils/formatDate";
+import { formatCoordinates } from "../measurements/formatLocation";
+import { formatCount, joinDetails } from "../measurements/formatQuantity";
+import { formatArea, getLandmarkTitle } from "./formatRoof";
+import { calculateAreaSqM } from "./roofGeometry";
+
+// The roof's entries of FIELD_RULES, where their properties are described.
+
+function formatOutline(outline, { owner, units }) {
+  return joinDetails(
+    formatArea(calculateAreaSqM(outline), units),
+    LABELS.outlineSource[owner.outlineSource],
+    `first of ${formatCount(outline.length, "corner")} at ${formatCoordinates(outline[0])}`,
+  );
+}
+
+export const ROOF_FIELD_RULES = {
+  sections: {
+    label: "Section",
+    describeLine: ({ name, membraneType, installYear, outline }) => ({
+      title: name || "Unnamed section",
+      value: joinDetails(
+        LABELS.membraneType[membraneType],
+        installYear,
+        formatCount(outline.length, "corner"),
+      ),
+    }),
+    getName: (section) => section.name,
+    fields: {
+      outline: { linkedKeys: ["outlineSource"], format: formatOutline },
+      membraneType: { label: "Membrane", format: (value) => LABELS.membraneType[value] },
+      installYear: { label: "Year installed", format: String },
+      warrantyEndDate: { label: "Warranty ends", format: (date) => formatDay(date) },
+    },
+  },
+  landmarks: {
+    label: "Landmark",
+    describeLine: (landmark) => ({
+      title: getLandmarkTitle(landmark),
+      value: formatCoordinates(landmark),
+    }),
+    getName: (landmark) => landmark.label,
+    // Each phone numbers its landmarks from 1.
+    canRepeat: true,
+    fields: {
+      kind: { format: (kind) => LABELS.landmarkKind[kind] },
+      lat: {
+        label: "Position",
+        linkedKeys: ["lng"],
+        format: (_, { owner }) => formatCoordinates(owner),
+      },
+    },
+  },
+  background: {
+    label: "Background picture",
+    format: ({ controlPoints }) => `Placed at ${formatCoordinates(controlPoints[0])}`,
+  },
+};
+
+export const SECTION_RATINGS_RULE = {
+  kind: "lines",
+  label: "Section rating",
+  idKey: "roofSectionId",
+  describeLine: ({ condition }) => ({
+    title: "Section rating",
+    value: LABELS.overallCondition[condition],
+  }),
+  fields: {
+    condition: { format: (condition) => LABELS.overallCondition[condition] },
+    remainingLifeYears: { label: "Remaining life", format: (years) => formatCount(years, "year") },
+  },
+};

@@ -1,0 +1,131 @@
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { randomUUID } from "node:crypto";
+
+import { buildInspection, buildPhoto, buildRoof, buildUser } from "../../../support/factories";
+import { buildUnlocatedPhoto } from "../../../support/photoFixtures";
+import { buildRectangleSection, getPlanPosition } from "../../../support/roofFixtures";
+import { enterText, pressControl } from "../../../support/userActions";
+import { emitLayout, openScreen, performTap, waitForServerRecord } from "../photos/photoScreens";
+
+const section = buildRectangleSection(0, 0, 30, 20);
+const roof = buildRoof({ sections: [section] });
+
+async function openEditor(routeName, params, options) {
+  const phone = await openScreen(routeName, params, {
+    roofs: [roof],
+    preferences: { units: "metric" },
+    ...options,
+  });
+  await emitLayout("roof-plan");
+  return phone;
+}
+
+async function standAt({ location }, eastM, southM, accuracyM = 4) {
+  await waitFor(() => expect(location.getWatcherCount()).toBeGreaterThan(0));
+  await act(async () => location.emitFix({ ...getPlanPosition(eastM, southM), accuracyM }));
+}
+
+describe("the outline editor", () => {
+  test("labels a walked outline approximate", async () => {
+    const { services, server } = await openEditor("RoofOutline", { sectionId: randomUUID() });
+    await pressControl("Walk it", "radio");
+
+    for (const [eastM, southM] of [
+      [40, 0],
+      [60, 0],
+      [60, 10],
+    ]) {
+      await standAt(services, eastM, southM);
+      await pressControl(/^Add corner here/);
+    }
+
+    expect(await screen.findByText("100 m²")).toBeOnTheScreen();
+    expect(screen.getByText("Approximate")).toBeOnTheScreen();
+    await waitForServerRecord(server, roof.id, {
+      sections: [section, { outlineSource: "walked" }],
+    });
+  });
+
+  test("takes no corner from a poor fix", async () => {
+    const { services } = await openEditor("RoofOutline", { sectionId: randomUUID() });
+    await pressControl("Walk it", "radio");
+
+    await standAt(services, 40, 0, 80);
+
+    expect(await screen.findByRole("button", { name: /^Waiting for better GPS/ })).toBeDisabled();
+  });
+
+  test("removes a corner without dragging, and restores it with Undo", async () => {
+    await openEditor("RoofOutline", { sectionId: section.id });
+    await pressControl("Corner 2");
+    await pressControl("Remove this corner");
+    await screen.findByText("300 m²");
+
+    await pressControl("Undo");
+
+    expect(await screen.findByText("600 m²")).toBeOnTheScreen();
+  });
+});
+
+test("a removed section returns with Undo", async () => {
+  await openScreen("Roof", {}, { roofs: [roof] });
+  await pressControl(/A · Warehouse/);
+  await pressControl("Remove section");
+  await screen.findByText("No outline yet");
+
+  await pressControl("Undo");
+
+  expect(await screen.findByText("A · Warehouse")).toBeOnTheScreen();
+});
+
+test("a viewer reads a section's condition and cannot edit", async () => {
+  const sectionRatings = [{ roofSectionId: section.id, condition: "poor", remainingLifeYears: 2 }];
+  const reports = [buildInspection({ state: "locked", sectionRatings })];
+
+  await openScreen("Roof", {}, { roofs: [roof], reports, user: buildUser({ role: "viewer" }) });
+
+  expect(await screen.findByText("Poor")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Add a section" })).toBeNull();
+});
+
+test("places a background by two typed positions", async () => {
+  const photo = buildPhoto();
+  const { server } = await openScreen("RoofBackground", {}, { roofs: [roof], photos: [photo] });
+  await pressControl(/^Photo/);
+  await emitLayout("roof-plan");
+
+  for (const [x, coordinates] of [
+    [120, "41.8781, -87.6292"],
+    [280, "41.8781, -87.6286"],
+  ]) {
+    await performTap("plan-tap", { x, y: 190 });
+    await pressControl("Type coordinates");
+    await enterText("Latitude and longitude", coordinates);
+    await pressControl("Use these coordinates");
+  }
+
+  await waitForServerRecord(server, roof.id, {
+    background: {
+      photoId: photo.id,
+      aspectRatio: 4 / 3,
+      controlPoints: [{ lng: -87.6292 }, { lng: -87.6286 }],
+    },
+  });
+});
+
+test("places a photo without a location by hand, and labels it so", async () => {
+  const photo = buildUnlocatedPhoto();
+  const { server } = await openScreen(
+    "PhotoViewer",
+    { photoId: photo.id },
+    { roofs: [roof], photos: [photo] },
+  );
+  await pressControl(/Place on roof plan/);
+  await emitLayout("roof-plan");
+
+  await pressControl("Save position");
+
+  expect(await screen.findByText("Placed by hand")).toBeOnTheScreen();
+  const { lat } = getPlanPosition(15, 10);
+  await waitForServerRecord(server, photo.id, { lat: null, planLat: expect.closeTo(lat, 6) });
+});
