@@ -1,5 +1,6 @@
 import { RECORD_TYPES } from "../../domain/records/recordTypes";
 import { buildReferenceQuery } from "./references";
+import { UNEDITED_PHOTO_IDS } from "./uneditedPhotos";
 
 const AWAITED_RECORD_IDS = buildReferenceQuery(
   (type) => type.waitsFor,
@@ -10,6 +11,11 @@ const PARENT_TABLE_NAMES = new Set(
   RECORD_TYPES.filter((type) => type.isParent).map((type) => `'${type.tableName}'`),
 );
 
+// A submission freezes its photos' editable fields, and takes the defaults for a photo that has
+// not arrived. A new photo that has the defaults can therefore follow it.
+const DEFERRABLE_PHOTO_IDS = `SELECT recordId FROM pendingEdits
+  WHERE isReady AND mutation IS NULL AND recordId IN (${UNEDITED_PHOTO_IDS})`;
+
 // An edit waits while a record in its type's waitsFor still has to be pushed. A rejected record
 // makes no other wait, except a parent that the server does not have. Within one table, an edit
 // waits only for an earlier one, so that no cycle can form.
@@ -17,6 +23,10 @@ const HAS_PENDING_DEPENDENCY = `EXISTS (
   SELECT 1 FROM pendingEdits AS dependency
   WHERE dependency.recordId IN (${AWAITED_RECORD_IDS})
     AND (dependency.tableName != edit.tableName OR dependency.rowid < edit.rowid)
+    AND NOT (
+      edit.recordId IN (SELECT id FROM reports WHERE id = edit.recordId AND state != 'draft')
+      AND dependency.recordId IN (${DEFERRABLE_PHOTO_IDS})
+    )
     AND (
       dependency.rejection IS NULL
       OR (dependency.tableName IN (${[...PARENT_TABLE_NAMES]}) AND dependency.serverRecord IS NULL)
@@ -40,6 +50,7 @@ const IDS_AWAITED_BY_SUBMISSIONS = buildReferenceQuery(
 
 const PUSH_RANK = `CASE
   WHEN reports.deletedAt IS NOT NULL THEN ${PUSH_RANKS.deletion}
+  WHEN edit.recordId IN (${DEFERRABLE_PHOTO_IDS}) THEN ${PUSH_RANKS.edit}
   WHEN reports.state != 'draft' OR edit.recordId IN (${IDS_AWAITED_BY_SUBMISSIONS})
     THEN ${PUSH_RANKS.submission}
   WHEN length(reports.document) > ${LARGE_DRAFT_CHARACTER_COUNT} THEN ${PUSH_RANKS.largeDraft}

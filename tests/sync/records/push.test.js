@@ -143,8 +143,8 @@ describe("batches", () => {
       .getRequests("POST /sync/batch")
       .map(({ body }) => body.mutations.map((mutation) => Object.keys(mutation)[1]));
 
-  async function insertPhotos({ database }, count) {
-    const photos = Array.from({ length: count }, () => buildPhoto());
+  async function insertPhotos({ database }, count, fields) {
+    const photos = Array.from({ length: count }, () => buildPhoto(fields));
     for (const photo of photos) await insertLocalRecord(database, "photos", photo);
     return photos;
   }
@@ -152,7 +152,7 @@ describe("batches", () => {
   test("sends a submission and its photos ahead of earlier edits", async () => {
     const client = await createSyncedClient();
     await insertLocalRecord(client.database, "reports", buildTakeoff());
-    const photoIds = (await insertPhotos(client, 2)).map(({ id }) => id);
+    const photoIds = (await insertPhotos(client, 2, { caption: "Drain" })).map(({ id }) => id);
     await insertLocalRecord(client.database, "reports", {
       ...report,
       state: "submitted",
@@ -162,6 +162,22 @@ describe("batches", () => {
     await client.syncOnce();
 
     expect(getBatchKeys(client)).toEqual([["photo", "photo"], ["inspection"], ["takeoff"]]);
+  });
+
+  test.each([
+    [{}, [["inspection"], ["photo"]]],
+    [{ caption: "Drain" }, [["photo"], ["inspection"]]],
+    [{ rotationDeg: 90 }, [["photo"], ["inspection"]]],
+    [{ planLat: 41.8, planLng: -87.6 }, [["photo"], ["inspection"]]],
+  ])("a submission waits for a new photo only if it is edited: %j", async (fields, expected) => {
+    const client = await createSyncedClient();
+    const [photo] = await insertPhotos(client, 1, { ...fields, rev: 0 });
+    const submission = { ...report, state: "submitted", photoIds: [photo.id] };
+    await insertLocalRecord(client.database, "reports", submission);
+
+    await client.syncOnce();
+
+    expect(getBatchKeys(client)).toEqual(expected);
   });
 
   test("halves a batch that a proxy finds too large", async () => {
