@@ -76,17 +76,18 @@ function applyResults(database, recordIds, { results, coveredRanges }) {
 }
 
 /**
- * Push the pending edits in batches, rank by rank.
+ * Push the pending edits whose rank isIncluded in batches, with at most maxRequestCount requests
+ * for a record.
  *
- * A 500 for one record, or a connection too weak for a large draft, must not stop the others or the
+ * A 500 may be caused by one record, which must not stop the others or the
  * pull. Its mutation stays stored, and the error is returned instead of thrown; otherwise null.
  */
-export async function pushEdits(context) {
+async function pushRanks(context, isIncluded, maxRequestCount) {
   const { database, apiClient, signal } = context;
   const requestCounts = new Map();
   const getRequestCount = (recordId) => requestCounts.get(recordId) ?? 0;
   const canRequest = ({ recordId, rank }) =>
-    getRequestCount(recordId) < (rank === PUSH_RANKS.largeDraft ? 1 : MAX_REQUESTS_PER_RECORD);
+    getRequestCount(recordId) < maxRequestCount && isIncluded(rank);
   let maxSize = MAX_BATCH_SIZE;
   let deferredError = null;
 
@@ -106,7 +107,7 @@ export async function pushEdits(context) {
       } else if (error.status === 413 && items.length > 1) {
         maxSize = Math.ceil(items.length / 2);
         continue;
-      } else if (error.status === 413 || (rank === PUSH_RANKS.largeDraft && !error.status)) {
+      } else if (error.status === 413) {
         reply = { results: items.map(() => ({ error })), coveredRanges: [] };
       } else {
         throw error;
@@ -120,4 +121,14 @@ export async function pushEdits(context) {
       deferredError = isDeferred ? error : deferredError;
     }
   }
+}
+
+/** Push all edits but large drafts. Returns the error of a record that got a 500, or null. */
+export function pushEdits(context) {
+  return pushRanks(context, (rank) => rank !== PUSH_RANKS.largeDraft, MAX_REQUESTS_PER_RECORD);
+}
+
+/** Push each large draft once, which can take many seconds. Returns what pushEdits does. */
+export function pushLargeDrafts(context) {
+  return pushRanks(context, (rank) => rank === PUSH_RANKS.largeDraft, 1);
 }

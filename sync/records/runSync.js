@@ -3,7 +3,7 @@ import { getQueuedProblemReports } from "../../database/queries/problemReports";
 import { requeueLostFiles } from "../restore/requeueLostFiles";
 import { applyProjectDelta, pullProjectList } from "./applyProjects";
 import { pullBackgroundProjects, pullUrgentProjects } from "./pullChanges";
-import { pushEdits } from "./pushEdits";
+import { pushEdits, pushLargeDrafts } from "./pushEdits";
 import { pushProblemReports } from "./pushProblemReports";
 import { getUnsentReadIds, syncNotifications } from "./syncNotifications";
 
@@ -22,8 +22,9 @@ export async function hasOutgoingChanges(database) {
 }
 
 /**
- * Run one sync. The push, the project list and the open project go ahead of the uploads; the pulls
- * of other projects come last, and end after any page if another sync is waiting.
+ * Run one sync. The push, the project list and the open project go ahead of the uploads. Large
+ * drafts share the link with those. The pulls of other projects come last, and end after any page if
+ * another sync is waiting.
  *
  * context holds services, database, apiClient, transferPriority, an abort signal,
  * getOpenProjectId(), hasWaitingSync(), onProfile({user, org}) and onAccessChange(projectId), which
@@ -44,6 +45,7 @@ export async function runSync(context, { isListPolled = false, polledDelta = nul
   });
   await syncNotifications(context);
   await pushProblemReports(context);
+  pushError = (await pushLargeDrafts(context)) ?? pushError;
   if (canPull) {
     await pullBackgroundProjects(context);
   }

@@ -5,6 +5,7 @@ import { getUpload } from "../../database/queries/uploads";
 import { getRecord } from "../../database/records";
 import { getConflictCopies } from "../../database/sync/conflictCopies";
 import { countUnsyncedWork } from "../../database/sync/unsyncedWork";
+import { createSyncClient } from "../support/createSyncClient";
 import { createSyncedClient } from "../support/createSyncedClient";
 import { buildInspection, buildPhoto, buildProject } from "../support/factories";
 
@@ -148,3 +149,38 @@ describe("a 401 from the restored server", () => {
     expect(await getEvictableFiles(database, "full")).toEqual([]);
   });
 });
+
+test("a process killed before any commit of the reconciliation loses and doubles nothing", async () => {
+  const lostReport = buildInspection({ state: "locked", photoIds: [photo.id] });
+  const heldRecords = { reports: [report, lostReport], photos: [photo] };
+  const backup = { reports: [{ ...report, summary: "Earlier", rev: 2 }] };
+  const outcomes = [];
+
+  for (let commitIndex = 0, isKilled = true; isKilled; commitIndex += 1) {
+    const client = await restoreServer(heldRecords, backup);
+    const { services, server } = client;
+    await storeFile(client, ORIGINAL);
+    let remainingCount = commitIndex;
+    const termination = new Promise((resolve) => {
+      services.database.setStatementInterceptor((sql) => {
+        remainingCount -= Number(sql === "COMMIT");
+        if (remainingCount === -1) resolve(services.database.terminateConnections());
+      });
+    });
+    await Promise.race([reconcile(client), termination]);
+    isKilled = remainingCount < 0;
+    services.database.setStatementInterceptor(null);
+    services.database.terminateConnections();
+    const restartedClient = await createSyncClient(services, server.createAccount());
+    await reconcile(restartedClient);
+    outcomes.push({
+      revs: [report, lostReport, photo].map(({ id }) => server.getRecord(id).rev),
+      summary: server.getRecord(report.id).summary,
+      work: await countUnsyncedWork(restartedClient.database),
+    });
+  }
+
+  const expected = { revs: [3, 1, 1], summary: "Latest", work: { uploadCount: 1, totalCount: 1 } };
+  expect(outcomes.length).toBeGreaterThan(10);
+  expect(outcomes).toMatchObject(outcomes.map(() => expected));
+}, 60_000);

@@ -51,3 +51,10 @@ def upgrade() -> None:
         "project",
         ["org_id", "change_transaction_id"],
     )
+
+
+def downgrade() -> None:
+    for column_name in ("last_activity_at", "change_transaction_id", "backup_sequence"):
+        op.drop_column("project", column_name)
+    op.drop_column("user_account", "change_transaction_id")
+    op.drop_table("restore")

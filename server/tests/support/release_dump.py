@@ -8,6 +8,7 @@ import sys
 from pathlib import Path
 
 from parapet.services.reports.submissions import reopen_report
+from parapet.services.sync.epochs import start_epoch
 from tests.support import factories
 from tests.support.installations import create_installation
 from tests.support.route_cases import API_CASES
@@ -32,6 +33,8 @@ def populate_every_table():
     )
     report = factories.create_report(inspector, project, is_submitted=True, findings=[finding])
     reopen_report(admin, report.id, "Wrong section")
+
+    start_epoch()
 
     for case in API_CASES:
         if case.method != "GET":

@@ -5,6 +5,9 @@ import { AxiosError, getAdapter } from "axios";
 import { verifyCredentials } from "../../../api/auth";
 import { createApiClient } from "../../../api/createApiClient";
 import { createReportStore } from "../../../database/createReportStore";
+import { setLocalFile } from "../../../database/queries/localMedia";
+import { deleteUpload } from "../../../database/queries/uploads";
+import { getRecord } from "../../../database/records";
 import { createOpenEditors } from "../../../sync/conflicts/createOpenEditors";
 import { applyServerRecords } from "../../../sync/records/applyServerRecords";
 import { createReportActions } from "../../../sync/reportActions";
@@ -111,7 +114,18 @@ export class SimulatedClient {
     return reply;
   }
 
+  /** Send the files that sync has queued again after a restore. */
+  async uploadLostFiles() {
+    for (const { id } of await this.database.getAll("SELECT id FROM uploads")) {
+      await this.uploadPhoto(await getRecord(this.database, "photos", id));
+      await deleteUpload(this.database, id);
+    }
+  }
+
   async uploadPhoto(photo) {
+    const file = { path: `${photo.id}.png`, byteCount: ONE_PIXEL_PNG.length };
+    await this.services.files.writeBytes(file.path, ONE_PIXEL_PNG);
+    await setLocalFile(this.database, photo.id, "full", file);
     const reply = await (this.startedPhotos.has(photo)
       ? this.uploadRemainingParts(photo)
       : this.postFile("/media", photo, ONE_PIXEL_PNG));

@@ -16,8 +16,9 @@ const STEPS_PER_RUN = 200;
 const OPERATION_COUNT = Number(process.env.SYNC_OPERATION_COUNT ?? 400);
 const SEED = Number(process.env.SYNC_SEED ?? 1);
 const TIMEOUT_MS = 120_000 + OPERATION_COUNT * 1000;
-// One round each to regain access, learn of the others' uploads, push, and pull the others' pushes.
-const FINAL_SYNC_ROUND_COUNT = 4;
+// One round each to regain access, learn of the others' uploads, push, and pull the others' pushes,
+// and two to resend the records and files that a restore has lost.
+const FINAL_SYNC_ROUND_COUNT = 6;
 
 let server;
 
@@ -38,6 +39,7 @@ async function createSimulation() {
       SimulatedClient.signIn(server.url, user),
     ),
   );
+  await http.post("/test/backup");
   const projectIds = projects.map(({ id }) => id);
   const access = { role: "inspector", projectIds };
   const markers = [];
@@ -48,6 +50,8 @@ async function createSimulation() {
     markers,
     setAccess: (changes) =>
       http.put(`/test/users/${users.inspector.id}/access`, Object.assign(access, changes)),
+    createBackup: () => http.post("/test/backup"),
+    restoreBackup: () => http.post("/test/restore"),
     createMarker() {
       markers.push(`<${markers.length}>`);
       return markers.at(-1);
@@ -62,6 +66,7 @@ async function restoreAccessAndSync({ clients, projectIds, setAccess }) {
       client.isOnline = true;
       await client.closeEditors();
       for (const photo of client.queuedPhotos) await client.uploadPhoto(photo);
+      await client.uploadLostFiles();
       await requeueDeniedEdits(client.database);
       await client.sync();
     }

@@ -218,6 +218,9 @@ export const OPERATIONS = {
     await client.restart();
   },
 
+  createBackup: ({ simulation }) => simulation.createBackup(),
+  restoreBackup: ({ simulation, choice }) => choice % 2 === 0 && simulation.restoreBackup(),
+
   changeConnectivity({ client, choice }) {
     client.isOnline = choice % 3 !== 0;
   },
