@@ -48,7 +48,7 @@ function prepareBatch({ database, services }, canRequest, maxSize) {
       }
       items.push({ recordId: edit.recordId, mutation });
     }
-    return { rank, items, epoch: await getEpoch(transaction) };
+    return { items, epoch: await getEpoch(transaction) };
   });
 }
 
@@ -79,8 +79,8 @@ function applyResults(database, recordIds, { results, coveredRanges }) {
  * Push the pending edits whose rank isIncluded in batches, with at most maxRequestCount requests
  * for a record.
  *
- * A 500 may be caused by one record, which must not stop the others or the
- * pull. Its mutation stays stored, and the error is returned instead of thrown; otherwise null.
+ * A 500 may be caused by one record, which must not stop the others or the pull. Its mutation stays
+ * stored, and the error is returned instead of thrown. Returns null if there was none.
  */
 async function pushRanks(context, isIncluded, maxRequestCount) {
   const { database, apiClient, signal } = context;
@@ -92,7 +92,7 @@ async function pushRanks(context, isIncluded, maxRequestCount) {
   let deferredError = null;
 
   for (;;) {
-    const { rank, items, epoch } = await prepareBatch(context, canRequest, maxSize);
+    const { items, epoch } = await prepareBatch(context, canRequest, maxSize);
     if (items.length === 0) {
       return deferredError;
     }

@@ -45,7 +45,8 @@ export async function runSync(context, { isListPolled = false, polledDelta = nul
   });
   await syncNotifications(context);
   await pushProblemReports(context);
-  pushError = (await pushLargeDrafts(context)) ?? pushError;
+  // A link that is too weak for a large draft may still carry the pulls.
+  pushError = (await pushLargeDrafts(context).catch((error) => error)) ?? pushError;
   if (canPull) {
     await pullBackgroundProjects(context);
   }

@@ -60,7 +60,10 @@ def test_documented_backup_and_restore_loses_nothing(new_settings, copy_installa
         # The new epoch changes these two tables.
         epoch_tables = dict.fromkeys(["project", "restore"])
         assert capture_stored_state()[0] | epoch_tables == rows_by_table | epoch_tables
-        assert (load_epochs().backup, db.session.scalar(select(Project.name))) == (epoch, project_name)
+        assert (load_epochs().backup, db.session.scalar(select(Project.name))) == (
+            epoch,
+            project_name,
+        )
         client = sign_in(get_user(ADMIN_EMAIL))
         for media in db.session.scalars(select(Media).where(Media.remote_key.is_not(None))).all():
             assert hashlib.sha256(client.get(f"/media/{media.id}").data).hexdigest() == media.sha256

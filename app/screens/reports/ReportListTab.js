@@ -27,6 +27,7 @@ import { getReportTitle } from "../../../domain/reports/formatReport";
 import { getReportPhotoIds } from "../../../domain/reports/reportPhotos";
 import { getReadOnlyReason } from "../../../domain/reports/reportRecords";
 import ConflictNotices from "../conflicts/ConflictNotices";
+import MissingHistoryNotice from "../projects/MissingHistoryNotice";
 import QueryFallback from "../QueryFallback";
 import { canAddToProject, canWriteRecords } from "../../../domain/permissions";
 import { getUpdateNotice } from "../../../domain/updateNotices";
@@ -143,6 +144,7 @@ export default function ReportListTab({
         />
       )}
       {query.data && renderHeader?.(query.data, styles.notice)}
+      {reports.length > 0 && <MissingHistoryNotice project={project} style={styles.notice} />}
       <ConflictNotices projectId={project.id} reportType={reportType} style={styles.notice} />
       {canCreate && query.data && renderCreateOptions?.(create.run)}
     </>
