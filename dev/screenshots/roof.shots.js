@@ -81,4 +81,19 @@ test("roof editors", async ({ page, phone, org, captureState }) => {
   await getRadio(page, "By hand").click();
   await getButton(page, "Turn 15° right").click();
   await captureState("background-manual");
+  await getButton(page, "Done").click();
+
+  await getButton(page, "Add a section").click();
+  await getRadio(page, "Trace").click();
+  for (const fractions of [
+    [0.2, 0.2],
+    [0.8, 0.2],
+    [0.2, 0.65],
+    [0.8, 0.65],
+  ]) {
+    await tapPlan(page, fractions);
+  }
+  await getButton(page, "Corner 4").click();
+  await expect(page.getByText(/Two sides cross/)).toBeVisible();
+  await captureState("outline-crossing");
 });

@@ -72,10 +72,9 @@ function BackgroundEditor(editorProps) {
     );
   }
 
-  async function placePicture(controlPoints) {
+  async function placePicture(controlPoints, message) {
     const recipe = setBackground({ ...background, controlPoints });
-    if (method === "points")
-      await updateWithUndo("Picture placed", recipe, setBackground(background));
+    if (message) await updateWithUndo(message, recipe, setBackground(background));
     else await updateRoof(recipe);
     setMethod("manual");
   }

@@ -18,6 +18,7 @@ import Screen from "../../../../components/ui/Screen";
 import { LABELS, LIMITS } from "../../../../constants/catalog";
 import { describeLandmarks, getLandmarkTitle } from "../../../../domain/roofPlan/formatRoof";
 import { translatePoint } from "../../../../domain/roofPlan/polygons";
+import { findNearestLandmark } from "../../../../domain/roofPlan/roofGeometry";
 import { findNearestPoint, toScreenPoint } from "../../../../domain/roofPlan/roofPlanViewport";
 import { addLandmark, updateLine } from "../../../../domain/roofPlan/roofRecipes";
 import { useServices } from "../../../../hooks/useServices";
@@ -32,6 +33,8 @@ const KIND_OPTIONS = Object.entries(LABELS.landmarkKind).map(([value, label]) =>
   label,
 }));
 const SELECTION_DISTANCE = 18;
+// A second tap on "Add where I stand" selects the landmark that the first one added.
+const MIN_LANDMARK_DISTANCE_M = 0.5;
 
 function LandmarkTools({ landmark, units, onRename, onNudge, onRemove, onClose }) {
   const [label, setLabel] = useState(landmark.label);
@@ -83,6 +86,12 @@ function LandmarksEditor(editorProps) {
   const moveSelected = (point) => changeSelected(plan.projection.unprojectPoint(point));
 
   function dropLandmark({ lat, lng }) {
+    const sameKind = landmarks.filter((landmark) => landmark.kind === kind);
+    const nearest = findNearestLandmark(sameKind, { lat, lng });
+    if (nearest?.distanceM < MIN_LANDMARK_DISTANCE_M) {
+      setSelectedId(nearest.landmark.id);
+      return;
+    }
     if (landmarks.length >= LIMITS.maxLineCount) {
       showToast({ message: `A roof holds up to ${LIMITS.maxLineCount} landmarks.` });
       return;

@@ -18,7 +18,10 @@ import { LAYOUT } from "../../../../styles/theme";
 
 const SCALE_STEP = 1.03;
 
-/** Moves, turns and resizes the background of `editor.plan`, and calls `onChange(controlPoints)`. */
+/**
+ * Moves, turns and resizes the background of `editor.plan` with `onChange(controlPoints, message)`.
+ * A tap or a drag has a `message` for its Undo toast; a button is undone by its opposite.
+ */
 export default function ManualPlacement({ editor, bounds, onChange }) {
   const { plan, units, canvasProps } = editor;
   const frame = plan.backgroundFrame;
@@ -31,8 +34,12 @@ export default function ManualPlacement({ editor, bounds, onChange }) {
         : plan,
     [plan, draggedChange],
   );
-  const applyChange = (change) =>
-    onChange(buildControlPoints(transformFrame(frame, change), plan.projection.unprojectPoint));
+  const applyChange = (change, message) =>
+    onChange(
+      buildControlPoints(transformFrame(frame, change), plan.projection.unprojectPoint),
+      message,
+    );
+  const applyGesture = (change) => applyChange(change, "Picture moved");
 
   return (
     <>
@@ -42,7 +49,7 @@ export default function ManualPlacement({ editor, bounds, onChange }) {
             {...canvasProps}
             plan={shownPlan}
             view={view}
-            onTap={(point) => applyChange({ offset: subtractPoints(point, center) })}
+            onTap={(point) => applyGesture({ offset: subtractPoints(point, center) })}
           >
             <TransformHandles
               view={view}
@@ -50,7 +57,7 @@ export default function ManualPlacement({ editor, bounds, onChange }) {
               noun="picture"
               isResizable
               onDrag={setDraggedChange}
-              onDrop={applyChange}
+              onDrop={applyGesture}
             />
           </PlanCanvas>
         )}

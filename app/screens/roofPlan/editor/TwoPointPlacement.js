@@ -17,7 +17,7 @@ import { findNearestPoint, toScreenPoint } from "../../../../domain/roofPlan/roo
 
 const SNAP_DISTANCE = 16;
 
-/** Asks for two picture points and their true positions, then calls `onChange(controlPoints)`. */
+/** Asks for two picture points and their true positions, then calls ManualPlacement's `onChange`. */
 export default function TwoPointPlacement({ editor, bounds, onChange }) {
   const { plan, canvasProps, standingProps } = editor;
   const { backgroundFrame, projection } = plan;
@@ -39,7 +39,7 @@ export default function TwoPointPlacement({ editor, bounds, onChange }) {
       projection.projectPosition,
     );
     setProblem(newProblem);
-    if (!newProblem) onChange([firstPoint, controlPoint]);
+    if (!newProblem) onChange([firstPoint, controlPoint], "Picture placed");
   }
 
   function handleTap(point, { viewport, size }) {

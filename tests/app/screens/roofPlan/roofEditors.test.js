@@ -1,7 +1,13 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
 
-import { buildInspection, buildPhoto, buildRoof, buildUser } from "../../../support/factories";
+import {
+  buildBackground,
+  buildInspection,
+  buildPhoto,
+  buildRoof,
+  buildUser,
+} from "../../../support/factories";
 import { buildUnlocatedPhoto } from "../../../support/photoFixtures";
 import { buildRectangleSection, getPlanPosition } from "../../../support/roofFixtures";
 import { enterText, pressControl } from "../../../support/userActions";
@@ -128,4 +134,31 @@ test("places a photo without a location by hand, and labels it so", async () => 
   expect(await screen.findByText("Placed by hand")).toBeOnTheScreen();
   const { lat } = getPlanPosition(15, 10);
   await waitForServerRecord(server, photo.id, { lat: null, planLat: expect.closeTo(lat, 6) });
+});
+
+describe("a hurried tap", () => {
+  test("adds no second landmark at one spot", async () => {
+    const { services } = await openEditor("RoofLandmarks");
+    await standAt(services, 5, 5);
+    await pressControl(/^Add where I stand/);
+    await screen.findByDisplayValue("Drain 1");
+
+    await pressControl(/^Add where I stand/);
+    await pressControl("Deselect");
+
+    expect(screen.getAllByRole("button", { name: /^Drain \d/ })).toHaveLength(1);
+  });
+
+  test("that moves the background can be undone", async () => {
+    const background = buildBackground();
+    await openEditor("RoofBackground", {}, { roofs: [{ ...roof, background }] });
+    const getTransform = () =>
+      screen.getByTestId("plan-background", { includeHiddenElements: true }).props.style;
+    const expectedTransform = getTransform();
+    await performTap("plan-tap", { x: 60, y: 60 });
+
+    await pressControl("Undo");
+
+    await waitFor(() => expect(getTransform()).toEqual(expectedTransform));
+  });
 });
