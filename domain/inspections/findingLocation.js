@@ -2,13 +2,16 @@
 import { MAX_PRECISE_ACCURACY_M } from "../../constants/media";
 import { formatDistance } from "../measurements/formatLocation";
 import { joinDetails } from "../measurements/formatQuantity";
-import { getPhotoPosition, getPositionAccuracyM } from "../photos/photoPosition";
+import { getPhotoPosition, hasMovedPin } from "../photos/photoPosition";
 import { getLandmarkTitle, getSectionTitle } from "../roofPlan/formatRoof";
 import { findNearestLandmark, findSectionAt } from "../roofPlan/roofGeometry";
 
-const MAX_LANDMARK_ACCURACY_M = 5;
-const MAX_LANDMARK_DISTANCE_M = 15;
-const MIN_DIRECTION_DISTANCE_M = 1;
+const MAX_OFFSET_ACCURACY_M = 10;
+const MAX_OFFSET_M = 30;
+const MIN_OFFSET_M = 1;
+const MAX_NEAR_DISTANCE_M = 10;
+// At twice the accuracy, the true direction is within 30 degrees of the recorded one.
+const MIN_OFFSET_TO_ACCURACY_RATIO = 2;
 const DIRECTIONS = [
   "north",
   "northeast",
@@ -25,50 +28,66 @@ export function findLocatedPhoto(photoIds, photosById) {
   return photoIds.map((id) => photosById.get(id)).find((photo) => photo && getPhotoPosition(photo));
 }
 
+/** Returns 0 for a photo that was placed by hand, and Infinity if unknown or simulated. */
+function getTrustedAccuracyM(photo) {
+  if (!photo) return Infinity;
+  if (hasMovedPin(photo)) return 0;
+  return photo.isLocationMocked ? Infinity : (photo.accuracyM ?? Infinity);
+}
+
 /** Returns the section at the position of `photo` (optional), or null if the fix is approximate. */
 export function findPhotoSection(sections, photo) {
-  const accuracyM = photo ? getPositionAccuracyM(photo) : Infinity;
+  const accuracyM = getTrustedAccuracyM(photo);
   if (accuracyM > MAX_PRECISE_ACCURACY_M) return null;
   return findSectionAt(sections, getPhotoPosition(photo), accuracyM);
 }
 
-/** Returns the section that the user chose, else that of `photo` unless they typed a name. */
+/** Returns the section that the user chose, else that of `photo`, else null. */
 export function findFindingSection(finding, sections, photo) {
   const chosenSection = sections.find(({ id }) => id === finding.roofSectionId);
-  return chosenSection ?? (finding.roofSection.trim() ? null : findPhotoSection(sections, photo));
-}
-
-function describeLandmark({ sections, landmarks }, section, photo, units) {
-  const accuracyM = photo ? getPositionAccuracyM(photo) : Infinity;
-  if (accuracyM > MAX_LANDMARK_ACCURACY_M) return "";
-  const position = getPhotoPosition(photo);
-  const candidates = landmarks.filter(
-    (landmark) =>
-      findNearestLandmark([landmark], position).distanceM <= MAX_LANDMARK_DISTANCE_M &&
-      (!section || (findSectionAt(sections, landmark) ?? section) === section),
-  );
-  const nearest = findNearestLandmark(candidates, position);
-  if (!nearest) return "";
-  const title = getLandmarkTitle(nearest.landmark);
-  // Within the accuracy circle, the bearing is noise.
-  if (nearest.distanceM <= Math.max(accuracyM, MIN_DIRECTION_DISTANCE_M)) return `Near ${title}`;
-  const direction = DIRECTIONS[Math.round(nearest.bearingDeg / 45) % DIRECTIONS.length];
-  return `${formatDistance(nearest.distanceM, units)} ${direction} of ${title}`;
+  return chosenSection ?? findPhotoSection(sections, photo);
 }
 
 /**
- * Returns `{sectionText, landmarkText}`, such as "A · Warehouse" and "12 ft east of RTU-3", each ""
- * if unknown. `roof` and `photo`, the result of findLocatedPhoto, are optional.
+ * Returns the finding's section, followed by its `roofSection` text if that says more. `roof` and
+ * `photo`, the result of findLocatedPhoto, are optional.
  */
-export function describeFindingLocation(finding, roof, photo, units) {
+export function describeFindingSection(finding, roof, photo) {
+  const text = finding.roofSection.trim();
   const section = roof && findFindingSection(finding, roof.sections, photo);
-  return {
-    sectionText: joinDetails(
-      section && getSectionTitle(roof.sections, section),
-      finding.roofSection.trim(),
-    ),
-    landmarkText: roof ? describeLandmark(roof, section, photo, units) : "",
-  };
+  if (!section) return text;
+  const title = getSectionTitle(roof.sections, section);
+  const isRepeat = [title, section.name.trim()].some(
+    (name) => name.toLowerCase() === text.toLowerCase(),
+  );
+  return isRepeat ? title : joinDetails(title, text);
+}
+
+/** Drops the landmarks that share a title, since a reader could not tell which one is meant. */
+function filterDistinctLandmarks(landmarks) {
+  const titles = landmarks.map(getLandmarkTitle);
+  return landmarks.filter(
+    (_, index) => titles.indexOf(titles[index]) === titles.lastIndexOf(titles[index]),
+  );
+}
+
+/** Returns "12 ft east of RTU-3", "Near RTU-3" or "", as far as the accuracy supports it. */
+export function describeLandmarkOffset(roof, photo, units) {
+  const accuracyM = getTrustedAccuracyM(photo);
+  if (!roof || accuracyM > MAX_OFFSET_ACCURACY_M) return "";
+  const nearest = findNearestLandmark(
+    filterDistinctLandmarks(roof.landmarks),
+    getPhotoPosition(photo),
+  );
+  if (!nearest) return "";
+  const { landmark, distanceM, bearingDeg } = nearest;
+  const title = getLandmarkTitle(landmark);
+  const minOffsetM = Math.max(MIN_OFFSET_M, MIN_OFFSET_TO_ACCURACY_RATIO * accuracyM);
+  if (distanceM >= minOffsetM && distanceM <= MAX_OFFSET_M) {
+    const direction = DIRECTIONS[Math.round(bearingDeg / 45) % DIRECTIONS.length];
+    return `${formatDistance(distanceM, units)} ${direction} of ${title}`;
+  }
+  return distanceM <= MAX_NEAR_DISTANCE_M ? `Near ${title}` : "";
 }
 
 /**

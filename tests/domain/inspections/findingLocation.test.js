@@ -1,16 +1,33 @@
 import {
-  describeFindingLocation,
+  describeFindingSection,
+  describeLandmarkOffset,
   findLocatedPhoto,
 } from "../../../domain/inspections/findingLocation";
-import { cases, roof } from "../../../server/tests/cases/finding-location.json";
+import { describeArea } from "../../../domain/roofPlan/roofSummary";
+import {
+  areaCases,
+  cases,
+  defaultFinding,
+  defaultPhoto,
+  roof,
+} from "../../../server/tests/cases/finding-location.json";
 
-describe.each(["imperial", "metric"])("%s", (units) => {
-  test.each(cases)("$name", ({ hasRoof, finding, photos, expected }) => {
-    const photo = findLocatedPhoto([...photos.keys()], new Map(photos.entries()));
+test.each(cases)("$name", ({ finding, photos, expected }) => {
+  const photosById = new Map(photos.map((photo, index) => [index, { ...defaultPhoto, ...photo }]));
+  const photo = findLocatedPhoto([...photosById.keys()], photosById);
 
-    expect(describeFindingLocation(finding, hasRoof ? roof : null, photo, units)).toEqual({
-      sectionText: expected.sectionText,
-      landmarkText: expected.landmarkText[units],
-    });
-  });
+  expect({
+    section: describeFindingSection({ ...defaultFinding, ...finding }, roof, photo),
+    imperial: describeLandmarkOffset(roof, photo, "imperial"),
+    metric: describeLandmarkOffset(roof, photo, "metric"),
+  }).toEqual(expected);
+});
+
+test.each(areaCases)("describes the area of $name sections", ({ sectionIds, expected }) => {
+  const sections = roof.sections.filter(({ id }) => sectionIds.includes(id));
+
+  expect({
+    imperial: describeArea(sections, "imperial").replace(/\u00a0/g, " "),
+    metric: describeArea(sections, "metric").replace(/\u00a0/g, " "),
+  }).toEqual(expected);
 });
