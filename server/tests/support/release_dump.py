@@ -34,6 +34,7 @@ def populate_every_table():
     report = factories.create_report(inspector, project, is_submitted=True, findings=[finding])
     reopen_report(admin, report.id, "Wrong section")
 
+    factories.create_roof(inspector, project)
     start_epoch()
 
     for case in API_CASES:
