@@ -10,6 +10,7 @@ const TILES_BY_KIND = {
   report_submitted: { icon: "document-text", tone: "link" },
   report_commented: { icon: "chatbubble", tone: "link" },
   report_reopened: { icon: "create", tone: "warning" },
+  photos_omitted: { icon: "images", tone: "warning" },
   analysis_done: { icon: "sparkles", tone: "ai" },
 };
 // For a kind that a newer server sends.

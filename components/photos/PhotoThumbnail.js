@@ -86,13 +86,21 @@ export default function PhotoThumbnail({
       <ThumbnailImage photo={photo} hasLabel={hasLabels} />
       {photo.thumbnailSource && (
         <UploadBadge
-          uploadState={photo.uploadState}
+          uploadState={photo.deletedAt ? null : photo.uploadState}
           uploadProgress={uploadProgress}
           hasLabel={hasLabels && !isSelectable}
         />
       )}
       {hasLabels && photo.thumbnailSource && !hasRecordedFix(photo) && (
         <PhotoBadge label="No location" style={styles.locationBadge} />
+      )}
+      {photo.deletedAt && (
+        <PhotoBadge
+          isAlert
+          icon="trash"
+          label={hasLabels && !isSelectable && "Deleted"}
+          style={styles.uploadBadge}
+        />
       )}
       {isSelectable && <SelectionMark isSelected={isSelected} />}
     </>

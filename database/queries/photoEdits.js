@@ -1,16 +1,19 @@
 import { mergeSets } from "../../domain/conflicts/mergeSets";
 import { getPhotoReadOnlyReason } from "../../domain/photos/photoPermissions";
 import {
+  countExcessPhotos,
   findAttachments,
   getReportPhotoIds,
   removeAttachments,
   restoreAttachments,
 } from "../../domain/reports/reportPhotos";
 import { getReadOnlyReason } from "../../domain/reports/reportRecords";
-import { getStoredRecord } from "../records";
+import { getRecord, getStoredRecord } from "../records";
 import { insertConflictCopy } from "../sync/conflictCopies";
 import { updateLocalRecord } from "../sync/localEdits";
+import { storeDeletedAttachments, takeDeletedAttachments } from "./deletedPhotos";
 import { getPhotos, getReportsWithPhotos } from "./photos";
+import { getBackgroundPhotoIds } from "./roofs";
 
 function setPhotoFields(database, photoId, fields) {
   return updateLocalRecord(database, "photos", photoId, (photo) => {
@@ -18,7 +21,7 @@ function setPhotoFields(database, photoId, fields) {
   });
 }
 
-/** Set editable `fields` of a photo: caption, markup, planLat and planLng. */
+/** Set editable `fields` of a photo: caption, markup, rotationDeg, planLat and planLng. */
 export function updatePhoto(database, user, photoId, fields) {
   return database.runTransaction(async (transaction) => {
     const [photo] = await getPhotos(transaction, [photoId]);
@@ -68,7 +71,8 @@ export function updateMarkup(database, user, photoId, changes) {
 
 /**
  * Delete those of `photoIds` that `user` may delete, and remove them from the drafts that `user`
- * may edit. Returns `{deletedIds, rejectionReasons, removals}`, which restorePhotos takes.
+ * may edit. Returns `{deletedIds, rejectionReasons, colleagueDraftCount}`; the last counts
+ * the other drafts that still list a deleted photo.
  */
 export function deletePhotos(database, user, photoIds) {
   return database.runTransaction(async (transaction) => {
@@ -77,41 +81,63 @@ export function deletePhotos(database, user, photoIds) {
     const snapshotPhotoIds = new Set(
       reports.filter((report) => report.snapshotNumber > 0).flatMap(getReportPhotoIds),
     );
-    const deletion = { deletedIds: [], rejectionReasons: [], removals: [] };
+    const backgroundPhotoIds = await getBackgroundPhotoIds(transaction);
+    const deletedAt = new Date().toISOString();
+    const deletion = { deletedIds: [], rejectionReasons: [], colleagueDraftCount: 0 };
+
+    function getRejectionReason(photo) {
+      if (snapshotPhotoIds.has(photo.id)) return "submitted";
+      return backgroundPhotoIds.has(photo.id) ? "background" : getPhotoReadOnlyReason(photo, user);
+    }
 
     for (const photo of await getPhotos(transaction, photoIds)) {
-      const rejectionReason = snapshotPhotoIds.has(photo.id)
-        ? "submitted"
-        : getPhotoReadOnlyReason(photo, user);
+      const rejectionReason = getRejectionReason(photo);
       if (rejectionReason) {
         deletion.rejectionReasons.push(rejectionReason);
       } else {
-        await setPhotoFields(transaction, photo.id, { deletedAt: new Date().toISOString() });
+        await setPhotoFields(transaction, photo.id, { deletedAt });
         deletion.deletedIds.push(photo.id);
       }
     }
 
-    for (const report of reports.filter((candidate) => !getReadOnlyReason(candidate, user))) {
+    const removals = [];
+    for (const report of reports) {
       const attachments = findAttachments(report, deletion.deletedIds);
-      await updateLocalRecord(transaction, "reports", report.id, (draft) =>
-        removeAttachments(draft, attachments),
-      );
-      deletion.removals.push({ reportId: report.id, attachments });
+      if (getReadOnlyReason(report, user)) {
+        deletion.colleagueDraftCount += Number(attachments.length > 0);
+      } else {
+        await updateLocalRecord(transaction, "reports", report.id, (draft) =>
+          removeAttachments(draft, attachments),
+        );
+        removals.push(...attachments.map((attachment) => ({ ...attachment, reportId: report.id })));
+      }
     }
+    await storeDeletedAttachments(transaction, removals, deletedAt);
     return deletion;
   });
 }
 
-/** Reverse deletePhotos. A report that was submitted meanwhile stays as it is. */
-export function restorePhotos(database, { deletedIds, removals }) {
+/** Reverse deletePhotos. A report that has since been submitted, filled or removed stays as it is. */
+export function restorePhotos(database, user, photoIds) {
   return database.runTransaction(async (transaction) => {
-    for (const photoId of deletedIds) {
+    for (const photoId of photoIds) {
       await setPhotoFields(transaction, photoId, { deletedAt: null });
     }
-    for (const { reportId, attachments } of removals) {
-      await updateLocalRecord(transaction, "reports", reportId, (report) => {
-        if (report.state === "draft") restoreAttachments(report, attachments);
-      });
+    const removals = await takeDeletedAttachments(transaction, photoIds);
+    for (const reportId of new Set(removals.map((removal) => removal.reportId))) {
+      const report = await getRecord(transaction, "reports", reportId);
+      if (!report || getReadOnlyReason(report, user)) continue;
+      const attachments = removals.filter((removal) => removal.reportId === reportId);
+      if (
+        countExcessPhotos(
+          report,
+          attachments.map(({ photoId }) => photoId),
+        ) > 0
+      )
+        continue;
+      await updateLocalRecord(transaction, "reports", reportId, (draft) =>
+        restoreAttachments(draft, attachments),
+      );
     }
   });
 }

@@ -82,18 +82,22 @@ export function describePhoto(photo, timeZone) {
 
 const REJECTION_PHRASES = {
   submitted: ["is in a submitted report", "are in a submitted report"],
+  background: ["is the roof's background picture", "are the roof's background picture"],
   not_author: ["was taken by someone else", "were taken by someone else"],
 };
 
 /** Says how many photos a deletion removed, and why it kept the others. */
-export function describeDeletion({ deletedIds, rejectionReasons }) {
+export function describeDeletion({ deletedIds, rejectionReasons, colleagueDraftCount }) {
   const rejections = Object.entries(REJECTION_PHRASES).map(([reason, [singular, plural]]) => {
     const count = rejectionReasons.filter((rejectionReason) => rejectionReason === reason).length;
     const subject = formatCount(count, `photo ${singular}`, `photos ${plural}`);
     return count > 0 && `${subject} and can't be deleted.`;
   });
   const result = deletedIds.length > 0 && `${formatCount(deletedIds.length, "photo")} deleted.`;
-  return [result, ...rejections].filter(Boolean).join(" ");
+  const omission =
+    colleagueDraftCount > 0 &&
+    `${colleagueDraftCount === 1 ? "A colleague's draft" : "Colleagues' drafts"} will go out without ${deletedIds.length === 1 ? "it" : "them"}.`;
+  return [result, omission, ...rejections].filter(Boolean).join(" ");
 }
 
 /** "Oct 14, 2026 and Apr 2, 2026", or the latest date and a count, for dated photos newest first. */

@@ -26,6 +26,12 @@ export function getPhotoNumbers(report) {
   return new Map(getReportPhotoIds(report).map((photoId, index) => [photoId, index + 1]));
 }
 
+/** Returns the author's cover photo while it is in the report, else the report's first photo. */
+export function getCoverPhotoId(report) {
+  const photoIds = getReportPhotoIds(report);
+  return photoIds.includes(report.coverPhotoId) ? report.coverPhotoId : photoIds[0];
+}
+
 /** Returns by how many photos the report would exceed its limit with `photoIds` added. */
 export function countExcessPhotos(report, photoIds) {
   const photoCount = new Set([...getReportPhotoIds(report), ...photoIds]).size;
@@ -36,7 +42,7 @@ export function countExcessPhotos(report, photoIds) {
 export function attachPhotos(report, findingId, photoIds) {
   const owner = getPhotoOwner(report, findingId);
   const attachedIds = new Set(findingId ? owner.photoIds : getReportPhotoIds(report));
-  owner.photoIds.push(...photoIds.filter((photoId) => !attachedIds.has(photoId)));
+  owner.photoIds.push(...new Set(photoIds.filter((photoId) => !attachedIds.has(photoId))));
   if (findingId) {
     report.photoIds = report.photoIds.filter((photoId) => !photoIds.includes(photoId));
   }
@@ -69,6 +75,15 @@ export function removeAttachments(report, attachments) {
     owner.photoIds = owner.photoIds.filter((id) => id !== photoId);
     if (aiRegion) owner.aiRegion = null;
   }
+}
+
+/** Like attachPhotos with a `findingId`, but it also takes the photos from the other findings. */
+export function movePhotos(report, findingId, photoIds) {
+  const attachments = findAttachments(report, photoIds).filter(
+    ({ ownerId }) => ownerId !== findingId,
+  );
+  removeAttachments(report, attachments);
+  attachPhotos(report, findingId, photoIds);
 }
 
 /** Reverses removeAttachments. */

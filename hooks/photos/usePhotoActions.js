@@ -53,8 +53,13 @@ export function usePhotoActions() {
       const deletion = await deletePhotos(database, user, photoIds);
       const message = describeDeletion(deletion);
       if (deletion.deletedIds.length > 0)
-        offerUndo(message, () => restorePhotos(database, deletion));
+        offerUndo(message, () => restorePhotos(database, user, deletion.deletedIds));
       else showToast({ message });
+    },
+
+    async restorePhotos(photoIds) {
+      await restorePhotos(database, user, photoIds);
+      showToast({ message: `${formatCount(photoIds.length, "photo")} restored` });
     },
 
     /** Remove a photo from a finding, or without `findingId` from the whole report. */

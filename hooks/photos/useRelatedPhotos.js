@@ -7,6 +7,7 @@ import {
   getPhotoPositions,
   getReportsWithPhotos,
 } from "../../database/queries/photos";
+import { getPhotoFindings } from "../../database/queries/photoFindings";
 import { getRecord } from "../../database/records";
 import { getLocalDay } from "../../utils/formatDate";
 import { getDayRange } from "../../domain/photos/photoGrid";
@@ -53,6 +54,16 @@ export function usePairedPhotos({ id, beforePhotoId }) {
 export function usePhotoReports(photoId) {
   const runQuery = useCallback((database) => getReportsWithPhotos(database, [photoId]), [photoId]);
   return useDatabaseQuery(runQuery, ["reports"]);
+}
+
+/** Query a Map from those of `photoIds` that are in a finding to its `{number, severity}`. */
+export function usePhotoFindings(photoIds) {
+  const serializedIds = JSON.stringify(photoIds);
+  const runQuery = useCallback(
+    (database) => getPhotoFindings(database, JSON.parse(serializedIds)),
+    [serializedIds],
+  );
+  return useDatabaseQuery(runQuery, ["reports"], { shouldKeepPreviousData: true });
 }
 
 /** Query the position fields of the photos in the memoised `scope`. */

@@ -2,6 +2,7 @@ import DescriptorFields from "../../../components/form/DescriptorFields";
 import { LABELS, LIMITS } from "../../../constants/catalog";
 import { createOptions } from "../../../domain/reports/formatReport";
 import ReportNoteCard from "../voice/ReportNoteCard";
+import CoverPhotoField from "./CoverPhotoField";
 
 const CONDITION_FIELDS = [
   {
@@ -54,6 +55,7 @@ export default function InspectionDetailsForm({ editor }) {
         placeholder="What should the owner know first?"
       />
       <DescriptorFields descriptors={ROOF_FIELDS} values={inspection} onChange={updateFields} />
+      <CoverPhotoField inspection={inspection} />
     </>
   );
 }

@@ -9,6 +9,7 @@ import Touchable from "../../../components/ui/Touchable";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { usePhotoGrid } from "../../../hooks/photos/usePhotoGrid";
 import { usePhotos } from "../../../hooks/photos/usePhotos";
+import { usePhotoFindings } from "../../../hooks/photos/useRelatedPhotos";
 import { usePullToRefresh } from "../../../hooks/usePullToRefresh";
 import { LAYOUT, SIZES, SPACING } from "../../../styles/theme";
 import { formatRelativeDay } from "../../../utils/formatDate";
@@ -58,11 +59,13 @@ function useColumnCount() {
 /** Queries the photos around the visible `items`, so that memory does not grow with scrolling. */
 function usePhotoWindow(items = []) {
   const [windowIndex, setWindowIndex] = useState(0);
-  const { data: photosById } = usePhotos(getWindowPhotoIds(items, windowIndex));
+  const photoIds = getWindowPhotoIds(items, windowIndex);
+  const { data: photosById } = usePhotos(photoIds);
+  const { data: findingsByPhotoId } = usePhotoFindings(photoIds);
   const updateWindow = useCallback(({ viewableItems }) => {
     if (viewableItems.length > 0) setWindowIndex(getWindowIndex(viewableItems[0].index));
   }, []);
-  return { photosById, updateWindow };
+  return { photosById, findingsByPhotoId, updateWindow };
 }
 
 export function PhotoGridSkeleton({ style }) {
@@ -100,7 +103,7 @@ export default function PhotoGrid({
     () => data && buildGridItems(data.groups, columnCount),
     [data, columnCount],
   );
-  const { photosById, updateWindow } = usePhotoWindow(items);
+  const { photosById, findingsByPhotoId, updateWindow } = usePhotoWindow(items);
   const { run: toggleDay } = useAsyncAction(async (group) =>
     selection.togglePhotos(await getDayPhotoIds(group)),
   );
@@ -109,6 +112,7 @@ export default function PhotoGrid({
     if (!selection) {
       return onStartSelection && { actionLabel: "Select", onAction: () => onStartSelection([]) };
     }
+    if (selection.isSingle) return null;
     const isDaySelected = group.photoIds.every((id) => selection.selectedIds.has(id));
     return {
       actionLabel: isDaySelected ? "Deselect all" : "Select all",
@@ -124,6 +128,7 @@ export default function PhotoGrid({
       <PhotoGridRow
         photoIds={item.photoIds}
         photosById={photosById}
+        findingsByPhotoId={findingsByPhotoId}
         columnCount={columnCount}
         timeZone={timeZone}
         selectedIds={selection?.selectedIds}

@@ -2,6 +2,7 @@ import { useFocusEffect, useNavigation } from "@react-navigation/native";
 import { useCallback, useMemo, useState } from "react";
 import { BackHandler, StyleSheet, View } from "react-native";
 
+import StampedCopyCanvas from "../../../components/photos/StampedCopyCanvas";
 import AppText from "../../../components/ui/AppText";
 import Button from "../../../components/ui/Button";
 import EmptyState from "../../../components/ui/EmptyState";
@@ -11,18 +12,20 @@ import Screen from "../../../components/ui/Screen";
 import SegmentedControl from "../../../components/ui/SegmentedControl";
 import { PHOTO_FILTERS } from "../../../constants/photos";
 import { useIsOnline } from "../../../hooks/useIsOnline";
+import { useRestorablePhotoIds } from "../../../hooks/photos/useDeletedPhotos";
+import { useSelectionSharing } from "../../../hooks/photos/useSelectionSharing";
 import { usePhotoCount } from "../../../hooks/photos/usePhotoGrid";
 import { useSession } from "../../../hooks/useSession";
 import { useSyncStatus } from "../../../hooks/useSyncStatus";
 import { LAYOUT, SIZES, SPACING } from "../../../styles/theme";
 import { formatNumber } from "../../../domain/measurements/formatQuantity";
 import { canTakePhotos } from "../../../domain/photos/photoPermissions";
+import InterruptedImportBanner from "../capture/InterruptedImportBanner";
 import ConflictNotices from "../conflicts/ConflictNotices";
 import MissingHistoryNotice from "../projects/MissingHistoryNotice";
 import PhotoFilterChips from "./PhotoFilterChips";
 import PhotoGrid, { PhotoGridSkeleton } from "./PhotoGrid";
 import ProjectRoofPlan from "../roofPlan/ProjectRoofPlan";
-import { canWriteRecords } from "../../../domain/permissions";
 import { getUpdateNotice } from "../../../domain/updateNotices";
 import { getErrorMessage } from "../../../domain/errorMessages";
 import SelectionActions from "./SelectionActions";
@@ -79,6 +82,8 @@ export default function PhotosTab({ project }) {
   const [isSelecting, setIsSelecting] = useState(false);
   const selection = usePhotoSelection();
   const { selectedIds, togglePhotos, clearSelection } = selection;
+  const { data: deletedIds = [] } = useRestorablePhotoIds(projectId);
+  const sharing = useSelectionSharing(project, [...selectedIds]);
   const scope = useMemo(() => ({ projectId, filter }), [projectId, filter]);
 
   const stopSelection = useCallback(() => {
@@ -98,6 +103,12 @@ export default function PhotosTab({ project }) {
     }, [isSelecting, stopSelection]),
   );
 
+  // An action must not reach photos that the new filter hides.
+  function changeFilter(nextFilter) {
+    if (nextFilter !== filter) clearSelection();
+    setFilter(nextFilter);
+  }
+
   function startSelection(photoIds) {
     setIsSelecting(true);
     togglePhotos(photoIds);
@@ -112,63 +123,83 @@ export default function PhotosTab({ project }) {
   }
 
   return (
-    <Screen isScrollable={false}>
-      <View style={styles.toolbar}>
-        {isSelecting ? (
-          <View style={[LAYOUT.row, styles.selectionHeader]}>
-            <AppText role="status" variant="heading" style={LAYOUT.fill}>
-              {selectedIds.size > 0
-                ? `${formatNumber(selectedIds.size)} selected`
-                : "Select photos"}
-            </AppText>
-            <Button variant="plain" label="Cancel" onPress={stopSelection} />
-          </View>
+    <View style={LAYOUT.fill}>
+      {sharing.canvasProps && <StampedCopyCanvas {...sharing.canvasProps} />}
+      <Screen isScrollable={false}>
+        <View style={styles.toolbar}>
+          {isSelecting ? (
+            <View style={[LAYOUT.row, styles.selectionHeader]}>
+              <AppText role="status" variant="heading" style={LAYOUT.fill}>
+                {selectedIds.size > 0
+                  ? `${formatNumber(selectedIds.size)} selected`
+                  : "Select photos"}
+              </AppText>
+              <Button variant="plain" label="Cancel" onPress={stopSelection} />
+            </View>
+          ) : (
+            <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
+          )}
+          {view === "grid" && (photoCount !== 0 || deletedIds.length > 0) && (
+            <PhotoFilterChips
+              photoCount={photoCount}
+              value={filter}
+              onChange={changeFilter}
+              onOpenDeleted={
+                deletedIds.length > 0 && (() => navigation.navigate("DeletedPhotos", { projectId }))
+              }
+            />
+          )}
+        </View>
+
+        {view === "plan" ? (
+          <ProjectRoofPlan project={project} />
         ) : (
-          <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
+          <PhotoGrid
+            key={filter}
+            scope={scope}
+            timeZone={project.timeZone}
+            selection={isSelecting ? selection : undefined}
+            header={
+              <>
+                {!isOnline && (
+                  <View style={styles.notice}>
+                    <OfflineBanner />
+                  </View>
+                )}
+                {photoCount > 0 && <MissingHistoryNotice project={project} style={styles.notice} />}
+                <InterruptedImportBanner projectId={projectId} style={styles.notice} />
+                <ConflictNotices projectId={projectId} style={styles.notice} />
+              </>
+            }
+            emptyState={
+              <EmptyGrid
+                project={project}
+                filter={filter}
+                onClearFilter={() => changeFilter("all")}
+              />
+            }
+            onOpenPhoto={openPhoto}
+            onStartSelection={startSelection}
+          />
         )}
-        {view === "grid" && photoCount !== 0 && (
-          <PhotoFilterChips photoCount={photoCount} value={filter} onChange={setFilter} />
+
+        {isSelecting && (
+          <SelectionActions
+            project={project}
+            photoIds={[...selectedIds]}
+            sharing={sharing}
+            onDone={stopSelection}
+          />
         )}
-      </View>
-
-      {view === "plan" ? (
-        <ProjectRoofPlan project={project} />
-      ) : (
-        <PhotoGrid
-          key={filter}
-          scope={scope}
-          timeZone={project.timeZone}
-          selection={isSelecting ? selection : undefined}
-          header={
-            <>
-              {!isOnline && (
-                <View style={styles.notice}>
-                  <OfflineBanner />
-                </View>
-              )}
-              {photoCount > 0 && <MissingHistoryNotice project={project} style={styles.notice} />}
-              <ConflictNotices projectId={projectId} style={styles.notice} />
-            </>
-          }
-          emptyState={
-            <EmptyGrid project={project} filter={filter} onClearFilter={() => setFilter("all")} />
-          }
-          onOpenPhoto={openPhoto}
-          onStartSelection={canWriteRecords(user) ? startSelection : undefined}
-        />
-      )}
-
-      {isSelecting && (
-        <SelectionActions project={project} photoIds={[...selectedIds]} onDone={stopSelection} />
-      )}
-      {view === "grid" && !isSelecting && canTakePhotos(project, user) && (
-        <FloatingButton
-          icon="camera"
-          label="Take photos"
-          onPress={() => navigation.navigate("Capture", { projectId })}
-        />
-      )}
-    </Screen>
+        {view === "grid" && !isSelecting && canTakePhotos(project, user) && (
+          <FloatingButton
+            icon="camera"
+            label="Take photos"
+            onPress={() => navigation.navigate("Capture", { projectId })}
+          />
+        )}
+      </Screen>
+    </View>
   );
 }
 

@@ -1,24 +1,55 @@
 import { useState } from "react";
 
 import ActionBar from "../../../components/photos/ActionBar";
+import ConfirmSheet from "../../../components/ui/ConfirmSheet";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { usePhotoActions } from "../../../hooks/photos/usePhotoActions";
+import { useSession } from "../../../hooks/useSession";
+import { formatCount } from "../../../domain/measurements/formatQuantity";
+import { canWriteRecords } from "../../../domain/permissions";
 import SortPhotosSheet from "./SortPhotosSheet";
 
-/** The actions on selected photos. `reportId` limits sorting to that inspection. */
-export default function SelectionActions({ project, reportId, photoIds, bottomInset, onDone }) {
+/**
+ * The actions on selected photos. `reportId` limits sorting to that inspection. `sharing`, the result
+ * of useSelectionSharing, adds Share.
+ */
+export default function SelectionActions({
+  project,
+  reportId,
+  photoIds,
+  sharing,
+  bottomInset,
+  onDone,
+}) {
   const { deletePhotos } = usePhotoActions();
   const [sortMode, setSortMode] = useState(null);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const canWrite = canWriteRecords(useSession().user);
   const deletion = useAsyncAction(async () => {
+    setIsConfirming(false);
     await deletePhotos(photoIds);
     onDone();
   });
-  const isDisabled = photoIds.length === 0 || deletion.isRunning;
+  const isDisabled = photoIds.length === 0 || deletion.isRunning || sharing?.isSharing;
   const actions = [
-    { label: "Make a finding", icon: "add-circle-outline", onPress: () => setSortMode("create") },
-    { label: "Add to a finding", icon: "albums-outline", onPress: () => setSortMode("add") },
-    { label: "Delete", icon: "trash-outline", color: "error", onPress: deletion.run },
-  ];
+    canWrite && {
+      label: "Make a finding",
+      icon: "add-circle-outline",
+      onPress: () => setSortMode("create"),
+    },
+    canWrite && {
+      label: "Add to a finding",
+      icon: "albums-outline",
+      onPress: () => setSortMode("add"),
+    },
+    sharing && { label: sharing.label, icon: "share-outline", onPress: sharing.sharePhotos },
+    canWrite && {
+      label: "Delete",
+      icon: "trash-outline",
+      color: "error",
+      onPress: photoIds.length > 1 ? () => setIsConfirming(true) : deletion.run,
+    },
+  ].filter(Boolean);
 
   return (
     <>
@@ -26,6 +57,16 @@ export default function SelectionActions({ project, reportId, photoIds, bottomIn
         actions={actions.map((action) => ({ ...action, isDisabled }))}
         bottomInset={bottomInset}
       />
+      {isConfirming && (
+        <ConfirmSheet
+          title={`Delete ${formatCount(photoIds.length, "photo")}?`}
+          message="You can restore them for 30 days, under Recently deleted in the Photos tab."
+          confirmLabel="Delete photos"
+          isDestructive
+          onConfirm={deletion.run}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
       {sortMode && (
         <SortPhotosSheet
           initialMode={sortMode}

@@ -3,6 +3,7 @@ import { useState } from "react";
 
 import ChipField from "../../../components/form/ChipField";
 import Field from "../../../components/form/Field";
+import SwitchRow from "../../../components/form/SwitchRow";
 import AppText from "../../../components/ui/AppText";
 import Banner from "../../../components/ui/Banner";
 import Button from "../../../components/ui/Button";
@@ -29,12 +30,12 @@ import { formatRelativeDateTime } from "../../../utils/formatDate";
 import { formatCount, joinDetails } from "../../../domain/measurements/formatQuantity";
 import { getReportTitle } from "../../../domain/reports/formatReport";
 import { canTakePhotos } from "../../../domain/photos/photoPermissions";
-import { attachPhotos } from "../../../domain/reports/reportPhotos";
+import { attachPhotos, movePhotos } from "../../../domain/reports/reportPhotos";
 import { getReadOnlyReason } from "../../../domain/reports/reportRecords";
 
 import QueryFallback from "../QueryFallback";
 
-const NEW_INSPECTION = { id: "new", findings: [], photoIds: [] };
+const NEW_INSPECTION = { id: "new", reportType: "inspection", findings: [], photoIds: [] };
 
 /** Returns the inspections that can take the photos: the user's own drafts first. */
 function getTargets(inspections, { project, reportId, user }) {
@@ -111,11 +112,17 @@ export default function SortPhotosSheet({
   const inspectionsQuery = useReports("inspection", project.id);
   const [mode, setMode] = useState(initialMode);
   const [targetId, setTargetId] = useState(null);
+  const [isCopying, setIsCopying] = useState(false);
   const [problem, setProblem] = useState(null);
 
   const targets = getTargets(inspectionsQuery.data ?? [], { project, reportId, user });
   const target = targets.find(({ id }) => id === targetId) ?? targets[0];
   const photoCountText = formatCount(photoIds.length, "photo");
+
+  const sourceNumbers = (target?.findings ?? []).flatMap((finding, index) =>
+    finding.photoIds.some((id) => photoIds.includes(id)) ? [index + 1] : [],
+  );
+  const addPhotos = isCopying ? attachPhotos : movePhotos;
 
   const { run: sortPhotos } = useAsyncAction(
     async (saveChanges) => {
@@ -139,15 +146,16 @@ export default function SortPhotosSheet({
         ? await createReport("inspection", { projectId: project.id })
         : target.id;
     await updateReport(inspectionId, (draft) => {
-      insertFinding(draft, createFinding({ id: findingId, category }));
-      attachPhotos(draft, findingId, photoIds);
+      insertFinding(draft, createFinding({ id: findingId, category, photoIds: [...photoIds] }));
+      addPhotos(draft, findingId, photoIds);
     });
     navigation.push("Finding", { reportId: inspectionId, findingId });
   }
 
   async function saveToFinding(finding, number) {
-    await updateReport(target.id, (draft) => attachPhotos(draft, finding.id, photoIds));
-    showToast({ message: `${photoCountText} added to finding ${number}` });
+    await updateReport(target.id, (draft) => addPhotos(draft, finding.id, photoIds));
+    const isMoved = !isCopying && sourceNumbers.some((sourceNumber) => sourceNumber !== number);
+    showToast({ message: `${photoCountText} ${isMoved ? "moved" : "added"} to finding ${number}` });
   }
 
   function renderChoices() {
@@ -170,6 +178,16 @@ export default function SortPhotosSheet({
             collapsedCount={3}
             onChange={setTargetId}
           />
+        )}
+        {sourceNumbers.length > 0 && (
+          <Card layout="rows">
+            <SwitchRow
+              title={`Keep in ${sourceNumbers.length === 1 ? "finding" : "findings"} ${sourceNumbers.join(", ")} too`}
+              subtitle="For a photo that shows two defects"
+              value={isCopying}
+              onChange={setIsCopying}
+            />
+          </Card>
         )}
         {mode === "create" ? (
           <CategoryList onSelect={(category) => sortPhotos(() => saveNewFinding(category))} />

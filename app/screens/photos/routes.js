@@ -1,5 +1,7 @@
 import { EDGE_SWIPE_ONLY } from "../../navigation/screenOptions";
 import ComparePhotosScreen from "./ComparePhotosScreen";
+import CoverPhotoScreen from "./CoverPhotoScreen";
+import DeletedPhotosScreen from "./DeletedPhotosScreen";
 import EarlierPhotosScreen from "./EarlierPhotosScreen";
 import FindSpotScreen from "./FindSpotScreen";
 import PhotoMarkupScreen from "./PhotoMarkupScreen";
@@ -23,6 +25,8 @@ export default [
   { name: "ComparePhotos", component: ComparePhotosScreen, options: EDGE_SWIPE_ONLY, isDark: true },
   { name: "EarlierPhotos", component: EarlierPhotosScreen, isDark: true },
   { name: "PhotoPicker", component: PhotoPickerScreen, isRestorable: false },
+  { name: "CoverPhoto", component: CoverPhotoScreen },
+  { name: "DeletedPhotos", component: DeletedPhotosScreen },
   { name: "SortPhotos", component: SortPhotosScreen },
   { name: "FindSpot", component: FindSpotScreen },
 ];

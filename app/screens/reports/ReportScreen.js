@@ -18,7 +18,7 @@ import { useReportSharing } from "../../../hooks/reports/useReportSharing";
 import { useSession } from "../../../hooks/useSession";
 import { formatCount, joinDetails } from "../../../domain/measurements/formatQuantity";
 import { formatReportDate, getReportTitle } from "../../../domain/reports/formatReport";
-import { getPhotoNumbers } from "../../../domain/reports/reportPhotos";
+import { getCoverPhotoId, getPhotoNumbers } from "../../../domain/reports/reportPhotos";
 import { getReadOnlyReason } from "../../../domain/reports/reportRecords";
 import { describePendingPhotos } from "../../../domain/uploads/uploadStatus";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
@@ -61,7 +61,7 @@ function ReportContent({ navigation, report, project, findingId, isMenuOpen, onC
           formatReportDate(report, project.timeZone),
           getAuthorName(report.authorId),
         )}
-        photo={photosById.get(photoIds[0])}
+        photo={photosById.get(getCoverPhotoId(report))}
       />
       <ConflictNotices projectId={project.id} reportId={report.id} />
       <ReportNotices

@@ -8,6 +8,7 @@ import ConfirmSheet from "../../../components/ui/ConfirmSheet";
 import Screen from "../../../components/ui/Screen";
 import { EDITOR_ROUTE_NAMES } from "../../../constants/reports";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
+import { useDeletedPhotoIssues } from "../../../hooks/photos/useDeletedPhotos";
 import { useReportActions } from "../../../hooks/reports/useReportActions";
 import { useServices } from "../../../hooks/useServices";
 import { formatCount } from "../../../domain/measurements/formatQuantity";
@@ -31,6 +32,7 @@ export default function ReviewLayout({
   const { haptics } = useServices();
   const { submitReport } = useReportActions();
   const [isConfirming, setIsConfirming] = useState(false);
+  const deletedPhotoIssues = useDeletedPhotoIssues(editor.report);
   const blockingIssues = issues.filter((issue) => issue.isBlocking);
   const isBlocked = blockingIssues.length > 0;
 
@@ -70,7 +72,7 @@ export default function ReviewLayout({
       <ReviewIssues title="To finish" issues={blockingIssues} onPressIssue={openEditor} />
       <ReviewIssues
         title="Worth a look"
-        issues={issues.filter((issue) => !issue.isBlocking)}
+        issues={[...deletedPhotoIssues, ...issues.filter((issue) => !issue.isBlocking)]}
         onPressIssue={openEditor}
       />
       {children}

@@ -59,9 +59,11 @@ def _describe_event(notification: Notification) -> str:
     if notification.analysis_job:
         return _describe_analysis(notification.analysis_job)
     assert notification.actor is not None
-    verb = VERBS_BY_KIND[notification.kind]
     noun = REPORT_NOUNS[notification.report.report_type]
-    return f"{notification.actor.display_name} {verb} {noun}"
+    name = notification.actor.display_name
+    if notification.kind == "photos_omitted":
+        return f"Deleted photos were left out of {noun} that {name} submitted"
+    return f"{name} {VERBS_BY_KIND[notification.kind]} {noun}"
 
 
 def _describe_analysis(job: AnalysisJob) -> str:

@@ -20,7 +20,14 @@ class DeviceSchema(ApiSchema):
 class NotificationSchema(ApiSchema):
     id = Uuid(required=True)
     kind = Choice(
-        ["report_submitted", "report_commented", "report_reopened", "analysis_done"], required=True
+        [
+            "report_submitted",
+            "report_commented",
+            "report_reopened",
+            "photos_omitted",
+            "analysis_done",
+        ],
+        required=True,
     )
     title = fields.String(required=True)
     body = fields.String(required=True)

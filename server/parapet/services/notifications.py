@@ -8,7 +8,17 @@ from sqlalchemy.orm import contains_eager, defer, joinedload
 
 from parapet.clock import get_now
 from parapet.jobs.queue import enqueue_job
-from parapet.models import AdminAction, AnalysisJob, Comment, Job, Notification, Report, User, db
+from parapet.models import (
+    AdminAction,
+    AnalysisJob,
+    Comment,
+    Job,
+    Media,
+    Notification,
+    Report,
+    User,
+    db,
+)
 from parapet.services.permissions import (
     build_notification_filter,
     get_assigned_users,
@@ -28,6 +38,17 @@ PREFERENCE_BY_KIND = {
 def notify_report_submitted(report: Report, actor: User) -> None:
     recipients = {*get_assigned_users(report.project), report.author} - {actor}
     _create_notifications("report_submitted", recipients, report_id=report.id, actor_id=actor.id)
+
+
+def notify_photos_omitted(report: Report, actor: User, photos: Iterable[Media]) -> None:
+    """Tell the submitter and the authors that deleted photos were left out of a submission."""
+    users = {actor, report.author, *(photo.author for photo in photos)}
+    _create_notifications(
+        "photos_omitted",
+        [user for user in users if has_capability(user, "readDrafts")],
+        report_id=report.id,
+        actor_id=actor.id,
+    )
 
 
 def notify_report_commented(comment: Comment) -> None:
@@ -77,8 +98,10 @@ def notify_analysis_done(job: AnalysisJob) -> None:
 
 def accepts_notification(user: User, kind: str) -> bool:
     is_active = user.status == "active" and user.org.status == "active"
-    # A reopened report is a task for its author, so it has no toggle.
-    return is_active and (kind == "report_reopened" or user.notify_prefs[PREFERENCE_BY_KIND[kind]])
+    # A kind without a toggle concerns the user's own work, and is always sent.
+    return is_active and (
+        kind not in PREFERENCE_BY_KIND or user.notify_prefs[PREFERENCE_BY_KIND[kind]]
+    )
 
 
 def build_inbox_query(user: User) -> Select[Notification]:

@@ -108,7 +108,8 @@ test("the photo count follows inserts, edits, deletions and removals", async () 
   await deletePhotos(database, USER, [photos[1].id]);
   await deleteRecord(database, "photos", photos[1].id);
   await deleteRecord(database, "photos", photos[2].id);
-  await restorePhotos(database, await deletePhotos(database, USER, [photos[3].id]));
+  await deletePhotos(database, USER, [photos[3].id]);
+  await restorePhotos(database, USER, [photos[3].id]);
 
   expect(await getPhotoCount(database, PROJECT_ID)).toBe(3);
 });
@@ -196,7 +197,8 @@ describe("edits", () => {
     test("restoring puts the draft back as it was", async () => {
       const database = await createPhotoDatabase(records);
 
-      await restorePhotos(database, await deletePhotos(database, USER, ["third", "first"]));
+      await deletePhotos(database, USER, ["third", "first"]);
+      await restorePhotos(database, USER, ["third", "first"]);
 
       expect(await getRecord(database, "reports", draft.id)).toEqual(draft);
     });

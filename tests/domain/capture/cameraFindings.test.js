@@ -1,8 +1,9 @@
 import {
+  collectShots,
   describeRoofPosition,
   getQuickDefectTypeIds,
 } from "../../../domain/capture/cameraFindings";
-import { buildLandmark, buildRoof } from "../../support/factories";
+import { buildFinding, buildInspection, buildLandmark, buildRoof } from "../../support/factories";
 
 const roof = buildRoof({ landmarks: [buildLandmark({ label: "RTU-3" })] });
 
@@ -23,4 +24,13 @@ test("offers recent defect types first, once each, without unknown ones", () => 
   const ids = getQuickDefectTypeIds(["ponding", "other", "blister"]);
 
   expect(ids.slice(0, 4)).toEqual(["ponding", "blister", "open_seam", "puncture"]);
+});
+
+test("a file that was picked twice joins the finding once", () => {
+  const finding = buildFinding();
+  const inspection = structuredClone(buildInspection({ photoIds: ["a"], findings: [finding] }));
+
+  collectShots(inspection, finding.id, ["a", "a"]);
+
+  expect(inspection.findings[0].photoIds).toEqual(["a"]);
 });

@@ -10,8 +10,13 @@ from parapet.errors import ApiError, InvalidFieldsError
 from parapet.models import AdminAction, Media, Report, SnapshotMedia, User, db
 from parapet.report_types import REPORT_TYPES, get_referenced_media_ids
 from parapet.services.media.media_records import get_media_by_id
-from parapet.services.notifications import notify_report_reopened, notify_report_submitted
+from parapet.services.notifications import (
+    notify_photos_omitted,
+    notify_report_reopened,
+    notify_report_submitted,
+)
 from parapet.services.permissions import get_visible_report, require_capability
+from parapet.services.reports.deleted_photos import omit_deleted_photos
 from parapet.services.reports.snapshots import create_snapshot, get_submitted_reports
 from parapet.services.sync.changes import record_project_change
 from parapet.services.sync.serialization import serialize_keyed_report
@@ -21,12 +26,10 @@ from parapet.sql import match_ids
 def submit_report(report: Report, actor: User, submitted_at: datetime) -> None:
     """Freeze a draft and store its snapshot. The caller holds the project's lock and commits."""
     _validate_lines_complete(report)
+    omitted_photos = omit_deleted_photos(report)
     media_by_id = get_media_by_id(report.project_id, get_referenced_media_ids(report))
     for media in media_by_id.values():
         media.change_sequence = report.change_sequence  # Viewers have not pulled it yet.
-        if media.deleted_at:
-            media.deleted_at = None
-            media.rev += 1
 
     report.state = REPORT_TYPES[report.report_type].submitted_state
     report.submitted_at = submitted_at
@@ -35,6 +38,8 @@ def submit_report(report: Report, actor: User, submitted_at: datetime) -> None:
     _mark_published_media_changed(report)
     create_snapshot(report, media_by_id)
     notify_report_submitted(report, actor)
+    if omitted_photos:
+        notify_photos_omitted(report, actor, omitted_photos)
 
 
 def lock_completed_inspections(media: Media) -> None:

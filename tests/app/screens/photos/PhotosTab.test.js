@@ -133,6 +133,7 @@ test("says which of the selected photos could not be deleted", async () => {
   await selectPhotos("Drain", "Curb");
 
   await pressControl("Delete");
+  await pressControl("Delete photos");
 
   expect(
     await screen.findByText(
