@@ -11,6 +11,8 @@ import {
 import { toScreenPoint } from "./roofPlanViewport";
 
 export const CLUSTER_RADIUS = 12;
+export const HANDLE_DISTANCE = 50;
+const HANDLE_OFFSETS = [0, 15, -15, 30, -30, 45, -45];
 const CLUSTER_CELL_SIZE = 44;
 const MIN_CLUSTER_COUNT = 4;
 const PIN_SPACING = 30;
@@ -132,4 +134,24 @@ export function layOutDimension(polygon, allPolygons) {
     .filter((position) => !allPolygons.some((other) => containsPoint(other, position)))
     .sort((a, b) => b.length - a.length);
   return dimension;
+}
+
+/**
+ * Returns the plan point near `center` for an outline's move handle, such that it and the turn
+ * handle, HANDLE_DISTANCE to its left, are clear of the handles on the corners and sides.
+ */
+export function layOutTransformHandles(polygon, center, scale) {
+  const obstacles = getEdges(polygon).flatMap(({ start, midpoint }) => [start, midpoint]);
+  const calculateClearance = (point) => {
+    const handles = [point, { x: point.x - HANDLE_DISTANCE / scale, y: point.y }];
+    const distances = handles.flatMap((handle) =>
+      obstacles.map((other) => calculateDistance(handle, other) * scale),
+    );
+    return Math.min(HANDLE_DISTANCE, ...distances);
+  };
+  const candidates = HANDLE_OFFSETS.flatMap((y) =>
+    HANDLE_OFFSETS.map((x) => translatePoint(center, { x, y }, 1 / scale)),
+  );
+  const clearances = candidates.map(calculateClearance);
+  return candidates[clearances.indexOf(Math.max(...clearances))];
 }

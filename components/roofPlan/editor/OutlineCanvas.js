@@ -12,6 +12,7 @@ import {
   transformDraft,
 } from "../../../domain/roofPlan/outlineDraft";
 import { getTypableIndices } from "../../../domain/roofPlan/outlineShapes";
+import { layOutTransformHandles } from "../../../domain/roofPlan/planLayout";
 import { getEdges, getOutwardNormals, translatePoint } from "../../../domain/roofPlan/polygons";
 import { formatSvgPoints, toScreenPoint } from "../../../domain/roofPlan/roofPlanViewport";
 import AppText from "../../ui/AppText";
@@ -123,7 +124,7 @@ export default function OutlineCanvas({
       {polygon.length > 2 && !draft.isOpen && (
         <TransformHandles
           view={view}
-          center={getDraftCenter(draft)}
+          center={layOutTransformHandles(draft.polygon, getDraftCenter(draft), view.viewport.scale)}
           noun="outline"
           isSelected={selection === "outline"}
           onPress={() => onSelect("outline")}

@@ -1,8 +1,8 @@
+import { HANDLE_DISTANCE } from "../../../domain/roofPlan/planLayout";
 import { subtractPoints } from "../../../domain/roofPlan/polygons";
 import HandleKnob from "./HandleKnob";
 import PlanHandle from "./PlanHandle";
 
-const HANDLE_DISTANCE = 50;
 const MIN_FACTOR = 0.25;
 
 /**
