@@ -8,12 +8,41 @@ Edge = tuple[complex, complex]
 COLLINEAR_SINE = 1e-6
 
 
+def get_edges(points: list[complex]) -> list[Edge]:
+    return list(zip(points, points[1:] + points[:1], strict=True))
+
+
+def calculate_signed_area(points: list[complex]) -> float:
+    """The area is positive if the points turn from the real axis towards the imaginary one."""
+    return sum((start.conjugate() * end).imag for start, end in get_edges(points)) / 2
+
+
+def find_horizontal_crossings(points: list[complex], y: float) -> list[float]:
+    """Return the ascending x values at which the edges cross the horizontal line at y."""
+    return sorted(
+        start.real + (y - start.imag) / (end - start).imag * (end - start).real
+        for start, end in get_edges(points)
+        if (start.imag > y) != (end.imag > y)
+    )
+
+
+def contains_point(points: list[complex], point: complex) -> bool:
+    return sum(x > point.real for x in find_horizontal_crossings(points, point.imag)) % 2 == 1
+
+
+def calculate_boundary_distance(points: list[complex], point: complex) -> float:
+    def calculate_edge_distance(start: complex, end: complex) -> float:
+        fraction = 0 if start == end else ((point - start) / (end - start)).real
+        return abs(start + min(max(fraction, 0), 1) * (end - start) - point)
+
+    return min(calculate_edge_distance(*edge) for edge in get_edges(points))
+
+
 def is_self_intersecting(points: list[complex]) -> bool:
     """Return whether two edges of the polygon cross."""
-    edges = zip(points, points[1:] + points[:1], strict=True)
     return any(
         _is_separating(first, second) and _is_separating(second, first)
-        for first, second in combinations(edges, 2)
+        for first, second in combinations(get_edges(points), 2)
     )
 
 

@@ -4,7 +4,7 @@ from collections.abc import Iterator
 from functools import partial
 from uuid import UUID
 
-from flask import Blueprint, Response, current_app
+from flask import Blueprint, Response
 
 from parapet.api.routing import api_route
 from parapet.errors import NotFoundError
@@ -17,14 +17,12 @@ from parapet.pdf import render_report_pdf
 from parapet.presentation.report_document import ReportDocument
 from parapet.presentation.units import DEFAULT_UNITS
 from parapet.schemas.documents import (
-    DocumentQuerySchema,
+    PdfQuerySchema,
     SnapshotQuerySchema,
     TakeoffExportQuerySchema,
 )
-from parapet.services.media.integrity import check_report_photos
 from parapet.services.media.storage import get_media_path
-from parapet.services.reports.report_view import get_report_view
-from parapet.sql import release_connection
+from parapet.services.reports.documents import load_report_document
 
 MIME_TYPES = {
     "pdf": "application/pdf",
@@ -41,12 +39,12 @@ blueprint = Blueprint("documents", __name__)
     blueprint,
     "GET",
     "/reports/<uuid:report_id>/pdf",
-    query=DocumentQuerySchema,
+    query=PdfQuerySchema,
     content_types=[MIME_TYPES["pdf"]],
 )
 def get_report_pdf(user: User, report_id: UUID, query: JsonObject) -> Response:
-    """Download a report as a PDF."""
-    return send_report_pdf(user, report_id, query["snapshot"], query["units"])
+    """Download a report as a PDF. For audience customer, it has no photo index."""
+    return send_report_pdf(user, report_id, query["audience"], query["units"], query["snapshot"])
 
 
 @api_route(
@@ -74,17 +72,18 @@ def export_takeoff(user: User, report_id: UUID, query: JsonObject) -> Response:
 
 
 def send_report_pdf(
-    user: User, report_id: UUID, snapshot_number: int | None = None, units: str = DEFAULT_UNITS
+    user: User, report_id: UUID, audience: str, units: str, snapshot_number: int | None = None
 ) -> Response:
-    document = _load_document(user, report_id, snapshot_number, units)
-    pdf = render_within_limits(partial(render_report_pdf, document), len(document.photos))
+    document = load_report_document(user, report_id, units, snapshot_number)
+    render = partial(render_report_pdf, document, has_evidence=audience == "insurer")
+    pdf = render_within_limits(render, len(document.photos))
     response = _build_download(pdf.chunks, document, "pdf", disposition="inline")
     response.content_length = pdf.byte_count
     return response
 
 
 def send_photo_archive(user: User, report_id: UUID, snapshot_number: int | None = None) -> Response:
-    document = _load_document(user, report_id, snapshot_number, DEFAULT_UNITS)
+    document = load_report_document(user, report_id, DEFAULT_UNITS, snapshot_number)
     photo_paths = {
         photo_id: get_media_path(photo_id, "full") for photo_id in document.uploaded_photo_ids
     }
@@ -98,20 +97,10 @@ def send_takeoff_export(
     units: str = DEFAULT_UNITS,
     snapshot_number: int | None = None,
 ) -> Response:
-    document = _load_document(user, report_id, snapshot_number, units)
+    document = load_report_document(user, report_id, units, snapshot_number)
     if document.report_type != "takeoff":
         raise NotFoundError("Takeoff")
     return _build_download(TAKEOFF_RENDERERS[file_format](document), document, file_format)
-
-
-def _load_document(
-    user: User, report_id: UUID, snapshot_number: int | None, units: str
-) -> ReportDocument:
-    view = get_report_view(user, report_id, snapshot_number, prefer_snapshot=True)
-    check_report_photos(view)
-    document = ReportDocument(view, user.org.name, current_app.config["PUBLIC_URL"], units)
-    release_connection()
-    return document
 
 
 def _build_download(

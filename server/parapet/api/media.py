@@ -13,6 +13,7 @@ from parapet.services.media.media_records import get_uploaded_media, get_visible
 from parapet.services.media.storage import get_media_path
 from parapet.services.media.uploads import MAX_UPLOAD_BYTE_COUNT, receive_upload
 from parapet.services.projects.project_records import serialize_project
+from parapet.services.reports.report_view import get_report_photo_record
 from parapet.sql import release_connection
 
 CACHE_SECONDS = 365 * 24 * 60 * 60
@@ -51,7 +52,12 @@ def download_media(user: User, media_id: UUID, query: dict[str, Any]) -> Respons
     if size != "stamped" and media.media_type != "voice_note":
         return _send_stored_file(media, size, "image/jpeg")
     if media.media_type == "photo" and media.project:
-        photo = get_visible_photo_record(user, media)
+        report_id = query.get("report_id")
+        photo = (
+            get_report_photo_record(user, report_id, media)
+            if report_id
+            else get_visible_photo_record(user, media)
+        )
         project = serialize_project(media.project, user)
         release_connection()
         return Response(render_stamped_photo(photo, project), mimetype="image/jpeg")

@@ -22,7 +22,7 @@ from parapet.api.response_hooks import (
     add_epoch_header,
     add_security_headers,
     add_version_header,
-    compress_json,
+    compress_text,
     discard_unread_body,
 )
 
@@ -50,7 +50,7 @@ def register_api(app: Flask) -> None:
         app.register_blueprint(module.blueprint)
     register_error_handlers(app)
     app.after_request(discard_unread_body)
-    app.after_request(compress_json)
+    app.after_request(compress_text)
     app.after_request(add_security_headers)
     app.after_request(add_version_header)
     app.after_request(add_epoch_header)

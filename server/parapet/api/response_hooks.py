@@ -9,14 +9,16 @@ from parapet.services.sync.epochs import EPOCH_HEADER, get_cached_epoch
 from parapet.versions import SERVER_VERSION, SERVER_VERSION_HEADER
 
 DISCARD_CHUNK_BYTE_COUNT = 64 * 1024
+COMPRESSED_TYPES = {"application/json", "text/html"}
 MIN_COMPRESSED_BYTE_COUNT = 1024
 GZIP_LEVEL = 6
 GZIP_WINDOW_BITS = 16 + zlib.MAX_WBITS
 HSTS_SECONDS = 365 * 24 * 60 * 60
 
 
-def compress_json(response: Response) -> Response:
-    if response.is_json and (response.content_length or 0) >= MIN_COMPRESSED_BYTE_COUNT:
+def compress_text(response: Response) -> Response:
+    is_text = response.mimetype in COMPRESSED_TYPES and not response.is_streamed
+    if is_text and (response.content_length or 0) >= MIN_COMPRESSED_BYTE_COUNT:
         response.vary.add("Accept-Encoding")
         if request.accept_encodings["gzip"]:
             response.set_data(_compress_gzip(response.get_data()))

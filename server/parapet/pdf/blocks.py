@@ -1,142 +1,124 @@
-"""Headings, facts, figures and notices that the three PDFs share."""
+"""Turns each kind of block of the document model into flowables."""
 
-from collections.abc import Mapping, Sequence
-from typing import NamedTuple
+from collections.abc import Sequence
+from typing import assert_never
 
-from reportlab.platypus import CondPageBreak, Flowable, Spacer
+from reportlab.platypus import Flowable, Spacer
 
-from parapet.catalog import LABELS
 from parapet.pdf import theme
-from parapet.pdf.graphics import Bookmark, QrLink
-from parapet.pdf.tables import build_layout, build_panel
-from parapet.pdf.text import Prefix, build_cell_text, build_fitted, build_text
-from parapet.presentation.formatting import (
-    format_count,
-    format_date,
-    join_parts,
-    to_project_time,
-)
+from parapet.pdf.figures import build_facts, build_framed_facts, build_key_figures
+from parapet.pdf.graphics import Badge, Bookmark, Pin
+from parapet.pdf.images import ImagePaths
+from parapet.pdf.pagination import keep_with_next, measure_height
+from parapet.pdf.photo_rows import PhotoRow, build_photo_rows, calculate_side_width
+from parapet.pdf.roof_plan import build_roof_plan
+from parapet.pdf.tables import ALL_CELLS, build_data_table, build_padding, build_panel
+from parapet.pdf.text import build_cell_text, build_text
+from parapet.presentation.content import blocks
+from parapet.presentation.fonts import SEMIBOLD_FONT
 from parapet.presentation.report_document import ReportDocument
 
-QR_SIZE = 76
-HEADING_HEIGHT = 50
+BLOCK_GAP = 10
+HEADER_LINK = theme.TextStyle(SEMIBOLD_FONT, 8, 10, theme.LINK, alignment=theme.RIGHT)
+# An entry's text stays with its first photos, unless that could leave a taller gap.
+MAX_UNBROKEN_HEIGHT = 270
+MAX_SIDE_TEXT_HEIGHT = 200
+MIN_SIDE_TEXT_WIDTH = 190
 
 
-class Figure(NamedTuple):
-    label: str
-    value: str
-    tone: str = "neutral"
+class StoryBuilder:
+    def __init__(self, document: ReportDocument, images: ImagePaths) -> None:
+        self.document, self.images = document, images
+
+    def build_sections(self, sections: Sequence[blocks.Section]) -> list[Flowable]:
+        story = []
+        for section in sections:
+            if title := section.title:
+                story += keep_with_next(Bookmark(title, title), build_text(title, theme.HEADING))
+            story += self._build_blocks(section.blocks)
+        return story
+
+    def _build_blocks(self, model_blocks: Sequence[blocks.Block]) -> list[Flowable]:
+        return [flowable for block in model_blocks for flowable in self._build_block(block)]
+
+    def _build_block(self, block: blocks.Block) -> list[Flowable]:
+        match block:
+            case blocks.Badge():
+                return keep_with_next(Badge(block.text, block.tone), Spacer(0, 7))
+            case blocks.Caption():
+                return keep_with_next(build_text(block.text, theme.CAPTION, space_after=4))
+            case blocks.Entry():
+                return self._build_entry(block)
+            case blocks.Facts(is_framed=True):
+                return _add_gap(build_framed_facts(block.figures))
+            case blocks.Facts():
+                column_count = min(max(len(block.figures), 3), 4)
+                return _add_gap(build_facts(block.figures, theme.CONTENT_WIDTH, column_count))
+            case blocks.KeyFigures():
+                return _add_gap(build_key_figures(block.figures))
+            case blocks.Paragraph():
+                label = keep_with_next(build_text(block.label, theme.LABEL)) if block.label else []
+                return [*label, build_text(block.text, space_after=8)]
+            case blocks.Photos():
+                return [*build_photo_rows(self.document, self.images, block.photos)]
+            case blocks.Plan():
+                return build_roof_plan(block, self.images, self.document.units)
+            case blocks.Recording():
+                return []
+            case blocks.Table():
+                return _add_gap(build_data_table(block, self.document))
+            case _:
+                assert_never(block)
+
+    def _build_entry(self, entry: blocks.Entry) -> list[Flowable]:
+        number = entry.pin.number
+        bookmark = Bookmark(entry.pin.anchor or str(number), f"{number}. {entry.title}", level=1)
+        header, body = _build_entry_header(entry), self._build_entry_body(entry.blocks)
+        if not body:
+            return [*keep_with_next(bookmark), header]
+        for index, flowable in enumerate(body):
+            if isinstance(flowable, PhotoRow):
+                if (
+                    measure_height([header, *body[:index]]) + flowable.min_height
+                    <= MAX_UNBROKEN_HEIGHT
+                ):
+                    keep_with_next(*body[:index])
+                break
+        return [*keep_with_next(bookmark, header), *body]
+
+    def _build_entry_body(self, model_blocks: Sequence[blocks.Block]) -> list[Flowable]:
+        """Short text joins the row of a single photo."""
+        match model_blocks:
+            case [*text_blocks, blocks.Photos(photos=[photo])]:
+                text, text_width = self._build_blocks(text_blocks), calculate_side_width(photo)
+                if (
+                    text_width > MIN_SIDE_TEXT_WIDTH
+                    and measure_height(text, text_width) <= MAX_SIDE_TEXT_HEIGHT
+                ):
+                    return [PhotoRow(self.document, self.images, [photo], side_text=text)]
+        return self._build_blocks(model_blocks)
 
 
-def build_heading(title: str, content_height: float = 60) -> list[Flowable]:
-    """Start a section, on a new page unless `content_height` points fit under the heading."""
-    return [
-        CondPageBreak(HEADING_HEIGHT + content_height),
-        Bookmark(title, title),
-        build_text(title, theme.HEADING),
+def _add_gap(flowable: Flowable) -> list[Flowable]:
+    flowable.spaceAfter = BLOCK_GAP
+    return [flowable]
+
+
+def _build_entry_header(entry: blocks.Entry) -> Flowable:
+    title = [
+        build_text(entry.title, theme.SUBHEADING),
+        build_cell_text(entry.details, theme.CELL, color=theme.SECONDARY_TEXT),
     ]
-
-
-def build_facts(facts: Mapping[str, str | None], width: float, column_count: int) -> Flowable:
-    """Lay out labelled values in a grid, omitting the empty ones."""
-    cells = [
-        [build_text(label, theme.CAPTION), build_cell_text(value, theme.VALUE)]
-        for label, value in facts.items()
-        if value
-    ]
-    cells += [[]] * (-len(cells) % column_count)
-    return build_layout(
-        [cells[index : index + column_count] for index in range(0, len(cells), column_count)],
-        [width / column_count] * column_count,
-        ("RIGHTPADDING", (0, 0), (-2, -1), theme.GUTTER),
-        ("TOPPADDING", (0, 1), (-1, -1), 14),
+    link = build_text("Open in Parapet", HEADER_LINK, link=entry.link) if entry.link else ""
+    badge = Badge(entry.badge.text, entry.badge.tone)
+    badge_width = badge.width + 20
+    header = build_panel(
+        [Pin(entry.pin.number, entry.pin.tone, 24), title, link, badge],
+        [41, theme.CONTENT_WIDTH - 41 - 80 - badge_width, 80, badge_width],
+        "neutral",
+        *build_padding(0, 6),
+        ("VALIGN", *ALL_CELLS, "MIDDLE"),
+        ("ALIGN", *ALL_CELLS, "CENTER"),
     )
-
-
-def build_figures(figures: Sequence[Figure]) -> Flowable:
-    """Return a strip of large values, sized so that the longest fits its cell."""
-    width = theme.CONTENT_WIDTH / len(figures)
-    longest_width = max(theme.FIGURE.measure_width(figure.value) for figure in figures)
-    font_size = theme.FIGURE.size * min(1, (width - 26) / longest_width)
-    cells = [
-        [
-            build_text(value, theme.FIGURE, color=theme.TONES[tone][0], size=font_size),
-            build_text(label, theme.CAPTION),
-        ]
-        for label, value, tone in figures
-    ]
-    divider = ("LINEBEFORE", (1, 0), (-1, 0), 1.5, theme.WHITE)
-    return build_panel(cells, [width] * len(figures), "neutral", divider)
-
-
-def build_qr_block(document: ReportDocument) -> list[Flowable]:
-    caption = build_text("Open in Parapet", theme.CAPTION, alignment=theme.CENTER)
-    return [QrLink(document.link, QR_SIZE), Spacer(0, 8), caption]
-
-
-def format_submission_date(document: ReportDocument) -> str | None:
-    if document.is_draft:
-        return None
-    return format_date(to_project_time(document.record["submittedAt"], document.time_zone))
-
-
-def build_title_block(document: ReportDocument, title: str) -> list[Flowable]:
-    """Return the opening of a PDF that has no cover page."""
-    text_width = theme.CONTENT_WIDTH - QR_SIZE - 2 * theme.GUTTER
-    site = join_parts([document.project["name"], document.project["siteAddressLabel"]])
-    facts = {
-        "Prepared by": document.author_name,
-        "Submitted": format_submission_date(document),
-        "Version": document.revision_label,
-    }
-    text = [
-        build_text(LABELS["reportType"][document.report_type], theme.VALUE, color=theme.LINK),
-        build_text(title, theme.TITLE, space_after=3),
-        build_text(site, theme.LEAD, color=theme.SECONDARY_TEXT, space_after=12),
-        build_facts(facts, text_width, column_count=3),
-    ]
-    cells = [build_fitted(text, max_height=300), "", build_qr_block(document)]
-    return [
-        build_layout([cells], [text_width, 2 * theme.GUTTER, QR_SIZE]),
-        Spacer(0, 18),
-        *build_notices(document),
-    ]
-
-
-def build_notices(document: ReportDocument) -> list[Flowable]:
-    """Return a banner for each reason why this PDF is not the report's final form."""
-    notices = {}
-    if document.is_draft:
-        notices["Draft."] = "This has not been submitted and may still change."
-    elif document.view["isBeingRevised"]:
-        notices["Being revised."] = (
-            f"This is revision {document.view['snapshotNumber']} as it was submitted. "
-            "A newer one is in progress."
-        )
-    if document.pending_photo_count:
-        title = f"{format_count(document.pending_photo_count, 'photo')} still uploading."
-        notices[title] = "Download this PDF again later for the full set."
-    if document.missing_photo_ids:
-        title, detail = document.missing_photo_notice
-        notices[title] = detail
-
-    color = theme.TONES["medium"][0]
-    story: list[Flowable] = []
-    for title, detail in notices.items():
-        text = build_text(detail, theme.CELL, Prefix(title, color))
-        story += [build_panel([text], [theme.CONTENT_WIDTH], "medium"), Spacer(0, 8)]
-    return story
-
-
-def build_note(document: ReportDocument, note: str, voice_note_ids: list[str]) -> list[Flowable]:
-    """Return `note`, followed by the transcripts that it does not contain."""
-    story = [build_text(note, space_after=8)] if note.strip() else []
-    for transcript in document.get_extra_transcripts(voice_note_ids, note):
-        story += build_labelled_text("Voice note, transcribed automatically", f"“{transcript}”")
-    return story
-
-
-def build_labelled_text(label: str, text: str) -> list[Flowable]:
-    heading = build_text(label, theme.LABEL)
-    heading.keepWithNext = True
-    return [heading, build_text(text, space_after=8)]
+    header.spaceAfter = 9
+    return header

@@ -1,23 +1,18 @@
-"""The cover page of an inspection."""
+"""The cover page."""
 
 from reportlab.platypus import Flowable
 
-from parapet.catalog import LABELS
 from parapet.pdf import theme
-from parapet.pdf.blocks import (
-    QR_SIZE,
-    build_facts,
-    build_qr_block,
-    format_submission_date,
-)
+from parapet.pdf.figures import build_facts
 from parapet.pdf.graphics import draw_logo
-from parapet.pdf.images import ImagePaths, get_cover_photo_id
+from parapet.pdf.images import ImagePaths
+from parapet.pdf.opening import QR_SIZE, build_qr_block
 from parapet.pdf.page import FOOTER_BASELINE, RIGHT_EDGE
 from parapet.pdf.photo import draw_rotated_image
 from parapet.pdf.tables import build_layout
 from parapet.pdf.text import build_fitted, build_text
+from parapet.presentation.content.blocks import Content, Cover
 from parapet.presentation.fonts import REGULAR_FONT, SEMIBOLD_FONT
-from parapet.presentation.formatting import format_date
 from parapet.presentation.photo_rotation import get_rotated_size
 from parapet.presentation.report_document import ReportDocument
 
@@ -27,17 +22,14 @@ TITLE_TOP = 364
 TITLE_BOTTOM = 224
 FACTS_BOTTOM = 68
 GRID_SPACING = 34
-LIMITATIONS = (
-    "This report records what the inspector saw on the day of the visit. Concealed conditions and "
-    "sections marked “Not inspected” are outside its scope. It is not a warranty and does not "
-    "interpret insurance coverage."
-)
 
 
-class Cover(Flowable):
-    def __init__(self, document: ReportDocument, images: ImagePaths) -> None:
+class CoverPage(Flowable):
+    def __init__(
+        self, document: ReportDocument, content: Content, cover: Cover, images: ImagePaths
+    ) -> None:
         super().__init__()
-        self.document, self.images = document, images
+        self.document, self.content, self.cover, self.images = document, content, cover, images
         self.width, self.height = theme.PAGE_WIDTH, theme.PAGE_HEIGHT
 
     def draw(self) -> None:
@@ -50,7 +42,7 @@ class Cover(Flowable):
         self._draw_footer()
 
     def _draw_footer(self) -> None:
-        limitations = build_text(LIMITATIONS, theme.FINE_PRINT)
+        limitations = build_text(self.content.limitations, theme.FINE_PRINT)
         limitations.wrapOn(self.canv, theme.CONTENT_WIDTH, FACTS_BOTTOM)
         limitations.drawOn(self.canv, theme.MARGIN, FOOTER_BASELINE + 14)
         self.canv.setFont(REGULAR_FONT, 8)
@@ -73,7 +65,7 @@ class Cover(Flowable):
         self._draw_centered([org_name], theme.MARGIN + 41, 340, PHOTO_TOP, self.height)
         self.canv.setFont(SEMIBOLD_FONT, 10)
         self.canv.setFillColor(theme.SECONDARY_TEXT)
-        self.canv.drawRightString(RIGHT_EDGE, middle - 4, "Roof inspection report")
+        self.canv.drawRightString(RIGHT_EDGE, middle - 4, self.cover.label)
 
     def _draw_picture(self) -> None:
         """Fill the band with the cover photo, or with a grid if it has none."""
@@ -83,13 +75,12 @@ class Cover(Flowable):
         band = self.canv.beginPath()
         band.rect(0, 0, self.width, height)
         self.canv.clipPath(band, stroke=0)
-        if photo_id := get_cover_photo_id(self.document):
-            photo = self.document.photos[photo_id]
+        if self.cover.photo and (photo := self.cover.photo.record):
             pixel_width, pixel_height = get_rotated_size(photo)
             scale = max(self.width / pixel_width, height / pixel_height)
             size = (pixel_width * scale, pixel_height * scale)
             self.canv.translate((self.width - size[0]) / 2, (height - size[1]) / 2)
-            draw_rotated_image(self.canv, self.images[photo_id], photo["rotationDeg"], *size)
+            draw_rotated_image(self.canv, self.images[photo["id"]], photo["rotationDeg"], *size)
         else:
             offsets = list(range(0, int(self.width) + 1, GRID_SPACING))
             self.canv.setStrokeColor(theme.WHITE, alpha=0.1)
@@ -100,7 +91,7 @@ class Cover(Flowable):
     def _draw_title(self) -> None:
         project = self.document.project
         lines = [
-            build_text(self.document.title, theme.SUBHEADING, color=theme.AMBER, space_after=3),
+            build_text(self.content.title, theme.SUBHEADING, color=theme.AMBER, space_after=3),
             build_text(
                 project["name"],
                 theme.TITLE,
@@ -114,20 +105,10 @@ class Cover(Flowable):
         self._draw_centered(lines, theme.MARGIN, theme.CONTENT_WIDTH, TITLE_BOTTOM, TITLE_TOP)
 
     def _draw_facts(self) -> None:
-        document, inspection = self.document, self.document.record
-        facts = {
-            "Inspected": format_date(document.date),
-            "Inspector": document.author_name,
-            "Roof condition": LABELS["overallCondition"].get(inspection["overallCondition"]),
-            "Membrane": LABELS["membraneType"].get(inspection["membraneType"]),
-            "Roof type": LABELS["roofType"][document.project["roofType"]],
-            "Claim number": inspection["claimNumber"],
-            "Submitted": format_submission_date(document),
-            "Version": document.revision_label,
-        }
         facts_width = theme.CONTENT_WIDTH - QR_SIZE - theme.GUTTER
+        facts = build_facts(self.content.facts, facts_width, column_count=3)
         layout = build_layout(
-            [[build_facts(facts, facts_width, column_count=3), "", build_qr_block(document)]],
+            [[facts, "", build_qr_block(self.document)]],
             [facts_width, theme.GUTTER, QR_SIZE],
         )
         self._draw_centered([layout], theme.MARGIN, theme.CONTENT_WIDTH, FACTS_BOTTOM, TITLE_BOTTOM)

@@ -50,9 +50,8 @@ class NumberedCanvas(Canvas):
 
 def render_story(document: ReportDocument, story: list[Flowable], has_cover: bool) -> bytes:
     """With `has_cover`, the first flowable of `story` gets a whole page without margins."""
-    body_height = theme.PAGE_HEIGHT - theme.TOP_MARGIN - theme.BOTTOM_MARGIN
     body_frame = Frame(
-        theme.MARGIN, theme.BOTTOM_MARGIN, theme.CONTENT_WIDTH, body_height, 0, 0, 0, 0
+        theme.MARGIN, theme.BOTTOM_MARGIN, theme.CONTENT_WIDTH, theme.BODY_HEIGHT, 0, 0, 0, 0
     )
     cover_frame = Frame(0, 0, theme.PAGE_WIDTH, theme.PAGE_HEIGHT, 0, 0, 0, 0)
 

@@ -9,12 +9,12 @@ from reportlab.platypus import Flowable
 
 from parapet.models import JsonObject
 from parapet.pdf import theme
+from parapet.pdf.graphics import Badge
 from parapet.presentation import markup
+from parapet.presentation.content.blocks import Photo
 from parapet.presentation.fonts import BOLD_FONT, SEMIBOLD_FONT
 from parapet.presentation.formatting import join_parts
 from parapet.presentation.photo_rotation import get_rotated_markup, get_rotated_size, rotate_region
-from parapet.presentation.photo_stamp import format_photo_position, format_photo_time
-from parapet.presentation.report_document import ReportDocument
 
 STAMP_FONT_SIZE = 6.5
 STAMP_LINE_HEIGHT = 8.5
@@ -43,21 +43,13 @@ def draw_rotated_image(
 
 
 class StampedPhoto(Flowable):
-    """The whole photo, never cropped, centred in `size`, with its stamp in a band below.
-
-    Without `path` it is still uploading or missing.
-    """
+    """The whole photo, never cropped, centred in `size`, with its stamp in a band below."""
 
     def __init__(
-        self,
-        document: ReportDocument,
-        photo_id: str,
-        path: Path | None,
-        size: tuple[float, float],
-        region: JsonObject | None,
+        self, photo: Photo, path: Path | None, size: tuple[float, float], link: str
     ) -> None:
         super().__init__()
-        self.document, self.photo_id, self.path, self.region = document, photo_id, path, region
+        self.photo, self.path, self.link = photo, path, link
         self.width, self.image_height = size
         self.stamp_lines = self._build_stamp_lines()
         self.stamp_height = len(self.stamp_lines) * STAMP_LINE_HEIGHT + 4 if self.stamp_lines else 0
@@ -65,20 +57,19 @@ class StampedPhoto(Flowable):
 
     def draw(self) -> None:
         canvas = self.canv
-        link = self.document.get_photo_link(self.photo_id)
-        canvas.linkURL(link, (0, 0, self.width, self.height), relative=1)
+        canvas.linkURL(self.link, (0, 0, self.width, self.height), relative=1)
         canvas.setFillColor(theme.MUTED)
         clip_to_rounded_box(canvas, self.width, self.height)
-        photo = self.document.photos.get(self.photo_id)
-        if photo and self.path:
-            self._draw_image(photo, self.path)
-        else:
+        if self.photo.absence:
             canvas.setFillColor(theme.SECONDARY_TEXT)
             canvas.setFont(SEMIBOLD_FONT, 9)
-            label = self.document.describe_absent_photo(self.photo_id)
-            canvas.drawCentredString(self.width / 2, self.height / 2, label)
-        if photo:
-            self._draw_stamp()
+            canvas.drawCentredString(self.width / 2, self.height / 2, self.photo.absence)
+        elif self.photo.record and self.path:
+            self._draw_image(self.photo.record, self.path)
+        if self.photo.badge:
+            badge = Badge(self.photo.badge.text, self.photo.badge.tone)
+            badge.drawOn(canvas, STAMP_PADDING, self.height - STAMP_PADDING - badge.height)
+        self._draw_stamp()
 
     def _draw_image(self, photo: JsonObject, path: Path) -> None:
         pixel_width, pixel_height = get_rotated_size(photo)
@@ -91,21 +82,15 @@ class StampedPhoto(Flowable):
         draw_rotated_image(self.canv, path, photo["rotationDeg"], width, height)
         self.canv.setLineCap(ROUND)
         self.canv.setLineJoin(ROUND)
-        if self.region:
-            _draw_region(self.canv, rotate_region(self.region, photo["rotationDeg"]), width, height)
+        if region := self.photo.region:
+            _draw_region(self.canv, rotate_region(region, photo["rotationDeg"]), width, height)
         for shape in get_rotated_markup(photo):
             draw_shape = _draw_text_shape if shape["type"] == "text" else _draw_stroke_shape
             draw_shape(self.canv, shape, width, height)
         self.canv.restoreState()
 
     def _build_stamp_lines(self) -> list[str]:
-        photo = self.document.photos.get(self.photo_id)
-        if photo is None:
-            return []
-        parts = [
-            format_photo_position(photo, self.document.units),
-            format_photo_time(photo, self.document.time_zone),
-        ]
+        parts = self.photo.stamp
         lines = self._wrap_stamp_text(join_parts(parts))
         if len(lines) == 1:
             return lines

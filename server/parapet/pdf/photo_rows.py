@@ -1,112 +1,119 @@
 """Photos in justified rows with their captions."""
 
+from collections.abc import Sequence
+from functools import cached_property
+
 from reportlab.platypus import Flowable, Spacer
 
-from parapet.models import JsonObject
 from parapet.pdf import theme
-from parapet.pdf.blocks import build_heading
 from parapet.pdf.images import ImagePaths
 from parapet.pdf.photo import StampedPhoto
-from parapet.pdf.tables import ALL_CELLS, build_layout
+from parapet.pdf.tables import build_layout
 from parapet.pdf.text import Prefix, build_fitted, build_text
+from parapet.presentation.content.blocks import Photo
 from parapet.presentation.fonts import to_printable_line
-from parapet.presentation.formatting import join_parts
 from parapet.presentation.photo_rotation import get_rotated_size
-from parapet.presentation.photo_stamp import format_photo_flags
 from parapet.presentation.report_document import ReportDocument
 
 DEFAULT_ASPECT_RATIO = 4 / 3
 MIN_ASPECT_RATIO, MAX_ASPECT_RATIO = 3 / 4, 2
 # Two 4:3 photos fill a row at this height.
 ROW_HEIGHT = (theme.CONTENT_WIDTH - theme.GUTTER) / 2 / DEFAULT_ASPECT_RATIO
-MAX_ROW_HEIGHT = 245
+MIN_ROW_HEIGHT, MAX_ROW_HEIGHT = 125, 245
+SHRINK_STEP = 8
+TYPICAL_CAPTION_HEIGHT = 36  # With the stamp.
 MAX_CAPTION_HEIGHT = 220
+SIDE_TEXT_GAP = 16
 
 
-def build_photo_section(document: ReportDocument, images: ImagePaths, title: str) -> list[Flowable]:
-    """Return the section of the photos that belong to the report itself, not to a finding."""
-    rows = build_photo_rows(document, images, document.record["photoIds"])
-    if not rows:
-        return []
-    _, first_row_height = rows[0].wrap(theme.CONTENT_WIDTH, theme.PAGE_HEIGHT)
-    return [*build_heading(title, first_row_height), *rows]
+class PhotoRow(Flowable):
+    """One row, which shrinks down to MIN_ROW_HEIGHT if that lets it end the page."""
+
+    min_height = MIN_ROW_HEIGHT + TYPICAL_CAPTION_HEIGHT
+
+    def __init__(
+        self,
+        document: ReportDocument,
+        images: ImagePaths,
+        photos: Sequence[Photo],
+        side_text: Sequence[Flowable] = (),
+    ) -> None:
+        super().__init__()
+        self.document, self.images, self.photos, self.side_text = (
+            document,
+            images,
+            photos,
+            side_text,
+        )
+        height = _calculate_justified_height(photos)
+        self.full_image_height = ROW_HEIGHT if side_text or height > MAX_ROW_HEIGHT else height
+        self.width, self.spaceAfter = theme.CONTENT_WIDTH, 12
+
+    @cached_property
+    def full_table(self) -> Flowable:
+        return self._build_table(self.full_image_height)
+
+    def wrap(self, available_width: float, available_height: float) -> tuple[float, float]:
+        self.table, image_height = self.full_table, self.full_image_height
+        while True:
+            _, self.height = self.table.wrapOn(self.canv, available_width, available_height)
+            image_height -= max(self.height - available_height, SHRINK_STEP)
+            if self.height <= available_height or image_height < MIN_ROW_HEIGHT:
+                return self.width, self.height
+            self.table = self._build_table(image_height)
+
+    def draw(self) -> None:
+        self.table.drawOn(self.canv, 0, 0)
+
+    def _build_table(self, image_height: float) -> Flowable:
+        cells = [self._build_cell(photo, image_height) for photo in self.photos]
+        widths = [cell[0].width + theme.GUTTER for cell in cells]
+        widths[-1] -= theme.GUTTER
+        if self.side_text:
+            widths[-1] += SIDE_TEXT_GAP
+            return build_layout(
+                [[*cells, list(self.side_text)]], [*widths, self.width - sum(widths)]
+            )
+        return build_layout([cells], widths)
+
+    def _build_cell(self, photo: Photo, height: float) -> list[Flowable]:
+        width = height * _get_aspect_ratio(photo)
+        link = self.document.get_photo_link(photo.id)
+        caption = build_text(to_printable_line(photo.caption), theme.CAPTION, Prefix(photo.title))
+        return [
+            StampedPhoto(photo, self.images.get(photo.id), (width, height), link),
+            Spacer(0, 4),
+            build_fitted([caption], MAX_CAPTION_HEIGHT, width),
+        ]
 
 
 def build_photo_rows(
-    document: ReportDocument,
-    images: ImagePaths,
-    photo_ids: list[str],
-    region: JsonObject | None = None,
-) -> list[Flowable]:
-    """`region` is a finding's `aiRegion`; it is drawn on the photo that it names."""
-    rows = []
-    for row_ids in _split_into_rows(document, photo_ids):
-        height = _calculate_justified_height(document, row_ids)
-        if height > MAX_ROW_HEIGHT:
-            height = ROW_HEIGHT
-        cells = [
-            build_photo_cell(document, images, photo_id, height, region) for photo_id in row_ids
-        ]
-        widths = [cell[0].width + theme.GUTTER for cell in cells]
-        widths[-1] -= theme.GUTTER
-        rows.append(build_layout([cells], widths, ("BOTTOMPADDING", *ALL_CELLS, 9)))
-    return rows
-
-
-def build_photo_cell(
-    document: ReportDocument,
-    images: ImagePaths,
-    photo_id: str,
-    height: float,
-    region: JsonObject | None,
-) -> list[Flowable]:
-    """Return the photo, followed by its caption."""
-    width = height * _get_aspect_ratio(document, photo_id)
-    own_region = region if region and region["photoId"] == photo_id else None
-    return [
-        StampedPhoto(document, photo_id, images.get(photo_id), (width, height), own_region),
-        Spacer(0, 4),
-        build_fitted([_build_caption(document, photo_id)], MAX_CAPTION_HEIGHT, width),
-    ]
-
-
-def _split_into_rows(document: ReportDocument, photo_ids: list[str]) -> list[list[str]]:
+    document: ReportDocument, images: ImagePaths, photos: Sequence[Photo]
+) -> list[PhotoRow]:
     """A row takes two photos, and a third if that leaves it at least ROW_HEIGHT tall."""
-    rows: list[list[str]] = []
-    for photo_id in photo_ids:
+    rows: list[list[Photo]] = []
+    for photo in photos:
         if rows and (
-            len(rows[-1]) == 1
-            or _calculate_justified_height(document, [*rows[-1], photo_id]) >= ROW_HEIGHT
+            len(rows[-1]) == 1 or _calculate_justified_height([*rows[-1], photo]) >= ROW_HEIGHT
         ):
-            rows[-1].append(photo_id)
+            rows[-1].append(photo)
         else:
-            rows.append([photo_id])
-    return rows
+            rows.append([photo])
+    return [PhotoRow(document, images, row) for row in rows]
 
 
-def _calculate_justified_height(document: ReportDocument, photo_ids: list[str]) -> float:
-    total_ratio = sum(_get_aspect_ratio(document, photo_id) for photo_id in photo_ids)
-    return (theme.CONTENT_WIDTH - theme.GUTTER * (len(photo_ids) - 1)) / total_ratio
+def calculate_side_width(photo: Photo) -> float:
+    """Return the width that a row with only `photo` leaves for `side_text`."""
+    return theme.CONTENT_WIDTH - ROW_HEIGHT * _get_aspect_ratio(photo) - SIDE_TEXT_GAP
 
 
-def _get_aspect_ratio(document: ReportDocument, photo_id: str) -> float:
-    photo = document.photos.get(photo_id)
-    if not photo or not photo["remoteKey"]:
+def _calculate_justified_height(photos: Sequence[Photo]) -> float:
+    total_ratio = sum(map(_get_aspect_ratio, photos))
+    return (theme.CONTENT_WIDTH - theme.GUTTER * (len(photos) - 1)) / total_ratio
+
+
+def _get_aspect_ratio(photo: Photo) -> float:
+    if not photo.record or not photo.record["remoteKey"]:
         return DEFAULT_ASPECT_RATIO
-    width, height = get_rotated_size(photo)
+    width, height = get_rotated_size(photo.record)
     return min(max(width / height, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO)
-
-
-def _build_caption(document: ReportDocument, photo_id: str) -> Flowable:
-    parts: list[str | None] = [document.format_finding_reference(photo_id)]
-    if photo := document.photos.get(photo_id):
-        parts += [photo["caption"], _format_pairing(document, photo), format_photo_flags(photo)]
-    title = Prefix(f"Photo {document.photo_numbers[photo_id]}")
-    return build_text(to_printable_line(join_parts(parts)), theme.CAPTION, title)
-
-
-def _format_pairing(document: ReportDocument, photo: JsonObject) -> str | None:
-    if not photo["beforePhotoId"]:
-        return None
-    before_number = document.photo_numbers.get(photo["beforePhotoId"])
-    return f"After photo; compare photo {before_number}" if before_number else "After photo"

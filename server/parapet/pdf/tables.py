@@ -1,29 +1,28 @@
 """Ruled data tables, and unruled tables for layout."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
 from typing import TypeAlias
 
 from reportlab.platypus import Flowable, LongTable, Table
 
 from parapet.pdf import theme
-from parapet.pdf.text import build_cell_text
-from parapet.presentation.fonts import REGULAR_FONT
+from parapet.pdf.graphics import Badge, Pin
+from parapet.pdf.text import build_cell_text, build_text
+from parapet.presentation.content import blocks
+from parapet.presentation.fonts import REGULAR_FONT, SEMIBOLD_FONT
+from parapet.presentation.report_document import ReportDocument
 
 Cell: TypeAlias = str | Flowable | list[Flowable]
 
 ALL_CELLS = ((0, 0), (-1, -1))
 BASE_COMMANDS = [("FONTNAME", *ALL_CELLS, REGULAR_FONT), ("VALIGN", *ALL_CELLS, "TOP")]
-
-
-@dataclass(frozen=True)
-class Column:
-    """A column whose `width` is None shares the width that the others leave."""
-
-    heading: str
-    width: float | None = None
-    is_numeric: bool = False
-    style: theme.TextStyle = theme.CELL
+COLUMN_STYLES = {
+    "plain": theme.CELL,
+    "strong": theme.STRONG_CELL,
+    "caption": theme.CAPTION,
+    "compact": theme.TextStyle(REGULAR_FONT, 7.5, 11),
+    "fine": theme.FINE_PRINT,
+}
 
 
 def build_padding(horizontal: float, vertical: float) -> list[tuple]:
@@ -54,12 +53,16 @@ def build_panel(
     )
 
 
-def build_data_table(
-    columns: Sequence[Column],
-    rows: Sequence[Sequence[Cell]],
-    total_rows: Sequence[Sequence[str]] = (),
-) -> Table:
+def build_data_table(table: blocks.Table, document: ReportDocument) -> Table:
     """Return a full-width table whose heading repeats on each page."""
+    columns, rows, total_rows = table.columns, table.rows, table.total_rows
+
+    def build_row(cells: Sequence[blocks.Cell], style: theme.TextStyle | None = None) -> list[Cell]:
+        return [
+            _build_cell(cell, column, style or COLUMN_STYLES[column.style], document)
+            for column, cell in zip(columns, cells, strict=True)
+        ]
+
     fixed_widths = [column.width for column in columns if column.width]
     flexible_width = (theme.CONTENT_WIDTH - sum(fixed_widths)) / (len(columns) - len(fixed_widths))
     commands = [
@@ -75,9 +78,9 @@ def build_data_table(
         commands.append(("LINEBELOW", (0, len(rows)), (-1, len(rows)), 0.9, theme.NAVY))
     return LongTable(
         [
-            _build_row(columns, [column.heading for column in columns], theme.LABEL),
-            *(_build_row(columns, row) for row in rows),
-            *(_build_row(columns, row, theme.STRONG_CELL) for row in total_rows),
+            build_row([column.heading for column in columns], theme.LABEL),
+            *(build_row(row) for row in rows),
+            *(build_row(row, theme.STRONG_CELL) for row in total_rows),
         ],
         [column.width or flexible_width for column in columns],
         style=commands,
@@ -85,14 +88,23 @@ def build_data_table(
     )
 
 
-def _build_row(
-    columns: Sequence[Column], cells: Sequence[Cell], style: theme.TextStyle | None = None
-) -> list[Cell]:
-    return [
-        build_cell_text(
-            cell, style or column.style, alignment=theme.RIGHT if column.is_numeric else theme.LEFT
-        )
-        if isinstance(cell, str) and cell
-        else cell
-        for column, cell in zip(columns, cells, strict=True)
-    ]
+def _build_cell(
+    cell: blocks.Cell, column: blocks.Column, style: theme.TextStyle, document: ReportDocument
+) -> Cell:
+    match cell:
+        case blocks.Badge():
+            return Badge(cell.text, cell.tone)
+        case blocks.Pin():
+            return Pin(cell.number, cell.tone, 17)
+        case blocks.Reference():
+            link, color = cell.anchor and f"#{cell.anchor}", style.color
+            if cell.photo_id:
+                link, color = document.get_photo_link(cell.photo_id), theme.LINK
+            return [
+                build_text(cell.text, style, link=link, font_name=SEMIBOLD_FONT, color=color),
+                build_cell_text(
+                    cell.detail, theme.CAPTION, size=min(style.size, theme.CAPTION.size)
+                ),
+            ]
+    alignment = theme.RIGHT if column.is_numeric else theme.LEFT
+    return build_cell_text(cell, style, alignment=alignment) if cell else ""

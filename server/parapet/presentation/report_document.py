@@ -8,7 +8,6 @@ from functools import cached_property
 from parapet.catalog import DEFECT_TYPES, LABELS
 from parapet.models import JsonObject
 from parapet.presentation.formatting import (
-    format_count,
     format_minutes,
     join_parts,
     to_project_time,
@@ -37,12 +36,16 @@ def get_finding_title(finding: JsonObject) -> str:
 
 @dataclass(frozen=True)
 class ReportDocument:
-    """`view` is the result of `get_report_view`; `units` is "imperial" or "metric"."""
+    """`view` is the result of `get_report_view`; `units` is "imperial" or "metric".
+
+    `roof` is the roof that the report shows. It has a background only if that has a file.
+    """
 
     view: JsonObject
     org_name: str
     public_url: str
     units: str = DEFAULT_UNITS
+    roof: JsonObject | None = None
 
     @property
     def report_type(self) -> str:
@@ -154,12 +157,6 @@ class ReportDocument:
         return "File missing" if photo_id in self.missing_photo_ids else "Still uploading"
 
     @property
-    def missing_photo_notice(self) -> tuple[str, str]:
-        """The title and detail of the notice for missing_photo_ids."""
-        title = f"{format_count(len(self.missing_photo_ids), 'photo')} missing."
-        return title, "Lost or damaged on the server. The recorded time and place remain."
-
-    @property
     def pending_photo_count(self) -> int:
         return len(self.photo_numbers) - len(self.uploaded_photo_ids) - len(self.missing_photo_ids)
 
@@ -178,14 +175,13 @@ class ReportDocument:
     def get_extra_transcripts(self, voice_note_ids: list[str], note: str) -> list[str]:
         """Return the transcripts of `voice_note_ids` that never went into `note`."""
         transcripts = (
-            self._transcripts.get(voice_note_id)
+            self.voice_notes[voice_note_id]["transcript"]
             for voice_note_id in voice_note_ids
-            if voice_note_id not in self.record["appendedVoiceNoteIds"]
+            if voice_note_id in self.voice_notes
+            and voice_note_id not in self.record["appendedVoiceNoteIds"]
         )
         return [text for text in transcripts if text and text.casefold() not in note.casefold()]
 
     @cached_property
-    def _transcripts(self) -> dict[str, str | None]:
-        return {
-            voice_note["id"]: voice_note["transcript"] for voice_note in self.view["voiceNotes"]
-        }
+    def voice_notes(self) -> dict[str, JsonObject]:
+        return {voice_note["id"]: voice_note for voice_note in self.view["voiceNotes"]}

@@ -18,7 +18,9 @@ blueprint = Blueprint("files", __name__, url_prefix="/files")
 @login_required
 def download_pdf(report_id: UUID) -> Response:
     snapshot_number = request.args.get("snapshot", type=int)
-    return send_report_pdf(get_signed_in_user(), report_id, snapshot_number, get_browser_units())
+    audience = request.args.get("audience", "customer")
+    user = get_signed_in_user()
+    return send_report_pdf(user, report_id, audience, get_browser_units(), snapshot_number)
 
 
 @blueprint.get("/reports/<uuid:report_id>/photos.zip")
@@ -33,9 +35,18 @@ def download_takeoff(report_id: UUID) -> Response:
     return send_takeoff_export(get_signed_in_user(), report_id, "xlsx", get_browser_units())
 
 
-@blueprint.get("/images/<uuid:media_id>/<any(thumbnail, preview, stamped, provisional):size>")
+@blueprint.get(
+    "/images/<uuid:media_id>/<any(thumbnail, print, preview, stamped, provisional):size>"
+)
 @login_required
 def download_image(media_id: UUID, size: str) -> Response:
     if size == "provisional":
         return download_provisional_thumbnail(get_signed_in_user(), media_id)
-    return download_media(get_signed_in_user(), media_id, {"size": size})
+    query = {"size": size, "report_id": request.args.get("report", type=UUID)}
+    return download_media(get_signed_in_user(), media_id, query)
+
+
+@blueprint.get("/recordings/<uuid:media_id>")
+@login_required
+def download_recording(media_id: UUID) -> Response:
+    return download_media(get_signed_in_user(), media_id, {"size": "full"})

@@ -5,19 +5,18 @@ from dataclasses import dataclass
 from urllib.parse import urlencode
 from uuid import UUID
 
-from flask import Blueprint, current_app, render_template, request
+from flask import Blueprint, current_app, redirect, render_template, request, url_for
 from flask.typing import ResponseReturnValue
 
 from parapet.errors import NotFoundError
-from parapet.presentation.report_document import ReportDocument
-from parapet.services.media.integrity import check_report_photos
-from parapet.services.reports.report_view import get_report_view
+from parapet.presentation.content import build_content
+from parapet.services.reports.documents import load_report_document
 from parapet.web.authentication import get_signed_in_user, is_signed_in
-from parapet.web.display_units import get_browser_units
+from parapet.web.display_units import get_browser_units, remember_browser_units
 from parapet.web.error_pages import Message, render_message
 from parapet.web.forms import EmailForm
 from parapet.web.qr_code import render_qr_code
-from parapet.web.report_summary import build_report_summary
+from parapet.web.report_comments import CommentForm, list_comments, save_comment
 
 # Anything but a letter or digit may follow, because mail clients include trailing punctuation.
 LEADING_ID = re.compile(r"[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}(?![0-9a-z])")
@@ -53,7 +52,22 @@ def show_report(link_text: str) -> ResponseReturnValue:
     report_id = _parse_id(link_text)
     if report_id is None:
         return render_message(DAMAGED_LINK, 404)
-    link = ReportLink(report_id, _parse_target_ids())
+    remember_browser_units()
+    return _render_report(ReportLink(report_id, _parse_target_ids()), CommentForm())
+
+
+@blueprint.post("/r/<uuid:report_id>/comments")
+def add_comment(report_id: UUID) -> ResponseReturnValue:
+    link, form = ReportLink(str(report_id), {}), CommentForm()
+    if not is_signed_in():
+        return redirect(url_for("web.sign_in.enter_email", next=link.path))
+    if not form.validate():
+        return _render_report(link, form)
+    comment_id = save_comment(get_signed_in_user(), report_id, form)
+    return redirect(f"{link.path}#comment-{comment_id}")
+
+
+def _render_report(link: ReportLink, comment_form: CommentForm) -> ResponseReturnValue:
     public_url = current_app.config["PUBLIC_URL"]
     context = {"link": link, "qr_code": render_qr_code(public_url + link.path)}
     if not is_signed_in():
@@ -62,16 +76,16 @@ def show_report(link_text: str) -> ResponseReturnValue:
 
     user = get_signed_in_user()
     try:
-        view = get_report_view(user, UUID(report_id), prefer_snapshot=True)
+        document = load_report_document(user, UUID(link.report_id), get_browser_units())
     except NotFoundError:
         return render_template("report_link/unavailable.html", user=user, **context), 404
-    check_report_photos(view)
-    document = ReportDocument(view, user.org.name, public_url, get_browser_units())
     return render_template(
         "report_link/report.html",
         user=user,
         document=document,
-        summary=build_report_summary(document),
+        content=build_content(document),
+        comments=list_comments(document),
+        comment_form=comment_form,
         **context,
     )
 

@@ -4,9 +4,10 @@ from flask import Flask
 
 from parapet.catalog import LABELS
 from parapet.presentation import formatting
-from parapet.presentation.report_document import get_finding_title, get_report_title
+from parapet.presentation.report_document import get_report_title
 from parapet.report_types import get_report_content
 from parapet.store_links import get_store_links
+from parapet.web.report_drawings import build_photo_overlay, draw_plan
 
 
 def format_utc_time(value: datetime) -> str:
@@ -21,13 +22,14 @@ def register_template_helpers(app: Flask) -> None:
     app.jinja_env.trim_blocks = True
     app.jinja_env.lstrip_blocks = True
     app.jinja_env.globals.update(LABELS=LABELS, get_store_links=get_store_links)
+    app.jinja_env.globals.update(build_photo_overlay=build_photo_overlay, draw_plan=draw_plan)
     app.jinja_env.filters.update(
         count_of=formatting.format_count,
         date=formatting.format_date,
         date_time=format_utc_time,
-        finding_title=get_finding_title,
         initials=get_initials,
         join_parts=formatting.join_parts,
+        kind=lambda value: type(value).__name__,
         number=formatting.format_number,
         quantity=formatting.format_quantity,
         report_title=lambda report: get_report_title(

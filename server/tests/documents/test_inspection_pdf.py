@@ -110,6 +110,23 @@ def test_photo_index_has_whole_hash(submit_report, add_photo):
     )
 
 
+def test_customer_pdf_has_no_photo_index(submit_report, add_photo):
+    report = submit_report(photoIds=get_ids(add_photo()))
+
+    text = download_pdf_text(report, audience="customer")
+
+    assert "41.87810, -87.62910" in text
+    assert "SHA-256" not in text
+
+
+def test_cover_has_the_chosen_photo(submit_report, add_photo):
+    photo_ids = get_ids(add_photo(), add_photo(build_image((300, 100))))
+
+    pdf = download_pdf(submit_report(photoIds=photo_ids, coverPhotoId=photo_ids[1]))
+
+    assert [image.image.size for image in pdf.pages[0].images] == [(300, 100)]
+
+
 @pytest.mark.parametrize(
     ("fields", "expected"),
     [
@@ -125,7 +142,9 @@ def test_photo_index_has_whole_hash(submit_report, add_photo):
     ],
 )
 def test_photo_shows_its_record(submit_report, add_photo, fields, expected):
-    assert expected in download_pdf_text(submit_report(photoIds=get_ids(add_photo(**fields))))
+    assert expected in download_pdf_text(
+        submit_report(photoIds=get_ids(add_photo(**fields))), audience="customer"
+    )
 
 
 def test_photos_of_any_shape_are_embedded_once(submit_report, add_photo):
@@ -141,7 +160,8 @@ def test_photos_of_any_shape_are_embedded_once(submit_report, add_photo):
 def test_pdf_reuses_copy_that_worker_scaled(submit_report, add_photo):
     cover_photo, photo = add_photo(), add_photo()
     run_due_jobs()
-    get_media_path(photo.id, "full").unlink()
+    original_path = get_media_path(photo.id, "full")
+    original_path.write_bytes(bytes(original_path.stat().st_size))  # It can no longer be decoded.
 
     pdf = download_pdf(submit_report(photoIds=get_ids(cover_photo, photo)))
 
@@ -151,7 +171,7 @@ def test_pdf_reuses_copy_that_worker_scaled(submit_report, add_photo):
 def test_photos_without_file_or_record_are_still_uploading(submit_report, add_photo):
     photo_ids = [*get_ids(add_photo(is_uploaded=False), add_photo()), create_id()]
 
-    assert "2 photos still uploading" in download_pdf_text(submit_report(photoIds=photo_ids))
+    assert "2 of 3 photos still uploading" in download_pdf_text(submit_report(photoIds=photo_ids))
 
 
 def test_ai_finding_is_labelled_and_its_region_outlined(submit_report, add_photo):

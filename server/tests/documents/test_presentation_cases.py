@@ -7,13 +7,16 @@ from parapet.presentation.finding_extent import format_extent
 from parapet.presentation.formatting import format_date
 from parapet.presentation.photo_rotation import rotate_point
 from parapet.presentation.photo_stamp import get_stamp_lines
-from parapet.presentation.plan_geometry import build_plan_geometry
+from parapet.presentation.plan.finding_location import describe_landmark_offset, describe_section
+from parapet.presentation.plan.geometry import build_plan_geometry
+from parapet.presentation.plan.sections import describe_area
 from parapet.presentation.report_document import ReportDocument
 from parapet.report_types import REPORT_TYPES
 from tests.support.cases import load_case_table
 
 STAMP_TABLE = load_case_table("photo-stamp")
 TITLE_TABLE = load_case_table("report-title")
+LOCATION_TABLE = load_case_table("finding-location")
 MARKUP_TABLE = load_case_table("markup-geometry")
 
 
@@ -32,7 +35,10 @@ def round_point(point):
 
 def summarize_plan(geometry):
     return {
-        "points": {photo_id: round_point(point) for photo_id, point in geometry.points.items()},
+        "points": {
+            photo_id: round_point([point.real, point.imag])
+            for photo_id, point in geometry.points.items()
+        },
         "outlierIds": geometry.outlier_ids,
         "pinPhotoIds": {str(number): value for number, value in geometry.pin_photo_ids.items()},
     }
@@ -69,14 +75,34 @@ def test_photo_numbers(case):
 
 @parametrize_cases(load_case_table("plan-geometry")["cases"])
 def test_plan_geometry(case):
-    photos = [{"planLat": None, "planLng": None} | photo for photo in case["photos"]]
-    record = {"photoIds": [photo["id"] for photo in photos], "findings": case["findings"]}
+    defaults = {"planLat": None, "planLng": None, "accuracyM": None}
+    photos = {photo["id"]: defaults | photo for photo in case["photos"]}
+    photo_ids_by_number = dict(enumerate((line["photoIds"] for line in case["findings"]), start=1))
 
-    geometry = build_plan_geometry(
-        build_document("inspection", record, project=case["site"], photos=photos)
-    )
+    geometry = build_plan_geometry(photos, photo_ids_by_number, case["site"])
 
     assert (geometry and summarize_plan(geometry)) == case["expected"]
+
+
+@parametrize_cases(LOCATION_TABLE["cases"])
+def test_finding_location(case):
+    roof, finding = LOCATION_TABLE["roof"], LOCATION_TABLE["defaultFinding"] | case["finding"]
+    photos = [LOCATION_TABLE["defaultPhoto"] | photo for photo in case["photos"]]
+
+    assert {
+        "section": describe_section(roof, finding, photos),
+        "imperial": describe_landmark_offset(roof, photos, "imperial"),
+        "metric": describe_landmark_offset(roof, photos, "metric"),
+    } == case["expected"]
+
+
+@pytest.mark.parametrize("units", ["imperial", "metric"])
+@parametrize_cases(LOCATION_TABLE["areaCases"])
+def test_section_area(case, units):
+    all_sections = LOCATION_TABLE["roof"]["sections"]
+    sections = [section for section in all_sections if section["id"] in case["sectionIds"]]
+
+    assert describe_area(sections, units) == case["expected"][units]
 
 
 def test_markup_metrics():

@@ -62,6 +62,10 @@ def build_project_form(_scenario):
     return {"idempotency_key": create_id(), "name": "Depot", "time_zone": "America/Chicago"}
 
 
+def build_comment_form(_scenario):
+    return {"idempotency_key": create_id(), "text": "When can you fix it?"}
+
+
 API_CASES = [
     RouteCase("GET /health", PUBLIC),
     RouteCase("GET /health/jobs", PUBLIC),
@@ -208,6 +212,11 @@ PAGE_CASES = [
     RouteCase("GET /delete-account/done", PUBLIC),
     RouteCase("GET /r/{report}", MEMBERS._replace(anonymous=200)),
     RouteCase("GET /r/{draft}", FIELD_READERS._replace(anonymous=200)),
+    RouteCase("POST /r/{report}/comments", MEMBERS, build_comment_form),
+    RouteCase("POST /r/{draft}/comments", FIELD_READERS, build_comment_form),
+    RouteCase("GET /files/recordings/{published_voice_note}", MEMBERS),
+    RouteCase("GET /files/recordings/{voice_note}", FIELD_READERS),
+    RouteCase("GET /files/images/{published_photo}/stamped?report={draft}", FIELD_READERS),
     RouteCase("GET /files/reports/{report}/pdf", MEMBERS),
     RouteCase("GET /files/reports/{draft}/pdf", FIELD_READERS),
     RouteCase("GET /files/reports/{report}/photos.zip", MEMBERS),

@@ -3,17 +3,28 @@
 from uuid import UUID
 
 from parapet.errors import NotFoundError
-from parapet.models import Comment, JsonObject, Media, Report, ReportSnapshot, User, db
+from parapet.models import (
+    Comment,
+    JsonObject,
+    Media,
+    Report,
+    ReportSnapshot,
+    SnapshotMedia,
+    User,
+    db,
+)
 from parapet.report_types import REPORT_TYPES
 from parapet.schemas.stored_records import collect_media_ids
 from parapet.services.permissions import build_comment_filter, get_visible_report, has_capability
 from parapet.services.projects.project_records import serialize_project
 from parapet.services.reports.snapshots import get_snapshot_photo_fields
 from parapet.services.sync.serialization import (
+    complete_editable_fields,
     get_authors,
     get_comment_records,
     get_photo_records,
     get_voice_note_records,
+    serialize_photo,
     serialize_report,
     serialize_snapshot,
 )
@@ -55,6 +66,17 @@ def get_report_view(
         "snapshotNumber": record["snapshotNumber"],
         "isBeingRevised": report.is_being_revised,
     }
+
+
+def get_report_photo_record(user: User, report_id: UUID, photo: Media) -> JsonObject:
+    """Return photo's record as it is in the report's last submission, or in its first draft."""
+    report = get_visible_report(user, report_id)
+    if report.snapshot_number == 0:
+        return serialize_photo(photo)
+    reference = db.session.get(SnapshotMedia, (report.id, report.snapshot_number, photo.id))
+    if reference is None:
+        raise NotFoundError("media")
+    return serialize_photo(photo) | complete_editable_fields(reference.photo_fields)
 
 
 def _get_snapshot(

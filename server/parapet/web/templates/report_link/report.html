@@ -1,106 +1,86 @@
 {% extends "base.html" %}
 {% import "macros/forms.html" as forms %}
 {% import "macros/ui.html" as ui %}
+{% import "report_link/blocks.html" as blocks %}
 {% import "report_link/macros.html" as parts %}
-{% set layout_stylesheets = ["public.css"] %}
-{% set record = document.record %}
+{% import "report_link/photos.html" as photos %}
+{% set layout_stylesheets = ["public.css", "report.css", "report-blocks.css", "report-photos.css", "report-plan.css"] %}
+{% set report_id = document.record.id %}
+
+{% macro download_link(label, endpoint, class="") %}
+<a class="button {{ class }}" href="{{ url_for('web.files.' ~ endpoint, report_id=report_id, **kwargs) }}">{{ ui.icon("download") }}{{ label }}</a>
+{% endmacro %}
 
 {% block title %}{{ document.project.name }} · {{ document.title }}{% endblock %}
+
+{% block head %}<script type="module" src="{{ url_for('web.static', filename='report.js') }}"></script>{% endblock %}
 
 {% block body %}
 <header class="top-bar">
   <div class="row spread">
-    <div class="row">{{ ui.logo(32) }}<strong>Parapet</strong></div>
+    <div class="row">{{ ui.logo(32) }}<strong>{{ document.org_name }}</strong></div>
     {{ forms.sign_out("Sign out", link.path) }}
   </div>
 </header>
-<main class="report">
-  <header class="cover">
-    {% if document.uploaded_photo_ids %}<img src="{{ parts.image_url(document.uploaded_photo_ids[0], 'preview') }}" alt="">{% endif %}
+<main class="report stack"{{ {"data-finding-id": link.target_ids.finding, "data-shared-photo-id": link.target_ids.photo} | xmlattr }}>
+  <header class="report-header">
     <div>
-      <h1>{{ document.project.name }}</h1>
-      <p>{{ [document.title, document.date | date, document.author_name] | join_parts }}</p>
+      <p class="report-project">{{ document.project.name }}</p>
+      <h1 class="title">{{ [document.title, content.title if content.title != document.title else document.date | date] | join_parts }}</h1>
+      <p class="secondary small">{{ document.project.siteAddressLabel }}</p>
+    </div>
+    <nav class="units-switch" aria-label="Units">
+      {% for units, label in [("imperial", "Feet"), ("metric", "Metres")] %}
+      <a href="/r/{{ report_id }}?units={{ units }}"{% if units == document.units %} aria-current="true"{% endif %}>{{ label }}</a>
+      {% endfor %}
+    </nav>
+    <div class="button-group">
+      {{ parts.open_in_app(link, "") }}
+      {{ download_link("Download PDF", "download_pdf", "primary", units=document.units) }}
     </div>
   </header>
 
-  <div class="report-actions card padded stack">
-    <a class="button primary" href="{{ url_for('web.files.download_pdf', report_id=record.id) }}">{{ ui.icon("download") }}Download PDF</a>
-    {{ parts.open_in_app(link, "") }}
-    {{ parts.qr_figure(qr_code) }}
-  </div>
+  {% for notice in content.notices %}{{ ui.banner(notice.title ~ " " ~ notice.text, "warning") }}{% endfor %}
+  {% if link.target_ids.finding and link.target_ids.finding not in document.findings | map(attribute="id") %}
+  {{ ui.banner("The finding that was shared isn't in this version of the report.", "info") }}
+  {% elif link.target_ids.photo and link.target_ids.photo not in document.photo_numbers %}
+  {{ ui.banner("The photo that was shared isn't in this version of the report.", "info") }}
+  {% endif %}
 
-  <div class="stack">
-    {% if document.view.isBeingRevised %}
-    {{ ui.banner("This report is being revised. You're reading the last submitted version.", "warning") }}
-    {% endif %}
-    {% if document.pending_photo_count %}
-    {{ ui.banner("%d of %s still uploading." % (document.pending_photo_count, document.photo_numbers | length | count_of("photo")), "info") }}
-    {% endif %}
-    {% if document.missing_photo_ids %}
-    {{ ui.banner(document.missing_photo_notice | join(" "), "warning") }}
-    {% endif %}
-
-    {% if link.target_ids.photo in document.uploaded_photo_ids %}
-    <section class="card padded stack">
-      <h2>Shared photo</h2>
-      <img class="shared-photo" src="{{ parts.image_url(link.target_ids.photo, 'stamped') }}" alt="Photo {{ document.photo_numbers[link.target_ids.photo] }} of the report">
-    </section>
-    {% endif %}
-    {% for finding in document.findings %}
-    {% if finding.id == link.target_ids.finding %}
-    <section class="card padded stack">
-      <h2>Shared finding</h2>
-      {{ parts.finding_details(document, finding, loop.index) }}
-    </section>
-    {% endif %}
-    {% endfor %}
-
-    <section class="card padded stack">
-      <div class="row spread">
-        <h2>{{ summary.heading }}</h2>
-        {{ ui.report_state(record.state, document.view.isBeingRevised) }}
-      </div>
-      <dl class="stats">
-        {% for figure in summary.figures %}
-        <div {% if figure.severity %}class="tone-{{ parts.SEVERITY_TONES[figure.severity] }}"{% endif %}>
-          <dt>{{ figure.label }}</dt>
-          <dd>{{ figure.value }}</dd>
-        </div>
-        {% endfor %}
-      </dl>
-      {% if summary.text %}<p class="multiline">{{ summary.text }}</p>{% endif %}
-      {{ parts.thumbnails(document, record.photoIds) }}
-    </section>
-
-    {% if document.findings %}
-    <h2>Findings</h2>
-    <section class="card">
-      {% for finding in document.findings %}
-      <div class="card-section">{{ parts.finding_details(document, finding, loop.index) }}</div>
+  <div class="report-columns">
+    <div class="report-main">
+      <section class="card report-details" aria-label="Details">
+        {% if content.cover and content.cover.photo %}{{ photos.cover_picture(content.cover) }}{% endif %}
+        {{ blocks.figure_list(content.facts, "fact-grid") }}
+      </section>
+      {% for section in content.sections if section.blocks[0] | kind != "Plan" %}
+      {{ blocks.render_section(section, document, "opening" if loop.first else "") }}
       {% endfor %}
-    </section>
-    {% endif %}
+      {% if content.limitations %}<p class="caption">{{ content.limitations }}</p>{% endif %}
+    </div>
 
-    <section class="card padded stack">
-      <h2>Details</h2>
-      {{ ui.facts([
-        ("Site", document.project.siteAddressLabel),
-        ("Membrane", LABELS.membraneType.get(record.get("membraneType"))),
-        ("Claim number", record.get("claimNumber")),
-        ("Prepared by", document.org_name),
-        ("Version", document.revision_label),
-      ]) }}
-      <div class="button-group">
-        {%- if document.report_type == "takeoff" -%}
-        <a class="button" href="{{ url_for('web.files.download_takeoff', report_id=record.id) }}">{{ ui.icon("download") }}Spreadsheet</a>
-        {%- endif %}
-        {%- if document.uploaded_photo_ids -%}
-        <a class="button" href="{{ url_for('web.files.download_photos', report_id=record.id) }}">{{ ui.icon("download") }}Original photos</a>
-        {%- endif -%}
-      </div>
-    </section>
-    {{ ui.store_links() }}
-    <p class="footnote">Signed in as {{ user.email }}</p>
+    <aside class="report-aside">
+      {% for section in content.sections if section.blocks[0] | kind == "Plan" %}
+      {{ blocks.render_section(section, document, "opening") }}
+      {% endfor %}
+      {% include "report_link/comments.html" %}
+    </aside>
   </div>
+
+  <footer class="card padded report-footer">
+    <div class="stack tight">
+      <h2>More from this report</h2>
+      {% if document.photo_numbers %}<p class="secondary small">The insurer's PDF adds an index of each photo's time, position and file hash.</p>{% endif %}
+      <div class="row wrap">
+        {% if document.photo_numbers %}{{ download_link("PDF for an insurer", "download_pdf", audience="insurer", units=document.units) }}{% endif %}
+        {% if document.uploaded_photo_ids %}{{ download_link("Original photos", "download_photos") }}{% endif %}
+        {% if document.report_type == "takeoff" %}{{ download_link("Spreadsheet", "download_takeoff", units=document.units) }}{% endif %}
+        {{ ui.store_links() }}
+      </div>
+      <p class="secondary small">Signed in as {{ user.email }}</p>
+    </div>
+    {{ parts.qr_figure(qr_code) }}
+  </footer>
 </main>
+{{ photos.viewer_dialog() }}
 {% endblock %}

@@ -3,16 +3,11 @@
 import math
 from collections import defaultdict
 
-from reportlab.platypus import Flowable
-
 from parapet.catalog import LABELS
 from parapet.models import JsonObject
-from parapet.pdf import theme
-from parapet.pdf.blocks import build_heading
-from parapet.pdf.findings import build_severity_badge, get_finding_bookmark, get_severity_tone
-from parapet.pdf.graphics import Pin
-from parapet.pdf.tables import Cell, Column, build_data_table
-from parapet.pdf.text import build_cell_text, build_text
+from parapet.presentation.content.blocks import Block, Caption, Cell, Column, Reference, Table
+from parapet.presentation.content.common import build_severity_badge
+from parapet.presentation.content.findings import build_finding_pin, describe_finding_location
 from parapet.presentation.finding_extent import convert_extent, format_extent
 from parapet.presentation.formatting import format_quantity
 from parapet.presentation.report_document import ReportDocument, get_defect_name, get_finding_title
@@ -30,41 +25,38 @@ PRIORITY_COLUMNS = [
     Column("Extent", 76, is_numeric=True),
 ]
 QUANTITY_COLUMNS = [
-    Column("Defect type", 175, style=theme.STRONG_CELL),
+    Column("Defect type", 175, style="strong"),
     Column("Category", 110),
     Column("Findings"),
-    Column("Quantity", 120, is_numeric=True, style=theme.STRONG_CELL),
+    Column("Quantity", 120, is_numeric=True, style="strong"),
 ]
 
 
-def build_priorities(document: ReportDocument) -> list[Flowable]:
+def build_priorities(document: ReportDocument) -> list[Block]:
     if not document.findings:
         return []
     ranked = sorted(
         enumerate(document.findings, start=1),
         key=lambda entry: SEVERITY_ORDER.index(entry[1]["severity"]),
     )
-    rows = [_build_priority_row(number, finding, document.units) for number, finding in ranked]
-    return [
-        *build_heading("Priorities", content_height=100),
-        build_text(SEVERITY_GUIDE, theme.CAPTION, space_after=4),
-        build_data_table(PRIORITY_COLUMNS, rows),
-    ]
+    rows = [_build_priority_row(document, number, finding) for number, finding in ranked]
+    return [Caption(SEVERITY_GUIDE), Table(PRIORITY_COLUMNS, rows)]
 
 
-def _build_priority_row(number: int, finding: JsonObject, units: str) -> list[Cell]:
-    link = f"#{get_finding_bookmark(number)}"
-    title = build_text(get_finding_title(finding), theme.STRONG_CELL, link=link)
+def _build_priority_row(document: ReportDocument, number: int, finding: JsonObject) -> list[Cell]:
+    pin = build_finding_pin(number, finding)
     return [
-        Pin(number, get_severity_tone(finding), 17),
-        [title, build_cell_text(finding["roofSection"], theme.CAPTION)],
-        build_severity_badge(finding),
+        pin,
+        Reference(
+            get_finding_title(finding), describe_finding_location(document, finding), pin.anchor
+        ),
+        build_severity_badge(finding["severity"]),
         finding["recommendation"],
-        format_extent(finding, units),
+        format_extent(finding, document.units),
     ]
 
 
-def build_repair_quantities(document: ReportDocument) -> list[Flowable]:
+def build_repair_quantities(document: ReportDocument) -> list[Block]:
     if all(finding["qty"] is None for finding in document.findings):
         return []
     groups: dict[tuple[str, str], dict[int, JsonObject]] = defaultdict(dict)
@@ -79,7 +71,7 @@ def build_repair_quantities(document: ReportDocument) -> list[Flowable]:
         ]
         for labels, findings in groups.items()
     ]
-    return [*build_heading("Repair quantities", 100), build_data_table(QUANTITY_COLUMNS, rows)]
+    return [Table(QUANTITY_COLUMNS, rows)]
 
 
 def _format_total(findings: list[JsonObject], units: str) -> str:

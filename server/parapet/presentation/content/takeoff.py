@@ -1,15 +1,10 @@
-"""The sections of a takeoff's PDF, in order."""
-
-from reportlab.platypus import Flowable, Spacer
+"""What a takeoff says."""
 
 from parapet.catalog import LABELS
 from parapet.models import JsonObject
-from parapet.pdf import theme
-from parapet.pdf.blocks import build_facts, build_heading, build_title_block
-from parapet.pdf.images import ImagePaths
-from parapet.pdf.photo_index import build_photo_index
-from parapet.pdf.photo_rows import build_photo_section
-from parapet.pdf.tables import Column, build_data_table
+from parapet.presentation.content.blocks import Block, Column, Content, Figure, Section, Table
+from parapet.presentation.content.common import build_facts, build_table
+from parapet.presentation.content.photos import build_photos
 from parapet.presentation.formatting import format_number, format_quantity
 from parapet.presentation.report_document import ReportDocument
 from parapet.services.reports.takeoff_totals import (
@@ -24,24 +19,23 @@ QUANTITY_COLUMNS = [
     Column("Waste", 52, is_numeric=True),
     Column("With waste", 96, is_numeric=True),
 ]
-LINE_COLUMNS = [Column("Item"), Column("Measured as", style=theme.CAPTION), *QUANTITY_COLUMNS]
-LABEL_COLUMNS = [Column("Item", style=theme.STRONG_CELL), QUANTITY_COLUMNS[0], QUANTITY_COLUMNS[2]]
+LINE_COLUMNS = [Column("Item"), Column("Measured as", style="caption"), *QUANTITY_COLUMNS]
+LABEL_COLUMNS = [Column("Item", style="strong"), QUANTITY_COLUMNS[0], QUANTITY_COLUMNS[2]]
 
 
-def build_takeoff_story(document: ReportDocument, images: ImagePaths) -> list[Flowable]:
+def build_takeoff_content(document: ReportDocument) -> Content:
     items = document.record["items"]
     totals = calculate_takeoff_totals(items, document.units)
-    story = [*build_title_block(document, document.title), *_build_totals(totals)]
+    sections = [Section("Totals by label", _build_totals(totals))]
     for kind, total in totals.items():
         if kind_items := [item for item in items if item["kind"] == kind]:
-            story += [
-                *build_heading(LABELS["takeoffKind"][kind]),
-                _build_line_table(kind_items, total),
-            ]
-    return [*story, *build_photo_section(document, images, "Photos"), *build_photo_index(document)]
+            table = _build_line_table(kind_items, total)
+            sections.append(Section(LABELS["takeoffKind"][kind], [table]))
+    sections.append(Section("Photos", build_photos(document, document.record["photoIds"])))
+    return Content(document.title, [Figure("Prepared by", document.author_name)], sections)
 
 
-def _build_totals(totals: dict[str, KindTotal]) -> list[Flowable]:
+def _build_totals(totals: dict[str, KindTotal]) -> list[Block]:
     """Return the totals by label, and under them the sum of each kind that has lines."""
     rows = [
         [
@@ -52,22 +46,15 @@ def _build_totals(totals: dict[str, KindTotal]) -> list[Flowable]:
         for total in totals.values()
         for subtotal in total.subtotals
     ]
-    if not rows:
-        return []
     sums = {
         describe_kind_total(kind): format_quantity(total.total, total.unit)
         for kind, total in totals.items()
         if total.subtotals
     }
-    return [
-        *build_heading("Totals by label"),
-        build_data_table(LABEL_COLUMNS, rows),
-        Spacer(0, 10),
-        build_facts(sums, theme.CONTENT_WIDTH, column_count=len(totals)),
-    ]
+    return [*build_table(LABEL_COLUMNS, rows), *build_facts(sums)]
 
 
-def _build_line_table(items: list[JsonObject], total: KindTotal) -> Flowable:
+def _build_line_table(items: list[JsonObject], total: KindTotal) -> Table:
     def format_sums(quantity: float, with_waste: float, unit: str | None = total.unit) -> list[str]:
         return [format_quantity(quantity, unit), "", format_quantity(with_waste, unit)]
 
@@ -77,7 +64,7 @@ def _build_line_table(items: list[JsonObject], total: KindTotal) -> Flowable:
             ["Squares", "", *format_sums(total.squares, total.squares_with_waste, None)]
         )
     line_rows = [_build_line_row(item, total.unit) for item in items]
-    return build_data_table(LINE_COLUMNS, line_rows, total_rows)
+    return Table(LINE_COLUMNS, line_rows, total_rows)
 
 
 def _build_line_row(item: JsonObject, unit: str) -> list[str]:

@@ -1,24 +1,12 @@
-"""The sections of a daily report's PDF, in order."""
+"""What a daily report says."""
 
 import math
 
-from reportlab.platypus import Flowable
-
 from parapet.catalog import LABELS
 from parapet.models import JsonObject
-from parapet.pdf import theme
-from parapet.pdf.blocks import (
-    Figure,
-    build_facts,
-    build_figures,
-    build_heading,
-    build_note,
-    build_title_block,
-)
-from parapet.pdf.images import ImagePaths
-from parapet.pdf.photo_index import build_photo_index
-from parapet.pdf.photo_rows import build_photo_section
-from parapet.pdf.tables import Column, build_data_table
+from parapet.presentation.content.blocks import Block, Column, Content, Figure, KeyFigures, Section
+from parapet.presentation.content.common import build_facts, build_note, build_table
+from parapet.presentation.content.photos import build_photos
 from parapet.presentation.formatting import (
     format_date,
     format_minutes,
@@ -40,21 +28,22 @@ MATERIAL_COLUMNS = [Column("Material"), Column("Quantity", 180, is_numeric=True)
 DELAY_COLUMNS = [Column("Cause", 90), Column("Note"), Column("Time lost", 90, is_numeric=True)]
 
 
-def build_daily_report_story(document: ReportDocument, images: ImagePaths) -> list[Flowable]:
+def build_daily_report_content(document: ReportDocument) -> Content:
     report = document.record
-    title = f"{document.date:%A}, {format_date(document.date)}"
-    sections = {
-        "Work completed": build_note(document, report["workCompleted"], report["voiceNoteIds"]),
-        "Weather": _build_weather(report["weather"], document.units),
-        "Crew": _build_crew(document),
-        "Materials": _build_materials(report["materials"]),
-        "Delays": _build_delays(report["delays"]),
-    }
-    story = [*build_title_block(document, title), _build_key_figures(document)]
-    for heading, content in sections.items():
-        if content:
-            story += [*build_heading(heading), *content]
-    return [*story, *build_photo_section(document, images, "Photos"), *build_photo_index(document)]
+    work = build_note(document, report["workCompleted"], report["voiceNoteIds"])
+    return Content(
+        title=f"{document.date:%A}, {format_date(document.date)}",
+        facts=[Figure("Prepared by", document.author_name)],
+        sections=[
+            Section("", [_build_key_figures(document)]),
+            Section("Work completed", work),
+            Section("Weather", _build_weather(report["weather"], document.units)),
+            Section("Crew", _build_crew(document)),
+            Section("Materials", _build_materials(report["materials"])),
+            Section("Delays", _build_delays(report["delays"])),
+            Section("Photos", build_photos(document, report["photoIds"])),
+        ],
+    )
 
 
 def _sum_labour_hours(crew: list[JsonObject]) -> float:
@@ -65,9 +54,9 @@ def _format_optional(value: float | None) -> str:
     return "" if value is None else format_number(value)
 
 
-def _build_key_figures(document: ReportDocument) -> Flowable:
+def _build_key_figures(document: ReportDocument) -> KeyFigures:
     report = document.record
-    return build_figures(
+    return KeyFigures(
         [
             Figure("People on site", format_number(document.total_headcount)),
             Figure("Labour hours", format_number(_sum_labour_hours(report["crew"]))),
@@ -77,20 +66,19 @@ def _build_key_figures(document: ReportDocument) -> Flowable:
     )
 
 
-def _build_weather(weather: JsonObject, units: str) -> list[Flowable]:
+def _build_weather(weather: JsonObject, units: str) -> list[Block]:
     temperature, wind_speed = weather["tempC"], weather["windKph"]
-    facts = {
-        "Conditions": weather["summary"],
-        "Temperature": None if temperature is None else format_temperature(temperature, units),
-        "Wind": None if wind_speed is None else format_speed(wind_speed, units),
-        "Precipitation": PRECIPITATION_RESULTS[weather["precip"]],
-    }
-    if not any(facts.values()):
-        return []
-    return [build_facts(facts, theme.CONTENT_WIDTH, column_count=4)]
+    return build_facts(
+        {
+            "Conditions": weather["summary"],
+            "Temperature": None if temperature is None else format_temperature(temperature, units),
+            "Wind": None if wind_speed is None else format_speed(wind_speed, units),
+            "Precipitation": PRECIPITATION_RESULTS[weather["precip"]],
+        }
+    )
 
 
-def _build_crew(document: ReportDocument) -> list[Flowable]:
+def _build_crew(document: ReportDocument) -> list[Block]:
     crew = document.record["crew"]
     rows = [
         [
@@ -107,15 +95,15 @@ def _build_crew(document: ReportDocument) -> list[Flowable]:
         "",
         format_number(_sum_labour_hours(crew)),
     ]
-    return [build_data_table(CREW_COLUMNS, rows, [total])] if rows else []
+    return build_table(CREW_COLUMNS, rows, [total])
 
 
-def _build_materials(materials: list[JsonObject]) -> list[Flowable]:
+def _build_materials(materials: list[JsonObject]) -> list[Block]:
     rows = [[line["name"], f"{_format_optional(line['qty'])} {line['unit']}"] for line in materials]
-    return [build_data_table(MATERIAL_COLUMNS, rows)] if rows else []
+    return build_table(MATERIAL_COLUMNS, rows)
 
 
-def _build_delays(delays: list[JsonObject]) -> list[Flowable]:
+def _build_delays(delays: list[JsonObject]) -> list[Block]:
     rows = [
         [
             LABELS["delayCause"].get(delay["cause"], ""),
@@ -124,4 +112,4 @@ def _build_delays(delays: list[JsonObject]) -> list[Flowable]:
         ]
         for delay in delays
     ]
-    return [build_data_table(DELAY_COLUMNS, rows)] if rows else []
+    return build_table(DELAY_COLUMNS, rows)

@@ -1,0 +1,1 @@
+"""The roof plan: its geometry, its wording and its drawing."""

@@ -1,0 +1,46 @@
+"""No page but the last ends in a heading or in a large gap."""
+
+import random
+
+import pytest
+
+from parapet.pdf import theme
+from parapet.pdf.theme import BODY_HEIGHT
+from tests.documents.downloads import download_pdf, get_ids
+from tests.support.factories import build_finding
+from tests.support.files import build_image
+
+SENTENCE = "The lap is open and the insulation under it feels soft. "
+
+
+def get_last_line(page):
+    """Return the baseline and font size of the lowest text between the page's margins."""
+    lines = []
+
+    def visit_text(text, matrix, text_matrix, _font, font_size):
+        baseline = matrix[5] + text_matrix[5] * matrix[3]
+        if text.strip() and theme.BOTTOM_MARGIN <= baseline <= theme.BOTTOM_MARGIN + BODY_HEIGHT:
+            lines.append((baseline, font_size))
+
+    page.extract_text(visitor_text=visit_text)
+    return min(lines)
+
+
+@pytest.mark.parametrize("seed", range(3))
+def test_pages_are_filled(submit_report, add_photo, seed):
+    generator = random.Random(seed)
+    photo_ids = get_ids(*(add_photo(build_image(size)) for size in [(64, 48), (48, 64)] * 2))
+    findings = [
+        build_finding(
+            note=SENTENCE * generator.randrange(12),
+            recommendation=SENTENCE * generator.randrange(3),
+            photoIds=generator.sample(photo_ids, generator.randrange(5)),
+        )
+        for _ in range(14)
+    ]
+    report = submit_report(summary=SENTENCE * 9 * seed, findings=findings)
+
+    last_lines = [get_last_line(page) for page in download_pdf(report).pages[1:-1]]
+
+    assert max(baseline for baseline, _ in last_lines) - theme.BOTTOM_MARGIN < 0.45 * BODY_HEIGHT
+    assert max(font_size for _, font_size in last_lines) < theme.SUBHEADING.size
