@@ -2,7 +2,7 @@ from parapet.models.accounts import AuthToken, CreditEntry, Org, SignInAttempt, 
 from parapet.models.administration import AdminAction, DeletionRequest, ProblemReport
 from parapet.models.base import Base, JsonObject, db
 from parapet.models.jobs import Job
-from parapet.models.media import Media
+from parapet.models.media import Media, PhotoMove
 from parapet.models.mutations import AppliedMutation
 from parapet.models.notifications import Device, Notification
 from parapet.models.projects import Project, ProjectMember
@@ -25,6 +25,7 @@ __all__ = [
     "Media",
     "Notification",
     "Org",
+    "PhotoMove",
     "ProblemReport",
     "Project",
     "ProjectMember",

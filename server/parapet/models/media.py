@@ -1,12 +1,12 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, false
+from sqlalchemy import BigInteger, ForeignKey, Index, false
 from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 
 from parapet.clock import get_now
 from parapet.models.accounts import User
-from parapet.models.base import JsonObject, SyncedEntity
+from parapet.models.base import Base, JsonObject, SyncedEntity
 from parapet.models.projects import Project
 
 
@@ -71,3 +71,16 @@ class Media(SyncedEntity):
         if deleted_at and not self.deleted_at:
             self.deletion_received_at = get_now()
         return deleted_at
+
+
+class PhotoMove(Base):
+    """The latest move of a photo out of a project, which that project's pull announces."""
+
+    __tablename__ = "photo_move"
+    __table_args__ = (Index(None, "project_id", "change_sequence"),)
+
+    id: Mapped[UUID] = mapped_column(ForeignKey("media.id"), primary_key=True)
+    project_id: Mapped[UUID] = mapped_column(ForeignKey("project.id"), primary_key=True)
+    target_project_id: Mapped[UUID] = mapped_column(ForeignKey("project.id"))
+    rev: Mapped[int]  # The photo's first revision in the target project.
+    change_sequence: Mapped[int] = mapped_column(BigInteger)

@@ -119,6 +119,14 @@ class PhotoSchema(ProjectMediaSchema, CaptureFieldsSchema, EditablePhotoFieldsSc
     rev = Integer(required=True)
 
 
+class MovedPhotoSchema(ApiSchema):
+    """A photo that left the pulled project at revision rev."""
+
+    id = Uuid(required=True)
+    target_project_id = Uuid(required=True)
+    rev = Integer(required=True)
+
+
 class VoiceNoteSchema(ProjectMediaSchema):
     duration_sec = Integer(dump_only=True)
     transcript = fields.String(dump_only=True, allow_none=True)

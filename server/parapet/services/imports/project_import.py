@@ -23,7 +23,7 @@ from parapet.services.imports.project_rows import (
 from parapet.services.imports.tables import TableRow
 from parapet.services.projects.customers import Customers
 from parapet.services.projects.memberships import add_members
-from parapet.services.projects.project_admin import MAX_LENGTH_BY_FIELD_NAME
+from parapet.schemas.projects import MAX_LENGTH_BY_FIELD_NAME
 from parapet.services.sync.changes import record_project_edits
 from parapet.sql import match_ids
 

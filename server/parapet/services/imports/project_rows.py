@@ -12,7 +12,7 @@ from parapet.parsing.text import normalize_line
 from parapet.parsing.time_zones import find_time_zone
 from parapet.services.imports.plans import RowError, parse_choice, require_max_length
 from parapet.services.imports.tables import Column, TableRow
-from parapet.services.projects.project_admin import MAX_LENGTH_BY_FIELD_NAME
+from parapet.schemas.projects import MAX_LENGTH_BY_FIELD_NAME
 
 NAME_COLUMN = Column(
     "name",

@@ -11,6 +11,7 @@ from parapet.clock import get_now
 from parapet.errors import ApiError, NotFoundError
 from parapet.models import JsonObject, Media, User, db
 from parapet.schemas.media import CaptureFieldsSchema, EditablePhotoFieldsSchema
+from parapet.services.media.photo_moves import is_photo_referenced, lock_media_projects, move_photo
 from parapet.services.permissions import (
     get_visible_media,
     get_writable_project,
@@ -23,7 +24,6 @@ from parapet.services.reports.snapshots import (
     get_submitted_reports,
     is_in_any_snapshot,
 )
-from parapet.services.sync.changes import record_project_change
 from parapet.services.sync.conflicts import require_current_rev
 from parapet.services.sync.serialization import serialize_photo
 from parapet.sql import match_ids
@@ -50,10 +50,10 @@ def _is_taken_in_future(values: dict[str, Any]) -> bool:
     return values["taken_at"] > get_now() + MAX_CLOCK_LEAD
 
 
-def get_project_media(media_id: UUID, project_id: UUID | None, media_type: str) -> Media | None:
-    """Return the record, or None if media_id is unused. Raise if it names some other record."""
+def get_media_record(media_id: UUID, media_type: str) -> Media | None:
+    """Return the record, or None if media_id is unused. Raise if it has another media_type."""
     media = db.session.get(Media, media_id, populate_existing=True)
-    if media and (media.project_id, media.media_type) != (project_id, media_type):
+    if media and media.media_type != media_type:
         raise NotFoundError("media")
     return media
 
@@ -79,10 +79,10 @@ def get_visible_photo_record(user: User, photo: Media) -> JsonObject:
 
 
 def apply_photo_mutation(user: User, values: dict[str, Any]) -> Media:
-    """Create or edit a photo's record. An existing record keeps its capture fields."""
+    """Create, edit or move a photo's record. An existing record keeps its capture fields."""
     project = get_writable_project(user, values["project_id"])
-    change_sequence = record_project_change(project.id)
-    photo = get_project_media(values["id"], project.id, "photo")
+    change_sequence = lock_media_projects(values["id"], project.id)[project.id]
+    photo = get_media_record(values["id"], "photo")
     if photo:
         _validate_photo_edit(user, photo, values)
     elif values["rev"] == 0:
@@ -94,6 +94,8 @@ def apply_photo_mutation(user: User, values: dict[str, Any]) -> Media:
         setattr(photo, name, value)
     photo.rev += 1
     photo.change_sequence = change_sequence
+    if photo.project_id != project.id:
+        move_photo(photo, project.id)
     if photo.deleted_at and is_in_any_snapshot(photo):
         photo.deleted_at = None  # The record arrived after a submission that references it.
     return photo
@@ -105,6 +107,9 @@ def _get_editable_values(values: dict[str, Any]) -> dict[str, Any]:
 
 
 def _validate_photo_edit(user: User, photo: Media, values: dict[str, Any]) -> None:
+    is_moved = photo.project_id != values["project_id"]
+    if is_moved:
+        get_visible_media(user, photo.id)
     require_edit_permission(user, photo.author_id)
     record = serialize_photo(photo)
     is_changed = any(
@@ -119,3 +124,6 @@ def _validate_photo_edit(user: User, photo: Media, values: dict[str, Any]) -> No
     if values["deleted_at"] and not photo.deleted_at and is_roof_background(photo):
         raise ApiError("invalid_state", "photo is a roof's background", extra={"photo": record})
     require_current_rev(values["rev"], "photo", record)
+    if is_moved and is_photo_referenced(photo):
+        message = "photo.projectId cannot change while a report or roof references the photo"
+        raise ApiError("invalid_state", message, extra={"photo": record})

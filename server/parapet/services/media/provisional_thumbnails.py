@@ -10,9 +10,8 @@ from parapet.models import Media, User
 from parapet.services.media.images import encode_jpeg, inspect_uploaded_image, open_upright_image
 from parapet.services.media.media_records import create_media
 from parapet.services.media.storage import stage_file, store_provisional_thumbnail
-from parapet.services.media.uploads import authorize_upload, measure_stream
+from parapet.services.media.uploads import authorize_upload, lock_upload_project, measure_stream
 from parapet.services.media.volume import require_writable_volume
-from parapet.services.sync.changes import record_project_change
 from parapet.sql import acquire_advisory_lock, release_connection
 
 MAX_THUMBNAIL_BYTE_COUNT = 512 * 1024
@@ -30,7 +29,7 @@ def receive_thumbnail(user: User, upload: dict[str, Any], stream: IO[bytes]) -> 
 
     with stage_file([_reencode_thumbnail(stream)]) as staged_path:
         acquire_advisory_lock(upload["id"])
-        change_sequence = record_project_change(upload["project_id"])
+        change_sequence = lock_upload_project(upload)
         photo = authorize_upload(user, upload) or create_media(user.id, "photo", upload)
         if not _has_image(photo):
             photo.has_thumbnail = True

@@ -14,7 +14,8 @@ from parapet.models import Media, User, db
 from parapet.services.media.audio import inspect_uploaded_audio
 from parapet.services.media.images import inspect_uploaded_image
 from parapet.services.media.integrity import check_original
-from parapet.services.media.media_records import create_media, get_project_media
+from parapet.services.media.media_records import create_media, get_media_record
+from parapet.services.media.photo_moves import lock_media_projects
 from parapet.services.media.storage import (
     build_provisional_path,
     calculate_sha256,
@@ -24,7 +25,6 @@ from parapet.services.media.storage import (
 from parapet.services.media.volume import require_writable_volume
 from parapet.services.permissions import get_writable_project
 from parapet.services.reports.submissions import lock_completed_inspections
-from parapet.services.sync.changes import record_project_change
 from parapet.sql import acquire_advisory_lock, release_connection
 
 MEGABYTE = 2**20
@@ -69,6 +69,13 @@ def authorize_upload(user: User, upload: dict[str, Any]) -> Media | None:
     return _get_own_media(user.id, upload)
 
 
+def lock_upload_project(upload: dict[str, Any]) -> int:
+    """Lock the project that holds the upload's record now, and return its next change_sequence."""
+    sequences_by_project_id = lock_media_projects(upload["id"], upload["project_id"])
+    media = db.session.get(Media, upload["id"])
+    return sequences_by_project_id[(media and media.project_id) or upload["project_id"]]
+
+
 def has_intact_file(media: Media) -> bool:
     return media.remote_key is not None and check_original(media, should_verify_hash=True)
 
@@ -91,7 +98,7 @@ def _attach_file(
     author_id: UUID, upload: dict[str, Any], staged_path: Path, file_fields: dict[str, Any]
 ) -> Media:
     acquire_advisory_lock(upload["id"])
-    change_sequence = record_project_change(upload["project_id"]) if upload["project_id"] else 0
+    change_sequence = lock_upload_project(upload) if upload["project_id"] else 0
     media = _get_own_media(author_id, upload)
     if media is None:
         media = create_media(author_id, upload["media_type"], upload)
@@ -128,7 +135,11 @@ def _restore_file(media: Media, staged_path: Path, file_fields: dict[str, Any]) 
 
 
 def _get_own_media(author_id: UUID, upload: dict[str, Any]) -> Media | None:
-    media = get_project_media(upload["id"], upload["project_id"], upload["media_type"])
+    """A photo is matched by its ID alone, because it may have moved since the upload started."""
+    media = get_media_record(upload["id"], upload["media_type"])
+    is_in_other_project = media and media.project_id != upload["project_id"]
+    if media and is_in_other_project and (media.media_type, media.author_id) != ("photo", author_id):
+        raise NotFoundError("media")
     if media and media.author_id != author_id:
         if media.media_type == "screenshot":
             raise NotFoundError("media")

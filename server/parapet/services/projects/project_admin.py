@@ -5,19 +5,9 @@ from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
 
-from parapet.catalog import LIMITS
 from parapet.models import Project, User, db
 from parapet.services.accounts.admin_log import record_admin_action
 from parapet.services.sync.changes import record_project_edit
-
-MAX_LENGTH_BY_FIELD_NAME = {
-    "name": LIMITS["maxLabelLength"],
-    "customer_name": LIMITS["maxLabelLength"],
-    "site_address_label": 240,
-    "contact_name": LIMITS["maxLabelLength"],
-    "contact_phone": LIMITS["maxLabelLength"],
-    "access_notes": LIMITS["maxNoteLength"],
-}
 
 
 @dataclass(frozen=True)

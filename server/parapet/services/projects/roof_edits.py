@@ -5,6 +5,7 @@ from typing import Any
 from parapet.errors import ApiError, NotFoundError
 from parapet.models import Project, Roof, User, db
 from parapet.schemas.stored_records import fill_missing_keys
+from parapet.services.media.photo_moves import move_photos_back
 from parapet.services.permissions import get_writable_project
 from parapet.services.projects.roof_records import (
     ROOF_CONTENT_SCHEMA,
@@ -19,6 +20,9 @@ def apply_roof_mutation(user: User, values: dict[str, Any]) -> Roof:
     project = get_writable_project(user, values["project_id"])
     change_sequence = record_project_change(project.id)
     roof = _get_editable_roof(user, project, values)
+    if values.get("background"):
+        photo_ids = [values["background"]["photo_id"]]
+        move_photos_back(project.id, photo_ids, "roof.background.photoId")
     content = ROOF_CONTENT_SCHEMA.dump(values)
     roof.content = fill_missing_keys(ROOF_CONTENT_SCHEMA, content, roof.content)
     roof.rev += 1

@@ -9,6 +9,7 @@ from parapet.errors import ApiError, InvalidFieldError, NotFoundError
 from parapet.models import JsonObject, Media, Project, Report, User, db
 from parapet.report_types import REPORT_TYPES, get_referenced_media_ids
 from parapet.schemas.stored_records import collect_media_ids, fill_missing_keys
+from parapet.services.media.photo_moves import move_photos_back
 from parapet.services.permissions import get_writable_project, require_edit_permission
 from parapet.services.projects.roof_records import get_project_roof, get_roof_content
 from parapet.services.reports.submissions import submit_report
@@ -26,6 +27,9 @@ def apply_report_mutation(report_type: str, user: User, values: dict[str, Any]) 
     content_schema = REPORT_TYPES[report_type].content_schema
     content = fill_missing_keys(content_schema, content_schema.dump(values), report.content)
     _validate_requested_state(report, values)
+    if not values["deleted_at"]:
+        field_path = f"{REPORT_TYPES[report_type].record_key}.photoIds"
+        move_photos_back(project.id, collect_media_ids(content_schema, content), field_path)
     _validate_attached_media(user, report, content)
     if report_type == "daily_report" and not values["deleted_at"]:
         _validate_unique_date(report, values)

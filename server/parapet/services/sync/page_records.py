@@ -10,6 +10,7 @@ from parapet.models import (
     Comment,
     JsonObject,
     Media,
+    PhotoMove,
     Report,
     ReportSnapshot,
     Roof,
@@ -17,6 +18,7 @@ from parapet.models import (
     db,
 )
 from parapet.schemas.analysis import AnalysisJobSchema
+from parapet.schemas.media import MovedPhotoSchema
 from parapet.services.permissions import build_comment_filter
 from parapet.services.projects.roof_records import serialize_roof
 from parapet.services.reports.snapshots import (
@@ -88,6 +90,11 @@ def get_published_photos(page: Page) -> list[JsonObject]:
     return published_photos + [
         build_photo_tombstone(photos_by_id[photo_id]) for photo_id in removed_ids
     ]
+
+
+def get_moved_photos(page: Page) -> list[JsonObject]:
+    moves = db.session.scalars(select(PhotoMove).where(page.build_filter(PhotoMove)))
+    return MovedPhotoSchema().dump(moves, many=True)
 
 
 def get_current_voice_notes(page: Page) -> list[JsonObject]:

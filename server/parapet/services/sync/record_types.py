@@ -11,18 +11,20 @@ from typing import Any
 
 from sqlalchemy import ColumnElement
 
-from parapet.models import AnalysisJob, Comment, JsonObject, Media, Report, Roof, User
+from parapet.models import AnalysisJob, Comment, JsonObject, Media, PhotoMove, Project, Report, Roof, User
 from parapet.report_types import REPORT_TYPES, ReportType
 from parapet.schemas.accounts import PreferencesSchema
 from parapet.schemas.analysis import AnalysisJobSchema
 from parapet.schemas.base import ApiSchema
-from parapet.schemas.media import PhotoSchema, VoiceNoteSchema
+from parapet.schemas.media import MovedPhotoSchema, PhotoSchema, VoiceNoteSchema
+from parapet.schemas.projects import PushedProjectSchema
 from parapet.schemas.reports import CommentSchema
 from parapet.schemas.roofs import RoofSchema
 from parapet.services.accounts.preferences import apply_preferences_mutation, serialize_preferences
 from parapet.services.analysis import apply_analysis_job_mutation
 from parapet.services.media.media_records import apply_photo_mutation
 from parapet.services.permissions import get_visible_project, get_writable_project
+from parapet.services.projects.project_edits import apply_project_mutation, serialize_pushed_project
 from parapet.services.projects.roof_edits import apply_roof_mutation
 from parapet.services.projects.roof_records import serialize_roof
 from parapet.services.reports.comments import apply_comment_mutation
@@ -106,6 +108,16 @@ RECORD_TYPES = (
         ),
     ),
     RecordType(
+        key="movedPhoto",
+        model=PhotoMove,
+        schema=MovedPhotoSchema,
+        pull=PullHandler(
+            list_key="movedPhotos",
+            page_row_count=MEDIA_PAGE_ROW_COUNT,
+            get_current=page_records.get_moved_photos,
+        ),
+    ),
+    RecordType(
         key="voiceNote",
         model=Media,
         schema=VoiceNoteSchema,
@@ -162,6 +174,16 @@ RECORD_TYPES = (
             page_row_count=100,
             get_current=page_records.get_roofs,
             get_published=page_records.get_roofs,
+        ),
+    ),
+    RecordType(
+        key="project",
+        model=Project,
+        schema=PushedProjectSchema,
+        push=PushHandler(
+            apply=apply_project_mutation,
+            serialize=serialize_pushed_project,
+            authorize_repeat=lambda user, project: get_writable_project(user, project.id),
         ),
     ),
     RecordType(

@@ -138,7 +138,7 @@ def get_authors(
     records: Iterable[JsonObject], *other_user_filters: ColumnElement[bool]
 ) -> list[JsonObject]:
     """Return the current names of the authors of records and of users that match a filter."""
-    author_ids = map(UUID, {record["authorId"] for record in records})
+    author_ids = map(UUID, {record["authorId"] for record in records if "authorId" in record})
     condition = or_(match_ids(User.id, author_ids), *other_user_filters)
     query = select(User).where(condition).order_by(User.id)
     return _author_schema.dump(db.session.scalars(query), many=True)

@@ -18,7 +18,8 @@ from parapet.parsing.coordinates import CoordinatesError, parse_coordinates
 from parapet.parsing.text import normalize_line, normalize_lines
 from parapet.parsing.time_zones import get_time_zone_choices
 from parapet.presentation.formatting import format_number
-from parapet.services.projects.project_admin import MAX_LENGTH_BY_FIELD_NAME, ProjectFields
+from parapet.schemas.projects import MAX_LENGTH_BY_FIELD_NAME
+from parapet.services.projects.project_admin import ProjectFields
 from parapet.web.console.edit_form import EditForm
 from parapet.web.forms import create_idempotency_field, limit_length
 
