@@ -1,7 +1,7 @@
 import { fetchReportView, requestReopening } from "../api/reports";
 import { insertLocalRecord, updateLocalRecord } from "../database/sync/localEdits";
 import { clearListCursor } from "../database/sync/syncCursors";
-import { getProject, storeProjects } from "../database/queries/projects";
+import { getProject } from "../database/queries/projects";
 import { getDailyReport, getReport } from "../database/queries/reports";
 import { getRoof } from "../database/queries/roofs";
 import { REPORT_TYPES } from "../domain/records/reportTypes";
@@ -9,6 +9,7 @@ import { getRoofContent } from "../domain/records/roofType";
 import { buildDraft, markSubmitted } from "../domain/reports/reportRecords";
 import { ApiError } from "../api/errors";
 import { settleDeferredConflict } from "./conflicts/createOpenEditors";
+import { applyServerProjects } from "./records/applyProjects";
 import { applyChanges } from "./records/pullChanges";
 
 /** Get the report of a reply that holds it under its own key, in the shape of a GET /sync reply. */
@@ -119,7 +120,7 @@ export function createReportActions({
       const view = await fetchReportView(apiClient, reportId);
       await database.runTransaction(async (transaction) => {
         if (!(await getProject(transaction, view.project.id))) {
-          await storeProjects(transaction, [view.project]);
+          await applyServerProjects(transaction, [view.project]);
           await clearListCursor(transaction);
         }
         await applyChanges(transaction, { ...view, ...getReportChanges(view) });

@@ -4,6 +4,7 @@ import roofs from "./003-roofs";
 import conflictVersions from "./004-conflictVersions";
 import uploadParts from "./005-uploadParts";
 import syncSelection from "./006-syncSelection";
+import fieldProjects from "./007-fieldProjects";
 
 /** SQL scripts in order. PRAGMA user_version counts the applied ones: append, never edit. */
 export const MIGRATIONS = [
@@ -13,4 +14,5 @@ export const MIGRATIONS = [
   conflictVersions,
   uploadParts,
   syncSelection,
+  fieldProjects,
 ];

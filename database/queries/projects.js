@@ -1,4 +1,7 @@
-import { decodeRow, upsertRecords } from "../records";
+import { decodeRow } from "../records";
+import { insertLocalRecord, updateLocalRecord } from "../sync/localEdits";
+import { getRecentOpeningTime } from "../sync/projectSelection";
+import { insertCursor } from "../sync/syncCursors";
 
 const IS_VIEWABLE_PHOTO = `photos.projectId = projects.id AND photos.deletedAt IS NULL
   AND photos.addedFields ->> 'isFileMissing' IS NOT 1
@@ -8,10 +11,15 @@ const IS_VIEWABLE_PHOTO = `photos.projectId = projects.id AND photos.deletedAt I
  * Get the user's projects by status and name, each with the counts and the photo that its card
  * shows. The cover is the last submitted inspection's first overview photo, else the newest photo.
  * For a project whose history is not on the phone, the server's list supplies both.
+ * openedAt is null unless the user has opened the project recently.
  */
 export async function getProjects(database) {
   const rows = await database.getAll(
-    `SELECT projects.document, pulledSequence,
+    `SELECT projects.document, pulledSequence, inspection.submittedAt AS inspectedAt,
+       iif(openedAt > ?, openedAt, NULL) AS openedAt,
+       EXISTS (
+         SELECT 1 FROM reports WHERE projectId = projects.id AND state = 'draft' AND deletedAt IS NULL
+       ) AS hasDraft,
        (SELECT count(*) FROM pendingUploads WHERE projectId = projects.id) AS pendingUploadCount,
        (SELECT count(*) FROM json_each(inspection.document, '$.findings')
         WHERE value ->> 'severity' = 'high') AS highFindingCount,
@@ -21,18 +29,23 @@ export async function getProjects(database) {
          (SELECT id FROM photos WHERE ${IS_VIEWABLE_PHOTO} ORDER BY takenAt DESC, id DESC LIMIT 1)
        ) AS coverPhotoId
      FROM projects LEFT JOIN syncCursors ON syncCursors.projectId = projects.id
+     LEFT JOIN projectUsage ON projectUsage.projectId = projects.id
      LEFT JOIN reports AS inspection ON inspection.rowid = (
        SELECT rowid FROM reports
        WHERE projectId = projects.id AND reportType = 'inspection' AND state != 'draft'
        ORDER BY submittedAt DESC LIMIT 1
      )
      WHERE NOT isRemoved ORDER BY status = 'closed', status = 'on_hold', name COLLATE NOCASE`,
+    [getRecentOpeningTime()],
   );
   return rows.map((row) => {
     const project = decodeRow("projects", row);
     const listedCard = row.pulledSequence === null ? project : {};
     return {
       ...project,
+      openedAt: row.openedAt,
+      inspectedAt: row.inspectedAt,
+      hasDraft: row.hasDraft === 1,
       pendingUploadCount: row.pendingUploadCount,
       highFindingCount: listedCard.highFindingCount ?? row.highFindingCount,
       coverPhotoId: listedCard.coverPhotoId ?? row.coverPhotoId,
@@ -68,15 +81,28 @@ export async function getProjectIdsWithUploads(database) {
   return rows.map(({ id }) => id);
 }
 
-/** Get {id, isRemoved} of every stored project, including those that the user has lost. */
+/** Get {id, authorId, isRemoved} of every stored project, including those that the user has lost. */
 export function getProjectStates(database) {
-  return database.getAll("SELECT id, isRemoved FROM projects");
+  return database.getAll("SELECT id, document ->> 'authorId' AS authorId, isRemoved FROM projects");
 }
 
-/** Store projects without the fields that would re-render their screens on every write. */
-export function storeProjects(database, projects) {
-  const documents = projects.map(({ changeSequence, lastActivityAt, ...project }) => project);
-  return upsertRecords(database, "projects", documents);
+/** Get the IDs of the projects that wait for the server's acknowledgement, as a set. */
+export async function getNewProjectIds(database) {
+  return new Set((await database.getAll("SELECT id FROM newProjects")).map(({ id }) => id));
+}
+
+/** Store a project that the user has created on this phone, and queue it for a push. */
+export function insertProject(database, project) {
+  return database.runTransaction(async (transaction) => {
+    await insertLocalRecord(transaction, "projects", project);
+    await insertCursor(transaction, project.id);
+  });
+}
+
+export function updateProject(database, projectId, fields) {
+  return updateLocalRecord(database, "projects", projectId, (project) => {
+    Object.assign(project, fields);
+  });
 }
 
 /** Show those of projectIds that are marked as removed again, and return their IDs. */

@@ -1,4 +1,4 @@
-import { decodeUpload } from "./uploads";
+import { decodeUpload, IS_SENDABLE } from "./uploads";
 
 // A photo with this many failed attempts goes on without its thumbnail.
 const MAX_THUMBNAIL_ATTEMPT_COUNT = 3;
@@ -21,7 +21,7 @@ const DUE_UPLOADS = `
       CASE WHEN NOT isThumbnailDone AND attemptCount < ${MAX_THUMBNAIL_ATTEMPT_COUNT}
         AND uploads.byteCount > 2 * thumbnailByteCount THEN thumbnailPath END AS thumbnailPath
     FROM uploads LEFT JOIN localMedia ON localMedia.id = uploads.id
-    WHERE uploads.id IN (SELECT id FROM pendingUploads WHERE state = 'queued' AND nextAttemptAt <= ?)
+    WHERE uploads.id IN (SELECT id FROM pendingUploads WHERE ${IS_SENDABLE} AND nextAttemptAt <= ?)
   ), dueUploads AS (
     SELECT *, CASE
       WHEN thumbnailPath IS NOT NULL THEN CASE WHEN id IN findingPhotos THEN 0 ELSE 1 END

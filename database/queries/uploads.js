@@ -2,6 +2,10 @@ import { BACKGROUND_PHOTO_IDS } from "./roofs";
 
 const ID_LIST = "(SELECT value FROM json_each(?))";
 
+/** A file waits until the server has its project. */
+export const IS_SENDABLE = `state = 'queued'
+  AND NOT EXISTS (SELECT 1 FROM newProjects WHERE newProjects.id = projectId)`;
+
 export function decodeUpload(row) {
   return { ...row, fields: JSON.parse(row.fields) };
 }
@@ -56,7 +60,7 @@ export async function getPreparingUploadIds(database) {
 /** Get the earliest nextAttemptAt of the queued uploads, or null if none is queued. */
 export async function getNextAttemptTime(database) {
   const row = await database.getFirst(
-    "SELECT nextAttemptAt FROM pendingUploads WHERE state = 'queued' ORDER BY nextAttemptAt LIMIT 1",
+    `SELECT nextAttemptAt FROM pendingUploads WHERE ${IS_SENDABLE} ORDER BY nextAttemptAt LIMIT 1`,
   );
   return row?.nextAttemptAt ?? null;
 }

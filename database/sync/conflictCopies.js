@@ -1,4 +1,5 @@
 import { addDefaults } from "../../domain/records/recordDefaults";
+import { getProjectId } from "../../domain/records/recordTypes";
 import { selectRecords, upsertRecords } from "../records";
 
 /**
@@ -15,7 +16,7 @@ export function insertConflictCopy(
       id: `${localRecord.id}:${localRecord.rev}:${createdAt}`,
       tableName,
       recordId: serverRecord.id,
-      projectId: localRecord.projectId,
+      projectId: getProjectId(tableName, localRecord),
       code,
       createdAt,
       editedAt,

@@ -1,5 +1,5 @@
 // After a restore of the server, every stored record is unverified until a pull has compared it.
-import { PULLED_TYPES } from "../../domain/records/recordTypes";
+import { getProjectId, PULLED_TYPES } from "../../domain/records/recordTypes";
 import { getSetting, setSetting } from "../queries/settings";
 import { COLUMN_NAMES } from "../tables";
 import { resetCursors } from "./syncCursors";
@@ -30,7 +30,7 @@ export async function getOwnUserId(database) {
 export async function markCoeditedRecords(database, records) {
   const userId = await getOwnUserId(database);
   const recordIds = records
-    .filter(({ authorId }) => authorId && authorId !== userId)
+    .filter(({ authorId }) => authorId !== undefined && authorId !== userId)
     .map(({ id }) => id);
   await database.run("INSERT OR IGNORE INTO coeditedRecords SELECT value FROM json_each(?)", [
     JSON.stringify(recordIds),
@@ -60,6 +60,10 @@ export function startEpoch(database, epoch) {
         [tableName],
       );
     }
+    await transaction.run(
+      `INSERT OR IGNORE INTO unverifiedRecords (recordId, tableName, projectId, isOwn)
+       SELECT id, 'projects', id, ${buildOwnershipCondition("projects")} FROM projects`,
+    );
     // At rev 0, any version of the preferences replaces these or is merged with their edit.
     await transaction.run(
       "UPDATE preferences SET rev = 0, document = json_set(document, '$.rev', 0)",
@@ -73,10 +77,11 @@ export function startEpoch(database, epoch) {
 
 /**
  * Remove the marks whose columnName ("recordId" or "projectId") is one of ids, and return them as
- * {recordId, tableName, isOwn}.
+ * {recordId, tableName, isOwn}. "projectId" leaves the project's own mark for the project list.
  */
 export async function takeUnverifiedRecords(transaction, columnName, ids) {
-  const clause = `FROM unverifiedRecords WHERE ${columnName} IN (SELECT value FROM json_each(?))`;
+  const clause = `FROM unverifiedRecords WHERE ${columnName} IN (SELECT value FROM json_each(?))
+    ${columnName === "projectId" ? "AND tableName != 'projects'" : ""}`;
   const parameters = [JSON.stringify(ids)];
   const marks = await transaction.getAll(
     `SELECT recordId, tableName, isOwn ${clause} ORDER BY rowid`,
@@ -89,14 +94,19 @@ export async function takeUnverifiedRecords(transaction, columnName, ids) {
 }
 
 /** Queue a stored record for a push on serverRecord, which is null if the server lacks it. */
-export function queueResend(database, tableName, { id, projectId }, serverRecord) {
+export function queueResend(database, tableName, record, serverRecord) {
   return database.run(
     `INSERT INTO pendingEdits (recordId, tableName, projectId, isReady, editCount, serverRecord, isResent)
      VALUES (?, ?, ?, 1, 1, ?, 1)
      ON CONFLICT (recordId) DO UPDATE SET
        serverRecord = excluded.serverRecord,
        baseRecord = NULL, deferredConflict = NULL, mutation = NULL, rejection = NULL`,
-    [id, tableName, projectId, serverRecord && JSON.stringify(serverRecord)],
+    [
+      record.id,
+      tableName,
+      getProjectId(tableName, record),
+      serverRecord && JSON.stringify(serverRecord),
+    ],
   );
 }
 

@@ -1,6 +1,7 @@
 import { produce } from "immer";
 
 import { addDefaults, omitUnchangedDefaults } from "../../domain/records/recordDefaults";
+import { getProjectId } from "../../domain/records/recordTypes";
 import { deletePendingEdit, getPendingEdit } from "./pendingEdits";
 import { deleteRecord, getStoredRecord, upsertRecords } from "../records";
 
@@ -17,7 +18,7 @@ async function writeEdit(transaction, tableName, storedRecord, record, isReady) 
     [
       record.id,
       tableName,
-      record.projectId ?? null,
+      getProjectId(tableName, record),
       Number(isReady),
       storedRecord && JSON.stringify(storedRecord),
       new Date().toISOString(),

@@ -33,10 +33,25 @@ const HAS_PENDING_DEPENDENCY = `EXISTS (
     )
 )`;
 
+// The server refuses to move a photo that a report or roof references, so the edit that removes
+// the reference goes first.
+const IS_AWAITING_DETACHMENT = `(
+  edit.tableName = 'photos' AND edit.serverRecord ->> 'projectId' IS NOT edit.projectId
+  AND EXISTS (
+    SELECT 1 FROM pendingEdits AS owner
+    LEFT JOIN reports ON reports.id = owner.recordId LEFT JOIN roofs ON roofs.id = owner.recordId
+    WHERE owner.tableName IN ('reports', 'roofs')
+      AND owner.projectId = edit.serverRecord ->> 'projectId' AND owner.rejection IS NULL
+      AND (instr(owner.serverRecord, edit.recordId) OR instr(owner.mutation, edit.recordId))
+      AND NOT instr(coalesce(reports.document, roofs.document), edit.recordId)
+  )
+)`;
+
 const IS_PUSHABLE = `edit.isReady AND edit.rejection IS NULL AND edit.deferredConflict IS NULL
   AND NOT EXISTS (SELECT 1 FROM projects WHERE id = edit.projectId AND isRemoved)
   AND NOT EXISTS (SELECT 1 FROM unverifiedRecords WHERE projectId = edit.projectId)
-  AND (edit.mutation IS NOT NULL OR NOT ${HAS_PENDING_DEPENDENCY})`;
+  AND NOT EXISTS (SELECT 1 FROM newProjects WHERE id = edit.projectId AND id != edit.recordId)
+  AND (edit.mutation IS NOT NULL OR NOT (${HAS_PENDING_DEPENDENCY} OR ${IS_AWAITING_DETACHMENT}))`;
 
 /** A deleted report goes first, because a daily report frees its date for a new one. */
 export const PUSH_RANKS = { deletion: 0, submission: 1, edit: 2, largeDraft: 3 };
@@ -50,6 +65,7 @@ const IDS_AWAITED_BY_SUBMISSIONS = buildReferenceQuery(
 
 const PUSH_RANK = `CASE
   WHEN reports.deletedAt IS NOT NULL THEN ${PUSH_RANKS.deletion}
+  WHEN edit.recordId IN newProjects THEN ${PUSH_RANKS.submission}
   WHEN edit.recordId IN (${DEFERRABLE_PHOTO_IDS}) THEN ${PUSH_RANKS.edit}
   WHEN reports.state != 'draft' OR edit.recordId IN (${IDS_AWAITED_BY_SUBMISSIONS})
     THEN ${PUSH_RANKS.submission}

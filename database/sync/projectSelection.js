@@ -1,13 +1,18 @@
 // Decides which projects' records the phone holds. The project list itself is always whole.
 import { COMMENT_DRAFT_PREFIX } from "../queries/commentDrafts";
+import { getSetting, setSetting } from "../queries/settings";
 
 export const MAX_AUTOMATIC_PROJECT_COUNT = 200;
 const MAX_EVICTIONS_PER_TRANSACTION = 20;
+const NEARBY_IDS_SETTING = "nearbyProjectIds";
 const RECENT_OPENING_MS = 30 * 24 * 60 * 60 * 1000;
 
 const IS_HELD = "(cursor > 0 OR pulledSequence IS NOT NULL)";
-const IS_OUTDATED = "(pulledSequence IS NULL OR pulledSequence < changeSequence)";
+const IS_OUTDATED = `(pulledSequence IS NULL OR pulledSequence < changeSequence)
+  AND syncCursors.projectId NOT IN newProjects`;
 const KEPT_IDS = "SELECT projectId FROM projectUsage WHERE isKept";
+const NEARBY_IDS = `SELECT item.value FROM settings, json_each(settings.value) AS item
+  WHERE settings.name = '${NEARBY_IDS_SETTING}'`;
 const HAS_UNVERIFIED_RECORDS = `EXISTS (
   SELECT 1 FROM unverifiedRecords WHERE unverifiedRecords.projectId = syncCursors.projectId)`;
 
@@ -24,14 +29,14 @@ const IDS_WITH_UNSYNCED_WORK = `
 // Within one day of activity a held project goes first, so that projects do not evict each other.
 const AUTOMATIC_IDS = `
   SELECT projectId, row_number() OVER (
-    ORDER BY iif(openedAt > ?1, openedAt, 0) DESC, status != 'active',
+    ORDER BY projectId NOT IN (${NEARBY_IDS}), iif(openedAt > ?1, openedAt, 0) DESC, status != 'active',
       substr(lastActivityAt, 1, 10) DESC, ${IS_HELD} DESC, lastActivityAt DESC, name
   ) AS position
   FROM syncCursors CROSS JOIN projects ON id = projectId LEFT JOIN projectUsage USING (projectId)
   WHERE isKept IS NOT 1 AND (status != 'closed' OR ${IS_HELD})
   ORDER BY position LIMIT ${MAX_AUTOMATIC_PROJECT_COUNT}`;
 
-const getRecentOpeningTime = () => Date.now() - RECENT_OPENING_MS;
+export const getRecentOpeningTime = () => Date.now() - RECENT_OPENING_MS;
 
 /** Get the outdated cursor of the open project, or of one whose edits await a comparison; or null. */
 export function getNextUrgentCursor(database, openProjectId) {
@@ -85,4 +90,13 @@ export function setProjectKept(database, projectId, isKept) {
      ON CONFLICT (projectId) DO UPDATE SET isKept = excluded.isKept`,
     [projectId, Number(isKept)],
   );
+}
+
+/** Store the projects near the phone. Resolves to whether one of them was not near before. */
+export function setNearbyProjects(database, projectIds) {
+  return database.runTransaction(async (transaction) => {
+    const previousIds = (await getSetting(transaction, NEARBY_IDS_SETTING)) ?? [];
+    await setSetting(transaction, NEARBY_IDS_SETTING, projectIds);
+    return projectIds.some((projectId) => !previousIds.includes(projectId));
+  });
 }

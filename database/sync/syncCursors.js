@@ -49,6 +49,14 @@ export function setChangeSequences(database, projects) {
   );
 }
 
+/** Record that the phone holds the whole history of a project that it has just created. */
+export function insertCursor(database, projectId) {
+  return database.run(
+    "INSERT INTO syncCursors (projectId, changeSequence, pulledSequence) VALUES (?, 0, 0)",
+    [projectId],
+  );
+}
+
 export function advanceCursor(database, projectId, { cursor, hasMore }) {
   return database.run(
     `UPDATE syncCursors

@@ -65,6 +65,25 @@ export function deleteSyncedRecords(database, projectIds) {
   });
 }
 
+/**
+ * Apply a pull's movedPhotos. A photo stays only for unsynced work, since the pull of its new
+ * project brings it again. A pending edit learns of the move from its push.
+ */
+export async function applyPhotoMoves(transaction, moves) {
+  for (const { id, targetProjectId, rev } of moves) {
+    const isOutdated = "id = ?1 AND rev < ?2 AND id NOT IN (SELECT recordId FROM pendingEdits)";
+    await transaction.run(
+      `DELETE FROM photos WHERE ${isOutdated} AND id NOT IN (${UNSYNCED_RECORD_IDS})`,
+      [id, rev],
+    );
+    await transaction.run(
+      `UPDATE photos SET projectId = ?3, parentType = 'project', parentId = ?3
+       WHERE ${isOutdated} AND id NOT IN (SELECT recordId FROM unverifiedRecords)`,
+      [id, rev, targetProjectId],
+    );
+  }
+}
+
 /** Delete projects that the user has lost. If one holds unsynced work, keep that and hide it. */
 export function removeProjects(database, projectIds) {
   const parameters = [JSON.stringify(projectIds)];

@@ -1,4 +1,5 @@
 import { filterFields } from "../../utils/filterFields";
+import { PROJECT_TYPE } from "./projectType";
 import { REPORT_TYPES } from "./reportTypes";
 import { ROOF_TYPE } from "./roofType";
 
@@ -11,6 +12,9 @@ const EDITABLE_PHOTO_DEFAULTS = {
   beforePhotoId: null,
   deletedAt: null,
 };
+
+/** The fields that a move to another project changes. */
+export const PHOTO_OWNER_KEYS = ["projectId", "parentType", "parentId"];
 
 /**
  * One descriptor per synced type, in the order in which a pulled page is stored. A path names IDs
@@ -45,7 +49,11 @@ export const RECORD_TYPES = [
       rev: 0,
     },
     waitsFor: ["beforePhotoId"],
-    getEditableFields: (photo) => filterFields(photo, (key) => key in EDITABLE_PHOTO_DEFAULTS),
+    getEditableFields: (photo) =>
+      filterFields(
+        photo,
+        (key) => key in EDITABLE_PHOTO_DEFAULTS || PHOTO_OWNER_KEYS.includes(key),
+      ),
     newRecordFields: EDITABLE_PHOTO_DEFAULTS,
     provisionalKeys: ["width", "height"],
     isComplete: (photo) => Boolean(photo.remoteKey),
@@ -73,6 +81,7 @@ export const RECORD_TYPES = [
     isComplete: (job) => ["done", "failed", "refunded"].includes(job.state),
   },
   ROOF_TYPE,
+  PROJECT_TYPE,
   {
     key: "preferences",
     tableName: "preferences",
@@ -95,6 +104,11 @@ export function getRecordType(tableName, record) {
   return RECORD_TYPES.find(
     (type) => type.tableName === tableName && type.reportType === record.reportType,
   );
+}
+
+/** Get the ID of the project that a record of tableName is, or belongs to. Null if it has none. */
+export function getProjectId(tableName, record) {
+  return tableName === "projects" ? record.id : (record.projectId ?? null);
 }
 
 /** Fill the provisionalKeys that serverRecord lacks from storedRecord, which may be absent. */

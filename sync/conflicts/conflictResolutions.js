@@ -91,6 +91,8 @@ export function getConflictDetails(database, conflictId, user) {
     return {
       ...conflict,
       resolutions,
+      // The reports and photos of a project that the server lacks would have no way to it.
+      canDiscard: conflict.tableName !== "projects" || Boolean(conflict.serverRecord),
       ...(combinedId && {
         serverRecord: await getRecord(transaction, conflict.tableName, combinedId),
         versions: await getStoredVersions(transaction, conflict, combinedId),

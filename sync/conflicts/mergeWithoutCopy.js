@@ -3,7 +3,8 @@ import { getConflictPolicy } from "../../domain/conflicts/conflictPolicy";
 import { mergeRecords } from "../../domain/conflicts/mergeRecords";
 import { mergeTranscripts } from "../../domain/conflicts/mergeTranscripts";
 import { addDefaults, omitUnchangedDefaults } from "../../domain/records/recordDefaults";
-import { getRecordType } from "../../domain/records/recordTypes";
+import { getRecordType, PHOTO_OWNER_KEYS } from "../../domain/records/recordTypes";
+import { filterFields } from "../../utils/filterFields";
 
 async function mergeReportTranscripts(database, versions) {
   const [baseRecord, localRecord, serverRecord] = [
@@ -29,6 +30,11 @@ function mergeIndependentEdits(tableName, versions) {
   return baseRecord && !isDeletionInvolved && conflicts.length === 0 ? record : null;
 }
 
+/** A photo that a colleague has put in a report stays in its project, and keeps its other edits. */
+function cancelMove({ localRecord, serverRecord }) {
+  return { ...localRecord, ...filterFields(serverRecord, (key) => PHOTO_OWNER_KEYS.includes(key)) };
+}
+
 /**
  * Merge the stored versions {baseRecord, localRecord, serverRecord} of a record if its type allows
  * that without asking the user. code is the conflict's API error code. Returns the record, or null.
@@ -38,6 +44,14 @@ export async function mergeWithoutCopy(database, tableName, versions, code) {
   const { defaults } = getRecordType(tableName, versions.serverRecord);
   if (defaults.appendedVoiceNoteIds && versions.baseRecord) {
     return mergeReportTranscripts(database, versions);
+  }
+  const { localRecord, serverRecord } = versions;
+  const isRefusedMove =
+    code === "invalid_state" &&
+    localRecord.projectId !== serverRecord.projectId &&
+    localRecord.rev === serverRecord.rev;
+  if (isRefusedMove) {
+    return cancelMove(versions);
   }
   if (code !== "rev_conflict" || conflictPolicy === "copy") {
     return null;

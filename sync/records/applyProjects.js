@@ -1,6 +1,10 @@
 import { fetchProjectChanges } from "../../api/projects";
 import { requeueDeniedEdits } from "../../database/sync/pendingEdits";
-import { getProjectStates, restoreProjects, storeProjects } from "../../database/queries/projects";
+import {
+  getNewProjectIds,
+  getProjectStates,
+  restoreProjects,
+} from "../../database/queries/projects";
 import { upsertRecords } from "../../database/records";
 import {
   clearListCursor,
@@ -9,23 +13,51 @@ import {
   setListCursor,
 } from "../../database/sync/syncCursors";
 import { removeProjects } from "../../database/sync/unsyncedWork";
-import { settleLostRecords } from "../restore/verifyRecords";
+import { settleLostProjects, settleLostRecords, verifyRecords } from "../restore/verifyRecords";
 import { applyProfile } from "./applyProfile";
+import { applyServerRecords } from "./applyServerRecords";
 import { markInboxStale } from "./syncNotifications";
 
-/** Remove projects that the server no longer lists. After a restore, the user's work in them stays. */
+/**
+ * Remove projects that the server does not list, except those that it has yet to receive. After a
+ * restore, the user's work in them stays.
+ */
 export function removeLostProjects(database, projectIds) {
   return database.runTransaction(async (transaction) => {
+    await settleLostProjects(transaction, projectIds);
     await settleLostRecords(transaction, projectIds);
-    await removeProjects(transaction, projectIds);
+    const newIds = await getNewProjectIds(transaction);
+    await removeProjects(
+      transaction,
+      projectIds.filter((projectId) => !newIds.has(projectId)),
+    );
   });
+}
+
+/** Store projects without the fields that would re-render their screens on every write. */
+export async function applyServerProjects(transaction, projects) {
+  const records = projects.map(({ changeSequence, lastActivityAt, ...project }) => project);
+  await applyServerRecords(
+    transaction,
+    "projects",
+    await verifyRecords(transaction, records, false),
+  );
+}
+
+/** Check whether a long poll's delta may have been read before the user's new project arrived. */
+export async function omitsOwnProject(database, { projectIds, profile }) {
+  const projects = projectIds ? await getProjectStates(database) : [];
+  return projects.some(
+    ({ id, authorId, isRemoved }) =>
+      authorId === profile.user.id && !isRemoved && !projectIds.includes(id),
+  );
 }
 
 async function storeChangedProjects(transaction, projects) {
   const members = projects.flatMap((project) => project.members);
   const membersById = new Map(members.map((member) => [member.id, member]));
   await upsertRecords(transaction, "authors", [...membersById.values()]);
-  await storeProjects(transaction, projects);
+  await applyServerProjects(transaction, projects);
   await setChangeSequences(transaction, projects);
 }
 

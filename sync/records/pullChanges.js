@@ -8,7 +8,7 @@ import {
   getNextUrgentCursor,
 } from "../../database/sync/projectSelection";
 import { advanceCursor } from "../../database/sync/syncCursors";
-import { deleteSyncedRecords } from "../../database/sync/unsyncedWork";
+import { applyPhotoMoves, deleteSyncedRecords } from "../../database/sync/unsyncedWork";
 import { PULLED_TYPES } from "../../domain/records/recordTypes";
 import { settleLostRecords, verifyRecords } from "../restore/verifyRecords";
 import { applyServerRecords } from "./applyServerRecords";
@@ -27,6 +27,7 @@ export async function applyChanges(transaction, changes) {
       await applyServerRecords(transaction, tableName, remainingRecords);
     }
   }
+  await applyPhotoMoves(transaction, changes.movedPhotos ?? []);
   const photos = changes.photos ?? [];
   for (const photo of photos.filter(
     ({ isFileMissing, deletedAt }) => isFileMissing && !deletedAt,

@@ -119,6 +119,9 @@ async function pushRanks(context, isIncluded, maxRequestCount) {
       const isDeferred = error && !isRejection(error);
       requestCounts.set(recordId, isDeferred ? Infinity : getRequestCount(recordId) + 1);
       deferredError = isDeferred ? error : deferredError;
+      if (!error && items[index].mutation.project?.rev === 0) {
+        await context.onAccessChange(recordId); // The project's files have been waiting for it.
+      }
     }
   }
 }

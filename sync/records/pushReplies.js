@@ -7,6 +7,7 @@ import {
   setRejection,
 } from "../../database/sync/pendingEdits";
 import { getStoredRecord, upsertRecords } from "../../database/records";
+import { removeProjects } from "../../database/sync/unsyncedWork";
 import { getRecordType } from "../../domain/records/recordTypes";
 import { applyServerRecords } from "./applyServerRecords";
 import { handleConflict, resolveDuplicate } from "./reconcilePendingEdit";
@@ -78,6 +79,10 @@ export function applyRejection(database, recordId, { code, message, fields, body
       await (serverRecord
         ? handleDuplicate(transaction, edit, serverRecord, code)
         : setRejection(transaction, recordId, { code, message, fields }));
+    }
+    if (edit.tableName === "projects" && code === "not_found" && !edit.serverRecord) {
+      // The server has the project, but an admin has removed its creator.
+      await removeProjects(transaction, [recordId]);
     }
   });
 }

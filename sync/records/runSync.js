@@ -1,7 +1,7 @@
 import { getPushableEdits } from "../../database/sync/pendingEdits";
 import { getQueuedProblemReports } from "../../database/queries/problemReports";
 import { requeueLostFiles } from "../restore/requeueLostFiles";
-import { applyProjectDelta, pullProjectList } from "./applyProjects";
+import { applyProjectDelta, omitsOwnProject, pullProjectList } from "./applyProjects";
 import { pullBackgroundProjects, pullUrgentProjects } from "./pullChanges";
 import { pushEdits, pushLargeDrafts } from "./pushEdits";
 import { pushProblemReports } from "./pushProblemReports";
@@ -35,10 +35,11 @@ export async function runSync(context, { isListPolled = false, polledDelta = nul
   let pushError = null;
   const canPull = await context.transferPriority.runWithPriority(async () => {
     pushError = await pushEdits(context);
-    if (polledDelta) {
+    const isDeltaOutdated = polledDelta && (await omitsOwnProject(context.database, polledDelta));
+    if (polledDelta && !isDeltaOutdated) {
       await applyProjectDelta(context, polledDelta);
     }
-    if (!isListPolled) {
+    if (!isListPolled || isDeltaOutdated) {
       await pullProjectList(context);
     }
     return pullUrgentProjects(context);

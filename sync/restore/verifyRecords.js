@@ -1,4 +1,5 @@
 // Compares the records that the phone held before a restore with those that the server has now.
+import { getProject } from "../../database/queries/projects";
 import { getStoredRecord, upsertRecords } from "../../database/records";
 import { insertConflictCopy } from "../../database/sync/conflictCopies";
 import {
@@ -121,6 +122,21 @@ async function settleLostRecord(transaction, { recordId, tableName, isOwn }) {
     await insertConflictCopy(transaction, { tableName, ...versions, code: "not_found" });
   }
   await discardLocalRecord(transaction, tableName, recordId);
+}
+
+/** Queue again those of projectIds that the user created and that a restore may have lost. */
+export async function settleLostProjects(transaction, projectIds) {
+  const userId = await getOwnUserId(transaction);
+  for (const { recordId } of await takeUnverifiedRecords(transaction, "recordId", projectIds)) {
+    const project = await getStoredRecord(transaction, "projects", recordId);
+    if (project?.authorId === userId && (await getProject(transaction, recordId))) {
+      const edit = await getPendingEdit(transaction, recordId);
+      await resendLostRecord(transaction, "projects", project, edit);
+    } else if (project) {
+      // If the project returns, its revisions start again.
+      await upsertRecords(transaction, "projects", [{ ...project, rev: 0 }]);
+    }
+  }
 }
 
 /**

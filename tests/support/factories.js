@@ -56,6 +56,7 @@ export function buildProject(fields) {
     roofType: "flat",
     status: "active",
     timeZone: "America/Chicago",
+    rev: 1,
     changeSequence: 0,
     memberIds: [USER_ID, COLLEAGUE_ID],
     members: [

@@ -20,12 +20,14 @@ export default function ConflictActions({ conflict, isResolving, onResolve }) {
             onPress={() => onResolve(resolution)}
           />
         ))}
-        <Button
-          variant="neutral"
-          label="Discard"
-          isDisabled={isResolving}
-          onPress={() => setIsConfirming(true)}
-        />
+        {conflict.canDiscard && (
+          <Button
+            variant="neutral"
+            label="Discard"
+            isDisabled={isResolving}
+            onPress={() => setIsConfirming(true)}
+          />
+        )}
       </ButtonRow>
       <DiscardSheet
         conflict={conflict}

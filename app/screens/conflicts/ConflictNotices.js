@@ -18,7 +18,7 @@ function matchesScope(conflict, { reportId, reportType, tableName }) {
   if ([tableName, conflict.tableName].includes("roofs")) {
     return conflict.tableName === tableName;
   }
-  return conflict.reportType === (reportType ?? null);
+  return conflict.tableName !== "projects" && conflict.reportType === (reportType ?? null);
 }
 
 /**

@@ -112,3 +112,11 @@ def test_reference_does_not_take_a_photo_that_was_never_here(project, photo, tar
     update_report(create_report(inspector, target), photoIds=[str(photo.id)])
 
     assert photo.project_id == project.id
+
+
+def test_move_locks_a_submission_that_arrived_first(photo, target, inspector):
+    report = create_report(inspector, target, is_submitted=True, photoIds=[str(photo.id)])
+
+    move(inspector, photo, target)
+
+    assert report.state == "locked"

@@ -79,7 +79,7 @@ def add_fields(monkeypatch):
 
 def push_record(user, record_key, record):
     values = SCHEMAS_BY_RECORD_KEY[record_key].load(record)
-    return push_mutation(user, uuid4(), record_key, values)[record_key]
+    return push_mutation(user, uuid4(), record_key, values).record
 
 
 @pytest.mark.parametrize("reader_name", ["inspector", "viewer"])

@@ -13,13 +13,13 @@ function isMutationReply({ status, body }) {
  * a test can inspect or answer single mutations on that route.
  */
 export function createBatchHandler(store, http) {
-  const getSequences = () =>
-    store.state.projects.map(({ id }) => store.listProjectRows(id).at(-1)?.sequence ?? 0);
+  const getSequences = (projects) =>
+    projects.map(({ id }) => store.listProjectRows(id).at(-1)?.sequence ?? 0);
 
   return async function handleBatch({ body: { epoch, mutations }, headers, signal }) {
     if (epoch !== store.state.epoch) return buildErrorReply(409, "epoch_changed");
     const { projects } = store.state;
-    const [firstSequence, starts] = [store.getSequence(), getSequences()];
+    const [firstSequence, starts] = [store.getSequence(), getSequences(projects)];
     const results = [];
     for (const body of mutations) {
       const request = { method: "POST", url: "/sync", body, headers, signal };
@@ -30,7 +30,7 @@ export function createBatchHandler(store, http) {
     const hasOnlyTheseChanges =
       results.every(({ status }) => status === 200) &&
       store.getSequence() - firstSequence === results.length;
-    const coveredRanges = (hasOnlyTheseChanges ? getSequences() : [])
+    const coveredRanges = (hasOnlyTheseChanges ? getSequences(projects) : [])
       .map((end, index) => ({ projectId: projects[index].id, start: starts[index], end }))
       .filter(({ start, end }) => end > start);
     return { body: { results, coveredRanges } };

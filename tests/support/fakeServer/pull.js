@@ -15,6 +15,7 @@ export function createPullRoutes(store) {
         ...Object.fromEntries(
           PULLED_TYPES.map(({ key, listKey }) => [listKey, store.listRecords(key, page)]),
         ),
+        movedPhotos: [],
         authors: listAuthors(project),
         cursor: page.at(-1)?.sequence ?? since,
         hasMore: rows.length > page.length,

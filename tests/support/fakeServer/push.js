@@ -1,12 +1,22 @@
 import { AxiosError } from "axios";
 
+import { PROJECT_DEFAULTS } from "../../../domain/records/projectType";
 import { addDefaults } from "../../../domain/records/recordDefaults";
 import { PULLED_TYPES } from "../../../domain/records/recordTypes";
+import { filterFields } from "../../../utils/filterFields";
 import { buildErrorReply } from "./replies";
 
 const DAILY_REPORT_IDENTITY_KEYS = ["projectId", "authorId", "date", "deletedAt"];
 // Only POST /media sets these keys of a photo.
 const PHOTO_FILE_KEYS = ["remoteKey", "width", "height", "sha256", "receivedAt"];
+
+const PROJECT_SERVER_KEYS = ["id", "rev", "orgId", "authorId", "status", "memberIds", "members"];
+
+const serializePushedProject = (project) => ({
+  ...PROJECT_DEFAULTS,
+  authorId: null,
+  ...filterFields(project, (key) => key in PROJECT_DEFAULTS || PROJECT_SERVER_KEYS.includes(key)),
+});
 
 export function createPushRoutes(store) {
   const { state } = store;
@@ -14,7 +24,8 @@ export function createPushRoutes(store) {
 
   function getStoredRecord(key, record) {
     if (key === "preferences") return { rev: state.user.rev, notifyPrefs: state.user.notifyPrefs };
-    return store.getRecord(record.id);
+    const project = store.findProject(record.id);
+    return project ? serializePushedProject(project) : store.getRecord(record.id);
   }
 
   function findConflict(key, record) {
@@ -43,6 +54,11 @@ export function createPushRoutes(store) {
     const rev = record.rev + 1;
     if (key === "preferences") {
       state.user = { ...state.user, rev, notifyPrefs: record.notifyPrefs };
+    } else if (key === "project") {
+      const project = { ...store.findProject(record.id), ...record, rev };
+      store.setState({
+        projects: [...state.projects.filter(({ id }) => id !== record.id), project],
+      });
     } else {
       const fileFields = key === "photo" && getPhotoFileFields(record.id);
       const { tableName, reportType } = PULLED_TYPES.find((type) => type.key === key);
@@ -54,7 +70,7 @@ export function createPushRoutes(store) {
 
   function handlePush({ body: { mutationId, ...payload } }) {
     const [[key, record]] = Object.entries(payload);
-    if (key !== "preferences" && !store.findProject(record.projectId)) {
+    if (record.projectId && !store.findProject(record.projectId)) {
       return buildErrorReply(404, "not_found");
     }
     if (!appliedRevsByMutationId.has(mutationId)) {

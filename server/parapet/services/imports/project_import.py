@@ -9,6 +9,7 @@ from sqlalchemy import insert, select
 from parapet.models import AdminAction, Project, ProjectMember, User, db
 from parapet.parsing.text import build_match_key
 from parapet.presentation.formatting import format_number, join_parts
+from parapet.schemas.projects import MAX_LENGTH_BY_FIELD_NAME
 from parapet.services.accounts.users import build_user_query
 from parapet.services.imports.plans import ImportType, Plan, PlannedRow, RowError, describe_change
 from parapet.services.imports.project_matching import Identity, ProjectMatcher, build_identity
@@ -23,7 +24,6 @@ from parapet.services.imports.project_rows import (
 from parapet.services.imports.tables import TableRow
 from parapet.services.projects.customers import Customers
 from parapet.services.projects.memberships import add_members
-from parapet.schemas.projects import MAX_LENGTH_BY_FIELD_NAME
 from parapet.services.sync.changes import record_project_edits
 from parapet.sql import match_ids
 

@@ -10,9 +10,9 @@ from parapet.models import User
 from parapet.parsing.coordinates import CoordinatesError, parse_coordinates
 from parapet.parsing.text import normalize_line
 from parapet.parsing.time_zones import find_time_zone
+from parapet.schemas.projects import MAX_LENGTH_BY_FIELD_NAME
 from parapet.services.imports.plans import RowError, parse_choice, require_max_length
 from parapet.services.imports.tables import Column, TableRow
-from parapet.schemas.projects import MAX_LENGTH_BY_FIELD_NAME
 
 NAME_COLUMN = Column(
     "name",

@@ -138,7 +138,11 @@ def _get_own_media(author_id: UUID, upload: dict[str, Any]) -> Media | None:
     """A photo is matched by its ID alone, because it may have moved since the upload started."""
     media = get_media_record(upload["id"], upload["media_type"])
     is_in_other_project = media and media.project_id != upload["project_id"]
-    if media and is_in_other_project and (media.media_type, media.author_id) != ("photo", author_id):
+    if (
+        media
+        and is_in_other_project
+        and (media.media_type, media.author_id) != ("photo", author_id)
+    ):
         raise NotFoundError("media")
     if media and media.author_id != author_id:
         if media.media_type == "screenshot":

@@ -11,7 +11,17 @@ from typing import Any
 
 from sqlalchemy import ColumnElement
 
-from parapet.models import AnalysisJob, Comment, JsonObject, Media, PhotoMove, Project, Report, Roof, User
+from parapet.models import (
+    AnalysisJob,
+    Comment,
+    JsonObject,
+    Media,
+    PhotoMove,
+    Project,
+    Report,
+    Roof,
+    User,
+)
 from parapet.report_types import REPORT_TYPES, ReportType
 from parapet.schemas.accounts import PreferencesSchema
 from parapet.schemas.analysis import AnalysisJobSchema
@@ -22,7 +32,7 @@ from parapet.schemas.reports import CommentSchema
 from parapet.schemas.roofs import RoofSchema
 from parapet.services.accounts.preferences import apply_preferences_mutation, serialize_preferences
 from parapet.services.analysis import apply_analysis_job_mutation
-from parapet.services.media.media_records import apply_photo_mutation
+from parapet.services.media.photo_edits import apply_photo_mutation
 from parapet.services.permissions import get_visible_project, get_writable_project
 from parapet.services.projects.project_edits import apply_project_mutation, serialize_pushed_project
 from parapet.services.projects.roof_edits import apply_roof_mutation
