@@ -2,6 +2,7 @@ import { fetchReportView, requestReopening } from "../api/reports";
 import { insertLocalRecord, updateLocalRecord } from "../database/sync/localEdits";
 import { clearListCursor } from "../database/sync/syncCursors";
 import { getProject } from "../database/queries/projects";
+import { getDefectCopies } from "../database/queries/defects";
 import { getDailyReport, getReport } from "../database/queries/reports";
 import { getRoof } from "../database/queries/roofs";
 import { REPORT_TYPES } from "../domain/records/reportTypes";
@@ -97,9 +98,11 @@ export function createReportActions({
       }
       const storedReport = await getReport(database, reportId);
       const roof = storedReport && (await getRoof(database, storedReport.projectId));
+      const defects = storedReport?.defects && (await getDefectCopies(database, storedReport));
       await changeReport(reportId, (report) => {
         if (report.state === "draft" && "roof" in report) {
           report.roof = roof && getRoofContent(roof);
+          report.defects = defects;
         }
         markSubmitted(report);
       });

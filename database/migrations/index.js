@@ -5,6 +5,7 @@ import conflictVersions from "./004-conflictVersions";
 import uploadParts from "./005-uploadParts";
 import syncSelection from "./006-syncSelection";
 import fieldProjects from "./007-fieldProjects";
+import supersedingInspections from "./008-supersedingInspections";
 
 /** SQL scripts in order. PRAGMA user_version counts the applied ones: append, never edit. */
 export const MIGRATIONS = [
@@ -15,4 +16,5 @@ export const MIGRATIONS = [
   uploadParts,
   syncSelection,
   fieldProjects,
+  supersedingInspections,
 ];

@@ -1,4 +1,5 @@
 import { decodeRow } from "../records";
+import { updateDefectCounts } from "./defects";
 import { insertLocalRecord, updateLocalRecord } from "../sync/localEdits";
 import { getRecentOpeningTime } from "../sync/projectSelection";
 import { insertCursor } from "../sync/syncCursors";
@@ -9,20 +10,18 @@ const IS_VIEWABLE_PHOTO = `photos.projectId = projects.id AND photos.deletedAt I
 
 /**
  * Get the user's projects by status and name, each with the counts and the photo that its card
- * shows. The cover is the last submitted inspection's first overview photo, else the newest photo.
- * For a project whose history is not on the phone, the server's list supplies both.
+ * shows. The cover is the latest inspection's first overview photo, else the newest photo.
+ * For a project whose history is not on the phone, the server's list supplies it.
  * openedAt is null unless the user has opened the project recently.
  */
 export async function getProjects(database) {
   const rows = await database.getAll(
-    `SELECT projects.document, pulledSequence, inspection.submittedAt AS inspectedAt,
+    `SELECT projects.document, pulledSequence, inspection.document ->> 'startedAt' AS inspectedAt,
        iif(openedAt > ?, openedAt, NULL) AS openedAt,
        EXISTS (
          SELECT 1 FROM reports WHERE projectId = projects.id AND state = 'draft' AND deletedAt IS NULL
        ) AS hasDraft,
        (SELECT count(*) FROM pendingUploads WHERE projectId = projects.id) AS pendingUploadCount,
-       (SELECT count(*) FROM json_each(inspection.document, '$.findings')
-        WHERE value ->> 'severity' = 'high') AS highFindingCount,
        coalesce(
          (SELECT id FROM photos
           WHERE id = inspection.document ->> '$.photoIds[0]' AND ${IS_VIEWABLE_PHOTO}),
@@ -33,12 +32,12 @@ export async function getProjects(database) {
      LEFT JOIN reports AS inspection ON inspection.rowid = (
        SELECT rowid FROM reports
        WHERE projectId = projects.id AND reportType = 'inspection' AND state != 'draft'
-       ORDER BY submittedAt DESC LIMIT 1
+       ORDER BY document ->> 'startedAt' DESC LIMIT 1
      )
      WHERE NOT isRemoved ORDER BY status = 'closed', status = 'on_hold', name COLLATE NOCASE`,
     [getRecentOpeningTime()],
   );
-  return rows.map((row) => {
+  const projects = rows.map((row) => {
     const project = decodeRow("projects", row);
     const listedCard = row.pulledSequence === null ? project : {};
     return {
@@ -47,10 +46,10 @@ export async function getProjects(database) {
       inspectedAt: row.inspectedAt,
       hasDraft: row.hasDraft === 1,
       pendingUploadCount: row.pendingUploadCount,
-      highFindingCount: listedCard.highFindingCount ?? row.highFindingCount,
       coverPhotoId: listedCard.coverPhotoId ?? row.coverPhotoId,
     };
   });
+  return updateDefectCounts(database, projects);
 }
 
 /**

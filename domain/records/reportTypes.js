@@ -16,6 +16,16 @@ export const FINDING_DEFAULTS = {
   observationId: null,
   linkedObservationIds: [],
   aiRegion: null,
+  defectId: null,
+  trend: null,
+};
+
+export const REPAIR_ITEM_DEFAULTS = {
+  outcome: null,
+  recordedAt: null,
+  note: "",
+  photoIds: [],
+  voiceNoteIds: [],
 };
 
 export const TAKEOFF_ITEM_DEFAULTS = {
@@ -25,6 +35,7 @@ export const TAKEOFF_ITEM_DEFAULTS = {
   isDeduction: false,
   wastePercent: null,
   findingId: null,
+  roofSource: "",
 };
 
 /** The workflow fields of a report that has never been submitted. */
@@ -35,6 +46,7 @@ export const DRAFT_FIELDS = {
   snapshotNumber: 0,
   isBeingRevised: false,
   reopenReason: "",
+  lastSnapshot: null,
 };
 
 const SERVER_SET_KEYS = [
@@ -45,6 +57,8 @@ const SERVER_SET_KEYS = [
   "snapshotNumber",
   "isBeingRevised",
   "reopenReason",
+  "lastSnapshot",
+  "supersedesEarlierFindings",
 ];
 
 /**
@@ -64,7 +78,7 @@ function defineReportType({ defaults, photoLinesKey, ...descriptor }) {
     photoLinesKey,
     photoPaths,
     // The photos go first, so that their captions and markup are in the report's snapshot.
-    waitsFor: photoPaths,
+    waitsFor: "defects" in defaults ? [...photoPaths, "defects[].photoIds"] : photoPaths,
     isParent: true,
     getEditableFields: (report) => filterFields(report, (key) => !SERVER_SET_KEYS.includes(key)),
     ...descriptor,
@@ -90,6 +104,11 @@ export const REPORT_TYPES = [
       sectionRatings: [],
       coverPhotoId: null,
       roof: null,
+      lossDate: null,
+      insurerName: "",
+      resolvedDefectIds: [],
+      supersedesEarlierFindings: false,
+      defects: [],
     },
     nestedDefaults: { findings: FINDING_DEFAULTS },
     photoLinesKey: "findings",
@@ -124,6 +143,23 @@ export const REPORT_TYPES = [
     submittedState: "final",
     defaults: { name: "", items: [] },
     nestedDefaults: { items: TAKEOFF_ITEM_DEFAULTS },
+  }),
+  defineReportType({
+    reportType: "repair_report",
+    key: "repairReport",
+    listKey: "repairReports",
+    startTimeKey: "startedAt",
+    defaults: {
+      summary: "",
+      voiceNoteIds: [],
+      appendedVoiceNoteIds: [],
+      items: [],
+      roof: null,
+      defects: [],
+    },
+    nestedDefaults: { items: REPAIR_ITEM_DEFAULTS },
+    photoLinesKey: "items",
+    voiceNotePaths: ["voiceNoteIds", "items[].voiceNoteIds"],
   }),
 ];
 

@@ -23,7 +23,7 @@ function findParameterId(query, name) {
 
 /**
  * Finds a link to a report of the server at `publicUrl` anywhere in `text`. Returns
- * `{reportId, findingId?, photoId?}`, `{error: "malformed"}` for a link with an invalid report ID,
+ * `{reportId, findingId?, photoId?, defectId?}`, `{error: "malformed"}` for a link with an invalid report ID,
  * or null when `text` holds no such link.
  */
 export function parseReportLink(text, publicUrl) {
@@ -38,12 +38,19 @@ export function parseReportLink(text, publicUrl) {
   const [, reportId, query = ""] = match;
   const findingId = findParameterId(query, "finding");
   const photoId = findParameterId(query, "photo");
-  return { reportId, ...(findingId && { findingId }), ...(photoId && { photoId }) };
+  const defectId = findParameterId(query, "defect");
+  return {
+    reportId,
+    ...(findingId && { findingId }),
+    ...(photoId && { photoId }),
+    ...(defectId && { defectId }),
+  };
 }
 
-export function buildReportLink({ reportId, findingId, photoId }, publicUrl) {
+export function buildReportLink({ reportId, findingId, photoId, defectId }, publicUrl) {
   const link = `${publicUrl.replace(/\/+$/, "")}/r/${reportId}`;
   if (photoId) return `${link}?photo=${photoId}`;
+  if (defectId) return `${link}?defect=${defectId}`;
   return findingId ? `${link}?finding=${findingId}` : link;
 }
 

@@ -1,7 +1,7 @@
 import { LIMITS } from "../../constants/catalog";
 import { getReportType } from "../records/reportTypes";
 
-function getPhotoLines(report) {
+export function getPhotoLines(report) {
   const { photoLinesKey } = getReportType(report.reportType);
   return photoLinesKey ? report[photoLinesKey] : [];
 }

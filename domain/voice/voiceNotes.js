@@ -1,18 +1,20 @@
 import { LIMITS } from "../../constants/catalog";
 import { MAX_VOICE_NOTES_PER_NOTE } from "../../constants/voiceNotes";
+import { getPhotoLines, getPhotoOwner } from "../reports/reportPhotos";
 
 const NOTE_FIELDS = {
   finding: { textKey: "note", maxLength: LIMITS.maxNoteLength },
   inspection: { textKey: "summary", maxLength: LIMITS.maxSummaryLength },
+  repair_report: { textKey: "summary", maxLength: LIMITS.maxSummaryLength },
   daily_report: { textKey: "workCompleted", maxLength: LIMITS.maxSummaryLength },
 };
 
 /**
  * Get a text of `report` that takes voice notes: the note of findingId or, with findingId null, the
- * summary or work note. `owner` is the finding or the report. Null if the finding does not exist.
+ * summary or work note. `owner` is the finding, repair item or report. Null if it does not exist.
  */
 export function getNote(report, findingId = null) {
-  const owner = findingId ? report.findings.find(({ id }) => id === findingId) : report;
+  const owner = getPhotoOwner(report, findingId);
   if (!owner) return null;
   const { textKey, maxLength } = NOTE_FIELDS[findingId ? "finding" : report.reportType];
   const { voiceNoteIds, [textKey]: text } = owner;
@@ -20,7 +22,7 @@ export function getNote(report, findingId = null) {
 }
 
 export function getNotes(report) {
-  const findingIds = (report.findings ?? []).map(({ id }) => id);
+  const findingIds = getPhotoLines(report).map(({ id }) => id);
   return [...findingIds, null].map((findingId) => getNote(report, findingId));
 }
 

@@ -1,5 +1,6 @@
-"""What differs between inspections, daily reports and takeoffs."""
+"""What differs between the report types."""
 
+from collections.abc import Callable
 from dataclasses import dataclass
 from functools import cached_property
 from uuid import UUID
@@ -9,6 +10,7 @@ from parapet.schemas.base import ApiSchema
 from parapet.schemas.reports import (
     DailyReportSchema,
     InspectionSchema,
+    RepairReportSchema,
     ReportEnvelopeSchema,
     TakeoffSchema,
 )
@@ -20,13 +22,23 @@ class ReportType:
     record_key: str  # The record's key in requests and replies.
     schema: ApiSchema
     submitted_state: str
-    required_line_keys: dict[str, tuple[str, ...]]  # Per list, what a submission must fill in.
+    # Per list, what a submission must fill in, or a function of the line that returns it.
+    required_line_keys: dict[str, tuple[str, ...] | Callable[[JsonObject], tuple[str, ...]]]
     is_lockable: bool = False  # A submission becomes locked once all of its files have arrived.
 
     @cached_property
     def content_schema(self) -> ApiSchema:
         """The part of schema that is stored in Report.content."""
         return type(self.schema)(exclude=tuple(ReportEnvelopeSchema().fields))
+
+    def get_required_keys(self, list_key: str, line: JsonObject) -> tuple[str, ...]:
+        keys = self.required_line_keys[list_key]
+        return keys(line) if callable(keys) else keys
+
+
+def _get_required_repair_keys(item: JsonObject) -> tuple[str, ...]:
+    needs_note = item["outcome"] == "deferred" and not item["voiceNoteIds"]
+    return ("note",) if needs_note else ("outcome",)
 
 
 REPORT_TYPES = {
@@ -52,6 +64,13 @@ REPORT_TYPES = {
         schema=TakeoffSchema(),
         submitted_state="final",
         required_line_keys={"items": ("label", "qty")},
+    ),
+    "repair_report": ReportType(
+        record_key="repairReport",
+        schema=RepairReportSchema(),
+        submitted_state="submitted",
+        required_line_keys={"items": _get_required_repair_keys},
+        is_lockable=True,
     ),
 }
 

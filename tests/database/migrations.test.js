@@ -6,7 +6,7 @@ import { MIGRATIONS } from "../../database/migrations";
 import { openDatabase } from "../../database/openDatabase";
 import { getPendingUploads } from "../../database/queries/uploads";
 import { getReports } from "../../database/queries/reports";
-import { REPORT_TYPES } from "../../domain/records/reportTypes";
+import { getReportType } from "../../domain/records/reportTypes";
 import { countUnsyncedWork } from "../../database/sync/unsyncedWork";
 import { applyResolution } from "../../sync/conflicts/conflictResolutions";
 import { getDatabaseName, openSession } from "../../sync/session/openSession";
@@ -51,6 +51,8 @@ test("refuses a database of a newer release", async () => {
   await expect(openDatabase(databaseService, "test.db")).rejects.toThrow("is newer");
 });
 
+const RELEASED_REPORT_TYPES = ["inspection", "daily_report", "takeoff"].map(getReportType);
+
 describe.each(readdirSync(DUMP_DIRECTORY))("the stored database %s", (fileName) => {
   async function openStoredDatabase() {
     const services = createFakeServices();
@@ -86,12 +88,23 @@ describe.each(readdirSync(DUMP_DIRECTORY))("the stored database %s", (fileName) 
     expect(server.listRecords("photo")).toMatchObject([{ caption: "Queued photo" }]);
   });
 
-  test.each(REPORT_TYPES)("reads its $key with every field", async ({ reportType, defaults }) => {
+  test.each(RELEASED_REPORT_TYPES)(
+    "reads its $key with every field",
+    async ({ reportType, defaults }) => {
+      const { database } = await openStoredDatabase();
+
+      const [report] = await getReports(database, reportType, PROJECT_ID);
+
+      expect(Object.keys(report)).toEqual(expect.arrayContaining(Object.keys(defaults)));
+    },
+  );
+
+  test("lets its inspections supersede earlier findings before any sync", async () => {
     const { database } = await openStoredDatabase();
 
-    const [report] = await getReports(database, reportType, PROJECT_ID);
-
-    expect(Object.keys(report)).toEqual(expect.arrayContaining(Object.keys(defaults)));
+    expect(await getReports(database, "inspection", PROJECT_ID)).toMatchObject([
+      { supersedesEarlierFindings: true },
+    ]);
   });
 
   test("reads its conflict copy with every field", async () => {

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { createFinding } from "../../domain/inspections/findings";
 import { ROOF_DEFAULTS, SECTION_DEFAULTS } from "../../domain/records/roofType";
+import { createRepairItem } from "../../domain/repairs/repairItems";
 import { buildDraft } from "../../domain/reports/reportRecords";
 import { SERVER_URL } from "./createFakeServices";
 
@@ -90,6 +91,14 @@ export const buildDailyReport = (fields) =>
 
 /** @type {Factory<Schemas["Takeoff"]>} */
 export const buildTakeoff = (fields) => buildReport("takeoff", { name: "Main roof" }, fields);
+
+/** @type {Factory<Schemas["RepairReport"]>} */
+export const buildRepairReport = (fields) =>
+  buildReport("repair_report", { startedAt: RECORD_TIME }, fields);
+
+/** @type {Factory<Schemas["RepairItem"]>} */
+export const buildRepairItem = (fields) =>
+  createRepairItem({ id: randomUUID(), defectId: randomUUID(), outcome: "repaired", ...fields });
 
 /** @type {Factory<Schemas["Finding"]>} */
 export function buildFinding(fields) {

@@ -1,10 +1,12 @@
 from collections.abc import Callable
 from typing import Any
+from uuid import UUID
 
 from flask import Blueprint, Response, jsonify, request
 
 from parapet.api.routing import api_route, get_current_auth_token
 from parapet.models import JsonObject, User
+from parapet.schemas.defects import DefectListSchema
 from parapet.schemas.projects import ProjectListQuerySchema, ProjectListSchema
 from parapet.services.projects.project_cards import serialize_listed_projects
 from parapet.services.projects.project_delta import get_project_delta
@@ -13,6 +15,7 @@ from parapet.services.projects.project_list import (
     get_visible_projects,
     wait_for_projects_change,
 )
+from parapet.services.reports.defects import get_project_defects
 from parapet.services.sync.change_listener import SubscriberLimitError
 
 LONG_POLL_RETRY_SECONDS = 10
@@ -44,6 +47,12 @@ def list_projects(user: User, query: dict[str, Any]) -> Response:
         response = jsonify(projects=serialize_listed_projects(get_visible_projects(user), user))
     response.set_etag(etag)
     return response
+
+
+@api_route(blueprint, "GET", "/projects/<uuid:project_id>/defects", reply=DefectListSchema)
+def list_defects(user: User, project_id: UUID) -> Response:
+    """List a project's defects with their history, from the reports that the user may read."""
+    return jsonify(defects=get_project_defects(user, project_id))
 
 
 def _list_changes(since: str, timeout_seconds: float) -> Response:

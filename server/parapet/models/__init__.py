@@ -1,6 +1,7 @@
 from parapet.models.accounts import AuthToken, CreditEntry, Org, SignInAttempt, SignInCode, User
 from parapet.models.administration import AdminAction, DeletionRequest, ProblemReport
 from parapet.models.base import Base, JsonObject, db
+from parapet.models.defects import DefectSummary
 from parapet.models.jobs import Job
 from parapet.models.media import Media, PhotoMove
 from parapet.models.mutations import AppliedMutation
@@ -18,6 +19,7 @@ __all__ = [
     "Base",
     "Comment",
     "CreditEntry",
+    "DefectSummary",
     "DeletionRequest",
     "Device",
     "Job",

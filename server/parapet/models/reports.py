@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, ForeignKeyConstraint, Index, text
+from sqlalchemy import ForeignKey, ForeignKeyConstraint, Index, false, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from parapet.clock import get_now
@@ -11,11 +11,12 @@ from parapet.models.projects import Project
 
 
 class Report(SyncedEntity):
-    """An inspection, daily report or takeoff."""
+    """An inspection, daily report, takeoff or repair report."""
 
     __tablename__ = "report"
     __table_args__ = (
         Index(None, "project_id", "change_sequence"),
+        Index(None, "project_id", "report_type"),
         Index(None, "org_id", "updated_at"),
         Index(
             "uq_report_daily",
@@ -74,6 +75,8 @@ class SnapshotMedia(Base):
     # No foreign key: the media may reach the server after the submission.
     media_id: Mapped[UUID] = mapped_column(primary_key=True, index=True)
     photo_fields: Mapped[JsonObject]  # A photo's editable fields, with the API's keys.
+    # An earlier report's photo of a defect, which this report shows but does not freeze.
+    is_before_photo: Mapped[bool] = mapped_column(server_default=false())
 
 
 class Comment(SyncedEntity):

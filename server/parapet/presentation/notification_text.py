@@ -20,6 +20,7 @@ REPORT_NOUNS = {
     "inspection": "an inspection",
     "daily_report": "a daily report",
     "takeoff": "a takeoff",
+    "repair_report": "a repair report",
 }
 
 

@@ -47,7 +47,7 @@ class ProjectSchema(ApiSchema):
 
 class ListedProjectSchema(ProjectSchema):
     last_activity_at = Timestamp(required=True)
-    high_finding_count = fields.Integer(required=True)
+    open_high_defect_count = fields.Integer(required=True)
     cover_photo_id = Uuid(required=True, allow_none=True)
     cover_rotation_deg = fields.Integer(required=True)
 

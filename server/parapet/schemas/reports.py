@@ -1,11 +1,12 @@
-"""The three report types. A draft may leave any field of a finding or line empty."""
+"""The report types. A draft may leave any field of a finding or line empty."""
 
-from typing import Any
+from typing import Any, ClassVar
 
 from marshmallow import ValidationError, fields, validates_schema
 
-from parapet.catalog import DEFECT_TYPES, LABELS, LIMITS
+from parapet.catalog import LABELS, LIMITS
 from parapet.schemas.base import ApiSchema, mark_added_in
+from parapet.schemas.defects import MAX_DEFECT_COUNT, DefectCopySchema, DefectDetailsSchema
 from parapet.schemas.fields import (
     Boolean,
     BoundedList,
@@ -62,6 +63,8 @@ class ReportEnvelopeSchema(ApiSchema):
     snapshot_number = Integer(dump_only=True)
     is_being_revised = Boolean(dump_only=True)
     reopen_reason = fields.String(dump_only=True)
+    # The submitted record, while the report is a reopened draft.
+    last_snapshot = fields.Dict(dump_only=True, load_default=None)
 
 
 class RegionSchema(ApiSchema):
@@ -75,18 +78,12 @@ class AiRegionSchema(RegionSchema):
     photo_id = Uuid(required=True)
 
 
-class FindingSchema(ApiSchema):
-    id = Uuid(required=True)
-    category = Choice(LABELS["category"], required=True)
-    defect_type = Choice([*DEFECT_TYPES, "other"], load_default=None)
+class FindingSchema(DefectDetailsSchema):
     title = mark_added_in("1.1.0", OptionalText(MAX_LABEL_LENGTH))
-    severity = Choice(LABELS["severity"], load_default=None)
-    note = OptionalText(LIMITS["maxNoteLength"])
-    roof_section = OptionalText(MAX_LABEL_LENGTH)
     roof_section_id = mark_added_in("1.1.0", Uuid(load_default=None))
-    qty = _create_quantity_field()
-    unit = Choice(LABELS["unit"], load_default=None)
-    recommendation = OptionalText(LIMITS["maxRecommendationLength"])
+    # The earlier defect that this finding reports again.
+    defect_id = mark_added_in("1.1.0", Uuid(load_default=None))
+    trend = mark_added_in("1.1.0", Choice(LABELS["trend"], load_default=None))
     photo_ids = _create_photo_ids_field()
     voice_note_ids = _create_voice_note_ids_field()
     source = Choice(["inspector", "ai_accepted"], load_default="inspector")
@@ -98,38 +95,68 @@ class FindingSchema(ApiSchema):
     ai_region = fields.Nested(AiRegionSchema, load_default=None)
 
 
-class InspectionSchema(ReportEnvelopeSchema):
+class VisitSchema(ReportEnvelopeSchema):
+    """What inspections and repair reports have in common."""
+
+    lines_name: ClassVar[str]  # The list whose lines have photos of their own.
+
     state = Choice(["draft", "submitted", "locked"], load_default="draft")
     started_at = Timestamp(required=True)
-    inspection_purpose = Choice(LABELS["inspectionPurpose"], load_default=None)
-    membrane_type = Choice(LABELS["membraneType"], load_default=None)
-    overall_condition = Choice(LABELS["overallCondition"], load_default=None)
     summary = OptionalText(LIMITS["maxSummaryLength"])
-    claim_number = OptionalText(MAX_LABEL_LENGTH)
-    no_issue_categories = BoundedList(Choice(LABELS["category"]), len(LABELS["category"]))
     photo_ids = _create_photo_ids_field()
     voice_note_ids = _create_voice_note_ids_field()
     appended_voice_note_ids = _create_appended_ids_field()
-    findings = _create_lines_field(FindingSchema)
-    section_ratings = mark_added_in("1.1.0", _create_lines_field(SectionRatingSchema))
-    # Not a MediaId: it only chooses among the inspection's photos.
-    cover_photo_id = mark_added_in("1.1.0", Uuid(load_default=None))
     # The project's roof at the time of submission.
     roof = mark_added_in("1.1.0", fields.Nested(RoofContentSchema, load_default=None))
+    # The earlier defects at the time of the visit. A submission sets them.
+    defects = mark_added_in("1.1.0", BoundedList(fields.Nested(DefectCopySchema), MAX_DEFECT_COUNT))
 
     @validates_schema
-    def validate_findings(self, inspection: dict[str, Any], **_kwargs: Any) -> None:
-        findings = inspection["findings"]
-        if len({finding["id"] for finding in findings}) < len(findings):
-            raise ValidationError("must have distinct ids", "findings")
-        photo_ids = {
-            photo_id for owner in [inspection, *findings] for photo_id in owner["photo_ids"]
-        }
+    def validate_lines(self, report: dict[str, Any], **_kwargs: Any) -> None:
+        lines = report[self.lines_name]
+        if len({line["id"] for line in lines}) < len(lines):
+            raise ValidationError("must have distinct ids", self.lines_name)
+        photo_ids = {photo_id for owner in [report, *lines] for photo_id in owner["photo_ids"]}
         if len(photo_ids) > LIMITS["maxReportPhotoCount"]:
             raise ValidationError(
                 f"must total at most {LIMITS['maxReportPhotoCount']} photos, got {len(photo_ids)}",
                 "photo_ids",
             )
+
+
+class InspectionSchema(VisitSchema):
+    lines_name = "findings"
+
+    inspection_purpose = Choice(LABELS["inspectionPurpose"], load_default=None)
+    membrane_type = Choice(LABELS["membraneType"], load_default=None)
+    overall_condition = Choice(LABELS["overallCondition"], load_default=None)
+    claim_number = OptionalText(MAX_LABEL_LENGTH)
+    loss_date = mark_added_in("1.1.0", Date(load_default=None))
+    insurer_name = mark_added_in("1.1.0", OptionalText(MAX_LABEL_LENGTH))
+    no_issue_categories = BoundedList(Choice(LABELS["category"]), len(LABELS["category"]))
+    findings = _create_lines_field(FindingSchema)
+    section_ratings = mark_added_in("1.1.0", _create_lines_field(SectionRatingSchema))
+    # Not a MediaId: it only chooses among the inspection's photos.
+    cover_photo_id = mark_added_in("1.1.0", Uuid(load_default=None))
+    resolved_defect_ids = mark_added_in("1.1.0", BoundedList(Uuid(), MAX_DEFECT_COUNT))
+    # True on the inspections of release 1.0, whose findings could not name earlier defects.
+    supersedes_earlier_findings = Boolean(dump_only=True, load_default=False)
+
+
+class RepairItemSchema(ApiSchema):
+    id = Uuid(required=True)
+    defect_id = Uuid(required=True)
+    outcome = Choice(LABELS["repairOutcome"], load_default=None)
+    recorded_at = Timestamp(load_default=None)
+    note = OptionalText(LIMITS["maxNoteLength"])
+    photo_ids = _create_photo_ids_field()
+    voice_note_ids = _create_voice_note_ids_field()
+
+
+class RepairReportSchema(VisitSchema):
+    lines_name = "items"
+
+    items = _create_lines_field(RepairItemSchema)
 
 
 class LineSchema(ApiSchema):
@@ -186,6 +213,8 @@ class TakeoffItemSchema(LineSchema):
     waste_percent = Number(0, LIMITS["maxWastePercent"], load_default=None)
     # The finding that the line was imported from.
     finding_id = mark_added_in("1.1.0", Uuid(load_default=None))
+    # What it was measured from: a roof section's ID, "perimeter" or a landmark kind.
+    roof_source = mark_added_in("1.1.0", OptionalText(MAX_LABEL_LENGTH))
 
     @validates_schema
     def validate_unit(self, item: dict[str, Any], **_kwargs: Any) -> None:

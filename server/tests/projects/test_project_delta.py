@@ -167,7 +167,7 @@ def test_card_shows_the_last_submitted_inspection(project, inspector, viewer):
 
     [card] = ListReader(viewer).first_delta["projects"]
 
-    assert (card["highFindingCount"], card["coverPhotoId"]) == (1, overview_id)
+    assert (card["openHighDefectCount"], card["coverPhotoId"]) == (1, overview_id)
 
 
 def test_unpublished_photo_is_the_cover_only_for_staff(project, inspector, viewer):

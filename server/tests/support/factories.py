@@ -93,6 +93,10 @@ def build_finding(**fields):
     }
 
 
+def build_repair_item(finding, **fields):
+    return {"id": create_id(), "defectId": finding["id"], "outcome": "repaired", **fields}
+
+
 def build_report(project, report_type="inspection", **fields):
     content = {
         "inspection": {"startedAt": "2026-05-04T14:00:00.000Z", "findings": []},
@@ -105,6 +109,7 @@ def build_report(project, report_type="inspection", **fields):
             "name": "Main roof",
             "items": [{"kind": "area", "label": "Field", "qty": 9600, "unit": "sq_ft"}],
         },
+        "repair_report": {"startedAt": "2026-05-11T14:00:00.000Z", "items": []},
     }[report_type]
     return {
         "id": create_id(),
@@ -161,6 +166,11 @@ def create_report(author, project, report_type="inspection", is_submitted=False,
         fields["state"] = REPORT_TYPES[report_type].submitted_state
     record = build_report(project, report_type, **fields)
     return _push_record(author, REPORT_TYPES[report_type].record_key, record, Report)
+
+
+def create_repair_report(author, project, *items, **fields):
+    """Submit a repair report."""
+    return create_report(author, project, "repair_report", True, items=list(items), **fields)
 
 
 def update_report(report, **fields):

@@ -93,6 +93,7 @@ API_CASES = [
         SIGNED_IN,
         lambda scenario: {"mutations": [build_mutation(photo=build_photo(scenario.project))]},
     ),
+    RouteCase("GET /projects/{project}/defects", MEMBERS),
     RouteCase("GET /sync?projectId={project}", MEMBERS),
     RouteCase(
         "POST /sync (new inspection)",

@@ -32,11 +32,11 @@ from tests.support.factories import (
 
 
 class NextFindingSchema(FindingSchema):
-    trend = mark_added_in("9.0", Choice(["unchanged", "worse"], load_default="unchanged"))
+    outlook = mark_added_in("9.0", Choice(["unchanged", "worse"], load_default="unchanged"))
 
 
 class NextInspectionSchema(InspectionSchema):
-    insurer_name = mark_added_in("9.0", OptionalText(100))
+    adjuster_name = mark_added_in("9.0", OptionalText(100))
     cover_photo_id = mark_added_in("9.0", MediaId(load_default=None))
     findings = BoundedList(fields.Nested(NextFindingSchema), 10)
     repairs = mark_added_in("9.0", BoundedList(fields.Nested(NextFindingSchema), 10))
@@ -92,8 +92,8 @@ def test_stored_report_and_snapshot_read_with_defaults(
     add_fields()
 
     record = client.get(f"/reports/{report.id}").json["inspection"]
-    assert (record["insurerName"], record["coverPhotoId"], record["repairs"]) == ("", None, [])
-    assert record["findings"][0]["trend"] == "unchanged"
+    assert (record["adjusterName"], record["coverPhotoId"], record["repairs"]) == ("", None, [])
+    assert record["findings"][0]["outlook"] == "unchanged"
     assert client.pull(project).json["inspections"] == [record]
 
 
@@ -125,7 +125,7 @@ def test_report_stored_without_the_fields_can_be_resubmitted(project, inspector,
 
     stored = push_record(inspector, "inspection", record | {"rev": report.rev})
 
-    assert (stored["snapshotNumber"], stored["findings"][0]["trend"]) == (2, "unchanged")
+    assert (stored["snapshotNumber"], stored["findings"][0]["outlook"]) == (2, "unchanged")
 
 
 def test_push_keeps_an_omitted_added_key_and_resets_an_omitted_original_key(
@@ -133,22 +133,22 @@ def test_push_keeps_an_omitted_added_key_and_resets_an_omitted_original_key(
 ):
     add_fields()
     record = build_report(project)
-    push_record(inspector, "inspection", record | {"insurerName": "Acme", "summary": "Leaks"})
+    push_record(inspector, "inspection", record | {"adjusterName": "Acme", "summary": "Leaks"})
 
     stored = push_record(inspector, "inspection", record | {"rev": 1})
 
-    assert (stored["insurerName"], stored["summary"]) == ("Acme", "")
+    assert (stored["adjusterName"], stored["summary"]) == ("Acme", "")
 
 
 def test_push_keeps_omitted_keys_of_lines_matched_by_id(project, inspector, add_fields):
     add_fields()
     record, finding = build_report(project), build_finding()
-    push_record(inspector, "inspection", record | {"findings": [finding | {"trend": "worse"}]})
+    push_record(inspector, "inspection", record | {"findings": [finding | {"outlook": "worse"}]})
 
     edit = {"rev": 1, "findings": [build_finding(), finding]}
     stored = push_record(inspector, "inspection", record | edit)
 
-    assert [line["trend"] for line in stored["findings"]] == ["unchanged", "worse"]
+    assert [line["outlook"] for line in stored["findings"]] == ["unchanged", "worse"]
 
 
 def test_push_keeps_omitted_keys_of_a_nested_object(project, foreman, add_fields):
@@ -163,15 +163,15 @@ def test_push_keeps_omitted_keys_of_a_nested_object(project, foreman, add_fields
 
 def test_null_resets_added_keys_to_their_defaults(project, inspector, add_fields):
     add_fields()
-    finding = build_finding(trend="worse")
-    record = build_report(project, insurerName="Acme", findings=[finding], repairs=[finding])
+    finding = build_finding(outlook="worse")
+    record = build_report(project, adjusterName="Acme", findings=[finding], repairs=[finding])
     push_record(inspector, "inspection", record)
 
-    edit = {"insurerName": None, "findings": [finding | {"trend": None}], "repairs": None}
+    edit = {"adjusterName": None, "findings": [finding | {"outlook": None}], "repairs": None}
     stored = push_record(inspector, "inspection", record | edit | {"rev": 1})
 
-    assert (stored["insurerName"], stored["repairs"]) == ("", [])
-    assert stored["findings"][0]["trend"] == "unchanged"
+    assert (stored["adjusterName"], stored["repairs"]) == ("", [])
+    assert stored["findings"][0]["outlook"] == "unchanged"
 
 
 @pytest.mark.parametrize(("edit", "expected_caption"), [({}, "Drain"), ({"caption": None}, "")])
@@ -201,7 +201,7 @@ def test_media_of_added_fields_and_lines_is_published(project, inspector, viewer
 
 def test_added_field_is_validated():
     with pytest.raises(ValidationError, match="must be one of unchanged, worse"):
-        NextFindingSchema().load(build_finding(trend="better"))
+        NextFindingSchema().load(build_finding(outlook="better"))
 
 
 def test_added_field_requires_a_default():
@@ -210,7 +210,7 @@ def test_added_field_requires_a_default():
 
 
 def test_openapi_allows_null_for_an_added_key_in_requests_only():
-    field = NextFindingSchema().fields["trend"]
+    field = NextFindingSchema().fields["outlook"]
 
     assert {"type": "null"} in SchemaConverter(is_request=True).convert_field(field)["anyOf"]
     assert SchemaConverter(is_request=False).convert_field(field)["type"] == "string"

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { getProjects } from "../../../database/queries/projects";
+import { insertLocalRecord } from "../../../database/sync/localEdits";
 import {
   buildFinding,
   buildInspection,
@@ -12,20 +13,25 @@ import { createSyncedClient, queuePhoto } from "../../support/createSyncedClient
 
 const buildFindings = (...severities) => severities.map((severity) => buildFinding({ severity }));
 
-test("counts the high findings of the last submitted inspection only", async () => {
+test("counts the open high defects of all submitted inspections", async () => {
   const { database } = await createSyncedClient({
     reports: [
       buildInspection({ state: "submitted", findings: buildFindings("high", "high", "low") }),
-      buildInspection({
-        state: "locked",
-        submittedAt: "2025-01-01T00:00:00.000Z",
-        findings: buildFindings("high"),
-      }),
+      buildInspection({ state: "locked", findings: buildFindings("high") }),
       buildInspection({ findings: buildFindings("high") }),
     ],
   });
 
-  expect(await getProjects(database)).toMatchObject([{ highFindingCount: 2 }]);
+  expect(await getProjects(database)).toMatchObject([{ openHighDefectCount: 3 }]);
+});
+
+test("counts the defects of a submission that is not sent yet", async () => {
+  const { database } = await createSyncedClient();
+  const inspection = buildInspection({ state: "submitted", findings: buildFindings("high") });
+
+  await insertLocalRecord(database, "reports", inspection);
+
+  expect(await getProjects(database)).toMatchObject([{ openHighDefectCount: 1 }]);
 });
 
 test("does not count a deleted photo as a pending upload", async () => {

@@ -3,6 +3,7 @@ import {
   removeUnusedMaterials,
 } from "../../../domain/dailyReports/dailyReports";
 import { getInspectionIssues } from "../../../domain/inspections/inspectionReview";
+import { getBlockingItemIssues } from "../../../domain/repairs/repairItems";
 import { buildDraft } from "../../../domain/reports/reportRecords";
 import { getTakeoffIssues } from "../../../domain/takeoffs/takeoffItems";
 import { calculateTakeoffTotals } from "../../../domain/takeoffs/takeoffTotals";
@@ -11,6 +12,7 @@ import { cases } from "../../../server/tests/cases/submission-rules.json";
 const ISSUE_GETTERS = {
   inspection: getInspectionIssues,
   daily_report: getDailyReportIssues,
+  repair_report: getBlockingItemIssues,
   takeoff: (takeoff) => getTakeoffIssues(takeoff, calculateTakeoffTotals(takeoff.items, "metric")),
 };
 

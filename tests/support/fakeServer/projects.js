@@ -1,8 +1,10 @@
+import { getReportType } from "../../../domain/records/reportTypes";
+import { DEFECT_REPORT_TYPES } from "../../../domain/repairs/defectEvents";
+import { countOpenHighDefects, deriveDefects } from "../../../domain/repairs/defects";
 import { serializeProject } from "./replies";
 
 const CARD_DEFAULTS = {
   lastActivityAt: "2026-05-04T14:00:00.000Z",
-  highFindingCount: 0,
   coverPhotoId: null,
   coverRotationDeg: 0,
 };
@@ -12,6 +14,17 @@ export function createProjectRoutes(store) {
   const getInboxText = () => JSON.stringify(state.notifications);
   const inboxTextsByCursor = new Map();
 
+  function getCard(projectId) {
+    const submissions = DEFECT_REPORT_TYPES.flatMap((reportType) =>
+      store
+        .listRecords(getReportType(reportType).key, store.listProjectRows(projectId))
+        .flatMap((report) => (report.state === "draft" ? (report.lastSnapshot ?? []) : report))
+        .map((report) => ({ ...report, reportType })),
+    );
+    const openHighDefectCount = countOpenHighDefects(deriveDefects(submissions));
+    return { ...CARD_DEFAULTS, openHighDefectCount };
+  }
+
   // Unlike the real server's, a delta lists every project if any has changed.
   async function handleProjectList({ query: { since, timeoutSeconds } }) {
     const getCursor = () => `sequence-${store.getSequence()}`;
@@ -20,7 +33,7 @@ export function createProjectRoutes(store) {
     const hasInboxChange = inboxTextsByCursor.get(since) !== getInboxText();
     inboxTextsByCursor.set(getCursor(), getInboxText());
     const projects = (hasChanges ? state.projects : []).map((project) =>
-      serializeProject(store, { ...CARD_DEFAULTS, ...project }),
+      serializeProject(store, { ...getCard(project.id), ...project }),
     );
     return {
       body: {

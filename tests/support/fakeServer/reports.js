@@ -27,6 +27,7 @@ export function createReportRoutes(store) {
       state: "draft",
       submittedAt: null,
       isBeingRevised: true,
+      lastSnapshot: store.getRecord(request.params.id),
       reopenReason: request.body.reason ?? "",
     });
     return handleReportView(request);

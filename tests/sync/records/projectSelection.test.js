@@ -24,7 +24,7 @@ const isIdleProjectHeld = async ({ database }) =>
 
 describe("a listed project beyond the limit", () => {
   test("is not pulled, and its card shows what the list says", async () => {
-    const card = { highFindingCount: 3, coverPhotoId: randomUUID() };
+    const card = { openHighDefectCount: 3, coverPhotoId: randomUUID() };
     const client = await createSyncedClient({
       projects: [{ ...idleProject, ...card }, ...activeProjects],
     });

@@ -3,17 +3,24 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Uuid, cast, func, null, select, true
-from sqlalchemy.dialects.postgresql import JSONPATH
+from sqlalchemy import Uuid, cast, func, null, select
 
-from parapet.models import JsonObject, Media, Project, Report, ReportSnapshot, User, db
+from parapet.models import (
+    DefectSummary,
+    JsonObject,
+    Media,
+    Project,
+    Report,
+    ReportSnapshot,
+    User,
+    db,
+)
 from parapet.schemas.fields import format_timestamp
 from parapet.services.permissions import has_capability
+from parapet.services.projects.defect_summaries import build_summary_condition
 from parapet.services.projects.project_records import serialize_project
 from parapet.services.reports.snapshots import IS_LATEST_SNAPSHOT
 from parapet.sql import match_ids
-
-HIGH_FINDINGS_PATH = '$.findings[*] ? (@.severity == "high")'
 
 
 def serialize_listed_projects(projects: Sequence[Project], reader: User) -> list[JsonObject]:
@@ -27,20 +34,8 @@ def serialize_listed_projects(projects: Sequence[Project], reader: User) -> list
 
 
 def _get_cards(project_ids: list[UUID], reader: User) -> dict[UUID, JsonObject]:
-    """The cover is the last submitted inspection's first overview photo, else the latest photo."""
+    """The cover is the latest inspection's first overview photo, else the latest photo."""
     can_read_drafts = has_capability(reader, "readDrafts")
-    inspection = (
-        select(ReportSnapshot.record)
-        .join(Report, IS_LATEST_SNAPSHOT)
-        .where(
-            Report.project_id == Project.id,
-            Report.report_type == "inspection",
-            Report.state != "draft" if can_read_drafts else true(),
-        )
-        .order_by(func.coalesce(Report.submitted_at, ReportSnapshot.created_at).desc())
-        .limit(1)
-        .lateral()
-    )
     photos = select(func.jsonb_build_array(Media.id, Media.rotation_deg)).where(
         Media.project_id == Project.id,
         Media.media_type == "photo",
@@ -48,15 +43,14 @@ def _get_cards(project_ids: list[UUID], reader: User) -> dict[UUID, JsonObject]:
         Media.remote_key.is_not(None),
         ~Media.is_file_missing,
     )
-    overview_photo = photos.where(Media.id == cast(inspection.c.record["photoIds"][0].astext, Uuid))
-    latest_photo = photos.order_by(Media.change_sequence.desc()).limit(1)
-    high_findings = func.jsonb_path_query_array(
-        inspection.c.record, cast(HIGH_FINDINGS_PATH, JSONPATH)
+    overview_photo = photos.where(
+        Media.id == cast(ReportSnapshot.record["photoIds"][0].astext, Uuid)
     )
+    latest_photo = photos.order_by(Media.change_sequence.desc()).limit(1)
     query = (
         select(
             Project.id,
-            func.coalesce(func.jsonb_array_length(high_findings), 0),
+            func.coalesce(DefectSummary.open_high_count, 0),
             func.coalesce(
                 overview_photo.scalar_subquery(),
                 latest_photo.scalar_subquery() if can_read_drafts else null(),
@@ -64,14 +58,16 @@ def _get_cards(project_ids: list[UUID], reader: User) -> dict[UUID, JsonObject]:
             ),
         )
         .select_from(Project)
-        .outerjoin(inspection, true())
+        .outerjoin(DefectSummary, build_summary_condition(reader))
+        .outerjoin(Report, Report.id == DefectSummary.last_inspection_id)
+        .outerjoin(ReportSnapshot, IS_LATEST_SNAPSHOT)
         .where(match_ids(Project.id, project_ids))
     )
     return {
         project_id: {
-            "highFindingCount": high_finding_count,
+            "openHighDefectCount": open_high_count,
             "coverPhotoId": photo_id,
             "coverRotationDeg": rotation_deg,
         }
-        for project_id, high_finding_count, (photo_id, rotation_deg) in db.session.execute(query)
+        for project_id, open_high_count, (photo_id, rotation_deg) in db.session.execute(query)
     }

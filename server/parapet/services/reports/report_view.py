@@ -2,6 +2,8 @@
 
 from uuid import UUID
 
+from parapet.defects.events import DEFECT_REPORT_TYPES
+from parapet.defects.report_defects import get_before_photo_ids
 from parapet.errors import NotFoundError
 from parapet.models import (
     Comment,
@@ -17,6 +19,7 @@ from parapet.report_types import REPORT_TYPES
 from parapet.schemas.stored_records import collect_media_ids
 from parapet.services.permissions import build_comment_filter, get_visible_report, has_capability
 from parapet.services.projects.project_records import serialize_project
+from parapet.services.reports.defects import get_defect_copies
 from parapet.services.reports.snapshots import get_snapshot_photo_fields
 from parapet.services.sync.serialization import (
     complete_editable_fields,
@@ -37,14 +40,18 @@ def get_report_view(
     """Return the body of GET /reports/{id}, in a fixed number of queries.
 
     The record is snapshot snapshot_number if that is given; else the latest snapshot, if there is
-    one, for a viewer or with prefer_snapshot; else the current version.
+    one, for a viewer or with prefer_snapshot; else the current version. With prefer_snapshot,
+    a draft gets the defect copies that its submission would hold.
     """
     report = get_visible_report(user, report_id)
     snapshot = _get_snapshot(user, report, snapshot_number, prefer_snapshot)
     record = serialize_snapshot(report, snapshot) if snapshot else serialize_report(report)
+    if prefer_snapshot and not snapshot and report.report_type in DEFECT_REPORT_TYPES:
+        record["defects"] = get_defect_copies(report)
 
     report_type = REPORT_TYPES[report.report_type]
-    media_ids = collect_media_ids(report_type.content_schema, record)
+    own_ids = collect_media_ids(report_type.content_schema, record)
+    media_ids = list(dict.fromkeys([*own_ids, *get_before_photo_ids(record)]))
     is_referenced = (Media.project_id == report.project_id) & match_ids(Media.id, media_ids)
     photos_by_id = {UUID(photo["id"]): photo for photo in get_photo_records(is_referenced)}
     snapshot_fields = get_snapshot_photo_fields(snapshot) if snapshot else {}

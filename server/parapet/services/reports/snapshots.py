@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import insert, select
 
+from parapet.defects.report_defects import get_before_photo_ids
 from parapet.models import JsonObject, Media, Report, ReportSnapshot, SnapshotMedia, db
 from parapet.report_types import get_referenced_media_ids
 from parapet.services.sync.serialization import (
@@ -24,6 +25,10 @@ IS_IN_LATEST_SNAPSHOT = (SnapshotMedia.report_id == Report.id) & (
 
 def create_snapshot(report: Report, media_by_id: Mapping[UUID, Media]) -> None:
     """Store report's next snapshot. media_by_id holds the referenced media that has arrived."""
+    own_ids = dict.fromkeys(get_referenced_media_ids(report))
+    before_ids = [key for key in get_before_photo_ids(report.content) if key not in own_ids]
+    # A before photo may have unpublished edits, if its own report has been reopened.
+    published_fields = get_published_photo_fields(report.project_id, before_ids)
     report.snapshot_number += 1
     db.session.add(
         ReportSnapshot(
@@ -36,9 +41,11 @@ def create_snapshot(report: Report, media_by_id: Mapping[UUID, Media]) -> None:
             "report_id": report.id,
             "snapshot_number": report.snapshot_number,
             "media_id": media_id,
-            "photo_fields": serialize_editable_fields(media_by_id.get(media_id)),
+            "photo_fields": published_fields.get(media_id)
+            or serialize_editable_fields(media_by_id.get(media_id)),
+            "is_before_photo": media_id not in own_ids,
         }
-        for media_id in get_referenced_media_ids(report)
+        for media_id in [*own_ids, *before_ids]
     ]
     if references:
         db.session.execute(insert(SnapshotMedia), references)
@@ -73,12 +80,13 @@ def get_published_photo_fields(
 
 
 def get_submitted_reports(media: Media) -> list[Report]:
-    """Return the reports that reference media and are not drafts."""
+    """Return the reports that have media as their own and are not drafts."""
     query = (
         select(Report)
         .join(SnapshotMedia, IS_IN_LATEST_SNAPSHOT)
         .where(
             SnapshotMedia.media_id == media.id,
+            ~SnapshotMedia.is_before_photo,
             Report.project_id == media.project_id,
             Report.state != "draft",
         )

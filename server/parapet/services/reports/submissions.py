@@ -6,6 +6,8 @@ from uuid import UUID
 from sqlalchemy import func, select
 
 from parapet.clock import get_now
+from parapet.defects.events import DEFECT_REPORT_TYPES
+from parapet.defects.report_defects import get_before_photo_ids
 from parapet.errors import ApiError, InvalidFieldsError
 from parapet.models import AdminAction, Media, Report, SnapshotMedia, User, db
 from parapet.report_types import REPORT_TYPES, get_referenced_media_ids
@@ -16,6 +18,8 @@ from parapet.services.notifications import (
     notify_report_submitted,
 )
 from parapet.services.permissions import get_visible_report, require_capability
+from parapet.services.projects.defect_summaries import update_defect_summaries
+from parapet.services.reports.defects import get_defect_copies
 from parapet.services.reports.deleted_photos import omit_deleted_photos
 from parapet.services.reports.snapshots import create_snapshot, get_submitted_reports
 from parapet.services.sync.changes import record_project_change
@@ -27,7 +31,11 @@ def submit_report(report: Report, actor: User, submitted_at: datetime) -> None:
     """Freeze a draft and store its snapshot. The caller holds the project's lock and commits."""
     _validate_lines_complete(report)
     omitted_photos = omit_deleted_photos(report)
-    media_by_id = get_media_by_id(report.project_id, get_referenced_media_ids(report))
+    has_defects = report.report_type in DEFECT_REPORT_TYPES
+    if has_defects:
+        report.content = report.content | {"defects": get_defect_copies(report)}
+    media_ids = [*get_referenced_media_ids(report), *get_before_photo_ids(report.content)]
+    media_by_id = get_media_by_id(report.project_id, media_ids)
     for media in media_by_id.values():
         media.change_sequence = report.change_sequence  # Viewers have not pulled it yet.
 
@@ -37,13 +45,15 @@ def submit_report(report: Report, actor: User, submitted_at: datetime) -> None:
         report.state = "locked"
     _mark_published_media_changed(report)
     create_snapshot(report, media_by_id)
+    if has_defects:
+        update_defect_summaries(report.project_id)
     notify_report_submitted(report, actor)
     if omitted_photos:
         notify_photos_omitted(report, actor, omitted_photos)
 
 
 def lock_completed_inspections(media: Media) -> None:
-    """Lock the submitted inspections whose last missing file was that of media."""
+    """Lock the submitted reports whose last missing file was that of media."""
     for report in get_submitted_reports(media):
         if _is_ready_to_lock(report):
             report.state = "locked"
@@ -94,9 +104,9 @@ def _validate_lines_complete(report: Report) -> None:
     report_type = REPORT_TYPES[report.report_type]
     messages_by_path = {
         f"{report_type.record_key}.{list_key}.{index}.{key}": ["is required for submission"]
-        for list_key, required_keys in report_type.required_line_keys.items()
+        for list_key in report_type.required_line_keys
         for index, line in enumerate(report.content[list_key])
-        for key in required_keys
+        for key in report_type.get_required_keys(list_key, line)
         if line[key] is None or not str(line[key]).strip()
     }
     if messages_by_path:

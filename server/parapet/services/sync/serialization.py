@@ -45,7 +45,13 @@ _voice_note_schema = VoiceNoteSchema()
 def serialize_report(report: Report) -> JsonObject:
     record = _envelope_schema.dump(report) | get_report_content(report)
     record["reopenReason"] = _get_reopen_reason(report) if report.is_being_revised else ""
+    record["lastSnapshot"] = _get_last_snapshot(report) if report.is_being_revised else None
     return record
+
+
+def _get_last_snapshot(report: Report) -> JsonObject:
+    snapshot = db.session.get_one(ReportSnapshot, (report.id, report.snapshot_number))
+    return serialize_snapshot(report, snapshot)
 
 
 def _get_reopen_reason(report: Report) -> str:
