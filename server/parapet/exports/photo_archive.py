@@ -93,8 +93,20 @@ def _build_entry_name(document: ReportDocument, photo_id: str, path: Path) -> st
     if finding_numbers := document.finding_numbers_by_photo[photo_id]:
         number = finding_numbers[0]
         parts += [f"finding {number}", get_finding_title(document.findings[number - 1]).lower()]
+    else:
+        parts += _describe_defect_photo(document, photo_id)
     with Image.open(path, formats=ACCEPTED_FORMATS) as image:
         return build_file_name(parts, EXTENSIONS[str(image.format)])
+
+
+def _describe_defect_photo(document: ReportDocument, photo_id: str) -> list[str]:
+    """Return the name parts of a repair's after photo or of an earlier photo; else none."""
+    for line in (*document.repair_items, *document.findings):
+        defect = document.defects.get(line["defectId"])
+        if defect and (photo_id in line["photoIds"] or photo_id in defect["photoIds"]):
+            stage = "after" if photo_id in line["photoIds"] else "before"
+            return [f"defect {defect['number']}", get_finding_title(defect).lower(), stage]
+    return []
 
 
 def _build_manifest(document: ReportDocument, entry_names: Mapping[str, str]) -> bytes:

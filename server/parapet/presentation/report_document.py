@@ -2,12 +2,14 @@
 
 import datetime
 from collections import Counter, defaultdict
+from collections.abc import Iterable
 from dataclasses import dataclass
 from functools import cached_property
 
 from parapet.catalog import DEFECT_TYPES, LABELS
 from parapet.models import JsonObject
 from parapet.presentation.formatting import (
+    format_date,
     format_minutes,
     join_parts,
     to_project_time,
@@ -123,21 +125,56 @@ class ReportDocument:
         delays = self.record["delays"]
         return format_minutes(sum(delay["minutes"] or 0 for delay in delays)) if delays else "None"
 
+    @property
+    def repair_items(self) -> list[JsonObject]:
+        return self.record["items"] if self.report_type == "repair_report" else []
+
+    @cached_property
+    def defects(self) -> dict[str, JsonObject]:
+        """The report's copies of earlier defects, by ID."""
+        return {defect["id"]: defect for defect in self.record.get("defects", [])}
+
+    def format_day(self, timestamp: str) -> str:
+        return format_date(to_project_time(timestamp, self.time_zone))
+
+    def get_earlier_photo_ids(self, line: JsonObject) -> list[str]:
+        """Return the earlier photos of the defect that a finding or a repair item names."""
+        defect = self.defects.get(line.get("defectId") or "")
+        return defect["photoIds"] if defect else []
+
+    def get_before_photo_id(self, line: JsonObject) -> str | None:
+        """Return the earlier photo that one of line's photos was taken over, else the first."""
+        earlier_ids = [key for key in self.get_earlier_photo_ids(line) if key not in line["photoIds"]]
+        if not earlier_ids:
+            return None
+        overlaid_ids = (photo["beforePhotoId"] for photo in self.get_photo_records(line["photoIds"]))
+        return next((key for key in overlaid_ids if key in earlier_ids), earlier_ids[0])
+
+    @cached_property
+    def own_photo_ids(self) -> list[str]:
+        """The general photos, then those of each finding or repair item."""
+        owners = (self.record, *self.findings, *self.repair_items)
+        return list(dict.fromkeys(key for owner in owners for key in owner["photoIds"]))
+
     @cached_property
     def photo_numbers(self) -> dict[str, int]:
-        """The number of each referenced photo ID: general photos first, then each finding's."""
-        photo_ids = dict.fromkeys(
-            photo_id for owner in (self.record, *self.findings) for photo_id in owner["photoIds"]
-        )
+        """The number of each photo that is shown: the report's own, then the before photos."""
+        before_ids = map(self.get_before_photo_id, (*self.findings, *self.repair_items))
+        photo_ids = dict.fromkeys([*self.own_photo_ids, *filter(None, before_ids)])
         return {photo_id: number for number, photo_id in enumerate(photo_ids, start=1)}
+
+    @cached_property
+    def _photo_records_by_id(self) -> dict[str, JsonObject]:
+        return {photo["id"]: photo for photo in self.view["photos"]}
+
+    def get_photo_records(self, photo_ids: Iterable[str]) -> list[JsonObject]:
+        """Return the synced ones of photo_ids, which may be earlier photos that have no number."""
+        return [self._photo_records_by_id[key] for key in photo_ids if key in self._photo_records_by_id]
 
     @cached_property
     def photos(self) -> dict[str, JsonObject]:
         """The referenced photos by ID, in report order, without those whose record is unsynced."""
-        records = {photo["id"]: photo for photo in self.view["photos"]}
-        return {
-            photo_id: records[photo_id] for photo_id in self.photo_numbers if photo_id in records
-        }
+        return {photo["id"]: photo for photo in self.get_photo_records(self.photo_numbers)}
 
     @cached_property
     def uploaded_photo_ids(self) -> list[str]:

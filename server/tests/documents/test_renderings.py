@@ -13,6 +13,7 @@ from parapet.services.reports.documents import load_report_document
 from tests.documents.downloads import download_pdf_text, get_ids
 from tests.support.factories import (
     build_finding,
+    build_repair_item,
     build_section,
     create_browser,
     create_id,
@@ -43,7 +44,7 @@ def remove_spacing(text):
 
 
 @pytest.fixture
-def fields_by_report_type(add_photo, inspector, project):
+def fields_by_report_type(add_photo, submit_report, inspector, project):
     """For each report type, fields that make its content use everything that it can."""
     photo_ids = get_ids(
         add_photo(caption="Gap <2 in & wet", source="library"),
@@ -55,17 +56,22 @@ def fields_by_report_type(add_photo, inspector, project):
     section = build_section(
         membraneType="tpo", warrantyEndDate="2031-06-30", outlineSource="traced"
     )
+    earlier_findings = [build_finding(photoIds=get_ids(add_photo())) for _ in range(2)]
+    submit_report(findings=earlier_findings, startedAt="2026-01-05T14:00:00.000Z")
     return {
         "inspection": {
             **media,
             "summary": "Serviceable",
             "claimNumber": "CLM-7",
+            "lossDate": "2026-04-28",
+            "insurerName": "Great Lakes Mutual",
             "noIssueCategories": ["penetration"],
             "roof": {"sections": [section, build_section(name="Dock")]},
             "sectionRatings": [{"roofSectionId": section["id"], "remainingLifeYears": 8}],
             "findings": [
                 build_finding(photoIds=photo_ids[1:], qty=6, unit="ft", recommendation="Patch it"),
                 build_finding(photoIds=photo_ids, source="ai_accepted", severity="low"),
+                build_finding(defectId=earlier_findings[0]["id"], trend="worse"),
             ],
         },
         "daily_report": {
@@ -76,6 +82,11 @@ def fields_by_report_type(add_photo, inspector, project):
             "isRoofWatertight": False,
         },
         "takeoff": {"photoIds": photo_ids},
+        "repair_report": {
+            **media,
+            "summary": "Hose test passed",
+            "items": [build_repair_item(earlier_findings[0], photoIds=photo_ids, note="Welded")],
+        },
     }
 
 

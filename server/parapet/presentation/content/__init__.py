@@ -7,6 +7,7 @@ from parapet.presentation.content.common import list_facts
 from parapet.presentation.content.daily_report import build_daily_report_content
 from parapet.presentation.content.inspection import build_inspection_content
 from parapet.presentation.content.photos import build_photo_index
+from parapet.presentation.content.repair_report import build_repair_report_content
 from parapet.presentation.content.takeoff import build_takeoff_content
 from parapet.presentation.formatting import format_count, format_date, to_project_time
 from parapet.presentation.report_document import ReportDocument
@@ -15,6 +16,7 @@ CONTENT_BUILDERS = {
     "inspection": build_inspection_content,
     "daily_report": build_daily_report_content,
     "takeoff": build_takeoff_content,
+    "repair_report": build_repair_report_content,
 }
 
 

@@ -1,6 +1,7 @@
 """What an inspection says."""
 
 from collections import Counter
+from datetime import date
 
 from parapet.catalog import LABELS
 from parapet.presentation.content.blocks import (
@@ -18,7 +19,8 @@ from parapet.presentation.content.common import (
     build_severity_badge,
     list_facts,
 )
-from parapet.presentation.content.findings import build_finding_entry, build_finding_pin
+from parapet.presentation.content.defects import build_changes
+from parapet.presentation.content.findings import build_finding_entry, build_finding_pin, get_locating_photo_ids
 from parapet.presentation.content.photos import build_cover_photo, build_photos
 from parapet.presentation.content.repairs import build_priorities, build_repair_quantities
 from parapet.presentation.content.roof import build_plan, build_section_table
@@ -36,7 +38,7 @@ LIMITATIONS = (
 def build_inspection_content(document: ReportDocument) -> Content:
     inspection = document.record
     findings = list(enumerate(document.findings, start=1))
-    pins = {build_finding_pin(*entry): entry[1]["photoIds"] for entry in findings}
+    pins = {build_finding_pin(*entry): get_locating_photo_ids(document, entry[1]) for entry in findings}
     legend = [build_severity_badge(severity) for severity in SEVERITIES]
     return Content(
         title=document.title,
@@ -45,6 +47,7 @@ def build_inspection_content(document: ReportDocument) -> Content:
         limitations=LIMITATIONS,
         sections=[
             Section("Summary", _build_summary(document)),
+            Section("Since the last visit", build_changes(document)),
             Section("Roof plan", build_plan(document, pins, legend)),
             Section("Roof sections", build_section_table(document)),
             Section("Priorities", build_priorities(document)),
@@ -57,6 +60,7 @@ def build_inspection_content(document: ReportDocument) -> Content:
 
 def _list_facts(document: ReportDocument) -> list[Figure]:
     inspection = document.record
+    loss_date = inspection["lossDate"]
     return list_facts(
         {
             "Inspected": format_date(document.date),
@@ -65,6 +69,8 @@ def _list_facts(document: ReportDocument) -> list[Figure]:
             "Membrane": LABELS["membraneType"].get(inspection["membraneType"]),
             "Roof type": LABELS["roofType"][document.project["roofType"]],
             "Claim number": inspection["claimNumber"],
+            "Date of loss": loss_date and format_date(date.fromisoformat(loss_date)),
+            "Insurer": inspection["insurerName"],
         }
     )
 
@@ -91,7 +97,7 @@ def _build_key_figures(document: ReportDocument) -> KeyFigures:
                 )
                 for severity in SEVERITIES
             ),
-            Figure("Photos", format_number(len(document.photo_numbers))),
+            Figure("Photos", format_number(len(document.own_photo_ids))),
         ]
     )
 

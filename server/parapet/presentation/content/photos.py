@@ -65,6 +65,15 @@ def build_photo(
     )
 
 
+def build_dated_photo(
+    document: ReportDocument, photo_id: str, label: str, tone: str = "neutral"
+) -> Photo:
+    """Return the photo under a badge such as "Before · Jan 5, 2027"."""
+    taken_at = document.photos.get(photo_id, {}).get("takenAt")
+    text = join_parts([label, taken_at and document.format_day(taken_at)])
+    return build_photo(document, photo_id, badge=Badge(text, tone))
+
+
 def build_photos(
     document: ReportDocument, photo_ids: Iterable[str], region: JsonObject | None = None
 ) -> list[Block]:
@@ -75,7 +84,8 @@ def build_photos(
 def build_cover_photo(document: ReportDocument) -> Photo | None:
     """Return the author's choice if it is an uploaded photo of the report, else the first one."""
     chosen_id = document.record.get("coverPhotoId")
-    uploaded_ids = document.uploaded_photo_ids
+    own_ids = set(document.own_photo_ids)
+    uploaded_ids = [key for key in document.uploaded_photo_ids if key in own_ids]
     photo_id = chosen_id if chosen_id in uploaded_ids else next(iter(uploaded_ids), None)
     return build_photo(document, photo_id) if photo_id else None
 

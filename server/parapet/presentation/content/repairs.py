@@ -4,6 +4,7 @@ import math
 from collections import defaultdict
 
 from parapet.catalog import LABELS
+from parapet.defects.events import needs_repair
 from parapet.models import JsonObject
 from parapet.presentation.content.blocks import Block, Caption, Cell, Column, Reference, Table
 from parapet.presentation.content.common import build_severity_badge
@@ -57,21 +58,24 @@ def _build_priority_row(document: ReportDocument, number: int, finding: JsonObje
 
 
 def build_repair_quantities(document: ReportDocument) -> list[Block]:
-    if all(finding["qty"] is None for finding in document.findings):
+    work = [entry for entry in enumerate(document.findings, start=1) if needs_repair(entry[1])]
+    if all(finding["qty"] is None for _, finding in work):
         return []
-    groups: dict[tuple[str, str], dict[int, JsonObject]] = defaultdict(dict)
-    for number, finding in enumerate(document.findings, start=1):
-        label = get_defect_name(finding) or "Other"
-        groups[label, LABELS["category"][finding["category"]]][number] = finding
-    rows = [
-        [
-            *labels,
-            ", ".join(map(str, findings)),
-            _format_total(list(findings.values()), document.units),
-        ]
-        for labels, findings in groups.items()
+    # Findings without a name need not be the same work, so each has a row of its own.
+    groups: dict[tuple[str | int, str], dict[int, JsonObject]] = defaultdict(dict)
+    for number, finding in work:
+        groups[get_defect_name(finding).casefold() or number, finding["category"]][number] = finding
+    return [Table(QUANTITY_COLUMNS, [_build_quantity_row(group, document.units) for group in groups.values()])]
+
+
+def _build_quantity_row(findings_by_number: dict[int, JsonObject], units: str) -> list[Cell]:
+    findings = list(findings_by_number.values())
+    return [
+        get_defect_name(findings[0]) or "Other",
+        LABELS["category"][findings[0]["category"]],
+        ", ".join(map(str, findings_by_number)),
+        _format_total(findings, units),
     ]
-    return [Table(QUANTITY_COLUMNS, rows)]
 
 
 def _format_total(findings: list[JsonObject], units: str) -> str:

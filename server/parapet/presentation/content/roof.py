@@ -2,6 +2,7 @@
 
 from collections.abc import Mapping, Sequence
 from datetime import date
+from itertools import chain
 
 from parapet.catalog import LABELS
 from parapet.models import JsonObject
@@ -33,11 +34,13 @@ APPROXIMATION_NOTE = "An area marked “approx.” was walked or traced on a pic
 
 
 def build_plan(
-    document: ReportDocument, photo_ids_by_pin: Mapping[Pin, Sequence[str]], legend: Sequence[Badge]
+    document: ReportDocument, photo_ids_by_pin: Mapping[Pin, Sequence[str]], legend: Sequence[Badge], noun: str = "finding"
 ) -> list[Block]:
     """Each pin stands at the first of its photos that has a position. `legend` names its tones."""
+    photo_ids = dict.fromkeys(chain(document.photo_numbers, *photo_ids_by_pin.values()))
+    photos = {photo["id"]: photo for photo in document.get_photo_records(photo_ids)}
     geometry = build_plan_geometry(
-        document.photos,
+        photos,
         {pin.number: photo_ids for pin, photo_ids in photo_ids_by_pin.items()},
         document.project,
         document.roof,
@@ -50,7 +53,7 @@ def build_plan(
         for section_id, rating in _get_ratings(document).items()
         if rating["condition"]
     }
-    notes = _build_plan_notes(document, geometry, [pin.number for pin in photo_ids_by_pin])
+    notes = _build_plan_notes(geometry, photos, len(photo_ids), [pin.number for pin in photo_ids_by_pin], noun)
     return [Plan(geometry, pins, section_tones, legend if pins else [], notes)]
 
 
@@ -89,13 +92,13 @@ def _build_section_row(
     ]
 
 
-def _build_plan_notes(document: ReportDocument, geometry: PlanGeometry, numbers: list[int]) -> str:
+def _build_plan_notes(geometry: PlanGeometry, photos: Mapping[str, JsonObject], photo_count: int, numbers: list[int], noun: str) -> str:
     outlier_count = len(geometry.outlier_ids)
-    unlocated_count = len(document.photo_numbers) - len(geometry.points) - outlier_count
+    unlocated_count = photo_count - len(geometry.points) - outlier_count
     placed_numbers = [
         number
         for number, photo_id in geometry.pin_photo_ids.items()
-        if document.photos[photo_id]["planLat"] is not None
+        if photos[photo_id]["planLat"] is not None
     ]
     omissions = []
     if outlier_count:
@@ -103,15 +106,15 @@ def _build_plan_notes(document: ReportDocument, geometry: PlanGeometry, numbers:
     if unlocated_count:
         omissions.append(f"{format_count(unlocated_count, 'photo')} with no location")
     if unpinned_numbers := [number for number in numbers if number not in geometry.pin_photo_ids]:
-        omissions.append(_format_numbers(unpinned_numbers))
+        omissions.append(_format_numbers(unpinned_numbers, noun))
     notes = [
         "Dots are photos." if geometry.points else "",
         "A ring around a pin is its GPS accuracy." if geometry.accuracies_m else "",
-        f"Placed by hand: {_format_numbers(placed_numbers)}." if placed_numbers else "",
+        f"Placed by hand: {_format_numbers(placed_numbers, noun)}." if placed_numbers else "",
         f"Not shown: {'; '.join(omissions)}." if omissions else "",
     ]
     return " ".join(filter(None, notes))
 
 
-def _format_numbers(numbers: list[int]) -> str:
-    return f"{'finding' if len(numbers) == 1 else 'findings'} {', '.join(map(str, numbers))}"
+def _format_numbers(numbers: list[int], noun: str) -> str:
+    return f"{noun}{'' if len(numbers) == 1 else 's'} {', '.join(map(str, numbers))}"
