@@ -8,6 +8,7 @@ from sqlalchemy import select
 from dev.server.seed.accounts import seed_projects, seed_users
 from dev.server.seed.daily_reports import seed_daily_reports
 from dev.server.seed.inspections import seed_inspections
+from dev.server.seed.repairs import seed_repairs
 from dev.server.seed.roofs import seed_roofs
 from dev.server.seed.takeoffs import seed_takeoffs
 from parapet.clock import get_now
@@ -35,6 +36,7 @@ def seed_database() -> None:
         projects = seed_projects(users)
         seed_roofs(users, projects)
     seed_inspections(users, projects)
+    seed_repairs(users, projects["harbor"])
     seed_daily_reports(users, projects["northgate"])
     seed_takeoffs(users["estimator"], projects)
     create_problem_report(users["foreman"], ProblemReportSchema().load(PROBLEM_REPORT))

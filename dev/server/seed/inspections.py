@@ -1,13 +1,13 @@
 """The seed's inspections, oldest first on each roof. Offsets are meters east and north."""
 
-from typing import Any
+from datetime import timedelta
 from uuid import uuid4
 
+from dev.server.seed.findings import build_finding
 from dev.server.seed.images import MARKUP
 from dev.server.seed.roofs import build_ratings
 from dev.server.seed.visit import start_visit
-from parapet.catalog import DEFECT_TYPES
-from parapet.models import JsonObject, Project, User
+from parapet.models import Project, User
 
 NORTHGATE_SIZE = (96, 52)
 LAP_OFFSET = (18, 9)
@@ -15,41 +15,14 @@ DRAIN_OFFSET = (-27, -14)
 COPING_OFFSET = (4, 24)
 UNIT_OFFSET = (8, 5)
 PONDING_OFFSET = (-14, -6)
-HARBOR_SIZE = (58, 40)
-SPLIT_OFFSET = (-9, -12)
-BLISTER_OFFSET = (16, 11)
-
-
-def build_finding(
-    defect_type: str,
-    severity: str,
-    qty: float | None,
-    section: str,
-    note: str,
-    *photo_ids: str,
-    **fields: Any,
-) -> JsonObject:
-    defect = DEFECT_TYPES[defect_type]
-    return {
-        "id": str(uuid4()),
-        "category": defect["category"],
-        "defectType": defect_type,
-        "severity": severity,
-        "qty": qty,
-        "unit": defect["unit"],
-        "roofSection": section,
-        "note": note,
-        "recommendation": defect["recommendation"],
-        "photoIds": list(photo_ids),
-        **fields,
-    }
+# The IDs of the findings that later visits report again.
+DRAIN_ID, COPING_ID, LAP_ID = (str(uuid4()) for _ in range(3))
 
 
 def seed_inspections(users: dict[str, User], projects: dict[str, Project]) -> None:
     _seed_northgate_history(users, projects["northgate"])
     _seed_northgate_storm(users, projects["northgate"])
     _seed_northgate_draft(users["inspector"], projects["northgate"])
-    _seed_harbor(users, projects["harbor"])
     _seed_lakeside(users["inspector"], projects["lakeside"])
     _seed_sound_roof(users["former"], projects["elm"], days_ago=140)
     _seed_sound_roof(users["other-admin"], projects["other"], days_ago=12)
@@ -72,6 +45,7 @@ def _seed_northgate_history(users: dict[str, User], project: Project) -> None:
                     "Section A",
                     "Leaves around the west strainer.",
                     visit.take_photo("blocked-drain", DRAIN_OFFSET),
+                    id=DRAIN_ID,
                 ),
                 build_finding(
                     "corrosion",
@@ -80,6 +54,7 @@ def _seed_northgate_history(users: dict[str, User], project: Project) -> None:
                     "North parapet",
                     "Surface rust on one coping length.",
                     visit.take_photo("rusted-coping", COPING_OFFSET),
+                    id=COPING_ID,
                 ),
             ],
         )
@@ -89,6 +64,7 @@ def _seed_northgate_history(users: dict[str, User], project: Project) -> None:
             membraneType="tpo",
             overallCondition="fair",
             summary="The lap east of RTU-3 has started to lift. Repair it before winter.",
+            resolvedDefectIds=[DRAIN_ID],
             noIssueCategories=["penetration", "damage", "repair"],
             photoIds=[
                 visit.take_photo("overview-1", (-6, -4), "Section A from the hatch"),
@@ -102,6 +78,7 @@ def _seed_northgate_history(users: dict[str, User], project: Project) -> None:
                     "Section A",
                     "Edge is lifting east of RTU-3. The probe enters about an inch.",
                     visit.take_photo("open-lap-1", LAP_OFFSET, crop=(0.5, 0.2, 1, 0.7)),
+                    id=LAP_ID,
                 ),
                 build_finding(
                     "ponding",
@@ -146,6 +123,8 @@ def _seed_northgate_storm(users: dict[str, User], project: Project) -> None:
                 visit.take_photo("rooftop-unit", UNIT_OFFSET, "RTU-3, for reference"),
                 recommendation="Dry out, replace wet insulation and weld a cover strip",
                 voiceNoteIds=voice_note_ids,
+                defectId=LAP_ID,
+                trend="worse",
             ),
             build_finding(
                 "damaged_pipe_boot",
@@ -182,6 +161,8 @@ def _seed_northgate_storm(users: dict[str, User], project: Project) -> None:
                 "North parapet",
                 "Surface rust on the coping. The joints are still tight.",
                 coping_id,
+                defectId=COPING_ID,
+                trend="unchanged",
                 source="ai_accepted",
                 aiRegion={"photoId": coping_id, "x": 0.22, "y": 0.33, "w": 0.43, "h": 0.35},
             ),
@@ -194,6 +175,8 @@ def _seed_northgate_storm(users: dict[str, User], project: Project) -> None:
                 project, {"Warehouse": "fair", "Dock": "poor", "Office": "good"}
             ),
             claimNumber="CLM-48213",
+            lossDate=(visit.date - timedelta(days=2)).isoformat(),
+            insurerName="Great Lakes Mutual",
             appendedVoiceNoteIds=voice_note_ids,
             summary=(
                 "The membrane is serviceable, but the storm left two openings. Repair the open lap "
@@ -237,81 +220,6 @@ def _seed_northgate_draft(inspector: User, project: Project) -> None:
                 ),
             ],
         )
-
-
-def _seed_harbor(users: dict[str, User], project: Project) -> None:
-    with start_visit(users["inspector"], project, "inspection", days_ago=45, hour=13) as visit:
-        overview_id = visit.take_photo("overview-2", (-24, -17), "Main roof")
-        before_id = visit.take_photo("split", SPLIT_OFFSET, "Before repair", markup=MARKUP["split"])
-        visit.submit_report(
-            inspectionPurpose="leak",
-            membraneType="modified_bitumen",
-            overallCondition="fair",
-            summary="Traced the leak in the imaging suite to a split in the cap sheet.",
-            noIssueCategories=["penetration"],
-            photoIds=[overview_id],
-            findings=[
-                build_finding(
-                    "tear_or_split", "high", 3, "Main roof", "Split through both plies.", before_id
-                ),
-                build_finding(
-                    "blister",
-                    "low",
-                    6,
-                    "Main roof",
-                    "Intact, away from the walkway.",
-                    visit.take_photo("blister", BLISTER_OFFSET),
-                ),
-            ],
-        )
-    with start_visit(users["inspector"], project, "inspection", days_ago=9, hour=10) as visit:
-        visit.submit_report(
-            inspectionPurpose="routine",
-            membraneType="modified_bitumen",
-            overallCondition="poor",
-            summary="The patch is holding, but two laps have opened. Budget for a recover.",
-            noIssueCategories=["penetration", "damage"],
-            photoIds=[
-                visit.take_photo("overview-2", (-24, -17), "Main roof"),
-                *visit.take_survey_photos("overview-2", HARBOR_SIZE, 7),
-            ],
-            findings=[
-                build_finding(
-                    "fishmouth",
-                    "high",
-                    2,
-                    "Main roof",
-                    "Open channel through the side lap.",
-                    visit.take_photo("fishmouth", (-18, 8), markup=MARKUP["fishmouth"]),
-                ),
-                build_finding(
-                    "open_seam",
-                    "high",
-                    5,
-                    "Entrance canopy",
-                    "Lap has let go beside the gas line.",
-                    visit.take_photo("open-lap-2", (23, -14)),
-                ),
-                build_finding(
-                    "sound_repair",
-                    "low",
-                    None,
-                    "Main roof",
-                    "The patch over the split is fully bonded, and the ceiling below is dry.",
-                    before_id,
-                    visit.take_photo("split-repaired", SPLIT_OFFSET, beforePhotoId=before_id),
-                ),
-                build_finding(
-                    "blister",
-                    "medium",
-                    9,
-                    "Main roof",
-                    "Larger than at the last visit, and losing granules.",
-                    visit.take_photo("blister", BLISTER_OFFSET),
-                ),
-            ],
-        )
-        visit.add_comment(users["viewer"], "Please send a budget figure for the recover.")
 
 
 def _seed_lakeside(inspector: User, project: Project) -> None:

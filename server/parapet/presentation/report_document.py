@@ -144,10 +144,14 @@ class ReportDocument:
 
     def get_before_photo_id(self, line: JsonObject) -> str | None:
         """Return the earlier photo that one of line's photos was taken over, else the first."""
-        earlier_ids = [key for key in self.get_earlier_photo_ids(line) if key not in line["photoIds"]]
+        earlier_ids = [
+            key for key in self.get_earlier_photo_ids(line) if key not in line["photoIds"]
+        ]
         if not earlier_ids:
             return None
-        overlaid_ids = (photo["beforePhotoId"] for photo in self.get_photo_records(line["photoIds"]))
+        overlaid_ids = (
+            photo["beforePhotoId"] for photo in self.get_photo_records(line["photoIds"])
+        )
         return next((key for key in overlaid_ids if key in earlier_ids), earlier_ids[0])
 
     @cached_property
@@ -169,7 +173,9 @@ class ReportDocument:
 
     def get_photo_records(self, photo_ids: Iterable[str]) -> list[JsonObject]:
         """Return the synced ones of photo_ids, which may be earlier photos that have no number."""
-        return [self._photo_records_by_id[key] for key in photo_ids if key in self._photo_records_by_id]
+        return [
+            self._photo_records_by_id[key] for key in photo_ids if key in self._photo_records_by_id
+        ]
 
     @cached_property
     def photos(self) -> dict[str, JsonObject]:

@@ -62,7 +62,9 @@ def test_repair_archive_has_only_the_pair(repair, viewer):
 
 
 def test_draft_repair_pdf_shows_its_defects(findings, submit_report):
-    draft = submit_report("repair_report", is_submitted=False, items=[build_repair_item(findings[0])])
+    draft = submit_report(
+        "repair_report", is_submitted=False, items=[build_repair_item(findings[0])]
+    )
 
     assert "Split or tear" in download_pdf_text(draft)
 
@@ -93,7 +95,9 @@ def test_inspection_says_what_changed(findings, repair, submit_report):
 
 
 def test_first_inspection_has_no_comparison(submit_report):
-    assert "Since the last visit" not in download_pdf_text(submit_report(findings=[build_finding()]))
+    assert "Since the last visit" not in download_pdf_text(
+        submit_report(findings=[build_finding()])
+    )
 
 
 def test_inspection_names_the_loss_and_the_insurer(submit_report):
@@ -113,6 +117,8 @@ def test_quantities_omit_sound_repairs(submit_report):
 def test_quantities_keep_unnamed_findings_apart(submit_report, defect_type):
     findings = [build_finding(defectType=defect_type, qty=qty, unit="ft") for qty in (4, 7)]
 
-    quantities = download_pdf_text(submit_report(findings=findings)).partition("Repair quantities")[2]
+    quantities = download_pdf_text(submit_report(findings=findings)).partition("Repair quantities")[
+        2
+    ]
 
     assert_in_order(quantities, "4 ft", "7 ft")

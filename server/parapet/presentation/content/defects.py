@@ -102,7 +102,9 @@ def _build_change_row(
     number, finding = numbered_finding or (None, None)
     lines = [f"Now: {_describe_state(document, finding)}"] if finding else []
     if defect is not finding:
-        lines.append(f"{document.format_day(defect['seenAt'])}: {_describe_state(document, defect)}")
+        lines.append(
+            f"{document.format_day(defect['seenAt'])}: {_describe_state(document, defect)}"
+        )
         if not finding and defect["status"] in LABELS["repairOutcome"]:
             outcome = LABELS["repairOutcome"][defect["status"]]
             lines.append(f"{document.format_day(defect['statusAt'])}: {outcome}")
@@ -128,8 +130,12 @@ def build_history_section(
         [
             document.format_day(event["time"]),
             Reference(
-                join_parts([EVENT_LABELS[event["kind"]], LABELS["severity"].get(event["severity"])]),
-                join_parts([get_report_title(event["reportType"], event), author_names[event["authorId"]]]),
+                join_parts(
+                    [EVENT_LABELS[event["kind"]], LABELS["severity"].get(event["severity"])]
+                ),
+                join_parts(
+                    [get_report_title(event["reportType"], event), author_names[event["authorId"]]]
+                ),
             ),
             event["note"],
         ]

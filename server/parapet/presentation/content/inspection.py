@@ -20,7 +20,11 @@ from parapet.presentation.content.common import (
     list_facts,
 )
 from parapet.presentation.content.defects import build_changes
-from parapet.presentation.content.findings import build_finding_entry, build_finding_pin, get_locating_photo_ids
+from parapet.presentation.content.findings import (
+    build_finding_entry,
+    build_finding_pin,
+    get_locating_photo_ids,
+)
 from parapet.presentation.content.photos import build_cover_photo, build_photos
 from parapet.presentation.content.repairs import build_priorities, build_repair_quantities
 from parapet.presentation.content.roof import build_plan, build_section_table
@@ -38,7 +42,9 @@ LIMITATIONS = (
 def build_inspection_content(document: ReportDocument) -> Content:
     inspection = document.record
     findings = list(enumerate(document.findings, start=1))
-    pins = {build_finding_pin(*entry): get_locating_photo_ids(document, entry[1]) for entry in findings}
+    pins = {
+        build_finding_pin(*entry): get_locating_photo_ids(document, entry[1]) for entry in findings
+    }
     legend = [build_severity_badge(severity) for severity in SEVERITIES]
     return Content(
         title=document.title,

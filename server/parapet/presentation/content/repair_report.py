@@ -99,7 +99,10 @@ def _build_items(document: ReportDocument) -> list[Block]:
     blocks: list[Block] = []
     for item in document.repair_items:
         badge = build_status_badge(item["outcome"] or "open")
-        evidence = [*_build_pair(document, item), *build_note(document, item["note"], item["voiceNoteIds"])]
+        evidence = [
+            *_build_pair(document, item),
+            *build_note(document, item["note"], item["voiceNoteIds"]),
+        ]
         if defect := document.defects.get(item["defectId"]):
             title, details = get_finding_title(defect), describe_defect(document, defect)
             link = f"{document.link}?defect={defect['id']}"

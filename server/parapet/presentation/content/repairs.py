@@ -65,7 +65,12 @@ def build_repair_quantities(document: ReportDocument) -> list[Block]:
     groups: dict[tuple[str | int, str], dict[int, JsonObject]] = defaultdict(dict)
     for number, finding in work:
         groups[get_defect_name(finding).casefold() or number, finding["category"]][number] = finding
-    return [Table(QUANTITY_COLUMNS, [_build_quantity_row(group, document.units) for group in groups.values()])]
+    return [
+        Table(
+            QUANTITY_COLUMNS,
+            [_build_quantity_row(group, document.units) for group in groups.values()],
+        )
+    ]
 
 
 def _build_quantity_row(findings_by_number: dict[int, JsonObject], units: str) -> list[Cell]:

@@ -34,7 +34,10 @@ APPROXIMATION_NOTE = "An area marked “approx.” was walked or traced on a pic
 
 
 def build_plan(
-    document: ReportDocument, photo_ids_by_pin: Mapping[Pin, Sequence[str]], legend: Sequence[Badge], noun: str = "finding"
+    document: ReportDocument,
+    photo_ids_by_pin: Mapping[Pin, Sequence[str]],
+    legend: Sequence[Badge],
+    noun: str = "finding",
 ) -> list[Block]:
     """Each pin stands at the first of its photos that has a position. `legend` names its tones."""
     photo_ids = dict.fromkeys(chain(document.photo_numbers, *photo_ids_by_pin.values()))
@@ -53,7 +56,9 @@ def build_plan(
         for section_id, rating in _get_ratings(document).items()
         if rating["condition"]
     }
-    notes = _build_plan_notes(geometry, photos, len(photo_ids), [pin.number for pin in photo_ids_by_pin], noun)
+    notes = _build_plan_notes(
+        geometry, photos, len(photo_ids), [pin.number for pin in photo_ids_by_pin], noun
+    )
     return [Plan(geometry, pins, section_tones, legend if pins else [], notes)]
 
 
@@ -92,7 +97,13 @@ def _build_section_row(
     ]
 
 
-def _build_plan_notes(geometry: PlanGeometry, photos: Mapping[str, JsonObject], photo_count: int, numbers: list[int], noun: str) -> str:
+def _build_plan_notes(
+    geometry: PlanGeometry,
+    photos: Mapping[str, JsonObject],
+    photo_count: int,
+    numbers: list[int],
+    noun: str,
+) -> str:
     outlier_count = len(geometry.outlier_ids)
     unlocated_count = photo_count - len(geometry.points) - outlier_count
     placed_numbers = [
