@@ -20,7 +20,6 @@ test("report link page", async ({ server, page, captureState }) => {
   await signInWithPassword(page, getTestLogin("viewer"));
   const paths = {
     "link-inspection": `/r/${inspection.id}`,
-    "link-photo": `/r/${inspection.id}?photo=${inspection.findings[0].photoIds[0]}`,
     "link-daily-report": `/r/${records.dailyReports[0].id}`,
     "link-takeoff": `/r/${records.takeoffs[0].id}`,
     "link-unavailable": `/r/${randomUUID()}`,
@@ -35,6 +34,10 @@ test("report link page", async ({ server, page, captureState }) => {
       .evaluateAll((images) => images.forEach((image) => image.removeAttribute("loading")));
     await captureState(name, WEB_PAGE);
   }
+
+  await page.goto(`${server.url}/r/${inspection.id}?photo=${inspection.findings[0].photoIds[0]}`);
+  await page.getByRole("dialog").waitFor();
+  await captureState("link-photo", { variants: WEB_PAGE.variants });
 });
 
 test("sign-in pages", async ({ server, org, page, captureState }) => {
