@@ -3,7 +3,7 @@ import { MAX_PRECISE_ACCURACY_M } from "../../constants/media";
 import { formatDistance } from "../measurements/formatLocation";
 import { joinDetails } from "../measurements/formatQuantity";
 import { getPhotoPosition, hasMovedPin } from "../photos/photoPosition";
-import { getLandmarkTitle, getSectionTitle } from "../roofPlan/formatRoof";
+import { getLandmarkTitle, getSectionLetter, getSectionTitle } from "../roofPlan/formatRoof";
 import { findNearestLandmark, findSectionAt } from "../roofPlan/roofGeometry";
 
 const MAX_OFFSET_ACCURACY_M = 10;
@@ -57,7 +57,8 @@ export function describeFindingSection(finding, roof, photo) {
   const section = roof && findFindingSection(finding, roof.sections, photo);
   if (!section) return text;
   const title = getSectionTitle(roof.sections, section);
-  const isRepeat = [title, section.name.trim()].some(
+  const letter = getSectionLetter(roof.sections.indexOf(section));
+  const isRepeat = [title, section.name.trim(), letter, `Section ${letter}`].some(
     (name) => name.toLowerCase() === text.toLowerCase(),
   );
   return isRepeat ? title : joinDetails(title, text);

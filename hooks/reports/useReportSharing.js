@@ -42,7 +42,7 @@ export function useReportSharing(report, project) {
     showToast({ message: linkCaveat ? `Link copied. ${linkCaveat}` : "Link copied" });
   });
 
-  async function downloadAndShare(extension) {
+  async function downloadAndShare(formatName) {
     if (!isOnline) return showToast({ message: "You're offline. Connect to get this file." });
     // The server builds the document, so it needs this phone's edits first.
     if (report.isPending) await syncEngine.syncNow();
@@ -51,7 +51,7 @@ export function useReportSharing(report, project) {
         message: "Your latest changes haven't uploaded yet. Try again in a moment.",
       });
     }
-    const { getPath, mimeType } = DOCUMENT_FORMATS[extension];
+    const { extension, getPath, mimeType } = DOCUMENT_FORMATS[formatName];
     const documentDirectory = `${mediaDirectory}/documents`;
     const fileName = buildReportFileName({
       projectName: project.name,

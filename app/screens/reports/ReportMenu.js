@@ -25,6 +25,12 @@ export default function ReportMenu({ report, hasPhotos, sharing, isOpen, onClose
     { label: "Copy link", icon: "copy-outline", onPress: sharing.copyLink },
     ...(isTakeoff ? getSpreadsheetMenuItems(sharing) : []),
     hasPhotos && {
+      label: "PDF for the insurer",
+      description: "The report with an index of each photo's time, position and hash",
+      icon: "document-text-outline",
+      onPress: () => sharing.shareDocument("insurerPdf"),
+    },
+    hasPhotos && {
       label: "Photos for the insurer",
       description: "A ZIP of the photos with their positions and times",
       icon: "archive-outline",

@@ -19,9 +19,9 @@ DEFAULT_ASPECT_RATIO = 4 / 3
 MIN_ASPECT_RATIO, MAX_ASPECT_RATIO = 3 / 4, 2
 # Two 4:3 photos fill a row at this height.
 ROW_HEIGHT = (theme.CONTENT_WIDTH - theme.GUTTER) / 2 / DEFAULT_ASPECT_RATIO
-MIN_ROW_HEIGHT, MAX_ROW_HEIGHT = 125, 245
+MIN_ROW_HEIGHT, MAX_ROW_HEIGHT = 112, 245
 SHRINK_STEP = 8
-TYPICAL_CAPTION_HEIGHT = 36  # With the stamp.
+TYPICAL_CAPTION_HEIGHT = 48  # With the stamp.
 MAX_CAPTION_HEIGHT = 220
 SIDE_TEXT_GAP = 16
 
@@ -57,9 +57,10 @@ class PhotoRow(Flowable):
         self.table, image_height = self.full_table, self.full_image_height
         while True:
             _, self.height = self.table.wrapOn(self.canv, available_width, available_height)
-            image_height -= max(self.height - available_height, SHRINK_STEP)
-            if self.height <= available_height or image_height < MIN_ROW_HEIGHT:
+            excess_height = self.height - available_height
+            if excess_height <= 0 or image_height - excess_height < MIN_ROW_HEIGHT:
                 return self.width, self.height
+            image_height = max(image_height - max(excess_height, SHRINK_STEP), MIN_ROW_HEIGHT)
             self.table = self._build_table(image_height)
 
     def draw(self) -> None:

@@ -157,3 +157,5 @@ class MediaUploadReplySchema(ApiSchema):
 
 class MediaQuerySchema(ApiSchema):
     size = Choice(["thumbnail", "preview", "full", "stamped"], load_default="full")
+    # The report whose last submission gives a stamped copy its markup and rotation.
+    report_id = Uuid(load_default=None)

@@ -7,7 +7,7 @@ import pytest
 
 from parapet.services.reports.submissions import reopen_report
 from parapet.services.sync.serialization import serialize_photo
-from tests.documents.downloads import download_pdf_text, get_ids
+from tests.documents.downloads import download_file, download_pdf_text, get_ids
 from tests.support.factories import create_browser, sign_in
 
 DRAFT_MARK = {"type": "text", "color": "#FF0000", "points": [[0.2, 0.5]], "text": "Draft mark"}
@@ -55,6 +55,15 @@ def test_page_images_do_not_change(reader, report, photo, revise_photo):
     revise_photo()
 
     assert download_page_images(reader, report, photo) == expected_images
+
+
+def test_stamped_copy_of_a_report_does_not_change(reader, report, photo, revise_photo):
+    query = {"size": "stamped", "reportId": report.id}
+    expected_copy = download_file(reader, f"/media/{photo.id}", **query).read()
+
+    revise_photo()
+
+    assert download_file(reader, f"/media/{photo.id}", **query).read() == expected_copy
 
 
 def test_page_and_pdf_keep_the_submitted_wording(reader, report, revise_photo):

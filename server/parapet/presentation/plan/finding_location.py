@@ -16,6 +16,7 @@ from parapet.presentation.plan.projection import (
 from parapet.presentation.plan.sections import (
     find_section_index,
     get_landmark_title,
+    get_section_letter,
     get_section_title,
 )
 
@@ -44,7 +45,9 @@ def describe_section(roof: JsonObject | None, finding: JsonObject, photos: list[
     if index is None:
         return text
     title = get_section_title(index, sections[index])
-    is_repeat = text.lower() in (title.lower(), sections[index]["name"].strip().lower())
+    letter = get_section_letter(index)
+    names = (title, sections[index]["name"].strip(), letter, f"Section {letter}")
+    is_repeat = text.lower() in map(str.lower, names)
     return title if is_repeat else join_parts([title, text])
 
 

@@ -23,10 +23,10 @@
 
 .key-figures div {
   display: flex;
-  flex: 1 1 auto;
+  flex: 1 1 max(100px, 17%);
   flex-direction: column-reverse;
   justify-content: flex-end;
-  min-width: 100px;
+  min-width: min-content;
   padding: 12px 14px;
   border: 1px solid var(--border);
   border-radius: 12px;
@@ -45,11 +45,12 @@
   font-weight: 700;
   font-variant-numeric: tabular-nums;
   line-height: 1.25;
+  overflow-wrap: normal;
 }
 
 .fact-grid {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(118px, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(116px, 1fr));
   gap: 12px 16px;
   padding: 16px;
 }
@@ -137,6 +138,7 @@
 }
 
 .data-table .numeric {
+  min-width: 5.25em;
   font-variant-numeric: tabular-nums;
   text-align: right;
   overflow-wrap: normal;
@@ -173,6 +175,10 @@
 
 /* A phone shows each row of a wide table as a list of labelled values. */
 @media (max-width: 600px) {
+  .data-table:not(.wide) {
+    font-size: 0.8125rem;
+  }
+
   .data-table.wide thead,
   .data-table.wide td:empty {
     display: none;

@@ -143,14 +143,18 @@
     gap: 24px;
   }
 
+  /* It scrolls with the page until its end is in view, and then stays. */
   .report-aside {
     position: sticky;
-    top: 16px;
-    grid-auto-rows: max-content;
+    bottom: 16px;
+    align-content: start;
+    align-self: end;
     gap: 16px;
-    max-height: calc(100dvh - 32px);
-    overflow-y: auto;
-    scrollbar-width: thin;
+    min-height: calc(100dvh - 32px);
+  }
+
+  .report-header .comments-link {
+    display: none;
   }
 
   /* The plan needs no visible heading beside the report. */

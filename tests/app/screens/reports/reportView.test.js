@@ -60,6 +60,21 @@ test("hands the downloaded PDF to the share sheet", async () => {
   );
 });
 
+test.each([
+  ["customer", ["PDF"]],
+  ["insurer", ["More actions", "PDF for the insurer"]],
+])("requests the PDF for the %s", async (audience, labels) => {
+  const photo = buildPhoto();
+  const { services } = await openReport({ photos: [photo], photoIds: [photo.id] });
+  const sendPdf = jest.fn(() => ({ body: "%PDF-1.4" }));
+  services.http.addRoute("GET /reports/:id/pdf", sendPdf);
+
+  for (const label of labels) await pressControl(label);
+
+  await waitFor(() => expect(services.sharing.shareFile.calls).toHaveLength(1));
+  expect(sendPdf.mock.calls[0][0].query.audience).toBe(audience);
+});
+
 test("says that the PDF needs a connection", async () => {
   const { services } = await openReport();
   await act(async () => services.network.setIsOnline(false));

@@ -32,8 +32,8 @@
   {% endif %}
   <figcaption>
     {% if photo.badge %}{{ ui.badge(photo.badge.text, photo.badge.tone) }}{% endif %}
-    <p class="caption">{{ photo.stamp | join_parts }}</p>
     <p class="small"><strong>{{ photo.title }}</strong> {{ photo.caption }}</p>
+    {% for line in photo.stamp %}<p class="caption">{{ line }}</p> {% endfor %}
   </figcaption>
 </figure>
 {% endmacro %}

@@ -34,6 +34,7 @@
       <a href="/r/{{ report_id }}?units={{ units }}"{% if units == document.units %} aria-current="true"{% endif %}>{{ label }}</a>
       {% endfor %}
     </nav>
+    <a class="button comments-link" href="#comments">{{ comments | length | count_of("comment") }}</a>
     <div class="button-group">
       {{ parts.open_in_app(link, "") }}
       {{ download_link("Download PDF", "download_pdf", "primary", units=document.units) }}
