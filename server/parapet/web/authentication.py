@@ -12,6 +12,7 @@ from parapet.models import AuthToken, User
 from parapet.services.accounts.sessions import create_session, get_active_session, revoke_session
 
 BROWSER_SESSION_LIFETIME = timedelta(hours=12)
+CSRF_SESSION_KEY = "csrf_token"
 
 login_manager = LoginManager()
 
@@ -46,8 +47,20 @@ def is_signed_in() -> bool:
     return current_user.is_authenticated
 
 
-def start_browser_session(user: User) -> None:
+def get_browser_key() -> str:
+    """Return a secret of this browser. It exists in every request that passed the CSRF check."""
+    return session[CSRF_SESSION_KEY]
+
+
+def reset_browser_session() -> None:
+    """Sign out, but keep the CSRF token, which the forms in the browser's other tabs carry."""
+    browser_key = get_browser_key()
     end_browser_session()
+    session[CSRF_SESSION_KEY] = browser_key
+
+
+def start_browser_session(user: User) -> None:
+    reset_browser_session()
     login_user(BrowserSession(create_session(user, BROWSER_SESSION_LIFETIME)))
 
 

@@ -8,7 +8,12 @@ from flask.typing import ResponseReturnValue
 from parapet.errors import ApiError
 from parapet.models import User
 from parapet.services.accounts import auth
-from parapet.web.authentication import end_browser_session, start_browser_session
+from parapet.web.authentication import (
+    end_browser_session,
+    get_browser_key,
+    is_signed_in,
+    start_browser_session,
+)
 from parapet.web.forms import CodeForm, EmailForm, PasswordForm, show_sign_in_errors
 
 EMAIL_SESSION_KEY = "sign_in_email"
@@ -46,12 +51,15 @@ def enter_email() -> ResponseReturnValue:
 @blueprint.route("/sign-in/code", methods=["GET", "POST"])
 def enter_code() -> ResponseReturnValue:
     email = session.get(EMAIL_SESSION_KEY)
+    if not email and is_signed_in():  # In another tab, or by the first click of two.
+        return redirect(get_next_path())
     if not email:
         return _redirect_to_step(".enter_email", "")
     form = CodeForm()
     if form.validate_on_submit():
         with show_sign_in_errors(form.code):
-            return _complete_sign_in(auth.authenticate_with_code(email, form.code.data))
+            user = auth.authenticate_with_code(email, form.code.data, get_browser_key())
+            return _complete_sign_in(user)
     return render_template("sign_in/code.html", form=form, email=email)
 
 

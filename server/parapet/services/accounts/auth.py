@@ -22,12 +22,13 @@ from parapet.sql import release_connection
 CODE_DIGIT_COUNT = 6
 CODE_TTL_MINUTES = 10
 MAX_CODE_ATTEMPT_COUNT = 5
+REPEAT_WINDOW = timedelta(minutes=1)
 RATE_LIMIT_MINUTES = 15
 MAX_ATTEMPT_COUNT_BY_KIND = {"code_request": 5, "wrong_password": 10}
 
 
-def request_code(email: str, send_code: Callable[[User, str], None] = send_sign_in_code) -> None:
-    """Mail a one-time code, which replaces any earlier one."""
+def request_code(email: str, send_code: Callable[[User, str], None] = send_sign_in_code) -> User:
+    """Mail a one-time code, which replaces any earlier one, and return its recipient."""
     user = _lock_active_user(email)
     _count_attempt(user, "code_request")
     code = f"{secrets.randbelow(10**CODE_DIGIT_COUNT):0{CODE_DIGIT_COUNT}d}"
@@ -45,10 +46,15 @@ def request_code(email: str, send_code: Callable[[User, str], None] = send_sign_
     except MailError as error:
         current_app.logger.error("Sign-in code was not sent: %s", error)
         raise ApiError("unavailable", "The mail server did not accept the message") from error
+    return user
 
 
-def authenticate_with_code(email: str, code: str) -> User:
-    """Consume the user's code, which also verifies their address."""
+def authenticate_with_code(email: str, code: str, browser_key: str | None = None) -> User:
+    """Consume the user's code, which also verifies their address.
+
+    With browser_key, a secret of one browser, that browser alone can repeat the call within
+    REPEAT_WINDOW, because it discards the reply to the first click of a double click.
+    """
     user = _lock_active_user(email)
     stored_code = db.session.get(SignInCode, user.id, populate_existing=True)
     if stored_code is None or stored_code.expires_at <= get_now():
@@ -59,12 +65,19 @@ def authenticate_with_code(email: str, code: str) -> User:
         )
 
     digits = "".join(filter(str.isdigit, unicodedata.normalize("NFKC", code)))
+    used_hash = _hash_code(user, f"{digits}:{browser_key}")
+    if hmac.compare_digest(stored_code.code_hash, used_hash):
+        db.session.commit()
+        return user
     if not hmac.compare_digest(stored_code.code_hash, _hash_code(user, digits)):
         stored_code.attempt_count += 1
         db.session.commit()
         raise ApiError("invalid_code", "code is wrong")
 
-    db.session.delete(stored_code)
+    if browser_key:
+        stored_code.code_hash, stored_code.expires_at = used_hash, get_now() + REPEAT_WINDOW
+    else:
+        db.session.delete(stored_code)
     user.email_verified = True
     db.session.commit()
     return user

@@ -1,6 +1,6 @@
 """User administration. actor is the admin who acts, or None for the operator's commands."""
 
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from email_validator import validate_email
 from flask import current_app
@@ -49,10 +49,12 @@ def get_org_user(admin: User, user_id: UUID) -> User:
     return user
 
 
-def create_user(actor: User | None, org: Org, *, email: str, name: str, role: str) -> User:
+def create_user(
+    actor: User | None, org: Org, *, email: str, name: str, role: str, user_id: UUID | None = None
+) -> User:
     user = db.session.scalar(
         insert(User)
-        .values(org_id=org.id, email=email, name=name, role=role)
+        .values(id=user_id or uuid4(), org_id=org.id, email=email, name=name, role=role)
         .on_conflict_do_nothing()
         .returning(User)
     )

@@ -6,8 +6,8 @@ from sqlalchemy.orm import selectinload
 
 from parapet.catalog import LABELS
 from parapet.models import AdminAction
-from parapet.web.console.paging import load_page
-from parapet.web.console.search import Condition, SearchTerm
+from parapet.web.paging import load_page
+from parapet.web.search import Condition, SearchTerm
 
 DESCRIPTION_FORMATS = {
     "org_created": "Created the organisation",

@@ -13,9 +13,9 @@ from parapet.parsing.text import normalize_line
 from parapet.presentation.formatting import format_count
 from parapet.services.accounts.credits import MAX_GRANT_AMOUNT, get_credit_balance
 from parapet.services.accounts.orgs import add_credits
-from parapet.web.console.paging import load_page
-from parapet.web.console.search import Condition, SearchTerm
 from parapet.web.forms import create_idempotency_field, limit_length
+from parapet.web.paging import load_page
+from parapet.web.search import Condition, SearchTerm
 
 KIND_LABELS = {"grant": "Credits added", "charge": "AI analysis", "refund": "Refund"}
 FILTERS = {

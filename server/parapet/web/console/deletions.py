@@ -4,8 +4,8 @@ from sqlalchemy.orm import selectinload
 
 from parapet.catalog import LABELS
 from parapet.models import DeletionRequest, User
-from parapet.web.console.paging import load_page
-from parapet.web.console.search import Condition, SearchTerm
+from parapet.web.paging import load_page
+from parapet.web.search import Condition, SearchTerm
 
 SOURCE_LABELS = {"app": "In the app", "web": "In a browser"}
 

@@ -8,8 +8,8 @@ from sqlalchemy.orm import selectinload
 
 from parapet.models import ProblemReport
 from parapet.services.accounts import problems
-from parapet.web.console.paging import load_page
-from parapet.web.console.search import Condition, SearchTerm
+from parapet.web.paging import load_page
+from parapet.web.search import Condition, SearchTerm
 
 FILTERS = {
     "Open": ProblemReport.resolved_at.is_(None),

@@ -15,9 +15,9 @@ from parapet.services.projects import duplicates, project_admin
 from parapet.services.projects.customers import Customers
 from parapet.sql import match_ids
 from parapet.web.console.imports import add_import_routes
-from parapet.web.console.paging import load_page
 from parapet.web.console.project_form import ProjectForm
-from parapet.web.console.search import PROJECT_SEARCH_COLUMNS, Condition, SearchTerm
+from parapet.web.paging import load_page
+from parapet.web.search import PROJECT_SEARCH_COLUMNS, Condition, SearchTerm
 
 FILTERS = {label: Project.status == status for status, label in LABELS["projectStatus"].items()}
 

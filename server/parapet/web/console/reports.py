@@ -13,9 +13,9 @@ from parapet.models import Report, ReportSnapshot, db
 from parapet.parsing.text import normalize_line
 from parapet.services.permissions import get_visible_report
 from parapet.services.reports.submissions import reopen_report
-from parapet.web.console.paging import load_page
-from parapet.web.console.search import Condition, SearchTerm
 from parapet.web.forms import limit_length
+from parapet.web.paging import load_page
+from parapet.web.search import Condition, SearchTerm
 
 FILTERS = {
     "Submitted": Report.state != "draft",

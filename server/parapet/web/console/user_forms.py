@@ -24,7 +24,7 @@ from parapet.services.permissions import get_roles_with_capability
 from parapet.services.projects.customers import Customers
 from parapet.services.projects.memberships import get_member_project_ids
 from parapet.web.console.edit_form import EditForm
-from parapet.web.forms import EMAIL_INPUT_ATTRIBUTES, limit_length
+from parapet.web.forms import EMAIL_INPUT_ATTRIBUTES, create_idempotency_field, limit_length
 
 
 class InvitationForm(FlaskForm):
@@ -45,6 +45,10 @@ class InvitationForm(FlaskForm):
             field.data = parse_email_address(field.data)
         except ValueError as error:
             raise ValidationError("Enter one address, like name@company.com.") from error
+
+
+class NewUserForm(InvitationForm):
+    idempotency_key = create_idempotency_field()
 
 
 class UserForm(EditForm, InvitationForm):

@@ -1,16 +1,16 @@
-from uuid import UUID
+from uuid import UUID, uuid5
 
 from flask import Blueprint, flash, g, redirect, render_template, request, url_for
 from flask.typing import ResponseReturnValue
 
 from parapet.catalog import LABELS
-from parapet.models import User
+from parapet.models import User, db
 from parapet.services.accounts import user_edits, users
 from parapet.services.imports.user_import import USER_IMPORT
 from parapet.web.console.imports import add_import_routes
-from parapet.web.console.paging import load_page
-from parapet.web.console.search import Condition, SearchTerm
-from parapet.web.console.user_forms import InvitationForm, UserForm
+from parapet.web.console.user_forms import NewUserForm, UserForm
+from parapet.web.paging import load_page
+from parapet.web.search import Condition, SearchTerm
 
 FILTERS = {
     "Active": (User.status == "active") & User.email_verified,
@@ -36,8 +36,9 @@ def list_users() -> str:
 
 @blueprint.route("/new", methods=["GET", "POST"])
 def invite_user() -> ResponseReturnValue:
-    form = InvitationForm()
+    form = NewUserForm()
     if form.validate_on_submit():
+        user_id = uuid5(UUID(form.idempotency_key.data), form.email.data)
         try:
             user = users.create_user(
                 g.admin,
@@ -45,8 +46,12 @@ def invite_user() -> ResponseReturnValue:
                 email=form.email.data,
                 name=form.name.data,
                 role=form.role.data,
+                user_id=user_id,
             )
         except users.EmailInUseError:
+            if _was_created_from(form, db.session.get(User, user_id)):
+                flash(f"{form.email.data} is invited.", "success")
+                return redirect(url_for(".list_users"))
             form.email.errors = [EMAIL_IN_USE_MESSAGE]
         else:
             return _send_invitation(user)
@@ -116,6 +121,12 @@ def enable_user(user_id: UUID) -> ResponseReturnValue:
     users.enable_user(g.admin, user)
     flash(f"{user.name} can sign in again.", "success")
     return redirect(url_for(".edit_user", user_id=user_id))
+
+
+def _was_created_from(form: NewUserForm, user: User | None) -> bool:
+    """Return whether an earlier submission of the same form, with the same values, created user."""
+    values = (form.email.data, form.name.data, form.role.data)
+    return user is not None and (user.email, user.name, user.role) == values
 
 
 def _send_invitation(user: User) -> ResponseReturnValue:

@@ -10,6 +10,7 @@
   {% for name in ["theme.css", "components.css"] + layout_stylesheets %}
   <link rel="stylesheet" href="{{ url_for('web.static', filename=name) }}">
   {% endfor %}
+  <script type="module" src="{{ url_for('web.static', filename='forms.js') }}"></script>
   {% block head %}{% endblock %}
 </head>
 <body>

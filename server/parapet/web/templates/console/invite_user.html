@@ -8,6 +8,7 @@
 {% block content %}
 <div class="columns">
   {% call forms.post(class="card padded stack") %}
+    {{ form.idempotency_key }}
     {{ forms.field(form.name, autofocus=true, autocomplete="off") }}
     {{ forms.field(form.email, autocomplete="off") }}
     {{ user_macros.role_field(form.role) }}

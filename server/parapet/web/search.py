@@ -5,12 +5,12 @@ from collections import defaultdict
 from collections.abc import Mapping
 from typing import Any
 
-from flask import g
 from sqlalchemy import ColumnElement, SQLColumnExpression, or_, select
 
 from parapet.models import Project, User
 from parapet.models.accounts import FORMER_USER_NAME
 from parapet.parsing.text import APOSTROPHES, DASHES, MARKS, PLAIN_LETTERS, fold_text
+from parapet.web.authentication import get_signed_in_user
 
 Column = SQLColumnExpression[Any]
 Condition = ColumnElement[bool]
@@ -55,12 +55,13 @@ class SearchTerm:
         is_match = self.match_text(User.name, User.email) | self.match_label(
             User.status, {"deleted": FORMER_USER_NAME}
         )
-        return user_id_column.in_(select(User.id).where(User.org_id == g.admin.org_id, is_match))
+        org_id = get_signed_in_user().org_id
+        return user_id_column.in_(select(User.id).where(User.org_id == org_id, is_match))
 
     def match_project(self, project_id_column: Column) -> Condition:
         is_match = self.match_text(*PROJECT_SEARCH_COLUMNS)
         return project_id_column.in_(
-            select(Project.id).where(Project.org_id == g.admin.org_id, is_match)
+            select(Project.id).where(Project.org_id == get_signed_in_user().org_id, is_match)
         )
 
 

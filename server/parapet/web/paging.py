@@ -9,7 +9,7 @@ from sqlalchemy import Select
 
 from parapet.models import db
 from parapet.parsing.text import normalize_line, split_search_words
-from parapet.web.console.search import Condition, SearchTerm
+from parapet.web.search import Condition, SearchTerm
 
 PAGE_SIZE = 25
 MAX_PAGE_NUMBER = 1_000_000
