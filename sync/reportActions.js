@@ -4,9 +4,12 @@ import { clearListCursor } from "../database/sync/syncCursors";
 import { getProject } from "../database/queries/projects";
 import { getDefectCopies } from "../database/queries/defects";
 import { getDailyReport, getReport } from "../database/queries/reports";
+import { getPhotos } from "../database/queries/photos";
 import { getRoof } from "../database/queries/roofs";
+import { assignFindingSections } from "../domain/inspections/findingLocation";
 import { REPORT_TYPES } from "../domain/records/reportTypes";
 import { getRoofContent } from "../domain/records/roofType";
+import { getReportPhotoIds } from "../domain/reports/reportPhotos";
 import { buildDraft, markSubmitted } from "../domain/reports/reportRecords";
 import { ApiError } from "../api/errors";
 import { settleDeferredConflict } from "./conflicts/createOpenEditors";
@@ -99,10 +102,13 @@ export function createReportActions({
       const storedReport = await getReport(database, reportId);
       const roof = storedReport && (await getRoof(database, storedReport.projectId));
       const defects = storedReport?.defects && (await getDefectCopies(database, storedReport));
+      const photos = roof ? await getPhotos(database, getReportPhotoIds(storedReport)) : [];
+      const photosById = new Map(photos.map((photo) => [photo.id, photo]));
       await changeReport(reportId, (report) => {
         if (report.state === "draft" && "roof" in report) {
           report.roof = roof && getRoofContent(roof);
           report.defects = defects;
+          if (roof && report.reportType === "inspection") assignFindingSections(report, photosById);
         }
         markSubmitted(report);
       });

@@ -2,6 +2,7 @@ import { LABELS } from "../../constants/catalog";
 import { SEVERITIES_DESCENDING, SEVERITY_TONES } from "../../constants/severity";
 import { countBySeverity } from "../../domain/inspections/findings";
 import { formatNumber, joinDetails } from "../../domain/measurements/formatQuantity";
+import { formatDay } from "../../utils/formatDate";
 import SummaryCard from "../reports/SummaryCard";
 import AppText from "../ui/AppText";
 
@@ -16,6 +17,8 @@ export default function ConditionCard({ inspection, photoCount, children }) {
   const details = joinDetails(
     inspection.membraneType && `Membrane: ${LABELS.membraneType[inspection.membraneType]}`,
     inspection.claimNumber && `Claim ${inspection.claimNumber}`,
+    inspection.insurerName.trim() && `Insurer: ${inspection.insurerName.trim()}`,
+    inspection.lossDate && `Date of loss: ${formatDay(inspection.lossDate)}`,
   );
   return (
     <SummaryCard

@@ -2,6 +2,11 @@ import { useState } from "react";
 
 import { LABELS, LIMITS } from "../../constants/catalog";
 import { formatExtent } from "../../domain/inspections/findingExtent";
+import {
+  describeFindingSection,
+  describeLandmarkOffset,
+} from "../../domain/inspections/findingLocation";
+import { joinDetails } from "../../domain/measurements/formatQuantity";
 import { createOptions } from "../../domain/reports/formatReport";
 import ChipField from "../form/ChipField";
 import TextField from "../form/TextField";
@@ -10,27 +15,22 @@ import Card from "../ui/Card";
 import ListRow from "../ui/ListRow";
 import Sheet from "../ui/Sheet";
 import ExtentSheet from "./ExtentSheet";
+import RoofSectionSheet from "./RoofSectionSheet";
 
-const TEXT_FIELDS = {
-  recommendation: {
-    label: "Recommendation",
-    placeholder: "What should be done?",
-    multiline: true,
-    maxLength: LIMITS.maxRecommendationLength,
-  },
-  roofSection: {
-    label: "Roof section",
-    placeholder: "Section B, loading canopy",
-    maxLength: LIMITS.maxLabelLength,
-  },
-};
-
-/** A finding's extent, recommendation, roof section and category, each edited in a sheet. */
-export default function FindingDetails({ finding, roofSections, units, onChange }) {
+/**
+ * A finding's extent, recommendation, roof section and category, each edited in a sheet. `roof` and
+ * `photo`, the finding's located one, are optional.
+ */
+export default function FindingDetails({
+  finding,
+  roof,
+  photo,
+  usedSectionTexts,
+  units,
+  onChange,
+}) {
   const [openFieldName, setOpenFieldName] = useState(null);
   const closeSheet = () => setOpenFieldName(null);
-  const { label, ...inputProps } = TEXT_FIELDS[openFieldName] ?? {};
-  const changeText = (text) => onChange({ [openFieldName]: text });
 
   return (
     <>
@@ -40,14 +40,19 @@ export default function FindingDetails({ finding, roofSections, units, onChange 
           value={formatExtent(finding, units)}
           onPress={() => setOpenFieldName("extent")}
         />
-        {Object.entries(TEXT_FIELDS).map(([name, field]) => (
-          <ListRow
-            key={name}
-            title={field.label}
-            subtitle={finding[name]}
-            onPress={() => setOpenFieldName(name)}
-          />
-        ))}
+        <ListRow
+          title="Recommendation"
+          subtitle={finding.recommendation}
+          onPress={() => setOpenFieldName("recommendation")}
+        />
+        <ListRow
+          title="Roof section"
+          subtitle={joinDetails(
+            describeFindingSection(finding, roof, photo),
+            describeLandmarkOffset(roof, photo, units),
+          )}
+          onPress={() => setOpenFieldName("roofSection")}
+        />
         <ListRow
           title="Listed under"
           value={LABELS.category[finding.category]}
@@ -70,28 +75,32 @@ export default function FindingDetails({ finding, roofSections, units, onChange 
       {openFieldName === "extent" && (
         <ExtentSheet finding={finding} units={units} onChange={onChange} onClose={closeSheet} />
       )}
-      {label && (
+      {openFieldName === "recommendation" && (
         <Sheet
-          title={label}
+          title="Recommendation"
           onClose={closeSheet}
-          footer={<Button label={`Save ${label.toLowerCase()}`} onPress={closeSheet} />}
+          footer={<Button label="Save recommendation" onPress={closeSheet} />}
         >
           <TextField
-            aria-label={label}
+            aria-label="Recommendation"
+            placeholder="What should be done?"
             autoFocus
-            value={finding[openFieldName]}
-            onChangeText={changeText}
-            {...inputProps}
+            multiline
+            maxLength={LIMITS.maxRecommendationLength}
+            value={finding.recommendation}
+            onChangeText={(recommendation) => onChange({ recommendation })}
           />
-          {openFieldName === "roofSection" && roofSections.length > 0 && (
-            <ChipField
-              label="Used in this inspection"
-              options={roofSections.map((value) => ({ value, label: value }))}
-              value={finding.roofSection}
-              onChange={changeText}
-            />
-          )}
         </Sheet>
+      )}
+      {openFieldName === "roofSection" && (
+        <RoofSectionSheet
+          finding={finding}
+          sections={roof?.sections ?? []}
+          photo={photo}
+          usedTexts={usedSectionTexts}
+          onChange={onChange}
+          onClose={closeSheet}
+        />
       )}
     </>
   );

@@ -13,14 +13,19 @@ import FindingNumber from "../ui/FindingNumber";
 import Icon from "../ui/Icon";
 import ListRow from "../ui/ListRow";
 import SeverityBadge from "../ui/SeverityBadge";
+import { CHANGE_BADGES } from "./ChangesCard";
 
-/** A finding in the report view. `photos` and `voiceNotes` are elements. */
+/** A finding in the report view. `photos`, `earlierFinding` and `voiceNotes` are elements, and `change` is its group of groupChanges, if any. */
 export default function FindingReportCard({
   finding,
   number,
+  sectionText,
+  landmarkText,
+  change,
   units,
   isHighlighted,
   photos,
+  earlierFinding,
   voiceNotes,
   onFindSpot,
   onShare,
@@ -29,7 +34,9 @@ export default function FindingReportCard({
   const title = getFindingTitle(finding);
   const categoryLabel = LABELS.category[finding.category];
   const isFromAi = finding.source === "ai_accepted";
-  const hasText = Boolean(isFromAi || finding.note || finding.recommendation);
+  const hasText = Boolean(
+    change || landmarkText || earlierFinding || isFromAi || finding.note || finding.recommendation,
+  );
   return (
     <Card
       layout="flush"
@@ -42,7 +49,7 @@ export default function FindingReportCard({
         title={title}
         subtitle={joinDetails(
           title !== categoryLabel && categoryLabel,
-          finding.roofSection,
+          sectionText,
           formatExtent(finding, units),
         )}
         trailing={<SeverityBadge severity={finding.severity} />}
@@ -50,12 +57,21 @@ export default function FindingReportCard({
       {photos}
       {hasText && (
         <View style={styles.texts}>
+          {change && <Badge {...CHANGE_BADGES[change]} style={styles.badge} />}
+          {landmarkText ? (
+            <View style={LAYOUT.row}>
+              <Icon name="location-outline" size={17} color="textSecondary" />
+              <AppText variant="small" style={LAYOUT.shrink}>
+                {landmarkText}
+              </AppText>
+            </View>
+          ) : null}
           {isFromAi && (
             <Badge
               tone="ai"
               icon="sparkles"
               label="AI suggestion, accepted by the inspector"
-              style={styles.aiBadge}
+              style={styles.badge}
             />
           )}
           {finding.note ? (
@@ -71,6 +87,7 @@ export default function FindingReportCard({
               </AppText>
             </View>
           ) : null}
+          {earlierFinding}
         </View>
       )}
       {voiceNotes}
@@ -103,5 +120,5 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     borderTopWidth: 1,
   },
-  aiBadge: { alignSelf: "flex-start" },
+  badge: { alignSelf: "flex-start" },
 });

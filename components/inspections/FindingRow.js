@@ -15,6 +15,7 @@ import ChecklistCell from "./ChecklistCell";
 function FindingRow({ finding, number, photo, units, isLast, onPress }) {
   const hasThumbnail = !useIsTextOversized() && finding.photoIds.length > 0;
   const details = joinDetails(
+    finding.defectId && LABELS.trend[finding.trend]?.toLowerCase(),
     formatExtent(finding, units),
     finding.photoIds.length > 0 ? formatCount(finding.photoIds.length, "photo") : "no photos",
     finding.voiceNoteIds.length > 0 && "voice note",

@@ -8,8 +8,8 @@ const getVisibleFields = (parentField, object) =>
   getChildFields(parentField, [object]).filter((field) => !field.isHidden);
 
 /** A line's summary, followed by the texts and media that the summary leaves out. */
-function describeLine(field, line, index) {
-  const summary = formatLine(field, line);
+function describeLine(field, line, index, context) {
+  const summary = formatLine(field, line, context);
   const lineFields = getVisibleFields(field, line).filter(({ key }) => line[key]?.length > 0);
   const details = lineFields.map((child) => {
     const value = line[child.key];
@@ -24,22 +24,25 @@ function describeLine(field, line, index) {
   };
 }
 
-function describeObject(parentField, object, units) {
+function describeObject(parentField, object, context) {
   return getVisibleFields(parentField, object).flatMap((field) => {
     const { key, kind, label, isPhotoList } = field;
     const value = object[key];
-    if (kind === "lines") return value.map((line, index) => describeLine(field, line, index));
-    if (kind === "object") return value ? describeObject(field, value, units) : [];
-    const content = isPhotoList ? { photoIds: value } : { text: formatField(field, object, units) };
+    if (kind === "lines")
+      return value.map((line, index) => describeLine(field, line, index, context));
+    if (kind === "object") return value ? describeObject(field, value, context) : [];
+    const content = isPhotoList
+      ? { photoIds: value }
+      : { text: formatField(field, object, context) };
     return { key: label, label, ...content };
   });
 }
 
-function getEntriesByKey(tableName, record, units) {
+function getEntriesByKey(tableName, record, context) {
   const entries = record
     ? [
         { key: "deletedAt", label: "Status", text: record.deletedAt ? "Deleted" : "" },
-        ...describeObject(getRootField(tableName, record), record, units),
+        ...describeObject(getRootField(tableName, record), record, context),
       ]
     : [];
   return new Map(entries.map((entry) => [entry.key, entry]));
@@ -52,11 +55,12 @@ function getContent(entry) {
 
 /**
  * List two versions of a record side by side, in the user's words. Each row is {key, label, local,
- * server, isDifferent}, where a side is {text, photoIds}, or null if it is empty.
+ * server, isDifferent}, where a side is {text, photoIds}, or null if it is empty. See formatField
+ * for context.
  */
-export function compareRecords(tableName, localRecord, serverRecord, units) {
-  const localEntries = getEntriesByKey(tableName, localRecord, units);
-  const serverEntries = getEntriesByKey(tableName, serverRecord, units);
+export function compareRecords(tableName, localRecord, serverRecord, context) {
+  const localEntries = getEntriesByKey(tableName, localRecord, context);
+  const serverEntries = getEntriesByKey(tableName, serverRecord, context);
   const keys = new Set([...localEntries.keys(), ...serverEntries.keys()]);
   const rows = [...keys].map((key) => {
     const { label } = localEntries.get(key) ?? serverEntries.get(key);

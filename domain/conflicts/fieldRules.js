@@ -10,7 +10,11 @@ import { formatWeather } from "../dailyReports/formatWeather";
 import { getFindingTitle } from "../inspections/findings";
 import { formatCoordinates } from "../measurements/formatLocation";
 import { formatQuantity, joinDetails } from "../measurements/formatQuantity";
-import { ROOF_FIELD_RULES, SECTION_RATINGS_RULE } from "../roofPlan/roofFieldRules";
+import {
+  ROOF_FIELD_RULES,
+  SECTION_ID_RULE,
+  SECTION_RATINGS_RULE,
+} from "../roofPlan/roofFieldRules";
 import { describeItem } from "../takeoffs/takeoffItems";
 
 const HIDDEN = { isHidden: true };
@@ -44,13 +48,13 @@ function describeFinding(finding) {
  * object, a key that ends in "Ids" a set, and any other one value, labelled after its key.
  *
  * - kind: "value", "set", "object" or "lines".
- * - label, format(value, {owner, units}): the user's words for the field and a non-blank value.
+ * - label, format(value, {owner, units, sections}): the user's words for the field and a non-blank value.
  * - isHidden: bookkeeping that is never shown or asked about. The server's value wins a conflict.
  * - linkedKeys: further keys that form one value with this one, such as a quantity's unit.
  * - maxLength: marks free text, of which the user may keep both versions if they fit.
  * - For a set: noun and icon, or formatItem(item); maxCount; isPhotoList.
  * - For an object or lines: fields, the rules of their own fields.
- * - For lines: describeLine(line), which returns {title, value, subtitle}; idKey, if not "id";
+ * - For lines: describeLine(line, context), which returns {title, value, subtitle}; idKey, if not "id";
  *   getName(line), by which lines that both sides added are paired; canRepeat, if two lines with
  *   one name may be different things.
  */
@@ -87,6 +91,7 @@ export const FIELD_RULES = {
         observationId: HIDDEN,
         linkedObservationIds: HIDDEN,
         aiRegion: HIDDEN,
+        roofSectionId: SECTION_ID_RULE,
         defectId: HIDDEN,
         trend: createChoiceRule("Since the last visit", LABELS.trend),
       },

@@ -50,6 +50,12 @@ export const NUMBER_RULES = {
     isInteger: true,
     formatBound: String,
   },
+  remainingLife: {
+    noun: "a remaining life",
+    min: 0,
+    max: LIMITS.maxRemainingLifeYears,
+    suffixPattern: /y(ea)?r?s?\.?$/,
+  },
   celsius: { ...TEMPERATURE_RULE, unitLabel: "°C", suffixPattern: /°? ?c?$/ },
   fahrenheit: {
     ...TEMPERATURE_RULE,

@@ -18,9 +18,18 @@ function withdrawNoIssues(inspection, finding) {
   );
 }
 
-/** Adds `finding` to an immer draft of an inspection, once. */
+/** Adds `finding` to an immer draft of an inspection, once. It replaces its defect's other answer. */
 export function insertFinding(inspection, finding, index = inspection.findings.length) {
   if (inspection.findings.some(({ id }) => id === finding.id)) return;
+  if (finding.defectId) {
+    const otherIndex = inspection.findings.findIndex(
+      ({ defectId }) => defectId === finding.defectId,
+    );
+    if (otherIndex >= 0) removeFinding(inspection, otherIndex);
+    inspection.resolvedDefectIds = inspection.resolvedDefectIds.filter(
+      (id) => id !== finding.defectId,
+    );
+  }
   inspection.findings.splice(index, 0, finding);
   inspection.photoIds = inspection.photoIds.filter((id) => !finding.photoIds.includes(id));
   withdrawNoIssues(inspection, finding);
@@ -81,6 +90,8 @@ export function isBlankFinding(finding) {
     qty ||
     note ||
     roofSection ||
+    finding.roofSectionId ||
+    finding.defectId ||
     recommendation ||
     photoIds.length ||
     voiceNoteIds.length

@@ -2,7 +2,7 @@ import { LABELS } from "../../constants/catalog";
 import { formatDay } from "../../utils/formatDate";
 import { formatCoordinates } from "../measurements/formatLocation";
 import { formatCount, joinDetails } from "../measurements/formatQuantity";
-import { formatArea, getLandmarkTitle } from "./formatRoof";
+import { formatArea, getLandmarkTitle, getSectionTitle } from "./formatRoof";
 import { calculateAreaSqM } from "./roofGeometry";
 
 // The roof's entries of FIELD_RULES, where their properties are described.
@@ -58,12 +58,19 @@ export const ROOF_FIELD_RULES = {
   },
 };
 
+function formatSectionId(sectionId, { sections = [] }) {
+  const section = sections.find(({ id }) => id === sectionId);
+  return section ? getSectionTitle(sections, section) : "A removed section";
+}
+
+export const SECTION_ID_RULE = { label: "Roof section", format: formatSectionId };
+
 export const SECTION_RATINGS_RULE = {
   kind: "lines",
   label: "Section rating",
   idKey: "roofSectionId",
-  describeLine: ({ condition }) => ({
-    title: "Section rating",
+  describeLine: ({ roofSectionId, condition }, context) => ({
+    title: formatSectionId(roofSectionId, context),
     value: LABELS.overallCondition[condition],
   }),
   fields: {

@@ -1,5 +1,6 @@
 import { LABELS, LIMITS } from "../../constants/catalog";
 import { removeInvalidCharacters } from "../../utils/removeInvalidCharacters";
+import { describeFindingSection } from "../inspections/findingLocation";
 import { getFindingTitle } from "../inspections/findings";
 import { formatNumber, formatQuantity, joinDetails } from "../measurements/formatQuantity";
 import { getUnitKind, parseMeasurement } from "../measurements/measurement";
@@ -22,8 +23,11 @@ export function completeItemChanges(item, changes) {
   return { ...changes, qty: parseMeasurement(expression, { kind: item.kind, unit }).qty ?? null };
 }
 
+/** A defect that several inspections report is one line. */
+const getSourceId = (finding) => finding.defectId ?? finding.id;
+
 function isImportedFrom(item, finding) {
-  if (item.findingId) return item.findingId === finding.id;
+  if (item.findingId) return item.findingId === getSourceId(finding);
   // Version 1.0 stored no findingId, and no expression on an imported line.
   const { label, qty, unit, expression } = item;
   return (
@@ -35,20 +39,20 @@ function isImportedFrom(item, finding) {
 }
 
 /** A line for each measured finding that `existingItems` lack, labelled with its roof section. */
-export function createItemsFromFindings(findings, existingItems = []) {
+export function createItemsFromFindings(findings, existingItems = [], roof = null) {
   return findings
     .filter((finding) => finding.qty && finding.unit)
     .filter((finding) => !existingItems.some((item) => isImportedFrom(item, finding)))
     .map((finding) =>
       createTakeoffItem(finding.unit, {
         label: removeInvalidCharacters(
-          joinDetails(getFindingTitle(finding), finding.roofSection.trim()).slice(
+          joinDetails(getFindingTitle(finding), describeFindingSection(finding, roof)).slice(
             0,
             LIMITS.maxLabelLength,
           ),
         ),
         qty: finding.qty,
-        findingId: finding.id,
+        findingId: getSourceId(finding),
       }),
     );
 }

@@ -1,5 +1,6 @@
 import { useMemo } from "react";
 
+import { answerDefect, createDefectFinding } from "../../domain/inspections/earlierDefects";
 import {
   changeFinding,
   createFinding,
@@ -7,6 +8,7 @@ import {
   isBlankFinding,
   removeFinding,
 } from "../../domain/inspections/findings";
+import { rateSection } from "../../domain/inspections/sectionRatings";
 import { createFieldsRecipe } from "../../domain/reports/recipes";
 import { useReportEditor } from "../reports/useReportEditor";
 import { useServices } from "../useServices";
@@ -40,6 +42,12 @@ function createInspectionActions(updateReport, createId) {
     deleteFinding: (findingId) => removeFirstMatch(({ id }) => id === findingId),
     deleteFindingIfBlank: (findingId) =>
       removeFirstMatch((finding) => finding.id === findingId && isBlankFinding(finding)),
+    answerDefect(defect, answer) {
+      const finding = createDefectFinding(createId(), defect);
+      updateReport((inspection) => answerDefect(inspection, finding, answer));
+    },
+    rateSection: (roofSectionId, changes) =>
+      updateReport((inspection) => rateSection(inspection, roofSectionId, changes)),
     updateFields: (changes) => updateReport(createFieldsRecipe(changes)),
   };
 }

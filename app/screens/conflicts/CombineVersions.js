@@ -11,6 +11,7 @@ import SectionTitle from "../../../components/ui/SectionTitle";
 import { describeMerge } from "../../../domain/conflicts/describeMerge";
 import { mergeRecords } from "../../../domain/conflicts/mergeRecords";
 import { usePhoto } from "../../../hooks/photos/usePhotos";
+import { useRoof } from "../../../hooks/roofPlan/useRoof";
 import { usePreferences } from "../../../hooks/settings/usePreferences";
 import { formatInTimeZone, getLocalDay, getToday } from "../../../utils/formatDate";
 import CombineActions from "./CombineActions";
@@ -36,6 +37,7 @@ function CombinedPhoto({ record, timeZone }) {
 export default function CombineVersions({ conflict, timeZone, isResolving, onResolve }) {
   const { tableName, versions, serverRecord } = conflict;
   const { units } = usePreferences();
+  const { data: roof } = useRoof(conflict.projectId);
   const [choices, setChoices] = useState({});
   const merge = useMemo(
     () => mergeRecords(tableName, versions, choices),
@@ -43,6 +45,7 @@ export default function CombineVersions({ conflict, timeZone, isResolving, onRes
   );
   const { questions, keptChanges } = describeMerge(merge, {
     units,
+    sections: roof?.sections,
     timesBySide: {
       local: formatEditTime(conflict.editedAt, timeZone),
       server: formatEditTime(serverRecord.updatedAt, timeZone),

@@ -9,6 +9,7 @@ import AppText from "../../../components/ui/AppText";
 import Card from "../../../components/ui/Card";
 import SectionTitle from "../../../components/ui/SectionTitle";
 import { usePhotos } from "../../../hooks/photos/usePhotos";
+import { useRoof } from "../../../hooks/roofPlan/useRoof";
 import { usePreferences } from "../../../hooks/settings/usePreferences";
 import { SPACING } from "../../../styles/theme";
 import { compareRecords } from "../../../domain/conflicts/compareRecords";
@@ -29,9 +30,10 @@ export default function ConflictComparison({ conflict, timeZone }) {
   const navigation = useNavigation();
   const { units } = usePreferences();
   const { tableName, record, serverRecord, projectId } = conflict;
+  const sections = useRoof(projectId).data?.sections;
   const rows = useMemo(
-    () => compareRecords(tableName, record, serverRecord, units),
-    [tableName, record, serverRecord, units],
+    () => compareRecords(tableName, record, serverRecord, { units, sections }),
+    [tableName, record, serverRecord, units, sections],
   );
   const photoIds = useMemo(
     () =>

@@ -13,9 +13,12 @@ import DictateButton from "../../../components/voice/DictateButton";
 import { LABELS, LIMITS } from "../../../constants/catalog";
 import { useDictation } from "../../../hooks/voice/useDictation";
 import { useInspectionEditor } from "../../../hooks/inspections/useInspectionEditor";
+import { useInspectionRoof } from "../../../hooks/inspections/useInspectionRoof";
+import { usePhotos } from "../../../hooks/photos/usePhotos";
 import { usePreferences } from "../../../hooks/settings/usePreferences";
 import { useSession } from "../../../hooks/useSession";
 import { useToast } from "../../../hooks/useToast";
+import { findLocatedPhoto } from "../../../domain/inspections/findingLocation";
 import {
   findDefectType,
   getDefectTypeChanges,
@@ -27,6 +30,7 @@ import EditorGate from "../reports/EditorGate";
 import EditorNotices from "../reports/EditorNotices";
 import ActiveRecording from "../voice/ActiveRecording";
 import NoteCard from "../voice/NoteCard";
+import EarlierFindingCard from "./EarlierFindingCard";
 
 const COMMON_DEFECT_TYPE_COUNT = 5;
 
@@ -36,7 +40,9 @@ function FindingForm({ navigation, editor, index }) {
   const showToast = useToast();
   const finding = inspection.findings[index];
   const dictation = useDictation(inspection, finding.id);
-  const roofSections = [
+  const roof = useInspectionRoof(inspection);
+  const { data: photosById } = usePhotos(finding.photoIds);
+  const usedSectionTexts = [
     ...new Set(
       inspection.findings
         .filter((other) => other !== finding)
@@ -77,6 +83,7 @@ function FindingForm({ navigation, editor, index }) {
           style={{ alignSelf: "flex-start" }}
         />
       )}
+      {finding.defectId && <EarlierFindingCard editor={editor} finding={finding} units={units} />}
       <AttachedPhotos report={inspection} findingId={finding.id} />
       <ChipField
         label="What did you find?"
@@ -109,7 +116,9 @@ function FindingForm({ navigation, editor, index }) {
       </Field>
       <FindingDetails
         finding={finding}
-        roofSections={roofSections}
+        roof={roof}
+        photo={photosById && findLocatedPhoto(finding.photoIds, photosById)}
+        usedSectionTexts={usedSectionTexts}
         units={units}
         onChange={changeFinding}
       />

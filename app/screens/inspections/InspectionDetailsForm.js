@@ -3,6 +3,7 @@ import { LABELS, LIMITS } from "../../../constants/catalog";
 import { createOptions } from "../../../domain/reports/formatReport";
 import ReportNoteCard from "../voice/ReportNoteCard";
 import CoverPhotoField from "./CoverPhotoField";
+import LossFields from "./LossFields";
 
 const CONDITION_FIELDS = [
   {
@@ -55,6 +56,7 @@ export default function InspectionDetailsForm({ editor }) {
         placeholder="What should the owner know first?"
       />
       <DescriptorFields descriptors={ROOF_FIELDS} values={inspection} onChange={updateFields} />
+      <LossFields editor={editor} />
       <CoverPhotoField inspection={inspection} />
     </>
   );

@@ -27,6 +27,7 @@ import DeleteDraftButton from "../reports/DeleteDraftButton";
 import DraftFeedback from "../reports/DraftFeedback";
 import EditorGate from "../reports/EditorGate";
 import EditorNotices from "../reports/EditorNotices";
+import InspectionSteps from "./InspectionSteps";
 import UnsortedPhotosCard from "./UnsortedPhotosCard";
 
 function ChecklistFooter({ navigation, inspection }) {
@@ -132,6 +133,7 @@ function Checklist({ navigation, editor }) {
             <EditorNotices editor={editor} style={styles.spaced} />
             <DraftFeedback report={inspection} style={styles.spaced} />
             <UnsortedPhotosCard inspection={inspection} style={styles.spaced} />
+            <InspectionSteps inspection={inspection} style={styles.spaced} />
           </>
         }
         ListFooterComponent={

@@ -2,18 +2,31 @@ import { useNavigation } from "@react-navigation/native";
 import { useMemo, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
+import ChangesCard from "../../../components/inspections/ChangesCard";
 import ConditionCard from "../../../components/inspections/ConditionCard";
+import EarlierFinding from "../../../components/inspections/EarlierFinding";
 import FindingReportCard from "../../../components/inspections/FindingReportCard";
 import OtherSections from "../../../components/inspections/OtherSections";
+import SectionTable from "../../../components/inspections/SectionTable";
 import PhotoCarousel from "../../../components/reports/PhotoCarousel";
 import ReportPhotos from "../../../components/reports/ReportPhotos";
 import RoofPlan from "../../../components/roofPlan/RoofPlan";
 import AppText from "../../../components/ui/AppText";
 import CardList, { scrollToCard } from "../../../components/ui/CardList";
+import { useInspectionChanges } from "../../../hooks/inspections/useInspectionChanges";
+import { useInspectionRoof } from "../../../hooks/inspections/useInspectionRoof";
+import { useBackgroundSource } from "../../../hooks/roofPlan/useBackgroundSource";
 import { usePreferences } from "../../../hooks/settings/usePreferences";
 import { SPACING } from "../../../styles/theme";
-import { getPhotoPosition } from "../../../domain/photos/photoPosition";
+import { getFindingChange, locateFindings } from "../../../domain/inspections/earlierDefects";
+import {
+  describeFindingSection,
+  describeLandmarkOffset,
+  findFindingSection,
+} from "../../../domain/inspections/findingLocation";
 import VoiceNoteList from "../voice/VoiceNoteList";
+
+const OUTLINED_PLAN_HEIGHT = 280;
 
 export default function InspectionReportBody({
   report: inspection,
@@ -28,7 +41,13 @@ export default function InspectionReportBody({
   const navigation = useNavigation();
   const { units } = usePreferences();
   const listRef = useRef(null);
-  const photos = useMemo(() => [...photosById.values()], [photosById]);
+  const roof = useInspectionRoof(inspection);
+  const backgroundSource = useBackgroundSource(roof);
+  const { defects, changes, earlierPhotosById } = useInspectionChanges(inspection);
+  const { planFindings, planPhotos, locatedPhotos } = useMemo(
+    () => locateFindings(inspection.findings, defects, photosById, earlierPhotosById),
+    [inspection.findings, defects, photosById, earlierPhotosById],
+  );
   const photoProps = { photosById, photoNumbers, timeZone: project.timeZone, onPressPhoto };
 
   function scrollToLinkedFinding() {
@@ -36,17 +55,50 @@ export default function InspectionReportBody({
     if (index >= 0) scrollToCard(listRef, index);
   }
 
-  function createFindSpotHandler(finding) {
-    const photoId = finding.photoIds.find(
-      (id) => photosById.has(id) && getPhotoPosition(photosById.get(id)),
+  function renderFinding({ item: finding, index }) {
+    const photo = locatedPhotos[index];
+    const defect = defects.find(({ id }) => id === finding.defectId);
+    const openPhotoRoute = (routeName, photoId) =>
+      navigation.navigate(routeName, { projectId: project.id, photoId });
+    return (
+      <FindingReportCard
+        finding={finding}
+        number={index + 1}
+        sectionText={describeFindingSection(finding, roof, photo)}
+        landmarkText={describeLandmarkOffset(roof, photo, units)}
+        change={changes && getFindingChange(changes, finding)}
+        units={units}
+        isHighlighted={finding.id === findingId}
+        photos={
+          <PhotoCarousel
+            key={finding.id}
+            photoIds={finding.photoIds}
+            aiRegion={finding.aiRegion}
+            {...photoProps}
+          />
+        }
+        earlierFinding={
+          defect && (
+            <EarlierFinding
+              defect={defect}
+              photosById={earlierPhotosById}
+              timeZone={project.timeZone}
+              units={units}
+              onPressPhoto={({ id }) => openPhotoRoute("PhotoViewer", id)}
+            />
+          )
+        }
+        voiceNotes={<VoiceNoteList report={inspection} findingId={finding.id} />}
+        onFindSpot={photo && (() => openPhotoRoute("FindSpot", photo.id))}
+        onShare={() => onShareLink({ findingId: finding.id })}
+      />
     );
-    return photoId && (() => navigation.navigate("FindSpot", { projectId: project.id, photoId }));
   }
 
   const listHeader = (
     <View style={[styles.group, styles.listHeader]}>
       {header}
-      <ConditionCard inspection={inspection} photoCount={photos.length}>
+      <ConditionCard inspection={inspection} photoCount={photosById.size}>
         {inspection.summary ? (
           <AppText selectable variant="small">
             {inspection.summary}
@@ -54,15 +106,34 @@ export default function InspectionReportBody({
         ) : null}
         <VoiceNoteList report={inspection} />
       </ConditionCard>
+      {changes && (
+        <ChangesCard changes={changes} roof={roof} timeZone={project.timeZone} units={units} />
+      )}
       <RoofPlan
-        photos={photos}
-        findings={inspection.findings}
+        roof={roof}
+        photos={planPhotos}
+        findings={planFindings}
+        conditions={Object.fromEntries(
+          inspection.sectionRatings.map((rating) => [rating.roofSectionId, rating.condition]),
+        )}
+        backgroundSource={backgroundSource}
+        height={roof?.sections.length > 0 ? OUTLINED_PLAN_HEIGHT : undefined}
         site={project}
         units={units}
         onPress={() =>
           navigation.navigate("RoofPlan", { projectId: project.id, reportId: inspection.id })
         }
       />
+      {roof?.sections.length > 0 && (
+        <SectionTable
+          inspection={inspection}
+          sections={roof.sections}
+          findingSections={inspection.findings.map((finding, index) =>
+            findFindingSection(finding, roof.sections, locatedPhotos[index]),
+          )}
+          units={units}
+        />
+      )}
       {inspection.findings.length > 0 && (
         <AppText role="heading" variant="heading">
           Findings
@@ -85,25 +156,7 @@ export default function InspectionReportBody({
       onLoad={scrollToLinkedFinding}
       ListHeaderComponent={listHeader}
       ListFooterComponent={listFooter}
-      renderItem={({ item: finding, index }) => (
-        <FindingReportCard
-          finding={finding}
-          number={index + 1}
-          units={units}
-          isHighlighted={finding.id === findingId}
-          photos={
-            <PhotoCarousel
-              key={finding.id}
-              photoIds={finding.photoIds}
-              aiRegion={finding.aiRegion}
-              {...photoProps}
-            />
-          }
-          voiceNotes={<VoiceNoteList report={inspection} findingId={finding.id} />}
-          onFindSpot={createFindSpotHandler(finding)}
-          onShare={() => onShareLink({ findingId: finding.id })}
-        />
-      )}
+      renderItem={renderFinding}
     />
   );
 }

@@ -1,6 +1,8 @@
 import ConditionCard from "../../../components/inspections/ConditionCard";
 import { useAnalysisJobs } from "../../../hooks/analysis/useAnalysisJobs";
 import { useInspectionEditor } from "../../../hooks/inspections/useInspectionEditor";
+import { useInspectionRoof } from "../../../hooks/inspections/useInspectionRoof";
+import { useOfferedDefects } from "../../../hooks/inspections/useOfferedDefects";
 import { useSession } from "../../../hooks/useSession";
 import { useTranscriptIssues } from "../../../hooks/voice/useTranscriptIssues";
 import {
@@ -27,15 +29,21 @@ function InspectionReview({ navigation, editor }) {
   const reportId = inspection.id;
   const openFinding = (findingId) => navigation.navigate("Finding", { reportId, findingId });
   const openSummary = () => navigation.navigate("InspectionDetails", { reportId });
+  const { data: defects } = useOfferedDefects(inspection);
+  const roofSections = useInspectionRoof(inspection)?.sections;
   const issues = [
     ...useTranscriptIssues(inspection).map(({ findingId, ...issue }) => ({
       ...issue,
       onPress: findingId ? () => openFinding(findingId) : openSummary,
     })),
-    ...getInspectionIssues(inspection).map(({ findingId, ...issue }) => ({
-      ...issue,
-      onPress: findingId && (() => openFinding(findingId)),
-    })),
+    ...getInspectionIssues(inspection, { defects, roofSections }).map(
+      ({ findingId, routeName, ...issue }) => ({
+        ...issue,
+        onPress: findingId
+          ? () => openFinding(findingId)
+          : routeName && (() => navigation.navigate(routeName, { reportId })),
+      }),
+    ),
   ];
 
   const { data: analysisJobs = [] } = useAnalysisJobs(inspection.id);

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Screen from "../../../components/ui/Screen";
 import { useProject } from "../../../hooks/projects/useProject";
 import { useReport } from "../../../hooks/reports/useReport";
+import { getPlanFindings } from "../../../domain/inspections/earlierDefects";
 import { joinDetails } from "../../../domain/measurements/formatQuantity";
 import { getReportTitle } from "../../../domain/reports/formatReport";
 import { getReportPhotoIds } from "../../../domain/reports/reportPhotos";
@@ -11,6 +12,11 @@ import { useScreenHeader } from "../../navigation/useScreenHeader";
 import RecordsFallback from "../photos/RecordsFallback";
 import ProjectRoofPlan from "./ProjectRoofPlan";
 import RoofPlanView from "./RoofPlanView";
+
+function getPlanPhotoIds(report) {
+  const findingPhotoIds = getPlanFindings(report).flatMap(({ photoIds }) => photoIds);
+  return [...new Set([...getReportPhotoIds(report), ...findingPhotoIds])];
+}
 
 /** The plan of one report or, without `reportId`, of the project. */
 export default function RoofPlanScreen({ route }) {
@@ -21,7 +27,7 @@ export default function RoofPlanScreen({ route }) {
   const project = projectQuery.data;
   const report = reportQuery.data;
   const scope = useMemo(
-    () => (report ? { photoIds: getReportPhotoIds(report) } : { projectId }),
+    () => (report ? { photoIds: getPlanPhotoIds(report) } : { projectId }),
     [report, projectId],
   );
   useScreenHeader({

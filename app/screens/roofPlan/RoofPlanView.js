@@ -18,8 +18,10 @@ import { useOwnPosition } from "../../../hooks/roofPlan/useOwnPosition";
 import { useRoof } from "../../../hooks/roofPlan/useRoof";
 import { useSession } from "../../../hooks/useSession";
 import { SPACING } from "../../../styles/theme";
+import { getPlanFindings } from "../../../domain/inspections/earlierDefects";
 import { getPhotoReadOnlyReason } from "../../../domain/photos/photoPermissions";
 import { hasMovedPin } from "../../../domain/photos/photoPosition";
+import { getPhotoOwner } from "../../../domain/reports/reportPhotos";
 import { buildRoofPlan } from "../../../domain/roofPlan/roofPlan";
 import QueryFallback from "../QueryFallback";
 
@@ -66,7 +68,9 @@ function PlanWithSelection({ plan, roof, project, report, initialSelection, onSt
   }
 
   function openPhoto() {
-    const sequenceParams = findingParams ?? { spotPhotoId: point.photoId, filter: "nearby" };
+    // A pin can stand on an earlier visit's photo, which is not among the finding's own.
+    const isOwnPhoto = pin && getPhotoOwner(report, pin.finding.id).photoIds.includes(photoId);
+    const sequenceParams = isOwnPhoto ? findingParams : { spotPhotoId: photoId, filter: "nearby" };
     navigation.push("PhotoViewer", { ...photoParams, ...sequenceParams });
   }
 
@@ -131,7 +135,7 @@ export default function RoofPlanView({ project, scope, report, initialSelection 
   const scrollRef = useRef(null);
   const positionsQuery = usePhotoPositions(scope);
   const photos = positionsQuery.data;
-  const findings = report?.findings;
+  const findings = useMemo(() => (report ? getPlanFindings(report) : []), [report]);
   const { data: projectRoof } = useRoof(project.id);
   // A submitted report's own plan shows the roof as it was then.
   const roof = scope.photoIds && report.state !== "draft" ? report.roof : projectRoof;

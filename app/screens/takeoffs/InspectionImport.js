@@ -46,7 +46,7 @@ export default function InspectionImport({ editor }) {
 
   const menuItems = inspections.map((inspection) => {
     const measuredCount = createItemsFromFindings(inspection.findings).length;
-    const items = createItemsFromFindings(inspection.findings, takeoff.items);
+    const items = createItemsFromFindings(inspection.findings, takeoff.items, inspection.roof);
     return (
       measuredCount > 0 && {
         label: `${getReportTitle(inspection)}, ${formatReportDate(inspection, project.timeZone)}`,

@@ -20,6 +20,7 @@ import EditorGate from "../reports/EditorGate";
 import EditorNotices from "../reports/EditorNotices";
 import { getSpreadsheetMenuItems } from "../reports/ReportMenu";
 import InspectionImport from "./InspectionImport";
+import RoofImport from "./RoofImport";
 import TakeoffLines from "./TakeoffLines";
 
 function TakeoffForm({ navigation, editor }) {
@@ -64,6 +65,7 @@ function TakeoffForm({ navigation, editor }) {
       {TAKEOFF_KINDS.map((kind) => (
         <TakeoffLines key={kind} editor={editor} kind={kind} />
       ))}
+      <RoofImport editor={editor} />
       <InspectionImport editor={editor} />
       <SectionTitle>Photos</SectionTitle>
       <AttachedPhotos report={takeoff} />
