@@ -4,7 +4,7 @@ const LINK_ROUTE_NAME = "ReportLink";
 
 // These screens hold no input, so a link replaces them. Every other screen stays beneath the
 // report, with whatever the user had entered.
-const REPLACEABLE_ROUTE_NAMES = ["Project", "Report", "PhotoViewer", LINK_ROUTE_NAME];
+const REPLACEABLE_ROUTE_NAMES = ["Project", "Report", "Defect", "PhotoViewer", LINK_ROUTE_NAME];
 
 function dropReplaceableRoutes(routes) {
   const lastKeptIndex = routes.findLastIndex(
@@ -24,15 +24,19 @@ export function appendLinkRoute(routes) {
 }
 
 /**
- * The stack that shows `report`, or its finding or photo, with its project one step back. A link to
+ * The stack that shows `report`, or its finding, photo or defect, with its project one step back. A link to
  * the user's own draft, such as that of a finished analysis, opens its editor.
  */
-export function appendReportRoutes(routes, report, { findingId, photoId, isOwnDraft }) {
+export function appendReportRoutes(routes, report, { findingId, photoId, defectId, isOwnDraft }) {
   const { id: reportId, projectId, reportType } = report;
   const opensEditor = isOwnDraft && !findingId && !photoId;
-  return [
+  const projectRoutes = [
     ...dropReplaceableRoutes(routes),
     { name: "Project", params: { projectId } },
+  ];
+  if (defectId) return [...projectRoutes, { name: "Defect", params: { projectId, defectId } }];
+  return [
+    ...projectRoutes,
     {
       name: opensEditor ? EDITOR_ROUTE_NAMES[reportType] : "Report",
       params: { reportId, findingId },

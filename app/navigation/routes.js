@@ -5,6 +5,7 @@ import dailyReportRoutes from "../screens/dailyReports/routes";
 import inspectionRoutes from "../screens/inspections/routes";
 import photoRoutes from "../screens/photos/routes";
 import projectRoutes from "../screens/projects/routes";
+import repairRoutes from "../screens/repairs/routes";
 import reportRoutes from "../screens/reports/routes";
 import roofPlanRoutes from "../screens/roofPlan/routes";
 import settingsRoutes from "../screens/settings/routes";
@@ -20,6 +21,7 @@ export const ROUTES = [
   ...inspectionRoutes,
   ...dailyReportRoutes,
   ...takeoffRoutes,
+  ...repairRoutes,
   ...reportRoutes,
   ...conflictRoutes,
   ...captureRoutes,

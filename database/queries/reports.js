@@ -26,14 +26,15 @@ export async function hasReport(database, reportId) {
   return (await database.getFirst("SELECT 1 FROM reports WHERE id = ?", [reportId])) !== null;
 }
 
-/** Get a project's reports of one type, newest first, without the deleted ones. */
+/** Get a project's reports of one type or an array of types, newest first, without deleted ones. */
 export function getReports(database, reportType, projectId) {
+  const reportTypes = [reportType].flat();
   return selectReports(
     database,
-    `WHERE reports.projectId = ? AND reportType = ? AND deletedAt IS NULL
+    `WHERE reports.projectId = ? AND reportType IN (${reportTypes.map(() => "?")}) AND deletedAt IS NULL
      ORDER BY julianday(coalesce(document ->> 'date', document ->> 'startedAt')) DESC,
        julianday(document ->> 'createdAt') DESC, reports.rowid DESC`,
-    [projectId, reportType],
+    [projectId, ...reportTypes],
   );
 }
 

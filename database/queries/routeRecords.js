@@ -1,3 +1,4 @@
+import { getPhotoOwner } from "../../domain/reports/reportPhotos";
 import { getProject } from "./projects";
 import { getRecord } from "../records";
 
@@ -14,9 +15,7 @@ export async function hasRouteRecords(database, params = {}) {
     if (!params[parameterName]) continue;
     const record = await getRecord(database, tableName, params[parameterName]);
     if (!record || record.deletedAt) return false;
-    const needsFinding = tableName === "reports" && params.findingId;
-    if (needsFinding && !record.findings?.some((finding) => finding.id === params.findingId))
-      return false;
+    if (tableName === "reports" && !getPhotoOwner(record, params.findingId)) return false;
   }
   return true;
 }

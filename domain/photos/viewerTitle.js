@@ -1,4 +1,5 @@
 import { formatNumber } from "../measurements/formatQuantity";
+import { getPhotoOwnerName } from "../reports/formatReport";
 import { getPhotoNumbers } from "../reports/reportPhotos";
 
 const formatPosition = (number, count) => `${formatNumber(number)} of ${formatNumber(count)}`;
@@ -16,6 +17,9 @@ export function getViewerTitle({ photoIds, index, report, findingId }) {
   const number = photoNumbers.get(photoIds[index]);
   if (!number) return { title: "Photo" };
   return findingId
-    ? { title: `Photo ${number}`, subtitle: `${position} in this finding` }
+    ? {
+        title: `Photo ${number}`,
+        subtitle: `${position} in this ${getPhotoOwnerName(report, findingId)}`,
+      }
     : { title: `Photo ${formatPosition(number, photoNumbers.size)}` };
 }

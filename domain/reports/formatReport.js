@@ -8,6 +8,12 @@ export function getReportTitle(report) {
   return report.name?.trim() || LABELS.reportType[report.reportType];
 }
 
+/** Get the user's word for the result of getPhotoOwner: "report", "finding" or "repair". */
+export function getPhotoOwnerName({ reportType }, findingId) {
+  if (!findingId) return "report";
+  return reportType === "repair_report" ? "repair" : "finding";
+}
+
 /** The date of the work that the report describes. */
 export function formatReportDate(report, timeZone) {
   return report.date

@@ -1,4 +1,5 @@
-import { getReportPhotoIds } from "./reportPhotos";
+import { DEFECT_REPORT_TYPES, getDefectEvents } from "../repairs/defectEvents";
+import { getPhotoOwner, getReportPhotoIds } from "./reportPhotos";
 
 const UUID_PATTERN = "[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}(?![0-9a-z])";
 
@@ -54,8 +55,12 @@ export function buildReportLink({ reportId, findingId, photoId, defectId }, publ
   return findingId ? `${link}?finding=${findingId}` : link;
 }
 
-/** Tests whether `report` contains the finding or photo that `link` names, if it names one. */
-export function hasLinkTarget(report, { findingId, photoId }) {
+/** Tests whether `report` contains the line, photo or defect that `link` names, if it names one. */
+export function hasLinkTarget(report, { findingId, photoId, defectId }) {
   if (photoId) return getReportPhotoIds(report).includes(photoId);
-  return !findingId || Boolean(report.findings?.some((finding) => finding.id === findingId));
+  if (defectId) {
+    const events = DEFECT_REPORT_TYPES.includes(report.reportType) ? getDefectEvents([report]) : [];
+    return events.some((event) => event.defectId === defectId);
+  }
+  return Boolean(getPhotoOwner(report, findingId));
 }

@@ -2,7 +2,12 @@ import { formatCount } from "../../domain/measurements/formatQuantity";
 import { getNotes, isTranscriptUnchecked } from "../../domain/voice/voiceNotes";
 import { useVoiceNotes } from "./useVoiceNotes";
 
-const REPORT_NOTE_NAMES = { inspection: "the summary", daily_report: "Work completed" };
+const REPORT_NOTE_NAMES = {
+  inspection: "the summary",
+  daily_report: "Work completed",
+  repair_report: "the summary",
+};
+const LINE_NAMES = { inspection: "finding", repair_report: "item" };
 
 /** Get the review issues `{key, title, subtitle, findingId}` of transcripts that nobody has read. */
 export function useTranscriptIssues(report) {
@@ -10,7 +15,9 @@ export function useTranscriptIssues(report) {
   const voiceNotes = useVoiceNotes(notes.flatMap((note) => note.voiceNoteIds));
 
   return notes.flatMap(({ findingId, voiceNoteIds }, index) => {
-    const name = findingId ? `finding ${index + 1}` : REPORT_NOTE_NAMES[report.reportType];
+    const name = findingId
+      ? `${LINE_NAMES[report.reportType]} ${index + 1}`
+      : REPORT_NOTE_NAMES[report.reportType];
     const ownVoiceNotes = voiceNotes.filter(({ id }) => voiceNoteIds.includes(id));
     const unchecked = ownVoiceNotes.find(isTranscriptUnchecked);
     const pending = ownVoiceNotes.filter(({ transcriptState }) => transcriptState === "pending");

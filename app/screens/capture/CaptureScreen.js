@@ -26,6 +26,7 @@ import { createStyles } from "../../../styles/theme";
 import { describeRoofPosition } from "../../../domain/capture/cameraFindings";
 import { formatCount } from "../../../domain/measurements/formatQuantity";
 import { getFindingTitle } from "../../../domain/inspections/findings";
+import OutcomePanel from "../repairs/OutcomePanel";
 import CameraDictation from "./CameraDictation";
 import CaptureNotices from "./CaptureNotices";
 import FindingPanel from "./FindingPanel";
@@ -170,6 +171,9 @@ export default function CaptureScreen({ navigation, route }) {
         )}
       </View>
       {cameraFinding.isEnabled && <FindingPanel cameraFinding={cameraFinding} />}
+      {report?.reportType === "repair_report" && findingId && (
+        <OutcomePanel reportId={reportId} itemId={findingId} isSaving={capture.pendingCount > 0} />
+      )}
       <ShutterBar
         savedCount={remainingPhotos.length}
         pendingCount={capture.pendingCount}

@@ -1,5 +1,8 @@
 import InspectionSummary from "../../../components/inspections/InspectionSummary";
+import RepairSummary from "../../../components/repairs/RepairSummary";
+import { DEFECT_REPORT_TYPES } from "../../../domain/repairs/defectEvents";
 import { useReportActions } from "../../../hooks/reports/useReportActions";
+import ProjectRepairsCard from "../repairs/ProjectRepairsCard";
 import ReportListTab from "../reports/ReportListTab";
 import ProjectRoofCard from "../roofPlan/ProjectRoofCard";
 
@@ -9,12 +12,13 @@ const EMPTY_STATE = {
   message: "Start one to record findings and photos, with or without signal.",
 };
 
+const isInspection = ({ reportType }) => reportType === "inspection";
+
 export default function InspectionsTab({ project }) {
   const { createReport } = useReportActions();
 
-  function createInspection(inspections) {
-    const membraneType =
-      inspections.find((inspection) => inspection.membraneType)?.membraneType ?? null;
+  function createInspection(reports) {
+    const membraneType = reports.find((report) => report.membraneType)?.membraneType ?? null;
     return createReport("inspection", { projectId: project.id, membraneType });
   }
 
@@ -22,12 +26,24 @@ export default function InspectionsTab({ project }) {
     <ReportListTab
       project={project}
       reportType="inspection"
+      listedTypes={DEFECT_REPORT_TYPES}
       emptyState={EMPTY_STATE}
-      renderSummary={(inspection, canEdit) => (
-        <InspectionSummary inspection={inspection} canEdit={canEdit} />
-      )}
-      renderHeader={(inspections, style) => (
-        <ProjectRoofCard project={project} inspections={inspections} style={style} />
+      renderSummary={(report, canEdit) =>
+        isInspection(report) ? (
+          <InspectionSummary inspection={report} canEdit={canEdit} />
+        ) : (
+          <RepairSummary repairReport={report} />
+        )
+      }
+      renderHeader={(reports, style) => (
+        <>
+          <ProjectRoofCard
+            project={project}
+            inspections={reports.filter(isInspection)}
+            style={style}
+          />
+          <ProjectRepairsCard project={project} style={style} />
+        </>
       )}
       createReport={createInspection}
     />

@@ -14,11 +14,15 @@ import { usePhotoImport } from "../../../hooks/capture/usePhotoImport";
 import { usePhotos } from "../../../hooks/photos/usePhotos";
 import { SPACING } from "../../../styles/theme";
 import { formatCount } from "../../../domain/measurements/formatQuantity";
+import { getPhotoOwnerName } from "../../../domain/reports/formatReport";
 import { getPhotoOwner, getReportPhotoIds } from "../../../domain/reports/reportPhotos";
 import InterruptedImportBanner from "../capture/InterruptedImportBanner";
 
-/** The photos of `report`, or of its finding `findingId`, with the ways to add and remove them. */
-export default function AttachedPhotos({ report, findingId, isReadOnly = false }) {
+/**
+ * The photos of `report`, or of its line `findingId`, with the ways to add and remove them. The
+ * camera overlays the optional `beforePhotoId`.
+ */
+export default function AttachedPhotos({ report, findingId, beforePhotoId, isReadOnly = false }) {
   const navigation = useNavigation();
   const { detachPhoto } = usePhotoActions();
   const { run: removePhoto } = useAsyncAction((photoId) => detachPhoto(report, findingId, photoId));
@@ -40,7 +44,7 @@ export default function AttachedPhotos({ report, findingId, isReadOnly = false }
           label: "Take photos",
           icon: "camera-outline",
           isDisabled: isFull,
-          onPress: () => navigation.push("Capture", target),
+          onPress: () => navigation.push("Capture", { ...target, beforePhotoId }),
         },
         {
           label: "Choose from library",
@@ -58,7 +62,7 @@ export default function AttachedPhotos({ report, findingId, isReadOnly = false }
   }
 
   function openPhotoMenu(photo) {
-    const label = findingId ? "Remove from this finding" : "Remove from this report";
+    const label = `Remove from this ${getPhotoOwnerName(report, findingId)}`;
     setMenu({
       title: "Photo",
       items: [{ label, icon: "remove-circle-outline", onPress: () => removePhoto(photo.id) }],

@@ -16,11 +16,8 @@ import { formatAccuracy, formatDistance } from "../../../domain/measurements/for
 import { formatPhotoTime } from "../../../domain/photos/formatPhoto";
 import { joinDetails } from "../../../domain/measurements/formatQuantity";
 import { fitSize, getAspectRatio } from "../../../utils/imageFrame";
-import {
-  calculateGuidance,
-  getPhotoPosition,
-  getPositionAccuracyM,
-} from "../../../domain/photos/photoPosition";
+import { getPhotoPosition } from "../../../domain/photos/photoPosition";
+import { calculateSeparation } from "../../../domain/repairs/repairReview";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
 import RecordsFallback from "./RecordsFallback";
 
@@ -40,10 +37,7 @@ function orderPair(photo, otherPhoto) {
 
 function SeparationRow({ beforePhoto, afterPhoto }) {
   const { units } = usePreferences();
-  const { distanceM, uncertaintyM } = calculateGuidance(
-    { ...getPhotoPosition(afterPhoto), accuracyM: getPositionAccuracyM(afterPhoto) },
-    beforePhoto,
-  );
+  const { distanceM, uncertaintyM } = calculateSeparation(beforePhoto, afterPhoto);
   return (
     <ListRow
       title={`Taken ${formatDistance(distanceM, units)} apart`}

@@ -6,7 +6,6 @@ import StampedPhoto from "../../../components/photos/StampedPhoto";
 import Banner from "../../../components/ui/Banner";
 import Card from "../../../components/ui/Card";
 import EmptyState from "../../../components/ui/EmptyState";
-import Screen from "../../../components/ui/Screen";
 import { MAX_PRECISE_ACCURACY_M } from "../../../constants/media";
 import { useKeepPhotoOffline } from "../../../hooks/photos/useKeepPhotoOffline";
 import { useLiveLocation } from "../../../hooks/capture/useLiveLocation";
@@ -21,6 +20,7 @@ import {
   getPositionAccuracyM,
 } from "../../../domain/photos/photoPosition";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
+import SpotScreenLayout from "../repairs/SpotScreenLayout";
 import SpotPlan from "../roofPlan/SpotPlan";
 import RecordsFallback from "./RecordsFallback";
 
@@ -88,7 +88,7 @@ export default function FindSpotScreen({ navigation, route }) {
 
   if (!project || !photo) return <RecordsFallback queries={[projectQuery, photoQuery]} />;
   return (
-    <Screen>
+    <SpotScreenLayout project={project} photo={photo}>
       {getPhotoPosition(photo) ? (
         <LiveGuidance photo={photo} />
       ) : (
@@ -108,6 +108,6 @@ export default function FindSpotScreen({ navigation, route }) {
           }
         />
       </Card>
-    </Screen>
+    </SpotScreenLayout>
   );
 }

@@ -46,6 +46,11 @@ const FAILURE_STATES = {
   },
 };
 
+function getTargetName({ photoId, defectId }) {
+  if (photoId) return "photo";
+  return defectId ? "defect" : "finding";
+}
+
 function ProjectsButton({ variant }) {
   const navigation = useNavigation();
   return <Button variant={variant} label="Go to projects" onPress={() => navigation.popToTop()} />;
@@ -84,7 +89,7 @@ function LinkProgress({ link }) {
     const hasTarget = hasLinkTarget(report, link);
     if (!hasTarget)
       showToast({
-        message: `That ${link.photoId ? "photo" : "finding"} isn't in this version of the report.`,
+        message: `That ${getTargetName(link)} isn't in this version of the report.`,
       });
     const isOwnDraft =
       report.authorId === user.id &&

@@ -60,14 +60,16 @@ function NoReports({ query, project, emptyState, canCreate }) {
 }
 
 /**
- * A project tab that lists the reports of one type, drafts first. `renderSummary(report, canEdit)`
- * fills a card. `createReport(reports, option)` resolves to the ID of the report to open; `option`
+ * A project tab that creates reports of `reportType` and lists them, or those of the constant array
+ * `listedTypes`, drafts first. `renderSummary(report, canEdit)` fills a card.
+ * `createReport(reports, option)` resolves to the ID of the report to open; `option`
  * comes from the controls of `renderCreateOptions(createAndOpen)`.
  * `renderHeader(reports, style)` leads the list.
  */
 export default function ReportListTab({
   project,
   reportType,
+  listedTypes,
   emptyState,
   submittedTitle = "Submitted",
   getCardTitle = getReportTitle,
@@ -78,7 +80,7 @@ export default function ReportListTab({
 }) {
   const navigation = useNavigation();
   const { user } = useSession();
-  const query = useReports(reportType, project.id);
+  const query = useReports(listedTypes ?? reportType, project.id);
   const getAuthorName = useAuthorName();
   const refreshProps = usePullToRefresh();
   const canCreate = canAddToProject(project, user);
@@ -97,7 +99,8 @@ export default function ReportListTab({
   function openReport(reportId) {
     const report = reports.find(({ id }) => id === reportId);
     const isReadOnly = report && getReadOnlyReason(report, user);
-    navigation.navigate(isReadOnly ? "Report" : EDITOR_ROUTE_NAMES[reportType], { reportId });
+    const editorName = EDITOR_ROUTE_NAMES[report?.reportType ?? reportType];
+    navigation.navigate(isReadOnly ? "Report" : editorName, { reportId });
   }
 
   const create = useAsyncAction(async (option) => openReport(await createReport(reports, option)));
@@ -145,7 +148,14 @@ export default function ReportListTab({
       )}
       {query.data && renderHeader?.(query.data, styles.notice)}
       {reports.length > 0 && <MissingHistoryNotice project={project} style={styles.notice} />}
-      <ConflictNotices projectId={project.id} reportType={reportType} style={styles.notice} />
+      {(listedTypes ?? [reportType]).map((type) => (
+        <ConflictNotices
+          key={type}
+          projectId={project.id}
+          reportType={type}
+          style={styles.notice}
+        />
+      ))}
       {canCreate && query.data && renderCreateOptions?.(create.run)}
     </>
   );

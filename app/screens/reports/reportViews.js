@@ -1,5 +1,6 @@
 import DailyReportBody from "../dailyReports/DailyReportBody";
 import InspectionReportBody from "../inspections/InspectionReportBody";
+import RepairReportBody from "../repairs/RepairReportBody";
 import TakeoffBody from "../takeoffs/TakeoffBody";
 
 /**
@@ -11,4 +12,5 @@ export const REPORT_VIEWS = {
   inspection: { title: "Inspection report", Body: InspectionReportBody },
   daily_report: { title: "Daily report", Body: DailyReportBody },
   takeoff: { title: "Takeoff", Body: TakeoffBody },
+  repair_report: { title: "Repair report", Body: RepairReportBody },
 };

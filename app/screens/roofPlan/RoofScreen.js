@@ -10,15 +10,13 @@ import ListRow from "../../../components/ui/ListRow";
 import MenuSheet from "../../../components/ui/MenuSheet";
 import Screen from "../../../components/ui/Screen";
 import { LIMITS } from "../../../constants/catalog";
-import { joinDetails } from "../../../domain/measurements/formatQuantity";
+import { formatCount, joinDetails } from "../../../domain/measurements/formatQuantity";
 import { canAddToProject } from "../../../domain/permissions";
 import { ROOF_DEFAULTS } from "../../../domain/records/roofType";
+import { isOpenDefect } from "../../../domain/repairs/defects";
 import { describeLandmarks } from "../../../domain/roofPlan/formatRoof";
-import {
-  describeArea,
-  getSectionConditions,
-  hasPinnableFinding,
-} from "../../../domain/roofPlan/roofSummary";
+import { describeArea, getSectionConditions } from "../../../domain/roofPlan/roofSummary";
+import { useDefects } from "../../../hooks/repairs/useDefects";
 import { useReports } from "../../../hooks/reports/useReports";
 import { useBackgroundSource } from "../../../hooks/roofPlan/useBackgroundSource";
 import { useOwnPosition } from "../../../hooks/roofPlan/useOwnPosition";
@@ -32,15 +30,14 @@ import RecordsFallback from "../photos/RecordsFallback";
 
 const PLAN_HEIGHT = 308;
 
-/** The plan with one layer at a time: the latest findings, the photos or the background. */
-function LayeredPlan({ project, roof, photos, inspections, conditions, onPress }) {
+/** The plan with one layer at a time: the open defects, the photos or the background. */
+function LayeredPlan({ project, roof, photos, openDefects, conditions, onPress }) {
   const { units } = usePreferences();
   const location = useOwnPosition();
   const backgroundSource = useBackgroundSource(roof);
   const [chosenLayer, setChosenLayer] = useState(null);
-  const inspection = inspections.find(hasPinnableFinding);
   const options = [
-    inspection && { value: "findings", label: "Latest findings" },
+    openDefects.length > 0 && { value: "repairs", label: "Open repairs" },
     { value: "photos", label: "Photos" },
     backgroundSource && { value: "aerial", label: "Aerial" },
   ].filter(Boolean);
@@ -59,7 +56,7 @@ function LayeredPlan({ project, roof, photos, inspections, conditions, onPress }
       <RoofPlan
         roof={roof}
         photos={photos}
-        findings={layer === "photos" ? undefined : inspection?.findings}
+        findings={layer === "photos" ? undefined : openDefects}
         site={project}
         conditions={conditions}
         backgroundSource={layer === "aerial" ? backgroundSource : null}
@@ -81,6 +78,8 @@ export default function RoofScreen({ navigation, route }) {
   const { records, queries } = useRoofRecords(projectId);
   const { data: inspections } = useReports("inspection", projectId);
   const conditions = useMemo(() => getSectionConditions(inspections ?? []), [inspections]);
+  const { data: defects } = useDefects(projectId);
+  const openDefects = useMemo(() => (defects ?? []).filter(isOpenDefect), [defects]);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { sections, landmarks, background } = records?.roof ?? ROOF_DEFAULTS;
   const canEdit = Boolean(records) && canAddToProject(records.project, user);
@@ -118,13 +117,22 @@ export default function RoofScreen({ navigation, route }) {
     },
   ];
 
+  const repairsAction = {
+    label: formatCount(openDefects.length, "open repair"),
+    icon: "construct",
+    onPress: () => openScreen("Repairs"),
+  };
+  // Once the roof has an outline, Edit is the way to add to it.
+  const isRepairsMain = openDefects.length > 0 && (sections.length > 0 || !canEdit);
+  const mainAction = isRepairsMain ? repairsAction : canEdit && outlineAction;
+
   return (
-    <Screen footer={canEdit && <Button {...outlineAction} />}>
+    <Screen footer={mainAction && <Button {...mainAction} />}>
       <ConflictNotices projectId={projectId} tableName="roofs" />
       {sections.length > 0 || landmarks.length > 0 || background ? (
         <LayeredPlan
           {...records}
-          inspections={inspections ?? []}
+          openDefects={openDefects}
           conditions={conditions}
           onPress={() => openScreen("RoofPlan")}
         />

@@ -1,0 +1,106 @@
+import { StyleSheet, View } from "react-native";
+
+import { formatDistance } from "../../domain/measurements/formatLocation";
+import { joinDetails } from "../../domain/measurements/formatQuantity";
+import { formatFixCaveat, formatPhotoFix, formatPhotoTime } from "../../domain/photos/formatPhoto";
+import { formatShortDate } from "../../domain/repairs/formatDefect";
+import { calculateSeparation } from "../../domain/repairs/repairReview";
+import { LAYOUT, RADII, SPACING } from "../../styles/theme";
+import PhotoBadge from "../photos/PhotoBadge";
+import PhotoThumbnail from "../photos/PhotoThumbnail";
+import StampedPhoto from "../photos/StampedPhoto";
+import AppText from "../ui/AppText";
+import Icon from "../ui/Icon";
+
+function PairTile({ label, icon, photo, hasStamp, timeZone, units, onPress }) {
+  const date = photo.takenAt && formatShortDate(photo.takenAt, timeZone);
+  const stampLines = [
+    formatPhotoTime(photo, timeZone),
+    formatPhotoFix(photo),
+    formatFixCaveat(photo, units),
+    photo.isLocationMocked && "Simulated position",
+    photo.hasClockSkew && "Phone clock was wrong",
+    photo.source === "library" && "From library",
+  ];
+  return (
+    <View role="group" aria-label={`${label} photo`} style={styles.tile}>
+      <PhotoThumbnail
+        photo={{ ...photo, thumbnailSource: photo.previewSource ?? photo.thumbnailSource }}
+        hasLabels={false}
+        timeZone={timeZone}
+        onPress={onPress}
+      />
+      <View style={styles.label}>
+        <PhotoBadge icon={icon} label={joinDetails(label, date)} />
+      </View>
+      {hasStamp && (
+        <AppText variant="caption" color="textSecondary" isTabular>
+          {stampLines.filter(Boolean).join("\n")}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+function Separation({ distanceM, isFar, units }) {
+  return (
+    <View style={[LAYOUT.row, styles.separation]}>
+      <Icon name="location" size={16} color={isFar ? "warning" : "success"} />
+      <AppText variant="small" color={isFar ? "warning" : "textSecondary"} style={LAYOUT.shrink}>
+        {`Taken ${formatDistance(distanceM, units)} apart`}
+      </AppText>
+    </View>
+  );
+}
+
+/** A before and an after photo side by side, or the only one of them at full width. */
+export default function PhotoPair({
+  beforePhoto,
+  afterPhoto,
+  hasStamps,
+  timeZone,
+  units,
+  onPress,
+}) {
+  if (!beforePhoto || !afterPhoto) {
+    const photo = beforePhoto ?? afterPhoto;
+    return photo ? (
+      <StampedPhoto
+        photo={photo}
+        timeZone={timeZone}
+        counter={beforePhoto ? undefined : "After"}
+        aspectRatio={4 / 3}
+        onPress={onPress}
+        style={styles.single}
+      />
+    ) : null;
+  }
+
+  const separation = calculateSeparation(beforePhoto, afterPhoto);
+  const tileProps = { hasStamp: hasStamps, timeZone, units, onPress };
+  return (
+    <View style={styles.pair}>
+      <View style={styles.tiles}>
+        <PairTile label="Before" photo={beforePhoto} {...tileProps} />
+        <PairTile label="After" icon="checkmark-circle" photo={afterPhoto} {...tileProps} />
+      </View>
+      {separation && <Separation {...separation} units={units} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { gap: SPACING.sm },
+  tiles: { flexDirection: "row", gap: SPACING.xs },
+  tile: { flex: 1, gap: SPACING.xs },
+  label: {
+    position: "absolute",
+    top: SPACING.xs,
+    left: SPACING.xs,
+    right: SPACING.xxl,
+    alignItems: "flex-start",
+    pointerEvents: "none",
+  },
+  separation: { justifyContent: "center", gap: SPACING.xs },
+  single: { borderRadius: RADII.card },
+});

@@ -1,0 +1,59 @@
+import { mkdir, writeFile } from "node:fs/promises";
+import path from "node:path";
+
+import { getButton, takePhotos } from "../../tests/e2e/support/camera";
+import { getDefectRow, openRepairs } from "../../tests/e2e/support/repairs";
+import { goBack } from "../../tests/e2e/support/roof";
+import { expect, getTestLogin, test } from "./support/fixtures";
+
+test("recording repairs", async ({ page, phone, captureState }) => {
+  await phone.signIn(getTestLogin("foreman"));
+  await page.getByText("Northgate Distribution").first().click();
+  await openRepairs(page);
+  await expect(page.getByText("Nearest first")).toBeVisible();
+  await captureState("open");
+
+  await getDefectRow(page, "Open lap").first().click();
+  await expect(getButton(page, "Record repair")).toBeVisible();
+  await captureState("open-defect");
+  await phone.setOffline(true);
+  await getButton(page, "Record repair").click();
+  await takePhotos(page, 1);
+  await page.getByRole("radio", { name: "Repaired", exact: true }).click();
+  await captureState("camera");
+  await getButton(page, "Done").click();
+  await expect(getButton(page, "Edit repair")).toBeVisible();
+  await captureState("recorded");
+
+  await getButton(page, "Edit repair").click();
+  await captureState("item");
+  await getButton(page, "Done").click();
+  await goBack(page);
+  await getButton(page, "Continue repair report").click();
+  await captureState("editor");
+  await getButton(page, "Review").click();
+  await captureState("review");
+});
+
+test("a customer's proof", async ({ page, phone, captureState, outputDirectory }) => {
+  await phone.signIn(getTestLogin("viewer"));
+  await page.getByText("Harbor Point").first().click();
+  await expect(page.getByText("1 temporary")).toBeAttached();
+  await captureState("tab");
+
+  await page.getByText("1 temporary").click();
+  await expect(page.getByText("1 defect repaired")).toBeVisible();
+  await captureState("report");
+  await getButton(page, "History").first().scrollIntoViewIfNeeded();
+  await captureState("report-pair");
+
+  await getButton(page, "History").first().click();
+  await expect(page.getByText("Found: High")).toBeVisible();
+  await captureState("defect");
+  await getButton(page, "Share").click();
+  const { bytes } = await phone.waitForSharedFile(() =>
+    getButton(page, "Share before and after").click(),
+  );
+  await mkdir(outputDirectory, { recursive: true });
+  await writeFile(path.join(outputDirectory, "shared-pair.jpg"), bytes);
+});

@@ -1,0 +1,116 @@
+import { act, screen, waitFor } from "@testing-library/react-native";
+
+import { acceptUploads } from "../../../support/acceptUploads";
+import { createSignedInPhone } from "../../../support/createSignedInPhone";
+import {
+  buildFinding,
+  buildInspection,
+  buildPhoto,
+  buildRepairItem,
+  buildRepairReport,
+  buildUser,
+  PROJECT_ID,
+} from "../../../support/factories";
+import { renderApp } from "../../../support/renderApp";
+import { renderRoute } from "../../../support/renderRoute";
+import { enterText, pressControl } from "../../../support/userActions";
+
+const beforePhoto = buildPhoto();
+const finding = buildFinding({ severity: "high", photoIds: [beforePhoto.id] });
+const inspection = buildInspection({
+  state: "submitted",
+  startedAt: "2026-01-05T18:00:00.000Z",
+  findings: [finding],
+});
+
+async function openScreen(routeName, params, options) {
+  const phone = await createSignedInPhone({
+    reports: [inspection],
+    photos: [beforePhoto],
+    ...options,
+  });
+  acceptUploads(phone);
+  await renderRoute(phone.services, routeName, { projectId: PROJECT_ID, ...params });
+  return phone;
+}
+
+const openDefect = (options) => openScreen("Defect", { defectId: finding.id }, options);
+
+beforeEach(() => jest.useFakeTimers());
+
+test("records a repair from Find this spot in four taps", async () => {
+  const { services } = await openScreen("FindSpot", { photoId: beforePhoto.id });
+
+  await pressControl("Record repair");
+  await screen.findByLabelText("Earlier photo");
+  act(() => services.location.emitFix());
+  await pressControl("Take photo");
+  await pressControl("Repaired", "radio");
+  await pressControl("Done");
+
+  await pressControl("Edit repair");
+  expect(await screen.findByText(/^After · /)).toBeOnTheScreen();
+  expect(screen.getByRole("radio", { name: "Repaired", checked: true })).toBeOnTheScreen();
+});
+
+test("leaves no draft when the camera is closed without input", async () => {
+  await openScreen("Repairs");
+  await pressControl(/Open lap/);
+  await pressControl("Record repair");
+  await screen.findByRole("radio", { name: "Repaired" });
+
+  await pressControl("Done");
+
+  await screen.findByRole("button", { name: "Record repair" });
+  await waitFor(() =>
+    expect(screen.getByText("Record repairs", { includeHiddenElements: true })).toBeTruthy(),
+  );
+});
+
+test("submits a deferral only with a note", async () => {
+  await openDefect();
+  await pressControl("Record repair");
+  await pressControl("Deferred", "radio");
+  await screen.findByText("Why is it deferred?");
+  await pressControl("Done");
+  await pressControl("Review");
+  await pressControl(/Item 1 needs a note/);
+
+  await enterText("Note", "Waiting for a dry day");
+  await pressControl("Done");
+  await pressControl("Submit repair report");
+
+  expect(await screen.findByText("0 defects repaired")).toBeOnTheScreen();
+});
+
+test("restores a deleted repair", async () => {
+  const item = buildRepairItem({ defectId: finding.id });
+  const draft = buildRepairReport({ items: [item] });
+  await openScreen("RepairEditor", { reportId: draft.id }, { reports: [inspection, draft] });
+  await pressControl(/no after photo/);
+  await pressControl("Delete repair");
+  await screen.findByText("Tap a defect to record its repair");
+
+  await pressControl("Undo");
+
+  expect(await screen.findByText("In this report")).toBeOnTheScreen();
+});
+
+test("offers a viewer no way to record a repair", async () => {
+  await openScreen("Repairs", {}, { user: buildUser({ role: "viewer" }) });
+  await screen.findByText("Open 1");
+  expect(screen.queryByText("Record repairs")).toBeNull();
+
+  await pressControl(/Open lap/);
+
+  await screen.findByText("Found: High");
+  expect(screen.queryByText("Record repair")).toBeNull();
+});
+
+test("opens a defect from its link", async () => {
+  const { services } = await createSignedInPhone({ reports: [inspection], photos: [beforePhoto] });
+
+  renderApp({ services, initialUrl: `parapet://r/${inspection.id}?defect=${finding.id}` });
+
+  expect(await screen.findByText("Found: High")).toBeOnTheScreen();
+});
