@@ -35,6 +35,7 @@ const keyValueStore = {
 
 const links = {
   getInitialUrl: Linking.getInitialURL,
+  openUrl: Linking.openURL,
   subscribe(listener) {
     const subscription = Linking.addEventListener("url", ({ url }) => listener(url));
     return () => subscription.remove();

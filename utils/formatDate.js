@@ -7,6 +7,11 @@ const DAY_FORMAT = "YYYY-MM-DD";
 // In this module, `instant` is an ISO 8601 string, a Date or epoch milliseconds, and `day` is a
 // calendar date in DAY_FORMAT.
 
+/** The IANA name of the phone's time zone. */
+export function getDeviceTimeZone() {
+  return moment.tz.guess(true) ?? "UTC";
+}
+
 /** The calendar date of `instant` in `timeZone`. */
 export function getLocalDay(instant, timeZone) {
   return moment(instant).tz(timeZone).format(DAY_FORMAT);

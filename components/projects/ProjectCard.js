@@ -1,73 +1,87 @@
 import { StyleSheet, View } from "react-native";
 
-import { LAYOUT, SPACING } from "../../styles/theme";
+import { SPACING } from "../../styles/theme";
+import PhotoImage from "../photos/PhotoImage";
 import PhotoThumbnail from "../photos/PhotoThumbnail";
-import AppText from "../ui/AppText";
 import Badge from "../ui/Badge";
+import Button from "../ui/Button";
 import Card from "../ui/Card";
 import IconTile from "../ui/IconTile";
-import SeverityBadge from "../ui/SeverityBadge";
 import Touchable from "../ui/Touchable";
 import { useIsTextOversized } from "../ui/useIsTextOversized";
-import ProjectStatusBadge from "./ProjectStatusBadge";
+import { useIsWindowShort } from "../ui/useIsWindowShort";
+import ProjectSummary from "./ProjectSummary";
 
-const COVER_SIZE = 76;
+const THUMBNAIL_SIZE = 52;
+const BANNER_HEIGHT = 120;
 
+/** `isCurrent` marks the one roof that the user is on. `onTakePhotos` adds its button. */
 export default function ProjectCard({
   project,
   coverPhoto,
-  reopenedCount,
+  isCurrent = false,
   onPress,
   onPressUploads,
+  onTakePhotos,
+  ...summaryProps
 }) {
-  const uploadLabel = `${project.pendingUploadCount} to upload`;
   const isTextOversized = useIsTextOversized();
-  const cover = project.coverPhotoId ? (
-    <PhotoThumbnail photo={coverPhoto} size={COVER_SIZE} />
+  const isWindowShort = useIsWindowShort();
+  const bannerSource = isCurrent && !isWindowShort && coverPhoto?.thumbnailSource;
+  const thumbnail = project.coverPhotoId ? (
+    <PhotoThumbnail photo={coverPhoto} size={THUMBNAIL_SIZE} />
   ) : (
-    <IconTile icon="business-outline" tone="neutral" size={COVER_SIZE} />
+    <IconTile icon="business-outline" tone="neutral" size={THUMBNAIL_SIZE} />
   );
   return (
-    <View>
-      <Card onPress={onPress} style={styles.card}>
-        {!isTextOversized && cover}
-        <View style={LAYOUT.fill}>
-          <AppText variant="heading" numberOfLines={2}>
-            {project.name}
-          </AppText>
-          <AppText variant="small" color="textSecondary" numberOfLines={2}>
-            {project.siteAddressLabel}
-          </AppText>
-          <View style={[LAYOUT.wrapRow, styles.badges]}>
-            <ProjectStatusBadge status={project.status} />
-            {reopenedCount > 0 && (
-              <Badge tone="warning" icon="create" label={`${reopenedCount} reopened`} />
-            )}
-            {project.highFindingCount > 0 && (
-              <SeverityBadge severity="high" count={project.highFindingCount} />
-            )}
-            {project.pendingUploadCount > 0 && (
+    <Card layout="flush">
+      <View>
+        <Touchable onPress={onPress}>
+          {isCurrent && (
+            <View style={bannerSource && styles.banner}>
+              {bannerSource ? <PhotoImage source={bannerSource} recyclingKey={coverPhoto.id} /> : null}
               <Badge
-                tone="link"
-                icon="cloud-upload"
-                label={uploadLabel}
-                style={styles.uploadBadge}
+                tone={bannerSource ? "overlay" : "success"}
+                icon="location"
+                label="You're here"
+                style={styles.hereBadge}
               />
-            )}
+            </View>
+          )}
+          <View style={styles.row}>
+            {!isTextOversized && !bannerSource && thumbnail}
+            <ProjectSummary project={project} {...summaryProps} />
           </View>
-        </View>
-      </Card>
-      {/* A screen reader cannot reach a nested button, so this one lies over the badge. */}
-      {project.pendingUploadCount > 0 && (
-        <Touchable aria-label="Show uploads" onPress={onPressUploads} style={styles.uploadButton} />
+        </Touchable>
+        {/* A screen reader cannot reach a nested button, so this one lies over the badge. */}
+        {project.pendingUploadCount > 0 && (
+          <Touchable aria-label="Show uploads" onPress={onPressUploads} style={styles.uploadButton} />
+        )}
+      </View>
+      {onTakePhotos && (
+        <Button
+          variant="secondary"
+          icon="camera"
+          label="Take photos"
+          aria-label={`Take photos at ${project.name}`}
+          onPress={onTakePhotos}
+          style={styles.cameraButton}
+        />
       )}
-    </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", gap: SPACING.md, paddingVertical: SPACING.md },
-  badges: { marginTop: "auto", paddingTop: SPACING.sm },
-  uploadBadge: { marginLeft: "auto" },
+  banner: { height: BANNER_HEIGHT, overflow: "hidden" },
+  hereBadge: { alignSelf: "flex-start", marginTop: SPACING.md, marginLeft: SPACING.card },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.card,
+    paddingVertical: SPACING.md,
+  },
   uploadButton: { position: "absolute", right: 0, bottom: 0, width: 128, height: 48 },
+  cameraButton: { marginHorizontal: SPACING.card, marginBottom: SPACING.card },
 });

@@ -1,5 +1,6 @@
 import { getSettings, updateSettings, watchValue } from "../settings";
 import { createPermission } from "./permission";
+import { showSystemNotice } from "./systemUi";
 
 function subscribeToUrls(settingName, listener) {
   return watchValue(
@@ -11,6 +12,7 @@ function subscribeToUrls(settingName, listener) {
 export function createLinkService(initialUrl = null) {
   return {
     getInitialUrl: async () => initialUrl,
+    openUrl: async (url) => showSystemNotice(`The phone opens ${url}`),
     subscribe: (listener) => subscribeToUrls("openedLink", listener),
   };
 }

@@ -1,11 +1,9 @@
 import { createSearchMatcher } from "../../utils/searchText";
 
-/** Selects the projects with `status` whose name, customer or address match `searchText`. */
-export function filterProjects(projects, { searchText, status }) {
+/** Creates a predicate for the projects with `status` whose name, customer or address match. */
+export function createProjectFilter({ searchText, status = "all" }) {
   const matchesSearch = createSearchMatcher(searchText);
-  return projects.filter(
-    (project) =>
-      (status === "all" || project.status === status) &&
-      matchesSearch([project.name, project.customerName, project.siteAddressLabel].join(" ")),
-  );
+  return (project) =>
+    (status === "all" || project.status === status) &&
+    matchesSearch([project.name, project.customerName, project.siteAddressLabel].join(" "));
 }

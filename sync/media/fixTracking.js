@@ -19,7 +19,7 @@ export function isFixFresh(fix, timeMs) {
  * Watch the position, adding to each fix the clockOffsetMs by which the phone's clock is ahead of
  * the fixes'. One fix cannot tell a wrong clock from a cached position, so it takes two live ones.
  */
-function watchCalibratedPosition(location, onFix, onError) {
+export function watchCalibratedPosition(location, onFix, onError) {
   let clockOffsetMs = 0;
   let previousDelivery = null;
   return location.watchPosition((fix) => {

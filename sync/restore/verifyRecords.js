@@ -127,14 +127,19 @@ async function settleLostRecord(transaction, { recordId, tableName, isOwn }) {
 /** Queue again those of projectIds that the user created and that a restore may have lost. */
 export async function settleLostProjects(transaction, projectIds) {
   const userId = await getOwnUserId(transaction);
-  for (const { recordId } of await takeUnverifiedRecords(transaction, "recordId", projectIds)) {
-    const project = await getStoredRecord(transaction, "projects", recordId);
+  const marks = await takeUnverifiedRecords(transaction, "recordId", projectIds);
+  for (const { recordId, tableName, isOwn } of marks) {
+    const project = await getStoredRecord(transaction, tableName, recordId);
+    const edit = await getPendingEdit(transaction, recordId);
     if (project?.authorId === userId && (await getProject(transaction, recordId))) {
-      const edit = await getPendingEdit(transaction, recordId);
-      await resendLostRecord(transaction, "projects", project, edit);
+      await resendLostRecord(transaction, tableName, project, edit);
     } else if (project) {
+      if (isOwn && !edit) {
+        const versions = { localRecord: project, serverRecord: project };
+        await insertConflictCopy(transaction, { tableName, ...versions, code: "not_found" });
+      }
       // If the project returns, its revisions start again.
-      await upsertRecords(transaction, "projects", [{ ...project, rev: 0 }]);
+      await upsertRecords(transaction, tableName, [{ ...project, rev: 0 }]);
     }
   }
 }

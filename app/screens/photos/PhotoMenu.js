@@ -7,6 +7,7 @@ import { usePhotoActions } from "../../../hooks/photos/usePhotoActions";
 import { useSession } from "../../../hooks/useSession";
 import { getPhotoReadOnlyReason } from "../../../domain/photos/photoPermissions";
 import { getReadOnlyReason } from "../../../domain/reports/reportRecords";
+import MovePhotosSheet from "../projects/MovePhotosSheet";
 import SortPhotosSheet from "./SortPhotosSheet";
 
 /** The viewer's menu. `report` and `findingId` (both optional) are where it was opened from. */
@@ -17,6 +18,7 @@ export default function PhotoMenu({ photo, project, report, findingId, isVisible
   const { run: deletePhoto } = useAsyncAction(() => deletePhotos([photo.id]));
   const { run: removePhoto } = useAsyncAction(() => detachPhoto(report, findingId, photo.id));
   const [sortMode, setSortMode] = useState(null);
+  const [isMoving, setIsMoving] = useState(false);
   const readOnlyReason = getPhotoReadOnlyReason(photo, user);
   const draft = report && !getReadOnlyReason(report, user) ? report : null;
 
@@ -33,6 +35,7 @@ export default function PhotoMenu({ photo, project, report, findingId, isVisible
       icon: "return-up-forward",
       onPress: () => turnPhoto(90),
     },
+    !readOnlyReason && !report && { label: "Move to another project", icon: "arrow-redo-outline", onPress: () => setIsMoving(true) },
     draft && {
       label: findingId ? "Remove from this finding" : "Remove from this report",
       icon: "remove-circle-outline",
@@ -52,6 +55,7 @@ export default function PhotoMenu({ photo, project, report, findingId, isVisible
   return (
     <>
       {isVisible && <MenuSheet title="Photo" items={items} onClose={onClose} />}
+      {isMoving && <MovePhotosSheet project={project} photoIds={[photo.id]} onClose={() => setIsMoving(false)} />}
       {sortMode && (
         <SortPhotosSheet
           initialMode={sortMode}

@@ -7,6 +7,7 @@ import { usePhotoActions } from "../../../hooks/photos/usePhotoActions";
 import { useSession } from "../../../hooks/useSession";
 import { formatCount } from "../../../domain/measurements/formatQuantity";
 import { canWriteRecords } from "../../../domain/permissions";
+import MovePhotosSheet from "../projects/MovePhotosSheet";
 import SortPhotosSheet from "./SortPhotosSheet";
 
 /**
@@ -24,6 +25,7 @@ export default function SelectionActions({
   const { deletePhotos } = usePhotoActions();
   const [sortMode, setSortMode] = useState(null);
   const [isConfirming, setIsConfirming] = useState(false);
+  const [isMoving, setIsMoving] = useState(false);
   const canWrite = canWriteRecords(useSession().user);
   const deletion = useAsyncAction(async () => {
     setIsConfirming(false);
@@ -42,6 +44,7 @@ export default function SelectionActions({
       icon: "albums-outline",
       onPress: () => setSortMode("add"),
     },
+    canWrite && !reportId && { label: "Move", icon: "arrow-redo-outline", onPress: () => setIsMoving(true) },
     sharing && { label: sharing.label, icon: "share-outline", onPress: sharing.sharePhotos },
     canWrite && {
       label: "Delete",
@@ -67,6 +70,7 @@ export default function SelectionActions({
           onClose={() => setIsConfirming(false)}
         />
       )}
+      {isMoving && <MovePhotosSheet project={project} photoIds={photoIds} onMoved={onDone} onClose={() => setIsMoving(false)} />}
       {sortMode && (
         <SortPhotosSheet
           initialMode={sortMode}

@@ -1,24 +1,21 @@
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 
-import ProjectInfoSheet from "../../../components/projects/ProjectInfoSheet";
 import IconButton from "../../../components/ui/IconButton";
 import { LABELS } from "../../../constants/catalog";
-import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { useOpenProject } from "../../../hooks/projects/useOpenProject";
 import { useProject } from "../../../hooks/projects/useProject";
-import { useServices } from "../../../hooks/useServices";
-import { useToast } from "../../../hooks/useToast";
+import { SPACING } from "../../../styles/theme";
 import { joinDetails } from "../../../domain/measurements/formatQuantity";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
+import ConflictNotices from "../conflicts/ConflictNotices";
 import MissingRecordScreen from "../MissingRecordScreen";
-import KeepOnPhoneCard from "../photos/KeepOnPhoneCard";
+import ProjectDetails from "./ProjectDetails";
 import ProjectTabs from "./ProjectTabs";
 
 export default function ProjectScreen({ route }) {
   const projectQuery = useProject(route.params.projectId);
   const { data: project } = projectQuery;
-  const { clipboard } = useServices();
-  const showToast = useToast();
   const [isInfoOpen, setIsInfoOpen] = useState(false);
   useOpenProject(route.params.projectId);
 
@@ -34,25 +31,14 @@ export default function ProjectScreen({ route }) {
     ),
   });
 
-  const copyAddress = useAsyncAction(async () => {
-    await clipboard.setText(project.siteAddressLabel);
-    setIsInfoOpen(false);
-    showToast({ message: "Address copied" });
-  });
-
   if (!project) return <MissingRecordScreen query={projectQuery} recordName="project" />;
   return (
     <>
+      <ConflictNotices projectId={project.id} reportId={project.id} style={styles.notices} />
       <ProjectTabs project={project} />
-      {isInfoOpen && (
-        <ProjectInfoSheet
-          project={project}
-          onCopyAddress={copyAddress.run}
-          onClose={() => setIsInfoOpen(false)}
-        >
-          <KeepOnPhoneCard project={project} />
-        </ProjectInfoSheet>
-      )}
+      {isInfoOpen && <ProjectDetails project={project} onClose={() => setIsInfoOpen(false)} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({ notices: { margin: SPACING.lg, marginBottom: 0 } });

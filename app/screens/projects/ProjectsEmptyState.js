@@ -1,10 +1,13 @@
 import EmptyState from "../../../components/ui/EmptyState";
 import SkeletonList from "../../../components/ui/SkeletonList";
+import { canWriteRecords } from "../../../domain/permissions";
+import { useSession } from "../../../hooks/useSession";
 import { useSyncStatus } from "../../../hooks/useSyncStatus";
 import QueryFallback from "../QueryFallback";
 import { getUpdateNotice } from "../../../domain/updateNotices";
 
 export default function ProjectsEmptyState({ projectsQuery, onClearFilter }) {
+  const { user } = useSession();
   const { hasSynced, isOnline, lastError, syncNow } = useSyncStatus();
 
   if (!projectsQuery.data) return <QueryFallback query={projectsQuery} />;
@@ -24,7 +27,7 @@ export default function ProjectsEmptyState({ projectsQuery, onClearFilter }) {
       <EmptyState
         icon="business-outline"
         title="No projects assigned yet"
-        message="Your organisation admin adds you to projects."
+        message={`Your organisation admin adds you to projects.${canWriteRecords(user) ? " You can also start a new one." : ""}`}
         actionLabel="Check again"
         onAction={() => syncNow()}
       />

@@ -1,29 +1,38 @@
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import ProjectCard from "../../../components/projects/ProjectCard";
 import ProjectsHeader from "../../../components/projects/ProjectsHeader";
 import CardList from "../../../components/ui/CardList";
 import FilterChips from "../../../components/ui/FilterChips";
+import FloatingButton, { FLOATING_BUTTON_CLEARANCE } from "../../../components/ui/FloatingButton";
 import Screen from "../../../components/ui/Screen";
 import SearchField from "../../../components/ui/SearchField";
 import { LABELS } from "../../../constants/catalog";
 import { usePendingLink } from "../../../hooks/reports/usePendingLink";
 import { useCoverPhotos } from "../../../hooks/projects/useCoverPhotos";
+import { useLocatedProjects, useNearbyPull } from "../../../hooks/projects/useLocatedProjects";
+import { usePermittedFix } from "../../../hooks/projects/usePermittedFix";
+import { useTouchFreeze } from "../../../hooks/projects/useTouchFreeze";
+import { useSession } from "../../../hooks/useSession";
 import { useProjects } from "../../../hooks/projects/useProjects";
 import { usePullToRefresh } from "../../../hooks/usePullToRefresh";
 import { useReopenedCounts } from "../../../hooks/reports/useReopenedCounts";
 import { useUnreadCount } from "../../../hooks/inbox/useUnreadCount";
-import { SPACING } from "../../../styles/theme";
+import { LAYOUT, SPACING } from "../../../styles/theme";
 import { createOptions } from "../../../domain/reports/formatReport";
-import { filterProjects } from "../../../domain/projects/projectSearch";
+import { canWriteRecords } from "../../../domain/permissions";
+import { buildProjectItems, groupProjects } from "../../../domain/projects/projectOrder";
+import { createProjectFilter } from "../../../domain/projects/projectSearch";
 import BiometricOffer from "../auth/BiometricOffer";
+import ProjectListItem from "./ProjectListItem";
 import ProjectsEmptyState from "./ProjectsEmptyState";
 import SyncNotice from "./SyncNotice";
 
 const STATUS_OPTIONS = createOptions({ all: "All", ...LABELS.projectStatus });
 const NO_FILTER = { searchText: "", status: "all" };
+
+const getItemType = (item) => item.type;
 
 export default function ProjectsScreen({ navigation }) {
   const insets = useSafeAreaInsets();
@@ -36,6 +45,15 @@ export default function ProjectsScreen({ navigation }) {
 
   const { data: projects } = projectsQuery;
   const getCoverPhoto = useCoverPhotos(projects);
+  const canCreate = canWriteRecords(useSession().user);
+  const entries = useLocatedProjects(projects, usePermittedFix());
+  useNearbyPull(entries);
+  const [shownEntries, touchProps, scrollProps] = useTouchFreeze(entries, entries.length > 0);
+  const items = useMemo(() => {
+    const matchesFilter = createProjectFilter(filter);
+    const matches = shownEntries.filter(({ project }) => matchesFilter(project));
+    return buildProjectItems(groupProjects(matches));
+  }, [shownEntries, filter]);
 
   function changeSearchText(searchText) {
     // A link that is being typed is incomplete, so only a pasted one opens at once.
@@ -52,7 +70,7 @@ export default function ProjectsScreen({ navigation }) {
           onPressSettings={() => navigation.navigate("Settings")}
         />
         <SearchField
-          placeholder="Search name or address"
+          placeholder="Search name, address or customer"
           value={filter.searchText}
           onChangeText={changeSearchText}
           onSubmitEditing={() => openLink(filter.searchText) && setFilter(NO_FILTER)}
@@ -64,15 +82,15 @@ export default function ProjectsScreen({ navigation }) {
           onChange={(status) => setFilter({ ...filter, status })}
         />
       </View>
+      <View testID="project-list" style={[LAYOUT.fill, { marginBottom: insets.bottom }]} {...touchProps}>
       <CardList
-        data={filterProjects(projects ?? [], filter)}
-        renderItem={({ item: project }) => (
-          <ProjectCard
-            project={project}
-            reopenedCount={reopenedCounts?.[project.id]}
-            coverPhoto={getCoverPhoto(project)}
-            onPress={() => navigation.navigate("Project", { projectId: project.id })}
-            onPressUploads={() => navigation.navigate("Uploads")}
+        data={items}
+        getItemType={getItemType}
+        renderItem={({ item }) => (
+          <ProjectListItem
+            item={item}
+            getCoverPhoto={getCoverPhoto}
+            reopenedCount={reopenedCounts?.[item.id]}
           />
         )}
         ListHeaderComponent={<SyncNotice />}
@@ -83,9 +101,14 @@ export default function ProjectsScreen({ navigation }) {
           />
         }
         paddingTop={SPACING.xs}
-        paddingBottom={insets.bottom + SPACING.lg}
+        paddingBottom={canCreate ? FLOATING_BUTTON_CLEARANCE : SPACING.lg}
+        {...scrollProps}
         {...refreshProps}
       />
+      {canCreate && (
+        <FloatingButton label="New project" onPress={() => navigation.navigate("NewProject")} />
+      )}
+      </View>
       <BiometricOffer />
     </Screen>
   );

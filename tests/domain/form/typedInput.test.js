@@ -1,6 +1,6 @@
 import { extractEmail } from "../../../domain/auth/signInInput";
 import { parseCoordinates } from "../../../domain/projects/coordinates";
-import { filterProjects } from "../../../domain/projects/projectSearch";
+import { createProjectFilter } from "../../../domain/projects/projectSearch";
 import {
   coordinateCases,
   emailCases,
@@ -19,7 +19,7 @@ test.each(emailCases)("extracts the address from $text", ({ text, expected }) =>
 
 describe.each(["name", "customerName", "siteAddressLabel"])("project search in %s", (key) => {
   test.each(searchCases)("$searchText in $name is $isMatch", ({ searchText, name, isMatch }) => {
-    const projects = filterProjects([{ [key]: name }], { searchText, status: "all" });
+    const projects = [{ [key]: name }].filter(createProjectFilter({ searchText }));
 
     expect(projects).toHaveLength(isMatch ? 1 : 0);
   });

@@ -39,11 +39,17 @@ export function createFakeAppStateService() {
 
 export function createFakeLinkService() {
   const { subscribe, emit } = createEmitter();
+  const openedUrls = [];
   let initialUrl = null;
   return {
     getInitialUrl: async () => initialUrl,
     subscribe,
+    async openUrl(url) {
+      openedUrls.push(url);
+    },
 
+    /** The URLs that the app has handed to other apps. */
+    openedUrls,
     /** Delivers `url` to the running app. */
     emitUrl: emit,
     /** Sets the URL that launched the app. */

@@ -5,13 +5,16 @@ import { insertComment } from "../../../database/queries/comments";
 import { getConflictCopies } from "../../../database/sync/conflictCopies";
 import { setOpenEditors } from "../../../database/sync/deferredConflicts";
 import { insertLocalRecord, updateLocalRecord } from "../../../database/sync/localEdits";
-import { getProjects } from "../../../database/queries/projects";
+import { getProjects, insertProject, updateProject } from "../../../database/queries/projects";
+import { movePhotos } from "../../../database/queries/photoMoves";
 import { discardUntouchedDraft } from "../../../database/sync/untouchedDrafts";
 import { getRecord, selectRecords } from "../../../database/records";
 import { isInSubmittedReport } from "../../../database/queries/reports";
 import { applyResolution, getConflictDetails } from "../../../sync/conflicts/conflictResolutions";
 import { mergeRecords } from "../../../domain/conflicts/mergeRecords";
 import { getReadOnlyReason, REPORT_KEYS } from "../../../domain/reports/reportRecords";
+import { canAttachPhoto } from "../../../domain/photos/photoPermissions";
+import { buildFieldProject } from "../../../domain/records/projectType";
 import { buildPhoto } from "../../support/factories";
 import { createNetworkError } from "./SimulatedClient";
 
@@ -19,10 +22,12 @@ import { createNetworkError } from "./SimulatedClient";
 const NEWEST_VISIBLE_ROWS = `WHERE projectId IN (SELECT id FROM projects WHERE NOT isRemoved)
   AND deletedAt IS NULL ORDER BY rowid DESC LIMIT 4`;
 
+const MAX_FIELD_PROJECT_COUNT = 2;
+
 const pickItem = (items, choice) => items[choice % items.length];
 
 /** Run a call that may fail with one of codes, as the app would let it. */
-async function allowFailure(pendingCall, ...codes) {
+export async function allowFailure(pendingCall, ...codes) {
   try {
     await pendingCall;
   } catch (error) {
@@ -40,10 +45,28 @@ const pickDraft = (step) =>
 
 /** Build a recipe that adds marker to a report. No later operation removes a marker. */
 const appendMarker = (marker) => (report) => {
-  if (report.reportType === "inspection") report.summary += marker;
+  if ("summary" in report) report.summary += marker;
   else if (report.reportType === "daily_report") report.workCompleted += marker;
   else report.items.push({ kind: "count", label: marker, qty: 1, unit: "each" });
 };
+
+const appendPhotoId = (photoId) => (report) => {
+  report.photoIds.push(photoId);
+};
+
+async function queuePhoto(simulation, client, projectId) {
+  const photo = buildPhoto({
+    projectId,
+    parentId: projectId,
+    authorId: client.user.id,
+    remoteKey: null,
+    caption: simulation.createMarker(),
+  });
+  await insertLocalRecord(client.database, "photos", photo);
+  client.queuedPhotos.add(photo);
+  simulation.projectIdsByPhotoId.set(photo.id, projectId);
+  return photo;
+}
 
 /** Sync, and await interrupt() before the reply to one of the first requests arrives. */
 async function syncWithInterruption({ client, choice }, interrupt) {
@@ -58,6 +81,46 @@ async function syncWithInterruption({ client, choice }, interrupt) {
 
 // Each operation gets {simulation, client, choice}, and does nothing if it has no record to work on.
 export const OPERATIONS = {
+  async createProject({ simulation, client: { database, user } }) {
+    if (user.role === "viewer" || simulation.fieldProjectIds.length >= MAX_FIELD_PROJECT_COUNT) return;
+    const fields = { id: randomUUID(), name: "C", accessNotes: simulation.createMarker() };
+    await insertProject(database, buildFieldProject(user, fields));
+    simulation.fieldProjectIds.push(fields.id);
+  },
+
+  async editProject({ simulation, client: { database, user }, choice }) {
+    const project = pickItem(await getProjects(database), choice);
+    if (!project || user.role === "viewer") return;
+    const accessNotes = project.accessNotes + simulation.createMarker();
+    await updateProject(database, project.id, { accessNotes });
+  },
+
+  async addProjectPhoto({ simulation, client, choice }) {
+    const project = pickItem(await getProjects(client.database), choice);
+    if (project && client.user.role !== "viewer") await queuePhoto(simulation, client, project.id);
+  },
+
+  async movePhoto({ client: { database, user }, choice }) {
+    const photos = await selectRecords(database, "photos", NEWEST_VISIBLE_ROWS);
+    const project = pickItem(await getProjects(database), choice);
+    const photoIds = photos.filter(({ projectId }) => projectId !== project.id).map(({ id }) => id);
+    if (project) await movePhotos(database, user, photoIds, project.id);
+  },
+
+  /** Attach a photo in the project where it was taken, which another client may have moved it from. */
+  async attachPhoto(step) {
+    const { database, user, reportStore } = step.client;
+    const draft = await pickDraft(step);
+    const photo = (await selectRecords(database, "photos", NEWEST_VISIBLE_ROWS)).find(
+      (candidate) =>
+        candidate.projectId === draft?.projectId &&
+        step.simulation.projectIdsByPhotoId.get(candidate.id) === draft.projectId &&
+        !draft.photoIds.includes(candidate.id) &&
+        canAttachPhoto(candidate, user),
+    );
+    if (photo) await reportStore.updateReport(draft.id, appendPhotoId(photo.id));
+  },
+
   async createReport({ simulation, client, choice }) {
     const project = pickItem(await getProjects(client.database), choice);
     if (!project || client.user.role === "viewer") return;
@@ -111,22 +174,10 @@ export const OPERATIONS = {
   },
 
   async addPhoto(step) {
-    const { database, user, reportStore } = step.client;
     const draft = await pickDraft(step);
     if (!draft) return;
-    const caption = step.simulation.createMarker();
-    const photo = buildPhoto({
-      projectId: draft.projectId,
-      parentId: draft.projectId,
-      authorId: user.id,
-      remoteKey: null,
-      caption,
-    });
-    await insertLocalRecord(database, "photos", photo);
-    step.client.queuedPhotos.add(photo);
-    await reportStore.updateReport(draft.id, ({ photoIds }) => {
-      photoIds.push(photo.id);
-    });
+    const photo = await queuePhoto(step.simulation, step.client, draft.projectId);
+    await step.client.reportStore.updateReport(draft.id, appendPhotoId(photo.id));
   },
 
   async startUpload({ client, choice }) {
@@ -239,6 +290,9 @@ export const OPERATIONS = {
 };
 
 const WEIGHTS = {
+  editProject: 2,
+  addProjectPhoto: 2,
+  movePhoto: 3,
   createReport: 3,
   editReport: 10,
   submitReport: 2,

@@ -209,7 +209,7 @@ describe("after a restart", () => {
 
     restartApp({ services });
 
-    expect(await screen.findByLabelText("Search name or address")).toBeVisible();
+    expect(await screen.findByLabelText("Search name, address or customer")).toBeVisible();
   });
 });
 

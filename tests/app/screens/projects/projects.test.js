@@ -11,7 +11,7 @@ import { buildInspection, buildProject, buildUser } from "../../../support/facto
 import { renderApp } from "../../../support/renderApp";
 import { enterText, pressControl } from "../../../support/userActions";
 
-const SEARCH_LABEL = "Search name or address";
+const SEARCH_LABEL = "Search name, address or customer";
 const projects = [
   buildProject(),
   buildProject({
