@@ -39,7 +39,9 @@ export default function ProjectCard({
         <Touchable onPress={onPress}>
           {isCurrent && (
             <View style={bannerSource && styles.banner}>
-              {bannerSource ? <PhotoImage source={bannerSource} recyclingKey={coverPhoto.id} /> : null}
+              {bannerSource ? (
+                <PhotoImage source={bannerSource} recyclingKey={coverPhoto.id} />
+              ) : null}
               <Badge
                 tone={bannerSource ? "overlay" : "success"}
                 icon="location"
@@ -55,7 +57,11 @@ export default function ProjectCard({
         </Touchable>
         {/* A screen reader cannot reach a nested button, so this one lies over the badge. */}
         {project.pendingUploadCount > 0 && (
-          <Touchable aria-label="Show uploads" onPress={onPressUploads} style={styles.uploadButton} />
+          <Touchable
+            aria-label="Show uploads"
+            onPress={onPressUploads}
+            style={styles.uploadButton}
+          />
         )}
       </View>
       {onTakePhotos && (

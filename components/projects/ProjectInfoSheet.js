@@ -27,7 +27,9 @@ function SiteAccess({ project: { contactName, contactPhone, accessNotes }, onCal
           onPress={onCall}
         />
       )}
-      {accessNotes ? <ListRow icon="key-outline" title="Access notes" subtitle={accessNotes} /> : null}
+      {accessNotes ? (
+        <ListRow icon="key-outline" title="Access notes" subtitle={accessNotes} />
+      ) : null}
     </Card>
   );
 }

@@ -13,7 +13,9 @@ const MIN_WIDTH_FOR_TRAILING_BADGE = 360;
 function buildBadges({ status, openHighDefectCount, hasDraft }, reopenedCount) {
   return [
     status !== "active" && <ProjectStatusBadge key="status" status={status} />,
-    openHighDefectCount > 0 && <SeverityBadge key="high" severity="high" count={openHighDefectCount} />,
+    openHighDefectCount > 0 && (
+      <SeverityBadge key="high" severity="high" count={openHighDefectCount} />
+    ),
     reopenedCount > 0 && (
       <Badge key="reopened" tone="warning" icon="create" label={`${reopenedCount} reopened`} />
     ),

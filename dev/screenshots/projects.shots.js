@@ -5,7 +5,9 @@ test("on a roof", async ({ page, phone, captureState }) => {
   await phone.signIn(getTestLogin("inspector"));
   await page.getByText("Harbor Point Medical").click();
   await page.getByRole("tab", { name: "Photos" }).click();
-  await getButton(page, /^Select, /).first().click();
+  await getButton(page, /^Select, /)
+    .first()
+    .click();
   await getButton(page, "Move").click();
   await captureState("move-photos");
   await getButton(page, "Close").click();

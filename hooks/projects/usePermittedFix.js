@@ -38,7 +38,10 @@ export function usePermittedFix() {
 
     function scheduleExpiry() {
       clearTimeout(expiryTimer);
-      expiryTimer = setTimeout(() => setFix(null), Math.max(0, receivedAtRef.current + FIX_TTL_MS - Date.now()));
+      expiryTimer = setTimeout(
+        () => setFix(null),
+        Math.max(0, receivedAtRef.current + FIX_TTL_MS - Date.now()),
+      );
     }
 
     function handleFix(newFix) {

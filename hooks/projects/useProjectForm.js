@@ -34,7 +34,8 @@ export function useProjectForm(project) {
   }
 
   function releaseField(key) {
-    if (saveState === "saved") setTypedValues((values) => filterFields(values, (name) => name !== key));
+    if (saveState === "saved")
+      setTypedValues((values) => filterFields(values, (name) => name !== key));
   }
 
   return { values: { ...project, ...typedValues }, saveState, setFields, releaseField };

@@ -5,5 +5,11 @@ import { useDatabaseQuery } from "../useDatabaseQuery";
 
 /** @returns {import("../useDatabaseQuery").Query<Schemas["Project"][]>} */
 export function useProjects() {
-  return useDatabaseQuery(getProjects, ["projects", "reports", "photos", "uploads", "projectUsage"]);
+  return useDatabaseQuery(getProjects, [
+    "projects",
+    "reports",
+    "photos",
+    "uploads",
+    "projectUsage",
+  ]);
 }

@@ -77,7 +77,9 @@ test("a photo moved offline reaches the other project with its file", async ({
   secondPhone,
   server,
 }) => {
-  const org = await server.createOrg({ projects: [{ name: "Warehouse" }, { name: "Annex", lat: 42 }] });
+  const org = await server.createOrg({
+    projects: [{ name: "Warehouse" }, { name: "Annex", lat: 42 }],
+  });
   await phone.signIn(org.users.inspector);
   await expect(page.getByText("Annex")).toBeVisible();
   await phone.setOffline(true);
@@ -86,7 +88,10 @@ test("a photo moved offline reaches the other project with its file", async ({
 
   await page.getByText("Warehouse").first().click();
   await page.getByRole("tab", { name: "Photos" }).click();
-  await page.getByRole("button", { name: /^Photo\b/ }).first().click();
+  await page
+    .getByRole("button", { name: /^Photo\b/ })
+    .first()
+    .click();
   await getButton(page, "Photo options").click();
   await page.getByText("Move to another project").click();
   await page.getByRole("dialog").getByText("Annex").click();

@@ -24,6 +24,7 @@ function matchesScope(conflict, { reportId, reportType, tableName }) {
 /**
  * A banner for each conflict copy and rejected record of one report (`reportId`), of one kind of
  * report (`reportType`), of the roof (`tableName` "roofs"), or, with none of these, of the photos.
+ * The project's own ID as `reportId` selects the conflicts of its details.
  */
 export default function ConflictNotices({ projectId, reportType, reportId, tableName, style }) {
   const navigation = useNavigation();

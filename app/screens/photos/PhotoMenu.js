@@ -35,7 +35,12 @@ export default function PhotoMenu({ photo, project, report, findingId, isVisible
       icon: "return-up-forward",
       onPress: () => turnPhoto(90),
     },
-    !readOnlyReason && !report && { label: "Move to another project", icon: "arrow-redo-outline", onPress: () => setIsMoving(true) },
+    !readOnlyReason &&
+      !report && {
+        label: "Move to another project",
+        icon: "arrow-redo-outline",
+        onPress: () => setIsMoving(true),
+      },
     draft && {
       label: findingId ? "Remove from this finding" : "Remove from this report",
       icon: "remove-circle-outline",
@@ -55,7 +60,13 @@ export default function PhotoMenu({ photo, project, report, findingId, isVisible
   return (
     <>
       {isVisible && <MenuSheet title="Photo" items={items} onClose={onClose} />}
-      {isMoving && <MovePhotosSheet project={project} photoIds={[photo.id]} onClose={() => setIsMoving(false)} />}
+      {isMoving && (
+        <MovePhotosSheet
+          project={project}
+          photoIds={[photo.id]}
+          onClose={() => setIsMoving(false)}
+        />
+      )}
       {sortMode && (
         <SortPhotosSheet
           initialMode={sortMode}

@@ -44,7 +44,8 @@ export default function SelectionActions({
       icon: "albums-outline",
       onPress: () => setSortMode("add"),
     },
-    canWrite && !reportId && { label: "Move", icon: "arrow-redo-outline", onPress: () => setIsMoving(true) },
+    canWrite &&
+      !reportId && { label: "Move", icon: "arrow-redo-outline", onPress: () => setIsMoving(true) },
     sharing && { label: sharing.label, icon: "share-outline", onPress: sharing.sharePhotos },
     canWrite && {
       label: "Delete",
@@ -70,7 +71,14 @@ export default function SelectionActions({
           onClose={() => setIsConfirming(false)}
         />
       )}
-      {isMoving && <MovePhotosSheet project={project} photoIds={photoIds} onMoved={onDone} onClose={() => setIsMoving(false)} />}
+      {isMoving && (
+        <MovePhotosSheet
+          project={project}
+          photoIds={photoIds}
+          onMoved={onDone}
+          onClose={() => setIsMoving(false)}
+        />
+      )}
       {sortMode && (
         <SortPhotosSheet
           initialMode={sortMode}

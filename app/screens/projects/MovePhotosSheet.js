@@ -21,7 +21,9 @@ const MAX_ROW_COUNT = 20;
 function getHint(matchCount, searchText) {
   if (matchCount > MAX_ROW_COUNT) return `Search to find ${matchCount - MAX_ROW_COUNT} more.`;
   if (matchCount > 0) return "Each photo keeps its time and position.";
-  return searchText ? "No matching projects." : "You have no other project. Create one on the Projects screen.";
+  return searchText
+    ? "No matching projects."
+    : "You have no other project. Create one on the Projects screen.";
 }
 
 /** Offers the other projects, starting with those where the photos were taken. */
@@ -38,7 +40,9 @@ export default function MovePhotosSheet({ project, photoIds, onMoved, onClose })
   const { here, recent, other } = groupProjects(
     useLocatedProjects(projects, fix).filter(
       (entry) =>
-        entry.id !== project.id && canAddToProject(entry.project, user) && matchesSearch(entry.project),
+        entry.id !== project.id &&
+        canAddToProject(entry.project, user) &&
+        matchesSearch(entry.project),
     ),
   );
   const matches = [...here, ...recent, ...other];
@@ -55,7 +59,11 @@ export default function MovePhotosSheet({ project, photoIds, onMoved, onClose })
       {projects && photosById && (
         <>
           {matches.length > 0 && (
-            <ProjectRows entries={matches.slice(0, MAX_ROW_COUNT)} units={units} onSelect={move.run} />
+            <ProjectRows
+              entries={matches.slice(0, MAX_ROW_COUNT)}
+              units={units}
+              onSelect={move.run}
+            />
           )}
           <AppText variant="small" color="textSecondary">
             {getHint(matches.length, searchText)}

@@ -69,7 +69,11 @@ export default function NewProjectScreen({ navigation }) {
             title="This roof may already be in Parapet."
             message="If it's listed here, open it instead."
           />
-          <ProjectRows entries={nearbyEntries} units={units} onSelect={({ id }) => openProject(id)} />
+          <ProjectRows
+            entries={nearbyEntries}
+            units={units}
+            onSelect={({ id }) => openProject(id)}
+          />
         </>
       )}
       <ControlledTextField

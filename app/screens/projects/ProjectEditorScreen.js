@@ -29,7 +29,10 @@ function ProjectForm({ project, navigation }) {
   const { values, saveState, setFields, releaseField } = useProjectForm(project);
   const [isPositionOpen, setIsPositionOpen] = useState(false);
   useOpenEditor(project.id);
-  useScreenHeader({ title: "Edit details", right: <SaveIndicator saveState={saveState} onRetry={() => setFields({})} /> });
+  useScreenHeader({
+    title: "Edit details",
+    right: <SaveIndicator saveState={saveState} onRetry={() => setFields({})} />,
+  });
 
   const renderField = (key, error) => (
     <TextField
@@ -65,7 +68,11 @@ function ProjectForm({ project, navigation }) {
         onChange={(roofType) => setFields({ roofType })}
       />
       {isPositionOpen && (
-        <SitePositionSheet project={project} onSave={setFields} onClose={() => setIsPositionOpen(false)} />
+        <SitePositionSheet
+          project={project}
+          onSave={setFields}
+          onClose={() => setIsPositionOpen(false)}
+        />
       )}
     </Screen>
   );
@@ -78,7 +85,11 @@ export default function ProjectEditorScreen({ navigation, route }) {
   if (!canWriteRecords(user)) {
     return (
       <Screen>
-        <Banner tone="neutral" icon="lock-closed-outline" message="Your role can't edit projects." />
+        <Banner
+          tone="neutral"
+          icon="lock-closed-outline"
+          message="Your role can't edit projects."
+        />
       </Screen>
     );
   }

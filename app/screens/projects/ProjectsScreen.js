@@ -82,32 +82,36 @@ export default function ProjectsScreen({ navigation }) {
           onChange={(status) => setFilter({ ...filter, status })}
         />
       </View>
-      <View testID="project-list" style={[LAYOUT.fill, { marginBottom: insets.bottom }]} {...touchProps}>
-      <CardList
-        data={items}
-        getItemType={getItemType}
-        renderItem={({ item }) => (
-          <ProjectListItem
-            item={item}
-            getCoverPhoto={getCoverPhoto}
-            reopenedCount={reopenedCounts?.[item.id]}
-          />
+      <View
+        testID="project-list"
+        style={[LAYOUT.fill, { marginBottom: insets.bottom }]}
+        {...touchProps}
+      >
+        <CardList
+          data={items}
+          getItemType={getItemType}
+          renderItem={({ item }) => (
+            <ProjectListItem
+              item={item}
+              getCoverPhoto={getCoverPhoto}
+              reopenedCount={reopenedCounts?.[item.id]}
+            />
+          )}
+          ListHeaderComponent={<SyncNotice />}
+          ListEmptyComponent={
+            <ProjectsEmptyState
+              projectsQuery={projectsQuery}
+              onClearFilter={() => setFilter(NO_FILTER)}
+            />
+          }
+          paddingTop={SPACING.xs}
+          paddingBottom={canCreate ? FLOATING_BUTTON_CLEARANCE : SPACING.lg}
+          {...scrollProps}
+          {...refreshProps}
+        />
+        {canCreate && (
+          <FloatingButton label="New project" onPress={() => navigation.navigate("NewProject")} />
         )}
-        ListHeaderComponent={<SyncNotice />}
-        ListEmptyComponent={
-          <ProjectsEmptyState
-            projectsQuery={projectsQuery}
-            onClearFilter={() => setFilter(NO_FILTER)}
-          />
-        }
-        paddingTop={SPACING.xs}
-        paddingBottom={canCreate ? FLOATING_BUTTON_CLEARANCE : SPACING.lg}
-        {...scrollProps}
-        {...refreshProps}
-      />
-      {canCreate && (
-        <FloatingButton label="New project" onPress={() => navigation.navigate("NewProject")} />
-      )}
       </View>
       <BiometricOffer />
     </Screen>

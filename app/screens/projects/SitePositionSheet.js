@@ -31,7 +31,11 @@ export default function SitePositionSheet({ project, onSave, onClose }) {
 
   const noFixLabel = NO_FIX_LABELS[gpsState] ?? "No exact position";
   return (
-    <Sheet title="Site position" footer={<Button label="Save" onPress={saveText} />} onClose={onClose}>
+    <Sheet
+      title="Site position"
+      footer={<Button label="Save" onPress={saveText} />}
+      onClose={onClose}
+    >
       <Button
         variant="secondary"
         icon="locate"

@@ -11,6 +11,11 @@ export default [
   },
   // On iOS 26 a swipe anywhere goes back, which would compete with panning the roof plan.
   { name: "Project", component: ProjectScreen, options: { fullScreenGestureEnabled: false } },
-  { name: "NewProject", component: NewProjectScreen, isRestorable: false, options: { title: "New project" } },
+  {
+    name: "NewProject",
+    component: NewProjectScreen,
+    isRestorable: false,
+    options: { title: "New project" },
+  },
   { name: "ProjectEditor", component: ProjectEditorScreen, options: { title: "Edit details" } },
 ];

@@ -10,7 +10,8 @@ function getPosition(distanceM, bearingDeg = 0) {
   return { lat: latitude, lng: longitude };
 }
 
-const buildSite = (id, distanceM, fields) => buildProject({ id, ...getPosition(distanceM), ...fields });
+const buildSite = (id, distanceM, fields) =>
+  buildProject({ id, ...getPosition(distanceM), ...fields });
 
 function getGroupIds(...parameters) {
   const groups = Object.entries(groupProjects(locateProjects(...parameters)));

@@ -93,7 +93,14 @@ async function getServerRecords({ adminClient, projectIds, fieldProjectIds }) {
     let page = { cursor: 0, hasMore: true };
     while (page.hasMore) {
       page = await fetchChanges(adminClient.apiClient, { projectId, cursor: page.cursor });
-      records.push(page.inspections, page.dailyReports, page.takeoffs, page.repairReports, page.photos, page.comments);
+      records.push(
+        page.inspections,
+        page.dailyReports,
+        page.takeoffs,
+        page.repairReports,
+        page.photos,
+        page.comments,
+      );
     }
   }
   return indexRecords(records.flat());

@@ -82,7 +82,8 @@ async function syncWithInterruption({ client, choice }, interrupt) {
 // Each operation gets {simulation, client, choice}, and does nothing if it has no record to work on.
 export const OPERATIONS = {
   async createProject({ simulation, client: { database, user } }) {
-    if (user.role === "viewer" || simulation.fieldProjectIds.length >= MAX_FIELD_PROJECT_COUNT) return;
+    if (user.role === "viewer" || simulation.fieldProjectIds.length >= MAX_FIELD_PROJECT_COUNT)
+      return;
     const fields = { id: randomUUID(), name: "C", accessNotes: simulation.createMarker() };
     await insertProject(database, buildFieldProject(user, fields));
     simulation.fieldProjectIds.push(fields.id);
