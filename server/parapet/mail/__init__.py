@@ -1,4 +1,10 @@
-from parapet.mail.messages import send_deletion_code, send_invitation, send_mail, send_sign_in_code
+from parapet.mail.messages import (
+    send_deletion_code,
+    send_invitation,
+    send_mail,
+    send_report_link,
+    send_sign_in_code,
+)
 from parapet.mail.rendering import MailContent, MailLink
 from parapet.mail.smtp import Mailer, MailError, SmtpMailer
 
@@ -11,5 +17,6 @@ __all__ = [
     "send_deletion_code",
     "send_invitation",
     "send_mail",
+    "send_report_link",
     "send_sign_in_code",
 ]

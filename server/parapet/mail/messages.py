@@ -4,7 +4,8 @@ from flask import current_app
 
 from parapet.catalog import LABELS
 from parapet.mail.rendering import MailContent, MailLink, build_message
-from parapet.models import User
+from parapet.models import Report, User
+from parapet.presentation.notification_text import REPORT_NOUNS
 from parapet.services.permissions import has_capability
 from parapet.store_links import get_store_links
 
@@ -61,5 +62,21 @@ def send_invitation(user: User, inviter: User | None) -> None:
         ],
         links=links,
         footnote="If you weren't expecting this, you can ignore this e-mail.",
+    )
+    send_mail(user, content)
+
+
+def send_report_link(user: User, sender: User, report: Report, message: str) -> None:
+    event = f"{sender.display_name} of {user.org.name} sent you {REPORT_NOUNS[report.report_type]}"
+    content = MailContent(
+        subject=f"{report.project.name}: {event}",
+        heading=report.project.name,
+        paragraphs=[f"{event}."],
+        quote=message or None,
+        links=[MailLink("Open the report", f"{current_app.config['PUBLIC_URL']}/r/{report.id}")],
+        footnote=(
+            f"It opens in your browser. Sign in with {user.email}, and we'll e-mail you a code. "
+            "You need no password and no app."
+        ),
     )
     send_mail(user, content)

@@ -7,7 +7,14 @@ from parapet.models.media import Media, PhotoMove
 from parapet.models.mutations import AppliedMutation
 from parapet.models.notifications import Device, Notification
 from parapet.models.projects import Project, ProjectMember
-from parapet.models.reports import AnalysisJob, Comment, Report, ReportSnapshot, SnapshotMedia
+from parapet.models.reports import (
+    AnalysisJob,
+    Comment,
+    Report,
+    ReportOpening,
+    ReportSnapshot,
+    SnapshotMedia,
+)
 from parapet.models.restores import Restore
 from parapet.models.roofs import Roof
 
@@ -32,6 +39,7 @@ __all__ = [
     "Project",
     "ProjectMember",
     "Report",
+    "ReportOpening",
     "ReportSnapshot",
     "Restore",
     "Roof",

@@ -1,7 +1,8 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Computed, ForeignKey, Index, func
+from sqlalchemy import BigInteger, Computed, ForeignKey, Index, Text, func
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from parapet.models.accounts import Org, User
@@ -51,6 +52,7 @@ class Project(Entity):
     members: Mapped[list[User]] = relationship(
         secondary="project_member", order_by=(User.name, User.id)
     )
+    memberships: Mapped[list["ProjectMember"]] = relationship(viewonly=True)
 
     @property
     def member_ids(self) -> list[UUID]:
@@ -64,3 +66,5 @@ class ProjectMember(Base):
     user_id: Mapped[UUID] = mapped_column(
         ForeignKey("user_account.id"), primary_key=True, index=True
     )
+    # The report types that the user reads as a viewer. None is all, types added later included.
+    report_types: Mapped[list[str] | None] = mapped_column(ARRAY(Text))

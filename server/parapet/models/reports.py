@@ -79,6 +79,17 @@ class SnapshotMedia(Base):
     is_before_photo: Mapped[bool] = mapped_column(server_default=false())
 
 
+class ReportOpening(Base):
+    """The first time that a viewer opened a revision of a report."""
+
+    __tablename__ = "report_opening"
+
+    report_id: Mapped[UUID] = mapped_column(ForeignKey("report.id"), primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("user_account.id"), primary_key=True)
+    snapshot_number: Mapped[int] = mapped_column(primary_key=True)
+    opened_at: Mapped[datetime]
+
+
 class Comment(SyncedEntity):
     __tablename__ = "comment"
     __table_args__ = (Index(None, "project_id", "change_sequence"),)
@@ -87,8 +98,7 @@ class Comment(SyncedEntity):
     report_id: Mapped[UUID] = mapped_column(ForeignKey("report.id"), index=True)
     author_id: Mapped[UUID] = mapped_column(ForeignKey("user_account.id"))
     text: Mapped[str]
-    # Written before the report's first submission, and therefore never shown to viewers.
-    is_on_draft: Mapped[bool] = mapped_column(default=False)
+    is_internal: Mapped[bool] = mapped_column(default=False)  # Never shown to viewers.
 
     report: Mapped[Report] = relationship()
     author: Mapped[User] = relationship()

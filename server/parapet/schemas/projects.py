@@ -24,6 +24,10 @@ class MemberSchema(AuthorSchema):
     role = Choice(LABELS["role"], required=True)
 
 
+class ViewerSchema(AuthorSchema):
+    report_types = fields.List(Choice(LABELS["reportType"]), required=True)
+
+
 class ProjectSchema(ApiSchema):
     id = Uuid(required=True)
     org_id = Uuid(required=True)
@@ -43,6 +47,7 @@ class ProjectSchema(ApiSchema):
     change_sequence = fields.Integer(required=True)
     member_ids = fields.List(Uuid(), required=True)
     members = fields.List(fields.Nested(MemberSchema), required=True)
+    viewers = fields.List(fields.Nested(ViewerSchema))  # A viewer gets only their own entry.
 
 
 class ListedProjectSchema(ProjectSchema):

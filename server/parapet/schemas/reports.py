@@ -63,6 +63,8 @@ class ReportEnvelopeSchema(ApiSchema):
     snapshot_number = Integer(dump_only=True)
     is_being_revised = Boolean(dump_only=True)
     reopen_reason = fields.String(dump_only=True)
+    # For a viewer: each photo's editable fields as this report was submitted, by photo ID.
+    submitted_photo_fields = fields.Dict(keys=fields.String(), values=fields.Dict(), dump_only=True)
     # The submitted record, while the report is a reopened draft.
     last_snapshot = fields.Dict(dump_only=True, load_default=None)
 
@@ -238,6 +240,7 @@ class CommentSchema(ApiSchema):
     report_id = Uuid(required=True)
     author_id = Uuid(dump_only=True)
     text = Text(LIMITS["maxCommentLength"], allow_blank=False, required=True)
+    is_internal = Boolean(load_default=None)  # If omitted, true while the report is a draft.
     created_at = Timestamp(load_default=None)
     rev = Integer(load_default=0)
 

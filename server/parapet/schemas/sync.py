@@ -93,6 +93,7 @@ class PullReplySchema(ApiSchema):
     has_more = Boolean(required=True)
     is_from_backup = Boolean()
     role = Choice(LABELS["role"], required=True)
+    report_types = fields.List(Choice(LABELS["reportType"]), allow_none=True)  # Null for staff.
 
 
 class ReportViewSchema(ApiSchema):

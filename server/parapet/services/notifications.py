@@ -21,6 +21,7 @@ from parapet.models import (
 )
 from parapet.services.permissions import (
     build_notification_filter,
+    filter_report_readers,
     get_assigned_users,
     has_capability,
 )
@@ -37,7 +38,12 @@ PREFERENCE_BY_KIND = {
 
 def notify_report_submitted(report: Report, actor: User) -> None:
     recipients = {*get_assigned_users(report.project), report.author} - {actor}
-    _create_notifications("report_submitted", recipients, report_id=report.id, actor_id=actor.id)
+    _create_notifications(
+        "report_submitted",
+        filter_report_readers(report, recipients),
+        report_id=report.id,
+        actor_id=actor.id,
+    )
 
 
 def notify_photos_omitted(report: Report, actor: User, photos: Iterable[Media]) -> None:
@@ -60,11 +66,7 @@ def notify_report_commented(comment: Comment) -> None:
     }
     _create_notifications(
         "report_commented",
-        [
-            user
-            for user in recipients
-            if not comment.is_on_draft or has_capability(user, "readDrafts")
-        ],
+        filter_report_readers(report, recipients, is_internal=comment.is_internal),
         report_id=report.id,
         actor_id=comment.author_id,
         comment_id=comment.id,

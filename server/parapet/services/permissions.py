@@ -1,13 +1,24 @@
 """Decides what a user may see and do. What a user may not see raises NotFoundError."""
 
+from collections.abc import Iterable
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, false, select, true
+from sqlalchemy import ColumnElement, any_, false, select, true
 
-from parapet.catalog import CAPABILITIES_BY_ROLE
+from parapet.catalog import CAPABILITIES_BY_ROLE, LABELS
 from parapet.errors import ApiError, NotFoundError
-from parapet.models import Comment, Media, Notification, Project, ProjectMember, Report, User, db
+from parapet.models import (
+    Comment,
+    JsonObject,
+    Media,
+    Notification,
+    Project,
+    ProjectMember,
+    Report,
+    User,
+    db,
+)
 from parapet.services.projects.roof_records import is_roof_background
 from parapet.services.reports.snapshots import IS_LATEST_SNAPSHOT, get_published_photo_fields
 
@@ -87,11 +98,43 @@ def get_writable_project(user: User, project_id: UUID) -> Project:
 def build_report_filter(user: User) -> ColumnElement[bool]:
     """Return the condition on Report that selects the reports that user may read."""
     condition = Report.project.has(build_project_filter(user)) & Report.deleted_at.is_(None)
-    return (
-        condition
-        if has_capability(user, "readDrafts")
-        else condition & (Report.snapshot_number > 0)
+    if has_capability(user, "readDrafts"):
+        return condition
+    membership = select(ProjectMember).where(
+        ProjectMember.project_id == Report.project_id,
+        ProjectMember.user_id == user.id,
+        ProjectMember.report_types.is_(None)
+        | (Report.report_type == any_(ProjectMember.report_types)),
     )
+    is_type_granted = membership.correlate_except(ProjectMember).exists()
+    return condition & (Report.snapshot_number > 0) & is_type_granted
+
+
+def get_viewer_report_types(project: Project) -> dict[User, list[str]]:
+    """Return the report types that each of project's viewers reads, disabled viewers included."""
+    types_by_id = {row.user_id: row.report_types for row in project.memberships}
+    return {
+        member: types_by_id.get(member.id) or [*LABELS["reportType"]]
+        for member in project.members
+        if not has_capability(member, "readDrafts")
+    }
+
+
+def get_report_viewers(report: Report) -> list[User]:
+    """Return the active viewers who read report once it is submitted."""
+    return [
+        viewer
+        for viewer, report_types in get_viewer_report_types(report.project).items()
+        if viewer.status == "active" and report.report_type in report_types
+    ]
+
+
+def filter_report_readers(
+    report: Report, users: Iterable[User], *, is_internal: bool = False
+) -> list[User]:
+    """Drop the viewers who may not read report. With is_internal, drop every viewer."""
+    viewers = [] if is_internal or report.snapshot_number == 0 else get_report_viewers(report)
+    return [user for user in users if has_capability(user, "readDrafts") or user in viewers]
 
 
 def get_visible_report(user: User, report_id: UUID) -> Report:
@@ -106,7 +149,9 @@ def get_visible_report(user: User, report_id: UUID) -> Report:
 
 def build_comment_filter(user: User) -> ColumnElement[bool]:
     """Return the condition on Comment that selects what user may read within a visible project."""
-    return true() if has_capability(user, "readDrafts") else ~Comment.is_on_draft
+    if has_capability(user, "readDrafts"):
+        return true()
+    return ~Comment.is_internal & Comment.report.has(build_report_filter(user))
 
 
 def build_notification_filter(user: User) -> ColumnElement[bool]:
@@ -116,9 +161,16 @@ def build_notification_filter(user: User) -> ColumnElement[bool]:
     is_about_draft = (
         Notification.analysis_job.has()
         | Notification.admin_action.has()
-        | Notification.comment.has(is_on_draft=True)
+        | Notification.comment.has(is_internal=True)
     )
     return condition if has_capability(user, "readDrafts") else condition & ~is_about_draft
+
+
+def get_visible_photo_fields(
+    viewer: User, project_id: UUID, media_ids: Iterable[UUID]
+) -> dict[UUID, JsonObject]:
+    """Return the published fields of those of media_ids that are in a report that viewer reads."""
+    return get_published_photo_fields(project_id, media_ids, build_report_filter(viewer))
 
 
 def get_visible_media(user: User, media_id: UUID, *, is_picture_only: bool = False) -> Media:
@@ -140,7 +192,7 @@ def _can_see_media(user: User, media: Media, is_picture_only: bool) -> bool:
         return False
     if has_capability(user, "readDrafts"):
         return True
-    if media.id in get_published_photo_fields(project_id, [media.id]):
+    if media.id in get_visible_photo_fields(user, project_id, [media.id]):
         return True
     return (
         is_picture_only

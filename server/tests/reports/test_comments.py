@@ -1,7 +1,8 @@
 import pytest
+from sqlalchemy import select
 
 from parapet.clock import get_now
-from parapet.models import Comment
+from parapet.models import Comment, Notification, db
 from parapet.services.reports.submissions import reopen_report
 from parapet.services.sync.serialization import serialize_comment
 from tests.support.assertions import assert_error, get_ids
@@ -99,3 +100,37 @@ def test_comment_on_draft_stays_hidden_from_viewer_after_submission(
     assert sign_in(viewer).pull(project).json["comments"] == []
     assert sign_in(viewer).get(f"/reports/{draft.id}").json["comments"] == []
     assert len(sign_in(inspector).pull(project).json["comments"]) == 1
+
+
+def test_staff_comment_on_reopened_report_is_internal(project, admin, viewer, report):
+    reopen_report(admin, report.id)
+
+    comment = create_comment(admin, report)
+
+    assert serialize_comment(comment)["isInternal"] is True
+    assert sign_in(viewer).pull(project).json["comments"] == []
+
+
+def test_internal_comment_that_arrives_after_submission_notifies_no_viewer(
+    admin, inspector, viewer, report
+):
+    comment = create_comment(admin, report, isInternal=True)
+
+    notifications = db.session.scalars(select(Notification).filter_by(comment_id=comment.id))
+
+    assert [notification.user for notification in notifications] == [inspector]
+
+
+def test_viewer_comment_is_never_internal(viewer, report):
+    assert create_comment(viewer, report, isInternal=True).is_internal is False
+
+
+def test_public_comment_on_draft_reaches_viewer_with_the_submission(project, inspector, viewer):
+    draft = create_report(inspector, project)
+    comment = create_comment(inspector, draft, isInternal=False)
+    earlier_page = sign_in(viewer).pull(project).json
+
+    update_report(draft, state="submitted")
+
+    later_page = sign_in(viewer).pull(project, earlier_page["cursor"]).json
+    assert (earlier_page["comments"], get_ids(later_page["comments"])) == ([], [str(comment.id)])

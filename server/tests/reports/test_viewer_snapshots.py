@@ -205,3 +205,14 @@ def test_viewer_reads_only_the_latest_snapshot(viewer, revised_report, snapshot_
 
     with pytest.raises(NotFoundError):
         get_report_view(viewer, revised_report.id, snapshot_number)
+
+
+def test_pulled_report_keeps_its_captions_when_another_report_publishes_new_ones(
+    project, inspector, viewer, photo, revised_report
+):
+    create_report(inspector, project, is_submitted=True, photoIds=[str(photo.id)])
+
+    records = sign_in(viewer).pull(project).json["inspections"]
+
+    captions = [record["submittedPhotoFields"][str(photo.id)]["caption"] for record in records]
+    assert captions == ["Published caption", "Unpublished caption"]

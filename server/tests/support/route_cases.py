@@ -66,6 +66,10 @@ def build_comment_form(_scenario):
     return {"idempotency_key": create_id(), "text": "When can you fix it?"}
 
 
+def build_send_form(_scenario):
+    return {"idempotency_key": create_id(), "email": f"{create_id()}@example.com"}
+
+
 API_CASES = [
     RouteCase("GET /health", PUBLIC),
     RouteCase("GET /health/jobs", PUBLIC),
@@ -172,6 +176,9 @@ API_CASES = [
     RouteCase("GET /reports/{report}/photos.zip", MEMBERS),
     RouteCase("GET /reports/{draft}/photos.zip", FIELD_READERS),
     RouteCase("POST /reports/{report}/reopen", ADMIN_WRITERS, lambda scenario: {"reason": "Typo"}),
+    RouteCase("POST /reports/{report}/send", ADMIN_WRITERS, build_send_form),
+    RouteCase("GET /reports/{report}/viewers", FIELD_WRITERS),
+    RouteCase("POST /reports/{report}/openings", MEMBERS, lambda scenario: {}),
     RouteCase("GET /takeoffs/{takeoff}/export?format=csv", MEMBERS),
     RouteCase("GET /takeoffs/{draft_takeoff}/export?format=xlsx", FIELD_READERS),
     RouteCase("GET /voice/{published_voice_note}", MEMBERS),

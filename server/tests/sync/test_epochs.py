@@ -76,4 +76,4 @@ def test_resent_comment_from_before_the_submission_stays_hidden(project, inspect
 
     resend_record(inspector, comment=comment)
 
-    assert db.session.get(Comment, comment["id"]).is_on_draft
+    assert db.session.get(Comment, comment["id"]).is_internal

@@ -11,6 +11,7 @@ from parapet.models import (
     Notification,
     ProblemReport,
     ProjectMember,
+    ReportOpening,
     SignInAttempt,
     SignInCode,
     User,
@@ -21,7 +22,7 @@ from parapet.services.notifications import delete_delivery_jobs
 from parapet.services.sync.changes import record_user_change
 
 # Deleting an AuthToken cascades to its Device.
-PERSONAL_MODELS = (AuthToken, Notification, ProjectMember, SignInAttempt, SignInCode)
+PERSONAL_MODELS = (AuthToken, Notification, ProjectMember, ReportOpening, SignInAttempt, SignInCode)
 
 
 def delete_account(user: User, confirmed_email: str, source: str) -> None:

@@ -13,10 +13,8 @@ from parapet.models import JsonObject, Media, User, db
 from parapet.schemas.media import CaptureFieldsSchema
 from parapet.services.permissions import (
     get_visible_media,
+    get_visible_photo_fields,
     has_capability,
-)
-from parapet.services.reports.snapshots import (
-    get_published_photo_fields,
 )
 from parapet.services.sync.serialization import serialize_photo
 from parapet.sql import match_ids
@@ -66,5 +64,5 @@ def get_visible_photo_record(user: User, photo: Media) -> JsonObject:
     """Return the record as user sees it: a viewer gets the published caption and markup."""
     record = serialize_photo(photo)
     if not has_capability(user, "readDrafts") and photo.project_id:
-        record |= get_published_photo_fields(photo.project_id, [photo.id])[photo.id]
+        record |= get_visible_photo_fields(user, photo.project_id, [photo.id])[photo.id]
     return record

@@ -64,7 +64,8 @@ def read_list_cursor(user: User, profile: JsonObject) -> ListCursor:
         .limit(INBOX_SIZE)
         .subquery()
     )
-    membership_hash = func.sum(func.uuid_hash_extended(ProjectMember.project_id, 0))
+    types_hash = func.coalesce(func.hash_array(ProjectMember.report_types), 0)
+    membership_hash = func.sum(func.uuid_hash_extended(ProjectMember.project_id, types_hash))
     inbox_summary = func.concat_ws(" ", func.max(inbox.c.created_at), func.count(inbox.c.read_at))
     snapshot, start_time, memberships, inbox_state = db.session.execute(
         select(

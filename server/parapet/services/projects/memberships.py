@@ -1,4 +1,4 @@
-"""Changes memberships in bulk. Nothing here commits."""
+"""Changes memberships. Nothing here commits."""
 
 from collections.abc import Collection, Iterable
 from uuid import UUID
@@ -6,7 +6,9 @@ from uuid import UUID
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
-from parapet.models import AdminAction, ProjectMember, User, db
+from parapet.catalog import LABELS
+from parapet.models import AdminAction, Project, ProjectMember, User, db
+from parapet.services.accounts.admin_log import record_admin_action
 from parapet.services.sync.changes import record_project_edits
 from parapet.sql import match_ids
 
@@ -40,6 +42,30 @@ def add_members(admin: User, pairs: Collection[tuple[UUID, UUID]]) -> None:
         [{"project_id": project_id, "user_id": user_id} for project_id, user_id in pairs],
     )
     _log_changes(admin, "member_added", added_pairs)
+
+
+def set_report_types(
+    admin: User, project: Project, viewer: User, report_types: Collection[str]
+) -> None:
+    """Make viewer a member of project who reads report_types."""
+    labels = {key: label for key, label in LABELS["reportType"].items() if key in report_types}
+    if not labels:
+        raise ValueError(f"report_types must name a report type, got {report_types}")
+    stored_types = None if labels == LABELS["reportType"] else list(labels)
+    record_project_edits(admin.org_id, [project.id])
+    add_members(admin, [(project.id, viewer.id)])
+    membership = db.session.get_one(ProjectMember, (project.id, viewer.id), populate_existing=True)
+    if membership.report_types != stored_types:
+        membership.report_types = stored_types
+        detail = ", ".join(labels.values())
+        record_admin_action(
+            admin.org,
+            admin,
+            "report_types_changed",
+            target_user=viewer,
+            project=project,
+            detail=detail,
+        )
 
 
 def _log_changes(admin: User, action: str, pairs: Iterable[tuple[UUID, UUID]]) -> None:

@@ -21,7 +21,7 @@ def get_visible_projects(user: User, *conditions: ColumnElement[bool]) -> list[P
         select(Project)
         .where(build_project_filter(user), *conditions)
         .order_by(Project.name, Project.id)
-        .options(selectinload(Project.members))
+        .options(selectinload(Project.members), selectinload(Project.memberships))
     )
     return list(db.session.scalars(query))
 

@@ -2,12 +2,17 @@
 
 from parapet.models import JsonObject, Project, User
 from parapet.schemas.projects import STAFF_ONLY_FIELD_NAMES, ProjectSchema
-from parapet.services.permissions import has_capability
+from parapet.services.permissions import get_viewer_report_types, has_capability
 
 _staff_schema = ProjectSchema()
 _viewer_schema = ProjectSchema(exclude=STAFF_ONLY_FIELD_NAMES)
 
 
 def serialize_project(project: Project, reader: User) -> JsonObject:
-    schema = _staff_schema if has_capability(reader, "writeRecords") else _viewer_schema
-    return schema.dump(project)
+    is_staff = has_capability(reader, "writeRecords")
+    viewers = [
+        {"id": str(viewer.id), "name": viewer.name, "reportTypes": report_types}
+        for viewer, report_types in get_viewer_report_types(project).items()
+        if viewer.status == "active" and (is_staff or viewer == reader)
+    ]
+    return (_staff_schema if is_staff else _viewer_schema).dump(project) | {"viewers": viewers}

@@ -7,7 +7,7 @@ from parapet.clock import get_now
 from parapet.errors import ApiError, NotFoundError
 from parapet.models import Comment, Report, User, db
 from parapet.services.notifications import notify_report_commented
-from parapet.services.permissions import get_visible_report, require_capability
+from parapet.services.permissions import get_visible_report, has_capability, require_capability
 from parapet.services.sync.changes import record_project_change
 from parapet.services.sync.resending import is_resending
 from parapet.services.sync.serialization import serialize_comment
@@ -32,7 +32,7 @@ def apply_comment_mutation(user: User, values: dict[str, Any]) -> Comment:
         author=user,
         text=values["text"],
         created_at=created_at,
-        is_on_draft=_is_on_draft(report, created_at),
+        is_internal=_is_internal(user, report, created_at, values["is_internal"]),
         change_sequence=change_sequence,
     )
     db.session.add(comment)
@@ -55,11 +55,15 @@ def _choose_creation_time(report: Report, written_at: datetime | None) -> dateti
     return max(now, latest_time + TIMESTAMP_RESOLUTION)
 
 
-def _is_on_draft(report: Report, created_at: datetime) -> bool:
-    """After a restore, a comment can be resent later than the submission that followed it."""
+def _is_internal(author: User, report: Report, created_at: datetime, choice: bool | None) -> bool:
+    if not has_capability(author, "readDrafts"):
+        return False
+    if choice is not None:
+        return choice
+    # After a restore, a comment can be resent later than the submission that followed it.
     if is_resending() and report.submitted_at:
         return created_at < report.submitted_at
-    return report.snapshot_number == 0
+    return report.state == "draft"
 
 
 def _validate_repeat(user: User, comment: Comment, values: dict[str, Any]) -> None:

@@ -20,7 +20,10 @@ from parapet.schemas.stored_records import collect_media_ids
 from parapet.services.permissions import build_comment_filter, get_visible_report, has_capability
 from parapet.services.projects.project_records import serialize_project
 from parapet.services.reports.defects import get_defect_copies
-from parapet.services.reports.snapshots import get_snapshot_photo_fields
+from parapet.services.reports.snapshots import (
+    get_snapshot_photo_fields,
+    serialize_published_reports,
+)
 from parapet.services.sync.serialization import (
     complete_editable_fields,
     get_authors,
@@ -45,7 +48,7 @@ def get_report_view(
     """
     report = get_visible_report(user, report_id)
     snapshot = _get_snapshot(user, report, snapshot_number, prefer_snapshot)
-    record = serialize_snapshot(report, snapshot) if snapshot else serialize_report(report)
+    record = _serialize_version(user, report, snapshot)
     if prefer_snapshot and not snapshot and report.report_type in DEFECT_REPORT_TYPES:
         record["defects"] = get_defect_copies(report)
 
@@ -84,6 +87,14 @@ def get_report_photo_record(user: User, report_id: UUID, photo: Media) -> JsonOb
     if reference is None:
         raise NotFoundError("media")
     return serialize_photo(photo) | complete_editable_fields(reference.photo_fields)
+
+
+def _serialize_version(user: User, report: Report, snapshot: ReportSnapshot | None) -> JsonObject:
+    if snapshot is None:
+        return serialize_report(report)
+    if has_capability(user, "readDrafts"):
+        return serialize_snapshot(report, snapshot)
+    return serialize_published_reports([(report, snapshot)])[0]
 
 
 def _get_snapshot(

@@ -1,9 +1,9 @@
 """Numbered copies of submitted reports. A report's latest snapshot is its published version."""
 
-from collections.abc import Iterable, Mapping
+from collections.abc import Iterable, Mapping, Sequence
 from uuid import UUID
 
-from sqlalchemy import insert, select
+from sqlalchemy import ColumnElement, insert, select, tuple_
 
 from parapet.defects.report_defects import get_before_photo_ids
 from parapet.models import JsonObject, Media, Report, ReportSnapshot, SnapshotMedia, db
@@ -12,6 +12,7 @@ from parapet.services.sync.serialization import (
     complete_editable_fields,
     serialize_editable_fields,
     serialize_report,
+    serialize_snapshot,
 )
 from parapet.sql import match_ids
 
@@ -62,8 +63,32 @@ def get_snapshot_photo_fields(snapshot: ReportSnapshot) -> dict[UUID, JsonObject
     }
 
 
+def serialize_published_reports(rows: Sequence[tuple[Report, ReportSnapshot]]) -> list[JsonObject]:
+    """Return a viewer's records of reports, given each with its latest snapshot.
+
+    A photo has one record, but two reports may have been submitted with different captions.
+    """
+    if not rows:
+        return []
+    fields_by_report_id: dict[UUID, JsonObject] = {report.id: {} for report, _snapshot in rows}
+    references = db.session.execute(
+        select(SnapshotMedia.report_id, SnapshotMedia.media_id, SnapshotMedia.photo_fields).where(
+            tuple_(SnapshotMedia.report_id, SnapshotMedia.snapshot_number).in_(
+                [(snapshot.report_id, snapshot.number) for _report, snapshot in rows]
+            )
+        )
+    )
+    for report_id, media_id, photo_fields in references:
+        fields_by_report_id[report_id][str(media_id)] = complete_editable_fields(photo_fields)
+    return [
+        serialize_snapshot(report, snapshot)
+        | {"submittedPhotoFields": fields_by_report_id[report.id]}
+        for report, snapshot in rows
+    ]
+
+
 def get_published_photo_fields(
-    project_id: UUID, media_ids: Iterable[UUID]
+    project_id: UUID, media_ids: Iterable[UUID], *report_conditions: ColumnElement[bool]
 ) -> dict[UUID, JsonObject]:
     """Return the most recently published editable fields of each of media_ids that is published."""
     query = (
@@ -71,6 +96,7 @@ def get_published_photo_fields(
         .join(Report, IS_IN_LATEST_SNAPSHOT)
         .join(ReportSnapshot, IS_LATEST_SNAPSHOT)
         .where(Report.project_id == project_id, match_ids(SnapshotMedia.media_id, media_ids))
+        .where(*report_conditions)
         .order_by(ReportSnapshot.created_at)
     )
     return {
@@ -94,11 +120,14 @@ def get_submitted_reports(media: Media) -> list[Report]:
     return list(db.session.scalars(query))
 
 
-def get_ids_in_any_snapshot(project_id: UUID | None, media_ids: Iterable[UUID]) -> set[UUID]:
+def get_ids_in_any_snapshot(
+    project_id: UUID | None, media_ids: Iterable[UUID], *report_conditions: ColumnElement[bool]
+) -> set[UUID]:
     query = (
         select(SnapshotMedia.media_id)
         .join(Report, Report.id == SnapshotMedia.report_id)
         .where(match_ids(SnapshotMedia.media_id, media_ids), Report.project_id == project_id)
+        .where(*report_conditions)
     )
     return set(db.session.scalars(query))
 

@@ -3,13 +3,13 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import func, select, update
 
 from parapet.clock import get_now
 from parapet.defects.events import DEFECT_REPORT_TYPES
 from parapet.defects.report_defects import get_before_photo_ids
 from parapet.errors import ApiError, InvalidFieldsError
-from parapet.models import AdminAction, Media, Report, SnapshotMedia, User, db
+from parapet.models import AdminAction, Comment, Media, Report, SnapshotMedia, User, db
 from parapet.report_types import REPORT_TYPES, get_referenced_media_ids
 from parapet.services.media.media_records import get_media_by_id
 from parapet.services.notifications import (
@@ -44,6 +44,8 @@ def submit_report(report: Report, actor: User, submitted_at: datetime) -> None:
     if _is_ready_to_lock(report):
         report.state = "locked"
     _mark_published_media_changed(report)
+    if report.snapshot_number == 0:
+        _mark_public_comments_changed(report)
     create_snapshot(report, media_by_id)
     if has_defects:
         update_defect_summaries(report.project_id)
@@ -98,6 +100,15 @@ def _mark_published_media_changed(report: Report) -> None:
     )
     for media in get_media_by_id(report.project_id, db.session.scalars(media_ids)).values():
         media.change_sequence = report.change_sequence
+
+
+def _mark_public_comments_changed(report: Report) -> None:
+    """Make viewers pull the comments that were written for them before the first submission."""
+    db.session.execute(
+        update(Comment)
+        .filter_by(report_id=report.id, is_internal=False)
+        .values(change_sequence=report.change_sequence)
+    )
 
 
 def _validate_lines_complete(report: Report) -> None:

@@ -19,12 +19,16 @@ from parapet.models import (
 )
 from parapet.schemas.analysis import AnalysisJobSchema
 from parapet.schemas.media import MovedPhotoSchema
-from parapet.services.permissions import build_comment_filter
+from parapet.services.permissions import (
+    build_comment_filter,
+    build_report_filter,
+    get_visible_photo_fields,
+)
 from parapet.services.projects.roof_records import serialize_roof
 from parapet.services.reports.snapshots import (
     IS_LATEST_SNAPSHOT,
     get_ids_in_any_snapshot,
-    get_published_photo_fields,
+    serialize_published_reports,
 )
 from parapet.services.sync.serialization import (
     build_photo_tombstone,
@@ -32,7 +36,6 @@ from parapet.services.sync.serialization import (
     get_photo_records,
     get_voice_note_records,
     serialize_report,
-    serialize_snapshot,
 )
 
 
@@ -65,10 +68,14 @@ def get_published_reports(report_type: str, page: Page) -> list[JsonObject]:
     rows = db.session.execute(
         select(Report, ReportSnapshot)
         .join(ReportSnapshot, IS_LATEST_SNAPSHOT)
-        .where(page.build_filter(Report), Report.report_type == report_type)
+        .where(
+            page.build_filter(Report),
+            Report.report_type == report_type,
+            build_report_filter(page.user),
+        )
         .order_by(Report.change_sequence)
     )
-    return [serialize_snapshot(report, snapshot) for report, snapshot in rows]
+    return serialize_published_reports([(report, snapshot) for report, snapshot in rows])
 
 
 def get_current_photos(page: Page) -> list[JsonObject]:
@@ -77,7 +84,7 @@ def get_current_photos(page: Page) -> list[JsonObject]:
 
 def get_published_photos(page: Page) -> list[JsonObject]:
     photos_by_id = {UUID(photo["id"]): photo for photo in get_current_photos(page)}
-    published_fields = get_published_photo_fields(page.project_id, photos_by_id)
+    published_fields = get_visible_photo_fields(page.user, page.project_id, photos_by_id)
     published_photos = [
         photo | published_fields[photo_id]
         for photo_id, photo in photos_by_id.items()
@@ -86,7 +93,9 @@ def get_published_photos(page: Page) -> list[JsonObject]:
     if page.start == 0:
         return published_photos
     # The phone may hold an unpublished photo from an earlier snapshot.
-    removed_ids = get_ids_in_any_snapshot(page.project_id, photos_by_id.keys() - published_fields)
+    removed_ids = get_ids_in_any_snapshot(
+        page.project_id, photos_by_id.keys() - published_fields, build_report_filter(page.user)
+    )
     return published_photos + [
         build_photo_tombstone(photos_by_id[photo_id]) for photo_id in removed_ids
     ]
@@ -103,7 +112,7 @@ def get_current_voice_notes(page: Page) -> list[JsonObject]:
 
 def get_published_voice_notes(page: Page) -> list[JsonObject]:
     notes_by_id = {UUID(note["id"]): note for note in get_current_voice_notes(page)}
-    published_ids = get_published_photo_fields(page.project_id, notes_by_id).keys()
+    published_ids = get_visible_photo_fields(page.user, page.project_id, notes_by_id).keys()
     return [note for note_id, note in notes_by_id.items() if note_id in published_ids]
 
 

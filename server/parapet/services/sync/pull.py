@@ -6,7 +6,11 @@ from uuid import UUID
 from sqlalchemy import func, select
 
 from parapet.models import JsonObject, User, db
-from parapet.services.permissions import get_visible_project, has_capability
+from parapet.services.permissions import (
+    get_viewer_report_types,
+    get_visible_project,
+    has_capability,
+)
 from parapet.services.sync.epochs import load_epochs
 from parapet.services.sync.page_records import Page
 from parapet.services.sync.record_types import RECORD_TYPES, PullHandler
@@ -30,6 +34,8 @@ def pull_changes(
     If the restored backup was made in backup_epoch, its unchanged rows get pages of their own.
     """
     project = get_visible_project(user, project_id)
+    is_viewer = not has_capability(user, "readDrafts")
+    report_types = get_viewer_report_types(project).get(user) if is_viewer else None
     is_from_backup = (
         backup_epoch is not None
         and since < project.backup_sequence
@@ -47,6 +53,7 @@ def pull_changes(
         "hasMore": page.end < project.change_sequence,
         "isFromBackup": is_from_backup,
         "role": user.role,
+        "reportTypes": report_types,
     }
 
 

@@ -28,6 +28,8 @@ DESCRIPTION_FORMATS = {
     "duplicate_dismissed": "Marked {project} as not a duplicate",
     "member_added": "Added {user} to {project}",
     "member_removed": "Removed {user} from {project}",
+    "report_types_changed": "Set the reports that {user} reads in {project}: {detail}",
+    "report_sent": "Sent a report in {project} to {user}",
     "credits_added": "Added credits: {detail}",
     "report_reopened": "Reopened a report in {project}: “{detail}”",
     "problem_resolved": "Resolved a problem reported by {user}",
