@@ -2,6 +2,7 @@ export async function deleteOwnAccount(apiClient, email) {
   await apiClient.delete("/me", { data: { email } });
 }
 
-export async function updatePassword(apiClient, password) {
-  await apiClient.put("/me/password", { password });
+/** `proof` is `{currentPassword}` or `{code}`, or empty for the user's first password. */
+export async function updatePassword(apiClient, password, proof) {
+  await apiClient.put("/me/password", { password, ...proof });
 }

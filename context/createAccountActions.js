@@ -34,7 +34,11 @@ function createAuthActions(services, lifecycle) {
     verifyEmail: (email, code) =>
       signIn(verifyEmailAddress(anonymousClient, normalizeEmail(email), normalizeCode(code))),
     unlock: lifecycle.unlock,
+    recordUnlockFailures: lifecycle.recordUnlockFailures,
     abandonLock: lifecycle.abandonLock,
+    startRenewal: lifecycle.startRenewal,
+    cancelSignIn: lifecycle.cancelSignIn,
+    eraseDeletedAccount: lifecycle.eraseDeletedAccount,
     signOut: lifecycle.signOut,
     deleteAccount: (email) =>
       lifecycle.deleteAccount((apiClient) => deleteOwnAccount(apiClient, normalizeEmail(email))),

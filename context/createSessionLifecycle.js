@@ -1,5 +1,7 @@
 import { getRecord } from "../database/records";
+import { MAX_UNLOCK_FAILURE_COUNT } from "../domain/auth/sessionRules";
 import { createTokenRevoker } from "../sync/session/createTokenRevoker";
+import { eraseUser, listUnsentFiles } from "../sync/session/deletedAccount";
 import { getSessionRegistry } from "../sync/session/sessionRegistry";
 import {
   calculateExpiry,
@@ -9,14 +11,14 @@ import {
   loadPreferences,
   readToken,
   removeAccount,
-  removeUserSettings,
   saveAccount,
+  savePreferences,
   saveProfile,
 } from "../sync/session/storedAccount";
 import { createTaskQueue } from "../utils/createTaskQueue";
 import { logError } from "../utils/errorLog";
 import { reuseUnchangedValues } from "../utils/structuralSharing";
-import { setLocked, setProfile, setSignedIn, setSignedOut } from "./slices/authSlice";
+import { setDeleted, setLocked, setProfile, setSignedIn, setSignedOut } from "./slices/authSlice";
 import { updateNotifyPrefs, updatePreferences } from "./slices/preferencesSlice";
 import { updateSyncStatus } from "./slices/syncSlice";
 
@@ -59,14 +61,53 @@ export function createSessionLifecycle(services, { dispatch }) {
     dispatch(updateNotifyPrefs((await getRecord(database, "preferences", user.id)).notifyPrefs));
   }
 
+  /** Close the session, if there is one, and keep the stored account and its data. */
+  async function releaseSession() {
+    const releasedSession = session;
+    session = null;
+    if (releasedSession) {
+      await registry.releaseSession(releasedSession);
+    }
+  }
+
+  async function eraseAccount() {
+    const { user } = account;
+    account = null;
+    dispatch(setSignedOut({ reason: "account_deleted", lastEmail: null }));
+    await releaseSession();
+    await eraseUser(services, user);
+  }
+
+  async function markAccountDeleted() {
+    account = { ...account, isDeleted: true };
+    await saveProfile(services, account);
+  }
+
+  /** Erase an account that was deleted elsewhere, unless the user must first save its files. */
+  async function offerUnsentFiles() {
+    const { user } = account;
+    dispatch(setDeleted({ user }));
+    await releaseSession();
+    const unsentFilePaths = await listUnsentFiles(services, user);
+    if (unsentFilePaths.length === 0) return eraseAccount();
+    dispatch(setDeleted({ user, unsentFilePaths }));
+  }
+
+  async function handleUnauthorized(reason) {
+    if (reason !== "account_deleted") return endSession({ reason });
+    await markAccountDeleted();
+    await offerUnsentFiles();
+  }
+
   async function startSession() {
+    if (account.isDeleted) return offerUnsentFiles();
     const newSession = await registry.acquireSession(account.user);
     try {
       await newSession.start({
         onProfile: storeProfile,
         onSyncStatus: (status) => account && dispatch(updateSyncStatus(status)),
         onUnauthorized: (reason) =>
-          runUnattended(() => session === newSession && endSession({ reason })),
+          runUnattended(() => session === newSession && handleUnauthorized(reason)),
       });
       newSession.database.subscribe(["preferences"], () => loadNotifyPrefs(newSession));
       await loadNotifyPrefs(newSession);
@@ -78,17 +119,17 @@ export function createSessionLifecycle(services, { dispatch }) {
     dispatch(setSignedIn(account));
   }
 
-  async function endSession({ reason, isAccountDeleted = false } = {}) {
+  async function endSession({ reason } = {}) {
     const userId = account.user.id;
     const endedSession = session;
     account = null;
     session = null;
-    dispatch(setSignedOut({ reason, lastEmail: isAccountDeleted ? null : undefined }));
+    dispatch(setSignedOut({ reason }));
     try {
       await removeAccount(services, userId);
     } finally {
       if (endedSession) {
-        await registry.destroySession(endedSession, { shouldKeepUnsyncedWork: !isAccountDeleted });
+        await registry.destroySession(endedSession, { shouldKeepUnsyncedWork: true });
       }
     }
   }
@@ -103,6 +144,7 @@ export function createSessionLifecycle(services, { dispatch }) {
 
   /** With a connection, the server decides: it answers 401 to a token that has really expired. */
   async function getIsExpiredOffline(candidateAccount) {
+    if (candidateAccount.isDeleted) return false;
     return isExpired(candidateAccount) && !(await services.network.getIsOnline());
   }
 
@@ -127,11 +169,22 @@ export function createSessionLifecycle(services, { dispatch }) {
       return;
     }
     account = storedAccount;
-    if ((await loadUserPreferences()).isBiometricEnabled) {
-      dispatch(setLocked(account));
-    } else {
-      await startSession();
-    }
+    const { isBiometricEnabled, unlockFailureCount } = await loadUserPreferences();
+    if (!isBiometricEnabled) return startSession();
+    if (unlockFailureCount < MAX_UNLOCK_FAILURE_COUNT) return dispatch(setLocked(account));
+    await showSignIn({ reason: "unlock_failed" });
+  }
+
+  /** Show the sign-in screen. The stored account and its data stay until the next sign-in. */
+  async function showSignIn(details) {
+    dispatch(setSignedOut({ ...details, lastEmail: account.user.email }));
+    account = null;
+    await releaseSession();
+  }
+
+  async function saveUnlockFailureCount(unlockFailureCount) {
+    await savePreferences(services, account.user.id, { unlockFailureCount });
+    dispatch(updatePreferences({ unlockFailureCount }));
   }
 
   function handleNetworkChange(isOnline) {
@@ -149,17 +202,15 @@ export function createSessionLifecycle(services, { dispatch }) {
       const unsubscribers = [
         services.network.subscribe(handleNetworkChange),
         services.appState.subscribe((isActive) => isActive && runUnattended(endExpiredSession)),
+        services.appState.subscribe((isActive) => isActive && tokenRevoker.revokeQueuedTokens()),
+        tokenRevoker.cancelRetry,
       ];
       runUnattended(restoreAccount);
       return () => {
         unsubscribers.forEach((unsubscribe) => unsubscribe());
-        runUnattended(async () => {
-          const closedSession = session;
+        runUnattended(() => {
           account = null;
-          session = null;
-          if (closedSession) {
-            await registry.releaseSession(closedSession);
-          }
+          return releaseSession();
         });
       };
     },
@@ -169,15 +220,18 @@ export function createSessionLifecycle(services, { dispatch }) {
         if (session) {
           return;
         }
-        // An abandoned lock screen or an expired token leaves the previous account stored.
+        // An abandoned lock screen, a renewal or an expired token leaves the previous account stored.
         const previousAccount = await loadAccount(services);
-        if (previousAccount) {
+        if (previousAccount?.isDeleted) {
+          await eraseUser(services, previousAccount.user);
+        } else if (previousAccount) {
           await revokeStoredToken(previousAccount.user.id);
           await removeAccount(services, previousAccount.user.id);
         }
         const newAccount = { user, org, expiresAt: calculateExpiry() };
         await saveAccount(services, { token, ...newAccount });
         account = newAccount;
+        await saveUnlockFailureCount(0);
         await loadUserPreferences();
         await startSession();
       }),
@@ -186,17 +240,28 @@ export function createSessionLifecycle(services, { dispatch }) {
       runUnattended(async () => {
         await endExpiredSession();
         if (account && !session) {
+          await saveUnlockFailureCount(0);
           await startSession();
         }
       }),
 
-    abandonLock: () =>
-      enqueueTransition(() => {
-        if (!session) {
-          account = null;
-          dispatch(setSignedOut({}));
-        }
+    /** Store the count of failed unlocks. At the limit, only a sign-in opens the app. */
+    recordUnlockFailures: (failureCount) =>
+      runUnattended(async () => {
+        if (!account || session) return;
+        await saveUnlockFailureCount(failureCount);
+        if (failureCount >= MAX_UNLOCK_FAILURE_COUNT) await showSignIn({ reason: "unlock_failed" });
       }),
+
+    abandonLock: (reason) =>
+      runUnattended(() => account && !session && showSignIn({ reason, returnTarget: "lock" })),
+
+    startRenewal: () => runUnattended(() => session && showSignIn({ returnTarget: "session" })),
+
+    /** Leave the sign-in screen for the returnTarget of abandonLock or startRenewal. */
+    cancelSignIn: () => runUnattended(() => !account && restoreAccount()),
+
+    eraseDeletedAccount: () => runUnattended(() => account?.isDeleted && eraseAccount()),
 
     signOut: () =>
       enqueueTransition(async () => {
@@ -209,10 +274,9 @@ export function createSessionLifecycle(services, { dispatch }) {
     /** Await deleteOnServer(apiClient), then erase everything that this phone holds of the user. */
     deleteAccount: (deleteOnServer) =>
       enqueueTransition(async () => {
-        const userId = account.user.id;
         await deleteOnServer(session.apiClient);
-        await removeUserSettings(services, userId);
-        await endSession({ isAccountDeleted: true });
+        await markAccountDeleted();
+        await eraseAccount();
       }),
   };
 }

@@ -12,6 +12,7 @@ import { useLastRoutes } from "../../hooks/useLastRoutes";
 import { usePendingLink } from "../../hooks/reports/usePendingLink";
 import { ColorSchemeContext, PALETTES, useSchemeName } from "../../styles/theme";
 import ErrorBoundary from "../ErrorBoundary";
+import ExpiryReminder from "../screens/auth/ExpiryReminder";
 import ProblemReportProvider from "../screens/problems/ProblemReportProvider";
 import { appendLinkRoute, isLinkRouteOpen } from "./linkRoutes";
 import { getScreenOptions, NAVIGATION_THEMES } from "./navigationTheme";
@@ -66,6 +67,7 @@ export default function MainNavigator() {
       onStateChange={saveNavigationState}
     >
       <StatusBar style="auto" />
+      {isReady && <ExpiryReminder navigationRef={navigationRef} />}
       <PushProvider>
         <ProblemReportProvider navigationRef={navigationRef}>
           <Stack.Navigator screenOptions={getScreenOptions(PALETTES[schemeName])}>

@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { useAuth } from "../../hooks/auth/useAuth";
 import { usePendingLink } from "../../hooks/reports/usePendingLink";
 import { useServices } from "../../hooks/useServices";
+import DeletedAccountScreen from "../screens/auth/DeletedAccountScreen";
 import LockScreen from "../screens/auth/LockScreen";
 import AuthNavigator from "./AuthNavigator";
 import MainNavigator from "./MainNavigator";
@@ -18,6 +19,7 @@ export default function RootNavigator() {
   }, [isReady, system]);
 
   if (!isReady) return null;
+  if (status === "deleted") return <DeletedAccountScreen />;
   if (status === "locked") return <LockScreen />;
   return status === "signed_in" ? <MainNavigator key={user.id} /> : <AuthNavigator />;
 }

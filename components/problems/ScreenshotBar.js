@@ -1,20 +1,17 @@
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { createStyles, LAYOUT, RADII, SPACING } from "../../styles/theme";
+import { createStyles, LAYOUT, SPACING } from "../../styles/theme";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";
 import IconButton from "../ui/IconButton";
 
-// Clears a screen's footer or tab bar, which the user needs in order to navigate.
-const BOTTOM_OFFSET = 92;
-
-/** Floats above every screen until the user captures one or cancels. */
+/** Sits below every screen, covering none of its controls, until the user captures or cancels. */
 export default function ScreenshotBar({ onCapture, onCancel }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.bar, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View style={[styles.bar, { paddingBottom: insets.bottom + SPACING.sm }]}>
       <IconButton icon="close" label="Cancel screenshot" color="onNavy" onPress={onCancel} />
       <AppText
         role="status"
@@ -32,16 +29,12 @@ export default function ScreenshotBar({ onCapture, onCancel }) {
 
 const useStyles = createStyles((colors) => ({
   bar: {
-    position: "absolute",
-    left: SPACING.lg,
-    right: SPACING.lg,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.xs,
     padding: SPACING.sm,
+    paddingRight: SPACING.lg,
     paddingLeft: SPACING.xs,
-    borderRadius: RADII.sheet,
     backgroundColor: colors.navyRaised,
-    boxShadow: "0 4px 16px rgba(0, 0, 0, 0.3)",
   },
 }));

@@ -4,7 +4,12 @@ const initialState = {
   status: "loading",
   user: null,
   org: null,
+  expiresAt: null,
   signOutReason: null,
+  // Where the sign-in screen can return to, "lock" or "session", while the account is still stored.
+  returnTarget: null,
+  // With the status "deleted": the files that never uploaded, or null while they are listed.
+  unsentFilePaths: null,
   lastEmail: null,
 };
 
@@ -18,24 +23,34 @@ export const authSlice = createSlice({
       user,
       lastEmail: user.email,
     }),
-    setSignedIn: (state, { payload: { user, org } }) => ({
+    setSignedIn: (state, { payload: { user, org, expiresAt } }) => ({
       ...initialState,
       status: "signed_in",
       user,
       org,
+      expiresAt,
       lastEmail: user.email,
     }),
-    setSignedOut: (state, { payload: { reason = null, lastEmail = state.lastEmail } }) => ({
+    setSignedOut: (
+      state,
+      { payload: { reason = null, returnTarget = null, lastEmail = state.lastEmail } },
+    ) => ({
       ...initialState,
       status: "signed_out",
       signOutReason: reason,
+      returnTarget,
       lastEmail,
     }),
-    setProfile(state, { payload: { user, org } }) {
-      state.user = user;
-      state.org = org;
+    setDeleted: (state, { payload: { user, unsentFilePaths = null } }) => ({
+      ...initialState,
+      status: "deleted",
+      user,
+      unsentFilePaths,
+    }),
+    setProfile(state, { payload: { user, org, expiresAt } }) {
+      Object.assign(state, { user, org, expiresAt });
     },
   },
 });
 
-export const { setLocked, setProfile, setSignedIn, setSignedOut } = authSlice.actions;
+export const { setDeleted, setLocked, setProfile, setSignedIn, setSignedOut } = authSlice.actions;

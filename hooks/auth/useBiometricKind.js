@@ -11,12 +11,15 @@ const BIOMETRIC_KINDS = {
   },
 };
 
-/** Returns `{icon, name}` of the enrolled biometric, or null. `name` completes "Unlock with …". */
+/**
+ * Returns `{icon, name}` of the enrolled biometric, null if there is none, or undefined while that
+ * is unknown. `name` completes "Unlock with …".
+ */
 export function useBiometricKind() {
   const { biometrics } = useServices();
-  const [kind, setKind] = useState(null);
+  const [kind, setKind] = useState();
   useEffect(() => {
     biometrics.getKind().then(setKind);
   }, [biometrics]);
-  return BIOMETRIC_KINDS[kind] ?? null;
+  return kind && BIOMETRIC_KINDS[kind];
 }

@@ -16,7 +16,8 @@ function describeError(error) {
 export function useProblemDraft() {
   const { createId, system } = useServices();
   const { database, media } = useSession();
-  const { draft, updateDraft, clearDraft, startScreenSelection } = useContext(ProblemReportContext);
+  const { draft, updateDraft, setText, clearDraft, startScreenSelection } =
+    useContext(ProblemReportContext);
   const { appVersion, ...device } = system.getDeviceInfo();
 
   async function sendDraft() {
@@ -40,8 +41,8 @@ export function useProblemDraft() {
     } else {
       await saveReport(database);
     }
-    clearDraft();
+    await clearDraft();
   }
 
-  return { draft, appVersion, device, updateDraft, startScreenSelection, sendDraft };
+  return { draft, appVersion, device, updateDraft, setText, startScreenSelection, sendDraft };
 }

@@ -1,11 +1,11 @@
 import { updatePassword } from "../../api/me";
 import { useSession } from "../useSession";
 
-/** Returns `savePassword(password)`, which throws ApiError. */
+/** Returns `savePassword(password, proof)`, which throws ApiError. */
 export function useSavePassword() {
   const { apiClient, syncEngine } = useSession();
-  return async function savePassword(password) {
-    await updatePassword(apiClient, password);
+  return async function savePassword(password, proof) {
+    await updatePassword(apiClient, password, proof);
     syncEngine.requestSync(); // Refreshes user.hasPassword.
   };
 }

@@ -9,6 +9,7 @@ STATUS_BY_ERROR_CODE = {
     "token_invalid": 401,
     "token_expired": 401,
     "user_disabled": 401,
+    "account_deleted": 401,
     "org_suspended": 401,
     "insufficient_credits": 402,
     "forbidden": 403,

@@ -3,6 +3,7 @@ import { createApiClient } from "../../api/createApiClient";
 import { coalesceCalls } from "../../utils/concurrency";
 import { createTaskQueue } from "../../utils/createTaskQueue";
 import { logError } from "../../utils/errorLog";
+import { calculateRetryDelay } from "../media/retryPolicy";
 
 const STORAGE_KEY = "tokensToRevoke";
 
@@ -12,6 +13,8 @@ const STORAGE_KEY = "tokensToRevoke";
  */
 export function createTokenRevoker(services) {
   const { enqueueTask } = createTaskQueue();
+  let failureCount = 0;
+  let retryTimer = null;
   const readTokens = async () =>
     JSON.parse(await services.secureStorage.getItem(STORAGE_KEY)) ?? [];
 
@@ -29,7 +32,7 @@ export function createTokenRevoker(services) {
       try {
         await revokeToken(createApiClient(services, { loadToken: () => token }));
       } catch (error) {
-        if (error.status !== 401) {
+        if (error.status !== 401 || error.code === "unavailable") {
           throw error;
         }
       }
@@ -37,11 +40,22 @@ export function createTokenRevoker(services) {
     }
   }
 
+  const revokeQueuedTokens = coalesceCalls(async () => {
+    clearTimeout(retryTimer);
+    try {
+      await revokeTokens();
+      failureCount = 0;
+    } catch (error) {
+      logError("revoke tokens", error);
+      failureCount += 1;
+      retryTimer = setTimeout(revokeQueuedTokens, calculateRetryDelay(failureCount));
+    }
+  });
+
   return {
     queueToken: (token) => updateTokens((tokens) => [...tokens, token]),
-    /** Never rejects: a token that cannot be revoked now stays queued for the next call. */
-    revokeQueuedTokens: coalesceCalls(() =>
-      revokeTokens().catch((error) => logError("revoke tokens", error)),
-    ),
+    /** Never rejects: a token that cannot be revoked now is retried with a growing delay. */
+    revokeQueuedTokens,
+    cancelRetry: () => clearTimeout(retryTimer),
   };
 }

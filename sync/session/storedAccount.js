@@ -6,14 +6,16 @@ const TOKEN_LIFETIME_MS = 30 * 24 * 60 * 60 * 1000;
 // user's token.
 const getTokenKey = (userId) => `token.${userId}`;
 const getPreferencesKey = (userId) => `preferences.${userId}`;
+export const getLastRoutesKey = (userId) => `lastRoutes:${userId}`;
 
-/** Get the signed-in account, {user, org, expiresAt}, or null. It holds no token. */
+/** Get the signed-in account, {user, org, expiresAt, isDeleted?}, or null. It holds no token. */
 export async function loadAccount(services) {
   return JSON.parse(await services.keyValueStore.getItem(ACCOUNT_KEY));
 }
 
-export function saveProfile(services, { user, org, expiresAt }) {
-  return services.keyValueStore.setItem(ACCOUNT_KEY, JSON.stringify({ user, org, expiresAt }));
+export function saveProfile(services, { user, org, expiresAt, isDeleted }) {
+  const account = { user, org, expiresAt, isDeleted };
+  return services.keyValueStore.setItem(ACCOUNT_KEY, JSON.stringify(account));
 }
 
 export async function saveAccount(services, account) {
@@ -27,10 +29,11 @@ export async function removeAccount(services, userId) {
   await services.secureStorage.removeItem(getTokenKey(userId));
 }
 
-/** Remove what outlives a sign-out: the user's preferences and e-mail address. */
+/** Remove what outlives a sign-out: the user's preferences, last routes and e-mail address. */
 export async function removeUserSettings(services, userId) {
   await services.keyValueStore.removeItem(LAST_EMAIL_KEY);
   await services.keyValueStore.removeItem(getPreferencesKey(userId));
+  await services.keyValueStore.removeItem(getLastRoutesKey(userId));
 }
 
 /** Get a new token's expiresAt on this phone's clock, which may be far from the server's. */
@@ -61,6 +64,7 @@ export function getDefaultPreferences(services) {
     photoQuality: "standard",
     isBiometricEnabled: false,
     hasSeenBiometricOffer: false,
+    unlockFailureCount: 0,
   };
 }
 

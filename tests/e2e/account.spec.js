@@ -44,6 +44,7 @@ test("a password set in Settings signs in", async ({ server, org, phone, page })
 
   await getButton(page, "Settings").click();
   await getButton(page, "Change password").click();
+  await page.getByLabel("Current password").fill(org.users.estimator.password);
   await page.getByLabel("New password").fill(password);
   await getButton(page, "Save password").click();
   await expect(page.getByLabel("New password")).toBeHidden();

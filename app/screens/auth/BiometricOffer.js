@@ -1,4 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
+import { useState } from "react";
 
 import ConfirmSheet from "../../../components/ui/ConfirmSheet";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
@@ -6,7 +7,28 @@ import { useBiometricKind } from "../../../hooks/auth/useBiometricKind";
 import { usePreferences } from "../../../hooks/settings/usePreferences";
 import { useServices } from "../../../hooks/useServices";
 
-/** Offers biometric unlock once, when its screen is focused, so that it never covers a link's report. */
+function TurnOffOffer() {
+  const { setPreference } = usePreferences();
+  const [isDeclined, setIsDeclined] = useState(false);
+  const disableBiometrics = useAsyncAction(() => setPreference("isBiometricEnabled", false));
+  return (
+    <ConfirmSheet
+      isVisible={useIsFocused() && !isDeclined}
+      title="Turn off unlock?"
+      message="Parapet can't use a face or fingerprint on this phone any more. While unlock stays on, you have to sign in, with signal, each time it starts."
+      cancelLabel="Keep it on"
+      confirmLabel="Turn off"
+      isLoading={disableBiometrics.isRunning}
+      onConfirm={disableBiometrics.run}
+      onClose={() => setIsDeclined(true)}
+    />
+  );
+}
+
+/**
+ * Offers to turn biometric unlock on, once, and off if the phone has lost its biometrics. It waits
+ * for its screen's focus, so that it never covers a link's report.
+ */
 export default function BiometricOffer() {
   const { biometrics } = useServices();
   const { hasSeenBiometricOffer, isBiometricEnabled, setPreference } = usePreferences();
@@ -20,6 +42,7 @@ export default function BiometricOffer() {
     await closeOffer();
   });
 
+  if (isBiometricEnabled && biometricKind === null) return <TurnOffOffer />;
   if (!biometricKind || !isFocused || hasSeenBiometricOffer || isBiometricEnabled) return null;
   return (
     <ConfirmSheet

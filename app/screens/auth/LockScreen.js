@@ -1,5 +1,5 @@
 import { StatusBar } from "expo-status-bar";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent } from "react";
 import { ScrollView, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
@@ -12,29 +12,26 @@ import { useAuth } from "../../../hooks/auth/useAuth";
 import { useBiometricKind } from "../../../hooks/auth/useBiometricKind";
 import { usePendingLink } from "../../../hooks/reports/usePendingLink";
 import { useServices } from "../../../hooks/useServices";
-import { useToast } from "../../../hooks/useToast";
+import { usePreferences } from "../../../hooks/settings/usePreferences";
 import { ColorSchemeContext, createStyles, LAYOUT, RADII, SPACING } from "../../../styles/theme";
 import { formatCount } from "../../../domain/measurements/formatQuantity";
-
-const MAX_FAILURE_COUNT = 3;
+import { MAX_UNLOCK_FAILURE_COUNT } from "../../../domain/auth/sessionRules";
 
 export default function LockScreen() {
   const styles = useStyles();
   const { appState, biometrics } = useServices();
-  const { user, unlock, abandonLock } = useAuth();
+  const { user, unlock, recordUnlockFailures, abandonLock } = useAuth();
   const { pendingLink } = usePendingLink();
   const biometricKind = useBiometricKind();
-  const showToast = useToast();
-  const [failureCount, setFailureCount] = useState(0);
+  const { unlockFailureCount: failureCount } = usePreferences();
 
   const prompt = useAsyncAction(async () => {
     const result = await biometrics.authenticate();
     if (result === "success") return unlock();
-    if (result === "cancelled") return;
-    if (result === "failed" && failureCount + 1 < MAX_FAILURE_COUNT)
-      return setFailureCount(failureCount + 1);
-    showToast({ message: "Parapet couldn't be unlocked. Sign in with a code." });
-    await abandonLock();
+    if (result === "failed") return recordUnlockFailures(failureCount + 1);
+    // The system locks its sensor only after more failures than the app allows.
+    if (result === "lockout") return recordUnlockFailures(MAX_UNLOCK_FAILURE_COUNT);
+    if (result === "unavailable") return abandonLock("unlock_unavailable");
   });
 
   // The system can launch the app in the background to upload, where a prompt would fail.
@@ -76,7 +73,7 @@ export default function LockScreen() {
           </View>
           {failureCount > 0 && (
             <AppText role="alert" color="warning" isCentered>
-              {`Not recognised. ${formatCount(MAX_FAILURE_COUNT - failureCount, "try", "tries")} left.`}
+              {`Not recognised. ${formatCount(MAX_UNLOCK_FAILURE_COUNT - failureCount, "try", "tries")} left.`}
             </AppText>
           )}
           <Button

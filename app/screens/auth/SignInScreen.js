@@ -22,8 +22,11 @@ const FIELDS_BY_ERROR_CODE = {
   invalid_password: "password",
 };
 
+const RETURN_LABELS = { lock: "Back to unlock", session: "Not now" };
+
 export default function SignInScreen({ navigation }) {
-  const { lastEmail, signOutReason, requestCode, signInWithPassword } = useAuth();
+  const { lastEmail, signOutReason, returnTarget, requestCode, signInWithPassword, cancelSignIn } =
+    useAuth();
   const { pendingLink } = usePendingLink();
   const [isUsingPassword, setIsUsingPassword] = useState(false);
   const { control, formState, handleSubmit, setError, setFocus, getValues } = useForm({
@@ -54,7 +57,22 @@ export default function SignInScreen({ navigation }) {
 
   return (
     <AuthLayout title="Sign in">
-      {signOutReason && <Banner message={getErrorMessage({ code: signOutReason })} />}
+      {signOutReason && (
+        <Banner
+          {...(signOutReason === "account_deleted" && {
+            tone: "success",
+            icon: "checkmark-circle-outline",
+          })}
+          message={getErrorMessage({ code: signOutReason })}
+        />
+      )}
+      {returnTarget === "session" && (
+        <Banner
+          tone="link"
+          icon="time-outline"
+          message="Sign in for another 30 days. Your work stays on this phone."
+        />
+      )}
       {pendingLink && (
         <Banner tone="link" icon="document-text-outline" message="Sign in to open the report." />
       )}
@@ -97,6 +115,14 @@ export default function SignInScreen({ navigation }) {
         isDisabled={isRunning}
         onPress={() => setIsUsingPassword(!isUsingPassword)}
       />
+      {returnTarget && (
+        <Button
+          variant="plain"
+          label={RETURN_LABELS[returnTarget]}
+          isDisabled={isRunning}
+          onPress={() => cancelSignIn()}
+        />
+      )}
     </AuthLayout>
   );
 }

@@ -11,10 +11,11 @@ import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { useIsOnline } from "../../../hooks/useIsOnline";
 import { useProblemDraft } from "../../../hooks/problems/useProblemDraft";
 import { useToast } from "../../../hooks/useToast";
+import { logError } from "../../../utils/errorLog";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
 
 export default function ReportProblemScreen({ navigation }) {
-  const { draft, appVersion, device, updateDraft, startScreenSelection, sendDraft } =
+  const { draft, appVersion, device, updateDraft, setText, startScreenSelection, sendDraft } =
     useProblemDraft();
   const isOnline = useIsOnline();
   const showToast = useToast();
@@ -23,7 +24,7 @@ export default function ReportProblemScreen({ navigation }) {
 
   function changeText(text) {
     setTextError(null);
-    updateDraft({ text });
+    setText(text).catch((error) => logError("save problem draft", error));
   }
 
   const sendReport = useAsyncAction(async () => {
@@ -51,7 +52,7 @@ export default function ReportProblemScreen({ navigation }) {
         label="What went wrong?"
         placeholder="What were you doing, and what did you expect?"
         multiline
-        maxLength={LIMITS.maxNoteLength}
+        maxLength={LIMITS.maxSummaryLength}
         value={draft.text}
         error={textError}
         onChangeText={changeText}

@@ -2,6 +2,7 @@ import { useForm } from "react-hook-form";
 
 import ControlledTextField from "../../../components/form/ControlledTextField";
 import AppText from "../../../components/ui/AppText";
+import Banner from "../../../components/ui/Banner";
 import Button from "../../../components/ui/Button";
 import Card from "../../../components/ui/Card";
 import IconTile from "../../../components/ui/IconTile";
@@ -19,7 +20,7 @@ import { useScreenHeader } from "../../navigation/useScreenHeader";
 import UnsyncedWorkWarning from "./UnsyncedWorkWarning";
 
 export default function DeleteAccountScreen({ navigation }) {
-  const { user } = useSession();
+  const { user, org } = useSession();
   const { deleteAccount } = useAuth();
   const { data: unsyncedCounts } = useUnsyncedWork();
   const isOnline = useIsOnline();
@@ -45,6 +46,13 @@ export default function DeleteAccountScreen({ navigation }) {
       }
     >
       {!isOnline && <OfflineBanner message="Deleting your account needs a connection." />}
+      {org.isOnlyAdmin && (
+        <Banner
+          icon="key-outline"
+          title="You're the only admin."
+          message={`Without you, nobody can manage ${org.name}'s users and projects. Make someone else an admin in the console first.`}
+        />
+      )}
       <UnsyncedWorkWarning
         tone="error"
         counts={unsyncedCounts}

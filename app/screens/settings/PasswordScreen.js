@@ -15,7 +15,9 @@ import { useSavePassword } from "../../../hooks/settings/useSavePassword";
 import { useSession } from "../../../hooks/useSession";
 import { useToast } from "../../../hooks/useToast";
 import { getErrorMessage } from "../../../domain/errorMessages";
+import { extractCode } from "../../../domain/auth/signInInput";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
+import PasswordProofField from "./PasswordProofField";
 
 const TOO_SHORT_MESSAGE = `Use at least ${LIMITS.minPasswordLength} characters.`;
 const PASSWORD_RULES = {
@@ -23,23 +25,46 @@ const PASSWORD_RULES = {
   minLength: { value: LIMITS.minPasswordLength, message: TOO_SHORT_MESSAGE },
 };
 
+function getProofErrorMessage({ code, fields }) {
+  if (fields?.currentPassword) return "That isn't your current password. Try again, or use a code.";
+  if (fields?.code) return getErrorMessage({ code: "invalid_code" });
+  return code === "rate_limited" ? getErrorMessage({ code }) : null;
+}
+
 export default function PasswordScreen({ navigation }) {
   const { user } = useSession();
   const savePassword = useSavePassword();
   const isOnline = useIsOnline();
   const showToast = useToast();
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
-  const { control, handleSubmit, setError } = useForm({ defaultValues: { password: "" } });
+  const [isCodeSent, setIsCodeSent] = useState(false);
+  const { control, handleSubmit, setError, resetField } = useForm({
+    defaultValues: { proof: "", password: "" },
+  });
   useScreenHeader({ title: user.hasPassword ? "Change password" : "Set a password" });
 
   const submitForm = useAsyncAction(
-    handleSubmit(async ({ password }) => {
-      await savePassword(password);
-      showToast({ message: "Password saved" });
+    handleSubmit(async ({ proof, password }) => {
+      const proofFields = isCodeSent ? { code: extractCode(proof) } : { currentPassword: proof };
+      await savePassword(password, user.hasPassword ? proofFields : {});
+      showToast({
+        message: user.hasPassword
+          ? "Password changed. You're signed out everywhere else."
+          : "Password saved",
+      });
       navigation.goBack();
     }),
-    (error) => setError("password", { message: getErrorMessage(error) }),
+    (error) => {
+      const proofMessage = user.hasPassword && getProofErrorMessage(error);
+      if (proofMessage) setError("proof", { message: proofMessage });
+      else setError("password", { message: getErrorMessage(error) });
+    },
   );
+
+  function showCodeField() {
+    resetField("proof");
+    setIsCodeSent(true);
+  }
 
   return (
     <Screen
@@ -49,8 +74,18 @@ export default function PasswordScreen({ navigation }) {
     >
       {!isOnline && <OfflineBanner message="Saving a password needs a connection." />}
       <AppText color="textSecondary">
-        With a password you can sign in without waiting for an e-mail. A code always works too.
+        {user.hasPassword
+          ? "Changing your password signs you out on your other phones and browsers. Unsent work stays on them."
+          : "With a password you can sign in without waiting for an e-mail. A code always works too."}
       </AppText>
+      {user.hasPassword && (
+        <PasswordProofField
+          control={control}
+          isCodeSent={isCodeSent}
+          isPasswordVisible={isPasswordVisible}
+          onCodeSent={showCodeField}
+        />
+      )}
       <ControlledTextField
         control={control}
         name="password"
@@ -61,7 +96,7 @@ export default function PasswordScreen({ navigation }) {
         autoComplete="new-password"
         autoCapitalize="none"
         autoCorrect={false}
-        autoFocus
+        autoFocus={!user.hasPassword}
         returnKeyType="done"
         onSubmitEditing={submitForm.run}
       />

@@ -11,6 +11,7 @@ import { useSession } from "../../../hooks/useSession";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
 import UploadSummaryCard from "../uploads/UploadSummaryCard";
 import { canWriteRecords } from "../../../domain/permissions";
+import AccountNotices from "./AccountNotices";
 import NotificationSettings from "./NotificationSettings";
 import PhoneSettings from "./PhoneSettings";
 import SignOutSheet from "./SignOutSheet";
@@ -27,6 +28,7 @@ export default function SettingsScreen({ navigation }) {
   return (
     <Screen>
       <ProfileCard user={user} org={org} />
+      <AccountNotices />
       <UploadSummaryCard />
 
       <SectionTitle>Notify me when</SectionTitle>

@@ -5,7 +5,7 @@ from flask import Blueprint
 from parapet.api.routing import api_route, get_current_auth_token
 from parapet.models import User
 from parapet.schemas.accounts import MeSchema, NewPasswordSchema
-from parapet.services.accounts.passwords import set_password
+from parapet.services.accounts.password_change import change_password
 from parapet.services.accounts.profile import get_profile
 
 blueprint = Blueprint("me", __name__)
@@ -19,5 +19,7 @@ def get_me(user: User) -> dict[str, Any]:
 
 @api_route(blueprint, "PUT", "/me/password", body=NewPasswordSchema)
 def update_password(user: User, body: dict[str, Any]) -> None:
-    """Set or change the password. A change signs out the user's other sessions."""
-    set_password(get_current_auth_token(), body["password"])
+    """Set the password. A change needs currentPassword or code, and ends other sessions."""
+    change_password(
+        get_current_auth_token(), body["password"], body.get("current_password"), body.get("code")
+    )

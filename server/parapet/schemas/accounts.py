@@ -58,6 +58,7 @@ class OrgSchema(ApiSchema):
     status = Choice(["active", "suspended"], required=True)
     default_time_zone = fields.String(allow_none=True)
     credit_balance = fields.Integer(required=True, allow_none=True)
+    is_only_admin = Boolean()
 
 
 class MeSchema(ApiSchema):
@@ -91,3 +92,5 @@ def _validate_password_length(password: str) -> None:
 
 class NewPasswordSchema(ApiSchema):
     password = Text(MAX_PASSWORD_LENGTH, required=True, validate=_validate_password_length)
+    current_password = Text(MAX_PASSWORD_LENGTH)
+    code = Text(MAX_CODE_LENGTH)

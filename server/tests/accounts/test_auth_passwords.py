@@ -19,6 +19,10 @@ def verify_password(client, user, password=PASSWORD):
     return client.post("/auth/verify", json={"email": user.email, "password": password})
 
 
+def change_password(phone, password="a new long password", **proof):
+    return phone.put("/me/password", json={"password": password, **proof})
+
+
 def test_password_signs_in(client, user):
     assert verify_password(client, user).json["user"]["id"] == str(user.id)
 
@@ -76,7 +80,7 @@ def test_correct_passwords_are_not_limited(client, user):
 
 
 def test_set_password_replaces_the_old_one(client, user):
-    sign_in(user).put("/me/password", json={"password": "a new long password"})
+    change_password(sign_in(user), currentPassword=PASSWORD)
 
     assert verify_password(client, user, "a new long password").status_code == 200
     assert verify_password(client, user).status_code == 401
@@ -89,7 +93,7 @@ def test_short_password_is_refused(user):
 
 
 def test_every_character_of_a_password_over_72_bytes_counts(client, user):
-    sign_in(user).put("/me/password", json={"password": "é" * 80 + "a"})
+    change_password(sign_in(user), "é" * 80 + "a", currentPassword=PASSWORD)
 
     assert verify_password(client, user, "é" * 80 + "a").status_code == 200
     assert verify_password(client, user, "é" * 80 + "b").status_code == 401
@@ -106,7 +110,7 @@ def test_password_matches_in_either_unicode_form(client, org):
 def test_changing_password_revokes_only_other_sessions(user):
     phone, tablet = sign_in(user), sign_in(user)
 
-    phone.put("/me/password", json={"password": "a new long password"})
+    change_password(phone, currentPassword=PASSWORD)
 
     assert phone.get("/me").status_code == 200
     assert_error(tablet.get("/me"), 401, "token_invalid")
@@ -118,3 +122,35 @@ def test_setting_first_password_keeps_other_sessions(inspector):
     phone.put("/me/password", json={"password": PASSWORD})
 
     assert tablet.get("/me").json["user"]["hasPassword"] is True
+
+
+@pytest.mark.parametrize(
+    ("proof", "expected_field"),
+    [
+        ({}, "currentPassword"),
+        ({"currentPassword": "not the password"}, "currentPassword"),
+        ({"code": "123456"}, "code"),
+    ],
+)
+def test_change_without_valid_proof_is_refused(client, user, proof, expected_field):
+    response = change_password(sign_in(user), **proof)
+
+    assert_error(response, 422, "validation_failed")
+    assert list(response.json["error"]["fields"]) == [expected_field]
+    assert verify_password(client, user).status_code == 200
+
+
+def test_mailed_code_replaces_a_forgotten_password(client, user, mailer):
+    client.post("/auth/code", json={"email": user.email})
+
+    change_password(sign_in(user), code=mailer.get_last_code())
+
+    assert verify_password(client, user, "a new long password").status_code == 200
+
+
+def test_wrong_current_passwords_are_rate_limited(user):
+    phone = sign_in(user)
+    for _ in range(10):
+        change_password(phone, currentPassword="not the password")
+
+    assert_error(change_password(phone, currentPassword=PASSWORD), 429, "rate_limited")

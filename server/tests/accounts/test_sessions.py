@@ -59,7 +59,7 @@ def test_token_signed_with_another_key_is_refused(app, inspector):
 
 
 @pytest.mark.parametrize(
-    ("status", "expected_code"), [("disabled", "user_disabled"), ("deleted", "token_invalid")]
+    ("status", "expected_code"), [("disabled", "user_disabled"), ("deleted", "account_deleted")]
 )
 def test_inactive_user_is_signed_out_with_reason(inspector, status, expected_code):
     client = sign_in(inspector)

@@ -1,14 +1,24 @@
+import { PASSWORD, SIGN_IN_CODE } from "./auth";
+
+function findProofError({ code, currentPassword }) {
+  if (code === SIGN_IN_CODE || currentPassword === PASSWORD) return null;
+  const fields = { [code ? "code" : "currentPassword"]: ["is wrong"] };
+  return { status: 422, body: { error: { code: "validation_failed", message: "", fields } } };
+}
+
 export function createAccountRoutes({ state }) {
   return {
     "POST /auth/signout": () => ({ status: 204 }),
     "GET /me": () => ({ body: { user: state.user, org: state.org } }),
-    "PUT /me/password": () => {
+    "PUT /me/password": ({ body }) => {
+      const errorReply = state.user.hasPassword && findProofError(body);
+      if (errorReply) return errorReply;
       state.user = { ...state.user, hasPassword: true };
       return { status: 204 };
     },
     "DELETE /me": () => {
       state.user = { ...state.user, status: "deleted" };
-      state.unauthorizedCode = "token_invalid";
+      state.unauthorizedCode = "account_deleted";
       return { status: 204 };
     },
   };

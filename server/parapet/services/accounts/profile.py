@@ -1,8 +1,10 @@
 from typing import Any
 
-from parapet.models import User
+from sqlalchemy import select
+
+from parapet.models import User, db
 from parapet.services.accounts.credits import get_credit_balance
-from parapet.services.permissions import has_capability
+from parapet.services.permissions import get_roles_with_capability, has_capability
 
 
 def get_profile(user: User) -> dict[str, Any]:
@@ -17,5 +19,19 @@ def get_profile(user: User) -> dict[str, Any]:
             "status": org.status,
             "default_time_zone": org.default_time_zone,
             "credit_balance": credit_balance,
+            "is_only_admin": is_only_admin(user),
         },
     }
+
+
+def is_only_admin(user: User) -> bool:
+    """Check whether user is the one active admin of their organisation."""
+    if not has_capability(user, "administer"):
+        return False
+    query = (
+        select(User.id)
+        .filter_by(org_id=user.org_id, status="active")
+        .where(User.role.in_(get_roles_with_capability("administer")))
+        .limit(2)
+    )
+    return list(db.session.scalars(query)) == [user.id]

@@ -5,8 +5,8 @@ from uuid import UUID
 
 from flask_jwt_extended import create_access_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
-from jwt import ExpiredSignatureError, PyJWTError
-from sqlalchemy import delete
+from jwt import PyJWTError
+from sqlalchemy import delete, select
 from sqlalchemy.orm import joinedload
 
 from parapet.clock import get_now
@@ -36,12 +36,18 @@ def encode_token(auth_token: AuthToken) -> str:
 
 def authenticate_token(encoded_token: str) -> AuthToken:
     try:
-        claims = decode_token(encoded_token)
-    except ExpiredSignatureError as error:
-        raise ApiError("token_expired", "Token has expired") from error
+        claims = decode_token(encoded_token, allow_expired=True)
     except (PyJWTError, JWTExtendedException) as error:
         raise ApiError("token_invalid", "Token is malformed or has a wrong signature") from error
-    return get_active_session(UUID(claims["jti"]))
+    try:
+        if claims["exp"] <= get_now().timestamp():
+            raise ApiError("token_expired", "Token has expired")
+        return get_active_session(UUID(claims["jti"]))
+    except ApiError as error:
+        # Deletion removes the user's AuthToken rows, so only the signed claim identifies them.
+        if db.session.scalar(select(User.status).filter_by(id=UUID(claims["sub"]))) == "deleted":
+            raise ApiError("account_deleted", "Account has been deleted") from error
+        raise
 
 
 def get_active_session(auth_token_id: UUID) -> AuthToken:

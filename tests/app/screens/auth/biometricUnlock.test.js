@@ -2,7 +2,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { createSignedInPhone } from "../../../support/createSignedInPhone";
 import { renderApp, restartApp } from "../../../support/renderApp";
-import { pressControl } from "../../../support/userActions";
+import { pressControl, signInWithCode } from "../../../support/userActions";
 
 async function createPhone({ isBiometricEnabled, result }) {
   const { services } = await createSignedInPhone({ preferences: { isBiometricEnabled } });
@@ -74,6 +74,61 @@ test("prompts only once a background launch comes to the foreground", async () =
   expect(services.biometrics.getPromptCount()).toBe(0);
 
   await act(async () => services.appState.setIsActive(true));
+
+  expect(await screen.findByText("Harbor Warehouse")).toBeVisible();
+});
+
+test("keeps the failure count across a restart", async () => {
+  const services = await createPhone({ isBiometricEnabled: true, result: "failed" });
+  renderApp({ services });
+  await screen.findByText("Not recognised. 2 tries left.");
+
+  restartApp({ services });
+
+  expect(await screen.findByText("Not recognised. 1 try left.")).toBeVisible();
+});
+
+test("requires a sign-in after three failures and a restart, then unlocks again", async () => {
+  const services = await createPhone({ isBiometricEnabled: true, result: "failed" });
+  renderApp({ services });
+  await screen.findByText("Not recognised. 2 tries left.");
+  await pressControl("Unlock with Face ID");
+  await screen.findByText("Not recognised. 1 try left.");
+  await pressControl("Unlock with Face ID");
+  await screen.findByLabelText("Work e-mail");
+  services.biometrics.setResult("success");
+
+  restartApp({ services });
+  await screen.findByText(/Too many failed tries to unlock/);
+  expect(screen.queryByText("Back to unlock")).toBeNull();
+  await signInWithCode();
+  await screen.findByText("Harbor Warehouse");
+  restartApp({ services });
+
+  expect(await screen.findByText("Harbor Warehouse")).toBeVisible();
+});
+
+test("returns from the code sign-in to the lock while offline", async () => {
+  const services = await createPhone({ isBiometricEnabled: true, result: "cancelled" });
+  services.network.setIsOnline(false);
+  renderApp({ services });
+  await pressControl("Sign in with a code");
+  services.biometrics.setResult("success");
+
+  await pressControl("Back to unlock");
+
+  expect(await screen.findByText("Harbor Warehouse")).toBeVisible();
+});
+
+test("offers to turn unlock off once the phone has no biometrics", async () => {
+  const services = await createPhone({ isBiometricEnabled: true, result: "unavailable" });
+  services.biometrics.setKind(null);
+  renderApp({ services });
+  await signInWithCode();
+
+  await pressControl("Turn off");
+  await waitFor(() => expect(screen.queryByText("Turn off unlock?")).toBeNull());
+  restartApp({ services });
 
   expect(await screen.findByText("Harbor Warehouse")).toBeVisible();
 });

@@ -1,11 +1,13 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { createSignedInPhone } from "../../../support/createSignedInPhone";
+import { PASSWORD, SIGN_IN_CODE } from "../../../support/createFakeServer";
+import { buildOrg, buildUser } from "../../../support/factories";
 import { renderRoute } from "../../../support/renderRoute";
 import { enterText, pressControl, signInWithCode } from "../../../support/userActions";
 
-async function openSettings({ isOnline = true } = {}) {
-  const { services } = await createSignedInPhone();
+async function openSettings({ isOnline = true, ...serverOptions } = {}) {
+  const { services } = await createSignedInPhone(serverOptions);
   services.network.setIsOnline(isOnline);
   await renderRoute(services, "Settings");
   return services;
@@ -66,6 +68,22 @@ describe("account deletion", () => {
     ).toBeVisible();
   });
 
+  test("warns the only admin", async () => {
+    await openSettings({ org: buildOrg({ isOnlyAdmin: true }) });
+
+    await pressControl("Delete account");
+
+    expect(await screen.findByText("You're the only admin.")).toBeVisible();
+  });
+
+  test("is confirmed on screen", async () => {
+    await openSettings();
+
+    await submitDeletion("dana@example.com");
+
+    expect(await screen.findByText(/Your account is deleted/)).toBeVisible();
+  });
+
   test("is refused for another address", async () => {
     const { http } = await openSettings();
 
@@ -90,5 +108,42 @@ describe("account deletion", () => {
     await submitDeletion("dana@example.com");
 
     expect(await screen.findByText(/Can't reach Parapet/)).toBeVisible();
+  });
+});
+
+describe("a password change", () => {
+  async function enterNewPassword() {
+    await openSettings({ user: buildUser({ hasPassword: true }) });
+    await pressControl("Change password");
+    await enterText("New password", "Ponding at drain 4");
+  }
+
+  test("says that other sessions end, and takes the current password", async () => {
+    await enterNewPassword();
+    expect(screen.getByText(/signs you out on your other phones and browsers/)).toBeVisible();
+
+    await enterText("Current password", PASSWORD);
+    await pressControl("Save password");
+
+    expect(await screen.findByText(/Password changed/)).toBeVisible();
+  });
+
+  test("shows a wrong current password beside its field", async () => {
+    await enterNewPassword();
+
+    await enterText("Current password", "not the password");
+    await pressControl("Save password");
+
+    expect(await screen.findByText(/That isn't your current password/)).toBeVisible();
+  });
+
+  test("takes a mailed code in place of the current password", async () => {
+    await enterNewPassword();
+
+    await pressControl("Forgot it? E-mail me a code");
+    await enterText("6-digit code", SIGN_IN_CODE);
+    await pressControl("Save password");
+
+    expect(await screen.findByText(/Password changed/)).toBeVisible();
   });
 });

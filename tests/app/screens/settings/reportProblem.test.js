@@ -1,6 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { acceptUploads } from "../../../support/acceptUploads";
+import { buildErrorReply } from "../../../support/createFakeServer";
 import { createSignedInPhone } from "../../../support/createSignedInPhone";
 import { renderApp, restartApp } from "../../../support/renderApp";
 import { renderRoute } from "../../../support/renderRoute";
@@ -142,4 +143,44 @@ test("a screen that throws offers a report with its screenshot and error", async
     screenshotKey: expect.any(String),
     deviceInfo: { screenName: "Settings", errorDetails: expect.stringContaining("RangeError") },
   });
+});
+
+test("keeps a description of 5,000 characters across a restart", async () => {
+  const services = await openRoute("Settings");
+  const text = "a".repeat(5000);
+  await pressControl("Report a problem");
+  await enterText(TEXT_LABEL, text);
+
+  restartApp({ services });
+  await pressControl("Report a problem");
+
+  await waitFor(() => expect(screen.getByLabelText(TEXT_LABEL)).toHaveDisplayValue(text));
+  expect(screen.getByLabelText(TEXT_LABEL)).toHaveProp("maxLength", 5000);
+});
+
+test("sends the description alone if the server rejects the diagnostics", async () => {
+  const { http } = await openRoute("Settings");
+  http.addRoute("POST /problems", ({ body }) =>
+    body.deviceInfo
+      ? buildErrorReply(422, "validation_failed")
+      : { status: 201, body: { id: body.id } },
+  );
+  await pressControl("Report a problem");
+
+  await sendReport();
+
+  await waitFor(() => expect(http.getRequests("POST /problems")).toHaveLength(2));
+  expect(http.getRequests("POST /problems")[1].body.text).toBe("The camera froze");
+});
+
+test("returns a rejected report to the user", async () => {
+  const { http } = await openRoute("Settings");
+  http.addRoute("POST /problems", () => buildErrorReply(422, "validation_failed"));
+  await pressControl("Report a problem");
+  await sendReport();
+  await screen.findByText("Your problem report wasn't sent.");
+
+  await pressControl("Edit");
+
+  expect(await screen.findByLabelText(TEXT_LABEL)).toHaveDisplayValue("The camera froze");
 });
