@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { describeLastFinding } from "../../domain/inspections/earlierDefects";
 import { describeFindingSection } from "../../domain/inspections/findingLocation";
 import { getFindingTitle } from "../../domain/inspections/findings";
-import { formatNumber, joinDetails } from "../../domain/measurements/formatQuantity";
+import { formatNumber } from "../../domain/measurements/formatQuantity";
 import { LAYOUT, SPACING } from "../../styles/theme";
 import AppText from "../ui/AppText";
 import Badge from "../ui/Badge";
@@ -48,10 +48,10 @@ export default function ChangesCard({ changes, roof, timeZone, units }) {
           <ListRow
             key={defect.id}
             title={getFindingTitle(defect)}
-            subtitle={joinDetails(
+            subtitle={[
               describeLastFinding(defect, timeZone, units),
               describeFindingSection(defect, roof, defect.photo),
-            )}
+            ].filter(Boolean).join("\n")}
             trailing={<Badge {...CHANGE_BADGES[group]} />}
           />
         )),

@@ -10,7 +10,7 @@ const SIZE = 96;
 /** A photo from an earlier visit, with the day on which it was taken. */
 export default function DatedThumbnail({ photo, timeZone, onPress }) {
   return (
-    <View>
+    <View style={{ width: SIZE }}>
       <PhotoThumbnail
         photo={photo}
         size={SIZE}

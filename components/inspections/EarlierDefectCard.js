@@ -21,7 +21,7 @@ function AnswerActions({ finding, onTakePhoto, onOpenFinding, onClear }) {
   return (
     <View style={[LAYOUT.wrapRow, styles.actions]}>
       {!finding && (
-        <AppText variant="small" color="textSecondary" style={LAYOUT.fill}>
+        <AppText variant="small" color="textSecondary" style={[LAYOUT.fill, styles.notice]}>
           Closes when you submit
         </AppText>
       )}
@@ -29,7 +29,7 @@ function AnswerActions({ finding, onTakePhoto, onOpenFinding, onClear }) {
         <Button variant="plain" icon="camera" label="New photo" onPress={onTakePhoto} />
       )}
       {photoCount > 0 && (
-        <Badge tone="success" icon="checkmark" label={formatCount(photoCount, "new photo")} />
+        <Badge tone="success" icon="checkmark" label={formatCount(photoCount, "new photo")} style={styles.notice} />
       )}
       {finding && <Button variant="plain" label="Edit" onPress={onOpenFinding} />}
       <Button variant="plain" label="Clear" onPress={onClear} />
@@ -41,7 +41,8 @@ function AnswerActions({ finding, onTakePhoto, onOpenFinding, onClear }) {
 export default function EarlierDefectCard({
   defect,
   photo,
-  locationText,
+  sectionText,
+  distanceText,
   answer,
   timeZone,
   units,
@@ -52,27 +53,30 @@ export default function EarlierDefectCard({
 }) {
   const isStacked = useIsTextOversized();
   const title = getFindingTitle(defect);
-  const details = [describeLastFinding(defect, timeZone, units), locationText].filter(Boolean);
+  const details = [describeLastFinding(defect, timeZone, units), sectionText, distanceText];
   return (
     <Card role="group" aria-label={title}>
       <View style={[styles.header, !isStacked && styles.row]}>
         {photo && <DatedThumbnail photo={photo} timeZone={timeZone} onPress={onPressPhoto} />}
-        <View style={[styles.row, !isStacked && LAYOUT.fill]}>
-          <View style={LAYOUT.fill}>
-            <AppText weight="semibold">{title}</AppText>
-            <AppText variant="small" color="textSecondary">
-              {details.join("\n")}
+        <View style={!isStacked && LAYOUT.fill}>
+          <View style={styles.row}>
+            <AppText weight="semibold" style={LAYOUT.fill}>
+              {title}
             </AppText>
-            {["temporary", "deferred"].includes(defect.status) && (
-              <Badge
-                tone="warning"
-                label={LABELS.defectStatus[defect.status]}
-                style={styles.status}
+            {onFindSpot && (
+              <IconButton
+                icon="navigate-outline"
+                label="Find this spot"
+                onPress={onFindSpot}
+                style={styles.findButton}
               />
             )}
           </View>
-          {onFindSpot && (
-            <IconButton icon="navigate-outline" label="Find this spot" onPress={onFindSpot} />
+          <AppText variant="small" color="textSecondary">
+            {details.filter(Boolean).join("\n")}
+          </AppText>
+          {["temporary", "deferred"].includes(defect.status) && (
+            <Badge tone="warning" label={LABELS.defectStatus[defect.status]} style={styles.status} />
           )}
         </View>
       </View>
@@ -90,6 +94,8 @@ export default function EarlierDefectCard({
 const styles = StyleSheet.create({
   header: { alignItems: "stretch", gap: SPACING.md },
   row: { flexDirection: "row", alignItems: "center" },
+  findButton: { margin: -SPACING.md },
+  notice: { marginLeft: SPACING.md },
   status: { alignSelf: "flex-start", marginTop: SPACING.xs },
-  actions: { justifyContent: "space-between", marginBottom: -SPACING.sm },
+  actions: { justifyContent: "space-between", columnGap: 0, marginHorizontal: -SPACING.md, marginBottom: -SPACING.sm },
 });

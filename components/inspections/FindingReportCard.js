@@ -19,8 +19,7 @@ import { CHANGE_BADGES } from "./ChangesCard";
 export default function FindingReportCard({
   finding,
   number,
-  sectionText,
-  landmarkText,
+  locationText,
   change,
   units,
   isHighlighted,
@@ -35,7 +34,7 @@ export default function FindingReportCard({
   const categoryLabel = LABELS.category[finding.category];
   const isFromAi = finding.source === "ai_accepted";
   const hasText = Boolean(
-    change || landmarkText || earlierFinding || isFromAi || finding.note || finding.recommendation,
+    change || locationText || earlierFinding || isFromAi || finding.note || finding.recommendation,
   );
   return (
     <Card
@@ -49,7 +48,6 @@ export default function FindingReportCard({
         title={title}
         subtitle={joinDetails(
           title !== categoryLabel && categoryLabel,
-          sectionText,
           formatExtent(finding, units),
         )}
         trailing={<SeverityBadge severity={finding.severity} />}
@@ -58,11 +56,11 @@ export default function FindingReportCard({
       {hasText && (
         <View style={styles.texts}>
           {change && <Badge {...CHANGE_BADGES[change]} style={styles.badge} />}
-          {landmarkText ? (
+          {locationText ? (
             <View style={LAYOUT.row}>
               <Icon name="location-outline" size={17} color="textSecondary" />
               <AppText variant="small" style={LAYOUT.shrink}>
-                {landmarkText}
+                {locationText}
               </AppText>
             </View>
           ) : null}

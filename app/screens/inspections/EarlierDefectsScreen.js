@@ -16,7 +16,6 @@ import {
 } from "../../../domain/inspections/earlierDefects";
 import { describeFindingSection } from "../../../domain/inspections/findingLocation";
 import { formatDistance } from "../../../domain/measurements/formatLocation";
-import { joinDetails } from "../../../domain/measurements/formatQuantity";
 import { calculateDistanceM } from "../../../domain/photos/photoPosition";
 import { getReportTitle } from "../../../domain/reports/formatReport";
 import { useInspectionEditor } from "../../../hooks/inspections/useInspectionEditor";
@@ -86,7 +85,8 @@ function EarlierDefects({ navigation, editor }) {
       <EarlierDefectCard
         defect={defect}
         photo={photosById?.get(defect.photo?.id)}
-        locationText={joinDetails(describeFindingSection(defect, roof, defect.photo), distanceText)}
+        sectionText={describeFindingSection(defect, roof, defect.photo)}
+ distanceText={distanceText}
         answer={getDefectAnswer(inspection, defect.id)}
         finding={finding}
         timeZone={project.timeZone}

@@ -24,6 +24,7 @@ import {
   describeLandmarkOffset,
   findFindingSection,
 } from "../../../domain/inspections/findingLocation";
+import { joinDetails } from "../../../domain/measurements/formatQuantity";
 import VoiceNoteList from "../voice/VoiceNoteList";
 
 const OUTLINED_PLAN_HEIGHT = 280;
@@ -64,8 +65,7 @@ export default function InspectionReportBody({
       <FindingReportCard
         finding={finding}
         number={index + 1}
-        sectionText={describeFindingSection(finding, roof, photo)}
-        landmarkText={describeLandmarkOffset(roof, photo, units)}
+        locationText={joinDetails(describeFindingSection(finding, roof, photo), describeLandmarkOffset(roof, photo, units))}
         change={changes && getFindingChange(changes, finding)}
         units={units}
         isHighlighted={finding.id === findingId}
