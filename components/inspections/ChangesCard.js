@@ -51,7 +51,9 @@ export default function ChangesCard({ changes, roof, timeZone, units }) {
             subtitle={[
               describeLastFinding(defect, timeZone, units),
               describeFindingSection(defect, roof, defect.photo),
-            ].filter(Boolean).join("\n")}
+            ]
+              .filter(Boolean)
+              .join("\n")}
             trailing={<Badge {...CHANGE_BADGES[group]} />}
           />
         )),

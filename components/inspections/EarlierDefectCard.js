@@ -29,7 +29,12 @@ function AnswerActions({ finding, onTakePhoto, onOpenFinding, onClear }) {
         <Button variant="plain" icon="camera" label="New photo" onPress={onTakePhoto} />
       )}
       {photoCount > 0 && (
-        <Badge tone="success" icon="checkmark" label={formatCount(photoCount, "new photo")} style={styles.notice} />
+        <Badge
+          tone="success"
+          icon="checkmark"
+          label={formatCount(photoCount, "new photo")}
+          style={styles.notice}
+        />
       )}
       {finding && <Button variant="plain" label="Edit" onPress={onOpenFinding} />}
       <Button variant="plain" label="Clear" onPress={onClear} />
@@ -76,7 +81,11 @@ export default function EarlierDefectCard({
             {details.filter(Boolean).join("\n")}
           </AppText>
           {["temporary", "deferred"].includes(defect.status) && (
-            <Badge tone="warning" label={LABELS.defectStatus[defect.status]} style={styles.status} />
+            <Badge
+              tone="warning"
+              label={LABELS.defectStatus[defect.status]}
+              style={styles.status}
+            />
           )}
         </View>
       </View>
@@ -97,5 +106,10 @@ const styles = StyleSheet.create({
   findButton: { margin: -SPACING.md },
   notice: { marginLeft: SPACING.md },
   status: { alignSelf: "flex-start", marginTop: SPACING.xs },
-  actions: { justifyContent: "space-between", columnGap: 0, marginHorizontal: -SPACING.md, marginBottom: -SPACING.sm },
+  actions: {
+    justifyContent: "space-between",
+    columnGap: 0,
+    marginHorizontal: -SPACING.md,
+    marginBottom: -SPACING.sm,
+  },
 });

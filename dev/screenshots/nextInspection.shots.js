@@ -107,3 +107,14 @@ test("the next inspection", async ({ page, phone, org, server, captureState }) =
   await showAtTop(getFindingCard(page, 1));
   await captureState("report-finding");
 });
+
+test("a takeoff from the roof", async ({ page, phone, org, server, captureState }) => {
+  await createEarlierVisit(await server.createApiClient(org.users.inspector), org.project);
+  await phone.signIn(org.users.inspector);
+  await page.getByText(org.project.name).click();
+  await page.getByRole("tab", { name: "Takeoffs" }).click();
+  await getButton(page, "New takeoff").click();
+  await page.getByRole("button", { name: /Start from the roof/ }).click();
+  await expect(page.getByText("4 lines added")).toBeVisible();
+  await captureState("takeoff", { variants: ["light-390"] });
+});

@@ -86,7 +86,7 @@ function EarlierDefects({ navigation, editor }) {
         defect={defect}
         photo={photosById?.get(defect.photo?.id)}
         sectionText={describeFindingSection(defect, roof, defect.photo)}
- distanceText={distanceText}
+        distanceText={distanceText}
         answer={getDefectAnswer(inspection, defect.id)}
         finding={finding}
         timeZone={project.timeZone}

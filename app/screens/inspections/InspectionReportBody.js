@@ -65,7 +65,10 @@ export default function InspectionReportBody({
       <FindingReportCard
         finding={finding}
         number={index + 1}
-        locationText={joinDetails(describeFindingSection(finding, roof, photo), describeLandmarkOffset(roof, photo, units))}
+        locationText={joinDetails(
+          describeFindingSection(finding, roof, photo),
+          describeLandmarkOffset(roof, photo, units),
+        )}
         change={changes && getFindingChange(changes, finding)}
         units={units}
         isHighlighted={finding.id === findingId}

@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor, within } from "@testing-library/react-native";
 
 import { createSignedInPhone } from "../../../support/createSignedInPhone";
 import {
@@ -69,7 +69,8 @@ test("shows a viewer the roof as it was at submission", async () => {
 
   await openReport("Report", inspection, { user: buildUser({ role: "viewer" }) });
 
-  expect(await screen.findByText("A · Old office")).toBeOnTheScreen();
+  const table = await screen.findByLabelText("Roof sections");
+  expect(within(table).getByText("A · Old office")).toBeOnTheScreen();
   expect(screen.queryByText(/A · Warehouse/)).toBeNull();
 });
 
