@@ -1,7 +1,11 @@
 import { useState } from "react";
 
 import { LABELS } from "../../constants/catalog";
-import { describeObservation, findSameFinding } from "../../domain/analysis/analysis";
+import {
+  describeObservation,
+  findSameFinding,
+  rankDefectTypeOptions,
+} from "../../domain/analysis/analysis";
 import { findDefectType, getDefectTypeOptions } from "../../domain/inspections/findings";
 import { createOptions } from "../../domain/reports/formatReport";
 import ChipField from "../form/ChipField";
@@ -10,12 +14,12 @@ import Banner from "../ui/Banner";
 import Button from "../ui/Button";
 import Sheet from "../ui/Sheet";
 
-const COLLAPSED_OPTION_COUNT = 4;
+const COLLAPSED_OPTION_COUNT = 6;
 
 /**
  * Asks for the `{category, defectType, severity}` of the finding that `suggestion` becomes. It
- * offers the defect types that the suggestion can mean, or with `isEditing` the whole catalog. A
- * defect type that one of `findings` already reports on the photo needs no severity.
+ * offers the likely defect types first, or with `isEditing` those of a chosen section. A defect
+ * type that one of `findings` already reports on the photo needs no severity.
  */
 export default function AcceptSuggestionSheet({
   suggestion,
@@ -24,20 +28,22 @@ export default function AcceptSuggestionSheet({
   onAccept,
   onClose,
 }) {
-  const { category: suggestedCategory, defectTypeIds } = describeObservation(suggestion);
+  const { isNamed, category: suggestedCategory, defectTypeIds } = describeObservation(suggestion);
   const [category, setCategory] = useState(suggestedCategory);
   const [defectType, setDefectType] = useState(
-    defectTypeIds.find((id) => findSameFinding(findings, suggestion, id)) ?? defectTypeIds[0],
+    isNamed
+      ? (defectTypeIds.find((id) => findSameFinding(findings, suggestion, id)) ?? defectTypeIds[0])
+      : null,
   );
   const [severity, setSeverity] = useState(null);
-  const defectTypeOptions = isEditing
-    ? getDefectTypeOptions(category)
-    : defectTypeIds.map((id) => ({ value: id, label: findDefectType(id)?.label ?? "Other" }));
+  const defectTypeOptions =
+    isEditing && category ? getDefectTypeOptions(category) : rankDefectTypeOptions(defectTypeIds);
   const sameFindingNumber = findings.indexOf(findSameFinding(findings, suggestion, defectType)) + 1;
   const hasSameFinding = sameFindingNumber > 0;
 
   function getAcceptLabel() {
     if (hasSameFinding) return `Keep as finding ${sameFindingNumber}`;
+    if (!category) return "Choose what you found";
     if (!severity) return "Choose a severity";
     return isEditing ? "Add and open finding" : "Add finding";
   }
@@ -49,7 +55,7 @@ export default function AcceptSuggestionSheet({
 
   function selectDefectType(defectTypeId) {
     setDefectType(defectTypeId);
-    setCategory(findDefectType(defectTypeId)?.category ?? category);
+    setCategory(findDefectType(defectTypeId)?.category ?? category ?? "condition");
   }
 
   return (
@@ -59,7 +65,7 @@ export default function AcceptSuggestionSheet({
       footer={
         <Button
           label={getAcceptLabel()}
-          isDisabled={!severity && !hasSameFinding}
+          isDisabled={!category || (!severity && !hasSameFinding)}
           onPress={() => onAccept({ category, defectType, severity })}
         />
       }
@@ -75,7 +81,7 @@ export default function AcceptSuggestionSheet({
       <ChipField
         label="What did you find?"
         options={defectTypeOptions}
-        collapsedCount={isEditing ? COLLAPSED_OPTION_COUNT : undefined}
+        collapsedCount={COLLAPSED_OPTION_COUNT}
         value={defectType}
         onChange={selectDefectType}
       />

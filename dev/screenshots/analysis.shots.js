@@ -41,6 +41,8 @@ test("selection and review", async ({ page, phone, server, captureState }) => {
   resumePulls();
 
   await getButton(page, "Accept").click();
+  await captureState("accept-unclassified");
+  await page.getByRole("radio").first().click();
   await page.getByRole("radio", { name: "Medium" }).click();
   await captureState("accept");
   await getButton(page, "Add finding").click();
@@ -78,7 +80,7 @@ test("failure", async ({ page, phone, server, captureState }) => {
 });
 
 test("empty result", async ({ page, phone, server, captureState }) => {
-  await openAnalysis({ server, phone, fileNames: ["split-repaired.jpg"] });
+  await openAnalysis({ server, phone, fileNames: ["overview-2.jpg"] });
   await analyzeAllPhotos(page);
   await expect(page.getByText("Nothing was flagged")).toBeVisible();
   await captureState("nothing-flagged");

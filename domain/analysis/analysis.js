@@ -1,9 +1,10 @@
+import { DEFECT_TYPES } from "../../constants/catalog";
 import { createFinding, findDefectType, getDefectTypeChanges } from "../inspections/findings";
 import { getReportPhotoIds } from "../reports/reportPhotos";
 
 export const CREDITS_PER_PHOTO = 1;
 
-// The detector's classes. The first of defectTypeIds is preselected when the user accepts.
+// The detector's classes. The first of defectTypeIds is preselected for a named observation.
 const CLASSES_BY_LABEL = {
   ponding_water: { name: "ponding", defectTypeIds: ["ponding", "blocked_drainage"] },
   membrane_break: {
@@ -15,14 +16,29 @@ const CLASSES_BY_LABEL = {
   rust: { name: "rust", defectTypeIds: ["corrosion"] },
   blister: { name: "blister", defectTypeIds: ["blister"] },
 };
-// For a class that a newer server reports.
-const UNKNOWN_CLASS = { name: "defect", defectTypeIds: ["other"] };
 
-/** Returns the `{title, category, defectTypeIds}` that an observation suggests. */
-export function describeObservation({ label }) {
-  const { name, defectTypeIds } = CLASSES_BY_LABEL[label] ?? UNKNOWN_CLASS;
-  const category = findDefectType(defectTypeIds[0])?.category ?? "condition";
-  return { title: `Possible ${name}`, category, defectTypeIds };
+/**
+ * Returns the `{title, isNamed, category, defectTypeIds}` that an observation suggests. One that is
+ * `unclassified`, or of a class that this version does not know, has no category, and its
+ * defectTypeIds are those of its likely classes, most likely first.
+ */
+export function describeObservation({ label, likelyLabels = [] }) {
+  if (!(label in CLASSES_BY_LABEL)) {
+    const likelyIds = likelyLabels.flatMap(
+      (likely) => CLASSES_BY_LABEL[likely]?.defectTypeIds ?? [],
+    );
+    const defectTypeIds = [...new Set(likelyIds)];
+    return { title: "Worth a closer look", isNamed: false, category: null, defectTypeIds };
+  }
+  const { name, defectTypeIds } = CLASSES_BY_LABEL[label];
+  const { category } = findDefectType(defectTypeIds[0]);
+  return { title: `Possible ${name}`, isNamed: true, category, defectTypeIds };
+}
+
+/** Returns an option for every defect type, with those of `likelyIds` first. */
+export function rankDefectTypeOptions(likelyIds) {
+  const ids = new Set([...likelyIds, ...DEFECT_TYPES.map(({ id }) => id), "other"]);
+  return [...ids].map((id) => ({ value: id, label: findDefectType(id)?.label ?? "Other" }));
 }
 
 export function formatConfidence({ confidence }) {

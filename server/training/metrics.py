@@ -1,100 +1,92 @@
-"""Runs the server's detector over a data set and scores its regions."""
+"""Runs the server's detector over labelled photos and scores its flags."""
 
-from collections.abc import Mapping
+from collections.abc import Iterable
 from dataclasses import dataclass
 from pathlib import Path
+from statistics import median
+from typing import Any
 
-from samples import read_records
+import numpy as np
 
 from parapet.analysis.detector import OnnxDetector
-from parapet.analysis.regions import Detection, Region, find_candidates, select_detections
+from parapet.analysis.regions import (
+    UNCLASSIFIED_LABEL,
+    Candidate,
+    Detection,
+    Region,
+    find_candidates,
+)
 
-MIN_OVERLAP = 0.3
+MIN_COVERAGE = 0.3
+COVERAGE_GRID_SIZE = 100
+LARGE_FLAG_AREA = 0.5
 
 
 @dataclass(frozen=True)
 class Prediction:
-    """The candidates of one photo, before thresholds, beside its labelled regions."""
+    """The candidates of one photo, before thresholds, beside its labelled boxes."""
 
     path: Path
-    group: str | None
-    candidates: list[Detection]
-    expected: list[Detection]
+    candidates: list[Candidate]
+    boxes: list[dict[str, Any]]  # Empty for a sound roof.
+
+    def is_on_defect(self, region: Region, label: str | None = None) -> bool:
+        """Test whether the union of the boxes, or of those with label, covers enough of region."""
+        offsets = (np.arange(COVERAGE_GRID_SIZE) + 0.5) / COVERAGE_GRID_SIZE
+        xs, ys = np.meshgrid(region.x + region.w * offsets, region.y + region.h * offsets)
+        is_covered = np.zeros(xs.shape, bool)
+        for box in self.boxes:
+            if label in (None, box["label"]):
+                is_in_columns = (box["x"] <= xs) & (xs < box["x"] + box["w"])
+                is_covered |= is_in_columns & (box["y"] <= ys) & (ys < box["y"] + box["h"])
+        return bool(is_covered.mean() >= MIN_COVERAGE)
 
 
-@dataclass(frozen=True)
-class ClassScore:
-    flag_count: int
-    expected_count: int
-    precision: float
-    recall: float
+FlaggedPhoto = tuple[Prediction, list[Detection]]
 
 
-def predict_split(detector: OnnxDetector, directory: Path, split: str) -> list[Prediction]:
-    predictions = []
-    for record in read_records(directory, split):
-        path = directory / record["file"]
-        candidates = find_candidates(detector.predict_probabilities(path))
-        expected = [
-            Detection(box["label"], 1, Region(box["x"], box["y"], box["w"], box["h"]))
-            for box in record["boxes"]
-        ]
-        predictions.append(Prediction(path, record.get("group"), candidates, expected))
-    return predictions
+def predict_photo(detector: OnnxDetector, path: Path, boxes: list[dict[str, Any]]) -> Prediction:
+    return Prediction(path, find_candidates(detector.predict_probabilities(path)), boxes)
 
 
-def is_matched(detection: Detection, others: list[Detection], is_strict: bool = False) -> bool:
-    """Test whether regions of the same class in others cover MIN_OVERLAP of detection.
-
-    With is_strict, one of them must reach an intersection over union of MIN_OVERLAP.
-    """
-    region = detection.region
-    overlaps = [
-        (region.calculate_intersection_area(other.region), other.region.area)
-        for other in others
-        if other.label == detection.label
-    ]
-    if is_strict:
-        return any(
-            shared >= MIN_OVERLAP * (region.area + area - shared) for shared, area in overlaps
-        )
-    return sum(shared for shared, _ in overlaps) >= MIN_OVERLAP * region.area
-
-
-def score_class(
-    predictions: list[Prediction],
-    thresholds: Mapping[str, float],
-    label: str,
-    is_strict: bool = False,
-) -> ClassScore:
-    flag_matches, expected_matches = [], []
-    for prediction in predictions:
-        flags, expected = select_detections(prediction.candidates, thresholds), prediction.expected
-        flag_matches += [
-            is_matched(item, expected, is_strict) for item in flags if item.label == label
-        ]
-        expected_matches += [
-            is_matched(item, flags, is_strict) for item in expected if item.label == label
-        ]
-    return ClassScore(
-        len(flag_matches),
-        len(expected_matches),
-        sum(flag_matches) / max(1, len(flag_matches)),
-        sum(expected_matches) / max(1, len(expected_matches)),
+def print_scores(photos: list[FlaggedPhoto]) -> None:
+    defective = [(photo, flags) for photo, flags in photos if photo.boxes]
+    flagged = [(photo, flag) for photo, flags in defective for flag in flags]
+    _print_share(
+        "Defective photos with a flag on a defect",
+        (any(photo.is_on_defect(flag.region) for flag in flags) for photo, flags in defective),
+    )
+    _print_share(
+        "Flags on those photos that lie on a defect",
+        (photo.is_on_defect(flag.region) for photo, flag in flagged),
+    )
+    _print_share(
+        "Flags on those photos over half of the photo",
+        (flag.region.area > LARGE_FLAG_AREA for _, flag in flagged),
+    )
+    print(f"  Median flag area: {median(flag.region.area for _, flag in flagged):.2f}")
+    _print_share(
+        "Flags per sound photo", (len(flags) for photo, flags in photos if not photo.boxes)
+    )
+    _print_share(
+        "Named flags with the right name",
+        (
+            photo.is_on_defect(flag.region, flag.label)
+            for photo, flags in photos
+            for flag in flags
+            if flag.label != UNCLASSIFIED_LABEL
+        ),
+    )
+    _print_share(
+        "Flags on a defect with its class among the likely ones",
+        (
+            any(photo.is_on_defect(flag.region, label) for label in flag.likely_labels)
+            for photo, flag in flagged
+            if photo.is_on_defect(flag.region)
+        ),
     )
 
 
-def count_flags(predictions: list[Prediction], thresholds: Mapping[str, float]) -> int:
-    return sum(len(select_detections(item.candidates, thresholds)) for item in predictions)
-
-
-def count_correctly_flagged_photos(
-    predictions: list[Prediction], thresholds: Mapping[str, float]
-) -> int:
-    return sum(
-        any(
-            is_matched(flag, item.expected)
-            for flag in select_detections(item.candidates, thresholds)
-        )
-        for item in predictions
-    )
+def _print_share(title: str, values: Iterable[int]) -> None:
+    counts = list(values)
+    print(f"  {title}: {sum(counts)} / {len(counts)} = {sum(counts) / max(1, len(counts)):.2f}")

@@ -1,11 +1,11 @@
-"""Train the network on CPU for a fixed duration.
+"""Train the network on CPU for a fixed number of steps.
 
 Single-threaded workers update shared weights without locks (Hogwild), so none waits for another.
+The result is determined by the seed only with one worker.
 """
 
 import argparse
 import copy
-import itertools
 import time
 from pathlib import Path
 
@@ -88,11 +88,9 @@ def run_worker(
     average = swa_utils.AveragedModel(
         network, multi_avg_fn=swa_utils.get_ema_multi_avg_fn(AVERAGE_DECAY), use_buffers=True
     )
-    start_time, recent_losses = time.monotonic(), []
-    for step in itertools.count(1):
-        remaining_fraction = 1 - (time.monotonic() - start_time) / (arguments.minutes * 60)
-        if remaining_fraction <= 0:
-            break
+    step_count, recent_losses = arguments.steps // arguments.workers, []
+    for step in range(1, step_count + 1):
+        remaining_fraction = 1 - (step - 1) / step_count
         for parameter, shared_parameter in parameter_pairs:
             parameter.data.copy_(shared_parameter.data)
         images, targets, weights = sampler.draw_batch(BATCH_SIZE)
@@ -130,7 +128,7 @@ def main() -> None:
     parser.add_argument(
         "checkpoint", type=Path, help="training resumes from this file if it exists"
     )
-    parser.add_argument("--minutes", type=float, default=60)
+    parser.add_argument("--steps", type=int, default=33_000, help="batches, over all workers")
     parser.add_argument("--workers", type=int, default=4)
     parser.add_argument(
         "--decay-fraction", type=float, default=0.7, help="final part with a falling learning rate"

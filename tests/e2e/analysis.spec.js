@@ -87,3 +87,28 @@ test("acceptance check 7: an accepted observation is in the submitted report", a
     },
   ]);
 });
+
+test("an unclassified flag becomes a finding of the chosen type", async ({
+  page,
+  phone,
+  server,
+}) => {
+  const fileNames = ["puncture.jpg"];
+  const { apiClient, inspection } = await openAnalysis({ server, phone, fileNames });
+  await analyzeAllPhotos(page);
+  await expect(page.getByText("Worth a closer look")).toBeVisible();
+
+  await getButton(page, "Accept").click();
+  await page.getByRole("radio", { name: "Puncture" }).click();
+  await page.getByRole("radio", { name: "High" }).click();
+  await getButton(page, "Add finding").click();
+
+  await expect
+    .poll(() => apiClient.pullProject(inspection.projectId))
+    .toMatchObject({
+      analysisJobs: [{ observations: [{ label: "unclassified", status: "accepted" }] }],
+      inspections: [
+        { findings: [{ source: "ai_accepted", defectType: "puncture", category: "damage" }] },
+      ],
+    });
+});

@@ -167,7 +167,7 @@ export function buildVoiceNote({ id = randomUUID(), ...fields } = {}) {
  * Build a section of about 50 by 44 m around the default photo's position.
  * @type {Factory<Schemas["RoofSection"]>}
  */
-export function buildSection(fields) {
+export function buildRoofSection(fields) {
   const outline = [
     { lat: 41.8783, lng: -87.6294 },
     { lat: 41.8783, lng: -87.6288 },
@@ -183,7 +183,7 @@ export function buildLandmark(fields) {
 }
 
 /** @type {Factory<Schemas["RoofBackground"]>} */
-export function buildBackground(fields) {
+export function buildRoofBackground(fields) {
   const controlPoints = [
     { x: 0, y: 0, lat: 41.8784, lng: -87.6295 },
     { x: 1, y: 1, lat: 41.8778, lng: -87.6287 },
@@ -193,7 +193,12 @@ export function buildBackground(fields) {
 
 /** @type {Factory<Schemas["Roof"]>} */
 export function buildRoof(fields) {
-  return buildProjectRecord({ ...ROOF_DEFAULTS, sections: [buildSection()], rev: 1, ...fields });
+  return buildProjectRecord({
+    ...ROOF_DEFAULTS,
+    sections: [buildRoofSection()],
+    rev: 1,
+    ...fields,
+  });
 }
 
 /** @type {Factory<Schemas["Comment"]>} */
@@ -214,6 +219,7 @@ export function buildObservation(fields) {
     photoId: randomUUID(),
     region: { x: 0.2, y: 0.3, w: 0.4, h: 0.2 },
     label: "ponding",
+    likelyLabels: [],
     confidence: 0.9,
     status: "pending",
     ...fields,

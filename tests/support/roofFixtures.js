@@ -1,5 +1,5 @@
 import { createProjection } from "../../domain/roofPlan/roofPlan";
-import { buildProject, buildSection } from "./factories";
+import { buildProject, buildRoofSection } from "./factories";
 
 const { unprojectPoint } = createProjection(buildProject());
 
@@ -16,5 +16,5 @@ export function buildRectangleSection(eastM, southM, widthM, heightM, fields) {
     [eastM + widthM, southM + heightM],
     [eastM, southM + heightM],
   ]);
-  return buildSection({ outline, ...fields });
+  return buildRoofSection({ outline, ...fields });
 }

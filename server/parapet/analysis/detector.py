@@ -5,17 +5,15 @@ from functools import cached_property
 from pathlib import Path
 from typing import Protocol
 
-import cv2
 import numpy as np
 import onnxruntime
 from PIL import Image
 
-from parapet.analysis.regions import Detection, find_candidates, select_detections
+from parapet.analysis.regions import Detection, Thresholds, find_candidates, select_detections
 from parapet.services.media.images import open_upright_image
 
 MODEL_PATH = Path(__file__).with_name("roof_defects.onnx")
-# The output is the mean over these sizes of the photo and their mirror images.
-INPUT_LONG_SIDES_PX = (384, 256, 512)
+INPUT_LONG_SIDE_PX = 512
 INPUT_SIDE_MULTIPLE = 32
 
 
@@ -31,21 +29,17 @@ class OnnxDetector:
         self.thresholds_path = model_path.with_suffix(".thresholds.json")
 
     @cached_property
-    def thresholds(self) -> dict[str, float]:
-        """The minimum confidence of each class that is reported."""
-        return json.loads(self.thresholds_path.read_text())
+    def thresholds(self) -> Thresholds:
+        return Thresholds(**json.loads(self.thresholds_path.read_text()))
 
     def detect_defects(self, photo_path: Path) -> list[Detection]:
         candidates = find_candidates(self.predict_probabilities(photo_path))
         return select_detections(candidates, self.thresholds)
 
     def predict_probabilities(self, photo_path: Path) -> dict[str, np.ndarray]:
-        image = open_upright_image(photo_path, max(INPUT_LONG_SIDES_PX))
-        outputs = [self._run_model(image, long_side_px) for long_side_px in INPUT_LONG_SIDES_PX]
-        row_count, column_count, _ = outputs[0].shape
-        mean = np.mean([cv2.resize(output, (column_count, row_count)) for output in outputs], 0)
+        output = self._run_model(open_upright_image(photo_path, INPUT_LONG_SIDE_PX))
         channel_names = json.loads(self._session.get_modelmeta().custom_metadata_map["channels"])
-        return {name: mean[..., index] for index, name in enumerate(channel_names)}
+        return dict(zip(channel_names, output, strict=True))
 
     @cached_property
     def _session(self) -> onnxruntime.InferenceSession:
@@ -55,10 +49,10 @@ class OnnxDetector:
             self.model_path, options, providers=["CPUExecutionProvider"]
         )
 
-    def _run_model(self, image: Image.Image, long_side_px: int) -> np.ndarray:
-        """Return probabilities with shape (row, column, channel)."""
-        scale = long_side_px / max(image.size) / INPUT_SIDE_MULTIPLE
+    def _run_model(self, image: Image.Image) -> np.ndarray:
+        """Return the mean for image and its mirror image, with shape (channel, row, column)."""
+        scale = INPUT_LONG_SIDE_PX / max(image.size) / INPUT_SIDE_MULTIPLE
         width, height = (max(1, round(side * scale)) * INPUT_SIDE_MULTIPLE for side in image.size)
         pixels = np.asarray(image.resize((width, height)), np.float32).transpose(2, 0, 1)
         (outputs,) = self._session.run(None, {"images": np.stack([pixels, pixels[..., ::-1]])})
-        return ((outputs[0] + outputs[1][..., ::-1]) / 2).transpose(1, 2, 0)
+        return (outputs[0] + outputs[1][..., ::-1]) / 2

@@ -41,6 +41,7 @@ def _build_observation(photo_id: UUID, detection: Detection) -> JsonObject:
         "photoId": str(photo_id),
         "region": {key: round(value, 4) for key, value in detection.region._asdict().items()},
         "label": detection.label,
+        "likelyLabels": detection.likely_labels,
         "confidence": round(detection.confidence, 2),
         "status": "pending",
     }

@@ -70,6 +70,8 @@ def _describe_event(notification: Notification) -> str:
 def _describe_analysis(job: AnalysisJob) -> str:
     if job.state == "refunded":
         return "AI analysis didn't finish. Your credits were refunded"
+    if job.inspection.state != "draft":
+        return "AI analysis is done. The inspection is submitted, so nothing more is added to it"
     count = len(job.observations)
     outcome = f"{format_count(count, 'suggestion')} to review" if count else "no suggestions"
     return f"AI analysis is done, with {outcome}"

@@ -14,6 +14,9 @@ class ObservationSchema(ApiSchema):
     photo_id = Uuid(dump_only=True, attribute="photoId")
     region = fields.Nested(RegionSchema, dump_only=True)
     label = fields.String(dump_only=True)
+    likely_labels = fields.List(
+        fields.String(), dump_only=True, attribute="likelyLabels", dump_default=list
+    )
     confidence = fields.Float(dump_only=True)
     status = Choice(["pending", "accepted", "dismissed"], required=True)
 

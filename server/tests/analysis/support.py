@@ -6,7 +6,7 @@ class FakeDetector:
     """Calls on_detect, which a test may replace, then returns detections."""
 
     def __init__(self):
-        self.detections = [Detection("rust", 0.876, Region(0.1, 0.2, 0.3, 0.4))]
+        self.detections = [Detection("rust", 0.876, Region(0.1, 0.2, 0.3, 0.4), ["rust", "debris"])]
         self.on_detect = lambda: None
 
     def detect_defects(self, photo_path):

@@ -8,6 +8,7 @@ from parapet.clock import get_now
 from parapet.jobs.analysis import MAX_ATTEMPT_COUNT
 from parapet.models import CreditEntry, Job, Notification, db
 from parapet.services.accounts.credits import get_credit_balance
+from parapet.services.sync.serialization import serialize_report
 from tests.analysis.support import confirm_job, fetch_job, start_job
 from tests.support.factories import count_rows, run_due_jobs, sign_in
 
@@ -56,6 +57,7 @@ def test_job_stores_pending_observations(inspector, photos, job_id):
             "photoId": str(photo.id),
             "region": {"x": 0.1, "y": 0.2, "w": 0.3, "h": 0.4},
             "label": "rust",
+            "likelyLabels": ["rust", "debris"],
             "confidence": 0.88,
             "status": "pending",
         }
@@ -151,3 +153,14 @@ def test_stalled_worker_cannot_complete_a_refunded_job(app, detector, inspector,
     job = fetch_job(inspector, job_id)
     assert (job["state"], job["observations"]) == ("refunded", [])
     assert count_rows(Notification) == 1
+
+
+def test_job_that_ends_after_submission_asks_for_no_review(inspector, inspection, job_id):
+    sign_in(inspector).push(inspection=serialize_report(inspection) | {"state": "submitted"})
+
+    run_due_jobs()
+
+    notifications = sign_in(inspector).get("/notifications").json["notifications"]
+    assert [notification["body"] for notification in notifications] == [
+        "AI analysis is done. The inspection is submitted, so nothing more is added to it"
+    ]

@@ -1,8 +1,8 @@
 import { describeMerge } from "../../../domain/conflicts/describeMerge";
 import { mergeRecords } from "../../../domain/conflicts/mergeRecords";
-import { buildFinding, buildInspection, buildSection } from "../../support/factories";
+import { buildFinding, buildInspection, buildRoofSection } from "../../support/factories";
 
-const sections = [buildSection(), buildSection({ name: "Office" })];
+const sections = [buildRoofSection(), buildRoofSection({ name: "Office" })];
 const finding = buildFinding();
 const base = buildInspection({ findings: [finding] });
 

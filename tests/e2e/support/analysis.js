@@ -26,8 +26,11 @@ export async function analyzeAllPhotos(page) {
   await getButton(page, /^Start for/).click();
 }
 
+/** Accepts the open suggestion as its most likely defect type. */
 export async function acceptSuggestion(page, severityLabel) {
   await getButton(page, "Accept").click();
+  const defectTypes = page.getByRole("radiogroup", { name: "What did you find?" });
+  await defectTypes.getByRole("radio").first().click();
   await page.getByRole("radio", { name: severityLabel }).click();
   await getButton(page, "Add finding").click();
 }

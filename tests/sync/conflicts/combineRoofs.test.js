@@ -11,7 +11,7 @@ import {
   buildInspection,
   buildLandmark,
   buildRoof,
-  buildSection,
+  buildRoofSection,
   buildUser,
 } from "../../support/factories";
 import { buildRectangleSection } from "../../support/roofFixtures";
@@ -30,7 +30,7 @@ async function combineAndSync({ database, syncOnce }, choice) {
 }
 
 test("one phone's outline and another's name and landmark combine without a question", async () => {
-  const section = buildSection();
+  const section = buildRoofSection();
   const roof = buildRoof({ sections: [section] });
   const { outline } = buildRectangleSection(0, 0, 10, 10);
   const landmarks = [buildLandmark()];
@@ -47,7 +47,7 @@ test("one phone's outline and another's name and landmark combine without a ques
 });
 
 describe("two roofs for one project", () => {
-  const serverSection = buildSection({ name: "Warehouse" });
+  const serverSection = buildRoofSection({ name: "Warehouse" });
   const serverRoof = buildRoof({
     sections: [serverSection],
     landmarks: [buildLandmark({ label: "Drain 1" })],

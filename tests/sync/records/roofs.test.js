@@ -1,7 +1,7 @@
 import { getRoof, updateRoof } from "../../../database/queries/roofs";
 import { getConflictCopies } from "../../../database/sync/conflictCopies";
 import { createSyncedClient } from "../../support/createSyncedClient";
-import { buildRoof, buildSection, PROJECT_ID } from "../../support/factories";
+import { buildRoof, buildRoofSection, PROJECT_ID } from "../../support/factories";
 
 function addSection({ database }, section) {
   const { id, projectId, authorId } = buildRoof();
@@ -12,7 +12,7 @@ function addSection({ database }, section) {
 
 test("the first edit creates the project's roof and pushes it", async () => {
   const client = await createSyncedClient();
-  const section = buildSection();
+  const section = buildRoofSection();
 
   await addSection(client, section);
   await client.syncOnce();
@@ -22,7 +22,7 @@ test("the first edit creates the project's roof and pushes it", async () => {
 
 test("a second roof for a project becomes a conflict copy of the first", async () => {
   const client = await createSyncedClient();
-  const [serverRoof, section] = [buildRoof(), buildSection()];
+  const [serverRoof, section] = [buildRoof(), buildRoofSection()];
   await addSection(client, section);
   client.server.putRecords({ roofs: [serverRoof] });
 

@@ -258,3 +258,39 @@ describe("a suggestion that a finding on its photo already reports", () => {
     await waitForLinks([]);
   });
 });
+
+describe("an unclassified suggestion", () => {
+  const observation = buildObservation({
+    photoId: photo.id,
+    label: "unclassified",
+    likelyLabels: ["blister", "rust"],
+  });
+  const renderUnclassified = () => renderReview({ jobFields: { observations: [observation] } });
+
+  test("is worth a closer look", async () => {
+    await renderUnclassified();
+
+    expect(await screen.findByText("Worth a closer look")).toBeOnTheScreen();
+  });
+
+  test("offers the likely defect types first", async () => {
+    await renderUnclassified();
+
+    await pressControl("Accept");
+
+    const [first, second] = within(screen.getByLabelText("What did you find?")).getAllByRole(
+      "radio",
+    );
+    expect(first).toHaveTextContent(/Blister/);
+    expect(second).toHaveTextContent(/Rust|Corrosion/);
+  });
+
+  test("cannot be added without a defect type", async () => {
+    await renderUnclassified();
+
+    await pressControl("Accept");
+    await pressControl("High", "radio");
+
+    expect(screen.getByRole("button", { name: "Choose what you found" })).toBeDisabled();
+  });
+});

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
 
 import {
-  buildBackground,
+  buildRoofBackground,
   buildInspection,
   buildPhoto,
   buildRoof,
@@ -150,7 +150,7 @@ describe("a hurried tap", () => {
   });
 
   test("that moves the background can be undone", async () => {
-    const background = buildBackground();
+    const background = buildRoofBackground();
     await openEditor("RoofBackground", {}, { roofs: [{ ...roof, background }] });
     const getTransform = () =>
       screen.getByTestId("plan-background", { includeHiddenElements: true }).props.style;
