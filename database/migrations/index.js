@@ -5,7 +5,7 @@ import conflictVersions from "./004-conflictVersions";
 import uploadParts from "./005-uploadParts";
 import syncSelection from "./006-syncSelection";
 import fieldProjects from "./007-fieldProjects";
-import supersedingInspections from "./008-supersedingInspections";
+import defects from "./008-defects";
 
 /** SQL scripts in order. PRAGMA user_version counts the applied ones: append, never edit. */
 export const MIGRATIONS = [
@@ -16,5 +16,5 @@ export const MIGRATIONS = [
   uploadParts,
   syncSelection,
   fieldProjects,
-  supersedingInspections,
+  defects,
 ];

@@ -1,22 +1,13 @@
 import { getPhotoPosition } from "../../domain/photos/photoPosition";
 import { addDefaults } from "../../domain/records/recordDefaults";
-import { DEFECT_REPORT_TYPES } from "../../domain/repairs/defectEvents";
 import { countOpenHighDefects, deriveDefects } from "../../domain/repairs/defects";
 import { copyReportDefects } from "../../domain/repairs/reportDefects";
 import { getPhotoPositions } from "./photos";
 
-const HAS_DEFECT_EVENTS = `reportType IN (${DEFECT_REPORT_TYPES.map((type) => `'${type}'`)})`;
-
 /** Get the last submission of each report, sent or not. For a reopened one, that is its snapshot. */
-export async function getLastSubmissions(database, projectId) {
-  const rows = await database.getAll(
-    `SELECT reportType, iif(state = 'draft', document ->> 'lastSnapshot', document) AS submission
-     FROM reports WHERE projectId = ? AND ${HAS_DEFECT_EVENTS} AND submission IS NOT NULL`,
-    [projectId],
-  );
-  return rows.map(({ reportType, submission }) =>
-    addDefaults("reports", { ...JSON.parse(submission), reportType }),
-  );
+async function getLastSubmissions(database, projectId) {
+  const rows = await database.getAll("SELECT document FROM submissions WHERE projectId = ?", [projectId]);
+  return rows.map(({ document }) => addDefaults("reports", JSON.parse(document)));
 }
 
 /** Give each defect its `photo`, the first located one if it has any, and that one's `position`. */
@@ -59,7 +50,7 @@ export async function updateDefectCounts(database, projects) {
     `SELECT DISTINCT reports.projectId, pulledSequence IS NOT NULL AS hasHistory
      FROM pendingEdits CROSS JOIN reports ON reports.id = recordId
      LEFT JOIN syncCursors ON syncCursors.projectId = reports.projectId
-     WHERE state != 'draft' AND ${HAS_DEFECT_EVENTS}`,
+     WHERE state != 'draft' AND reports.id IN (SELECT reportId FROM submissions)`,
   );
   const rowsByProjectId = new Map(rows.map((row) => [row.projectId, row]));
 

@@ -41,7 +41,16 @@ function getRepairEvents(report) {
     }));
 }
 
-const getSortKey = ({ time, report }) => `${time} ${report.reportType} ${report.id}`;
+const compareText = (first, second) => Number(first > second) - Number(first < second);
+
+function compareEvents(first, second) {
+  return (
+    compareText(first.time, second.time) ||
+    compareText(first.report.reportType, second.report.reportType) ||
+    compareText(first.report.id, second.report.id) ||
+    first.index - second.index
+  );
+}
 
 /**
  * Get the events of reports as {kind, time, report, defectId, line}, oldest first. At equal times,
@@ -52,10 +61,6 @@ export function getDefectEvents(reports) {
     .flatMap((report) =>
       report.reportType === "inspection" ? getInspectionEvents(report) : getRepairEvents(report),
     )
-    .map((event, index) => ({ event, index, key: getSortKey(event) }))
-    .sort((first, second) => {
-      if (first.key === second.key) return first.index - second.index;
-      return first.key < second.key ? -1 : 1;
-    })
-    .map(({ event }) => event);
+    .map((event, index) => Object.assign(event, { index }))
+    .sort(compareEvents);
 }

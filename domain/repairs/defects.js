@@ -58,8 +58,8 @@ function buildHistoryEntry({ kind, time, report, line }) {
 }
 
 /** The first event of a defect whose finding is gone, or has not arrived, starts from its copy. */
-function createDefect({ defectId, time, report }) {
-  const copy = report.defects.find(({ id }) => id === defectId);
+function createDefect({ kind, defectId, time, report }) {
+  const copy = kind === "found" ? null : report.defects.find(({ id }) => id === defectId);
   return { id: defectId, reportId: report.id, foundAt: time, photoIds: [], ...copy, history: [] };
 }
 

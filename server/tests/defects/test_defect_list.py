@@ -98,3 +98,13 @@ def test_counts_by_severity_and_recent_repairs(project, inspector, viewer):
     counts = get_defect_counts(viewer, [project.id], datetime(2026, 5, 20, tzinfo=UTC))
 
     assert counts == {project.id: DefectCounts(high=1, medium=1, low=1, repaired=1)}
+
+
+def test_defect_outlives_its_finding_while_a_repair_names_it(project, inspector, admin, inspection, finding):
+    create_repair_report(inspector, project, build_repair_item(finding, outcome="temporary"))
+    reopen_report(admin, inspection.id)
+
+    update_report(inspection, state="submitted", findings=[])
+
+    [defect] = get_defects(inspector, project)
+    assert (defect["status"], defect["severity"]) == ("temporary", "high")

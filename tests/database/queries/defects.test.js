@@ -1,7 +1,9 @@
 import { randomUUID } from "node:crypto";
 
 import { getDefects, getReportDefects } from "../../../database/queries/defects";
-import { insertLocalRecord } from "../../../database/sync/localEdits";
+import { insertLocalRecord, revertLocalRecord, updateLocalRecord } from "../../../database/sync/localEdits";
+import { copyReportDefects } from "../../../domain/repairs/reportDefects";
+import { markSubmitted } from "../../../domain/reports/reportRecords";
 import { createSyncedClient } from "../../support/createSyncedClient";
 import {
   buildFinding,
@@ -65,5 +67,28 @@ test("gives a draft the copies that its submission would hold", async () => {
 
   expect(await getReportDefects(database, buildRepairReport({ items }))).toMatchObject([
     { id: finding.id, status: "repaired" },
+  ]);
+});
+
+test("follows a submission and its reversal", async () => {
+  const draft = buildRepairReport({ items });
+  const { database } = await createSyncedClient({ reports: [inspection, draft] });
+
+  await updateLocalRecord(database, "reports", draft.id, markSubmitted);
+  expect(await getDefects(database, PROJECT_ID)).toMatchObject([{ status: "repaired" }]);
+  await revertLocalRecord(database, draft.id);
+
+  expect(await getDefects(database, PROJECT_ID)).toMatchObject([{ status: "open" }]);
+});
+
+test("keeps a defect that only a report's copy describes", async () => {
+  const draft = buildRepairReport({ items });
+  const defects = copyReportDefects(draft, [inspection]);
+  const { database } = await createSyncedClient({
+    reports: [buildRepairReport({ items, defects, state: "locked" })],
+  });
+
+  expect(await getDefects(database, PROJECT_ID)).toMatchObject([
+    { id: finding.id, severity: "high", status: "repaired" },
   ]);
 });

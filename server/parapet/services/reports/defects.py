@@ -2,7 +2,8 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, cast, func, null, select
+from sqlalchemy.dialects.postgresql import JSONPATH
 
 from parapet.defects.derivation import derive_defects
 from parapet.defects.events import DEFECT_REPORT_TYPES
@@ -14,11 +15,20 @@ from parapet.services.permissions import build_report_filter, get_visible_projec
 from parapet.services.reports.snapshots import IS_LATEST_SNAPSHOT, get_published_photo_fields
 from parapet.sql import match_ids
 
+NAMED_COPIES_PATH = """$.defects[*] ? (
+    @.id == $.items.defectId || @.id == $.findings.defectId || @.id == $.resolvedDefectIds[*]
+)"""
+
 
 def get_last_submissions(project_id: UUID, *conditions: ColumnElement[bool]) -> list[JsonObject]:
-    """Return the latest snapshot of each inspection and repair report, with its reportType."""
+    """Return the latest snapshot of each inspection and repair report, with its reportType.
+
+    It omits the roof and the copies of defects that the report does not name, which are most of it.
+    """
+    named_copies = func.jsonb_path_query_array(ReportSnapshot.record, cast(NAMED_COPIES_PATH, JSONPATH))
+    record = ReportSnapshot.record.concat(func.jsonb_build_object("defects", named_copies, "roof", null()))
     rows = db.session.execute(
-        select(Report.report_type, ReportSnapshot.record)
+        select(Report.report_type, record)
         .join(ReportSnapshot, IS_LATEST_SNAPSHOT)
         .where(
             Report.project_id == project_id,
@@ -27,8 +37,8 @@ def get_last_submissions(project_id: UUID, *conditions: ColumnElement[bool]) -> 
         )
     )
     return [
-        fill_missing_keys(REPORT_TYPES[report_type].schema, record) | {"reportType": report_type}
-        for report_type, record in rows
+        fill_missing_keys(REPORT_TYPES[report_type].schema, fields) | {"reportType": report_type}
+        for report_type, fields in rows
     ]
 
 
