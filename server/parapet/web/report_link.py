@@ -1,7 +1,7 @@
 """The page that a report link opens when the app does not."""
 
 import re
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from urllib.parse import urlencode
 from uuid import UUID
 
@@ -9,7 +9,13 @@ from flask import Blueprint, current_app, redirect, render_template, request, ur
 from flask.typing import ResponseReturnValue
 
 from parapet.errors import NotFoundError
+from parapet.models import User
 from parapet.presentation.content import build_content
+from parapet.presentation.content.blocks import Content, Notice
+from parapet.presentation.content.defects import build_history_section
+from parapet.presentation.report_document import ReportDocument
+from parapet.services.reports.defects import get_project_defects
+from parapet.services.sync.serialization import get_authors
 from parapet.services.reports.documents import load_report_document
 from parapet.web.authentication import get_signed_in_user, is_signed_in
 from parapet.web.display_units import get_browser_units, remember_browser_units
@@ -21,12 +27,13 @@ from parapet.web.report_comments import CommentForm, list_comments, save_comment
 # Anything but a letter or digit may follow, because mail clients include trailing punctuation.
 LEADING_ID = re.compile(r"[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}(?![0-9a-z])")
 TYPOGRAPHIC_DASH = re.compile("[\u2010-\u2015]")
-TARGET_PARAMETERS = ("finding", "photo")
+TARGET_PARAMETERS = ("finding", "photo", "defect")
 DAMAGED_LINK = Message(
     "alert",
     "This link is damaged",
     "Part of it may have been cut off. Ask the sender to share it again.",
 )
+REMOVED_DEFECT = Notice("Removed.", "The defect that was shared is no longer in any report.")
 
 blueprint = Blueprint("report_link", __name__)
 
@@ -83,11 +90,25 @@ def _render_report(link: ReportLink, comment_form: CommentForm) -> ResponseRetur
         "report_link/report.html",
         user=user,
         document=document,
-        content=build_content(document),
+        content=_build_page_content(user, document, link.target_ids.get("defect")),
         comments=list_comments(document),
         comment_form=comment_form,
         **context,
     )
+
+
+def _build_page_content(user: User, document: ReportDocument, defect_id: str | None) -> Content:
+    """A link to a defect opens the report under that defect's current status and history."""
+    content = build_content(document)
+    if defect_id is None:
+        return content
+    defects = get_project_defects(user, UUID(document.project["id"]))
+    defect = next((defect for defect in defects if defect["id"] == defect_id), None)
+    if defect is None:
+        return replace(content, notices=[*content.notices, REMOVED_DEFECT])
+    author_names = {author["id"]: author["name"] for author in get_authors(defect["history"])}
+    history = build_history_section(document, defect, author_names)
+    return replace(content, sections=[history, *content.sections])
 
 
 def _parse_id(text: str) -> str | None:

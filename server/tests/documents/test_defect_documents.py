@@ -122,3 +122,16 @@ def test_quantities_keep_unnamed_findings_apart(submit_report, defect_type):
     ]
 
     assert_in_order(quantities, "4 ft", "7 ft")
+
+
+def test_defect_link_shows_the_history(findings, repair, viewer):
+    assert_in_order(
+        get_page_text(viewer, repair, f"?defect={findings[0]['id']}"),
+        *("This defect today", "May 11, 2026", "Repaired", "May 4, 2026", "Found"),
+    )
+
+
+def test_link_to_a_removed_defect_says_so(repair, viewer):
+    text = get_page_text(viewer, repair, f"?defect={build_finding()['id']}")
+
+    assert "The defect that was shared is no longer in any report." in text
