@@ -6,7 +6,9 @@ import { getPhotoPositions } from "./photos";
 
 /** Get the last submission of each report, sent or not. For a reopened one, that is its snapshot. */
 async function getLastSubmissions(database, projectId) {
-  const rows = await database.getAll("SELECT document FROM submissions WHERE projectId = ?", [projectId]);
+  const rows = await database.getAll("SELECT document FROM submissions WHERE projectId = ?", [
+    projectId,
+  ]);
   return rows.map(({ document }) => addDefaults("reports", JSON.parse(document)));
 }
 

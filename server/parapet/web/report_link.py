@@ -15,8 +15,8 @@ from parapet.presentation.content.blocks import Content, Notice
 from parapet.presentation.content.defects import build_history_section
 from parapet.presentation.report_document import ReportDocument
 from parapet.services.reports.defects import get_project_defects
-from parapet.services.sync.serialization import get_authors
 from parapet.services.reports.documents import load_report_document
+from parapet.services.sync.serialization import get_authors
 from parapet.web.authentication import get_signed_in_user, is_signed_in
 from parapet.web.display_units import get_browser_units, remember_browser_units
 from parapet.web.error_pages import Message, render_message

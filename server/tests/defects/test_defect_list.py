@@ -100,7 +100,9 @@ def test_counts_by_severity_and_recent_repairs(project, inspector, viewer):
     assert counts == {project.id: DefectCounts(high=1, medium=1, low=1, repaired=1)}
 
 
-def test_defect_outlives_its_finding_while_a_repair_names_it(project, inspector, admin, inspection, finding):
+def test_defect_outlives_its_finding_while_a_repair_names_it(
+    project, inspector, admin, inspection, finding
+):
     create_repair_report(inspector, project, build_repair_item(finding, outcome="temporary"))
     reopen_report(admin, inspection.id)
 

@@ -1,7 +1,11 @@
 import { randomUUID } from "node:crypto";
 
 import { getDefects, getReportDefects } from "../../../database/queries/defects";
-import { insertLocalRecord, revertLocalRecord, updateLocalRecord } from "../../../database/sync/localEdits";
+import {
+  insertLocalRecord,
+  revertLocalRecord,
+  updateLocalRecord,
+} from "../../../database/sync/localEdits";
 import { copyReportDefects } from "../../../domain/repairs/reportDefects";
 import { markSubmitted } from "../../../domain/reports/reportRecords";
 import { createSyncedClient } from "../../support/createSyncedClient";

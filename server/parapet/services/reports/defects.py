@@ -25,8 +25,12 @@ def get_last_submissions(project_id: UUID, *conditions: ColumnElement[bool]) -> 
 
     It omits the roof and the copies of defects that the report does not name, which are most of it.
     """
-    named_copies = func.jsonb_path_query_array(ReportSnapshot.record, cast(NAMED_COPIES_PATH, JSONPATH))
-    record = ReportSnapshot.record.concat(func.jsonb_build_object("defects", named_copies, "roof", null()))
+    named_copies = func.jsonb_path_query_array(
+        ReportSnapshot.record, cast(NAMED_COPIES_PATH, JSONPATH)
+    )
+    record = ReportSnapshot.record.concat(
+        func.jsonb_build_object("defects", named_copies, "roof", null())
+    )
     rows = db.session.execute(
         select(Report.report_type, record)
         .join(ReportSnapshot, IS_LATEST_SNAPSHOT)
