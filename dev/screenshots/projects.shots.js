@@ -1,4 +1,5 @@
 import { getButton } from "../../tests/e2e/support/camera";
+import { goBack } from "../../tests/e2e/support/roof";
 import { expect, getTestLogin, test } from "./support/fixtures";
 
 test("on a roof", async ({ page, phone, captureState }) => {
@@ -12,7 +13,7 @@ test("on a roof", async ({ page, phone, captureState }) => {
   await captureState("move-photos");
   await getButton(page, "Close").click();
 
-  await page.getByLabel(/back$/i).last().click();
+  await goBack(page);
   await expect(page.getByText("You're here")).toBeVisible();
   await captureState("on-a-roof");
   await captureState("on-a-roof-large-text", { textScale: 2, variants: ["light-390"] });
