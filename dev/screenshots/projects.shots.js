@@ -5,14 +5,7 @@ import { expect, getTestLogin, test } from "./support/fixtures";
 test("on a roof", async ({ page, phone, captureState }) => {
   await phone.signIn(getTestLogin("inspector"));
   await page.getByText("Harbor Point Medical").click();
-  await page.getByRole("tab", { name: "Photos" }).click();
-  await getButton(page, /^Select, /)
-    .first()
-    .click();
-  await getButton(page, "Move").click();
-  await captureState("move-photos");
-  await getButton(page, "Close").click();
-
+  await expect(getButton(page, "Project details")).toBeVisible();
   await goBack(page);
   await expect(page.getByText("You're here")).toBeVisible();
   await captureState("on-a-roof");
@@ -21,6 +14,19 @@ test("on a roof", async ({ page, phone, captureState }) => {
   await getButton(page, "New project").click();
   await expect(page.getByText("This roof may already be in Parapet.")).toBeVisible();
   await captureState("new-project");
+
+  await goBack(page);
+  await page.getByText("Harbor Point Medical").click();
+  await page.getByRole("tab", { name: "Photos" }).click();
+  await getButton(page, /^Select, /)
+    .first()
+    .click();
+  await page
+    .getByRole("checkbox", { name: /^Photo,/ })
+    .first()
+    .click();
+  await getButton(page, "Move").click();
+  await captureState("move-photos");
 });
 
 test("two roofs, and a project's details", async ({ page, phone, server, captureState }) => {

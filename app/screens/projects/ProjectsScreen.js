@@ -25,6 +25,7 @@ import { canWriteRecords } from "../../../domain/permissions";
 import { buildProjectItems, groupProjects } from "../../../domain/projects/projectOrder";
 import { createProjectFilter } from "../../../domain/projects/projectSearch";
 import BiometricOffer from "../auth/BiometricOffer";
+import AccountNotices from "../settings/AccountNotices";
 import ProjectListItem from "./ProjectListItem";
 import ProjectsEmptyState from "./ProjectsEmptyState";
 import SyncNotice from "./SyncNotice";
@@ -97,7 +98,12 @@ export default function ProjectsScreen({ navigation }) {
               reopenedCount={reopenedCounts?.[item.id]}
             />
           )}
-          ListHeaderComponent={<SyncNotice />}
+          ListHeaderComponent={
+            <>
+              <AccountNotices style={styles.accountNotices} />
+              <SyncNotice />
+            </>
+          }
           ListEmptyComponent={
             <ProjectsEmptyState
               projectsQuery={projectsQuery}
@@ -119,5 +125,6 @@ export default function ProjectsScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
+  accountNotices: { marginBottom: SPACING.md },
   header: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
 });
