@@ -5,6 +5,16 @@ import { enterMailedCode, signInWithPassword } from "../../tests/e2e/support/web
 import { expect, getTestLogin, test } from "./support/fixtures";
 import { WEB_PAGE } from "./support/webPageOptions";
 
+async function capturePages(page, server, paths, captureState) {
+  for (const [name, path] of Object.entries(paths)) {
+    await page.goto(server.url + path);
+    await page
+      .locator("img")
+      .evaluateAll((images) => images.forEach((image) => image.removeAttribute("loading")));
+    await captureState(name, WEB_PAGE);
+  }
+}
+
 test("report link page", async ({ server, page, captureState }) => {
   const viewer = await server.createApiClient(getTestLogin("viewer"));
   const { projects } = await viewer.http.get("/projects");
@@ -27,17 +37,29 @@ test("report link page", async ({ server, page, captureState }) => {
     "admins-only": "/console",
     "not-found": "/missing",
   };
-  for (const [name, path] of Object.entries(paths)) {
-    await page.goto(server.url + path);
-    await page
-      .locator("img")
-      .evaluateAll((images) => images.forEach((image) => image.removeAttribute("loading")));
-    await captureState(name, WEB_PAGE);
-  }
+  await capturePages(page, server, paths, captureState);
 
   await page.goto(`${server.url}/r/${inspection.id}?photo=${inspection.findings[0].photoIds[0]}`);
   await page.getByRole("dialog").waitFor();
   await captureState("link-photo", { variants: WEB_PAGE.variants });
+});
+
+test("site pages", async ({ server, page, captureState }) => {
+  await page.goto(server.url);
+  await signInWithPassword(page, getTestLogin("admin"));
+  const projectPath = await page.getByRole("link", { name: /^Harbor/ }).getAttribute("href");
+  const paths = {
+    "site-projects": "/",
+    "site-no-matches": "/?search=zzz",
+    "site-project": projectPath,
+    "site-photos": `${projectPath}/photos`,
+    "site-daily-export": `${projectPath}/daily-reports?start=2020-01-01&end=2020-01-31`,
+    "site-reports": "/reports",
+    "site-notifications": "/settings/notifications",
+  };
+  await capturePages(page, server, paths, captureState);
+  await page.getByRole("button", { name: /^Account of/ }).click();
+  await captureState("site-account-menu", WEB_PAGE);
 });
 
 test("sign-in pages", async ({ server, org, page, captureState }) => {

@@ -77,7 +77,7 @@ def send_report_pdf(
     document = load_report_document(user, report_id, units, snapshot_number)
     render = partial(render_report_pdf, document, has_evidence=audience == "insurer")
     pdf = render_within_limits(render, len(document.photos))
-    response = _build_download(pdf.chunks, document, "pdf", disposition="inline")
+    response = _build_report_download(pdf.chunks, document, "pdf", disposition="inline")
     response.content_length = pdf.byte_count
     return response
 
@@ -87,7 +87,7 @@ def send_photo_archive(user: User, report_id: UUID, snapshot_number: int | None 
     photo_paths = {
         photo_id: get_media_path(photo_id, "full") for photo_id in document.uploaded_photo_ids
     }
-    return _build_download(stream_photo_archive(document, photo_paths), document, "zip")
+    return _build_report_download(stream_photo_archive(document, photo_paths), document, "zip")
 
 
 def send_takeoff_export(
@@ -100,16 +100,21 @@ def send_takeoff_export(
     document = load_report_document(user, report_id, units, snapshot_number)
     if document.report_type != "takeoff":
         raise NotFoundError("Takeoff")
-    return _build_download(TAKEOFF_RENDERERS[file_format](document), document, file_format)
+    return _build_report_download(TAKEOFF_RENDERERS[file_format](document), document, file_format)
 
 
-def _build_download(
+def _build_report_download(
     body: bytes | Iterator[bytes],
     document: ReportDocument,
     extension: str,
     disposition: str = "attachment",
 ) -> Response:
-    response = Response(body, mimetype=MIME_TYPES[extension])
-    file_name = build_download_name(document, extension)
+    return build_download(body, build_download_name(document, extension), disposition)
+
+
+def build_download(
+    body: bytes | Iterator[bytes], file_name: str, disposition: str = "attachment"
+) -> Response:
+    response = Response(body, mimetype=MIME_TYPES[file_name.rpartition(".")[2]])
     response.headers.set("Content-Disposition", disposition, filename=file_name)
     return response

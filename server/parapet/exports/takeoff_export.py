@@ -5,11 +5,10 @@ from decimal import Decimal
 from typing import NamedTuple
 
 import xlsxwriter
-from xlsxwriter.format import Format
-from xlsxwriter.worksheet import Worksheet
 
 from parapet.catalog import LABELS
 from parapet.exports.csv_writer import write_csv
+from parapet.exports.worksheets import SheetColumn, SheetRow, write_sheet
 from parapet.models import JsonObject
 from parapet.presentation.formatting import format_date, join_parts, round_number
 from parapet.presentation.report_document import ReportDocument
@@ -29,10 +28,6 @@ COLUMN_WIDTHS = {
     "Entered unit": 13,
 }
 NUMERIC_COLUMNS = {"Quantity", "Waste %", "With waste", "Entered quantity"}
-HEADING_ROW_INDEX = 4
-HEADING_FORMAT = {"bold": True, "font_color": "#FFFFFF", "bg_color": "#14263F"}
-BODY_FORMAT = {"bottom": 1, "bottom_color": "#DCE2EA", "text_wrap": True, "valign": "top"}
-TOTAL_FORMAT = {"bold": True, "bg_color": "#EAEEF4"}
 
 
 class Row(NamedTuple):
@@ -121,46 +116,21 @@ def _write_sheet(
     rows: list[Row],
     columns: list[str],
 ) -> None:
-    sheet = workbook.add_worksheet(name)
     project = document.project
-    _write_text(sheet, 0, 0, document.title, workbook.add_format({"bold": True, "font_size": 16}))
-    _write_text(sheet, 1, 0, join_parts([project["name"], project["siteAddressLabel"]]))
     byline = [document.org_name, document.author_name, format_date(document.date)]
-    _write_text(sheet, 2, 0, join_parts([*byline, document.revision_label]))
-
-    for column_index, heading in enumerate(columns):
-        alignment = {"align": "right" if heading in NUMERIC_COLUMNS else "left", "indent": 1}
-        heading_format = workbook.add_format(HEADING_FORMAT | alignment)
-        sheet.set_column(column_index, column_index, COLUMN_WIDTHS[heading] + 2)
-        _write_text(sheet, HEADING_ROW_INDEX, column_index, heading, heading_format)
-        field_index = list(COLUMN_WIDTHS).index(heading)
-        for row_index, row in enumerate(rows, start=HEADING_ROW_INDEX + 1):
-            value = row[field_index]
-            emphasis = TOTAL_FORMAT if row.row_type == "Total" else {}
-            cell_format = workbook.add_format(BODY_FORMAT | alignment | emphasis)
-            if isinstance(value, Decimal):
-                cell_format.set_num_format("#,##0.00")
-                sheet.write_number(row_index, column_index, value, cell_format)
-            elif value:
-                _write_text(sheet, row_index, column_index, value, cell_format)
-            else:
-                sheet.write_blank(row_index, column_index, None, cell_format)
-
-    sheet.freeze_panes(HEADING_ROW_INDEX + 1, 0)
-    sheet.repeat_rows(HEADING_ROW_INDEX)
-    sheet.set_landscape()
-    sheet.fit_to_pages(1, 0)
-
-
-def _write_text(
-    sheet: Worksheet, row_index: int, column_index: int, text: str, *formats: Format
-) -> None:
-    """Write `text` literally.
-
-    `write` turns "=1+1" into a formula, and even `write_string` copies "<r>...</r>" into the file
-    as XML. The fragments of a rich string, of which there must be three, are always escaped.
-    """
-    if text.startswith("<r>"):
-        sheet.write_rich_string(row_index, column_index, text[0], text[1], text[2:], *formats)
-    else:
-        sheet.write_string(row_index, column_index, text, *formats)
+    title_lines = [
+        document.title,
+        join_parts([project["name"], project["siteAddressLabel"]]),
+        join_parts([*byline, document.revision_label]),
+    ]
+    field_indexes = [list(COLUMN_WIDTHS).index(heading) for heading in columns]
+    write_sheet(
+        workbook,
+        name,
+        title_lines,
+        [SheetColumn(key, COLUMN_WIDTHS[key], key in NUMERIC_COLUMNS) for key in columns],
+        [
+            SheetRow([row[index] for index in field_indexes], row.row_type == "Total")
+            for row in rows
+        ],
+    )

@@ -25,6 +25,14 @@ def get_report_title(report_type: str, record: JsonObject) -> str:
     return record.get("name", "").strip() or LABELS["reportType"][report_type]
 
 
+def get_report_date(report_type: str, record: JsonObject, time_zone: str) -> datetime.date:
+    """Return the day that the report describes, at the project's site."""
+    if report_type == "daily_report":
+        return datetime.date.fromisoformat(record["date"])
+    timestamp = record.get("startedAt") or record["submittedAt"] or record["createdAt"]
+    return to_project_time(timestamp, time_zone).date()
+
+
 def get_defect_name(finding: JsonObject) -> str:
     """Return the defect type's label or an Other finding's title; "" if there is neither."""
     if defect_type := DEFECT_TYPES.get(finding["defectType"]):
@@ -78,13 +86,7 @@ class ReportDocument:
 
     @property
     def date(self) -> datetime.date:
-        """The day that the report describes, at the project's site."""
-        if self.report_type == "daily_report":
-            return datetime.date.fromisoformat(self.record["date"])
-        timestamp = (
-            self.record.get("startedAt") or self.record["submittedAt"] or self.record["createdAt"]
-        )
-        return to_project_time(timestamp, self.time_zone).date()
+        return get_report_date(self.report_type, self.record, self.time_zone)
 
     @property
     def author_name(self) -> str:

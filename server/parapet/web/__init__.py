@@ -1,9 +1,16 @@
-"""The server-rendered pages: admin console, report link, sign-in and account deletion."""
+"""The server-rendered pages: site, admin console, report link, sign-in and account deletion."""
 
-from flask import Blueprint, Flask, redirect, url_for
-from flask.typing import ResponseReturnValue
+from flask import Blueprint, Flask
 
-from parapet.web import association_files, console, delete_account, files, report_link, sign_in
+from parapet.web import (
+    association_files,
+    console,
+    delete_account,
+    files,
+    report_link,
+    sign_in,
+    site,
+)
 from parapet.web.authentication import login_manager
 from parapet.web.error_pages import register_error_pages, render_routing_error
 from parapet.web.security import add_page_headers, configure_security, csrf
@@ -17,13 +24,8 @@ blueprint.before_app_request(render_routing_error)
 blueprint.after_request(add_page_headers)
 register_error_pages(blueprint)
 blueprint.register_blueprint(Blueprint("assets", "parapet", static_folder="assets"))
-for module in (association_files, console, delete_account, files, report_link, sign_in):
+for module in (association_files, console, delete_account, files, report_link, sign_in, site):
     blueprint.register_blueprint(module.blueprint)
-
-
-@blueprint.get("/")
-def redirect_to_console() -> ResponseReturnValue:
-    return redirect(url_for(".console.redirect_to_projects"))
 
 
 def register_web(app: Flask) -> None:

@@ -7,7 +7,8 @@ from typing import Any
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, or_, select
 
-from parapet.models import Project, User
+from parapet.catalog import LABELS
+from parapet.models import Project, Report, User
 from parapet.models.accounts import FORMER_USER_NAME
 from parapet.parsing.text import APOSTROPHES, DASHES, MARKS, PLAIN_LETTERS, fold_text
 from parapet.web.authentication import get_signed_in_user
@@ -63,6 +64,20 @@ class SearchTerm:
         return project_id_column.in_(
             select(Project.id).where(Project.org_id == get_signed_in_user().org_id, is_match)
         )
+
+
+def match_project(term: SearchTerm) -> Condition:
+    return term.match_text(*PROJECT_SEARCH_COLUMNS)
+
+
+def match_report(term: SearchTerm, record: Column = Report.content) -> Condition:
+    return (
+        term.match_project(Report.project_id)
+        | term.match_user(Report.author_id)
+        | term.match_label(Report.report_type, LABELS["reportType"])
+        | term.match_label(record["inspectionPurpose"].astext, LABELS["inspectionPurpose"])
+        | term.match_text(record["name"].astext)
+    )
 
 
 def _build_token_pattern(token: str) -> str:

@@ -1,4 +1,4 @@
-"""Sign-in by code or password, for the console and the report link page."""
+"""Sign-in by code or password."""
 
 import re
 
@@ -17,8 +17,8 @@ from parapet.web.authentication import (
 from parapet.web.forms import CodeForm, EmailForm, PasswordForm, show_sign_in_errors
 
 EMAIL_SESSION_KEY = "sign_in_email"
-DEFAULT_NEXT_PATH = "/console"
-NEXT_PATH_FORMAT = re.compile(r"/(console|files|r)/[!-~]*")
+DEFAULT_NEXT_PATH = "/"
+NEXT_PATH_FORMAT = re.compile(r"/((\?|(console|files|p|r|reports|settings)\b)[!-~]*)?")
 
 blueprint = Blueprint("sign_in", __name__)
 

@@ -4,9 +4,12 @@ from flask import Flask
 
 from parapet.catalog import LABELS
 from parapet.presentation import formatting
-from parapet.presentation.report_document import get_report_title
+from parapet.presentation.content.common import build_condition_badge
+from parapet.presentation.report_document import get_report_date, get_report_title
 from parapet.report_types import get_report_content
+from parapet.services.permissions import has_capability
 from parapet.store_links import get_store_links
+from parapet.web.authentication import get_signed_in_user
 from parapet.web.report_drawings import build_photo_overlay, draw_plan
 
 
@@ -23,6 +26,13 @@ def register_template_helpers(app: Flask) -> None:
     app.jinja_env.lstrip_blocks = True
     app.jinja_env.globals.update(LABELS=LABELS, get_store_links=get_store_links)
     app.jinja_env.globals.update(build_photo_overlay=build_photo_overlay, draw_plan=draw_plan)
+    app.jinja_env.globals.update(
+        build_condition_badge=build_condition_badge,
+        get_report_date=get_report_date,
+        get_report_title=get_report_title,
+        get_signed_in_user=get_signed_in_user,
+        has_capability=has_capability,
+    )
     app.jinja_env.filters.update(
         count_of=formatting.format_count,
         date=formatting.format_date,

@@ -16,7 +16,14 @@ def count_report_queries(reader, project, photo_count):
     )
     findings = [build_finding(photoIds=[str(photo_id)]) for photo_id in photo_ids]
     path = f"/reports/{create_report(author, project, is_submitted=True, findings=findings).id}"
-    client, statements = sign_in(reader), []
+    response, query_count = count_queries(sign_in(reader), path)
+    assert set(photo_ids) <= {UUID(photo["id"]) for photo in response.json["photos"]}
+    return query_count
+
+
+def count_queries(client, path):
+    """Return the response to GET path, and the number of queries that it took."""
+    statements = []
 
     def record_statement(_connection, _cursor, statement, *_arguments):
         statements.append(statement)
@@ -24,5 +31,5 @@ def count_report_queries(reader, project, photo_count):
     event.listen(db.engine, "before_cursor_execute", record_statement)
     response = client.get(path)
     event.remove(db.engine, "before_cursor_execute", record_statement)
-    assert set(photo_ids) <= {UUID(photo["id"]) for photo in response.json["photos"]}
-    return len(statements)
+    assert response.status_code == 200
+    return response, len(statements)

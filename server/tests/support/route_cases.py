@@ -201,7 +201,15 @@ API_CASES = [
 ]
 
 PAGE_CASES = [
-    RouteCase("GET /", PUBLIC),
+    RouteCase("GET /", SIGNED_IN),
+    RouteCase("GET /files/projects.csv", SIGNED_IN),
+    RouteCase("GET /p/{project}", MEMBERS),
+    RouteCase("GET /p/{project}/photos", MEMBERS),
+    RouteCase("GET /p/{project}/daily-reports?start=2026-05-01&end=2026-05-31", FIELD_WRITERS),
+    RouteCase("GET /reports", SIGNED_IN),
+    RouteCase("GET /reports?project={project}", MEMBERS),
+    RouteCase("GET /settings/notifications", SIGNED_IN),
+    RouteCase("POST /settings/notifications", SIGNED_IN),
     RouteCase("GET /.well-known/apple-app-site-association", PUBLIC),
     RouteCase("GET /.well-known/assetlinks.json", PUBLIC),
     RouteCase("GET /assets/logo.svg", PUBLIC),

@@ -37,7 +37,7 @@ def build_daily_report_content(document: ReportDocument) -> Content:
         sections=[
             Section("", [_build_key_figures(document)]),
             Section("Work completed", work),
-            Section("Weather", _build_weather(report["weather"], document.units)),
+            Section("Weather", build_facts(describe_weather(report["weather"], document.units))),
             Section("Crew", _build_crew(document)),
             Section("Materials", _build_materials(report["materials"])),
             Section("Delays", _build_delays(report["delays"])),
@@ -46,7 +46,7 @@ def build_daily_report_content(document: ReportDocument) -> Content:
     )
 
 
-def _sum_labour_hours(crew: list[JsonObject]) -> float:
+def sum_labour_hours(crew: list[JsonObject]) -> float:
     return math.fsum((line["headcount"] or 0) * (line["hours"] or 0) for line in crew)
 
 
@@ -59,23 +59,21 @@ def _build_key_figures(document: ReportDocument) -> KeyFigures:
     return KeyFigures(
         [
             Figure("People on site", format_number(document.total_headcount)),
-            Figure("Labour hours", format_number(_sum_labour_hours(report["crew"]))),
+            Figure("Labour hours", format_number(sum_labour_hours(report["crew"]))),
             Figure("Delays", document.format_total_delay()),
             Figure("Roof left watertight", *WATERTIGHT_RESULTS[report["isRoofWatertight"]]),
         ]
     )
 
 
-def _build_weather(weather: JsonObject, units: str) -> list[Block]:
+def describe_weather(weather: JsonObject, units: str) -> dict[str, str | None]:
     temperature, wind_speed = weather["tempC"], weather["windKph"]
-    return build_facts(
-        {
-            "Conditions": weather["summary"],
-            "Temperature": None if temperature is None else format_temperature(temperature, units),
-            "Wind": None if wind_speed is None else format_speed(wind_speed, units),
-            "Precipitation": PRECIPITATION_RESULTS[weather["precip"]],
-        }
-    )
+    return {
+        "Conditions": weather["summary"],
+        "Temperature": None if temperature is None else format_temperature(temperature, units),
+        "Wind": None if wind_speed is None else format_speed(wind_speed, units),
+        "Precipitation": PRECIPITATION_RESULTS[weather["precip"]],
+    }
 
 
 def _build_crew(document: ReportDocument) -> list[Block]:
@@ -85,7 +83,7 @@ def _build_crew(document: ReportDocument) -> list[Block]:
             line["trade"],
             _format_optional(line["headcount"]),
             _format_optional(line["hours"]),
-            format_number(_sum_labour_hours([line])),
+            format_number(sum_labour_hours([line])),
         ]
         for line in crew
     ]
@@ -93,7 +91,7 @@ def _build_crew(document: ReportDocument) -> list[Block]:
         "Total",
         format_number(document.total_headcount),
         "",
-        format_number(_sum_labour_hours(crew)),
+        format_number(sum_labour_hours(crew)),
     ]
     return build_table(CREW_COLUMNS, rows, [total])
 

@@ -55,7 +55,9 @@ def build_inspection_content(document: ReportDocument) -> Content:
             Section("Summary", _build_summary(document)),
             Section("Since the last visit", build_changes(document)),
             Section("Roof plan", build_plan(document, pins, legend)),
-            Section("Roof sections", build_section_table(document)),
+            Section(
+                "Roof sections", build_section_table(document.roof, inspection, document.units)
+            ),
             Section("Priorities", build_priorities(document)),
             Section("Overview photos", build_photos(document, inspection["photoIds"])),
             Section("Findings", [build_finding_entry(document, *entry) for entry in findings]),

@@ -51,33 +51,37 @@ def build_plan(
     if geometry is None:
         return []
     pins = [pin for pin in photo_ids_by_pin if pin.number in geometry.pin_photo_ids]
-    section_tones = {
-        section_id: CONDITION_TONES[rating["condition"]]
-        for section_id, rating in _get_ratings(document).items()
-        if rating["condition"]
-    }
     notes = _build_plan_notes(
         geometry, photos, len(photo_ids), [pin.number for pin in photo_ids_by_pin], noun
     )
-    return [Plan(geometry, pins, section_tones, legend if pins else [], notes)]
+    return [Plan(geometry, pins, get_section_tones(document.record), legend if pins else [], notes)]
 
 
-def build_section_table(document: ReportDocument) -> list[Block]:
-    sections = document.roof["sections"] if document.roof else []
+def get_section_tones(record: JsonObject) -> dict[str, str]:
+    return {
+        section_id: CONDITION_TONES[rating["condition"]]
+        for section_id, rating in _get_ratings(record).items()
+        if rating["condition"]
+    }
+
+
+def build_section_table(roof: JsonObject | None, record: JsonObject, units: str) -> list[Block]:
+    """`record` is the report that rates the sections."""
+    sections = roof["sections"] if roof else []
     if not sections:
         return []
-    ratings = _get_ratings(document)
+    ratings = _get_ratings(record)
     rows = [
-        _build_section_row(index, section, ratings.get(section["id"], {}), document.units)
+        _build_section_row(index, section, ratings.get(section["id"], {}), units)
         for index, section in enumerate(sections)
     ]
-    total = ["Total", "", "", "", describe_area(sections, document.units)]
+    total = ["Total", "", "", "", describe_area(sections, units)]
     table = Table(SECTION_COLUMNS, rows, [total] if len(sections) > 1 else [])
     return [Caption(APPROXIMATION_NOTE), table] if is_approximate(sections) else [table]
 
 
-def _get_ratings(document: ReportDocument) -> dict[str, JsonObject]:
-    return {rating["roofSectionId"]: rating for rating in document.record.get("sectionRatings", [])}
+def _get_ratings(record: JsonObject) -> dict[str, JsonObject]:
+    return {rating["roofSectionId"]: rating for rating in record.get("sectionRatings", [])}
 
 
 def _build_section_row(

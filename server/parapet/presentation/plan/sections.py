@@ -1,6 +1,7 @@
 """The names and areas of a roof's sections."""
 
 import math
+from collections.abc import Sequence
 from string import ascii_uppercase
 
 from parapet.catalog import LABELS
@@ -31,15 +32,19 @@ def calculate_area_sq_m(section: JsonObject) -> float:
     return abs(calculate_signed_area(polygon))
 
 
-def is_approximate(sections: list[JsonObject]) -> bool:
+def is_approximate(sections: Sequence[JsonObject]) -> bool:
     return any(section["outlineSource"] != "measured" for section in sections)
 
 
-def describe_area(sections: list[JsonObject], units: str) -> str:
-    """Return "39,900 sq ft", or "approx. 39,900 sq ft" if any section was walked or traced."""
+def calculate_total_area(sections: Sequence[JsonObject], units: str) -> float:
+    """Return square meters for metric units, else square feet."""
     area = math.fsum(map(calculate_area_sq_m, sections))
-    if units != "metric":
-        area /= METERS_PER_FOOT**2
+    return area if units == "metric" else area / METERS_PER_FOOT**2
+
+
+def describe_area(sections: Sequence[JsonObject], units: str) -> str:
+    """Return "39,900 sq ft", or "approx. 39,900 sq ft" if any section was walked or traced."""
+    area = calculate_total_area(sections, units)
     text = f"{format_number(area, 0)} {LABELS['unit'][DISPLAY_UNITS[units]['area']]}"
     return f"approx. {text}" if is_approximate(sections) else text
 

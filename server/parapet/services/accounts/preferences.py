@@ -15,3 +15,9 @@ def apply_preferences_mutation(user: User, values: dict[str, Any]) -> User:
     user.notify_prefs = user.notify_prefs | values["notify_prefs"]
     user.rev += 1
     return user
+
+
+def save_notify_prefs(user: User, notify_prefs: JsonObject) -> None:
+    """Change the given toggles. The caller has locked user."""
+    apply_preferences_mutation(user, {"rev": user.rev, "notify_prefs": notify_prefs})
+    db.session.commit()

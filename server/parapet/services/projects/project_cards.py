@@ -24,7 +24,7 @@ from parapet.sql import match_ids
 
 
 def serialize_listed_projects(projects: Sequence[Project], reader: User) -> list[JsonObject]:
-    cards = _get_cards([project.id for project in projects], reader) if projects else {}
+    cards = get_project_cards([project.id for project in projects], reader) if projects else {}
     return [
         serialize_project(project, reader)
         | cards[project.id]
@@ -33,7 +33,7 @@ def serialize_listed_projects(projects: Sequence[Project], reader: User) -> list
     ]
 
 
-def _get_cards(project_ids: list[UUID], reader: User) -> dict[UUID, JsonObject]:
+def get_project_cards(project_ids: list[UUID], reader: User) -> dict[UUID, JsonObject]:
     """The cover is the latest inspection's first overview photo, else the latest photo."""
     can_read_drafts = has_capability(reader, "readDrafts")
     photos = select(func.jsonb_build_array(Media.id, Media.rotation_deg)).where(

@@ -27,13 +27,22 @@ def load_report_document(
     return document
 
 
+def get_current_roof(project_id: UUID) -> JsonObject | None:
+    roof = get_project_roof(project_id)
+    return _omit_missing_background(project_id, get_roof_content(roof)) if roof else None
+
+
 def _get_roof(record: JsonObject) -> JsonObject | None:
     """Return the roof as it was submitted or, for a draft, as it is now."""
     if "roof" not in record:
         return None
     project_id, roof = UUID(record["projectId"]), record["roof"]
-    if record["state"] == "draft" and (current_roof := get_project_roof(project_id)):
-        roof = get_roof_content(current_roof)
+    if record["state"] == "draft" and (current_roof := get_current_roof(project_id)):
+        return current_roof
+    return _omit_missing_background(project_id, roof)
+
+
+def _omit_missing_background(project_id: UUID, roof: JsonObject | None) -> JsonObject | None:
     if roof and roof["background"] and not _has_picture(project_id, roof["background"]):
         return roof | {"background": None}
     return roof

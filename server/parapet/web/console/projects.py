@@ -17,16 +17,12 @@ from parapet.sql import match_ids
 from parapet.web.console.imports import add_import_routes
 from parapet.web.console.project_form import ProjectForm
 from parapet.web.paging import load_page
-from parapet.web.search import PROJECT_SEARCH_COLUMNS, Condition, SearchTerm
+from parapet.web.search import match_project
 
 FILTERS = {label: Project.status == status for status, label in LABELS["projectStatus"].items()}
 
 blueprint = Blueprint("projects", __name__, url_prefix="/projects")
 add_import_routes(blueprint, PROJECT_IMPORT, ".list_projects")
-
-
-def match_project(term: SearchTerm) -> Condition:
-    return term.match_text(*PROJECT_SEARCH_COLUMNS)
 
 
 @blueprint.get("")

@@ -8,14 +8,14 @@ from sqlalchemy.orm import defer, selectinload
 from wtforms import HiddenField, TextAreaField
 from wtforms.validators import DataRequired
 
-from parapet.catalog import LABELS, LIMITS
+from parapet.catalog import LIMITS
 from parapet.models import Report, ReportSnapshot, db
 from parapet.parsing.text import normalize_line
 from parapet.services.permissions import get_visible_report
 from parapet.services.reports.submissions import reopen_report
 from parapet.web.forms import limit_length
 from parapet.web.paging import load_page
-from parapet.web.search import Condition, SearchTerm
+from parapet.web.search import match_report
 
 FILTERS = {
     "Submitted": Report.state != "draft",
@@ -33,16 +33,6 @@ class ReopenForm(FlaskForm):
         [DataRequired("Say why you're reopening it."), limit_length(LIMITS["maxCaptionLength"])],
         filters=[normalize_line],
         description="The author sees it on the draft, and it's kept in the activity log.",
-    )
-
-
-def match_report(term: SearchTerm) -> Condition:
-    return (
-        term.match_project(Report.project_id)
-        | term.match_user(Report.author_id)
-        | term.match_label(Report.report_type, LABELS["reportType"])
-        | term.match_label(Report.content["inspectionPurpose"].astext, LABELS["inspectionPurpose"])
-        | term.match_text(Report.content["name"].astext)
     )
 
 

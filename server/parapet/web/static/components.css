@@ -159,6 +159,12 @@
   border: 0;
 }
 
+.field-row {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(160px, 1fr));
+  gap: 16px;
+}
+
 .field-label {
   padding: 0;
   color: var(--text-secondary);

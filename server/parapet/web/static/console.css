@@ -119,12 +119,6 @@
   }
 }
 
-.field-row {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(160px, 1fr));
-  gap: 16px;
-}
-
 .totals {
   display: flex;
   flex-wrap: wrap;

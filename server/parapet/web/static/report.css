@@ -1,21 +1,5 @@
 /* Layout of the report page. */
 
-.top-bar {
-  border-bottom: 1px solid var(--border);
-  background: var(--surface);
-}
-
-.top-bar > div,
-.report {
-  max-width: 1240px;
-  margin-inline: auto;
-  padding: 8px 16px;
-}
-
-.report {
-  padding-block: 20px 48px;
-}
-
 .report [id] {
   scroll-margin-block: 16px;
 }
@@ -126,11 +110,6 @@
 }
 
 @media (min-width: 900px) {
-  .top-bar > div,
-  .report {
-    padding-inline: 28px;
-  }
-
   .report-columns {
     grid-template-columns: minmax(0, 1fr) clamp(320px, 36%, 440px);
     gap: 20px;

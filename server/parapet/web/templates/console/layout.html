@@ -28,7 +28,8 @@
         {% for name, view, icon, label in sections %}
         <a class="navigation-item" href="{{ url_for('web.console.%s.%s' % (name, view)) }}" {% if request.blueprint == "web.console." ~ name %}aria-current="page"{% endif %}>{{ ui.icon(icon) }}{{ label }}</a>
         {% endfor %}
-        {% call forms.post(url_for("web.sign_in.sign_out"), class=none) %}
+        <a class="navigation-item" href="/">{{ ui.icon("forward") }}View the site</a>
+        {% call forms.post(url_for("web.sign_in.sign_out", next="/console"), class=none) %}
           <div class="brand small"><strong>{{ g.admin.name }}</strong><p class="secondary">{{ g.admin.email }}</p></div>
           <button class="navigation-item">{{ ui.icon("sign-out") }}Sign out</button>
         {% endcall %}

@@ -5,6 +5,7 @@
 
 {% block title %}{{ project.name if project else "New project" }}{% endblock %}
 {% block description %}{% if project and project.field_creator %}Created in the field by {{ project.field_creator.display_name }} · {{ lists.timestamp(project.created_at) }}{% endif %}{% endblock %}
+{% block action %}{% if project %}<a class="button" href="/p/{{ project.id }}">{{ ui.icon("building") }}View project</a>{% endif %}{% endblock %}
 
 {% block content %}
 {% if originals %}

@@ -66,6 +66,6 @@
 </div>
 {% endmacro %}
 
-{% macro sign_out(label, next_path, class="button plain") %}
-{% call post(url_for("web.sign_in.sign_out", next=next_path)) %}<button class="{{ class }}">{{ label }}</button>{% endcall %}
+{% macro sign_out(label, next_path, class="button plain", icon_name=none) %}
+{% call post(url_for("web.sign_in.sign_out", next=next_path)) %}<button class="{{ class }}">{{ ui.icon(icon_name) if icon_name }}{{ label }}</button>{% endcall %}
 {% endmacro %}

@@ -30,6 +30,12 @@
 </nav>
 {% endmacro %}
 
+{% macro no_matches() %}
+{% call ui.empty_state("search", "No matches", "Check the spelling, or try fewer words.") %}
+  <a class="button" href="{{ url_for(request.endpoint) }}">Show all</a>
+{% endcall %}
+{% endmacro %}
+
 {# The caller renders the cells of one item. `empty` is the (icon, title, text) of the empty state. #}
 {% macro table(page, search_label, columns, empty, numeric_columns=[], search_controls="") %}
 <section class="card list">
@@ -48,9 +54,7 @@
   </table>
   {% if page.number > 1 or page.has_next %}{{ pager(page) }}{% endif %}
   {% elif page.is_narrowed %}
-  {% call ui.empty_state("search", "No matches", "Check the spelling, or try fewer words.") %}
-    <a class="button" href="{{ url_for(request.endpoint) }}">Show all</a>
-  {% endcall %}
+  {{ no_matches() }}
   {% else %}
   {{ ui.empty_state(*empty) }}
   {% endif %}

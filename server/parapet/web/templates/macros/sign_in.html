@@ -9,5 +9,5 @@
 {% endmacro %}
 
 {% macro heading(next_path) %}
-<h1 class="title">Sign in to {{ "the admin console" if next_path.startswith("/console") else "read the report" }}</h1>
+<h1 class="title">Sign in to {{ "the admin console" if next_path.startswith("/console") else "read the report" if next_path.startswith("/r/") else "see your projects" }}</h1>
 {% endmacro %}

@@ -10,3 +10,11 @@
   <figcaption class="small">Scan to open it on your phone</figcaption>
 </figure>
 {% endmacro %}
+
+{% macro units_switch(path, current_units) %}
+<nav class="units-switch" aria-label="Units">
+  {% for units, label in [("imperial", "Feet"), ("metric", "Metres")] %}
+  <a href="{{ path }}?units={{ units }}"{% if units == current_units %} aria-current="true"{% endif %}>{{ label }}</a>
+  {% endfor %}
+</nav>
+{% endmacro %}

@@ -25,7 +25,7 @@
   </div>
   {% else %}
   {% set overlay = build_photo_overlay(photo) %}
-  <a class="photo-frame" href="{{ image_url(photo, 'stamped', report=document.record.id) }}" data-preview-url="{{ image_url(photo, 'preview') }}">
+  <a class="photo-frame" href="{{ image_url(photo, 'stamped', report=document and document.record.id) }}" data-preview-url="{{ image_url(photo, 'preview') }}">
     <img src="{{ image_url(photo, 'print') }}" class="rotation-{{ photo.record.rotationDeg }}" loading="lazy" alt="{{ photo.title }}">
     {% if overlay %}{{ overlay_drawing(overlay) }}{% endif %}
   </a>
@@ -45,7 +45,7 @@
 </div>
 {% endmacro %}
 
-{# report.js fills it with a copy of a photo's figure. #}
+{# photo-viewer.js fills it with a copy of a photo's figure. #}
 {% macro viewer_dialog() %}
 <dialog class="viewer" aria-label="Photo viewer">
   <header class="row">

@@ -1,10 +1,8 @@
-{% extends "base.html" %}
-{% import "macros/forms.html" as forms %}
+{% extends "site/layout.html" %}
 {% import "macros/ui.html" as ui %}
 {% import "report_link/blocks.html" as blocks %}
 {% import "report_link/macros.html" as parts %}
 {% import "report_link/photos.html" as photos %}
-{% set layout_stylesheets = ["public.css", "report.css", "report-blocks.css", "report-photos.css", "report-plan.css"] %}
 {% set report_id = document.record.id %}
 
 {% macro download_link(label, endpoint, class="") %}
@@ -15,25 +13,15 @@
 
 {% block head %}<script type="module" src="{{ url_for('web.static', filename='report.js') }}"></script>{% endblock %}
 
-{% block body %}
-<header class="top-bar">
-  <div class="row spread">
-    <div class="row">{{ ui.logo(32) }}<strong>{{ document.org_name }}</strong></div>
-    {{ forms.sign_out("Sign out", link.path) }}
-  </div>
-</header>
-<main class="report stack"{{ {"data-finding-id": link.target_ids.finding, "data-shared-photo-id": link.target_ids.photo} | xmlattr }}>
+{% block main %}
+<main class="site-main report stack"{{ {"data-finding-id": link.target_ids.finding, "data-shared-photo-id": link.target_ids.photo} | xmlattr }}>
   <header class="report-header">
     <div>
-      <p class="report-project">{{ document.project.name }}</p>
+      <a class="report-project" href="/p/{{ document.project.id }}">{{ document.project.name }}</a>
       <h1 class="title">{{ [document.title, content.title if content.title != document.title else document.date | date] | join_parts }}</h1>
       <p class="secondary small">{{ document.project.siteAddressLabel }}</p>
     </div>
-    <nav class="units-switch" aria-label="Units">
-      {% for units, label in [("imperial", "Feet"), ("metric", "Metres")] %}
-      <a href="/r/{{ report_id }}?units={{ units }}"{% if units == document.units %} aria-current="true"{% endif %}>{{ label }}</a>
-      {% endfor %}
-    </nav>
+    {{ parts.units_switch("/r/" ~ report_id, document.units) }}
     <a class="button comments-link" href="#comments">{{ comments | length | count_of("comment") }}</a>
     <div class="button-group">
       {{ parts.open_in_app(link, "") }}

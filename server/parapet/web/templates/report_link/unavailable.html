@@ -8,6 +8,7 @@
 {% block content %}
 {{ ui.empty_state("document", "This report isn't available", "It may not have been uploaded yet, or your account may not have access to its project.", heading="h1") }}
 <a class="button primary" href="{{ link.path }}">Try again</a>
+<a class="button" href="/">Go to your projects</a>
 {{ forms.sign_out("Use another account", link.path, class="button") }}
 {{ parts.open_in_app(link, "plain") }}
 <p class="footnote">Signed in as {{ user.email }}</p>
