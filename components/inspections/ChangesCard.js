@@ -25,7 +25,7 @@ const COUNTED_GROUPS = ["new", "worse", "unchanged", "repaired"];
 const LISTED_GROUPS = ["repaired", "gone", "notChecked"];
 
 /** What has changed since the last visit. `changes` is the result of groupChanges. */
-export default function ChangesCard({ changes, roof, timeZone, units }) {
+export default function ChangesCard({ changes, roof, timeZone, units, onPressDefect }) {
   return (
     <Card layout="rows" role="group" aria-label="Since the last visit">
       <View style={{ gap: SPACING.sm, padding: SPACING.card }}>
@@ -55,6 +55,7 @@ export default function ChangesCard({ changes, roof, timeZone, units }) {
               .filter(Boolean)
               .join("\n")}
             trailing={<Badge {...CHANGE_BADGES[group]} />}
+            onPress={() => onPressDefect(defect.id)}
           />
         )),
       )}

@@ -27,6 +27,7 @@ export default function FindingReportCard({
   earlierFinding,
   voiceNotes,
   onFindSpot,
+  onShowHistory,
   onShare,
 }) {
   const colors = useColors();
@@ -96,6 +97,14 @@ export default function FindingReportCard({
             icon="navigate-outline"
             label="Find this spot"
             onPress={onFindSpot}
+          />
+        )}
+        {onShowHistory && (
+          <Button
+            variant="plain"
+            label="History"
+            aria-label={`History of finding ${number}`}
+            onPress={onShowHistory}
           />
         )}
         <Button

@@ -25,6 +25,7 @@ import {
   findFindingSection,
 } from "../../../domain/inspections/findingLocation";
 import { joinDetails } from "../../../domain/measurements/formatQuantity";
+import { needsRepair } from "../../../domain/repairs/defectEvents";
 import VoiceNoteList from "../voice/VoiceNoteList";
 
 const OUTLINED_PLAN_HEIGHT = 280;
@@ -51,6 +52,8 @@ export default function InspectionReportBody({
   );
   const photoProps = { photosById, photoNumbers, timeZone: project.timeZone, onPressPhoto };
 
+  const openDefect = (defectId) => navigation.push("Defect", { projectId: project.id, defectId });
+
   function scrollToLinkedFinding() {
     const index = inspection.findings.findIndex((finding) => finding.id === findingId);
     if (index >= 0) scrollToCard(listRef, index);
@@ -59,6 +62,7 @@ export default function InspectionReportBody({
   function renderFinding({ item: finding, index }) {
     const photo = locatedPhotos[index];
     const defect = defects.find(({ id }) => id === finding.defectId);
+    const hasHistory = finding.defectId || (inspection.state !== "draft" && needsRepair(finding));
     const openPhotoRoute = (routeName, photoId) =>
       navigation.navigate(routeName, { projectId: project.id, photoId });
     return (
@@ -93,6 +97,7 @@ export default function InspectionReportBody({
         }
         voiceNotes={<VoiceNoteList report={inspection} findingId={finding.id} />}
         onFindSpot={photo && (() => openPhotoRoute("FindSpot", photo.id))}
+        onShowHistory={hasHistory && (() => openDefect(finding.defectId ?? finding.id))}
         onShare={() => onShareLink({ findingId: finding.id })}
       />
     );
@@ -110,7 +115,13 @@ export default function InspectionReportBody({
         <VoiceNoteList report={inspection} />
       </ConditionCard>
       {changes && (
-        <ChangesCard changes={changes} roof={roof} timeZone={project.timeZone} units={units} />
+        <ChangesCard
+          changes={changes}
+          roof={roof}
+          timeZone={project.timeZone}
+          units={units}
+          onPressDefect={openDefect}
+        />
       )}
       <RoofPlan
         roof={roof}

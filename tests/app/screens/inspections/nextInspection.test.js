@@ -65,3 +65,12 @@ test("takes the insurer of a storm inspection", async () => {
 
   await waitForStoredDraft({ insurerName: "Lakeshore Mutual" });
 });
+
+test("opens a submitted finding's history", async () => {
+  const { services } = await createSignedInPhone({ reports: [earlierInspection], photos: [photo] });
+  await renderRoute(services, "Report", { reportId: earlierInspection.id });
+
+  await pressControl("History of finding 1");
+
+  expect(await screen.findByText(/^Found/)).toBeOnTheScreen();
+});
