@@ -20,6 +20,7 @@ import { useProjects } from "../../../hooks/projects/useProjects";
 import { usePreferences } from "../../../hooks/settings/usePreferences";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { getDeviceTimeZone } from "../../../utils/formatDate";
+import { useScreenHeader } from "../../navigation/useScreenHeader";
 
 const DEFAULT_VALUES = { name: "", customerName: "", siteAddressLabel: "" };
 const NAME_RULES = { validate: (name) => name.trim() !== "" || MISSING_NAME_MESSAGE };
@@ -45,6 +46,8 @@ export default function NewProjectScreen({ navigation }) {
   const fix = isAtSite && isSiteFix(liveLocation.fix) ? liveLocation.fix : null;
   const { data: projects } = useProjects();
   const nearbyEntries = useLocatedProjects(projects, fix).filter(({ isHere }) => isHere);
+
+  useScreenHeader({ title: "New project" });
 
   const openProject = (projectId) => navigation.replace("Project", { projectId });
   const creation = useAsyncAction(async (values) => {
