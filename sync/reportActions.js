@@ -1,10 +1,16 @@
-import { fetchReportView, requestReopening } from "../api/reports";
+import {
+  fetchReportView,
+  fetchReportViewers,
+  postReportRecipient,
+  requestReopening,
+} from "../api/reports";
 import { insertLocalRecord, updateLocalRecord } from "../database/sync/localEdits";
 import { clearListCursor } from "../database/sync/syncCursors";
 import { getProject } from "../database/queries/projects";
 import { getDefectCopies } from "../database/queries/defects";
 import { getDailyReport, getReport } from "../database/queries/reports";
 import { getPhotos } from "../database/queries/photos";
+import { queueReportOpening } from "../database/queries/reportOpenings";
 import { getRoof } from "../database/queries/roofs";
 import { assignFindingSections } from "../domain/inspections/findingLocation";
 import { REPORT_TYPES } from "../domain/records/reportTypes";
@@ -122,6 +128,21 @@ export function createReportActions({
       const body = await requestReopening(apiClient, reportId, reason);
       await applyChanges(database, getReportChanges(body));
       await reportStore.flushReport(reportId);
+    },
+
+    /** Send the report to recipient: {id, email, name, message}. Resolves to the user. */
+    async sendReport(reportId, recipient) {
+      if ((await getReport(database, reportId))?.isPending) {
+        await syncEngine.requestSync();
+      }
+      return postReportRecipient(apiClient, reportId, recipient);
+    },
+
+    fetchViewers: (reportId) => fetchReportViewers(apiClient, reportId),
+
+    async recordOpening(reportId, snapshotNumber) {
+      await queueReportOpening(database, { reportId, snapshotNumber });
+      syncEngine.requestSync();
     },
 
     /** Store a report with its project, media and comments from one request, without a sync. */

@@ -1,6 +1,6 @@
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
-import { LAYOUT, SPACING } from "../../styles/theme";
+import { createStyles, LAYOUT, SPACING } from "../../styles/theme";
 import { formatRelativeDateTime } from "../../utils/formatDate";
 import AppText from "../ui/AppText";
 import Avatar from "../ui/Avatar";
@@ -8,10 +8,11 @@ import Badge from "../ui/Badge";
 import Card from "../ui/Card";
 
 export default function CommentRow({ comment, authorName, timeZone }) {
+  const styles = useStyles();
   return (
     <View style={styles.row}>
       <Avatar name={authorName} size={36} />
-      <Card style={styles.card}>
+      <Card style={[styles.card, comment.isInternal && styles.internal]}>
         <View style={LAYOUT.wrapRow}>
           <AppText variant="small" weight="semibold">
             {authorName}
@@ -19,6 +20,9 @@ export default function CommentRow({ comment, authorName, timeZone }) {
           <AppText variant="caption" color="textSecondary">
             {formatRelativeDateTime(comment.createdAt, timeZone)}
           </AppText>
+          {comment.isInternal && (
+            <Badge tone="warning" icon="lock-closed" label="Internal" style={styles.badge} />
+          )}
         </View>
         <AppText selectable>{comment.text}</AppText>
         {comment.isPending && (
@@ -35,7 +39,13 @@ export default function CommentRow({ comment, authorName, timeZone }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   row: { flexDirection: "row", gap: SPACING.sm },
   card: { flex: 1, gap: SPACING.xs, paddingVertical: SPACING.md },
-});
+  internal: {
+    borderColor: colors.warning,
+    borderStyle: "dashed",
+    backgroundColor: colors.warningTint,
+  },
+  badge: { paddingHorizontal: 0 },
+}));

@@ -16,7 +16,7 @@ export async function getComments(database, reportId) {
   return rows.map((row) => ({ ...decodeRow("comments", row), ...decodeSyncState(row) }));
 }
 
-export async function insertComment(database, { id, reportId, authorId, text }) {
+export async function insertComment(database, { id, reportId, authorId, text, isInternal }) {
   const { projectId } = await getRecord(database, "reports", reportId);
   const createdAt = new Date().toISOString();
   await insertLocalRecord(database, "comments", {
@@ -25,6 +25,7 @@ export async function insertComment(database, { id, reportId, authorId, text }) 
     reportId,
     authorId,
     text: text.trim(),
+    isInternal,
     createdAt,
   });
 }

@@ -68,7 +68,7 @@ export const RECORD_TYPES = [
     key: "comment",
     listKey: "comments",
     tableName: "comments",
-    defaults: { rev: 0 },
+    defaults: { isInternal: false, rev: 0 },
     waitsFor: ["reportId"],
     getEditableFields: () => ({}),
   },

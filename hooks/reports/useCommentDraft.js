@@ -1,20 +1,40 @@
 import { useCallback, useState } from "react";
 
-import { getCommentDraft, setCommentDraft } from "../../database/queries/commentDrafts";
+import {
+  getCommentDraft,
+  getIsCommentDraftInternal,
+  setCommentDraft,
+  setIsCommentDraftInternal,
+} from "../../database/queries/commentDrafts";
 import { useDatabaseQuery } from "../useDatabaseQuery";
 import { useSession } from "../useSession";
 
-/** The unsent comment on a report, as `[text, setText]`. It survives leaving the screen. */
-export function useCommentDraft(reportId) {
+/**
+ * The unsent comment on a report, as `[{text, isInternal}, updateDraft]`. It survives leaving the
+ * screen. The first update fixes isInternal, so that a submission cannot change who will read it.
+ */
+export function useCommentDraft(reportId, isInternalByDefault) {
   const { database } = useSession();
-  const runQuery = useCallback(() => getCommentDraft(database, reportId), [database, reportId]);
-  const { data: storedText } = useDatabaseQuery(runQuery, ["settings"]);
-  const [typedText, setTypedText] = useState(null);
+  const runQuery = useCallback(
+    async () => ({
+      text: await getCommentDraft(database, reportId),
+      isInternal: await getIsCommentDraftInternal(database, reportId),
+    }),
+    [database, reportId],
+  );
+  const { data: storedDraft } = useDatabaseQuery(runQuery, ["settings"]);
+  const [typedDraft, setTypedDraft] = useState(null);
+  const draft = typedDraft ?? {
+    text: storedDraft?.text ?? "",
+    isInternal: storedDraft?.isInternal ?? isInternalByDefault,
+  };
 
-  function setText(text) {
-    setTypedText(text);
+  function updateDraft(changes) {
+    const { text, isInternal } = { ...draft, ...changes };
+    setTypedDraft({ text, isInternal });
+    setIsCommentDraftInternal(database, reportId, text === "" ? null : isInternal);
     setCommentDraft(database, reportId, text);
   }
 
-  return [typedText ?? storedText ?? "", setText];
+  return [draft, updateDraft];
 }

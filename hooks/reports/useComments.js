@@ -8,7 +8,7 @@ import { useSession } from "../useSession";
 /** @typedef {import("../../api/schema").components["schemas"]} Schemas */
 
 /**
- * Query a report's comments, with addComment(text), which works offline.
+ * Query a report's comments, with addComment({text, isInternal}), which works offline.
  * @returns {import("../useDatabaseQuery").Query<Schemas["Comment"][]> & {addComment: Function}}
  */
 export function useComments(reportId) {
@@ -17,8 +17,13 @@ export function useComments(reportId) {
   const runQuery = useCallback(() => getComments(database, reportId), [database, reportId]);
 
   const addComment = useCallback(
-    async (text) => {
-      await insertComment(database, { id: services.createId(), reportId, authorId: user.id, text });
+    async (fields) => {
+      await insertComment(database, {
+        id: services.createId(),
+        reportId,
+        authorId: user.id,
+        ...fields,
+      });
       syncEngine.requestSync();
     },
     [services, database, syncEngine, reportId, user.id],

@@ -12,7 +12,12 @@ from marshmallow import Schema, fields, missing
 
 from parapet.api.routing import OPERATIONS_BY_ENDPOINT, Operation
 from parapet.models import JsonObject
-from parapet.schemas.base import ADDED_IN_KEYWORD, ErrorReplySchema, convert_to_camel_case
+from parapet.schemas.base import (
+    ADDED_IN_KEYWORD,
+    VIEWER_ONLY_KEYWORD,
+    ErrorReplySchema,
+    convert_to_camel_case,
+)
 from parapet.schemas.fields import OptionalText
 from parapet.versions import SERVER_VERSION
 
@@ -64,7 +69,8 @@ class SchemaConverter:
         }
 
     def _is_required(self, field: fields.Field[Any]) -> bool:
-        is_always_stored = field.dump_only or field.load_default is not missing
+        is_always_sent = field.dump_only and VIEWER_ONLY_KEYWORD not in field.metadata
+        is_always_stored = is_always_sent or field.load_default is not missing
         return field.required or (is_always_stored and not self.is_request)
 
     def _get_type_keywords(self, field: fields.Field[Any]) -> JsonObject:

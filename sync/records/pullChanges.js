@@ -7,6 +7,7 @@ import {
   getNextBackgroundCursor,
   getNextUrgentCursor,
 } from "../../database/sync/projectSelection";
+import { replaceReportTypes } from "../../database/sync/reportTypes";
 import { advanceCursor } from "../../database/sync/syncCursors";
 import { applyPhotoMoves, deleteSyncedRecords } from "../../database/sync/unsyncedWork";
 import { PULLED_TYPES } from "../../domain/records/recordTypes";
@@ -40,19 +41,24 @@ export async function applyChanges(transaction, changes) {
 }
 
 /** Resolves to false if the page was discarded, because its cursor could skip records. */
-function storePage(database, { projectId, epoch }, page) {
+function storePage(database, { projectId, cursor, epoch }, page) {
   return database.runTransaction(async (transaction) => {
     const isCurrent =
       epoch === (await getEpoch(transaction)) &&
       readsSameRecords(page.role, await getSyncedRole(transaction));
-    if (isCurrent) {
+    if (!isCurrent) {
+      return false;
+    }
+    const isPurged = await replaceReportTypes(transaction, projectId, page.reportTypes);
+    // After a purge, only a first page continues from the rewound cursor.
+    if (!isPurged || cursor === 0) {
       await applyChanges(transaction, page);
       await advanceCursor(transaction, projectId, page);
       if (!page.hasMore) {
         await settleLostRecords(transaction, [projectId]);
       }
     }
-    return isCurrent;
+    return true;
   });
 }
 
@@ -60,7 +66,7 @@ async function pullPage({ database, apiClient, signal }, { projectId, cursor, ep
   try {
     const backupEpoch = (await getUnverifiedEpoch(database, projectId)) ?? undefined;
     const page = await fetchChanges(apiClient, { projectId, cursor, backupEpoch, signal });
-    return await storePage(database, { projectId, epoch }, page);
+    return await storePage(database, { projectId, cursor, epoch }, page);
   } catch (error) {
     if (error.code !== "not_found") {
       throw error;

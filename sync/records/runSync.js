@@ -5,6 +5,7 @@ import { applyProjectDelta, omitsOwnProject, pullProjectList } from "./applyProj
 import { pullBackgroundProjects, pullUrgentProjects } from "./pullChanges";
 import { pushEdits, pushLargeDrafts } from "./pushEdits";
 import { pushProblemReports } from "./pushProblemReports";
+import { pushReportOpenings } from "./pushReportOpenings";
 import { getUnsentReadIds, syncNotifications } from "./syncNotifications";
 
 /** The tables whose changes can make hasOutgoingChanges true. */
@@ -46,6 +47,7 @@ export async function runSync(context, { isListPolled = false, polledDelta = nul
   });
   await syncNotifications(context);
   await pushProblemReports(context);
+  await pushReportOpenings(context);
   // A link that is too weak for a large draft may still carry the pulls.
   pushError = (await pushLargeDrafts(context).catch((error) => error)) ?? pushError;
   if (canPull) {

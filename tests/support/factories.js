@@ -206,6 +206,7 @@ export function buildComment(fields) {
   return buildProjectRecord({
     reportId: randomUUID(),
     text: "Please add a close-up.",
+    isInternal: false,
     createdAt: RECORD_TIME,
     rev: 1,
     ...fields,

@@ -1,14 +1,12 @@
-import { useRef } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard } from "react-native";
 
-import TextField from "../../../components/form/TextField";
+import CommentComposer from "../../../components/reports/CommentComposer";
 import CommentRow from "../../../components/reports/CommentRow";
-import Button from "../../../components/ui/Button";
 import CardList from "../../../components/ui/CardList";
 import EmptyState from "../../../components/ui/EmptyState";
 import Screen from "../../../components/ui/Screen";
 import { useKeyboardHeight } from "../../../components/ui/useKeyboardHeight";
-import { LIMITS } from "../../../constants/catalog";
+import { useEndAnchor } from "../../../components/ui/useEndAnchor";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { useAuthorName } from "../../../hooks/reports/useAuthorName";
 import { useCommentDraft } from "../../../hooks/reports/useCommentDraft";
@@ -16,7 +14,10 @@ import { useComments } from "../../../hooks/reports/useComments";
 import { useProject } from "../../../hooks/projects/useProject";
 import { usePullToRefresh } from "../../../hooks/usePullToRefresh";
 import { useReport } from "../../../hooks/reports/useReport";
-import { LAYOUT, SIZES, SPACING } from "../../../styles/theme";
+import { useSession } from "../../../hooks/useSession";
+import { SPACING } from "../../../styles/theme";
+import { hasCapability } from "../../../domain/permissions";
+import { describeCommentReaders } from "../../../domain/reports/reportViewers";
 import { getReportTitle } from "../../../domain/reports/formatReport";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
 import MissingRecordScreen from "../MissingRecordScreen";
@@ -30,14 +31,17 @@ export default function CommentsScreen({ route }) {
   const commentsQuery = useComments(reportId);
   const getAuthorName = useAuthorName();
   const refreshProps = usePullToRefresh();
-  const [text, setText] = useCommentDraft(reportId);
+  const isStaff = hasCapability(useSession().user, "readDrafts");
+  const [draft, updateDraft] = useCommentDraft(reportId, report?.state === "draft");
+  const isInternal = isStaff && draft.isInternal;
   const keyboardHeight = useKeyboardHeight();
-  const listRef = useRef(null);
+  const { anchorToEnd, listProps } = useEndAnchor();
   useScreenHeader({ title: "Comments", subtitle: report && getReportTitle(report) });
 
   const send = useAsyncAction(async () => {
-    await commentsQuery.addComment(text);
-    setText("");
+    anchorToEnd();
+    await commentsQuery.addComment({ text: draft.text, isInternal });
+    updateDraft({ text: "" });
     Keyboard.dismiss();
   });
 
@@ -45,27 +49,21 @@ export default function CommentsScreen({ route }) {
     return <MissingRecordScreen query={report ? projectQuery : reportQuery} recordName="report" />;
 
   const footer = (
-    <View style={styles.composer}>
-      <TextField
-        aria-label="Comment"
-        placeholder="Write a comment"
-        multiline
-        value={text}
-        onChangeText={setText}
-        maxLength={LIMITS.maxCommentLength}
-        style={LAYOUT.fill}
-        inputStyle={styles.input}
-      />
-      <Button label="Send" isDisabled={text.trim() === ""} onPress={send.run} />
-    </View>
+    <CommentComposer
+      text={draft.text}
+      isInternal={isInternal}
+      canChooseReaders={isStaff}
+      readersNote={describeCommentReaders(report, projectQuery.data, { isStaff, isInternal })}
+      onChange={updateDraft}
+      onSend={send.run}
+    />
   );
 
   return (
     <Screen isScrollable={false} footer={footer}>
       <CardList
-        ref={listRef}
+        {...listProps}
         data={commentsQuery.data}
-        onContentSizeChange={() => listRef.current?.scrollToEnd({ animated: false })}
         renderItem={({ item: comment }) => (
           <CommentRow
             comment={comment}
@@ -78,7 +76,7 @@ export default function CommentsScreen({ route }) {
             <EmptyState
               icon="chatbubbles-outline"
               title="No comments yet"
-              message="Ask a question or leave a note. Everyone on this project can read it."
+              message="Ask a question or leave a note."
             />
           ) : (
             <QueryFallback query={commentsQuery} />
@@ -90,8 +88,3 @@ export default function CommentsScreen({ route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  composer: { flexDirection: "row", alignItems: "flex-end", gap: SPACING.sm },
-  input: { minHeight: SIZES.button, maxHeight: 140 },
-});

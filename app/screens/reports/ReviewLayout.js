@@ -3,15 +3,18 @@ import { useState } from "react";
 
 import ReviewIssues from "../../../components/reports/ReviewIssues";
 import AppText from "../../../components/ui/AppText";
+import Banner from "../../../components/ui/Banner";
 import Button from "../../../components/ui/Button";
 import ConfirmSheet from "../../../components/ui/ConfirmSheet";
 import Screen from "../../../components/ui/Screen";
 import { EDITOR_ROUTE_NAMES } from "../../../constants/reports";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { useDeletedPhotoIssues } from "../../../hooks/photos/useDeletedPhotos";
+import { useProject } from "../../../hooks/projects/useProject";
 import { useReportActions } from "../../../hooks/reports/useReportActions";
 import { useServices } from "../../../hooks/useServices";
 import { formatCount } from "../../../domain/measurements/formatQuantity";
+import { describeRecipients } from "../../../domain/reports/reportViewers";
 import { replaceEditorRoutes } from "../../navigation/editorRoutes";
 import EditorNotices from "./EditorNotices";
 
@@ -31,6 +34,7 @@ export default function ReviewLayout({
   const navigation = useNavigation();
   const { haptics } = useServices();
   const { submitReport } = useReportActions();
+  const { data: project } = useProject(editor.report.projectId);
   const [isConfirming, setIsConfirming] = useState(false);
   const deletedPhotoIssues = useDeletedPhotoIssues(editor.report);
   const blockingIssues = issues.filter((issue) => issue.isBlocking);
@@ -75,6 +79,13 @@ export default function ReviewLayout({
         issues={[...deletedPhotoIssues, ...issues.filter((issue) => !issue.isBlocking)]}
         onPressIssue={openEditor}
       />
+      {project && (
+        <Banner
+          tone="link"
+          icon="eye-outline"
+          message={describeRecipients(editor.report, project)}
+        />
+      )}
       {children}
       {isConfirming && confirmation && (
         <ConfirmSheet

@@ -6,6 +6,7 @@ from marshmallow import EXCLUDE, Schema, fields, missing, post_load, pre_load
 from parapet.errors import STATUS_BY_ERROR_CODE
 
 ADDED_IN_KEYWORD = "x-added-in"
+VIEWER_ONLY_KEYWORD = "x-viewer-only"  # Marks a key that the records for staff omit.
 
 
 def convert_to_camel_case(name: str) -> str:

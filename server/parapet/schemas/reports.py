@@ -5,7 +5,7 @@ from typing import Any, ClassVar
 from marshmallow import ValidationError, fields, validates_schema
 
 from parapet.catalog import LABELS, LIMITS
-from parapet.schemas.base import ApiSchema, mark_added_in
+from parapet.schemas.base import VIEWER_ONLY_KEYWORD, ApiSchema, mark_added_in
 from parapet.schemas.defects import MAX_DEFECT_COUNT, DefectCopySchema, DefectDetailsSchema
 from parapet.schemas.fields import (
     Boolean,
@@ -64,7 +64,12 @@ class ReportEnvelopeSchema(ApiSchema):
     is_being_revised = Boolean(dump_only=True)
     reopen_reason = fields.String(dump_only=True)
     # For a viewer: each photo's editable fields as this report was submitted, by photo ID.
-    submitted_photo_fields = fields.Dict(keys=fields.String(), values=fields.Dict(), dump_only=True)
+    photo_fields = fields.Dict(
+        keys=fields.String(),
+        values=fields.Dict(),
+        dump_only=True,
+        metadata={VIEWER_ONLY_KEYWORD: True},
+    )
     # The submitted record, while the report is a reopened draft.
     last_snapshot = fields.Dict(dump_only=True, load_default=None)
 

@@ -4,8 +4,8 @@ from typing import NamedTuple
 from uuid import UUID, uuid5
 
 from flask_wtf import FlaskForm
-from wtforms import TextAreaField
-from wtforms.validators import DataRequired
+from wtforms import RadioField, TextAreaField
+from wtforms.validators import DataRequired, Optional
 
 from parapet.catalog import LIMITS
 from parapet.models import JsonObject, User
@@ -23,6 +23,12 @@ class CommentForm(FlaskForm):
         "Write a comment",
         [DataRequired("Write a comment first."), limit_length(LIMITS["maxCommentLength"])],
         filters=[normalize_lines],
+    )
+    # A viewer's form has no such field.
+    audience = RadioField(
+        "Who will read it",
+        [Optional()],
+        choices=[("everyone", "Everyone"), ("team", "Team only")],
     )
 
 
@@ -46,6 +52,8 @@ def list_comments(document: ReportDocument) -> list[ShownComment]:
 def save_comment(user: User, report_id: UUID, form: CommentForm) -> UUID:
     """Return the comment's ID. The same form adds a second comment only with a different text."""
     comment_id = uuid5(UUID(form.idempotency_key.data), form.text.data)
-    record = {"id": str(comment_id), "reportId": str(report_id), "text": form.text.data}
+    record: JsonObject = {"id": str(comment_id), "reportId": str(report_id), "text": form.text.data}
+    if form.audience.data:
+        record["isInternal"] = form.audience.data == "team"
     push_mutation(user, comment_id, "comment", CommentSchema().load(record))
     return comment_id

@@ -16,12 +16,14 @@ from parapet.presentation.content.defects import build_history_section
 from parapet.presentation.report_document import ReportDocument
 from parapet.services.reports.defects import get_project_defects
 from parapet.services.reports.documents import load_report_document
+from parapet.services.reports.openings import record_opening
 from parapet.services.sync.serialization import get_authors
 from parapet.web.authentication import get_signed_in_user, is_signed_in
 from parapet.web.display_units import get_browser_units, remember_browser_units
 from parapet.web.error_pages import Message, render_message
 from parapet.web.forms import EmailForm
 from parapet.web.qr_code import render_qr_code
+from parapet.web.readers import get_readers
 from parapet.web.report_comments import CommentForm, list_comments, save_comment
 
 # Anything but a letter or digit may follow, because mail clients include trailing punctuation.
@@ -86,6 +88,9 @@ def _render_report(link: ReportLink, comment_form: CommentForm) -> ResponseRetur
         document = load_report_document(user, UUID(link.report_id), get_browser_units())
     except NotFoundError:
         return render_template("report_link/unavailable.html", user=user, **context), 404
+    record_opening(user, UUID(link.report_id))
+    readers = get_readers(user, document)
+    comment_form.audience.data = comment_form.audience.data or readers.default_audience
     return render_template(
         "report_link/report.html",
         user=user,
@@ -93,6 +98,7 @@ def _render_report(link: ReportLink, comment_form: CommentForm) -> ResponseRetur
         content=_build_page_content(user, document, link.target_ids.get("defect")),
         comments=list_comments(document),
         comment_form=comment_form,
+        readers=readers,
         **context,
     )
 

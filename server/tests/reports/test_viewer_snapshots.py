@@ -214,5 +214,5 @@ def test_pulled_report_keeps_its_captions_when_another_report_publishes_new_ones
 
     records = sign_in(viewer).pull(project).json["inspections"]
 
-    captions = [record["submittedPhotoFields"][str(photo.id)]["caption"] for record in records]
+    captions = [record["photoFields"][str(photo.id)]["caption"] for record in records]
     assert captions == ["Published caption", "Unpublished caption"]

@@ -21,6 +21,7 @@ export function createPullRoutes(store) {
         hasMore: rows.length > page.length,
         isFromBackup,
         role: user.role,
+        reportTypes: project.viewers?.find(({ id }) => id === user.id)?.reportTypes ?? null,
       },
     };
   }

@@ -33,5 +33,9 @@ export function createReportRoutes(store) {
     return handleReportView(request);
   }
 
-  return { "GET /reports/:id": handleReportView, "POST /reports/:id/reopen": handleReopen };
+  return {
+    "GET /reports/:id": handleReportView,
+    "POST /reports/:id/reopen": handleReopen,
+    "POST /reports/:id/openings": () => ({ status: 204 }),
+  };
 }

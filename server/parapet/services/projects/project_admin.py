@@ -1,5 +1,6 @@
 """Creating and editing projects."""
 
+from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -7,6 +8,8 @@ from sqlalchemy.dialects.postgresql import insert
 
 from parapet.models import Project, User, db
 from parapet.services.accounts.admin_log import record_admin_action
+from parapet.services.permissions import get_viewer_report_types
+from parapet.services.projects.memberships import set_report_types
 from parapet.services.sync.changes import record_project_edit
 
 
@@ -60,6 +63,18 @@ def update_project(
     _set_members(admin, project, members)
     record_project_edit(project)
     db.session.commit()
+
+
+def update_viewer_types(
+    admin: User, project: Project, viewer_id: UUID | None, report_types: Collection[str]
+) -> User | None:
+    """Return the viewer, or None if viewer_id names none of project's viewers."""
+    lock_project(project)
+    viewer = next((user for user in get_viewer_report_types(project) if user.id == viewer_id), None)
+    if viewer:
+        set_report_types(admin, project, viewer, report_types)
+    db.session.commit()
+    return viewer
 
 
 def _set_members(admin: User, project: Project, members: list[User]) -> None:

@@ -11,8 +11,13 @@ from parapet.defects.report_defects import copy_report_defects
 from parapet.models import JsonObject, Media, Report, ReportSnapshot, User, db
 from parapet.report_types import REPORT_TYPES, get_report_content
 from parapet.schemas.stored_records import fill_missing_keys
-from parapet.services.permissions import build_report_filter, get_visible_project, has_capability
-from parapet.services.reports.snapshots import IS_LATEST_SNAPSHOT, get_published_photo_fields
+from parapet.services.permissions import (
+    build_report_filter,
+    get_visible_photo_fields,
+    get_visible_project,
+    has_capability,
+)
+from parapet.services.reports.snapshots import IS_LATEST_SNAPSHOT
 from parapet.sql import match_ids
 
 NAMED_COPIES_PATH = """$.defects[*] ? (
@@ -77,7 +82,7 @@ def _get_photo_positions(
     if has_capability(user, "readDrafts"):
         pins = {row.id: (row.plan_lat, row.plan_lng) for row in rows}
     else:
-        published_fields = get_published_photo_fields(project_id, photo_ids).items()
+        published_fields = get_visible_photo_fields(user, project_id, photo_ids).items()
         pins = {key: (fields["planLat"], fields["planLng"]) for key, fields in published_fields}
     positions = {}
     for row in rows:

@@ -81,8 +81,7 @@ def serialize_published_reports(rows: Sequence[tuple[Report, ReportSnapshot]]) -
     for report_id, media_id, photo_fields in references:
         fields_by_report_id[report_id][str(media_id)] = complete_editable_fields(photo_fields)
     return [
-        serialize_snapshot(report, snapshot)
-        | {"submittedPhotoFields": fields_by_report_id[report.id]}
+        serialize_snapshot(report, snapshot) | {"photoFields": fields_by_report_id[report.id]}
         for report, snapshot in rows
     ]
 

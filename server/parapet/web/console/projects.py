@@ -10,18 +10,24 @@ from parapet.models import Project, ProjectMember, db
 from parapet.parsing.text import normalize_line
 from parapet.services.accounts.users import build_user_query
 from parapet.services.imports.project_import import PROJECT_IMPORT
-from parapet.services.permissions import build_project_filter, get_visible_project
+from parapet.services.permissions import (
+    build_project_filter,
+    get_viewer_report_types,
+    get_visible_project,
+)
 from parapet.services.projects import duplicates, project_admin
 from parapet.services.projects.customers import Customers
 from parapet.sql import match_ids
 from parapet.web.console.imports import add_import_routes
 from parapet.web.console.project_form import ProjectForm
+from parapet.web.console.viewer_types import save_viewer_types
 from parapet.web.paging import load_page
 from parapet.web.search import match_project
 
 FILTERS = {label: Project.status == status for status, label in LABELS["projectStatus"].items()}
 
 blueprint = Blueprint("projects", __name__, url_prefix="/projects")
+blueprint.add_url_rule("/<uuid:project_id>/viewers", view_func=save_viewer_types, methods=["POST"])
 add_import_routes(blueprint, PROJECT_IMPORT, ".list_projects")
 
 
@@ -93,6 +99,7 @@ def _render_form(form: ProjectForm, project: Project | None) -> str:
         form=form,
         project=project,
         originals=originals,
+        report_types_by_viewer=get_viewer_report_types(project) if project else {},
         customer_names=Customers(g.admin.org_id).get_names(),
     )
 

@@ -13,6 +13,7 @@ from parapet.models import Report, ReportSnapshot, db
 from parapet.parsing.text import normalize_line
 from parapet.services.permissions import get_visible_report
 from parapet.services.reports.submissions import reopen_report
+from parapet.web.console.sending import send_report
 from parapet.web.forms import limit_length
 from parapet.web.paging import load_page
 from parapet.web.search import match_report
@@ -24,6 +25,7 @@ FILTERS = {
 }
 
 blueprint = Blueprint("reports", __name__, url_prefix="/reports")
+blueprint.add_url_rule("/<uuid:report_id>/send", view_func=send_report, methods=["GET", "POST"])
 
 
 class ReopenForm(FlaskForm):

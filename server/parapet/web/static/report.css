@@ -95,7 +95,15 @@
   display: inline;
 }
 
-.comment:target {
+.comment.internal {
+  margin: 0 -8px;
+  padding: 6px 8px;
+  border: 1px dashed var(--warning);
+  border-radius: 8px;
+  background: var(--warning-tint);
+}
+
+.comment:target:not(.internal) {
   margin: -6px -8px;
   padding: 6px 8px;
   border-radius: 8px;

@@ -23,7 +23,16 @@ function keepCommentDraft() {
   if (wasSaved) sessionStorage.removeItem(draftKey);
   field.value ||= sessionStorage.getItem(draftKey) ?? "";
   field.addEventListener("input", () => sessionStorage.setItem(draftKey, field.value));
+  keepAudience(field, `${draftKey} audience`);
   field.form.addEventListener("submit", () => sessionStorage.setItem(submittedKey, "true"));
+}
+
+/** Restores who may read a kept draft, so that a reload cannot make an internal one public. */
+function keepAudience(field, storageKey) {
+  const { audience } = field.form.elements;
+  if (!audience) return;
+  if (field.value) audience.value = sessionStorage.getItem(storageKey) ?? audience.value;
+  field.form.addEventListener("input", () => sessionStorage.setItem(storageKey, audience.value));
 }
 
 showSharedTarget();

@@ -42,4 +42,23 @@
   </div>
   {{ forms.actions("Save changes" if project else "Create project", url_for(".list_projects")) }}
 {% endcall %}
+{% if report_types_by_viewer %}
+<section class="card" id="viewers">
+  <div class="card-section">
+    <h2>What viewers read</h2>
+    <p class="secondary">A viewer gets only the submitted reports of these types, with their photos, comments and updates.</p>
+  </div>
+  {% for viewer, report_types in report_types_by_viewer.items() %}
+  {% call forms.post(url_for(".save_viewer_types", project_id=project.id), class="card-section row wrap spread") %}
+    {{ lists.summary(viewer.name, viewer.email) }}
+    <div class="row wrap" role="group" aria-label="Reports for {{ viewer.name }}">
+      {% for report_type, label in LABELS.reportType.items() %}
+      <label class="choice inline"><input type="checkbox" name="report_types" value="{{ report_type }}"{{ " checked" if report_type in report_types }}>{{ label }}</label>
+      {% endfor %}
+      <button class="button" name="viewer_id" value="{{ viewer.id }}" aria-label="Update {{ viewer.name }}">Update</button>
+    </div>
+  {% endcall %}
+  {% endfor %}
+</section>
+{% endif %}
 {% endblock %}

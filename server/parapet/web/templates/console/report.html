@@ -5,7 +5,12 @@
 
 {% block title %}{{ report | report_title }}{% endblock %}
 {% block description %}{{ [report.project.name, report.report_date and report.report_date | date, report.author.display_name] | join_parts }}{% endblock %}
-{% block action %}<a class="button" href="/r/{{ report.id }}">{{ ui.icon("document") }}View report</a>{% endblock %}
+{% block action %}
+<div class="row wrap">
+  {% if report.snapshot_number %}<a class="button primary" href="{{ url_for('.send_report', report_id=report.id) }}">Send to…</a>{% endif %}
+  <a class="button" href="/r/{{ report.id }}">{{ ui.icon("document") }}View report</a>
+</div>
+{% endblock %}
 
 {% block content %}
 <div class="columns">

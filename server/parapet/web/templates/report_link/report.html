@@ -1,5 +1,6 @@
 {% extends "site/layout.html" %}
 {% import "macros/ui.html" as ui %}
+{% from "macros/viewers.html" import status_card %}
 {% import "report_link/blocks.html" as blocks %}
 {% import "report_link/macros.html" as parts %}
 {% import "report_link/photos.html" as photos %}
@@ -52,6 +53,11 @@
       {% for section in content.sections if section.blocks[0] | kind == "Plan" %}
       {{ blocks.render_section(section, document, "opening") }}
       {% endfor %}
+      {% if readers.is_staff and not document.is_draft %}
+      {% call status_card(readers.statuses) %}
+        {% if readers.can_send %}<a class="button" href="{{ url_for('web.console.reports.send_report', report_id=report_id) }}">Send to…</a>{% endif %}
+      {% endcall %}
+      {% endif %}
       {% include "report_link/comments.html" %}
     </aside>
   </div>
