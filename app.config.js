@@ -8,6 +8,9 @@ const DEVELOPMENT_SERVER_URL = "http://localhost:5050";
 const cameraPermission = "Parapet uses the camera to photograph the roof for your reports.";
 const microphonePermission = "Parapet uses the microphone to record your voice notes.";
 const photosPermission = "Parapet adds the photos that you choose to your reports.";
+const savePhotosPermission = "Parapet saves a photo to your library when you choose Save Image.";
+// App Store Connect requires this text because expo-location links Core Motion. No call prompts.
+const motionPermission = "Parapet uses the motion sensors to record which way each photo faces.";
 const faceIDPermission = "Parapet uses Face ID to unlock your projects.";
 const locationWhenInUsePermission =
   "Parapet stamps each photo with the spot where you took it, and guides you back to that spot.";
@@ -24,8 +27,12 @@ const UNUSED_ANDROID_PERMISSIONS = [
 const PLUGINS = [
   "./plugins/withCurrentLaunchIntent",
   "./plugins/withoutBackgroundFetch",
+  "./plugins/withoutIcloudBackup",
   ["expo-audio", { microphonePermission, enableBackgroundPlayback: false }],
   "expo-background-task",
+  // Built with Xcode 27, an app without the scene life cycle asserts at launch.
+  ["expo-build-properties", { ios: { enableSceneSupport: true } }],
+  // Android honours barcodeScannerEnabled only because package.json builds the module from source.
   ["expo-camera", { cameraPermission, microphonePermission, barcodeScannerEnabled: false }],
   ["expo-dev-client", { addGeneratedScheme: false }],
   ["expo-image-picker", { cameraPermission, microphonePermission, photosPermission }],
@@ -36,14 +43,14 @@ const PLUGINS = [
       locationWhenInUsePermission,
       locationAlwaysPermission: false,
       locationAlwaysAndWhenInUsePermission: false,
-      motionUsagePermission: false,
+      motionUsagePermission: motionPermission,
     },
   ],
   [
     "expo-media-library",
     {
       photosPermission,
-      savePhotosPermission: false,
+      savePhotosPermission,
       isAccessMediaLocationEnabled: true,
       granularPermissions: [],
     },
@@ -53,7 +60,7 @@ const PLUGINS = [
     { icon: "./assets/notification-icon.png", color: PRIMARY_COLOR, defaultChannel: "default" },
   ],
   ["expo-secure-store", { faceIDPermission }],
-  ["expo-sensors", { motionPermission: false }],
+  ["expo-sensors", { motionPermission }],
   [
     "expo-splash-screen",
     { image: "./assets/splash-icon.png", imageWidth: 112, backgroundColor: NAVY_COLOR },

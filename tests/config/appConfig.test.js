@@ -101,6 +101,7 @@ describe("the server's association files, given the same settings", () => {
 describe("the generated native projects", () => {
   let infoPlist;
   let manifest;
+  let gradleProperties;
 
   beforeAll(() => {
     const config = readJsonOutput(process.execPath, [
@@ -112,6 +113,7 @@ describe("the generated native projects", () => {
     ]);
     infoPlist = config.ios.infoPlist;
     manifest = config._internal.modResults.android.manifest.manifest;
+    gradleProperties = config._internal.modResults.android.gradleProperties;
   });
 
   test("describe only the iOS permissions that the app uses", () => {
@@ -124,6 +126,8 @@ describe("the generated native projects", () => {
       "NSLocalNetworkUsageDescription",
       "NSLocationWhenInUseUsageDescription",
       "NSMicrophoneUsageDescription",
+      "NSMotionUsageDescription",
+      "NSPhotoLibraryAddUsageDescription",
       "NSPhotoLibraryUsageDescription",
     ]);
   });
@@ -146,6 +150,27 @@ describe("the generated native projects", () => {
       "USE_FINGERPRINT",
       "VIBRATE",
     ]);
+  });
+
+  test("adopt the scene life cycle on iOS", () => {
+    expect(infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: "EXExpoAppSceneDelegate" }],
+    });
+  });
+
+  test("compile Android's camera module without ML Kit", () => {
+    const { configuration } = readJsonOutput(process.execPath, [
+      require.resolve("expo/bin/autolinking"),
+      "resolve",
+      "--platform",
+      "android",
+      "--json",
+    ]);
+
+    expect(configuration.buildFromSource).toContain("expo-camera");
+    expect(gradleProperties).toContainEqual(
+      expect.objectContaining({ key: "expo.camera.barcode-scanner-enabled", value: "false" }),
+    );
   });
 
   test("run in the background on iOS only for the upload task", () => {
