@@ -55,6 +55,7 @@ test("site pages", async ({ server, page, captureState }) => {
     "site-photos": `${projectPath}/photos`,
     "site-daily-export": `${projectPath}/daily-reports?start=2020-01-01&end=2020-01-31`,
     "site-reports": "/reports",
+    "console-company": "/console/company",
     "site-notifications": "/settings/notifications",
   };
   await capturePages(page, server, paths, captureState);

@@ -6,6 +6,7 @@ import time_machine
 from sqlalchemy import select
 
 from dev.server.seed.accounts import seed_projects, seed_users
+from dev.server.seed.company import seed_company
 from dev.server.seed.daily_reports import seed_daily_reports
 from dev.server.seed.inspections import seed_inspections
 from dev.server.seed.repairs import seed_repairs
@@ -33,6 +34,7 @@ def seed_database() -> None:
         return
     with time_machine.travel(get_now() - ORG_AGE):
         users = seed_users()
+        seed_company(users["admin"])
         projects = seed_projects(users)
         seed_roofs(users, projects)
     seed_inspections(users, projects)

@@ -20,6 +20,14 @@ class Org(Entity):
     name: Mapped[str]
     status: Mapped[str] = mapped_column(default="active")  # active, suspended
     default_time_zone: Mapped[str | None]
+    phone: Mapped[str] = mapped_column(server_default="")
+    email: Mapped[str] = mapped_column(server_default="")
+    address: Mapped[str] = mapped_column(server_default="")
+    website: Mapped[str] = mapped_column(server_default="")
+    licence_number: Mapped[str] = mapped_column(server_default="")
+    report_disclaimer: Mapped[str] = mapped_column(server_default="")
+    logo: Mapped[bytes | None] = mapped_column(deferred=True)  # A PNG.
+    logo_sha256: Mapped[str | None]
 
 
 class User(Entity):

@@ -3,6 +3,7 @@
 from parapet.pdf.blocks import StoryBuilder
 from parapet.pdf.cover import CoverPage
 from parapet.pdf.images import load_report_images
+from parapet.pdf.letterhead import build_disclaimer
 from parapet.pdf.opening import build_notices, build_title_block
 from parapet.pdf.page import render_story
 from parapet.pdf.pagination import protect_openings
@@ -22,5 +23,6 @@ def render_report_pdf(document: ReportDocument, has_evidence: bool = True) -> by
         ),
         *build_notices(content.notices),
         *StoryBuilder(document, images).build_sections(content.sections),
+        *build_disclaimer(document.letterhead),
     ]
     return render_story(document, protect_openings(story), has_cover=bool(content.cover))

@@ -6,6 +6,7 @@ from parapet.pdf import theme
 from parapet.pdf.figures import build_facts
 from parapet.pdf.graphics import draw_logo
 from parapet.pdf.images import ImagePaths
+from parapet.pdf.letterhead import build_contact_lines, draw_company_logo
 from parapet.pdf.opening import QR_SIZE, build_qr_block
 from parapet.pdf.page import FOOTER_BASELINE, RIGHT_EDGE
 from parapet.pdf.photo import draw_rotated_image
@@ -60,9 +61,11 @@ class CoverPage(Flowable):
 
     def _draw_letterhead(self) -> None:
         middle = (PHOTO_TOP + self.height) / 2
-        draw_logo(self.canv, theme.MARGIN, middle - 15, 30)
+        letterhead = self.document.letterhead
+        indent = draw_company_logo(self.canv, letterhead, theme.MARGIN, middle, 36) + theme.GUTTER
         org_name = build_text(self.document.org_name, theme.TITLE, size=16, leading=20)
-        self._draw_centered([org_name], theme.MARGIN + 41, 340, PHOTO_TOP, self.height)
+        lines = [org_name, *build_contact_lines(letterhead)]
+        self._draw_centered(lines, theme.MARGIN + indent, 395 - indent, PHOTO_TOP, self.height)
         self.canv.setFont(SEMIBOLD_FONT, 10)
         self.canv.setFillColor(theme.SECONDARY_TEXT)
         self.canv.drawRightString(RIGHT_EDGE, middle - 4, self.cover.label)

@@ -8,6 +8,7 @@ from parapet.catalog import LABELS
 from parapet.pdf import theme
 from parapet.pdf.figures import build_facts
 from parapet.pdf.graphics import QrLink
+from parapet.pdf.letterhead import build_contact_lines
 from parapet.pdf.tables import build_layout, build_panel
 from parapet.pdf.text import Prefix, build_fitted, build_text
 from parapet.presentation.content.blocks import Content, Notice
@@ -33,7 +34,9 @@ def build_title_block(document: ReportDocument, content: Content) -> list[Flowab
         build_facts(content.facts, text_width, column_count=3),
     ]
     cells = [build_fitted(text, max_height=300), "", build_qr_block(document)]
+    contact_lines = build_contact_lines(document.letterhead)
     return [
+        *([*contact_lines, Spacer(0, 14)] if contact_lines else []),
         build_layout([cells], [text_width, 2 * theme.GUTTER, QR_SIZE]),
         build_text(content.limitations, theme.FINE_PRINT, space_before=10),
         Spacer(0, 8),

@@ -8,7 +8,7 @@ from reportlab.pdfgen.canvas import Canvas
 from reportlab.platypus import BaseDocTemplate, Flowable, Frame, PageTemplate
 
 from parapet.pdf import theme
-from parapet.pdf.graphics import draw_logo
+from parapet.pdf.letterhead import draw_company_logo
 from parapet.pdf.text import truncate_text
 from parapet.presentation.fonts import REGULAR_FONT, SEMIBOLD_FONT
 from parapet.presentation.formatting import format_date, join_parts
@@ -84,11 +84,13 @@ def render_story(document: ReportDocument, story: list[Flowable], has_cover: boo
 
 
 def _draw_header(canvas: Canvas, document: ReportDocument) -> None:
-    draw_logo(canvas, theme.MARGIN, HEADER_BASELINE - 5, 16)
+    logo_width = draw_company_logo(
+        canvas, document.letterhead, theme.MARGIN, HEADER_BASELINE + 3, 16
+    )
     canvas.setFont(theme.STRONG_CELL.font_name, theme.STRONG_CELL.size)
     canvas.setFillColor(theme.TEXT)
-    org_name = truncate_text(document.org_name, theme.STRONG_CELL, 190)
-    canvas.drawString(theme.MARGIN + 23, HEADER_BASELINE, org_name)
+    org_name = truncate_text(document.org_name, theme.STRONG_CELL, 206 - logo_width)
+    canvas.drawString(theme.MARGIN + logo_width + 7, HEADER_BASELINE, org_name)
 
     canvas.setFont(REGULAR_FONT, FONT_SIZE)
     canvas.setFillColor(theme.SECONDARY_TEXT)

@@ -3,7 +3,7 @@
 import datetime
 from collections import Counter, defaultdict
 from collections.abc import Iterable
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from functools import cached_property
 
 from parapet.catalog import DEFECT_TYPES, LABELS
@@ -14,6 +14,7 @@ from parapet.presentation.formatting import (
     join_parts,
     to_project_time,
 )
+from parapet.presentation.letterhead import Letterhead
 from parapet.presentation.units import DEFAULT_UNITS
 from parapet.report_types import REPORT_TYPES
 
@@ -56,6 +57,7 @@ class ReportDocument:
     public_url: str
     units: str = DEFAULT_UNITS
     roof: JsonObject | None = None
+    letterhead: Letterhead = field(default_factory=Letterhead)
 
     @property
     def report_type(self) -> str:

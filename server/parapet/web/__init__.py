@@ -7,6 +7,7 @@ from parapet.web import (
     console,
     delete_account,
     files,
+    logos,
     report_link,
     sign_in,
     site,
@@ -24,7 +25,16 @@ blueprint.before_app_request(render_routing_error)
 blueprint.after_request(add_page_headers)
 register_error_pages(blueprint)
 blueprint.register_blueprint(Blueprint("assets", "parapet", static_folder="assets"))
-for module in (association_files, console, delete_account, files, report_link, sign_in, site):
+for module in (
+    association_files,
+    console,
+    delete_account,
+    files,
+    logos,
+    report_link,
+    sign_in,
+    site,
+):
     blueprint.register_blueprint(module.blueprint)
 
 

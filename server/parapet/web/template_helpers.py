@@ -5,6 +5,7 @@ from flask import Flask
 from parapet.catalog import LABELS
 from parapet.presentation import formatting
 from parapet.presentation.content.common import build_condition_badge
+from parapet.presentation.letterhead import get_logo_path, list_contact_lines
 from parapet.presentation.report_document import get_report_date, get_report_title
 from parapet.report_types import get_report_content
 from parapet.services.permissions import has_capability
@@ -28,6 +29,8 @@ def register_template_helpers(app: Flask) -> None:
     app.jinja_env.globals.update(build_photo_overlay=build_photo_overlay, draw_plan=draw_plan)
     app.jinja_env.globals.update(
         build_condition_badge=build_condition_badge,
+        get_logo_path=get_logo_path,
+        list_contact_lines=list_contact_lines,
         get_report_date=get_report_date,
         get_report_title=get_report_title,
         get_signed_in_user=get_signed_in_user,

@@ -213,6 +213,7 @@ PAGE_CASES = [
     RouteCase("GET /.well-known/apple-app-site-association", PUBLIC),
     RouteCase("GET /.well-known/assetlinks.json", PUBLIC),
     RouteCase("GET /assets/logo.svg", PUBLIC),
+    RouteCase("GET /logos/{org_with_logo}.png", PUBLIC),
     RouteCase("GET /static/theme.css", PUBLIC),
     RouteCase("GET /sign-in", PUBLIC),
     RouteCase("POST /sign-in", PUBLIC),
@@ -242,6 +243,8 @@ PAGE_CASES = [
     RouteCase("GET /files/images/{screenshot}/preview", ADMIN_READERS),
     RouteCase("GET /console", CONSOLE),
     RouteCase("GET /console/activity", CONSOLE),
+    RouteCase("GET /console/company", CONSOLE),
+    RouteCase("POST /console/company", CONSOLE),
     RouteCase("GET /console/credits", CONSOLE),
     RouteCase(
         "POST /console/credits",

@@ -26,6 +26,10 @@ class Scenario:
         return factories.create_user(self.project.org)
 
     @cached_property
+    def org_with_logo(self):
+        return factories.create_org(logo=build_image((64, 64)))
+
+    @cached_property
     def password_holder(self):
         return factories.create_user(self.project.org, password=PASSWORD)
 

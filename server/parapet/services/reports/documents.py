@@ -5,6 +5,7 @@ from uuid import UUID
 from flask import current_app
 
 from parapet.models import JsonObject, User
+from parapet.presentation.letterhead import build_letterhead
 from parapet.presentation.report_document import ReportDocument
 from parapet.report_types import REPORT_TYPES
 from parapet.services.media.integrity import check_original, check_report_photos
@@ -22,7 +23,8 @@ def load_report_document(
     view = get_report_view(user, report_id, snapshot_number, prefer_snapshot=True)
     check_report_photos(view)
     roof = _get_roof(view[REPORT_TYPES[view["reportType"]].record_key])
-    document = ReportDocument(view, user.org.name, current_app.config["PUBLIC_URL"], units, roof)
+    public_url, letterhead = current_app.config["PUBLIC_URL"], build_letterhead(user.org)
+    document = ReportDocument(view, user.org.name, public_url, units, roof, letterhead)
     release_connection()
     return document
 

@@ -8,6 +8,7 @@ from parapet.services.permissions import has_capability
 from parapet.web.authentication import get_signed_in_user
 from parapet.web.console import (
     activity,
+    company,
     credits,
     deletions,
     problems,
@@ -18,7 +19,7 @@ from parapet.web.console import (
 )
 
 blueprint = Blueprint("console", __name__, url_prefix="/console")
-for module in (activity, credits, deletions, problems, projects, reports, settings, users):
+for module in (activity, company, credits, deletions, problems, projects, reports, settings, users):
     blueprint.register_blueprint(module.blueprint)
 
 

@@ -13,6 +13,7 @@ DESCRIPTION_FORMATS = {
     "org_created": "Created the organisation",
     "org_suspended": "Suspended the organisation",
     "org_reactivated": "Reactivated the organisation",
+    "company_edited": "Edited the company details",
     "time_zone_changed": "Changed the default time zone to {detail}",
     "user_invited": "Invited {user} as {role}",
     "user_renamed": "Changed the name of {user}",

@@ -27,6 +27,16 @@ from parapet.web.console.edit_form import EditForm
 from parapet.web.forms import EMAIL_INPUT_ATTRIBUTES, create_idempotency_field, limit_length
 
 
+def validate_email_field(field: Field) -> None:
+    """Replace a changed value by its normalised address."""
+    if field.data == field.object_data or field.errors:
+        return
+    try:
+        field.data = parse_email_address(field.data)
+    except ValueError as error:
+        raise ValidationError("Enter one address, like name@company.com.") from error
+
+
 class InvitationForm(FlaskForm):
     name = StringField(
         "Full name", [DataRequired("Enter a name."), limit_length()], filters=[normalize_line]
@@ -39,12 +49,7 @@ class InvitationForm(FlaskForm):
     role = RadioField("Role", choices=list(LABELS["role"].items()), default="inspector")
 
     def validate_email(self, field: Field) -> None:
-        if field.data == field.object_data or field.errors:
-            return
-        try:
-            field.data = parse_email_address(field.data)
-        except ValueError as error:
-            raise ValidationError("Enter one address, like name@company.com.") from error
+        validate_email_field(field)
 
 
 class NewUserForm(InvitationForm):

@@ -95,6 +95,13 @@
   margin-top: 2px;
 }
 
+.company-logo {
+  flex: none;
+  max-width: min(140px, 35vw);
+  max-height: 40px;
+  border-radius: 8px;
+}
+
 .avatar {
   display: grid;
   flex: none;

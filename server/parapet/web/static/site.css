@@ -109,6 +109,14 @@
   flex-grow: 1000;
 }
 
+.site-footer {
+  padding-bottom: 40px;
+}
+
+.site-footer > * {
+  max-width: 720px;
+}
+
 .site-form {
   max-width: 560px;
 }

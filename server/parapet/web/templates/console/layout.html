@@ -10,6 +10,7 @@
   ("problems", "list_problems", "flag", "Problem reports"),
   ("deletions", "list_deletions", "trash", "Deletion requests"),
   ("activity", "list_actions", "time", "Activity log"),
+  ("company", "edit_company", "briefcase", "Company"),
   ("settings", "edit_settings", "settings", "Settings"),
 ] %}
 

@@ -2,6 +2,16 @@
 <img src="{{ url_for('web.assets.static', filename='logo.svg') }}" width="{{ size }}" height="{{ size }}" alt="">
 {%- endmacro %}
 
+{% macro company_logo(org) -%}
+{% set path = get_logo_path(org) %}
+{% if path %}<img class="company-logo" src="{{ path }}" alt="">{% else %}{{ logo(36) }}{% endif %}
+{%- endmacro %}
+
+{% macro company_details(org) %}
+<div class="secondary small">{% for line in list_contact_lines(org) %}<p>{{ line }}</p> {% endfor %}</div>
+{% if org.report_disclaimer %}<p class="secondary small multiline">{{ org.report_disclaimer }}</p>{% endif %}
+{% endmacro %}
+
 {% macro icon(name) -%}
 <svg class="icon" aria-hidden="true"><use href="{{ url_for('web.static', filename='icons.svg', _anchor=name) }}"/></svg>
 {%- endmacro %}

@@ -11,7 +11,7 @@
 {% set is_in_reports = request.blueprint in ("web.site.reports", "web.report_link") %}
 <header class="site-header">
   <div>
-    <a class="site-brand" href="/">{{ ui.logo(36) }}<span>{{ reader.org.name }}</span></a>
+    <a class="site-brand" href="/">{{ ui.company_logo(reader.org) }}<span>{{ reader.org.name }}</span></a>
     <nav class="site-navigation" aria-label="Site">
       <a href="/"{% if request.path == "/" or request.path.startswith("/p/") %} aria-current="page"{% endif %}>Projects</a>
       <a href="{{ url_for('web.site.reports.list_reports') }}"{% if is_in_reports %} aria-current="page"{% endif %}>Reports</a>
@@ -31,4 +31,7 @@
   {% block content %}{% endblock %}
 </main>
 {% endblock %}
+{% if list_contact_lines(reader.org) or reader.org.report_disclaimer %}
+<footer class="site-footer stack tight"><strong class="small">{{ reader.org.name }}</strong> {{ ui.company_details(reader.org) }}</footer>
+{% endif %}
 {% endblock %}
