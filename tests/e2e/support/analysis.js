@@ -15,7 +15,7 @@ export async function openAnalysis({ server, phone, fileNames, ...orgOptions }) 
   });
 
   await phone.signIn(users.inspector);
-  await getButton(phone.page, new RegExp(project.name)).click();
+  await phone.page.getByText(project.name).click();
   await getButton(phone.page, /Roof inspection/).click();
   await getButton(phone.page, /Check photos with AI/).click();
   return { apiClient, inspection };
