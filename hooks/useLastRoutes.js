@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 
 import { hasRouteRecords } from "../database/queries/routeRecords";
+import { getLastRoutesKey } from "../sync/session/storedAccount";
 import { logError } from "../utils/errorLog";
 import { useServices } from "./useServices";
 import { useSession } from "./useSession";
@@ -12,21 +13,30 @@ function serializeRoute({ name, params, state }) {
   return { name, params: tabName ? { ...params, screen: tabName } : params };
 }
 
-/** Stores the user's navigation stack. `lastRoutes` is the stack to reopen, or null while it loads. */
+/** The report view only scrolls to its finding, so it opens without it. */
+function getRequiredParams({ name, params }) {
+  return name === "Report" ? { reportId: params.reportId } : params;
+}
+
+/**
+ * Stores the user's navigation stack. `lastRoutes` is the stack to reopen, less the screens whose
+ * records are gone, or null while it loads.
+ */
 export function useLastRoutes(restorableRouteNames) {
   const { keyValueStore } = useServices();
   const { database, user } = useSession();
   const [lastRoutes, setLastRoutes] = useState(null);
-  const storageKey = `lastRoutes:${user.id}`;
+  const storageKey = getLastRoutesKey(user.id);
 
   useEffect(() => {
     async function loadRoutes() {
       const storedRoutes = JSON.parse(await keyValueStore.getItem(storageKey)) ?? DEFAULT_ROUTES;
       const routes = storedRoutes.filter((route) => restorableRouteNames.includes(route.name));
       const checks = await Promise.all(
-        routes.map((route) => hasRouteRecords(database, route.params)),
+        routes.map((route) => hasRouteRecords(database, getRequiredParams(route))),
       );
-      return checks.every(Boolean) ? routes : DEFAULT_ROUTES;
+      const keptRoutes = routes.filter((_, index) => checks[index]);
+      return keptRoutes.length > 0 ? keptRoutes : DEFAULT_ROUTES;
     }
     // An unreadable stack must not keep the app from opening.
     loadRoutes().then(setLastRoutes, (error) => {

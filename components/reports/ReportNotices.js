@@ -3,9 +3,16 @@ import ReopenedBanner from "./ReopenedBanner";
 
 /**
  * Says what is not final about a report. `pendingPhotos` comes from describePendingPhotos, and
- * `onEdit` is given when the user may edit the report.
+ * `onEdit` is given when the user may edit the report, and `onShowDraft` when they may read the
+ * draft that revises it.
  */
-export default function ReportNotices({ report, pendingPhotos, onShowUploads, onEdit }) {
+export default function ReportNotices({
+  report,
+  pendingPhotos,
+  onShowUploads,
+  onShowDraft,
+  onEdit,
+}) {
   const isDraft = report.state === "draft";
   const isAwaitingUpload = !isDraft && !report.isOnServer;
   return (
@@ -18,6 +25,8 @@ export default function ReportNotices({ report, pendingPhotos, onShowUploads, on
           icon="create-outline"
           title="Being revised."
           message="This is the last submitted version."
+          actionLabel="View draft"
+          onAction={onShowDraft}
         />
       )}
       {isDraft && !report.isBeingRevised && (

@@ -15,6 +15,7 @@ export async function hasRouteRecords(database, params = {}) {
     if (!params[parameterName]) continue;
     const record = await getRecord(database, tableName, params[parameterName]);
     if (!record || record.deletedAt) return false;
+    if (record.projectId && !(await getProject(database, record.projectId))) return false;
     if (tableName === "reports" && !getPhotoOwner(record, params.findingId)) return false;
   }
   return true;

@@ -1,17 +1,11 @@
 import { DEFECT_REPORT_TYPES, getDefectEvents } from "../repairs/defectEvents";
+import { unwrapLinks } from "./linkWrappers";
 import { getPhotoOwner, getReportPhotoIds } from "./reportPhotos";
 
 const UUID_PATTERN = "[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}(?![0-9a-z])";
 
-// A mail scanner percent-encodes the link into its own URL, and a forwarded mail nests them.
-const MAX_WRAPPER_DEPTH = 3;
-
 function normalizeText(text) {
-  let decodedText = text;
-  for (let depth = 0; depth < MAX_WRAPPER_DEPTH; depth += 1) {
-    decodedText = decodedText.replace(/%[2-7][0-9a-f]/gi, decodeURIComponent);
-  }
-  return decodedText
+  return unwrapLinks(text)
     .replace(/[\u00ad\u200b-\u200f\u2060\ufeff]/g, "") // Soft hyphens and zero-width characters.
     .replace(/[\u2010-\u2015]/g, "-") // Typographic hyphens and dashes.
     .replace(/-[ \t]*\r?\n[> \t]*/g, "-") // A line wrap after a hyphen.
@@ -24,8 +18,8 @@ function findParameterId(query, name) {
 
 /**
  * Finds a link to a report of the server at `publicUrl` anywhere in `text`. Returns
- * `{reportId, findingId?, photoId?, defectId?}`, `{error: "malformed"}` for a link with an invalid report ID,
- * or null when `text` holds no such link.
+ * `{reportId, findingId?, photoId?, defectId?, commentId?}`, `{error: "malformed"}` for a link
+ * with an invalid report ID, or null when `text` holds no such link.
  */
 export function parseReportLink(text, publicUrl) {
   const host = publicUrl.toLowerCase().replace(/^https?:\/\/|\/+$/g, "");
@@ -33,18 +27,20 @@ export function parseReportLink(text, publicUrl) {
   const prefixPattern = `(?:parapet:/{2,3}|https?://${hostPattern}/|(?:^|[^a-z0-9./@-])${hostPattern}/)r/`;
   const normalizedText = normalizeText(text);
 
-  const match = normalizedText.match(new RegExp(`${prefixPattern}(${UUID_PATTERN})/?(\\?\\S*)?`));
+  const match = normalizedText.match(new RegExp(`${prefixPattern}(${UUID_PATTERN})/?([?#]\\S*)?`));
   if (!match) return new RegExp(prefixPattern).test(normalizedText) ? { error: "malformed" } : null;
 
   const [, reportId, query = ""] = match;
   const findingId = findParameterId(query, "finding");
   const photoId = findParameterId(query, "photo");
   const defectId = findParameterId(query, "defect");
+  const commentId = query.match(new RegExp(`#comment-(${UUID_PATTERN})`))?.[1];
   return {
     reportId,
     ...(findingId && { findingId }),
     ...(photoId && { photoId }),
     ...(defectId && { defectId }),
+    ...(commentId && { commentId }),
   };
 }
 

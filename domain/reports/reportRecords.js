@@ -30,6 +30,23 @@ export function markSubmitted(report) {
   }
 }
 
+/** Get the last submitted version of a reopened report. Any other report is returned as it is. */
+export function getSubmittedVersion(report) {
+  if (report.state !== "draft" || !report.lastSnapshot) return report;
+  const { lastSnapshot, reportType } = report;
+  return addDefaults("reports", {
+    ...lastSnapshot,
+    reportType,
+    isBeingRevised: true,
+    isOnServer: true,
+  });
+}
+
+/** Get the version of report that a link shows to user: only its author gets a reopened draft. */
+export function getLinkedVersion(report, user) {
+  return report.authorId === user.id ? report : getSubmittedVersion(report);
+}
+
 /** Get why user cannot edit report: "viewer", "submitted" or "not_author". Null if they can. */
 export function getReadOnlyReason(report, user) {
   const isSubmitted = report.state !== "draft";

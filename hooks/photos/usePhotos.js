@@ -31,21 +31,24 @@ function addImageSources({ path, thumbnailPath, ...photo }, { files, serverUrl }
 /**
  * Query a Map of photos by ID. Each has `uploadState`, `isSubmitted` and the expo-image sources
  * `thumbnailSource` and `previewSource`, which are null until a colleague's thumbnail or file arrives.
- * While other `photoIds` are loading, data is the previous Map.
+ * While other `photoIds` are loading, data is the previous Map. `submittedFields`, by photo ID,
+ * replaces the captions and marks that have been edited since a submission.
  * @returns {import("../useDatabaseQuery").Query<Map<string, Schemas["Photo"]>>}
  */
-export function usePhotos(photoIds) {
+export function usePhotos(photoIds, submittedFields) {
   const services = useServices();
   const { getAuthHeaders } = useSession();
   const serializedIds = JSON.stringify(photoIds);
 
   const runQuery = useCallback(
     async (database) => {
-      const photos = await getPhotos(database, JSON.parse(serializedIds));
+      const photos = (await getPhotos(database, JSON.parse(serializedIds))).map((photo) =>
+        submittedFields ? { ...photo, ...submittedFields[photo.id], isSubmitted: true } : photo,
+      );
       const headers = getAuthHeaders();
       return new Map(photos.map((photo) => [photo.id, addImageSources(photo, services, headers)]));
     },
-    [serializedIds, services, getAuthHeaders],
+    [serializedIds, services, getAuthHeaders, submittedFields],
   );
   return useDatabaseQuery(runQuery, TABLE_NAMES, { shouldKeepPreviousData: true });
 }

@@ -12,9 +12,13 @@ import { getRecord } from "../../database/records";
 import { getLocalDay } from "../../utils/formatDate";
 import { getDayRange } from "../../domain/photos/photoGrid";
 import { getPhotoOwner, getReportPhotoIds } from "../../domain/reports/reportPhotos";
+import { getSubmittedVersion } from "../../domain/reports/reportRecords";
 import { useDatabaseQuery } from "../useDatabaseQuery";
 
-function getListedPhotoIds(report, findingId) {
+async function getListedPhotoIds(database, { reportId, findingId, isSubmittedVersion }) {
+  const storedReport = await getRecord(database, "reports", reportId);
+  if (!storedReport) return [];
+  const report = isSubmittedVersion ? getSubmittedVersion(storedReport) : storedReport;
   return findingId ? (getPhotoOwner(report, findingId)?.photoIds ?? []) : getReportPhotoIds(report);
 }
 
@@ -72,13 +76,36 @@ export function usePhotoPositions(scope) {
   return useDatabaseQuery(runQuery, ["photos"], { shouldKeepPreviousData: true });
 }
 
+/** Query whether the report lists photoId while the photo's record has yet to reach this phone. */
+export function useIsPhotoAwaited({ photoId, reportId, isSubmittedVersion }) {
+  const runQuery = useCallback(
+    async (database) => {
+      if (!reportId || (await getRecord(database, "photos", photoId))) return false;
+      const photoIds = await getListedPhotoIds(database, { reportId, isSubmittedVersion });
+      return photoIds.includes(photoId);
+    },
+    [photoId, reportId, isSubmittedVersion],
+  );
+  return useDatabaseQuery(runQuery, ["photos", "reports"]);
+}
+
 /** Query the IDs that the viewer pages through: a spot's, a finding's, a report's or a grid's. */
-export function usePhotoSequence({ projectId, reportId, findingId, spotPhotoId, filter }) {
+export function usePhotoSequence({
+  projectId,
+  reportId,
+  findingId,
+  spotPhotoId,
+  filter,
+  isSubmittedVersion,
+}) {
   const runQuery = useCallback(
     async (database) => {
       if (reportId) {
-        const report = await getRecord(database, "reports", reportId);
-        const photoIds = report ? getListedPhotoIds(report, findingId) : [];
+        const photoIds = await getListedPhotoIds(database, {
+          reportId,
+          findingId,
+          isSubmittedVersion,
+        });
         const storedIds = new Set(
           (await getPhotoEntries(database, { photoIds })).map(({ id }) => id),
         );
@@ -89,7 +116,7 @@ export function usePhotoSequence({ projectId, reportId, findingId, spotPhotoId, 
         : await getPhotoEntries(database, { projectId, filter });
       return entries.map(({ id }) => id);
     },
-    [projectId, reportId, findingId, spotPhotoId, filter],
+    [projectId, reportId, findingId, spotPhotoId, filter, isSubmittedVersion],
   );
   return useDatabaseQuery(runQuery, ["photos", "reports"]);
 }

@@ -1,33 +1,47 @@
 import { useEffect, useState } from "react";
 
 import { hasLinkTarget } from "../../domain/reports/reportLinks";
+import { getLinkedVersion } from "../../domain/reports/reportRecords";
 import { useIsOnline } from "../useIsOnline";
+import { useSession } from "../useSession";
 import { useProject } from "../projects/useProject";
 import { useReport } from "./useReport";
 import { useReportActions } from "./useReportActions";
 
 const RETRY_INTERVAL_MS = 5000;
 
-/** An outdated copy is fetched once, and opens as it is if that fails. */
-function mayBeOutdated(report, link) {
-  return (report.state === "draft" && !report.isPending) || !hasLinkTarget(report, link);
+/**
+ * A synced draft may have been submitted since, so it opens after one fetch, even a failed one. A
+ * copy that lacks the link's target may be an older revision, so it waits for the server's answer.
+ */
+function canOpenReport(report, hasTarget, lastAttempt) {
+  if (hasTarget) return report.state !== "draft" || report.isPending || Boolean(lastAttempt);
+  return Boolean(lastAttempt) && (!lastAttempt.error || lastAttempt.error.code === "not_found");
 }
 
 /**
  * Finds the report of `link` on the phone, or fetches it, retrying until it arrives. `report` is
- * null until it can be opened, and `error` is the last failure.
+ * null until it can be opened, and `error` is the last failure. `hasTarget` tells whether the
+ * version for this user has what the link names. `openStoredCopy` is given while a copy without it
+ * is waiting for the server.
  */
 export function useLinkedReport(link) {
   const { fetchReport } = useReportActions();
+  const { user } = useSession();
   const isOnline = useIsOnline();
   const reportQuery = useReport(link.reportId);
   const projectQuery = useProject(reportQuery.data?.projectId);
   const [attemptNumber, setAttemptNumber] = useState(1);
   const [lastAttempt, setLastAttempt] = useState(null);
+  const [isCopyAccepted, setIsCopyAccepted] = useState(false);
 
   const isLoading = reportQuery.isLoading || (Boolean(reportQuery.data) && projectQuery.isLoading);
   const storedReport = projectQuery.data && !reportQuery.data.deletedAt ? reportQuery.data : null;
-  const isReady = Boolean(storedReport && (lastAttempt || !mayBeOutdated(storedReport, link)));
+  const hasTarget =
+    Boolean(storedReport) && hasLinkTarget(getLinkedVersion(storedReport, user), link);
+  const isReady =
+    Boolean(storedReport) &&
+    (isCopyAccepted || canOpenReport(storedReport, hasTarget, lastAttempt));
   const shouldFetch = !isLoading && !isReady;
 
   useEffect(() => {
@@ -48,6 +62,8 @@ export function useLinkedReport(link) {
 
   return {
     report: isReady ? storedReport : null,
+    hasTarget,
+    openStoredCopy: storedReport ? () => setIsCopyAccepted(true) : undefined,
     error: lastAttempt?.error ?? null,
     isFetching: shouldFetch && lastAttempt?.attemptNumber !== attemptNumber,
     retry: () => setAttemptNumber(attemptNumber + 1),

@@ -9,13 +9,14 @@ import { useKeepPhotoOffline } from "../../../hooks/photos/useKeepPhotoOffline";
 import { usePhotos } from "../../../hooks/photos/usePhotos";
 import { useProject } from "../../../hooks/projects/useProject";
 import { usePhotoSequence } from "../../../hooks/photos/useRelatedPhotos";
-import { useReport } from "../../../hooks/reports/useReport";
+import { useReportVersion } from "../../../hooks/reports/useReportVersion";
 import { useSession } from "../../../hooks/useSession";
 import { useStampedCopy } from "../../../hooks/photos/useStampedCopy";
 import { createStyles, LAYOUT } from "../../../styles/theme";
 import { canWriteRecords } from "../../../domain/permissions";
 import { getViewerTitle } from "../../../domain/photos/viewerTitle";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
+import AbsentPhotoScreen from "./AbsentPhotoScreen";
 import PhotoDetails from "./PhotoDetails";
 import PhotoMenu from "./PhotoMenu";
 import PhotoToolbar from "./PhotoToolbar";
@@ -31,6 +32,7 @@ function PhotoViewer({ project, report, photoIds, params }) {
   const { index, sequenceKey, setIndex } = useSequenceCursor(photoIds, params.photoId);
   const photosQuery = usePhotos(
     photoIds.slice(Math.max(0, index - ADJACENT_PHOTO_COUNT), index + ADJACENT_PHOTO_COUNT + 1),
+    report?.photoFields,
   );
   const photoId = photoIds[index];
   const photo = photosQuery.data?.get(photoId);
@@ -103,14 +105,14 @@ function PhotoViewer({ project, report, photoIds, params }) {
 
 export default function PhotoViewerScreen({ route: { params } }) {
   const projectQuery = useProject(params.projectId);
-  const { data: report } = useReport(params.reportId);
+  const { data: report } = useReportVersion(params);
   const sequenceQuery = usePhotoSequence(params);
   // A link to a photo that its report no longer has must not show another photo in its place.
   const [hasFoundPhoto, setHasFoundPhoto] = useState(false);
   if (!hasFoundPhoto && sequenceQuery.data?.includes(params.photoId)) setHasFoundPhoto(true);
 
   if (!projectQuery.data || !sequenceQuery.data || !hasFoundPhoto) {
-    return <RecordsFallback queries={[projectQuery, sequenceQuery]} />;
+    return <AbsentPhotoScreen params={params} queries={[projectQuery, sequenceQuery]} />;
   }
   return (
     <PhotoViewer

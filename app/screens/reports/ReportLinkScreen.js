@@ -14,8 +14,7 @@ import { useIsOnline } from "../../../hooks/useIsOnline";
 import { useLinkedReport } from "../../../hooks/reports/useLinkedReport";
 import { usePendingLink } from "../../../hooks/reports/usePendingLink";
 import { useToast } from "../../../hooks/useToast";
-import { hasLinkTarget } from "../../../domain/reports/reportLinks";
-import { getReadOnlyReason } from "../../../domain/reports/reportRecords";
+import { getLinkedVersion, getReadOnlyReason } from "../../../domain/reports/reportRecords";
 import { appendReportRoutes } from "../../navigation/linkRoutes";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
 import { getUpdateNotice } from "../../../domain/updateNotices";
@@ -82,11 +81,10 @@ function LinkProgress({ link }) {
   const { user } = useAuth();
   const isOnline = useIsOnline();
   const showToast = useToast();
-  const { report, error, isFetching, retry } = useLinkedReport(link);
+  const { report, hasTarget, openStoredCopy, error, isFetching, retry } = useLinkedReport(link);
 
   useEffect(() => {
     if (!report) return;
-    const hasTarget = hasLinkTarget(report, link);
     if (!hasTarget)
       showToast({
         message: `That ${getTargetName(link)} isn't in this version of the report.`,
@@ -95,11 +93,12 @@ function LinkProgress({ link }) {
       report.authorId === user.id &&
       report.snapshotNumber === 0 &&
       !getReadOnlyReason(report, user);
-    const target = { ...(hasTarget && link), isOwnDraft };
+    const isSubmittedVersion = getLinkedVersion(report, user) !== report;
+    const target = { ...(hasTarget && link), isOwnDraft, isSubmittedVersion };
     navigation.reset({
       routes: appendReportRoutes(navigation.getState().routes, report, target),
     });
-  }, [link, navigation, report, showToast, user]);
+  }, [hasTarget, link, navigation, report, showToast, user]);
 
   if (!error) {
     return (
@@ -127,7 +126,14 @@ function LinkProgress({ link }) {
           message={`This report opens after the update. ${updateNotice.instruction}`}
         />
       ) : (
-        <EmptyState {...FAILURE_STATES[failure]} />
+        <EmptyState
+          {...FAILURE_STATES[failure]}
+          {...(openStoredCopy && {
+            title: `That ${getTargetName(link)} isn't on your phone yet`,
+            actionLabel: "Open the version on this phone",
+            onAction: openStoredCopy,
+          })}
+        />
       )}
       {failure === "not_found" && <AccountCard />}
     </Screen>
@@ -141,7 +147,8 @@ export default function ReportLinkScreen({ navigation }) {
   useEffect(() => navigation.addListener("beforeRemove", consumeLink), [navigation, consumeLink]);
 
   if (!pendingLink) return <Screen />;
-  if (!pendingLink.error) return <LinkProgress key={pendingLink.reportId} link={pendingLink} />;
+  if (!pendingLink.error)
+    return <LinkProgress key={JSON.stringify(pendingLink)} link={pendingLink} />;
   return (
     <Screen footer={<ProjectsButton />}>
       <EmptyState {...FAILURE_STATES.malformed} />

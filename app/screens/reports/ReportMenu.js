@@ -19,7 +19,10 @@ export default function ReportMenu({ report, hasPhotos, sharing, isOpen, onClose
   const [isReopening, setIsReopening] = useState(false);
   const isTakeoff = report.reportType === "takeoff";
   const canReopen =
-    hasCapability(user, "reopenReports") && report.state !== "draft" && report.isOnServer;
+    hasCapability(user, "reopenReports") &&
+    report.state !== "draft" &&
+    report.isOnServer &&
+    !report.isBeingRevised;
 
   const items = [
     { label: "Copy link", icon: "copy-outline", onPress: sharing.copyLink },

@@ -13,8 +13,8 @@ import { useComments } from "../../../hooks/reports/useComments";
 import { useOpenProject } from "../../../hooks/projects/useOpenProject";
 import { usePhotos } from "../../../hooks/photos/usePhotos";
 import { useProject } from "../../../hooks/projects/useProject";
-import { useReport } from "../../../hooks/reports/useReport";
 import { useReportSharing } from "../../../hooks/reports/useReportSharing";
+import { useReportVersion } from "../../../hooks/reports/useReportVersion";
 import { useSession } from "../../../hooks/useSession";
 import { formatCount, joinDetails } from "../../../domain/measurements/formatQuantity";
 import { formatReportDate, getReportTitle } from "../../../domain/reports/formatReport";
@@ -30,7 +30,15 @@ import { REPORT_VIEWS } from "./reportViews";
 // Below this window width, the footer's buttons fit on one row only without the PDF icon.
 const MIN_WIDTH_FOR_PDF_ICON = 360;
 
-function ReportContent({ navigation, report, project, findingId, isMenuOpen, onCloseMenu }) {
+function ReportContent({
+  navigation,
+  report,
+  project,
+  findingId,
+  hasDraft,
+  isMenuOpen,
+  onCloseMenu,
+}) {
   const { user } = useSession();
   const { width } = useWindowDimensions();
   const getAuthorName = useAuthorName();
@@ -38,7 +46,7 @@ function ReportContent({ navigation, report, project, findingId, isMenuOpen, onC
   const sharing = useReportSharing(report, project);
   const photoNumbers = useMemo(() => getPhotoNumbers(report), [report]);
   const photoIds = [...photoNumbers.keys()];
-  const photosQuery = usePhotos(photoIds);
+  const photosQuery = usePhotos(photoIds, report.photoFields);
   const { data: photosById } = photosQuery;
   if (!photosById) return <MissingRecordScreen query={photosQuery} recordName="report" />;
 
@@ -50,6 +58,7 @@ function ReportContent({ navigation, report, project, findingId, isMenuOpen, onC
       projectId: project.id,
       reportId: report.id,
       photoId: photo.id,
+      isSubmittedVersion: hasDraft,
     });
 
   const header = (
@@ -67,6 +76,9 @@ function ReportContent({ navigation, report, project, findingId, isMenuOpen, onC
       <ReportNotices
         report={report}
         pendingPhotos={describePendingPhotos(photoIds, photosById)}
+        onShowDraft={
+          hasDraft ? () => navigation.setParams({ isSubmittedVersion: false }) : undefined
+        }
         onShowUploads={() => navigation.navigate("Uploads")}
         onEdit={getReadOnlyReason(report, user) ? undefined : openEditor}
       />
@@ -117,7 +129,7 @@ function ReportContent({ navigation, report, project, findingId, isMenuOpen, onC
 }
 
 export default function ReportScreen({ navigation, route }) {
-  const reportQuery = useReport(route.params.reportId);
+  const reportQuery = useReportVersion(route.params);
   const report = reportQuery.data?.deletedAt ? null : reportQuery.data;
   const projectQuery = useProject(report?.projectId);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -142,6 +154,7 @@ export default function ReportScreen({ navigation, route }) {
       report={report}
       project={projectQuery.data}
       findingId={route.params.findingId}
+      hasDraft={reportQuery.hasDraft}
       isMenuOpen={isMenuOpen}
       onCloseMenu={() => setIsMenuOpen(false)}
     />

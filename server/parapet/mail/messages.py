@@ -6,6 +6,7 @@ from parapet.catalog import LABELS
 from parapet.mail.rendering import MailContent, MailLink, build_message
 from parapet.models import Report, User
 from parapet.presentation.notification_text import REPORT_NOUNS
+from parapet.services.accounts.profile import is_only_admin
 from parapet.services.permissions import has_capability
 from parapet.store_links import get_store_links
 
@@ -36,10 +37,17 @@ def send_sign_in_code(user: User, code: str) -> None:
 
 
 def send_deletion_code(user: User, code: str) -> None:
+    paragraphs = ["Enter this code to delete your account for good. It expires in 10 minutes."]
+    # The page cannot say this: anyone may enter the address there.
+    if is_only_admin(user):
+        paragraphs.append(
+            f"You're the only admin of {user.org.name}. Without you, nobody can manage its users "
+            "and projects, so make someone else an admin in the console first."
+        )
     content = MailContent(
         subject=f"{code} is your code to delete your Parapet account",
         heading="Delete your account",
-        paragraphs=["Enter this code to delete your account for good. It expires in 10 minutes."],
+        paragraphs=paragraphs,
         code=code,
         footnote=CODE_FOOTNOTE,
     )

@@ -46,8 +46,13 @@ def build_notification_text(notification: Notification) -> NotificationText:
         title=notification.report.project.name,
         event=_describe_event(notification),
         comment=_get_quote(notification),
-        url=f"{current_app.config['PUBLIC_URL']}/r/{notification.report_id}",
+        url=_build_url(notification),
     )
+
+
+def _build_url(notification: Notification) -> str:
+    url = f"{current_app.config['PUBLIC_URL']}/r/{notification.report_id}"
+    return f"{url}#comment-{notification.comment_id}" if notification.comment_id else url
 
 
 def _get_quote(notification: Notification) -> str | None:

@@ -29,7 +29,8 @@ def request_deletion() -> ResponseReturnValue:
     form = EmailForm(email=session.get(EMAIL_SESSION_KEY))
     if form.validate_on_submit():
         with show_sign_in_errors(form.email):
-            session[USER_ID_SESSION_KEY] = auth.request_code(form.email.data, send_deletion_code).id
+            user = auth.request_code(form.email.data, send_deletion_code, allow_inactive=True)
+            session[USER_ID_SESSION_KEY] = user.id
             session[EMAIL_SESSION_KEY] = form.email.data
             return redirect(url_for(".confirm_deletion"))
     return render_template("delete_account/request.html", form=form)
@@ -57,7 +58,7 @@ def show_confirmation() -> ResponseReturnValue:
 
 def _delete_with_code(email: str, code: str) -> None:
     try:
-        user = auth.authenticate_with_code(email, code, get_browser_key())
+        user = auth.authenticate_with_code(email, code, get_browser_key(), allow_inactive=True)
         delete_account(user, email, source="web")
     except ApiError:
         if not _is_account_deleted():  # By a concurrent request, as after a double click.

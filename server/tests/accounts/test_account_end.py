@@ -1,4 +1,4 @@
-"""What a phone is told before and after its user's account ends."""
+"""What a user is told before and after their account ends."""
 
 from datetime import timedelta
 
@@ -6,7 +6,8 @@ import pytest
 from flask_jwt_extended import create_access_token
 
 from tests.support.assertions import assert_error
-from tests.support.factories import create_id, create_user, sign_in
+from tests.support.factories import create_browser, create_id, create_user, sign_in
+from tests.web.support import submit_form
 
 
 def delete_account(user):
@@ -46,3 +47,34 @@ def test_profile_says_whether_the_user_is_the_only_admin(org, admin, role, statu
 
 def test_user_of_another_role_is_not_the_only_admin(inspector):
     assert sign_in(inspector).get("/me").json["org"]["isOnlyAdmin"] is False
+
+
+@pytest.mark.parametrize(
+    ("user_status", "org_status"), [("disabled", "active"), ("active", "suspended")]
+)
+def test_user_who_cannot_sign_in_can_delete_the_account(org, mailer, user_status, org_status):
+    org.status = org_status
+    user = create_user(org, status=user_status)
+    browser = create_browser()
+    submit_form(browser, "/delete-account", email=user.email)
+
+    submit_form(browser, "/delete-account/confirm", code=mailer.get_last_code())
+
+    assert user.status == "deleted"
+
+
+def test_deletion_code_does_not_sign_a_disabled_user_in(client, org, mailer):
+    user = create_user(org, status="disabled")
+    submit_form(create_browser(), "/delete-account", email=user.email)
+
+    credentials = {"email": user.email, "code": mailer.get_last_code()}
+
+    assert_error(client.post("/auth/verify", json=credentials), 404, "unknown_email")
+
+
+@pytest.mark.parametrize(("role", "is_warned"), [("admin", True), ("foreman", False)])
+def test_deletion_code_mail_warns_the_only_admin(org, mailer, role, is_warned):
+    submit_form(create_browser(), "/delete-account", email=create_user(org, role=role).email)
+
+    text = mailer.messages[-1].get_body(("plain",)).get_content()
+    assert ("the only admin" in text) is is_warned

@@ -155,3 +155,21 @@ def test_mail_failure_is_reported_as_unavailable(client, user, mailer):
     mailer.error = MailError("connection refused")
 
     assert_error(request_code(client), 503, "unavailable")
+
+
+def test_unsent_code_leaves_the_delivered_one_valid(client, code, mailer):
+    mailer.error = MailError("connection refused")
+
+    request_code(client)
+
+    assert verify_code(client, code).status_code == 200
+
+
+def test_unsent_codes_do_not_count_against_the_limit(client, user, mailer):
+    mailer.error = MailError("connection refused")
+    for _ in range(6):
+        assert_error(request_code(client), 503, "unavailable")
+
+    mailer.error = None
+
+    assert request_code(client).status_code == 204

@@ -9,6 +9,25 @@ function wrapLink(url) {
   return `https://nam02.safelinks.protection.outlook.com/?url=${encodeURIComponent(url)}&data=05`;
 }
 
+function wrapInProofpointV2(url) {
+  const encodedUrl = url
+    .replace(
+      /[^a-z0-9./]/gi,
+      (character) => `-${character.charCodeAt(0).toString(16).toUpperCase()}`,
+    )
+    .replaceAll("/", "_");
+  return `https://urldefense.proofpoint.com/v2/url?u=${encodedUrl}&d=DwMFAg&e=`;
+}
+
+function wrapInProofpointV3(url) {
+  const characters = Buffer.from(url.replace(/[^#%]/g, "")).toString("base64url");
+  return `https://urldefense.com/v3/__${url.replace(/[#%]/g, "*")}__;${characters}!!AbC!dEf$`;
+}
+
+function wrapInSophos(url) {
+  return `https://us-east-2.protection.sophos.com?d=example.com&u=${btoa(url)}&i=NjA=&t=a`;
+}
+
 test.each(cases)("parses $text", ({ text, expected }) => {
   expect(parseReportLink(text, publicUrl)).toStrictEqual(expected);
 });
@@ -48,3 +67,32 @@ test.each([{ reportId }, { reportId, findingId }, { reportId, photoId: findingId
     expect(parseReportLink(buildReportLink(target, publicUrl), publicUrl)).toEqual(target);
   },
 );
+
+test("finds a link that Proofpoint v2 wrapped", () => {
+  const text =
+    "https://urldefense.proofpoint.com/v2/url?u=https-3A__app.example.com_r_3f2a9c1e-2D5b7d-2D4e8a-2D9c21-2D0a1b2c3d4e5f&d=DwMFAg&e=";
+  expect(parseReportLink(text, "https://app.example.com")).toEqual({
+    reportId: "3f2a9c1e-5b7d-4e8a-9c21-0a1b2c3d4e5f",
+  });
+});
+
+describe.each([
+  ["no wrapper", (url) => url],
+  ["Proofpoint v2", wrapInProofpointV2],
+  ["Proofpoint v3", wrapInProofpointV3],
+  ["Sophos", wrapInSophos],
+  ["Proofpoint v2 inside Safe Links", (url) => wrapLink(wrapInProofpointV2(url))],
+  ["Safe Links inside Proofpoint v2", (url) => wrapInProofpointV2(wrapLink(url))],
+  ["Safe Links inside Proofpoint v3", (url) => wrapInProofpointV3(wrapLink(url))],
+])("with %s", (_, wrapUrl) => {
+  test.each([
+    [`?finding=${findingId}`, { findingId }],
+    [`#comment-${findingId}`, { commentId: findingId }],
+  ])("keeps the target %s", (suffix, target) => {
+    expect(parseReportLink(wrapUrl(link + suffix), publicUrl)).toEqual({ reportId, ...target });
+  });
+
+  test("ignores another host", () => {
+    expect(parseReportLink(wrapUrl(`https://other.org/r/${reportId}`), publicUrl)).toBeNull();
+  });
+});

@@ -20,15 +20,13 @@ from parapet.schemas.stored_records import collect_media_ids
 from parapet.services.permissions import build_comment_filter, get_visible_report, has_capability
 from parapet.services.projects.project_records import serialize_project
 from parapet.services.reports.defects import get_defect_copies
-from parapet.services.reports.snapshots import (
-    get_snapshot_photo_fields,
-    serialize_published_reports,
-)
+from parapet.services.reports.snapshots import serialize_published_reports
 from parapet.services.sync.serialization import (
     complete_editable_fields,
     get_authors,
     get_comment_records,
     get_photo_records,
+    get_snapshot_photo_fields,
     get_voice_note_records,
     serialize_photo,
     serialize_report,

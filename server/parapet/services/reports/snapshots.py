@@ -52,17 +52,6 @@ def create_snapshot(report: Report, media_by_id: Mapping[UUID, Media]) -> None:
         db.session.execute(insert(SnapshotMedia), references)
 
 
-def get_snapshot_photo_fields(snapshot: ReportSnapshot) -> dict[UUID, JsonObject]:
-    query = select(SnapshotMedia.media_id, SnapshotMedia.photo_fields).where(
-        SnapshotMedia.report_id == snapshot.report_id,
-        SnapshotMedia.snapshot_number == snapshot.number,
-    )
-    return {
-        row.media_id: complete_editable_fields(row.photo_fields)
-        for row in db.session.execute(query)
-    }
-
-
 def serialize_published_reports(rows: Sequence[tuple[Report, ReportSnapshot]]) -> list[JsonObject]:
     """Return a viewer's records of reports, given each with its latest snapshot.
 

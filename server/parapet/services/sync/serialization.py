@@ -15,6 +15,7 @@ from parapet.models import (
     Media,
     Report,
     ReportSnapshot,
+    SnapshotMedia,
     User,
     db,
 )
@@ -51,7 +52,19 @@ def serialize_report(report: Report) -> JsonObject:
 
 def _get_last_snapshot(report: Report) -> JsonObject:
     snapshot = db.session.get_one(ReportSnapshot, (report.id, report.snapshot_number))
-    return serialize_snapshot(report, snapshot)
+    photo_fields = {str(key): value for key, value in get_snapshot_photo_fields(snapshot).items()}
+    return serialize_snapshot(report, snapshot) | {"photoFields": photo_fields}
+
+
+def get_snapshot_photo_fields(snapshot: ReportSnapshot) -> dict[UUID, JsonObject]:
+    query = select(SnapshotMedia.media_id, SnapshotMedia.photo_fields).where(
+        SnapshotMedia.report_id == snapshot.report_id,
+        SnapshotMedia.snapshot_number == snapshot.number,
+    )
+    return {
+        row.media_id: complete_editable_fields(row.photo_fields)
+        for row in db.session.execute(query)
+    }
 
 
 def _get_reopen_reason(report: Report) -> str:

@@ -14,6 +14,10 @@
     <h2>What your organisation keeps</h2>
     <p class="secondary">Your reports, photos, voice notes and comments, under the name “Former user”.</p>
   </div>
+  <div class="card-section">
+    <h2>If you're the only admin</h2>
+    <p class="secondary">Make someone else an admin first, or nobody can manage your organisation's users and projects.</p>
+  </div>
 </div>
 {% call forms.post() %}
   {{ forms.field(form.email) }}
