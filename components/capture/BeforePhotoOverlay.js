@@ -4,6 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { getAspectRatio } from "../../utils/imageFrame";
 import PhotoImage from "../photos/PhotoImage";
 
+const IMAGE_PROPS = { accessibilityLabel: "Earlier photo", contentFit: "cover" };
+
 /**
  * A translucent earlier photo over the viewfinder. If its orientation differs from the
  * viewfinder's, it is drawn sideways, to match once the user turns the phone.
@@ -25,8 +27,9 @@ export default function BeforePhotoOverlay({ photo }) {
       <View style={imageStyle}>
         <PhotoImage
           source={photo.previewSource}
-          accessibilityLabel="Earlier photo"
-          contentFit="cover"
+          // Offline, the thumbnail may be all that is cached of a colleague's photo.
+          fallback={<PhotoImage source={photo.thumbnailSource} {...IMAGE_PROPS} />}
+          {...IMAGE_PROPS}
         />
       </View>
     </View>

@@ -27,6 +27,8 @@ function Panel({ photo, source, label, height, project, units, onDisplay, onErro
             accessibilityLabel=""
             source={source}
             contentFit="contain"
+            // A second panel lies outside the screen, where a lazy image never loads.
+            loading="eager"
             onDisplay={onDisplay}
             onError={onError}
             style={StyleSheet.absoluteFill}

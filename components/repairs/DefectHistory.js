@@ -1,6 +1,7 @@
 import { joinDetails } from "../../domain/measurements/formatQuantity";
-import { describeHistoryEntry, formatShortDate } from "../../domain/repairs/formatDefect";
+import { describeHistoryEntry } from "../../domain/repairs/formatDefect";
 import { getReportTitle } from "../../domain/reports/formatReport";
+import { formatDate } from "../../utils/formatDate";
 import Card from "../ui/Card";
 import IconTile from "../ui/IconTile";
 import ListRow from "../ui/ListRow";
@@ -11,7 +12,7 @@ export default function DefectHistory({ history, timeZone, getAuthorName, onPres
     const { title, icon, tone } = describeHistoryEntry(entry);
     const source =
       entry.reportType === "inspection" ? getReportTitle(entry) : getAuthorName(entry.authorId);
-    const details = joinDetails(formatShortDate(entry.time, timeZone), source);
+    const details = joinDetails(formatDate(entry.time, timeZone), source);
     return (
       <ListRow
         key={index}

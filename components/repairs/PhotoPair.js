@@ -2,10 +2,11 @@ import { StyleSheet, View } from "react-native";
 
 import { formatDistance } from "../../domain/measurements/formatLocation";
 import { joinDetails } from "../../domain/measurements/formatQuantity";
-import { formatFixCaveat, formatPhotoFix, formatPhotoTime } from "../../domain/photos/formatPhoto";
+import { formatFixCaveat, formatPhotoFix } from "../../domain/photos/formatPhoto";
 import { formatShortDate } from "../../domain/repairs/formatDefect";
 import { calculateSeparation } from "../../domain/repairs/repairReview";
 import { LAYOUT, RADII, SPACING } from "../../styles/theme";
+import { formatDate, formatInTimeZone } from "../../utils/formatDate";
 import PhotoBadge from "../photos/PhotoBadge";
 import PhotoThumbnail from "../photos/PhotoThumbnail";
 import StampedPhoto from "../photos/StampedPhoto";
@@ -13,9 +14,10 @@ import AppText from "../ui/AppText";
 import Icon from "../ui/Icon";
 
 function PairTile({ label, icon, photo, hasStamp, timeZone, units, onPress }) {
-  const date = photo.takenAt && formatShortDate(photo.takenAt, timeZone);
+  const date = !hasStamp && photo.takenAt && formatShortDate(photo.takenAt, timeZone);
   const stampLines = [
-    formatPhotoTime(photo, timeZone),
+    photo.takenAt ? formatDate(photo.takenAt, timeZone) : "No date",
+    photo.takenAt && formatInTimeZone(photo.takenAt, timeZone, "h:mm A z"),
     formatPhotoFix(photo),
     formatFixCaveat(photo, units),
     photo.isLocationMocked && "Simulated position",

@@ -1,8 +1,11 @@
 import { LABELS } from "../../constants/catalog";
-import { formatDay, getLocalDay, getToday } from "../../utils/formatDate";
+import { addDays, formatDay, getLocalDay, getToday } from "../../utils/formatDate";
 import { describeFindingSection, describeLandmarkOffset } from "../inspections/findingLocation";
 import { getFindingTitle } from "../inspections/findings";
 import { joinDetails } from "../measurements/formatQuantity";
+
+// Under eleven months, so that a month name has one reading.
+const MAX_AGE_WITHOUT_YEAR_DAYS = 330;
 
 export const OUTCOMES = Object.keys(LABELS.repairOutcome);
 
@@ -26,11 +29,11 @@ const HISTORY_STYLES = {
   deferred: { label: LABELS.repairOutcome.deferred, icon: "time-outline", tone: "neutral" },
 };
 
-/** "Jan 5" in the current year, else "Oct 14, 2026". */
+/** "Oct 14" for a recent instant, else "Oct 14, 2025". */
 export function formatShortDate(instant, timeZone) {
   const day = getLocalDay(instant, timeZone);
-  const isCurrentYear = day.slice(0, 4) === getToday(timeZone).slice(0, 4);
-  return formatDay(day, isCurrentYear ? "MMM D" : undefined);
+  const isRecent = day >= addDays(getToday(timeZone), -MAX_AGE_WITHOUT_YEAR_DAYS);
+  return formatDay(day, isRecent ? "MMM D" : undefined);
 }
 
 /** defect is null for a repair item whose defect no report describes. */
@@ -38,12 +41,10 @@ export function getDefectTitle(defect) {
   return defect ? getFindingTitle(defect) : "Earlier defect";
 }
 
-/** "A · Warehouse · 12 ft east of RTU-3" */
+/** "12 ft east of RTU-3" or, without a landmark in reach, "A · Warehouse". */
 export function describeDefectLocation(defect, roof, units) {
-  return joinDetails(
-    describeFindingSection(defect, roof, defect.photo),
-    defect.position && describeLandmarkOffset(roof, defect.photo, units),
-  );
+  const landmarkText = defect.position && describeLandmarkOffset(roof, defect.photo, units);
+  return landmarkText || describeFindingSection(defect, roof, defect.photo);
 }
 
 /** "since Oct 14", "since Oct 14 · patched" or "repaired Jan 9" */

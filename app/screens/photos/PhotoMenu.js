@@ -6,6 +6,7 @@ import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { usePhotoActions } from "../../../hooks/photos/usePhotoActions";
 import { useSession } from "../../../hooks/useSession";
 import { getPhotoReadOnlyReason } from "../../../domain/photos/photoPermissions";
+import { getPhotoOwnerName } from "../../../domain/reports/formatReport";
 import { getReadOnlyReason } from "../../../domain/reports/reportRecords";
 import MovePhotosSheet from "../projects/MovePhotosSheet";
 import SortPhotosSheet from "./SortPhotosSheet";
@@ -42,7 +43,7 @@ export default function PhotoMenu({ photo, project, report, findingId, isVisible
         onPress: () => setIsMoving(true),
       },
     draft && {
-      label: findingId ? "Remove from this finding" : "Remove from this report",
+      label: `Remove from this ${getPhotoOwnerName(draft, findingId)}`,
       icon: "remove-circle-outline",
       description: "The photo stays in the project",
       onPress: removePhoto,

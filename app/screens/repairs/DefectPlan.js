@@ -3,7 +3,7 @@ import { useMemo } from "react";
 import RoofPlan from "../../../components/roofPlan/RoofPlan";
 import { usePreferences } from "../../../hooks/settings/usePreferences";
 
-const PLAN_HEIGHT = 220;
+const PLAN_HEIGHT = 248;
 
 /** A RoofPlan with a pin for each of the memoised `defects`. */
 export default function DefectPlan({ defects, project, ...planProps }) {

@@ -31,7 +31,7 @@ import RecordsFallback from "../photos/RecordsFallback";
 const PLAN_HEIGHT = 308;
 
 /** The plan with one layer at a time: the open defects, the photos or the background. */
-function LayeredPlan({ project, roof, photos, openDefects, conditions, onPress }) {
+function LayeredPlan({ project, roof, photos, openDefects, conditions, onPressLayer }) {
   const { units } = usePreferences();
   const location = useOwnPosition();
   const backgroundSource = useBackgroundSource(roof);
@@ -64,7 +64,7 @@ function LayeredPlan({ project, roof, photos, openDefects, conditions, onPress }
         location={location}
         units={units}
         height={PLAN_HEIGHT}
-        onPress={onPress}
+        onPress={() => onPressLayer(layer)}
       />
     </>
   );
@@ -134,7 +134,7 @@ export default function RoofScreen({ navigation, route }) {
           {...records}
           openDefects={openDefects}
           conditions={conditions}
-          onPress={() => openScreen("RoofPlan")}
+          onPressLayer={(layer) => openScreen(layer === "repairs" ? "Repairs" : "RoofPlan")}
         />
       ) : (
         <EmptyState
