@@ -26,7 +26,7 @@ export default function BeforePhotoOverlay({ photo }) {
     >
       <View style={imageStyle}>
         <PhotoImage
-          source={photo.previewSource}
+          source={photo.previewSource ?? photo.thumbnailSource}
           // Offline, the thumbnail may be all that is cached of a colleague's photo.
           fallback={<PhotoImage source={photo.thumbnailSource} {...IMAGE_PROPS} />}
           {...IMAGE_PROPS}

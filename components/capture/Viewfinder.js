@@ -57,10 +57,10 @@ export default function Viewfinder({
           onMountError={onError}
           style={StyleSheet.absoluteFill}
         />
-        {beforePhoto && isOverlayVisible && <BeforePhotoOverlay photo={beforePhoto} />}
+        {beforePhoto?.thumbnailSource && isOverlayVisible && <BeforePhotoOverlay photo={beforePhoto} />}
         <View style={styles.controls}>
           {extraControl}
-          {beforePhoto && (
+          {beforePhoto?.thumbnailSource && (
             <IconButton
               icon={isOverlayVisible ? "layers" : "layers-outline"}
               label={isOverlayVisible ? "Hide earlier photo" : "Show earlier photo"}

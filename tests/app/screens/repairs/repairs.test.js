@@ -53,6 +53,16 @@ test("records a repair from Find this spot in four taps", async () => {
   expect(screen.getByRole("radio", { name: "Repaired", checked: true })).toBeOnTheScreen();
 });
 
+test("opens the camera without an overlay while the before photo's file has not arrived", async () => {
+  await openDefect({ photos: [{ ...beforePhoto, remoteKey: null }] });
+
+  await pressControl("Record repair");
+  await pressControl("Take photo");
+
+  expect(await screen.findByText("1 photo saved")).toBeOnTheScreen();
+  expect(screen.queryByLabelText("Earlier photo")).toBeNull();
+});
+
 test("leaves no draft when the camera is closed without input", async () => {
   await openScreen("Repairs");
   await pressControl(/Open lap/);
