@@ -57,7 +57,9 @@ export default function Viewfinder({
           onMountError={onError}
           style={StyleSheet.absoluteFill}
         />
-        {beforePhoto?.thumbnailSource && isOverlayVisible && <BeforePhotoOverlay photo={beforePhoto} />}
+        {beforePhoto?.thumbnailSource && isOverlayVisible && (
+          <BeforePhotoOverlay photo={beforePhoto} />
+        )}
         <View style={styles.controls}>
           {extraControl}
           {beforePhoto?.thumbnailSource && (
