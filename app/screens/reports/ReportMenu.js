@@ -5,6 +5,8 @@ import { useSession } from "../../../hooks/useSession";
 import { getReportTitle } from "../../../domain/reports/formatReport";
 import { hasCapability } from "../../../domain/permissions";
 import ReopenSheet from "./ReopenSheet";
+import SendSheet from "./SendSheet";
+import ViewersSheet from "./ViewersSheet";
 
 /** `sharing` is the result of useReportSharing for a takeoff. */
 export function getSpreadsheetMenuItems(sharing) {
@@ -14,9 +16,11 @@ export function getSpreadsheetMenuItems(sharing) {
   ];
 }
 
-export default function ReportMenu({ report, hasPhotos, sharing, isOpen, onClose }) {
+export default function ReportMenu({ report, project, hasPhotos, sharing, isOpen, onClose }) {
   const { user } = useSession();
-  const [isReopening, setIsReopening] = useState(false);
+  const [sheetName, setSheetName] = useState(null);
+  const closeSheet = () => setSheetName(null);
+  const isPublished = report.snapshotNumber > 0 || report.state !== "draft";
   const isTakeoff = report.reportType === "takeoff";
   const canReopen =
     hasCapability(user, "reopenReports") &&
@@ -25,6 +29,19 @@ export default function ReportMenu({ report, hasPhotos, sharing, isOpen, onClose
     !report.isBeingRevised;
 
   const items = [
+    isPublished &&
+      hasCapability(user, "administer") && {
+        label: "Send to…",
+        description: "E-mail the link to a customer or an adjuster",
+        icon: "paper-plane-outline",
+        onPress: () => setSheetName("send"),
+      },
+    isPublished &&
+      hasCapability(user, "readDrafts") && {
+        label: "Who has opened it",
+        icon: "eye-outline",
+        onPress: () => setSheetName("viewers"),
+      },
     { label: "Copy link", icon: "copy-outline", onPress: sharing.copyLink },
     ...(isTakeoff ? getSpreadsheetMenuItems(sharing) : []),
     hasPhotos && {
@@ -42,7 +59,7 @@ export default function ReportMenu({ report, hasPhotos, sharing, isOpen, onClose
     canReopen && {
       label: "Reopen for changes",
       icon: "lock-open-outline",
-      onPress: () => setIsReopening(true),
+      onPress: () => setSheetName("reopen"),
     },
   ];
 
@@ -54,7 +71,11 @@ export default function ReportMenu({ report, hasPhotos, sharing, isOpen, onClose
         items={items}
         onClose={onClose}
       />
-      {isReopening && <ReopenSheet reportId={report.id} onClose={() => setIsReopening(false)} />}
+      {sheetName === "reopen" && <ReopenSheet reportId={report.id} onClose={closeSheet} />}
+      {sheetName === "send" && <SendSheet report={report} project={project} onClose={closeSheet} />}
+      {sheetName === "viewers" && (
+        <ViewersSheet report={report} project={project} onClose={closeSheet} />
+      )}
     </>
   );
 }

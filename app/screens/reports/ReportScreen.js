@@ -13,6 +13,7 @@ import { useComments } from "../../../hooks/reports/useComments";
 import { useOpenProject } from "../../../hooks/projects/useOpenProject";
 import { usePhotos } from "../../../hooks/photos/usePhotos";
 import { useProject } from "../../../hooks/projects/useProject";
+import { useRecordOpening } from "../../../hooks/reports/useReportViewers";
 import { useReportSharing } from "../../../hooks/reports/useReportSharing";
 import { useReportVersion } from "../../../hooks/reports/useReportVersion";
 import { useSession } from "../../../hooks/useSession";
@@ -48,6 +49,7 @@ function ReportContent({
   const photoIds = [...photoNumbers.keys()];
   const photosQuery = usePhotos(photoIds, report.photoFields);
   const { data: photosById } = photosQuery;
+  useRecordOpening(report);
   if (!photosById) return <MissingRecordScreen query={photosQuery} recordName="report" />;
 
   const { Body } = REPORT_VIEWS[report.reportType];
@@ -119,6 +121,7 @@ function ReportContent({
       />
       <ReportMenu
         report={report}
+        project={project}
         hasPhotos={photoIds.length > 0}
         sharing={sharing}
         isOpen={isMenuOpen}
