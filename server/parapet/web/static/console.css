@@ -256,3 +256,8 @@
   font-weight: 600;
   cursor: pointer;
 }
+
+.choice.inline {
+  border: 1px solid var(--border);
+  border-radius: 10px;
+}
