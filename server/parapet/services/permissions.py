@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, any_, false, select, true
+from sqlalchemy import ColumnElement, SQLColumnExpression, any_, false, select, true
 
 from parapet.catalog import CAPABILITIES_BY_ROLE, LABELS
 from parapet.errors import ApiError, NotFoundError
@@ -100,14 +100,22 @@ def build_report_filter(user: User) -> ColumnElement[bool]:
     condition = Report.project.has(build_project_filter(user)) & Report.deleted_at.is_(None)
     if has_capability(user, "readDrafts"):
         return condition
-    membership = select(ProjectMember).where(
-        ProjectMember.project_id == Report.project_id,
-        ProjectMember.user_id == user.id,
-        ProjectMember.report_types.is_(None)
-        | (Report.report_type == any_(ProjectMember.report_types)),
-    )
-    is_type_granted = membership.correlate_except(ProjectMember).exists()
+    is_type_granted = build_report_type_filter(user, Report.project_id, Report.report_type)
     return condition & (Report.snapshot_number > 0) & is_type_granted
+
+
+def build_report_type_filter(
+    user: User, project_id: SQLColumnExpression[UUID], report_type: SQLColumnExpression[str]
+) -> ColumnElement[bool]:
+    """Return the condition that user reads report_type in a project that user reaches."""
+    if has_capability(user, "readDrafts"):
+        return true()
+    membership = select(ProjectMember).where(
+        ProjectMember.project_id == project_id,
+        ProjectMember.user_id == user.id,
+        ProjectMember.report_types.is_(None) | (report_type == any_(ProjectMember.report_types)),
+    )
+    return membership.correlate_except(ProjectMember).exists()
 
 
 def get_viewer_report_types(project: Project) -> dict[User, list[str]]:

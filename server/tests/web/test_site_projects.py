@@ -7,6 +7,7 @@ from sqlalchemy import insert
 
 from parapet.clock import get_now
 from parapet.models import Project, db
+from parapet.services.projects.memberships import set_report_types
 from tests.support import factories
 from tests.support.factories import build_finding, create_browser, create_project, create_report
 from tests.support.query_counts import count_queries
@@ -51,6 +52,18 @@ def test_row_has_condition_defects_inspection_date_and_area(project, inspector, 
 
 def test_viewer_sees_only_assigned_projects(portfolio, viewer):
     assert get_row_titles(create_browser(viewer).get("/")) == ["Lakeside Warehouse"]
+
+
+@pytest.mark.parametrize("path", ["/", "/p/{}"])
+def test_unshared_inspection_is_neither_shown_nor_denied(project, admin, viewer, path):
+    submit_inspection(admin, project, ["high"], overallCondition="poor")
+    set_report_types(admin, project, viewer, ["daily_report"])
+
+    text = get_text(create_browser(viewer).get(path.format(project.id)))
+
+    assert "shared" in text
+    for unexpected_text in ("Poor", "1 high", "May 4", "No inspection", "6 months 1"):
+        assert unexpected_text not in text
 
 
 def test_draft_is_not_counted(project, inspector):

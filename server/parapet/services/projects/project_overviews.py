@@ -5,7 +5,7 @@ from datetime import date, timedelta
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select, true
+from sqlalchemy import ColumnElement, func, literal, select, true
 
 from parapet.clock import get_now
 from parapet.models import (
@@ -19,7 +19,7 @@ from parapet.models import (
     db,
 )
 from parapet.presentation.formatting import to_project_time
-from parapet.services.permissions import build_project_filter
+from parapet.services.permissions import build_project_filter, build_report_type_filter
 from parapet.services.projects.defect_summaries import build_summary_condition
 from parapet.services.reports.snapshots import IS_LATEST_SNAPSHOT
 from parapet.sql import match_ids
@@ -42,6 +42,7 @@ class ProjectOverview(NamedTuple):
     inspection_id: UUID | None
     inspection_started_at: str | None
     condition: str | None
+    are_inspections_readable: bool
 
     @property
     def open_counts(self) -> dict[str, int]:
@@ -55,7 +56,8 @@ class ProjectOverview(NamedTuple):
     @property
     def is_inspection_due(self) -> bool:
         earliest_date = (get_now() - INSPECTION_INTERVAL).date()
-        return self.status != "closed" and (self.inspection_date or date.min) < earliest_date
+        is_tracked = self.status != "closed" and self.are_inspections_readable
+        return is_tracked and (self.inspection_date or date.min) < earliest_date
 
 
 def get_project_overviews(user: User, *conditions: ColumnElement[bool]) -> list[ProjectOverview]:
@@ -86,6 +88,7 @@ def get_project_overviews(user: User, *conditions: ColumnElement[bool]) -> list[
             DefectSummary.last_inspection_id,
             inspection.c.started_at,
             inspection.c.condition,
+            build_report_type_filter(user, Project.id, literal("inspection")),
         )
         .select_from(Project)
         .outerjoin(DefectSummary, build_summary_condition(user))

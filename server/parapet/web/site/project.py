@@ -52,7 +52,7 @@ def show_project(project_id: UUID) -> str:
         project=project,
         units=units,
         figures=_build_figures(overview, roof, units),
-        is_inspected=bool(inspection),
+        overview=overview,
         plan=build_project_plan(serialize_project(project, g.user), roof, inspection, defects),
         section_blocks=build_section_table(roof, inspection, units),
         open_entries=build_defect_entries(open_defects, roof, project.time_zone, units),
@@ -81,11 +81,14 @@ def _build_figures(overview: ProjectOverview, roof: JsonObject | None, units: st
     condition, inspection_date = build_condition_badge(overview.condition), overview.inspection_date
     sections = roof and roof["sections"]
     open_count = sum(overview.open_counts.values())
+    area = Figure("Roof area", describe_area(sections, units) if sections else "Not drawn")
+    if not overview.are_inspections_readable:
+        return [area]
     return [
         Figure("Condition", condition.text, condition.tone),
         Figure(
             "Open defects", format_number(open_count), "high" if overview.high_count else "neutral"
         ),
         Figure("Last inspection", format_date(inspection_date) if inspection_date else "None"),
-        Figure("Roof area", describe_area(sections, units) if sections else "Not drawn"),
+        area,
     ]

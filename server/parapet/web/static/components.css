@@ -102,6 +102,16 @@
   border-radius: 8px;
 }
 
+.row-link {
+  color: inherit;
+}
+
+.row-link::after {
+  content: "";
+  position: absolute;
+  inset: 0;
+}
+
 .avatar {
   display: grid;
   flex: none;

@@ -88,16 +88,6 @@ tbody tr:has(.row-link):hover {
   background: var(--background);
 }
 
-.row-link {
-  color: inherit;
-}
-
-.row-link::after {
-  content: "";
-  position: absolute;
-  inset: 0;
-}
-
 .numeric {
   font-variant-numeric: tabular-nums;
   text-align: right;

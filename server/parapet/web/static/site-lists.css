@@ -104,9 +104,14 @@
 
 .report-aside.project-aside {
   position: static;
+  align-self: start;
   gap: 24px;
-  max-height: none;
-  overflow: visible;
+  min-height: 0;
+}
+
+.report-aside.project-aside .report-section > h2 {
+  position: static;
+  clip-path: none;
 }
 
 @media (max-width: 899px) {
@@ -133,6 +138,13 @@
     width: 100%;
   }
 
+  .project-table thead tr::before {
+    content: "Sort by";
+    padding: 12px 8px;
+    color: var(--text-secondary);
+    font-size: 0.8125rem;
+  }
+
   .project-table thead {
     padding-inline: 8px;
     border-bottom: 1px solid var(--border);
@@ -140,7 +152,18 @@
 
   .project-table th a {
     padding-inline: 8px;
+    color: var(--link);
     font-size: 0.8125rem;
+  }
+
+  .chips .chip {
+    flex: none;
+    padding-inline: 14px;
+  }
+
+  /* The viewer shows the position. */
+  .photo-grid .caption {
+    display: none;
   }
 
   .project-table [data-prefix]::before {

@@ -32,7 +32,7 @@
     <section class="report-section stack">
       <h2>Open defects</h2>
       {% if open_entries %}{{ defect_list(open_entries) }}
-      {% else %}<p class="card padded secondary">{{ "No defects are open on this roof." if is_inspected else "Defects show here with the first inspection." }}</p>{% endif %}
+      {% else %}<p class="card padded secondary">{{ "No defects are open on this roof." if overview.inspection_id else "Defects show here with the first inspection." if overview.are_inspections_readable else "This roof's inspections aren't shared with you." }}</p>{% endif %}
       {% if closed_entries %}
       <details><summary class="secondary">{{ closed_entries | length | number }} repaired or gone</summary>{{ defect_list(closed_entries) }}</details>
       {% endif %}

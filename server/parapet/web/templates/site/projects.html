@@ -43,13 +43,14 @@
             {{ lists.summary(project.name, [project.site_address_label or project.customer_name, project.status != "active" and LABELS.projectStatus[project.status]] | join_parts, "/p/%s" % project.id) }}
           </div>
         </td>
-        <td>{% set badge = build_condition_badge(project.condition) %}{{ ui.badge(badge.text, badge.tone) }}</td>
+        {% set badge = build_condition_badge(project.condition) %}
+        <td>{{ ui.badge(badge.text, badge.tone) if project.are_inspections_readable }}</td>
         <td>
           {% for severity, count in project.open_counts.items() if count %}
           <span class="badge tone-{{ severity }}">{% if severity == "high" %}{{ ui.icon("alert") }}{% endif %}{{ count | number }} {{ severity }}</span>
           {% else %}<span class="secondary" data-prefix="Open defects: ">{{ "None" if project.inspection_id else "—" }}</span>{% endfor %}
         </td>
-        <td class="compact">{% if project.inspection_date %}<span data-prefix="Inspected ">{{ project.inspection_date | date }}</span>{% else %}<span class="secondary">No inspection</span>{% endif %}</td>
+        <td class="compact">{% if project.inspection_date %}<span data-prefix="Inspected ">{{ project.inspection_date | date }}</span>{% else %}<span class="secondary">{{ "No inspection" if project.are_inspections_readable else "Inspections not shared" }}</span>{% endif %}</td>
         <td class="compact">{% if project.id in areas %}{{ areas[project.id] }}{% else %}<span class="secondary" data-prefix="Roof: ">Not drawn</span>{% endif %}</td>
       </tr>
       {% endfor %}
