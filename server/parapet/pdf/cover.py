@@ -88,7 +88,8 @@ class CoverPage(Flowable):
             offsets = list(range(0, int(self.width) + 1, GRID_SPACING))
             self.canv.setStrokeColor(theme.WHITE, alpha=0.1)
             self.canv.grid(offsets, offsets)
-            draw_logo(self.canv, self.width / 2 - 48, height / 2 - 48, 96)
+            if self.document.letterhead.logo is None:
+                draw_logo(self.canv, self.width / 2 - 48, height / 2 - 48, 96)
         self.canv.restoreState()
 
     def _draw_title(self) -> None:
