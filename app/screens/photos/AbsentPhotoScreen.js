@@ -4,6 +4,7 @@ import EmptyState from "../../../components/ui/EmptyState";
 import Screen from "../../../components/ui/Screen";
 import { useIsPhotoAwaited } from "../../../hooks/photos/useRelatedPhotos";
 import { useIsOnline } from "../../../hooks/useIsOnline";
+import { useScreenHeader } from "../../navigation/useScreenHeader";
 import RecordsFallback from "./RecordsFallback";
 
 /** Stands in for the viewer, whose route has `params`, while its photo is not on the phone. */
@@ -11,6 +12,7 @@ export default function AbsentPhotoScreen({ params, queries }) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const awaitedQuery = useIsPhotoAwaited(params);
+  useScreenHeader({ title: "Photo" });
   if (!awaitedQuery.data) return <RecordsFallback queries={[...queries, awaitedQuery]} />;
   return (
     <Screen>

@@ -130,7 +130,7 @@ function LinkProgress({ link }) {
           {...FAILURE_STATES[failure]}
           {...(openStoredCopy && {
             title: `That ${getTargetName(link)} isn't on your phone yet`,
-            actionLabel: "Open the version on this phone",
+            actionLabel: "Open the saved version",
             onAction: openStoredCopy,
           })}
         />

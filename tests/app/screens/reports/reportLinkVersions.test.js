@@ -83,7 +83,7 @@ describe("an offline link to a finding of a later revision", () => {
 
   test("offers the version on the phone", async () => {
     await openLink();
-    await pressControl("Open the version on this phone");
+    await pressControl("Open the saved version");
     expect(await screen.findByText("Submitted summary")).toBeVisible();
   });
 });
