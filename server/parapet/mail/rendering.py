@@ -2,11 +2,17 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from email import policy
+from email.headerregistry import Address
 from email.message import EmailMessage
-from email.utils import formatdate, make_msgid
+from email.utils import formatdate, make_msgid, parseaddr
 from urllib.parse import urlsplit
 
+from email_validator import validate_email
 from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
+
+# smtplib does not declare 8BITMIME, so bodies are quoted-printable or base64.
+MESSAGE_POLICY = policy.default.clone(cte_type="7bit")
 
 templates = Environment(
     loader=PackageLoader("parapet.mail"),
@@ -37,15 +43,29 @@ class MailContent:
 def build_message(
     content: MailContent, *, sender: str, recipient: str, public_url: str
 ) -> EmailMessage:
-    message = EmailMessage()
+    message = EmailMessage(MESSAGE_POLICY)
     # The subject can contain user text, and a header value must not contain line breaks.
     message["Subject"] = " ".join(content.subject.split())
-    message["From"] = sender
-    message["To"] = recipient
+    message["From"] = _encode_address(sender)
+    message["To"] = _encode_address(recipient)
     message["Date"] = formatdate(usegmt=True)
-    message["Message-ID"] = make_msgid(domain=urlsplit(public_url).hostname)
+    message["Message-ID"] = make_msgid(domain=_encode_domain(urlsplit(public_url).hostname or ""))
     message["Auto-Submitted"] = "auto-generated"
     context = {"content": content, "public_url": public_url}
     message.set_content(templates.get_template("message.txt").render(context))
     message.add_alternative(templates.get_template("message.html").render(context), subtype="html")
     return message
+
+
+def _encode_address(text: str) -> Address:
+    name, address = parseaddr(text)
+    username, _, domain = address.rpartition("@")
+    return Address(name, username, _encode_domain(domain))
+
+
+def _encode_domain(domain: str) -> str:
+    """Return the IDNA 2008 form, which needs no SMTPUTF8. The "idna" codec turns ß into ss."""
+    if domain.isascii():
+        return domain
+    address = f"postmaster@{domain}"
+    return validate_email(address, check_deliverability=False, test_environment=True).ascii_domain

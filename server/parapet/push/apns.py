@@ -20,6 +20,8 @@ APNS_URLS = {
 }
 # APNs requires the provider token to be replaced at an age between 20 and 60 minutes.
 PROVIDER_TOKEN_TTL_SECONDS = 40 * 60
+# APNs treats frequent reconnection as an attack, and httpx closes an idle connection after 5 s.
+CONNECTION_LIMITS = httpx.Limits(keepalive_expiry=60 * 60)
 
 
 class ApnsClient:
@@ -27,7 +29,7 @@ class ApnsClient:
         self, *, base_url: str, private_key: str, key_id: str, team_id: str, bundle_id: str
     ) -> None:
         self._http = httpx.Client(
-            base_url=base_url, http1=False, http2=True, timeout=TIMEOUT_SECONDS
+            base_url=base_url, http1=False, http2=True, timeout=TIMEOUT_SECONDS, limits=CONNECTION_LIMITS
         )
         self._private_key = private_key
         self._key_id = key_id

@@ -1,6 +1,8 @@
 import json
+import time
 from datetime import UTC, datetime, timedelta
 from socketserver import BaseRequestHandler
+from unittest.mock import Mock
 
 import jwt
 import pytest
@@ -40,6 +42,17 @@ def get_provider_tokens(apns_server):
 
 def test_accepted_push_is_delivered(send_push):
     assert send_push().status is PushStatus.DELIVERED
+
+
+def test_connection_is_reused_after_half_an_hour(apns_server, send_push, monkeypatch):
+    apns_server.verify_request = Mock(return_value=True)
+    send_push()
+    later_time = time.monotonic() + 30 * 60
+    monkeypatch.setattr(time, "monotonic", lambda: later_time)
+
+    send_push()
+
+    assert apns_server.verify_request.call_count == 1
 
 
 def test_request_addresses_the_device_and_topic(apns_server, send_push):

@@ -39,3 +39,22 @@ def test_link_has_its_own_line_in_the_text_body():
     message = build_test_message(links=[MailLink("Open the report", url)])
 
     assert url in message.get_body("plain").get_content().splitlines()
+
+
+def test_international_domains_need_no_smtputf8():
+    message = build_message(
+        CONTENT,
+        sender="Dächer <parapet@dächer.example.com>",
+        recipient="dana@straße.example.com",
+        public_url="https://dächer.example.com",
+    )
+
+    assert message["To"] == "dana@xn--strae-oqa.example.com"
+    assert message["From"] == "Dächer <parapet@xn--dcher-gra.example.com>"
+    assert message["Message-ID"].endswith("@xn--dcher-gra.example.com>")
+
+
+def test_accented_text_needs_no_8bitmime():
+    message = build_test_message(heading="José", footnote="é")
+
+    assert message.as_bytes().isascii()
