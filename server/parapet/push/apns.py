@@ -29,7 +29,11 @@ class ApnsClient:
         self, *, base_url: str, private_key: str, key_id: str, team_id: str, bundle_id: str
     ) -> None:
         self._http = httpx.Client(
-            base_url=base_url, http1=False, http2=True, timeout=TIMEOUT_SECONDS, limits=CONNECTION_LIMITS
+            base_url=base_url,
+            http1=False,
+            http2=True,
+            timeout=TIMEOUT_SECONDS,
+            limits=CONNECTION_LIMITS,
         )
         self._private_key = private_key
         self._key_id = key_id

@@ -222,6 +222,7 @@ PAGE_CASES = [
     RouteCase("GET /sign-in/password", PUBLIC),
     RouteCase("POST /sign-in/password", PUBLIC),
     RouteCase("POST /sign-out", PUBLIC),
+    RouteCase("GET /privacy", PUBLIC),
     RouteCase("GET /delete-account", PUBLIC),
     RouteCase("POST /delete-account", PUBLIC),
     RouteCase("GET /delete-account/confirm", PUBLIC),

@@ -39,6 +39,22 @@
   padding: 28px 24px 40px;
 }
 
+.panel.prose {
+  max-width: 680px;
+}
+
+.prose h2 {
+  margin-top: 12px;
+}
+
+.prose ul {
+  display: grid;
+  gap: 10px;
+  margin: 0;
+  padding-left: 20px;
+  list-style: disc;
+}
+
 .panel .button {
   min-height: 52px;
 }
@@ -90,6 +106,12 @@
   .hero {
     align-content: center;
     padding: 64px clamp(40px, 7vw, 120px);
+  }
+
+  .hero:has(+ .prose) {
+    position: sticky;
+    top: 0;
+    height: 100dvh;
   }
 
   .hero-title {

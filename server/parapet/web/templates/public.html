@@ -10,9 +10,10 @@
     <p class="hero-text">Inspections, daily reports and takeoffs for commercial roofs.</p>
     {% block hero %}{% endblock %}
   </header>
-  <main class="panel stack">
+  <main class="panel stack {% block panel_class %}{% endblock %}">
     {{ ui.flashed_messages() }}
     {% block content %}{% endblock %}
+    {% block footer %}<p class="footnote"><a href="{{ url_for('web.privacy.show_policy') }}">Privacy policy</a></p>{% endblock %}
   </main>
 </div>
 {% endblock %}
