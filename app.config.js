@@ -7,6 +7,7 @@ const DEVELOPMENT_SERVER_URL = "http://localhost:5050";
 
 const cameraPermission = "Parapet uses the camera to photograph the roof for your reports.";
 const microphonePermission = "Parapet uses the microphone to record your voice notes.";
+const speechRecognitionPermission = "Parapet transcribes your voice notes on this phone.";
 const photosPermission = "Parapet adds the photos that you choose to your reports.";
 const savePhotosPermission = "Parapet saves a photo to your library when you choose Save Image.";
 // App Store Connect requires this text because expo-location links Core Motion. No call prompts.
@@ -61,6 +62,7 @@ const PLUGINS = [
   ],
   ["expo-secure-store", { faceIDPermission }],
   ["expo-sensors", { motionPermission }],
+  ["expo-speech-recognition", { microphonePermission, speechRecognitionPermission }],
   [
     "expo-splash-screen",
     { image: "./assets/splash-icon.png", imageWidth: 112, backgroundColor: NAVY_COLOR },

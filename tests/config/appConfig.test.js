@@ -129,6 +129,7 @@ describe("the generated native projects", () => {
       "NSMotionUsageDescription",
       "NSPhotoLibraryAddUsageDescription",
       "NSPhotoLibraryUsageDescription",
+      "NSSpeechRecognitionUsageDescription",
     ]);
   });
 
