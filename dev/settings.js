@@ -30,6 +30,10 @@ const DEFAULT_SETTINGS = {
   isWebcamEnabled: true,
   isCameraFailing: false,
 
+  // "unsupported", "downloadable" or "ready". With no recognizedText, the server transcribes.
+  recognizerStatus: "unsupported",
+  recognizedText: "",
+
   // "face", "fingerprint" or null.
   biometricKind: "face",
   // A result of biometrics.authenticate, or "prompt", which asks for one in a dialog.

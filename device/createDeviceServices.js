@@ -18,6 +18,7 @@ import { createNotificationService } from "./notifications";
 import { photoLibrary } from "./photoLibrary";
 import { secureStorage } from "./secureStorage";
 import { sharing } from "./sharing";
+import { speech } from "./speech";
 import { system } from "./system";
 
 const database = {
@@ -61,6 +62,7 @@ export function createDeviceServices() {
     photoLibrary,
     location,
     audio,
+    speech,
     biometrics,
     network: createNetworkService(),
     appState,

@@ -50,9 +50,10 @@ export async function getUpload(database, uploadId) {
   return row ? decodeUpload(row) : null;
 }
 
+/** Get the IDs of the photos that are still to be resized. */
 export async function getPreparingUploadIds(database) {
   const rows = await database.getAll(
-    "SELECT id FROM uploads WHERE state = 'preparing' ORDER BY createdAt",
+    "SELECT id FROM uploads WHERE state = 'preparing' AND mediaType = 'photo' ORDER BY createdAt",
   );
   return rows.map((row) => row.id);
 }

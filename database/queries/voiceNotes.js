@@ -10,8 +10,9 @@ export async function getVoiceNotes(database, voiceNoteIds) {
   const rows = await database.getAll(
     `SELECT list.value AS id, durationSec, remoteKey, transcript, isChecked, localMedia.path,
        uploads.state AS uploadState,
-       -- A file that the server refuses as unreadable will never be transcribed.
-       iif(uploads.errorCode = 'unsupported_media', 'failed', transcriptState) AS transcriptState
+       -- The server will never transcribe a file that it refuses as unreadable.
+       iif(uploads.errorCode = 'unsupported_media' AND transcript IS NULL, 'failed', transcriptState)
+         AS transcriptState
      FROM json_each(?) AS list
      LEFT JOIN voiceNotes ON voiceNotes.id = list.value
      LEFT JOIN transcriptFlags ON transcriptFlags.voiceNoteId = list.value

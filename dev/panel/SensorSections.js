@@ -11,6 +11,11 @@ const PERMISSION_OPTIONS = [
   ["granted", "Allowed"],
   ["denied", "Denied"],
 ];
+const RECOGNIZER_OPTIONS = [
+  ["unsupported", "None"],
+  ["downloadable", "Missing"],
+  ["ready", "Installed"],
+];
 const BIOMETRIC_KIND_OPTIONS = [
   ["face", "Face"],
   ["fingerprint", "Fingerprint"],
@@ -41,6 +46,9 @@ export default function SensorSections() {
         {Object.entries(PERMISSION_LABELS).map(([name, label]) => (
           <SettingChoice key={name} name={name} label={label} options={PERMISSION_OPTIONS} />
         ))}
+      </Section>
+      <Section title="Dictation">
+        <SettingChoice name="recognizerStatus" label="Speech model" options={RECOGNIZER_OPTIONS} />
       </Section>
       <Section title="Biometrics">
         <SettingChoice name="biometricKind" label="Sensor" options={BIOMETRIC_KIND_OPTIONS} />

@@ -11,6 +11,7 @@ import { createLinkService, createNotificationService } from "./links";
 import { location } from "./location";
 import { installImageCache, network, sendHttpRequest } from "./network";
 import { clipboard, createSharingService } from "./sharing";
+import { speech } from "./speech";
 import { showSystemDialog, showSystemNotice } from "./systemUi";
 
 const secureStorage = {
@@ -72,6 +73,7 @@ export async function createPreviewServices({ url, notificationUrl }) {
     photoLibrary,
     location,
     audio: createAudioService(files),
+    speech,
     biometrics,
     network,
     appState,

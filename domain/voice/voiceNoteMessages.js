@@ -15,6 +15,7 @@ const STATUSES_BY_TRANSCRIPT_STATE = {
 };
 
 const LABELS_BY_UPLOAD_STATE = {
+  preparing: "Transcribing…",
   queued: "Waiting to upload",
   uploading: "Uploading…",
   failed: "Upload failed",

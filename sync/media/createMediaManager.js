@@ -1,3 +1,4 @@
+import { releaseAllRecordings } from "../../database/queries/heldRecordings";
 import { setLocalFile } from "../../database/queries/localMedia";
 import { deleteUpload, insertUpload } from "../../database/queries/uploads";
 import { createTaskQueue } from "../../utils/createTaskQueue";
@@ -54,7 +55,12 @@ export function createMediaManager(options) {
       if (isActive) recoverInterruptedWork();
     });
     downloader.start();
-    await Promise.all([recoverInterruptedWork(), queue.start()]);
+    await Promise.all([
+      recoverInterruptedWork(),
+      // A recording that is still held was being transcribed when the process died.
+      releaseAllRecordings(database).catch((error) => logError("release recordings", error)),
+      queue.start(),
+    ]);
     cache.removeUnreferencedFiles();
     cache.evictFiles();
   }
@@ -90,17 +96,18 @@ export function createMediaManager(options) {
 
     /**
      * Move a voice note or screenshot out of the cache and queue its upload. `saveRecords`
-     * (optional) runs in the transaction that queues it. A failed call can be repeated.
+     * (optional) runs in the transaction that queues it. With `state` "preparing", the upload is held
+     * until the caller releases it. A failed call can be repeated.
      */
     queueFile(
-      { id, mediaType, projectId = null, uri, extension, mimeType, fields = {} },
+      { id, mediaType, projectId = null, uri, extension, mimeType, fields = {}, state = "queued" },
       saveRecords,
     ) {
       const path = paths.getAttachmentPath(id, extension);
       return runMediaOperation(files, "save_failed", async () => {
         if ((await files.getSize(path)) === null) await files.moveIn(uri, path);
         const file = { path, byteCount: await files.getSize(path) };
-        const upload = { ...file, id, mediaType, projectId, mimeType, fields, state: "queued" };
+        const upload = { ...file, id, mediaType, projectId, mimeType, fields, state };
         await database.runTransaction(async (transaction) => {
           await setLocalFile(transaction, id, "full", file);
           await insertUpload(transaction, upload);

@@ -16,6 +16,7 @@ const UPLOAD_FIELD_KEYS = [
   "takenAt",
   "gpsTime",
   "hasClockSkew",
+  "transcript",
 ];
 
 /** A photo's local file may be a downloaded preview, which must not replace the original. */

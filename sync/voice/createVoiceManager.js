@@ -1,16 +1,18 @@
 import { coalesceCalls } from "../../utils/concurrency";
 import { logError } from "../../utils/errorLog";
 import { appendArrivedTranscripts } from "./appendArrivedTranscripts";
+import { createPhoneTranscriber } from "./createPhoneTranscriber";
 import { createRecordingStore } from "./createRecordingStore";
 import { createVoicePlayer } from "./createVoicePlayer";
 import { createVoiceRecorder } from "./createVoiceRecorder";
 
-/** Create one user's recorder and player, and append transcripts whichever screen is open. */
+/** Create one user's recorder, player and transcriber, and append transcripts whichever screen is open. */
 export function createVoiceManager(options) {
   const { services, database } = options;
   const player = createVoicePlayer(options);
   const recordingStore = createRecordingStore(options);
   const recorder = createVoiceRecorder({ services, recordingStore, player });
+  const transcriber = createPhoneTranscriber(options);
   let unsubscribers = [];
   const deferrals = new Set();
   const isDeferred = (id) => [...deferrals].some(({ voiceNoteIds }) => voiceNoteIds.includes(id));
@@ -21,12 +23,18 @@ export function createVoiceManager(options) {
     appendArrivedTranscripts({ ...options, isDeferred }).catch(logFailure),
   );
 
+  function transcribeRecordings() {
+    transcriber.transcribeRecordings().catch(logFailure);
+  }
+
   function resumeWork() {
+    transcribeRecordings();
     return Promise.all([recorder.handleForeground().catch(logFailure), appendTranscripts()]);
   }
 
   function suspendAudio() {
     recorder.handleBackground();
+    transcriber.handleBackground();
     player.stopPlayback();
   }
 
@@ -46,6 +54,7 @@ export function createVoiceManager(options) {
     async start() {
       unsubscribers = [
         database.subscribe(["voiceNotes"], appendTranscripts),
+        database.subscribe(["voiceNotes"], transcribeRecordings),
         services.appState.subscribe((isActive) => (isActive ? resumeWork() : suspendAudio())),
       ];
       await resumeWork();
@@ -57,6 +66,7 @@ export function createVoiceManager(options) {
       deferrals.clear();
       player.stopPlayback();
       await recorder.stopRecording("interrupted");
+      await transcriber.stop().catch(logFailure);
     },
   };
 }

@@ -17,6 +17,7 @@ jest.mock("expo-constants", () => ({
 // These need their native module at import time.
 jest.mock("react-native-share", () => ({}));
 jest.mock("expo-audio", () => ({}));
+jest.mock("expo-speech-recognition", () => ({}));
 jest.mock("expo-media-library", () => ({}));
 jest.mock("expo-notifications", () => ({ setNotificationHandler: jest.fn() }));
 

@@ -52,3 +52,28 @@ test("a locked recording survives the death of the app and plays offline", async
     /[1-9]/,
   );
 });
+
+test("the phone's transcript reaches its note offline and is uploaded with the recording", async ({
+  page,
+  phone,
+  server,
+  org,
+}) => {
+  const recognizedText = "La junta está abierta.";
+  await phone.updateSettings({ recognizerStatus: "ready", recognizedText });
+  const api = await openFinding({ phone, server, org }, {});
+  await phone.setOffline(true);
+
+  await holdDictateButton(page);
+  await speakIntoMicrophone(page);
+  await page.mouse.up();
+  await expect(page.getByRole("textbox", { name: "Note" })).toHaveValue(recognizedText);
+  await phone.setOffline(false);
+
+  await expect
+    .poll(() => api.pullProject(org.project.id))
+    .toMatchObject({
+      voiceNotes: [{ transcript: recognizedText, transcriptState: "done" }],
+      inspections: [{ findings: [{ note: recognizedText }] }],
+    });
+});

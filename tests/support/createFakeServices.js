@@ -11,6 +11,7 @@ import {
   createFakePhotoLibraryService,
 } from "./fakes/images";
 import { createFakeLocationService } from "./fakes/location";
+import { createFakeSpeechService } from "./fakes/speech";
 import { createFakeStorageService } from "./fakes/storage";
 import {
   createFakeAppStateService,
@@ -59,6 +60,7 @@ export function createFakeServices({ serverUrl = SERVER_URL, ...overrides } = {}
     photoLibrary: createFakePhotoLibraryService({ files }),
     location: createFakeLocationService(),
     audio: createFakeAudioService({ files }),
+    speech: createFakeSpeechService(),
     biometrics: createFakeBiometricsService(),
     network,
     appState: createFakeAppStateService(),

@@ -1,9 +1,11 @@
 import SwitchRow from "../../../components/form/SwitchRow";
 import OptionRow from "../../../components/settings/OptionRow";
 import Card from "../../../components/ui/Card";
+import Icon from "../../../components/ui/Icon";
 import ListRow from "../../../components/ui/ListRow";
 import { useBiometricKind } from "../../../hooks/auth/useBiometricKind";
 import { usePreferences } from "../../../hooks/settings/usePreferences";
+import { useSpeechModel } from "../../../hooks/settings/useSpeechModel";
 import { useServices } from "../../../hooks/useServices";
 import { useSaveSetting } from "./useSaveSetting";
 
@@ -32,6 +34,7 @@ export default function PhoneSettings({ canWrite, onReportProblem }) {
   const { biometrics } = useServices();
   const { units, photoQuality, isBiometricEnabled, setPreference } = usePreferences();
   const biometricKind = useBiometricKind();
+  const speechModel = useSpeechModel();
   const savePreference = useSaveSetting(setPreference);
 
   const saveBiometricPreference = useSaveSetting(async (name, isEnabled) => {
@@ -61,6 +64,14 @@ export default function PhoneSettings({ canWrite, onReportProblem }) {
           options={PHOTO_QUALITY_OPTIONS}
           value={photoQuality}
           onChange={(value) => savePreference("photoQuality", value)}
+        />
+      )}
+      {canWrite && speechModel.isMissing && (
+        <ListRow
+          title="Download offline dictation"
+          subtitle={speechModel.isDownloading ? "Downloading…" : "Transcribe voice notes on this phone, without a signal"}
+          trailing={speechModel.isDownloading ? null : <Icon name="download-outline" color="link" />}
+          onPress={speechModel.downloadModel}
         />
       )}
       <ListRow aria-label="Report a problem" title="Report a problem" onPress={onReportProblem} />

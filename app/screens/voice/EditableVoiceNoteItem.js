@@ -8,7 +8,7 @@ import {
 import VoiceNoteItem from "./VoiceNoteItem";
 
 function getPrompt(report, note, voiceNote, actions) {
-  if (voiceNote.uploadState === "failed" && voiceNote.transcriptState === "pending") {
+  if (voiceNote.uploadState === "failed" && voiceNote.transcriptState !== "failed") {
     return {
       color: "error",
       message: "It's only on this phone so far.",

@@ -141,6 +141,8 @@ class MediaUploadSchema(CaptureFieldsSchema):
     project_id = Uuid(load_default=None)
     parent_type = Choice(PARENT_TYPES, load_default=None)
     parent_id = Uuid(load_default=None)
+    # A voice note's transcript from the phone's recogniser. If it is blank, the server transcribes.
+    transcript = OptionalText(LIMITS["maxTranscriptLength"])
 
     @validates_schema
     def validate_parent(self, upload: dict[str, Any], **_kwargs: Any) -> None:

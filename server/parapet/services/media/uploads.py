@@ -118,12 +118,20 @@ def _attach_file(
     if media.media_type == "photo":
         enqueue_job("print_image", {"photoId": str(media.id)})
     elif media.media_type == "voice_note":
-        media.transcript_state = "pending"
-        enqueue_job("transcription", {"voiceNoteId": str(media.id)})
+        _store_or_request_transcript(media, upload.get("transcript", "").strip())
     db.session.flush()
     store_original(media.id, staged_path)
     lock_completed_inspections(media)
     return media
+
+
+def _store_or_request_transcript(voice_note: Media, phone_transcript: str) -> None:
+    if phone_transcript:
+        voice_note.transcript_state = "done"
+        voice_note.transcript = phone_transcript
+    else:
+        voice_note.transcript_state = "pending"
+        enqueue_job("transcription", {"voiceNoteId": str(voice_note.id)})
 
 
 def _restore_file(media: Media, staged_path: Path, file_fields: dict[str, Any]) -> None:
