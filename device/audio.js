@@ -18,7 +18,13 @@ const AUDIO_MODE = { playsInSilentMode: true, interruptionMode: "doNotMix" };
 
 // An ADTS stream is playable up to its last frame. An MP4 file is unreadable until the recorder
 // has written its index, which it never does if the process dies.
-const recordingFormat = { extension: "aac", mimeType: "audio/aac", bitRate: 64_000, sampleRate: 44_100, channelCount: 1 };
+const recordingFormat = {
+  extension: "aac",
+  mimeType: "audio/aac",
+  bitRate: 64_000,
+  sampleRate: 44_100,
+  channelCount: 1,
+};
 
 // useAudioRecorder would release the recorder when its screen unmounts, before it can be stopped.
 function createNativeRecorder() {

@@ -14,7 +14,10 @@ async function getCapabilities(locale) {
   const { locales, installedLocales } = await ExpoSpeechRecognitionModule.getSupportedLocales({});
   const platformFields =
     Platform.OS === "ios"
-      ? { isLocaleOnDevice: requireNativeModule("SpeechSupport").supportsOnDeviceRecognition(locale) }
+      ? {
+          isLocaleOnDevice:
+            requireNativeModule("SpeechSupport").supportsOnDeviceRecognition(locale),
+        }
       : { apiLevel: Platform.Version, installedLocales };
   return { platform: Platform.OS, supportedLocales: locales, ...platformFields };
 }

@@ -24,6 +24,14 @@ test("settings", async ({ phone, page, captureState }) => {
   await captureState("password-error");
 });
 
+test("speech model download", async ({ phone, page, captureState }) => {
+  await phone.updateSettings({ recognizerStatus: "downloadable" });
+  await openProjects(phone, getTestLogin("inspector"));
+  await getButton(page, "Settings").click();
+  await page.getByText("Download offline dictation").scrollIntoViewIfNeeded();
+  await captureState("settings-speech-model");
+});
+
 test("problem report, sign-out and account deletion", async ({
   org,
   phone,

@@ -39,7 +39,16 @@ export function createRecordingStore({ services, database, user, media, mediaDir
     };
     const uri = files.getUri(path);
     return media.queueFile(
-      { id, mediaType: "voice_note", projectId, uri, extension, mimeType, fields, state: "preparing" },
+      {
+        id,
+        mediaType: "voice_note",
+        projectId,
+        uri,
+        extension,
+        mimeType,
+        fields,
+        state: "preparing",
+      },
       async (transaction) => {
         await upsertRecords(transaction, "voiceNotes", [voiceNote]);
         await setTranscriptFlag(transaction, id, "isAwaited", true);

@@ -69,8 +69,14 @@ export default function PhoneSettings({ canWrite, onReportProblem }) {
       {canWrite && speechModel.isMissing && (
         <ListRow
           title="Download offline dictation"
-          subtitle={speechModel.isDownloading ? "Downloading…" : "Transcribe voice notes on this phone, without a signal"}
-          trailing={speechModel.isDownloading ? null : <Icon name="download-outline" color="link" />}
+          subtitle={
+            speechModel.isDownloading
+              ? "Downloading…"
+              : "Transcribe voice notes on this phone, without a signal"
+          }
+          trailing={
+            speechModel.isDownloading ? null : <Icon name="download-outline" color="link" />
+          }
           onPress={speechModel.downloadModel}
         />
       )}

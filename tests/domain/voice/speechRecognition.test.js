@@ -7,7 +7,12 @@ import {
 
 const supportedLocales = ["en-US", "es-US"];
 const IOS = { platform: "ios", supportedLocales, isLocaleOnDevice: true };
-const ANDROID = { platform: "android", supportedLocales, apiLevel: 33, installedLocales: ["es-US"] };
+const ANDROID = {
+  platform: "android",
+  supportedLocales,
+  apiLevel: 33,
+  installedLocales: ["es-US"],
+};
 
 test.each([
   ["iOS with on-device support", "ready", IOS],
