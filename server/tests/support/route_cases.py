@@ -271,6 +271,9 @@ PAGE_CASES = [
     RouteCase(
         "POST /console/reports/{report}", CONSOLE_RECORD, lambda scenario: {"reason": "Typo"}
     ),
+    RouteCase("GET /console/reports/{report}/send", CONSOLE_RECORD),
+    RouteCase("POST /console/reports/{report}/send", CONSOLE_RECORD, build_send_form),
+    RouteCase("POST /console/projects/{project}/viewers", CONSOLE_RECORD),
     RouteCase("GET /console/settings", CONSOLE),
     RouteCase("POST /console/settings", CONSOLE),
     RouteCase("GET /console/users", CONSOLE),
