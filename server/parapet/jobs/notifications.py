@@ -6,8 +6,9 @@ from flask import current_app
 
 from parapet.jobs.queue import ClaimedJob, enqueue_job, register_job_handler
 from parapet.mail import MailContent, MailLink, send_mail
+from parapet.mail.report_result import load_report_result
 from parapet.models import Device, Notification, db
-from parapet.presentation.notification_text import NotificationText, build_notification_text
+from parapet.presentation.notification_text import build_notification_text
 from parapet.push import PushMessage, PushResult, PushStatus
 from parapet.services.accounts.devices import get_active_devices, remove_invalid_device
 from parapet.services.notifications import (
@@ -42,7 +43,7 @@ def deliver_notification(job: ClaimedJob) -> None:
 
 def mail_notification(job: ClaimedJob) -> None:
     if notification := _find_deliverable_notification(UUID(job.payload["notificationId"])):
-        send_mail(notification.user, _build_mail_content(build_notification_text(notification)))
+        send_mail(notification.user, _build_mail_content(notification))
 
 
 def _find_deliverable_notification(notification_id: UUID) -> Notification | None:
@@ -65,14 +66,20 @@ def _send_push(device: Device, message: PushMessage) -> PushStatus:
     return result.status
 
 
-def _build_mail_content(text: NotificationText) -> MailContent:
+def _build_mail_content(notification: Notification) -> MailContent:
+    text, result = build_notification_text(notification), None
+    if notification.kind == "report_submitted":
+        result = load_report_result(notification.user, notification.report_id)
+    settings_url = f"{current_app.config['PUBLIC_URL']}/settings/notifications"
     return MailContent(
         subject=f"{text.title}: {text.event}",
         heading=text.title,
         paragraphs=[f"{text.event}."],
         quote=text.comment,
         links=[MailLink("Open the report", text.url)],
-        footnote="Choose which updates you get under Settings in the Parapet app.",
+        result=result,
+        footnote=f"You get updates on your projects with {notification.user.org.name}.",
+        footer_link=MailLink("Notification settings", settings_url),
     )
 
 

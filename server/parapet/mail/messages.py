@@ -4,6 +4,7 @@ from flask import current_app
 
 from parapet.catalog import LABELS
 from parapet.mail.rendering import MailContent, MailLink, build_message
+from parapet.mail.report_result import load_report_result
 from parapet.models import Report, User
 from parapet.presentation.notification_text import REPORT_NOUNS
 from parapet.services.accounts.profile import is_only_admin
@@ -18,6 +19,7 @@ def send_mail(user: User, content: MailContent) -> None:
         raise ValueError(f"user {user.id} has no e-mail address")
     message = build_message(
         content,
+        user.org,
         sender=current_app.config["MAIL_FROM"],
         recipient=user.email,
         public_url=current_app.config["PUBLIC_URL"],
@@ -60,6 +62,8 @@ def send_invitation(user: User, inviter: User | None) -> None:
     if has_capability(user, "administer"):
         console_url = f"{current_app.config['PUBLIC_URL']}/console"
         links.insert(0, MailLink("Open the admin console", console_url))
+    else:
+        links.append(MailLink("Open in your browser", f"{current_app.config['PUBLIC_URL']}/"))
     content = MailContent(
         subject=f"You're invited to {user.org.name} on Parapet",
         heading=f"Welcome, {user.name}",
@@ -81,6 +85,7 @@ def send_report_link(user: User, sender: User, report: Report, message: str) -> 
         heading=report.project.name,
         paragraphs=[f"{event}."],
         quote=message or None,
+        result=load_report_result(user, report.id),
         links=[MailLink("Open the report", f"{current_app.config['PUBLIC_URL']}/r/{report.id}")],
         footnote=(
             f"It opens in your browser. Sign in with {user.email}, and we'll e-mail you a code. "

@@ -11,6 +11,10 @@ from urllib.parse import urlsplit
 from email_validator import validate_email
 from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
 
+from parapet.mail.report_result import ReportResult
+from parapet.models import Org
+from parapet.presentation.letterhead import build_letterhead, get_logo_path
+
 # smtplib does not declare 8BITMIME, so bodies are quoted-printable or base64.
 MESSAGE_POLICY = policy.default.clone(cte_type="7bit")
 
@@ -37,11 +41,13 @@ class MailContent:
     footnote: str
     code: str | None = None
     quote: str | None = None
+    result: ReportResult | None = None
     links: Sequence[MailLink] = ()
+    footer_link: MailLink | None = None
 
 
 def build_message(
-    content: MailContent, *, sender: str, recipient: str, public_url: str
+    content: MailContent, org: Org, *, sender: str, recipient: str, public_url: str
 ) -> EmailMessage:
     message = EmailMessage(MESSAGE_POLICY)
     # The subject can contain user text, and a header value must not contain line breaks.
@@ -51,7 +57,13 @@ def build_message(
     message["Date"] = formatdate(usegmt=True)
     message["Message-ID"] = make_msgid(domain=_encode_domain(urlsplit(public_url).hostname or ""))
     message["Auto-Submitted"] = "auto-generated"
-    context = {"content": content, "public_url": public_url}
+    context = {
+        "content": content,
+        "public_url": public_url,
+        "org_name": org.name,
+        "letterhead": build_letterhead(org),
+        "logo_path": get_logo_path(org),
+    }
     message.set_content(templates.get_template("message.txt").render(context))
     message.add_alternative(templates.get_template("message.html").render(context), subtype="html")
     return message

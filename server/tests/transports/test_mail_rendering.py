@@ -2,6 +2,7 @@ from dataclasses import replace
 
 from parapet.mail import MailContent, MailLink
 from parapet.mail.rendering import build_message
+from parapet.models import Org
 
 CONTENT = MailContent(subject="Subject", heading="Heading", paragraphs=["Text"], footnote="Note")
 
@@ -9,6 +10,7 @@ CONTENT = MailContent(subject="Subject", heading="Heading", paragraphs=["Text"],
 def build_test_message(**changes):
     return build_message(
         replace(CONTENT, **changes),
+        Org(name="Summit Roofing"),
         sender="Parapet <parapet@example.com>",
         recipient="dana@example.com",
         public_url="https://parapet.example.com",
@@ -44,6 +46,7 @@ def test_link_has_its_own_line_in_the_text_body():
 def test_international_domains_need_no_smtputf8():
     message = build_message(
         CONTENT,
+        Org(name="Summit Roofing"),
         sender="Dächer <parapet@dächer.example.com>",
         recipient="dana@straße.example.com",
         public_url="https://dächer.example.com",

@@ -5,7 +5,7 @@ from PIL import Image
 from pypdf import PdfReader
 
 from parapet.presentation.letterhead import get_logo_path
-from tests.support.factories import create_browser, create_report
+from tests.support.factories import build_finding, create_browser, create_report, run_due_jobs
 from tests.support.files import build_image
 from tests.web.support import get_hidden_fields, get_text, submit_form
 
@@ -89,3 +89,19 @@ def test_pdf_shows_the_company(company, console, project, inspector, report_type
 
     assert list_missing_details(" ".join(page.extract_text() for page in pages)) == []
     assert all(page.images[0].image.size == (600, 200) for page in pages)
+
+
+def test_report_email_shows_the_company_and_the_result(
+    company, org, project, inspector, viewer, mailer
+):
+    findings = [build_finding(severity="high")]
+    create_report(inspector, project, is_submitted=True, findings=findings, overallCondition="poor")
+
+    run_due_jobs()
+
+    (message,) = [message for message in mailer.messages if message["To"] == viewer.email]
+    text = message.get_body("plain").get_content()
+    assert list_missing_details(text) == []
+    assert "Roof condition: Poor\nHigh severity: 1\n" in text
+    assert "/settings/notifications" in text
+    assert get_logo_path(org) in message.get_body("html").get_content()
