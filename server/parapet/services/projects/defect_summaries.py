@@ -1,25 +1,15 @@
 """Defect counts for lists of projects, stored so that reading them does not slow with history."""
 
 from collections import Counter
-from collections.abc import Collection
 from datetime import datetime
-from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, insert, select
+from sqlalchemy import ColumnElement, delete, insert, select
 
 from parapet.defects.derivation import derive_defects, is_open_defect
 from parapet.models import DefectSummary, JsonObject, Project, Report, User, db
 from parapet.services.permissions import build_report_filter
 from parapet.services.reports.defects import get_last_submissions
-from parapet.sql import match_ids
-
-
-class DefectCounts(NamedTuple):
-    high: int = 0
-    medium: int = 0
-    low: int = 0
-    repaired: int = 0
 
 
 def update_defect_summaries(project_id: UUID) -> None:
@@ -65,35 +55,17 @@ def build_summary_condition(user: User) -> ColumnElement[bool]:
     def build_readable_test(report_type: str) -> ColumnElement[bool]:
         # PostgreSQL may answer EXISTS by reading every report; LIMIT 1 stops at the first.
         query = select(Report.id).where(
-            Report.project_id == DefectSummary.project_id,
+            Report.project_id == Project.id,
             Report.report_type == report_type,
             Report.snapshot_number > 0,
             build_report_filter(user),
         )
-        return query.correlate(DefectSummary).limit(1).scalar_subquery().is_not(None)
+        return query.correlate(Project).limit(1).scalar_subquery().is_not(None)
 
+    # The tests refer to Project, which makes them join keys. As filters of DefectSummary, they make
+    # PostgreSQL expect one row, and join every project with every summary.
     return (
         (DefectSummary.project_id == Project.id)
         & (DefectSummary.has_inspections == build_readable_test("inspection"))
         & (DefectSummary.has_repair_reports == build_readable_test("repair_report"))
     )
-
-
-def get_defect_counts(
-    user: User, project_ids: Collection[UUID], repaired_since: datetime
-) -> dict[UUID, DefectCounts]:
-    """Return each project's open defects by severity and its recent repairs, in one query."""
-    repair_time = func.unnest(DefectSummary.repair_times).column_valued()
-    rows = db.session.execute(
-        select(
-            Project.id,
-            DefectSummary.open_high_count,
-            DefectSummary.open_medium_count,
-            DefectSummary.open_low_count,
-            select(func.count()).where(repair_time >= repaired_since).scalar_subquery(),
-        )
-        .join(DefectSummary, build_summary_condition(user))
-        .where(match_ids(Project.id, project_ids))
-    )
-    counts_by_id = {project_id: DefectCounts(*counts) for project_id, *counts in rows}
-    return dict.fromkeys(project_ids, DefectCounts()) | counts_by_id
