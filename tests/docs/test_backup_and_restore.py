@@ -51,8 +51,9 @@ def copy_installation(app, new_settings, tmp_path):
 def test_documented_backup_and_restore_loses_nothing(new_settings, copy_installation):
     populate_every_table()
     rows_by_table, _ = capture_stored_state()
-    assert all(rows_by_table.values())
-    epoch, project_name = load_epochs().current, db.session.scalar(select(Project.name))
+    assert [table_name for table_name, rows in rows_by_table.items() if not rows] == []
+    name_query = select(Project.name).order_by(Project.id)
+    epoch, project_names = load_epochs().current, db.session.scalars(name_query).all()
 
     copy_installation()
 
@@ -60,10 +61,8 @@ def test_documented_backup_and_restore_loses_nothing(new_settings, copy_installa
         # The new epoch changes these two tables.
         epoch_tables = dict.fromkeys(["project", "restore"])
         assert capture_stored_state()[0] | epoch_tables == rows_by_table | epoch_tables
-        assert (load_epochs().backup, db.session.scalar(select(Project.name))) == (
-            epoch,
-            project_name,
-        )
+        assert load_epochs().backup == epoch
+        assert db.session.scalars(name_query).all() == project_names
         client = sign_in(get_user(ADMIN_EMAIL))
         for media in db.session.scalars(select(Media).where(Media.remote_key.is_not(None))).all():
             assert hashlib.sha256(client.get(f"/media/{media.id}").data).hexdigest() == media.sha256

@@ -52,11 +52,11 @@ def test_restored_photo_is_kept(deleted_photo, inspector, prune_after):
 
 
 @pytest.mark.parametrize("is_submitted", [False, True])
-def test_deleted_photo_in_report_is_kept(
-    deleted_photo, inspector, project, prune_after, is_submitted
-):
-    findings = [build_finding(photoIds=[str(deleted_photo.id)])]
+def test_deleted_photo_in_report_is_kept(inspector, project, prune_after, is_submitted):
+    photo = create_photo(inspector, project)
+    findings = [build_finding(photoIds=[str(photo.id)])]
     create_report(inspector, project, is_submitted=is_submitted, findings=findings)
+    photo.deleted_at = get_now()  # A submission leaves out the photos that were deleted before it.
 
     assert prune_after(31)["deleted photos"] == 0
 

@@ -7,8 +7,10 @@ import subprocess
 import sys
 from pathlib import Path
 
+from parapet.services.reports.openings import record_opening
 from parapet.services.reports.submissions import reopen_report
 from parapet.services.sync.epochs import start_epoch
+from parapet.services.sync.serialization import serialize_photo
 from tests.support import factories
 from tests.support.installations import create_installation
 from tests.support.route_cases import API_CASES
@@ -23,7 +25,7 @@ def populate_every_table():
     """Create an organisation and use every API route that writes."""
     project = factories.create_project(factories.create_org(credit_balance=10))
     admin = factories.create_user(project.org, "admin", PASSWORD, email=ADMIN_EMAIL)
-    factories.create_member(project, "viewer", password=PASSWORD, email=VIEWER_EMAIL)
+    viewer = factories.create_member(project, "viewer", password=PASSWORD, email=VIEWER_EMAIL)
     inspector = factories.create_member(project)
 
     finding = factories.build_finding(
@@ -32,9 +34,13 @@ def populate_every_table():
         voiceNoteIds=[str(factories.create_voice_note(inspector, project).id)],
     )
     report = factories.create_report(inspector, project, is_submitted=True, findings=[finding])
+    record_opening(viewer, report.id)
     reopen_report(admin, report.id, "Wrong section")
 
     factories.create_roof(inspector, project)
+    moved_photo = serialize_photo(factories.create_photo(inspector, project))
+    target_id = str(factories.create_project(project.org).id)
+    factories.sign_in(admin).push(photo=moved_photo | {"projectId": target_id})
     start_epoch()
 
     for case in API_CASES:
@@ -44,10 +50,8 @@ def populate_every_table():
                 project, inspector, factories.create_user(project.org) if is_deletion else admin
             )
             path, body = case.build_path(scenario), case.build_body(scenario)
-            assert (
-                factories.sign_in(scenario.user).send_request(case.method, path, body).status_code
-                < 300
-            )
+            response = factories.sign_in(scenario.user).send_request(case.method, path, body)
+            assert response.status_code < 300, f"{case.name} must succeed, got {response.text}"
 
 
 def write_release_dump(version):

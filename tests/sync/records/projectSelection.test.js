@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { setCommentDraft } from "../../../database/queries/commentDrafts";
 import { getProject, getProjects } from "../../../database/queries/projects";
 import { getReport } from "../../../database/queries/reports";
+import { getRoof } from "../../../database/queries/roofs";
 import { insertLocalRecord } from "../../../database/sync/localEdits";
 import {
   markProjectOpened,
@@ -10,7 +11,7 @@ import {
   setProjectKept,
 } from "../../../database/sync/projectSelection";
 import { createSyncedClient, queuePhoto } from "../../support/createSyncedClient";
-import { buildInspection, buildProject, PROJECT_ID } from "../../support/factories";
+import { buildInspection, buildProject, buildRoof, PROJECT_ID } from "../../support/factories";
 
 const idleProject = buildProject({ lastActivityAt: "2020-01-01T00:00:00.000Z" });
 const activeProjects = Array.from({ length: MAX_AUTOMATIC_PROJECT_COUNT }, () =>
@@ -60,7 +61,8 @@ describe("a listed project beyond the limit", () => {
 
 describe("a held project that others displace", () => {
   async function displaceIdleProject(prepare = () => {}) {
-    const client = await createSyncedClient({ projects: [idleProject], reports: [report] });
+    const records = { reports: [report], roofs: [buildRoof()] };
+    const client = await createSyncedClient({ projects: [idleProject], ...records });
     await prepare(client.database);
     client.server.setState({ projects });
     await client.syncOnce();
@@ -71,6 +73,7 @@ describe("a held project that others displace", () => {
     const client = await displaceIdleProject();
 
     expect(await getReport(client.database, report.id)).toBeNull();
+    expect(await getRoof(client.database, PROJECT_ID)).toBeNull();
     expect(await isIdleProjectHeld(client)).toBe(false);
   });
 

@@ -1,4 +1,5 @@
 import { getReport } from "../../../database/queries/reports";
+import { upsertRecords } from "../../../database/records";
 import { createSyncedClient } from "../../support/createSyncedClient";
 import { buildInspection, buildProject, buildUser, PROJECT_ID } from "../../support/factories";
 
@@ -11,7 +12,8 @@ async function changeReportTypes(reportTypes) {
   const client = await createSyncedClient({ user, projects: [project], reports });
   const earlierPullCount = client.services.http.getRequests("GET /sync").length;
   // The fake server does not filter, so a record that only the phone holds stands for a hidden one.
-  await client.database.run("UPDATE reports SET id = 'hidden' WHERE id = ?", [reports[0].id]);
+  await client.database.run("DELETE FROM reports WHERE id = ?", [reports[0].id]);
+  await upsertRecords(client.database, "reports", [{ ...reports[0], id: "hidden" }]);
 
   project.viewers[0].reportTypes = reportTypes;
   client.server.updateRecord(reports[1].id, { summary: "Changed" });

@@ -1,7 +1,7 @@
 import { getRoof, updateRoof } from "../../../database/queries/roofs";
 import { getConflictCopies } from "../../../database/sync/conflictCopies";
 import { createSyncedClient } from "../../support/createSyncedClient";
-import { buildRoof, buildRoofSection, PROJECT_ID } from "../../support/factories";
+import { buildRoof, buildRoofSection, COLLEAGUE_ID, PROJECT_ID } from "../../support/factories";
 
 function addSection({ database }, section) {
   const { id, projectId, authorId } = buildRoof();
@@ -32,4 +32,25 @@ test("a second roof for a project becomes a conflict copy of the first", async (
   expect(await getConflictCopies(client.database)).toMatchObject([
     { code: "duplicate_roof", recordId: serverRoof.id, record: { sections: [section] } },
   ]);
+});
+
+describe("after a restore", () => {
+  const colleagueRoof = buildRoof({ authorId: COLLEAGUE_ID, sections: [] });
+
+  test.each([
+    ["lacks", []],
+    ["has an earlier version of", [colleagueRoof]],
+  ])("the user's section is put back if the backup %s a colleague's roof", async (_, roofs) => {
+    const client = await createSyncedClient({ roofs: [colleagueRoof] });
+    const section = buildRoofSection();
+    await addSection(client, section);
+    await client.syncOnce();
+    client.server.restoreBackup({ roofs });
+
+    await client.syncOnce();
+    await client.syncOnce();
+
+    expect(client.server.getRecord(colleagueRoof.id)).toMatchObject({ sections: [section] });
+    expect(await getConflictCopies(client.database)).toEqual([]);
+  });
 });
