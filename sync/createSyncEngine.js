@@ -7,8 +7,9 @@ import {
 import { getListCursor, INITIAL_LIST_CURSOR } from "../database/sync/syncCursors";
 import { coalesceCalls } from "../utils/concurrency";
 import { logError } from "../utils/errorLog";
+import { createWaitingSync } from "./records/createWaitingSync";
 import { runLongPoll } from "./records/runLongPoll";
-import { hasOutgoingChanges, OUTGOING_TABLES, runSync } from "./records/runSync";
+import { hasOutgoingChanges, OUTGOING_TABLES, runPush, runSync } from "./records/runSync";
 import { markInboxStale } from "./records/syncNotifications";
 
 export const EDIT_DEBOUNCE_MS = 1000;
@@ -37,11 +38,11 @@ export function createSyncEngine(options) {
   let status = INITIAL_SYNC_STATUS;
   let onStatusChange = null;
   let isStarted = false;
+  let isStopped = false;
   const unsubscribers = [];
   let openProjectId = null;
   let shouldRefresh = true;
-  // What the sync that has not started yet was requested for: {isRequested, polledDelta}, or null.
-  let waitingSync = null;
+  const waitingSync = createWaitingSync();
   let failureCount = 0;
   let retryTimer = null;
   let editTimer = null;
@@ -61,12 +62,26 @@ export function createSyncEngine(options) {
       pollController = null;
     } else if (!pollController) {
       pollController = new AbortController();
-      const onChange = (polledDelta) => queueSync({ polledDelta });
+      const onChange = (polledDelta) =>
+        new Promise((onDeltaApplied) => {
+          queueSync({ polledDelta, onDeltaApplied }).then(onDeltaApplied);
+        });
       runLongPoll({ database, apiClient, signal: pollController.signal, onChange });
     }
   }
 
-  async function syncIfOnline({ isRequested, polledDelta }, signal) {
+  function getSyncOptions({ isRequested, polledDelta }) {
+    return { isListPolled: !isRequested && pollController !== null, polledDelta };
+  }
+
+  /** Run steps for the waiting sync, which still runs afterwards, and let the long poll go on. */
+  async function runAheadOfQueuedSync(runSteps) {
+    const reasons = waitingSync.takeNewReasons();
+    await runSteps(getSyncOptions(reasons));
+    reasons.onDeltaApplied?.();
+  }
+
+  async function syncIfOnline(reasons, signal) {
     const [isOnline, listCursor] = await Promise.all([
       services.network.getIsOnline(),
       getListCursor(database),
@@ -86,9 +101,11 @@ export function createSyncEngine(options) {
       ...options,
       signal,
       getOpenProjectId: () => openProjectId,
-      hasWaitingSync: () => waitingSync !== null,
+      hasWaitingSync: waitingSync.getIsQueued,
+      waitForQueuedSync: waitingSync.waitForNewReasons,
+      runAheadOfQueuedSync,
     };
-    await runSync(context, { isListPolled: !isRequested && pollController !== null, polledDelta });
+    await runSync(context, getSyncOptions(reasons));
     failureCount = 0;
     updateStatus({ isSyncing: false, hasSynced: true, lastError: null });
     setPolling(!signal.aborted && services.appState.getIsActive());
@@ -105,9 +122,20 @@ export function createSyncEngine(options) {
     updateStatus({ isSyncing: false, lastError: { code: error.code, message: error.message } });
   }
 
+  async function pushIfOnline() {
+    syncController = new AbortController();
+    const { signal } = syncController;
+    if (await services.network.getIsOnline()) {
+      await runPush({ ...options, signal });
+    }
+  }
+
   const runWaitingSync = coalesceCalls(async () => {
-    const reasons = waitingSync;
-    waitingSync = null;
+    const reasons = waitingSync.takeAllReasons();
+    if (!isStarted && !isStopped && reasons.isBackgroundPush) {
+      await pushIfOnline().catch((error) => logError("push records", error));
+      return;
+    }
     // After a failure, the retry timer decides when to try again, unless a sync was requested.
     if (!isStarted || (failureCount > 0 && !reasons.isRequested)) {
       return;
@@ -128,7 +156,7 @@ export function createSyncEngine(options) {
   });
 
   function queueSync(reasons) {
-    waitingSync = { ...waitingSync, ...reasons };
+    waitingSync.addReasons(reasons);
     latestSync = runWaitingSync();
     return latestSync;
   }
@@ -184,6 +212,9 @@ export function createSyncEngine(options) {
     getStatus: () => status,
     requestSync,
 
+    /** Push the edits from the background task, also if the engine has not been started. */
+    pushInBackground: () => queueSync({ isRequested: true, isBackgroundPush: true }),
+
     /** Sync at the user's request, which also retries edits that were rejected for lack of access. */
     syncNow() {
       shouldRefresh = true;
@@ -219,6 +250,7 @@ export function createSyncEngine(options) {
     /** Cancel timers and requests. Resolves when no sync is running. */
     stop() {
       isStarted = false;
+      isStopped = true;
       onStatusChange = null;
       unsubscribers.splice(0).forEach((unsubscribe) => unsubscribe());
       clearTimeout(retryTimer);

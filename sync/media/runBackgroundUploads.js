@@ -1,9 +1,12 @@
 import { BACKGROUND_RUN_TIMEOUT_MS } from "../../constants/media";
 import { runWithStoredSession } from "../session/runWithStoredSession";
 
-/** Continue the signed-in user's upload queue from the operating system's background task. */
+/**
+ * Push the signed-in user's edits and continue the upload queue, from the operating system's
+ * background task. The files of a new project wait for its push.
+ */
 export function runBackgroundUploads(services) {
-  return runWithStoredSession(services, async ({ media }) => {
+  return runWithStoredSession(services, async ({ media, syncEngine }) => {
     await services.network.refreshStatus();
     await media.start();
     await media.resumeUploads();
@@ -12,7 +15,7 @@ export function runBackgroundUploads(services) {
     const timeout = new Promise((resolve) => {
       timer = setTimeout(resolve, BACKGROUND_RUN_TIMEOUT_MS);
     });
-    await Promise.race([media.waitUntilIdle(), timeout]);
+    await Promise.race([syncEngine.pushInBackground().then(media.waitUntilIdle), timeout]);
     clearTimeout(timer);
   });
 }

@@ -30,10 +30,15 @@ async function buildMutation(transaction, services, edit) {
   };
 }
 
-/** Get the next batch, whose edits share one rank. Their mutations are stored until answered. */
-function prepareBatch({ database, services }, canRequest, maxSize) {
+/**
+ * Get the next batch, whose edits share one rank. Their mutations are stored until answered, and
+ * their IDs are added to inFlightIds, so that a concurrent push does not send them too.
+ */
+function prepareBatch({ database, services, inFlightIds }, canRequest, maxSize) {
   return database.runTransaction(async (transaction) => {
-    const edits = (await getPushableEdits(transaction)).filter(canRequest);
+    const edits = (await getPushableEdits(transaction)).filter(
+      (edit) => canRequest(edit) && !inFlightIds.has(edit.recordId),
+    );
     const rank = edits[0]?.rank;
     const items = [];
     let characterCount = 0;
@@ -47,6 +52,7 @@ function prepareBatch({ database, services }, canRequest, maxSize) {
         await setMutation(transaction, edit.recordId, mutation);
       }
       items.push({ recordId: edit.recordId, mutation });
+      inFlightIds.add(edit.recordId);
     }
     return { items, epoch: await getEpoch(transaction) };
   });
@@ -83,7 +89,7 @@ function applyResults(database, recordIds, { results, coveredRanges }) {
  * stored, and the error is returned instead of thrown. Returns null if there was none.
  */
 async function pushRanks(context, isIncluded, maxRequestCount) {
-  const { database, apiClient, signal } = context;
+  const { database, apiClient, signal, inFlightIds } = context;
   const requestCounts = new Map();
   const getRequestCount = (recordId) => requestCounts.get(recordId) ?? 0;
   const canRequest = ({ recordId, rank }) =>
@@ -98,10 +104,12 @@ async function pushRanks(context, isIncluded, maxRequestCount) {
     }
     const recordIds = items.map(({ recordId }) => recordId);
     const mutations = items.map(({ mutation }) => mutation);
+    const releaseRecords = () => recordIds.forEach((recordId) => inFlightIds.delete(recordId));
     let reply;
     try {
       reply = await postMutations(apiClient, { epoch, mutations, signal });
     } catch (error) {
+      releaseRecords();
       if (error.code === "epoch_changed") {
         return deferredError; // The edits wait until the pull has compared their projects.
       } else if (error.status === 413 && items.length > 1) {
@@ -113,7 +121,7 @@ async function pushRanks(context, isIncluded, maxRequestCount) {
         throw error;
       }
     }
-    await applyResults(database, recordIds, reply);
+    await applyResults(database, recordIds, reply).finally(releaseRecords);
     for (const [index, { error }] of reply.results.entries()) {
       const recordId = recordIds[index];
       const isDeferred = error && !isRejection(error);

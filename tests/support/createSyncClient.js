@@ -1,6 +1,7 @@
 import { createApiClient } from "../../api/createApiClient";
 import { openDatabase } from "../../database/openDatabase";
 import { createTransferPriority } from "../../sync/createTransferPriority";
+import { createWaitingSync } from "../../sync/records/createWaitingSync";
 import { runSync } from "../../sync/records/runSync";
 import { createEpochObserver } from "../../sync/restore/createEpochObserver";
 import { getDatabaseName } from "../../sync/session/openSession";
@@ -19,6 +20,7 @@ export async function createSyncClient(services, { user, token }) {
     transferPriority: createTransferPriority(),
     getOpenProjectId: () => null,
     hasWaitingSync: () => false,
+    waitForQueuedSync: createWaitingSync().waitForNewReasons,
     onProfile() {},
     onAccessChange() {},
   };

@@ -1,9 +1,10 @@
 import { randomUUID } from "node:crypto";
 
 import { getReport } from "../../database/queries/reports";
+import { insertLocalRecord } from "../../database/sync/localEdits";
 import { createSyncEngine, EDIT_DEBOUNCE_MS, MAX_EDIT_DELAY_MS } from "../../sync/createSyncEngine";
 import { buildErrorReply } from "../support/createFakeServer";
-import { buildInspection, buildProject, PROJECT_ID } from "../support/factories";
+import { buildFinding, buildInspection, buildProject, buildTakeoff, PROJECT_ID } from "../support/factories";
 import { createSyncedClient } from "../support/createSyncedClient";
 
 const report = buildInspection();
@@ -188,5 +189,66 @@ describe("long poll", () => {
     await advanceTime(120_000);
 
     expect(client.getPolls().map(({ signal }) => signal.aborted)).toEqual([true]);
+  });
+});
+
+describe("during the push of a large draft", () => {
+  const PUSH_DURATION_MS = 20_000;
+
+  async function startSlowPush() {
+    const client = await startEngine();
+    client.http.addRoute("POST /sync", async (request) => {
+      if (request.body.inspection?.id === report.id) {
+        await new Promise((resolve) => setTimeout(resolve, PUSH_DURATION_MS));
+      }
+      return client.server.handlePush(request);
+    });
+    const findings = Array.from({ length: 100 }, () => buildFinding({ note: "x".repeat(2000) }));
+    await client.editRecord("reports", report.id, { findings });
+    await advanceTime(EDIT_DEBOUNCE_MS);
+    return client;
+  }
+
+  test("pushes another report", async () => {
+    const client = await startSlowPush();
+    const takeoff = buildTakeoff();
+
+    await insertLocalRecord(client.database, "reports", takeoff);
+    await advanceTime(3000);
+
+    expect(client.server.getRecord(takeoff.id)).toMatchObject({ rev: 1 });
+  });
+
+  test("pulls each of a colleague's reports into the open project", async () => {
+    const client = await startSlowPush();
+    engine.setOpenProject(PROJECT_ID);
+    const takeoffs = [buildTakeoff({ id: randomUUID() }), buildTakeoff({ id: randomUUID() })];
+
+    for (const takeoff of takeoffs) {
+      client.server.putRecords({ reports: [takeoff] });
+      await advanceTime(3000);
+    }
+
+    expect(await getReport(client.database, takeoffs[1].id)).not.toBeNull();
+  });
+
+  test("sends the draft's own submission only after the reply", async () => {
+    const client = await startSlowPush();
+
+    await client.editRecord("reports", report.id, { state: "submitted" });
+    await advanceTime(3 * PUSH_DURATION_MS);
+
+    const states = client.getPushedBodies().map(({ inspection }) => inspection.state);
+    expect(states).toEqual(["draft", "submitted"]);
+  });
+
+  test("sends the draft once although another request fails", async () => {
+    const client = await startSlowPush();
+    client.http.addRoute("GET /projects", () => buildErrorReply(503, "unavailable"));
+
+    engine.requestSync();
+    await advanceTime(3 * PUSH_DURATION_MS);
+
+    expect(client.getPushedBodies()).toHaveLength(1);
   });
 });

@@ -1,5 +1,9 @@
+import { randomUUID } from "node:crypto";
+
 import { updatePhoto } from "../../../database/queries/photoEdits";
+import { insertProject } from "../../../database/queries/projects";
 import { getRecord } from "../../../database/records";
+import { buildFieldProject } from "../../../domain/records/projectType";
 import { runBackgroundUploads } from "../../../sync/media/runBackgroundUploads";
 import { getSessionRegistry } from "../../../sync/session/sessionRegistry";
 import { loadAccount, removeAccount } from "../../../sync/session/storedAccount";
@@ -33,12 +37,12 @@ async function startSession() {
   return session;
 }
 
-async function capturePhotoOffline(session) {
+async function capturePhotoOffline(session, projectId = PROJECT_ID) {
   services.network.setIsOnline(false);
   const { photoId } = await session.media.capturePhoto({
     takePicture: services.camera.takePicture,
     reading: { fix: createFix() },
-    target: { projectId: PROJECT_ID },
+    target: { projectId },
   });
   await advanceTime();
   return photoId;
@@ -111,6 +115,20 @@ describe("runBackgroundUploads", () => {
     expect(services.http.getRequests("POST /media")).toMatchObject([
       { body: { id: photoId }, headers: { Authorization: `Bearer token-of-${USER_ID}` } },
     ]);
+  });
+
+  test("pushes a project that was created offline, and then uploads its photo", async () => {
+    const session = await startSession();
+    services.network.setIsOnline(false);
+    const project = buildFieldProject(session.user, { id: randomUUID(), name: "Dock 4" });
+    await insertProject(session.database, project);
+    const photoId = await capturePhotoOffline(session, project.id);
+    await getSessionRegistry(services).releaseSession(session);
+    services.network.setIsOnline(true);
+
+    await runBackgroundUploads(services);
+
+    expect(getUploadedIds()).toEqual([photoId]);
   });
 
   test("shares the open app's queue, so that no file is sent twice", async () => {
