@@ -32,6 +32,7 @@ export function createSessionLifecycle(services, { dispatch }) {
   const tokenRevoker = createTokenRevoker(services);
   let account = null;
   let session = null;
+  let isExpiredByClock = false;
 
   /** Run a transition that no screen awaits. Its failure is shown on the sign-in screen. */
   function runUnattended(runTransition) {
@@ -148,10 +149,19 @@ export function createSessionLifecycle(services, { dispatch }) {
     return isExpired(candidateAccount) && !(await services.network.getIsOnline());
   }
 
-  async function endExpiredSession() {
+  /** The clock may be wrong, so the token and the data stay. */
+  async function suspendExpiredSession() {
     if (account && (await getIsExpiredOffline(account))) {
-      await endSession({ reason: "token_expired" });
+      isExpiredByClock = true;
+      await showSignIn({ reason: "token_expired" });
     }
+  }
+
+  /** Suspend the session if it has expired, or resume it if the clock has been corrected. */
+  async function checkExpiry() {
+    if (account || !isExpiredByClock) return suspendExpiredSession();
+    const storedAccount = await loadAccount(services);
+    if (storedAccount && !isExpired(storedAccount)) await restoreAccount();
   }
 
   async function loadUserPreferences() {
@@ -163,7 +173,8 @@ export function createSessionLifecycle(services, { dispatch }) {
   async function restoreAccount() {
     handleNetworkChange(await services.network.getIsOnline());
     const storedAccount = await loadAccount(services);
-    if (!storedAccount || (await getIsExpiredOffline(storedAccount))) {
+    isExpiredByClock = storedAccount !== null && (await getIsExpiredOffline(storedAccount));
+    if (!storedAccount || isExpiredByClock) {
       const reason = storedAccount ? "token_expired" : null;
       dispatch(setSignedOut({ reason, lastEmail: await loadLastEmail(services) }));
       return;
@@ -201,7 +212,7 @@ export function createSessionLifecycle(services, { dispatch }) {
     start() {
       const unsubscribers = [
         services.network.subscribe(handleNetworkChange),
-        services.appState.subscribe((isActive) => isActive && runUnattended(endExpiredSession)),
+        services.appState.subscribe((isActive) => isActive && runUnattended(checkExpiry)),
         services.appState.subscribe((isActive) => isActive && tokenRevoker.revokeQueuedTokens()),
         tokenRevoker.cancelRetry,
       ];
@@ -231,6 +242,7 @@ export function createSessionLifecycle(services, { dispatch }) {
         const newAccount = { user, org, expiresAt: calculateExpiry() };
         await saveAccount(services, { token, ...newAccount });
         account = newAccount;
+        isExpiredByClock = false;
         await saveUnlockFailureCount(0);
         await loadUserPreferences();
         await startSession();
@@ -238,7 +250,7 @@ export function createSessionLifecycle(services, { dispatch }) {
 
     unlock: () =>
       runUnattended(async () => {
-        await endExpiredSession();
+        await suspendExpiredSession();
         if (account && !session) {
           await saveUnlockFailureCount(0);
           await startSession();

@@ -8,7 +8,7 @@ import { useAuth } from "../../hooks/auth/useAuth";
 import { usePreferences } from "../../hooks/settings/usePreferences";
 import { useSession } from "../../hooks/useSession";
 import { runWithStoredSession } from "../../sync/session/runWithStoredSession";
-import { saveProfile } from "../../sync/session/storedAccount";
+import { loadAccount, saveProfile } from "../../sync/session/storedAccount";
 import { createFakeServer, PASSWORD, SIGN_IN_CODE } from "../support/createFakeServer";
 import { createFakeServices } from "../support/createFakeServices";
 import { createSignedInPhone } from "../support/createSignedInPhone";
@@ -54,6 +54,23 @@ describe("start-up", () => {
     const { result } = await startApp(phone, "signed_out");
 
     expect(result.current).toMatchObject({ signOutReason: "token_expired", lastEmail: email });
+  });
+
+  test("returns to the session offline once a clock that jumped ahead is corrected", async () => {
+    const phone = await createSignedInPhone();
+    const { appState, network } = phone.services;
+    network.setIsOnline(false);
+    const { result, waitForStatus } = await startApp(phone, "signed_in");
+    const { expiresAt } = await loadAccount(phone.services);
+    const getNow = jest.spyOn(Date, "now").mockReturnValue(Date.parse(expiresAt));
+    await act(async () => appState.setIsActive(true));
+    await waitForStatus("signed_out");
+    getNow.mockRestore();
+
+    await act(async () => appState.setIsActive(true));
+
+    await waitForStatus("signed_in");
+    expect(await getProjects(result.current.session.database)).toHaveLength(1);
   });
 
   test("keeps a session that the server accepts after the clock has jumped ahead", async () => {
