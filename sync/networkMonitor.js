@@ -10,22 +10,23 @@ const PROBE_RETRY_DELAY_MS = 5000;
 // Going offline cancels the running sync, so one lost request must not cause it.
 const MAX_PROBE_FAILURE_COUNT = 2;
 const CAPTIVE_PORTAL_STATUS = 511;
+const OFFLINE_STATUSES = ["no_signal", "server_unreachable"];
 
-/** Resolve to "available", "server_unavailable" or "no_signal". */
+/** Resolve to "available", "server_unavailable" or "server_unreachable". */
 async function probeServer(apiClient, signal) {
   try {
     const { data } = await apiClient.get("/health", { timeout: PROBE_TIMEOUT_MS, signal });
-    return data.status === "ok" ? "available" : "no_signal";
+    return data.status === "ok" ? "available" : "server_unreachable";
   } catch ({ status, body }) {
     if (status >= 500 && status !== CAPTIVE_PORTAL_STATUS) return "server_unavailable";
-    return getServerError(body) ? "available" : "no_signal";
+    return getServerError(body) ? "available" : "server_unreachable";
   }
 }
 
 function createNetworkMonitor(services) {
   const apiClient = createApiClient(services);
   const store = createObservableState({ status: "available" });
-  const getIsOnline = () => store.getState().status !== "no_signal";
+  const getIsOnline = () => !OFFLINE_STATUSES.includes(store.getState().status);
   let probeController = null;
 
   async function runProbes(signal) {
@@ -56,7 +57,8 @@ function createNetworkMonitor(services) {
   return {
     getIsOnline: () => firstStatus.then(getIsOnline),
     getIsServerUnavailable: () => store.getState().status === "server_unavailable",
-    /** `listener(isOnline)` also runs when getIsServerUnavailable changes. */
+    getIsServerUnreachable: () => store.getState().status === "server_unreachable",
+    /** `listener(isOnline)` also runs when one of the two above changes. */
     subscribe: (listener) => store.subscribe(() => listener(getIsOnline())),
 
     /** Discard the probes' result. It can be hours old when the system resumes the process. */
@@ -69,8 +71,8 @@ function createNetworkMonitor(services) {
 
 /**
  * Extend services.network, which knows only whether the phone has a network, with probes of the
- * server. The phone is offline when nothing or only a captive portal answers. A 5xx reply proves
- * that it has signal, and that the server is unavailable.
+ * server. When nothing or only a captive portal answers, the server is unreachable and the app works
+ * as it does offline. A 5xx reply proves that the link works, and that the server is unavailable.
  */
 export function addNetworkMonitor(services) {
   return { ...services, network: { ...services.network, ...createNetworkMonitor(services) } };

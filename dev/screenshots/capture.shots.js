@@ -157,6 +157,10 @@ test("uploads while the server is unavailable", async ({
   await phone.setOffline(false);
   await expect(page.getByText("The server is unavailable. Your work")).toBeVisible();
   await captureState("uploads-server-unavailable");
+
+  await page.route(/\/(health|sync|media)\b/, (route) => route.abort("connectionrefused"));
+  await expect(page.getByText("Can't reach Parapet. This network").last()).toBeVisible();
+  await captureState("uploads-server-unreachable");
 });
 
 test("uploads of a removed project", async ({ page, phone, org, server, captureState }) => {

@@ -8,6 +8,7 @@ import { useIsOnline } from "../useIsOnline";
 import { useSession } from "../useSession";
 import { useToast } from "../useToast";
 import { useIsServerUnavailable } from "./useIsServerUnavailable";
+import { useServerReachability } from "./useServerReachability";
 import { useUnsyncedWork } from "./useUnsyncedWork";
 
 const TABLE_NAMES = ["uploads", "photos", "localMedia", "projects"];
@@ -17,6 +18,7 @@ export function useUploads() {
   const { media } = useSession();
   const isOnline = useIsOnline();
   const isServerUnavailable = useIsServerUnavailable();
+  const { isServerUnreachable, retryConnection } = useServerReachability();
   const workQuery = useUnsyncedWork();
   const showToast = useToast();
   const query = useDatabaseQuery(getPendingUploads, TABLE_NAMES);
@@ -25,7 +27,11 @@ export function useUploads() {
 
   const { run: retryUploads } = useAsyncAction(async (uploadIds) => {
     await media.retryUploads(uploadIds);
-    if (!isOnline) showToast({ message: "You're offline. Uploads start when you have signal." });
+    if (isServerUnreachable) {
+      await retryConnection();
+    } else if (!isOnline) {
+      showToast({ message: "You're offline. Uploads start when you have signal." });
+    }
   });
 
   const status = { progress, workCounts: workQuery.data, isOnline, isServerUnavailable };

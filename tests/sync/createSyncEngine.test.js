@@ -4,7 +4,13 @@ import { getReport } from "../../database/queries/reports";
 import { insertLocalRecord } from "../../database/sync/localEdits";
 import { createSyncEngine, EDIT_DEBOUNCE_MS, MAX_EDIT_DELAY_MS } from "../../sync/createSyncEngine";
 import { buildErrorReply } from "../support/createFakeServer";
-import { buildFinding, buildInspection, buildProject, buildTakeoff, PROJECT_ID } from "../support/factories";
+import {
+  buildFinding,
+  buildInspection,
+  buildProject,
+  buildTakeoff,
+  PROJECT_ID,
+} from "../support/factories";
 import { createSyncedClient } from "../support/createSyncedClient";
 
 const report = buildInspection();

@@ -48,6 +48,15 @@ test("is offline from the second lost probe until one is answered", async () => 
   expect(listener.mock.calls).toEqual([[false], [true]]);
 });
 
+test("tells a server that does not reply from a phone without a network", async () => {
+  const { services, network } = await startMonitor(dropConnection);
+  const isUnreachableWithNetwork = network.getIsServerUnreachable();
+
+  services.network.setIsOnline(false);
+
+  expect([isUnreachableWithNetwork, network.getIsServerUnreachable()]).toEqual([true, false]);
+});
+
 test.each([200, 403, 511])("is offline behind a captive portal that answers %i", async (status) => {
   const { network } = await startMonitor(() => ({ status, body: "<html>Hotel Wi-Fi</html>" }));
 

@@ -5,7 +5,6 @@ import NotificationCard from "../../../components/inbox/NotificationCard";
 import CardList from "../../../components/ui/CardList";
 import EmptyState from "../../../components/ui/EmptyState";
 import IconButton from "../../../components/ui/IconButton";
-import OfflineBanner from "../../../components/ui/OfflineBanner";
 import Screen from "../../../components/ui/Screen";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { useInbox } from "../../../hooks/inbox/useInbox";
@@ -14,6 +13,7 @@ import { usePendingLink } from "../../../hooks/reports/usePendingLink";
 import { usePullToRefresh } from "../../../hooks/usePullToRefresh";
 import { SPACING } from "../../../styles/theme";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
+import ConnectionBanner from "../ConnectionBanner";
 import QueryFallback from "../QueryFallback";
 import PushPermissionBanner from "./PushPermissionBanner";
 
@@ -22,7 +22,7 @@ function InboxBanners() {
   if (isOnline) return <PushPermissionBanner style={styles.banner} />;
   return (
     <View style={styles.banner}>
-      <OfflineBanner message="New updates will show when you're back online." />
+      <ConnectionBanner message="New updates will show when you're back online." />
     </View>
   );
 }

@@ -7,7 +7,6 @@ import AppText from "../../../components/ui/AppText";
 import Button from "../../../components/ui/Button";
 import EmptyState from "../../../components/ui/EmptyState";
 import FloatingButton from "../../../components/ui/FloatingButton";
-import OfflineBanner from "../../../components/ui/OfflineBanner";
 import Screen from "../../../components/ui/Screen";
 import SegmentedControl from "../../../components/ui/SegmentedControl";
 import { PHOTO_FILTERS } from "../../../constants/photos";
@@ -20,6 +19,7 @@ import { useSyncStatus } from "../../../hooks/useSyncStatus";
 import { LAYOUT, SIZES, SPACING } from "../../../styles/theme";
 import { formatNumber } from "../../../domain/measurements/formatQuantity";
 import { canTakePhotos } from "../../../domain/photos/photoPermissions";
+import ConnectionBanner from "../ConnectionBanner";
 import InterruptedImportBanner from "../capture/InterruptedImportBanner";
 import ConflictNotices from "../conflicts/ConflictNotices";
 import MissingHistoryNotice from "../projects/MissingHistoryNotice";
@@ -163,7 +163,7 @@ export default function PhotosTab({ project }) {
               <>
                 {!isOnline && (
                   <View style={styles.notice}>
-                    <OfflineBanner />
+                    <ConnectionBanner />
                   </View>
                 )}
                 {photoCount > 0 && <MissingHistoryNotice project={project} style={styles.notice} />}

@@ -4,7 +4,6 @@ import TextField from "../../../components/form/TextField";
 import ScreenshotField from "../../../components/problems/ScreenshotField";
 import AppText from "../../../components/ui/AppText";
 import Button from "../../../components/ui/Button";
-import OfflineBanner from "../../../components/ui/OfflineBanner";
 import Screen from "../../../components/ui/Screen";
 import { LIMITS } from "../../../constants/catalog";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
@@ -13,6 +12,7 @@ import { useProblemDraft } from "../../../hooks/problems/useProblemDraft";
 import { useToast } from "../../../hooks/useToast";
 import { logError } from "../../../utils/errorLog";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
+import ConnectionBanner from "../ConnectionBanner";
 
 export default function ReportProblemScreen({ navigation }) {
   const { draft, appVersion, device, updateDraft, setText, startScreenSelection, sendDraft } =
@@ -47,7 +47,9 @@ export default function ReportProblemScreen({ navigation }) {
         <Button label="Send report" isLoading={sendReport.isRunning} onPress={sendReport.run} />
       }
     >
-      {!isOnline && <OfflineBanner message="Your report will be sent when you're back online." />}
+      {!isOnline && (
+        <ConnectionBanner message="Your report will be sent when you're back online." />
+      )}
       <TextField
         label="What went wrong?"
         placeholder="What were you doing, and what did you expect?"

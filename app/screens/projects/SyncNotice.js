@@ -2,13 +2,13 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
 import Banner from "../../../components/ui/Banner";
-import OfflineBanner from "../../../components/ui/OfflineBanner";
 import UpdateBanner from "../../../components/ui/UpdateBanner";
 import { useConflictCopies } from "../../../hooks/conflicts/useConflictCopies";
 import { useRemovedProjects } from "../../../hooks/uploads/useRemovedProjects";
 import { useSyncStatus } from "../../../hooks/useSyncStatus";
 import { useUnsyncedWork } from "../../../hooks/uploads/useUnsyncedWork";
 import { SPACING } from "../../../styles/theme";
+import ConnectionBanner from "../ConnectionBanner";
 import UnsubmittedReportNotices from "../conflicts/UnsubmittedReportNotices";
 import RemovedProjectNotices from "../uploads/RemovedProjectNotices";
 import { formatCount } from "../../../domain/measurements/formatQuantity";
@@ -30,7 +30,7 @@ export default function SyncNotice() {
   return (
     <View style={styles.notices}>
       {updateNotice && <UpdateBanner notice={updateNotice} />}
-      {!updateNotice && !isOnline && <OfflineBanner />}
+      {!updateNotice && !isOnline && <ConnectionBanner />}
       {!updateNotice && isOnline && lastError && (
         <Banner
           icon="cloud-offline-outline"

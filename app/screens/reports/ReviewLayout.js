@@ -12,6 +12,7 @@ import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { useDeletedPhotoIssues } from "../../../hooks/photos/useDeletedPhotos";
 import { useProject } from "../../../hooks/projects/useProject";
 import { useReportActions } from "../../../hooks/reports/useReportActions";
+import { useFailedUploadIssues } from "../../../hooks/uploads/useFailedUploadIssues";
 import { useServices } from "../../../hooks/useServices";
 import { formatCount } from "../../../domain/measurements/formatQuantity";
 import { describeRecipients } from "../../../domain/reports/reportViewers";
@@ -37,6 +38,7 @@ export default function ReviewLayout({
   const { data: project } = useProject(editor.report.projectId);
   const [isConfirming, setIsConfirming] = useState(false);
   const deletedPhotoIssues = useDeletedPhotoIssues(editor.report);
+  const uploadIssues = useFailedUploadIssues(editor.report, () => navigation.navigate("Uploads"));
   const blockingIssues = issues.filter((issue) => issue.isBlocking);
   const isBlocked = blockingIssues.length > 0;
 
@@ -76,7 +78,11 @@ export default function ReviewLayout({
       <ReviewIssues title="To finish" issues={blockingIssues} onPressIssue={openEditor} />
       <ReviewIssues
         title="Worth a look"
-        issues={[...deletedPhotoIssues, ...issues.filter((issue) => !issue.isBlocking)]}
+        issues={[
+          ...uploadIssues,
+          ...deletedPhotoIssues,
+          ...issues.filter((issue) => !issue.isBlocking),
+        ]}
         onPressIssue={openEditor}
       />
       {project && (

@@ -7,7 +7,6 @@ import Button from "../../../components/ui/Button";
 import Card from "../../../components/ui/Card";
 import IconTile from "../../../components/ui/IconTile";
 import ListRow from "../../../components/ui/ListRow";
-import OfflineBanner from "../../../components/ui/OfflineBanner";
 import Screen from "../../../components/ui/Screen";
 import { extractEmail } from "../../../domain/auth/signInInput";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
@@ -17,6 +16,7 @@ import { useSession } from "../../../hooks/useSession";
 import { useUnsyncedWork } from "../../../hooks/uploads/useUnsyncedWork";
 import { getErrorMessage } from "../../../domain/errorMessages";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
+import ConnectionBanner from "../ConnectionBanner";
 import UnsyncedWorkWarning from "./UnsyncedWorkWarning";
 
 export default function DeleteAccountScreen({ navigation }) {
@@ -45,7 +45,7 @@ export default function DeleteAccountScreen({ navigation }) {
         />
       }
     >
-      {!isOnline && <OfflineBanner message="Deleting your account needs a connection." />}
+      {!isOnline && <ConnectionBanner message="Deleting your account needs a connection." />}
       {org.isOnlyAdmin && (
         <Banner
           icon="key-outline"

@@ -6,7 +6,6 @@ import SwitchRow from "../../../components/form/SwitchRow";
 import AppText from "../../../components/ui/AppText";
 import Button from "../../../components/ui/Button";
 import Card from "../../../components/ui/Card";
-import OfflineBanner from "../../../components/ui/OfflineBanner";
 import Screen from "../../../components/ui/Screen";
 import { LIMITS } from "../../../constants/catalog";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
@@ -17,6 +16,7 @@ import { useToast } from "../../../hooks/useToast";
 import { getErrorMessage } from "../../../domain/errorMessages";
 import { extractCode } from "../../../domain/auth/signInInput";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
+import ConnectionBanner from "../ConnectionBanner";
 import PasswordProofField from "./PasswordProofField";
 
 const TOO_SHORT_MESSAGE = `Use at least ${LIMITS.minPasswordLength} characters.`;
@@ -72,7 +72,7 @@ export default function PasswordScreen({ navigation }) {
         <Button label="Save password" isLoading={submitForm.isRunning} onPress={submitForm.run} />
       }
     >
-      {!isOnline && <OfflineBanner message="Saving a password needs a connection." />}
+      {!isOnline && <ConnectionBanner message="Saving a password needs a connection." />}
       <AppText color="textSecondary">
         {user.hasPassword
           ? "Changing your password signs you out on your other phones and browsers. Unsent work stays on them."

@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Banner from "../../../components/ui/Banner";
 import CardList from "../../../components/ui/CardList";
 import EmptyState from "../../../components/ui/EmptyState";
-import OfflineBanner from "../../../components/ui/OfflineBanner";
 import Screen from "../../../components/ui/Screen";
 import SectionTitle from "../../../components/ui/SectionTitle";
 import UpdateBanner from "../../../components/ui/UpdateBanner";
@@ -15,6 +14,7 @@ import { useSyncStatus } from "../../../hooks/useSyncStatus";
 import { useUploads } from "../../../hooks/uploads/useUploads";
 import { LAYOUT, SPACING } from "../../../styles/theme";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
+import ConnectionBanner from "../ConnectionBanner";
 import QueryFallback from "../QueryFallback";
 import { getUpdateNotice } from "../../../domain/updateNotices";
 import UnsyncedWorkSection from "./UnsyncedWorkSection";
@@ -66,7 +66,7 @@ export default function UploadsScreen() {
   const header = (
     <View style={styles.header}>
       {updateNotice && <UpdateBanner notice={updateNotice} />}
-      {!updateNotice && !isOnline && <OfflineBanner />}
+      {!updateNotice && !isOnline && <ConnectionBanner />}
       {isServerUnavailable && (
         <Banner
           icon="server-outline"

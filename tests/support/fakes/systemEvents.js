@@ -6,9 +6,11 @@ export function createFakeNetworkService() {
   const { subscribe, emit } = createEmitter();
   let isOnline = true;
   let isServerUnavailable = false;
+  let isServerUnreachable = false;
   return {
     getIsOnline: async () => isOnline,
     getIsServerUnavailable: () => isServerUnavailable,
+    getIsServerUnreachable: () => isServerUnreachable,
     subscribe,
     refreshStatus: async () => {},
 
@@ -18,6 +20,11 @@ export function createFakeNetworkService() {
     },
     setIsServerUnavailable(value) {
       isServerUnavailable = value;
+      emit(isOnline);
+    },
+    setIsServerUnreachable(value) {
+      isServerUnreachable = value;
+      isOnline = !value;
       emit(isOnline);
     },
   };

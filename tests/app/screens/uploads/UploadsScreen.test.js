@@ -87,6 +87,38 @@ test("names an unavailable server and offers Retry now", async () => {
   expect(screen.getByRole("button", { name: "Retry now" })).toBeOnTheScreen();
 });
 
+test("does not call a phone with a network offline, and Retry tries the server again", async () => {
+  acceptUploads({ services, server });
+  services.network.setIsServerUnreachable(true);
+  services.network.refreshStatus = async () => services.network.setIsServerUnreachable(false);
+  await renderWithQueuedPhoto();
+  await screen.findByText("Can't reach Parapet.");
+  expect(screen.queryByText("You're offline.")).not.toBeOnTheScreen();
+
+  await pressButton("Retry");
+
+  expect(await screen.findByText("Everything is uploaded")).toBeOnTheScreen();
+});
+
+test("Review names a photo that failed to upload, and leads to it", async () => {
+  failUploads(415, "unsupported_media");
+  await runWithStoredSession(services, async ({ media, database }) => {
+    const { photoId } = await media.capturePhoto({
+      takePicture: services.camera.takePicture,
+      reading: { fix: createFix() },
+      target: { projectId: PROJECT_ID },
+    });
+    await updateLocalRecord(database, "reports", inspection.id, (report) => {
+      report.photoIds = [photoId];
+    });
+  });
+  await renderRoute(services, "InspectionReview", { reportId: inspection.id });
+
+  await pressButton(/1 of 1 photo didn't upload/);
+
+  expect(await screen.findByText("1 upload failed")).toBeOnTheScreen();
+});
+
 test("shows why an attempt failed and when the next one is", async () => {
   failUploads(503, "unavailable");
 
