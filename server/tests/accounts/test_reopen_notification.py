@@ -1,4 +1,5 @@
 from parapet.models import db
+from parapet.versions import APP_VERSION_HEADER, SERVER_VERSION
 from tests.support.factories import create_report, run_due_jobs, sign_in
 
 
@@ -8,7 +9,8 @@ def reopen_report(admin, report, reason="Wrong roof section"):
 
 
 def get_bodies(user):
-    notifications = sign_in(user).get("/notifications").json["notifications"]
+    headers = {APP_VERSION_HEADER: SERVER_VERSION}
+    notifications = sign_in(user).get("/notifications", headers=headers).json["notifications"]
     return [entry["body"] for entry in notifications if entry["kind"] == "report_reopened"]
 
 
@@ -49,3 +51,22 @@ def test_reason_is_pushed_to_the_author(project, inspector, admin, push_sender):
 
     [(_platform, _token, message)] = push_sender.deliveries
     assert "Wrong roof section" in message.body
+
+
+def test_reason_is_mailed_to_an_author_without_a_device(project, inspector, admin, mailer):
+    reopen_report(admin, create_report(inspector, project, is_submitted=True))
+
+    run_due_jobs()
+
+    [message] = [message for message in mailer.messages if message["To"] == inspector.email]
+    assert "reopened an inspection" in message["Subject"]
+    assert "Wrong roof section" in message.get_body("plain").get_content()
+
+
+def test_request_without_app_version_gets_the_reason_under_a_1_0_kind(project, inspector, admin):
+    reopen_report(admin, create_report(inspector, project, is_submitted=True))
+
+    [entry] = sign_in(inspector).get("/notifications").json["notifications"]
+
+    assert entry["kind"] == "report_commented"
+    assert "Wrong roof section" in entry["body"]
