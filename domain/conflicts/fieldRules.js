@@ -10,6 +10,7 @@ import { formatWeather } from "../dailyReports/formatWeather";
 import { getFindingTitle } from "../inspections/findings";
 import { formatCoordinates } from "../measurements/formatLocation";
 import { formatQuantity, joinDetails } from "../measurements/formatQuantity";
+import { getDefectTitle } from "../repairs/formatDefect";
 import {
   ROOF_FIELD_RULES,
   SECTION_ID_RULE,
@@ -42,13 +43,22 @@ function describeFinding(finding) {
   };
 }
 
+function describeRepair({ defectId, outcome, note }, { defects = [] }) {
+  const defect = defects.find(({ id }) => id === defectId);
+  return {
+    title: joinDetails(defect && `Defect ${defect.number}`, getDefectTitle(defect)),
+    value: LABELS.repairOutcome[outcome] ?? "No outcome yet",
+    subtitle: note,
+  };
+}
+
 /**
  * How the fields of each record type are merged and worded, by its descriptor's key. A field needs
  * no rule if what the descriptor implies is right: a key of nestedDefaults holds lines or an
  * object, a key that ends in "Ids" a set, and any other one value, labelled after its key.
  *
  * - kind: "value", "set", "object" or "lines".
- * - label, format(value, {owner, units, sections}): the user's words for the field and a non-blank value.
+ * - label, format(value, {owner, ...context}): the user's words for the field and a non-blank value.
  * - isHidden: bookkeeping that is never shown or asked about. The server's value wins a conflict.
  * - linkedKeys: further keys that form one value with this one, such as a quantity's unit.
  * - maxLength: marks free text, of which the user may keep both versions if they fit.
@@ -178,10 +188,7 @@ export const FIELD_RULES = {
     voiceNoteIds: VOICE_NOTES,
     items: {
       label: "Repair",
-      describeLine: ({ outcome, note }) => ({
-        title: LABELS.repairOutcome[outcome] ?? "No outcome yet",
-        subtitle: note,
-      }),
+      describeLine: describeRepair,
       getName: (item) => item.defectId,
       fields: {
         outcome: createChoiceRule("Outcome", LABELS.repairOutcome),

@@ -6,7 +6,8 @@ export function formatItems({ formatItem, noun = "item" }, items) {
 
 /**
  * Get the value of field in owner, a record or a line, in the user's words. "" if it is blank.
- * context is {units, sections}: the user's unit system and the sections of the project's roof.
+ * context is {units, sections, defects}: the user's unit system, and the project's roof sections
+ * and defects.
  */
 export function formatField(field, owner, context) {
   const value = owner[field.key] ?? "";

@@ -4,25 +4,25 @@ import { useEffect } from "react";
 import { useSession } from "../useSession";
 
 /**
- * Register the screen as an editor of reportId, which may be undefined while it loads. Leaving the
+ * Register the screen as an editor of recordId, which may be undefined while it loads. Leaving a
  * report's last screen drops a new draft in which nothing was entered.
  */
-export function useOpenEditor(reportId) {
+export function useOpenEditor(recordId) {
   const { openEditors } = useSession();
   const navigation = useNavigation();
   const { key: routeKey } = useRoute();
 
   useEffect(() => {
-    if (!reportId) return;
-    const closeEditor = openEditors.openEditor(reportId);
+    if (!recordId) return;
+    const closeEditor = openEditors.openEditor(recordId);
     const unsubscribe = navigation.addListener("beforeRemove", () => {
       const { routes } = navigation.getState();
-      const firstRoute = routes.find(({ params }) => params?.reportId === reportId);
-      if (firstRoute?.key === routeKey) openEditors.discardIfUntouched(reportId);
+      const firstRoute = routes.find(({ params }) => params?.reportId === recordId);
+      if (firstRoute?.key === routeKey) openEditors.discardIfUntouched(recordId);
     });
     return () => {
       unsubscribe();
       closeEditor();
     };
-  }, [openEditors, navigation, routeKey, reportId]);
+  }, [openEditors, navigation, routeKey, recordId]);
 }

@@ -21,7 +21,8 @@ function pushDailyReport(api, project, fields) {
 /** Signs in, opens the project and presses each of buttonNames. */
 async function openInProject(phone, user, project, buttonNames) {
   await phone.signIn(user);
-  for (const name of [project.name, ...buttonNames]) {
+  await phone.page.getByText(project.name).click();
+  for (const name of buttonNames) {
     await phone.page.getByRole("button", { name }).click();
   }
 }

@@ -10,9 +10,8 @@ import Screen from "../../../components/ui/Screen";
 import SectionTitle from "../../../components/ui/SectionTitle";
 import { describeMerge } from "../../../domain/conflicts/describeMerge";
 import { mergeRecords } from "../../../domain/conflicts/mergeRecords";
+import { useFormatContext } from "../../../hooks/conflicts/useFormatContext";
 import { usePhoto } from "../../../hooks/photos/usePhotos";
-import { useRoof } from "../../../hooks/roofPlan/useRoof";
-import { usePreferences } from "../../../hooks/settings/usePreferences";
 import { formatInTimeZone, getLocalDay, getToday } from "../../../utils/formatDate";
 import CombineActions from "./CombineActions";
 
@@ -36,16 +35,14 @@ function CombinedPhoto({ record, timeZone }) {
 /** Shows what Combine keeps from each version, and asks about what both changed. */
 export default function CombineVersions({ conflict, timeZone, isResolving, onResolve }) {
   const { tableName, versions, serverRecord } = conflict;
-  const { units } = usePreferences();
-  const { data: roof } = useRoof(conflict.projectId);
+  const formatContext = useFormatContext(conflict.projectId);
   const [choices, setChoices] = useState({});
   const merge = useMemo(
     () => mergeRecords(tableName, versions, choices),
     [tableName, versions, choices],
   );
   const { questions, keptChanges } = describeMerge(merge, {
-    units,
-    sections: roof?.sections,
+    ...formatContext,
     timesBySide: {
       local: formatEditTime(conflict.editedAt, timeZone),
       server: formatEditTime(serverRecord.updatedAt, timeZone),

@@ -8,9 +8,8 @@ import StampedPhoto from "../../../components/photos/StampedPhoto";
 import AppText from "../../../components/ui/AppText";
 import Card from "../../../components/ui/Card";
 import SectionTitle from "../../../components/ui/SectionTitle";
+import { useFormatContext } from "../../../hooks/conflicts/useFormatContext";
 import { usePhotos } from "../../../hooks/photos/usePhotos";
-import { useRoof } from "../../../hooks/roofPlan/useRoof";
-import { usePreferences } from "../../../hooks/settings/usePreferences";
 import { SPACING } from "../../../styles/theme";
 import { compareRecords } from "../../../domain/conflicts/compareRecords";
 import { getResolutionHint } from "../../../domain/conflicts/conflictMessages";
@@ -28,12 +27,11 @@ function groupRows(rows, hasServerRecord) {
 
 export default function ConflictComparison({ conflict, timeZone }) {
   const navigation = useNavigation();
-  const { units } = usePreferences();
   const { tableName, record, serverRecord, projectId } = conflict;
-  const sections = useRoof(projectId).data?.sections;
+  const formatContext = useFormatContext(projectId);
   const rows = useMemo(
-    () => compareRecords(tableName, record, serverRecord, { units, sections }),
-    [tableName, record, serverRecord, units, sections],
+    () => compareRecords(tableName, record, serverRecord, formatContext),
+    [tableName, record, serverRecord, formatContext],
   );
   const photoIds = useMemo(
     () =>

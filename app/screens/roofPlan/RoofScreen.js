@@ -16,6 +16,7 @@ import { ROOF_DEFAULTS } from "../../../domain/records/roofType";
 import { isOpenDefect } from "../../../domain/repairs/defects";
 import { describeLandmarks } from "../../../domain/roofPlan/formatRoof";
 import { describeArea, getSectionConditions } from "../../../domain/roofPlan/roofSummary";
+import { useOpenEditor } from "../../../hooks/conflicts/useOpenEditor";
 import { useDefects } from "../../../hooks/repairs/useDefects";
 import { useReports } from "../../../hooks/reports/useReports";
 import { useBackgroundSource } from "../../../hooks/roofPlan/useBackgroundSource";
@@ -83,6 +84,8 @@ export default function RoofScreen({ navigation, route }) {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { sections, landmarks, background } = records?.roof ?? ROOF_DEFAULTS;
   const canEdit = Boolean(records) && canAddToProject(records.project, user);
+  // Every roof editor opens above this screen, so this registration covers them all.
+  useOpenEditor(records?.roof?.id);
   useScreenHeader({
     title: "Roof",
     subtitle: joinDetails(

@@ -17,7 +17,8 @@ export async function editFindingOffline({ phone, server, org }) {
   });
 
   await phone.signIn(org.users.inspector);
-  for (const name of [org.project.name, "Storm inspection", "Open lap"]) {
+  await page.getByText(org.project.name).click();
+  for (const name of ["Storm inspection", "Open lap"]) {
     await page.getByRole("button", { name }).click();
   }
   await phone.setOffline(true);

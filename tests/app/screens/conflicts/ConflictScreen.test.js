@@ -1,11 +1,14 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import { getConflicts } from "../../../../database/sync/conflicts";
 import { insertLocalRecord } from "../../../../database/sync/localEdits";
 import { buildErrorReply } from "../../../support/createFakeServer";
 import {
   buildFinding,
   buildInspection,
   buildPhoto,
+  buildRepairItem,
+  buildRepairReport,
   PROJECT_ID,
   RECORD_TIME,
 } from "../../../support/factories";
@@ -176,4 +179,20 @@ describe("a rejected submission", () => {
 
     await waitFor(() => expect(server.getRecord(report.id)).toMatchObject({ state: "draft" }));
   });
+});
+
+test("names the defect of a repair that both phones recorded", async () => {
+  const finding = buildFinding({ defectType: "open_seam" });
+  const inspection = buildInspection({ state: "submitted", findings: [finding] });
+  const item = buildRepairItem({ defectId: finding.id, outcome: "deferred" });
+  const report = buildRepairReport({ items: [item] });
+  const client = await createSyncedClient({ reports: [inspection, report] });
+  await client.editRecord("reports", report.id, { items: [{ ...item, outcome: "repaired" }] });
+  client.server.updateRecord(report.id, { items: [{ ...item, outcome: "temporary" }] });
+  await client.syncOnce();
+  const [{ id: conflictId }] = await getConflicts(client.database);
+
+  await renderRoute(client.services, "Conflict", { conflictId });
+
+  expect(await screen.findByText("Defect 1 · Open lap, outcome")).toBeOnTheScreen();
 });

@@ -162,3 +162,19 @@ describe("a hurried tap", () => {
     await waitFor(() => expect(getTransform()).toEqual(expectedTransform));
   });
 });
+
+test("a conflict that arrives while a section is being named keeps the name whole", async () => {
+  const { server, services } = await openScreen("Roof", {}, { roofs: [roof] });
+  await pressControl(/A · Warehouse/);
+  await act(async () => services.network.setIsOnline(false));
+  await enterText("Name", "Loading");
+  server.updateRecord(roof.id, { sections: [] });
+  await act(async () => services.network.setIsOnline(true));
+  await screen.findByText(/changed on another phone/, { includeHiddenElements: true });
+
+  await enterText("Name", "Loading dock");
+  await pressControl("Done");
+  await pressControl("View");
+
+  expect(await screen.findByRole("radio", { name: /^Loading dock/ })).toBeOnTheScreen();
+});
