@@ -33,16 +33,20 @@ def apply_photo_mutation(user: User, values: dict[str, Any]) -> Media:
     else:
         raise NotFoundError("media")
 
-    for name, value in _get_editable_values(values).items():
-        setattr(photo, name, value)
-    photo.rev += 1
-    photo.change_sequence = change_sequence
+    store_photo_edit(photo, values, change_sequence)
     if photo.project_id != project.id:
         move_photo(photo, project.id)
         lock_completed_inspections(photo)  # A submission may have arrived before the move.
     if photo.deleted_at and is_in_any_snapshot(photo):
         photo.deleted_at = None  # The record arrived after a submission that references it.
     return photo
+
+
+def store_photo_edit(photo: Media, values: dict[str, Any], change_sequence: int) -> None:
+    for name, value in _get_editable_values(values).items():
+        setattr(photo, name, value)
+    photo.rev += 1
+    photo.change_sequence = change_sequence
 
 
 def _get_editable_values(values: dict[str, Any]) -> dict[str, Any]:

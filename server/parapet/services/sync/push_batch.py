@@ -1,7 +1,7 @@
-"""Applies many mutations, each in its own transaction."""
+"""Applies many mutations. Each succeeds or fails by itself."""
 
 from collections import defaultdict
-from collections.abc import Callable
+from collections.abc import Callable, Sequence
 from typing import Any
 from uuid import UUID
 
@@ -9,6 +9,7 @@ from sqlalchemy import select, union_all
 
 from parapet.errors import ApiError
 from parapet.models import JsonObject, User, db
+from parapet.services.sync.new_photos import group_new_photos, push_new_photos
 from parapet.services.sync.pull import PAGE_ROW_COUNTS
 from parapet.services.sync.push import PushResult, push_mutation
 from parapet.services.sync.resending import mark_resending
@@ -25,20 +26,34 @@ def push_batch(
     load_mutation returns the arguments of push_mutation. convert_error describes the failure of
     one mutation, or raises if the whole request has to fail.
     """
-    results = []
-    applied_results = []
-    for mutation in mutations:
+
+    def push_group(group: list[JsonObject]) -> Sequence[PushResult | ApiError]:
         try:
-            with mark_resending(mutation.get("isResent") is True):
-                result = push_mutation(user, **load_mutation(mutation))
+            if len(group) == 1:
+                with mark_resending(group[0].get("isResent") is True):
+                    return [push_mutation(user, **load_mutation(group[0]))]
+            if results := push_new_photos(user, [load_mutation(mutation) for mutation in group]):
+                return results
         except Exception as error:
             api_error = convert_error(error)
-            db.session.rollback()
-            results.append({"status": api_error.status, "body": api_error.build_body()})
-        else:
-            applied_results.append(result)
-            results.append(_describe_success(result, mutation[result.record_key]))
-    return {"results": results, "coveredRanges": _get_covered_ranges(applied_results)}
+            if len(group) == 1:
+                db.session.rollback()
+                return [api_error]
+        db.session.rollback()
+        return [outcome for mutation in group for outcome in push_group([mutation])]
+
+    outcomes = [outcome for group in group_new_photos(mutations) for outcome in push_group(group)]
+    return {
+        "results": [
+            {"status": outcome.status, "body": outcome.build_body()}
+            if isinstance(outcome, ApiError)
+            else _describe_success(outcome, mutation[outcome.record_key])
+            for mutation, outcome in zip(mutations, outcomes, strict=True)
+        ],
+        "coveredRanges": _get_covered_ranges(
+            [outcome for outcome in outcomes if isinstance(outcome, PushResult)]
+        ),
+    }
 
 
 def _describe_success(result: PushResult, sent_record: JsonObject) -> JsonObject:
