@@ -45,10 +45,9 @@ def populate_every_table():
 
     for case in API_CASES:
         if case.method != "GET":
-            is_deletion = case.name == "DELETE /me"
-            scenario = Scenario(
-                project, inspector, factories.create_user(project.org) if is_deletion else admin
-            )
+            changes_account = case.name in ("DELETE /me", "PUT /me/password")
+            user = factories.create_user(project.org) if changes_account else admin
+            scenario = Scenario(project, inspector, user)
             path, body = case.build_path(scenario), case.build_body(scenario)
             response = factories.sign_in(scenario.user).send_request(case.method, path, body)
             assert response.status_code < 300, f"{case.name} must succeed, got {response.text}"
