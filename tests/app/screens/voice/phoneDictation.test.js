@@ -21,14 +21,14 @@ test("a transcript made offline appears in the note, for the author to check", a
   });
   await act(async () => services.network.setIsOnline(false));
   await recordVoiceNote(services);
-  await screen.findByText("Transcribing…");
+  await screen.findByText("0:05 · Transcribing…");
   await waitFor(() => expect(services.speech.recognitions).toHaveLength(1));
 
   await act(async () => services.speech.recognitions[0].endSession([TRANSCRIPT]));
 
   expect(await screen.findByDisplayValue(TRANSCRIPT)).toBeOnTheScreen();
   expect(await screen.findByText("Looks right")).toBeOnTheScreen();
-  expect(screen.getByText("Waiting to upload")).toBeOnTheScreen();
+  expect(screen.getByText("0:05 · Waiting to upload")).toBeOnTheScreen();
 });
 
 test("Settings offers the speech model until it is downloaded", async () => {
