@@ -94,6 +94,7 @@ def build_request_strategy(operation, scenario):
         },
     )
     rows_by_collection = {
+        "projects": [scenario.project],
         "reports": [scenario.report, scenario.draft, scenario.takeoff],
         "takeoffs": [scenario.takeoff, scenario.report],
         "media": [scenario.photo, scenario.voice_note, scenario.screenshot],
