@@ -5,6 +5,7 @@ import { describeLastFinding, TREND_OPTIONS } from "../../domain/inspections/ear
 import { getFindingTitle } from "../../domain/inspections/findings";
 import { formatCount } from "../../domain/measurements/formatQuantity";
 import { LAYOUT, SPACING } from "../../styles/theme";
+import Field from "../form/Field";
 import AppText from "../ui/AppText";
 import Badge from "../ui/Badge";
 import Button from "../ui/Button";
@@ -13,6 +14,7 @@ import IconButton from "../ui/IconButton";
 import SegmentedControl from "../ui/SegmentedControl";
 import { useIsTextOversized } from "../ui/useIsTextOversized";
 import DatedThumbnail from "./DatedThumbnail";
+import { getSeverityOptions } from "./SeverityField";
 
 const ANSWER_OPTIONS = [...TREND_OPTIONS, { value: "gone", label: "Gone" }];
 
@@ -54,10 +56,12 @@ export default function EarlierDefectCard({
   onAnswer,
   onPressPhoto,
   onFindSpot,
+  onChangeSeverity,
   ...actionProps
 }) {
   const isStacked = useIsTextOversized();
   const title = getFindingTitle(defect);
+  const severity = actionProps.finding?.severity;
   const details = [describeLastFinding(defect, timeZone, units), sectionText, distanceText];
   return (
     <Card role="group" aria-label={title}>
@@ -95,6 +99,16 @@ export default function EarlierDefectCard({
         value={answer}
         onChange={onAnswer}
       />
+      {answer === "worse" && (
+        <Field label="Severity now">
+          <SegmentedControl
+            label={`${title}, severity now`}
+            options={getSeverityOptions(severity)}
+            value={severity}
+            onChange={onChangeSeverity}
+          />
+        </Field>
+      )}
       {answer && <AnswerActions onClear={() => onAnswer(null)} {...actionProps} />}
     </Card>
   );

@@ -2,6 +2,7 @@ import { LABELS } from "../../constants/catalog";
 import { SEVERITY_TONES } from "../../constants/severity";
 import { formatDistance } from "../../domain/measurements/formatLocation";
 import { joinDetails } from "../../domain/measurements/formatQuantity";
+import { isClosedDefect } from "../../domain/repairs/defects";
 import {
   describeDefectAge,
   describeDefectLocation,
@@ -28,6 +29,7 @@ export default function DefectRow({
 }) {
   const hasThumbnail = !useIsTextOversized() && Boolean(defect.photo);
   const location = describeDefectLocation(defect, roof, units);
+  const isClosed = isClosedDefect(defect);
   const draftBadge = STATUS_BADGES[draftOutcome];
   const details = joinDetails(
     defect.distanceM != null && `${formatDistance(defect.distanceM, units)} away`,
@@ -35,7 +37,7 @@ export default function DefectRow({
   );
   const subtitle = (
     <>
-      <AppText variant="small" weight="semibold" color={SEVERITY_TONES[defect.severity]}>
+      <AppText variant="small" weight="semibold" color={isClosed ? "textSecondary" : SEVERITY_TONES[defect.severity]}>
         {LABELS.severity[defect.severity]}
       </AppText>
       {` · ${details}`}
@@ -51,7 +53,7 @@ export default function DefectRow({
   return (
     <ChecklistCell {...cellProps}>
       <ListRow
-        leading={<FindingNumber number={defect.number} severity={defect.severity} />}
+        leading={<FindingNumber number={defect.number} severity={defect.severity} isClosed={isClosed} />}
         title={getDefectTitle(defect)}
         subtitle={subtitle}
         trailing={hasThumbnail ? <PhotoThumbnail photo={photo} size={48} /> : undefined}

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 
+import { isClosedDefect } from "../../domain/repairs/defects";
 import { createStyles, RADII, SIZES } from "../../styles/theme";
 import FindingNumber from "../ui/FindingNumber";
 import Icon from "../ui/Icon";
@@ -23,7 +24,7 @@ export default function PlanPin({ pin, isSelected = false, isOutlier = false }) 
     <View style={styles.frame}>
       <View style={[styles.ring, isOutlier && styles.outlier, isSelected && styles.selected]}>
         {pin ? (
-          <FindingNumber number={pin.number} severity={pin.finding.severity} />
+          <FindingNumber number={pin.number} severity={pin.finding.severity} isClosed={isClosedDefect(pin.finding)} />
         ) : (
           <View style={styles.photoMarker}>
             <Icon name="camera" size={15} color="onPrimary" />

@@ -5,6 +5,11 @@ import { deleteSyncedRecords } from "./unsyncedWork";
 const SETTING_PREFIX = "pulledReportTypes:";
 const ALL_REPORT_TYPES = Object.keys(LABELS.reportType);
 
+/** Get the report types for which the server last filtered the project. */
+export async function getReadableReportTypes(database, projectId) {
+  return (await getSetting(database, SETTING_PREFIX + projectId)) ?? ALL_REPORT_TYPES;
+}
+
 /**
  * Store the reportTypes for which the server filters a viewer's project; staff get null. If they
  * differ from those of earlier pages, delete the project's synced records and resolve to true.
@@ -13,8 +18,8 @@ export async function replaceReportTypes(transaction, projectId, reportTypes) {
   if (!reportTypes) {
     return false;
   }
-  const previousTypes = await getSetting(transaction, SETTING_PREFIX + projectId);
-  if (String(previousTypes ?? ALL_REPORT_TYPES) === String(reportTypes)) {
+  const previousTypes = await getReadableReportTypes(transaction, projectId);
+  if (String(previousTypes) === String(reportTypes)) {
     return false;
   }
   await setSetting(transaction, SETTING_PREFIX + projectId, reportTypes);

@@ -33,6 +33,11 @@ export function isOpenDefect({ status }) {
   return OPEN_STATUSES.includes(status);
 }
 
+/** False for a finding, which has no status. */
+export function isClosedDefect(defect) {
+  return Boolean(defect.status) && !isOpenDefect(defect);
+}
+
 export function countOpenHighDefects(defects) {
   return defects.filter((defect) => isOpenDefect(defect) && defect.severity === "high").length;
 }

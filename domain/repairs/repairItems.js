@@ -6,6 +6,14 @@ export function createRepairItem(fields) {
   return fillDefaults(fields, REPAIR_ITEM_DEFAULTS);
 }
 
+/**
+ * Get the recordedAt of a repair of defect at the instant `now`. It is never before the finding,
+ * which another phone's clock dated, because the finding would then reopen the defect.
+ */
+export function getRepairTime({ seenAt }, now) {
+  return seenAt > now ? seenAt : now;
+}
+
 function getMissingPart({ outcome, note, voiceNoteIds }) {
   if (!outcome) return "an outcome";
   const isExplained = note.trim() !== "" || voiceNoteIds.length > 0;

@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { LIMITS } from "../../constants/catalog";
 import { getReport } from "../../database/queries/reports";
 import { findDefectItem, insertItem } from "../../domain/repairs/repairDrafts";
-import { createRepairItem } from "../../domain/repairs/repairItems";
+import { createRepairItem, getRepairTime } from "../../domain/repairs/repairItems";
 import { useReportActions } from "../reports/useReportActions";
 import { useAsyncAction } from "../useAsyncAction";
 import { useServices } from "../useServices";
@@ -23,7 +23,7 @@ export function useRecordRepair(getReportId) {
 
   return useAsyncAction(async (defect) => {
     const reportId = await getReportId();
-    const recordedAt = new Date().toISOString();
+    const recordedAt = getRepairTime(defect, new Date().toISOString());
     const newItem = createRepairItem({ id: createId(), defectId: defect.id, recordedAt });
     await updateReport(reportId, (draft) => {
       if (draft.items.length < LIMITS.maxLineCount) insertItem(draft, newItem);

@@ -43,7 +43,7 @@ function Progress({ checkedCount, defectCount }) {
 }
 
 function EarlierDefects({ navigation, editor }) {
-  const { report: inspection, project, answerDefect, restoreFinding } = editor;
+  const { report: inspection, project, answerDefect, restoreFinding, updateFinding } = editor;
   const { id: reportId, projectId } = inspection;
   const showToast = useToast();
   const { units } = usePreferences();
@@ -92,6 +92,7 @@ function EarlierDefects({ navigation, editor }) {
         timeZone={project.timeZone}
         units={units}
         onAnswer={(answer) => changeAnswer(defect, answer)}
+        onChangeSeverity={(severity) => updateFinding(finding.id, { severity })}
         onPressPhoto={() => navigation.navigate("PhotoViewer", photoParams)}
         onFindSpot={defect.position && (() => navigation.navigate("FindSpot", photoParams))}
         onTakePhoto={() => navigation.navigate("Capture", { projectId, ...findingParams })}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import StampedCopyCanvas from "../../../components/photos/StampedCopyCanvas";
 import DefectHistory from "../../../components/repairs/DefectHistory";
+import PartialDefectsNotice from "../../../components/repairs/PartialDefectsNotice";
 import Badge from "../../../components/ui/Badge";
 import Button from "../../../components/ui/Button";
 import ButtonRow from "../../../components/ui/ButtonRow";
@@ -28,6 +29,7 @@ import { useOpenProject } from "../../../hooks/projects/useOpenProject";
 import { useProject } from "../../../hooks/projects/useProject";
 import { useDefects } from "../../../hooks/repairs/useDefects";
 import { useRepairDraft } from "../../../hooks/repairs/useRepairDraft";
+import { useUnreadableReportType } from "../../../hooks/repairs/useUnreadableReportType";
 import { useAuthorName } from "../../../hooks/reports/useAuthorName";
 import { useReport } from "../../../hooks/reports/useReport";
 import { useRoof } from "../../../hooks/roofPlan/useRoof";
@@ -46,6 +48,7 @@ function DefectContent({ navigation, project, defect, landmarkText }) {
   const repairDraft = useRepairDraft(project);
   const { sharePair, isSharing, canvasProps } = useStampedCopy(project);
   const { data: latestReport } = useReport(getLinkReportId(defect));
+  const unreadableType = useUnreadableReportType(project.id);
   const [isShareMenuOpen, setIsShareMenuOpen] = useState(false);
 
   const draftItem = findDefectItem(repairDraft.draft, defect.id);
@@ -92,6 +95,7 @@ function DefectContent({ navigation, project, defect, landmarkText }) {
       {canvasProps && <StampedCopyCanvas {...canvasProps} />}
       <Screen footer={footer}>
         <MissingHistoryNotice project={project} />
+        {isOpen && unreadableType === "repair_report" && <PartialDefectsNotice unreadableType={unreadableType} />}
         <DraftRepairNotice defect={defect} draft={repairDraft.draft} />
         <DefectPhotos project={project} beforePhoto={beforePhoto} afterPhoto={afterPhoto} />
         {details.length > 0 && (

@@ -6,12 +6,15 @@ import ListRow from "../../../components/ui/ListRow";
 import { joinDetails } from "../../../domain/measurements/formatQuantity";
 import { countOpenHighDefects, isOpenDefect } from "../../../domain/repairs/defects";
 import { useDefects } from "../../../hooks/repairs/useDefects";
+import { useUnreadableReportType } from "../../../hooks/repairs/useUnreadableReportType";
 
 /** Opens the Repairs screen of a project that has defects. */
 export default function ProjectRepairsCard({ project, style }) {
   const navigation = useNavigation();
   const { data: defects = [] } = useDefects(project.id);
-  if (defects.length === 0) return null;
+  const unreadableType = useUnreadableReportType(project.id);
+  // Without the inspections, the open count would omit most defects.
+  if (defects.length === 0 || unreadableType === "inspection") return null;
 
   const openCount = defects.filter(isOpenDefect).length;
   const highCount = countOpenHighDefects(defects);

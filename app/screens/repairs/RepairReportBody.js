@@ -15,15 +15,18 @@ import FindingNumber from "../../../components/ui/FindingNumber";
 import SectionTitle from "../../../components/ui/SectionTitle";
 import { formatExtent } from "../../../domain/inspections/findingExtent";
 import { joinDetails } from "../../../domain/measurements/formatQuantity";
+import { isClosedDefect } from "../../../domain/repairs/defects";
 import {
   describeDefectLocation,
   getDefectTitle,
   STATUS_BADGES,
 } from "../../../domain/repairs/formatDefect";
+import { findDefectItem } from "../../../domain/repairs/repairDrafts";
 import { groupRepairs } from "../../../domain/repairs/reportDefects";
 import { usePhotos } from "../../../hooks/photos/usePhotos";
 import { useInspectionRoof } from "../../../hooks/inspections/useInspectionRoof";
 import { useReportDefects } from "../../../hooks/repairs/useDefects";
+import { useUnreadableReportType } from "../../../hooks/repairs/useUnreadableReportType";
 import { usePreferences } from "../../../hooks/settings/usePreferences";
 import { LAYOUT, SPACING } from "../../../styles/theme";
 import QueryFallback from "../QueryFallback";
@@ -36,7 +39,7 @@ function ItemHeader({ item, defect, roof, units }) {
     defect && joinDetails(describeDefectLocation(defect, roof, units), formatExtent(defect, units));
   return (
     <View style={LAYOUT.row}>
-      {defect && <FindingNumber number={defect.number} severity={defect.severity} />}
+      {defect && <FindingNumber number={defect.number} severity={defect.severity} isClosed={isClosedDefect(defect)} />}
       <View style={LAYOUT.fill}>
         <AppText variant="heading">{getDefectTitle(defect)}</AppText>
         {details ? (
@@ -58,6 +61,9 @@ function RepairList({ report, project, defects, findingId, header, ...photoProps
   const { data: beforePhotosById } = usePhotos(defects.flatMap(({ photo }) => photo?.id ?? []));
   const { worked, repaired, stillOpen } = groupRepairs(report, defects);
   const { timeZone } = project;
+  // Without the inspections, only a defect that has an item has a history.
+  const canReadInspections = useUnreadableReportType(project.id) !== "inspection";
+  const hasHistory = ({ id }) => canReadInspections || Boolean(findDefectItem(report, id));
   const openDefect = ({ id }) => navigation.push("Defect", { projectId: project.id, defectId: id });
 
   function scrollToLinkedItem() {
@@ -77,7 +83,7 @@ function RepairList({ report, project, defects, findingId, header, ...photoProps
             photo={beforePhotosById?.get(defect.photo?.id)}
             isFirst={index === 0}
             isLast={index === groupDefects.length - 1}
-            onPress={() => openDefect(defect)}
+            onPress={hasHistory(defect) ? () => openDefect(defect) : undefined}
             {...{ defect, roof, timeZone, units }}
           />
         ))}

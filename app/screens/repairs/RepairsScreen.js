@@ -2,6 +2,7 @@ import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import DefectRow from "../../../components/repairs/DefectRow";
+import PartialDefectsNotice from "../../../components/repairs/PartialDefectsNotice";
 import AppText from "../../../components/ui/AppText";
 import Button from "../../../components/ui/Button";
 import CardList from "../../../components/ui/CardList";
@@ -19,6 +20,7 @@ import { useProject } from "../../../hooks/projects/useProject";
 import { useDefects } from "../../../hooks/repairs/useDefects";
 import { useKeepBeforePhotos } from "../../../hooks/repairs/useKeepBeforePhotos";
 import { useRepairDraft } from "../../../hooks/repairs/useRepairDraft";
+import { useUnreadableReportType } from "../../../hooks/repairs/useUnreadableReportType";
 import { useReports } from "../../../hooks/reports/useReports";
 import { useOwnPosition } from "../../../hooks/roofPlan/useOwnPosition";
 import { useRoof } from "../../../hooks/roofPlan/useRoof";
@@ -84,6 +86,7 @@ function DefectList({ navigation, project, defects }) {
   const { data: inspections } = useReports("inspection", project.id);
   const conditions = useMemo(() => getSectionConditions(inspections ?? []), [inspections]);
   const { draft, canRecord, getOrCreateDraftId } = useRepairDraft(project);
+  const unreadableType = useUnreadableReportType(project.id);
   const [group, setGroup] = useState("open");
   const [chosenOrder, setChosenOrder] = useState("nearest");
   const groups = useMemo(
@@ -117,6 +120,7 @@ function DefectList({ navigation, project, defects }) {
   const header = (
     <View style={styles.header}>
       <MissingHistoryNotice project={project} />
+      <PartialDefectsNotice unreadableType={unreadableType} />
       <SegmentedControl
         label="Defects"
         options={[
@@ -141,7 +145,7 @@ function DefectList({ navigation, project, defects }) {
         data={rows}
         ItemSeparatorComponent={null}
         ListHeaderComponent={header}
-        ListEmptyComponent={project.hasSynced ? <EmptyState {...EMPTY_STATES[group]} /> : null}
+        ListEmptyComponent={project.hasSynced && !unreadableType ? <EmptyState {...EMPTY_STATES[group]} /> : null}
         renderItem={({ item: defect, index }) => (
           <DefectRow
             defect={defect}

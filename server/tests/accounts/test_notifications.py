@@ -3,7 +3,10 @@ import pytest
 from parapet.models import AnalysisJob
 from parapet.services.notifications import notify_analysis_done
 from tests.support.factories import (
+    build_finding,
+    build_repair_item,
     create_comment,
+    create_repair_report,
     create_report,
     create_user,
     save_row,
@@ -39,6 +42,14 @@ def test_submission_notifies_the_other_members(project, inspector, viewer):
     [notification] = get_inbox(viewer)
     assert notification["title"] == "Lakeside Warehouse"
     assert notification["body"] == "Test Inspector submitted a daily report"
+    assert notification["url"] == f"https://parapet.example.com/r/{report.id}"
+
+
+def test_repair_report_notifies_the_other_members(project, inspector, viewer):
+    report = create_repair_report(inspector, project, build_repair_item(build_finding()))
+
+    [notification] = get_inbox(viewer)
+    assert notification["body"] == "Test Inspector submitted a repair report"
     assert notification["url"] == f"https://parapet.example.com/r/{report.id}"
 
 

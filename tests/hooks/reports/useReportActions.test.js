@@ -8,7 +8,10 @@ import { buildErrorReply } from "../../support/createFakeServer";
 import { createSignedInPhone } from "../../support/createSignedInPhone";
 import {
   buildDailyReport,
+  buildFinding,
   buildInspection,
+  buildRepairItem,
+  buildRepairReport,
   buildTakeoff,
   PROJECT_ID,
 } from "../../support/factories";
@@ -43,6 +46,21 @@ test("marks a submitted takeoff final and not yet on the server", async () => {
   await act(() => submitReport(report.id));
 
   expect(await getReport(database, report.id)).toMatchObject({ state: "final", isOnServer: false });
+});
+
+test("copies the repaired and the open defects into a submitted repair report", async () => {
+  const findings = [buildFinding(), buildFinding()];
+  const startedAt = "2020-01-05T18:00:00.000Z";
+  const inspection = buildInspection({ state: "submitted", startedAt, findings });
+  const report = buildRepairReport({ items: [buildRepairItem({ defectId: findings[0].id })] });
+  const { submitReport, database } = await renderActions({ reports: [inspection, report] });
+
+  await act(() => submitReport(report.id));
+
+  expect((await getReport(database, report.id)).defects).toMatchObject([
+    { id: findings[0].id, status: "repaired" },
+    { id: findings[1].id, status: "open" },
+  ]);
 });
 
 test("refuses to edit a submitted report", async () => {

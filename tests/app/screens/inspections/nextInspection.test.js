@@ -33,6 +33,15 @@ test("adds a finding for Worse and invites a new photo", async () => {
   await waitForStoredDraft({ findings: [{ defectId: earlierFinding.id, trend: "worse" }] });
 });
 
+test("asks for today's severity of a defect that is worse", async () => {
+  const finding = buildFinding({ defectId: earlierFinding.id, trend: "worse", severity: "low" });
+  const waitForStoredDraft = await openDraft("EarlierDefects", { findings: [finding] });
+
+  await pressControl(/Medium/, "radio");
+
+  await waitForStoredDraft({ findings: [{ severity: "medium" }] });
+});
+
 test("dates an earlier photo by its own time", async () => {
   await openDraft("EarlierDefects");
   expect(await screen.findByText("Jan 2, 2026")).toBeOnTheScreen();

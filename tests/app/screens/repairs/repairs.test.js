@@ -1,11 +1,13 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
+import { copyReportDefects } from "../../../../domain/repairs/reportDefects";
 import { acceptUploads } from "../../../support/acceptUploads";
 import { createSignedInPhone } from "../../../support/createSignedInPhone";
 import {
   buildFinding,
   buildInspection,
   buildPhoto,
+  buildProject,
   buildRepairItem,
   buildRepairReport,
   buildUser,
@@ -123,4 +125,48 @@ test("opens a defect from its link", async () => {
   renderApp({ services, initialUrl: `parapet://r/${inspection.id}?defect=${finding.id}` });
 
   expect(await screen.findByText("Found: High")).toBeOnTheScreen();
+});
+
+test("closes a defect that a phone with a faster clock has reported", async () => {
+  const startedAt = new Date(Date.now() + 3_600_000).toISOString();
+  await openDefect({ reports: [{ ...inspection, startedAt }] });
+  await pressControl("Record repair");
+  await pressControl("Repaired", "radio");
+  await pressControl("Done");
+  await pressControl("Review");
+  await pressControl("Submit repair report");
+
+  await pressControl("History");
+
+  expect(await screen.findByRole("button", { name: "Share" })).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Record repair" })).toBeNull();
+});
+
+describe("a viewer who reads only repair reports", () => {
+  const user = buildUser({ role: "viewer" });
+  const viewers = [{ id: user.id, name: user.name, reportTypes: ["repair_report"] }];
+  const findings = [finding, buildFinding({ defectType: "blister" })];
+  const items = [buildRepairItem({ defectId: finding.id })];
+  const report = buildRepairReport({ state: "submitted", items });
+  const defects = copyReportDefects(report, [{ ...inspection, findings }]);
+  const options = {
+    user,
+    projects: [buildProject({ viewers })],
+    reports: [{ ...report, defects }],
+  };
+
+  test("can open only the defects that have a readable history", async () => {
+    await openScreen("Report", { reportId: report.id }, options);
+
+    expect(await screen.findByRole("button", { name: /Open lap/ })).toBeOnTheScreen();
+    expect(screen.getByText("Blister")).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: /Blister/ })).toBeNull();
+  });
+
+  test("is not told that nothing is open", async () => {
+    await openScreen("Repairs", {}, options);
+
+    expect(await screen.findByText(/^Inspections aren't shared with you/)).toBeOnTheScreen();
+    expect(screen.queryByText("No open repairs")).toBeNull();
+  });
 });
