@@ -2,7 +2,8 @@ import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SEVERITY_TONES } from "../../constants/severity";
-import { SPACING } from "../../styles/theme";
+import { LAYOUT, SPACING } from "../../styles/theme";
+import { getFindingTitle } from "../../domain/inspections/findings";
 import { formatCount } from "../../domain/measurements/formatQuantity";
 import { calculatePinOffsets } from "../../domain/roofPlan/planLayout";
 import { translatePoint } from "../../domain/roofPlan/polygons";
@@ -22,10 +23,21 @@ import { useExtendedBounds } from "./useExtendedBounds";
 const OUTLINE_PADDING = 22;
 const LEGEND_CLEARANCE = 16;
 
-function PositionedPin({ position: { x, y }, ...pinProps }) {
+function PositionedPin({ position: { x, y }, pin, isOutlier, onPress }) {
+  const marker = <PlanPin pin={pin} isOutlier={isOutlier} />;
   return (
-    <View aria-hidden style={[PIN_FRAME, { transform: [{ translateX: x }, { translateY: y }] }]}>
-      <PlanPin {...pinProps} />
+    <View aria-hidden={!onPress} style={[PIN_FRAME, { transform: [{ translateX: x }, { translateY: y }] }]}>
+      {onPress ? (
+        <Touchable
+          aria-label={`Pin ${pin.number}, ${getFindingTitle(pin.finding)}`}
+          onPress={() => onPress(pin.finding)}
+          style={LAYOUT.fill}
+        >
+          {marker}
+        </Touchable>
+      ) : (
+        marker
+      )}
     </View>
   );
 }
@@ -36,7 +48,7 @@ function fitPlan(plan, bounds, size) {
     : fitViewport(bounds, size);
 }
 
-function FittedPlan({ plan, size, units, location, targetPhotoId, ...drawingProps }) {
+function FittedPlan({ plan, size, units, location, targetPhotoId, onPressPin, ...drawingProps }) {
   const targetPoint = plan.pointsByPhotoId.get(targetPhotoId);
   const bounds = useExtendedBounds(plan, targetPoint && location?.fix);
   const viewport = useMemo(() => fitPlan(plan, bounds, size), [plan, bounds, size]);
@@ -81,6 +93,7 @@ function FittedPlan({ plan, size, units, location, targetPhotoId, ...drawingProp
               position={translatePoint(toScreenPoint(pin.point, viewport, size), pinOffsets[index])}
               pin={pin}
               isOutlier={pin.point.isOutlier}
+              onPress={onPressPin}
             />
           ),
       )}
@@ -97,7 +110,8 @@ function FittedPlan({ plan, size, units, location, targetPhotoId, ...drawingProp
 /**
  * A static plan of a `roof`, `photos` and the pins of `findings`; nothing if none has a position.
  * `site` is the project's `{lat, lng}`. It marks the photo `targetPhotoId` and the user's
- * `location`, and takes PlanDrawing's `conditions`, `backgroundSource` and `hasDots`.
+ * `location`, and takes PlanDrawing's `conditions`, `backgroundSource` and `hasDots`. Give it
+ * either `onPress` or `onPressPin(finding)`.
  */
 export default function RoofPlan({
   roof,
@@ -115,6 +129,8 @@ export default function RoofPlan({
   if (!plan) return null;
 
   const Container = onPress ? Touchable : View;
+  const hasPressablePins = Boolean(planProps.onPressPin);
+  const staticRole = hasPressablePins ? "group" : "img";
   const contents = [
     plan.sections.length > 0 && formatCount(plan.sections.length, "section"),
     formatCount(plan.pins.length, "finding"),
@@ -124,8 +140,8 @@ export default function RoofPlan({
   return (
     <View style={styles.plan}>
       <Container
-        accessible
-        role={onPress ? "button" : "img"}
+        accessible={!hasPressablePins}
+        role={onPress ? "button" : staticRole}
         aria-label={`Roof plan, ${contents.join(", ")}`}
         onPress={onPress}
       >

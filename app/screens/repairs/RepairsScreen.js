@@ -106,6 +106,7 @@ function DefectList({ navigation, project, defects }) {
   const order = isOpenGroup ? openOrder : "latest";
   const rows = sortDefects(measuredDefects, order);
 
+  const openDefect = ({ id }) => navigation.navigate("Defect", { projectId: project.id, defectId: id });
   const openDraft = useAsyncAction(async () =>
     navigation.navigate("RepairEditor", { reportId: await getOrCreateDraftId() }),
   );
@@ -132,7 +133,7 @@ function DefectList({ navigation, project, defects }) {
       />
       {rows.length > 0 && (
         <View>
-          <DefectPlan {...{ project, roof, conditions, location }} defects={groups[group]} />
+          <DefectPlan {...{ project, roof, conditions, location }} defects={groups[group]} onPressPin={openDefect} />
           <OrderHeader order={order} onChange={isOnRoof && setChosenOrder} />
         </View>
       )}
@@ -156,9 +157,7 @@ function DefectList({ navigation, project, defects }) {
             units={units}
             isFirst={index === 0}
             isLast={index === rows.length - 1}
-            onPress={() =>
-              navigation.navigate("Defect", { projectId: project.id, defectId: defect.id })
-            }
+            onPress={() => openDefect(defect)}
           />
         )}
         {...refreshProps}

@@ -16,6 +16,7 @@ import {
 import { renderApp } from "../../../support/renderApp";
 import { renderRoute } from "../../../support/renderRoute";
 import { enterText, pressControl } from "../../../support/userActions";
+import { emitLayout } from "../photos/photoScreens";
 
 const beforePhoto = buildPhoto();
 const finding = buildFinding({ severity: "high", photoIds: [beforePhoto.id] });
@@ -117,6 +118,15 @@ test("offers a viewer no way to record a repair", async () => {
 
   await screen.findByText("Found: High");
   expect(screen.queryByText("Record repair")).toBeNull();
+});
+
+test("opens a defect from its pin", async () => {
+  await openScreen("Repairs");
+  await emitLayout("roof-plan");
+
+  await pressControl("Pin 1, Open lap");
+
+  expect(await screen.findByText("Found: High")).toBeOnTheScreen();
 });
 
 test("opens a defect from its link", async () => {
