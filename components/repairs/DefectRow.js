@@ -37,7 +37,11 @@ export default function DefectRow({
   );
   const subtitle = (
     <>
-      <AppText variant="small" weight="semibold" color={isClosed ? "textSecondary" : SEVERITY_TONES[defect.severity]}>
+      <AppText
+        variant="small"
+        weight="semibold"
+        color={isClosed ? "textSecondary" : SEVERITY_TONES[defect.severity]}
+      >
         {LABELS.severity[defect.severity]}
       </AppText>
       {` · ${details}`}
@@ -53,7 +57,9 @@ export default function DefectRow({
   return (
     <ChecklistCell {...cellProps}>
       <ListRow
-        leading={<FindingNumber number={defect.number} severity={defect.severity} isClosed={isClosed} />}
+        leading={
+          <FindingNumber number={defect.number} severity={defect.severity} isClosed={isClosed} />
+        }
         title={getDefectTitle(defect)}
         subtitle={subtitle}
         trailing={hasThumbnail ? <PhotoThumbnail photo={photo} size={48} /> : undefined}

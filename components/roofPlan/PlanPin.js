@@ -24,7 +24,11 @@ export default function PlanPin({ pin, isSelected = false, isOutlier = false }) 
     <View style={styles.frame}>
       <View style={[styles.ring, isOutlier && styles.outlier, isSelected && styles.selected]}>
         {pin ? (
-          <FindingNumber number={pin.number} severity={pin.finding.severity} isClosed={isClosedDefect(pin.finding)} />
+          <FindingNumber
+            number={pin.number}
+            severity={pin.finding.severity}
+            isClosed={isClosedDefect(pin.finding)}
+          />
         ) : (
           <View style={styles.photoMarker}>
             <Icon name="camera" size={15} color="onPrimary" />

@@ -26,7 +26,10 @@ const LEGEND_CLEARANCE = 16;
 function PositionedPin({ position: { x, y }, pin, isOutlier, onPress }) {
   const marker = <PlanPin pin={pin} isOutlier={isOutlier} />;
   return (
-    <View aria-hidden={!onPress} style={[PIN_FRAME, { transform: [{ translateX: x }, { translateY: y }] }]}>
+    <View
+      aria-hidden={!onPress}
+      style={[PIN_FRAME, { transform: [{ translateX: x }, { translateY: y }] }]}
+    >
       {onPress ? (
         <Touchable
           aria-label={`Pin ${pin.number}, ${getFindingTitle(pin.finding)}`}

@@ -95,7 +95,9 @@ function DefectContent({ navigation, project, defect, landmarkText }) {
       {canvasProps && <StampedCopyCanvas {...canvasProps} />}
       <Screen footer={footer}>
         <MissingHistoryNotice project={project} />
-        {isOpen && unreadableType === "repair_report" && <PartialDefectsNotice unreadableType={unreadableType} />}
+        {isOpen && unreadableType === "repair_report" && (
+          <PartialDefectsNotice unreadableType={unreadableType} />
+        )}
         <DraftRepairNotice defect={defect} draft={repairDraft.draft} />
         <DefectPhotos project={project} beforePhoto={beforePhoto} afterPhoto={afterPhoto} />
         {details.length > 0 && (

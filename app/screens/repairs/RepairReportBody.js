@@ -39,7 +39,13 @@ function ItemHeader({ item, defect, roof, units }) {
     defect && joinDetails(describeDefectLocation(defect, roof, units), formatExtent(defect, units));
   return (
     <View style={LAYOUT.row}>
-      {defect && <FindingNumber number={defect.number} severity={defect.severity} isClosed={isClosedDefect(defect)} />}
+      {defect && (
+        <FindingNumber
+          number={defect.number}
+          severity={defect.severity}
+          isClosed={isClosedDefect(defect)}
+        />
+      )}
       <View style={LAYOUT.fill}>
         <AppText variant="heading">{getDefectTitle(defect)}</AppText>
         {details ? (

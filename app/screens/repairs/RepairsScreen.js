@@ -106,7 +106,8 @@ function DefectList({ navigation, project, defects }) {
   const order = isOpenGroup ? openOrder : "latest";
   const rows = sortDefects(measuredDefects, order);
 
-  const openDefect = ({ id }) => navigation.navigate("Defect", { projectId: project.id, defectId: id });
+  const openDefect = ({ id }) =>
+    navigation.navigate("Defect", { projectId: project.id, defectId: id });
   const openDraft = useAsyncAction(async () =>
     navigation.navigate("RepairEditor", { reportId: await getOrCreateDraftId() }),
   );
@@ -133,7 +134,11 @@ function DefectList({ navigation, project, defects }) {
       />
       {rows.length > 0 && (
         <View>
-          <DefectPlan {...{ project, roof, conditions, location }} defects={groups[group]} onPressPin={openDefect} />
+          <DefectPlan
+            {...{ project, roof, conditions, location }}
+            defects={groups[group]}
+            onPressPin={openDefect}
+          />
           <OrderHeader order={order} onChange={isOnRoof && setChosenOrder} />
         </View>
       )}
@@ -146,7 +151,9 @@ function DefectList({ navigation, project, defects }) {
         data={rows}
         ItemSeparatorComponent={null}
         ListHeaderComponent={header}
-        ListEmptyComponent={project.hasSynced && !unreadableType ? <EmptyState {...EMPTY_STATES[group]} /> : null}
+        ListEmptyComponent={
+          project.hasSynced && !unreadableType ? <EmptyState {...EMPTY_STATES[group]} /> : null
+        }
         renderItem={({ item: defect, index }) => (
           <DefectRow
             defect={defect}

@@ -169,7 +169,7 @@ describe("a viewer who reads only repair reports", () => {
     await openScreen("Report", { reportId: report.id }, options);
 
     expect(await screen.findByRole("button", { name: /Open lap/ })).toBeOnTheScreen();
-    expect(screen.getByText("Blister")).toBeOnTheScreen();
+    expect(screen.getByText("Blisters")).toBeOnTheScreen();
     expect(screen.queryByRole("button", { name: /Blister/ })).toBeNull();
   });
 
