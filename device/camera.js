@@ -1,11 +1,22 @@
 import { Camera, CameraView as NativeCameraView } from "expo-camera";
 import { useImperativeHandle, useRef } from "react";
+import { Platform } from "react-native";
 import { convertPermission } from "./permissions";
 
 // The photo is encoded again after it is resized. Quality 1 would only slow the shutter.
 const PICTURE_OPTIONS = { quality: 0.95 };
 
-function CameraView({ ref, ...props }) {
+// iOS magnifies by maxRatio ** zoom, but Android by max(1, zoom * maxRatio), and neither reports
+// maxRatio. This gives Android the same curve, starting where a camera of this range leaves 1×.
+const ANDROID_ASSUMED_MAX_RATIO = 5;
+const ANDROID_ZOOM_BASE = 16;
+
+function convertZoom(zoom) {
+  if (Platform.OS !== "android" || zoom === 0) return zoom;
+  return Math.min(ANDROID_ZOOM_BASE ** zoom / ANDROID_ASSUMED_MAX_RATIO, 1);
+}
+
+function CameraView({ ref, zoom = 0, ...props }) {
   const nativeRef = useRef(null);
 
   useImperativeHandle(ref, () => ({
@@ -16,6 +27,7 @@ function CameraView({ ref, ...props }) {
     <NativeCameraView
       ref={nativeRef}
       facing="back"
+      zoom={convertZoom(zoom)}
       responsiveOrientationWhenOrientationLocked
       {...props}
     />

@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 
 import { logError } from "../utils/errorLog";
 import { useServices } from "./useServices";
@@ -18,9 +18,12 @@ export function usePermission(service, isEnabled = true) {
   const { appState } = useServices();
   const [permission, setPermission] = useState(null);
   const isKnown = permission !== null;
+  // Android reports the background under its prompt, which can toggle isEnabled during a request.
+  const hasRequestedRef = useRef(false);
 
   useEffect(() => {
-    if (!isEnabled || isKnown) return;
+    if (!isEnabled || hasRequestedRef.current) return;
+    hasRequestedRef.current = true;
     service
       .getPermission()
       .then((current) =>
@@ -28,7 +31,7 @@ export function usePermission(service, isEnabled = true) {
       )
       .catch(handlePermissionError)
       .then(setPermission);
-  }, [service, isEnabled, isKnown]);
+  }, [service, isEnabled]);
 
   useEffect(() => {
     if (!isKnown) return undefined;

@@ -11,7 +11,7 @@ import { useIsWindowShort } from "../ui/useIsWindowShort";
 // Keeps the two buttons below the focused field above the keyboard.
 const KEYBOARD_OFFSET = 2 * (SIZES.button + SPACING.lg);
 
-export default function AuthLayout({ title, children }) {
+export default function AuthLayout({ title, footer, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isCompact = useIsWindowShort();
@@ -51,6 +51,7 @@ export default function AuthLayout({ title, children }) {
           <AppText variant="small" color="textSecondary" isCentered style={styles.footnote}>
             Your organisation creates your account.
           </AppText>
+          {footer}
         </View>
       </KeyboardAwareScrollView>
     </View>

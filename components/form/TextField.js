@@ -1,8 +1,9 @@
-import { useState } from "react";
+import { useContext, useState } from "react";
 import { TextInput } from "react-native";
 
 import { createStyles, FONTS, RADII, SIZES, SPACING, useColors } from "../../styles/theme";
 import { formatCount } from "../../domain/measurements/formatQuantity";
+import { CanAutoFocusContext } from "../ui/CanAutoFocusContext";
 import Field from "./Field";
 
 // The share of maxLength from which the remaining character count is shown.
@@ -14,6 +15,7 @@ export default function TextField({
   hint,
   error,
   isBare = false,
+  autoFocus = false,
   style,
   inputStyle,
   onFocus,
@@ -22,6 +24,7 @@ export default function TextField({
 }) {
   const styles = useStyles();
   const colors = useColors();
+  const canAutoFocus = useContext(CanAutoFocusContext);
   const [isFocused, setIsFocused] = useState(false);
   const { value = "", maxLength, multiline } = inputProps;
   const isNearLimit = multiline && value.length >= maxLength * COUNTER_THRESHOLD;
@@ -34,6 +37,9 @@ export default function TextField({
       style={[isBare && styles.bareField, style]}
     >
       <TextInput
+        // autoFocus acts only on a new native view.
+        key={autoFocus && !canAutoFocus ? "deferred" : "ready"}
+        autoFocus={autoFocus && canAutoFocus}
         aria-label={label}
         placeholderTextColor={colors.textSecondary}
         maxFontSizeMultiplier={2}

@@ -54,8 +54,10 @@ export default function InteractivePin({
       };
       dragPoint.set(toPlanPoint(target, liveViewport.get()));
     })
-    .onEnd(() => {
-      if (dragPoint.get()) scheduleOnRN(onDrop, dragPoint.get());
+    .onEnd((_event, isSuccess) => {
+      // A pinch that begins on the pin cancels its drag.
+      if (!isSuccess) dragPoint.set(null);
+      else if (dragPoint.get()) scheduleOnRN(onDrop, dragPoint.get());
     });
 
   return (

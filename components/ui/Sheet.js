@@ -1,5 +1,5 @@
 import { NavigationContext } from "@react-navigation/native";
-import { useContext, useEffect } from "react";
+import { useContext, useEffect, useState } from "react";
 import { Modal, Platform, Pressable, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { FadeIn } from "react-native-reanimated";
@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStyles, LAYOUT, RADII, SPACING } from "../../styles/theme";
 import AppText from "./AppText";
+import { CanAutoFocusContext } from "./CanAutoFocusContext";
 import DoubleTapGuard from "./DoubleTapGuard";
 import IconButton from "./IconButton";
 import SheetScrollView from "./SheetScrollView";
@@ -26,6 +27,9 @@ export default function Sheet({ isVisible = true, title, onClose, onDismiss, foo
   const navigation = useContext(NavigationContext);
   // Android also shows the modal of a covered screen, such as an editor restored beneath a link.
   const isFocused = useIsScreenFocused();
+  const isOpen = isVisible && isFocused;
+  const [isShown, setIsShown] = useState(false);
+  if (isShown && !isOpen) setIsShown(false);
 
   // A modal covers every screen, so it would hide a report that a link opens meanwhile.
   useEffect(() => {
@@ -34,12 +38,13 @@ export default function Sheet({ isVisible = true, title, onClose, onDismiss, foo
 
   return (
     <Modal
-      visible={isVisible && isFocused}
+      visible={isOpen}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType={ANIMATION.modal}
       aria-label={title}
+      onShow={() => setIsShown(true)}
       onRequestClose={onClose}
       onDismiss={onDismiss}
     >
@@ -64,7 +69,7 @@ export default function Sheet({ isVisible = true, title, onClose, onDismiss, foo
               <IconButton icon="close" label="Close" color="textSecondary" onPress={onClose} />
             </View>
             <SheetScrollView contentContainerStyle={[styles.content, footer && styles.aboveFooter]}>
-              {children}
+<CanAutoFocusContext value={isShown || Platform.OS !== "android"}>{children}</CanAutoFocusContext>
             </SheetScrollView>
             {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
           </View>

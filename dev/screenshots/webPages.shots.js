@@ -78,6 +78,11 @@ test("sign-in pages", async ({ server, org, page, captureState }) => {
   await captureState("sign-in-code", WEB_PAGE);
 });
 
+test("privacy policy", async ({ server, page, captureState }) => {
+  await page.goto(`${server.url}/privacy`);
+  await captureState("privacy", WEB_PAGE);
+});
+
 test("account deletion pages", async ({ server, org, page, captureState }) => {
   await page.goto(`${server.url}/delete-account`);
   await captureState("delete-request", WEB_PAGE);

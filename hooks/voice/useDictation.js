@@ -24,15 +24,25 @@ export function useDictation(report, findingId = null) {
     if (target?.reportId === reportId && target.findingId === findingId) {
       return isLocked ? "locked" : "held";
     }
-    return permission?.status === "denied" ? "denied" : "idle";
+    return permission?.status === "denied" && !permission.canAskAgain ? "denied" : "idle";
   }, [recorder, reportId, findingId]);
   const mode = useSyncExternalStore(recorder.subscribe, getMode);
 
   useFocusEffect(useCallback(() => () => recorder.stopRecording("interrupted"), [recorder]));
 
+  const openSettings = () => system.openSettings();
+
   function showOutcome(outcome) {
     const message = RECORDING_END_MESSAGES[outcome];
     if (message) showToast({ message });
+    // In the "denied" mode, a notice beside the button says this.
+    if (outcome === "permission_denied" && recorder.getState().permission.canAskAgain) {
+      showToast({
+        message: "Allow the microphone to dictate.",
+        actionLabel: "Open Settings",
+        onAction: openSettings,
+      });
+    }
   }
 
   function startRecording(isLocked) {
@@ -53,6 +63,6 @@ export function useDictation(report, findingId = null) {
     lockRecording: recorder.lockRecording,
     toggleRecording: () =>
       getMode() === "idle" ? startRecording(true) : recorder.stopRecording("finished"),
-    openSettings: () => system.openSettings(),
+    openSettings,
   };
 }

@@ -67,6 +67,8 @@ export function createVoiceRecorder({ services, recordingStore, player }) {
         await recorder.start(LIMITS.maxVoiceNoteSeconds);
         const timer = setInterval(() => pollRecorder(recorder), RECORDER_POLL_INTERVAL_MS);
         activeRecording = { recorder, recording, timer, onEnd };
+      } else {
+        onEnd("permission_denied");
       }
     } catch (error) {
       logError("start recording", error);
@@ -112,7 +114,7 @@ export function createVoiceRecorder({ services, recordingStore, player }) {
     subscribe: state.subscribe,
     stopRecording,
 
-    /** onEnd receives "finished" or a key of RECORDING_END_MESSAGES. */
+    /** onEnd receives "finished", "permission_denied" or a key of RECORDING_END_MESSAGES. */
     startRecording(target, { isLocked, onEnd }) {
       if (state.getState().target) return;
       state.updateState({ target, isLocked });

@@ -7,6 +7,7 @@ import Banner from "../../../components/ui/Banner";
 import Button from "../../../components/ui/Button";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { useAuth } from "../../../hooks/auth/useAuth";
+import { useOpenPrivacyPolicy } from "../../../hooks/auth/useOpenPrivacyPolicy";
 import { usePendingLink } from "../../../hooks/reports/usePendingLink";
 import { getErrorMessage } from "../../../domain/errorMessages";
 import { extractEmail } from "../../../domain/auth/signInInput";
@@ -28,6 +29,7 @@ export default function SignInScreen({ navigation }) {
   const { lastEmail, signOutReason, returnTarget, requestCode, signInWithPassword, cancelSignIn } =
     useAuth();
   const { pendingLink } = usePendingLink();
+  const openPrivacyPolicy = useOpenPrivacyPolicy();
   const [isUsingPassword, setIsUsingPassword] = useState(false);
   const { control, formState, handleSubmit, setError, setFocus, getValues } = useForm({
     defaultValues: { email: lastEmail ?? "", password: "" },
@@ -56,7 +58,7 @@ export default function SignInScreen({ navigation }) {
   const submitForm = handleSubmit(runSignIn);
 
   return (
-    <AuthLayout title="Sign in">
+    <AuthLayout title="Sign in" footer={<Button variant="plain" label="Privacy policy" onPress={openPrivacyPolicy} />}>
       {signOutReason && (
         <Banner
           {...(signOutReason === "account_deleted" && {

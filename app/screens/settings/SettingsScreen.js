@@ -6,6 +6,7 @@ import Card from "../../../components/ui/Card";
 import ListRow from "../../../components/ui/ListRow";
 import Screen from "../../../components/ui/Screen";
 import SectionTitle from "../../../components/ui/SectionTitle";
+import { useOpenPrivacyPolicy } from "../../../hooks/auth/useOpenPrivacyPolicy";
 import { useServices } from "../../../hooks/useServices";
 import { useSession } from "../../../hooks/useSession";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
@@ -19,6 +20,7 @@ import SignOutSheet from "./SignOutSheet";
 export default function SettingsScreen({ navigation }) {
   const { system } = useServices();
   const { user, org } = useSession();
+  const openPrivacyPolicy = useOpenPrivacyPolicy();
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
   const { appVersion, buildNumber } = system.getDeviceInfo();
   const canWrite = canWriteRecords(user);
@@ -47,6 +49,7 @@ export default function SettingsScreen({ navigation }) {
           title={passwordTitle}
           onPress={() => navigation.navigate("Password")}
         />
+        <ListRow aria-label="Privacy policy" title="Privacy policy" onPress={openPrivacyPolicy} />
         <ListRow
           aria-label="Sign out"
           title="Sign out"

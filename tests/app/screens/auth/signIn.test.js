@@ -27,6 +27,15 @@ test("signs in with a mailed code", async () => {
   expect(await screen.findByText("Harbor Warehouse")).toBeVisible();
 });
 
+test("opens the privacy policy before sign-in", async () => {
+  const services = createFakeServices();
+  renderApp({ services });
+
+  await pressControl("Privacy policy");
+
+  expect(services.links.openedUrls).toEqual([`${services.serverUrl}/privacy`]);
+});
+
 test("signs in with a password", async () => {
   renderSignedOutApp();
   await signInWithPassword();

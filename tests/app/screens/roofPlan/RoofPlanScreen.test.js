@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { State } from "react-native-gesture-handler";
 
 import { buildFinding, buildInspection } from "../../../support/factories";
 import { buildPhotoAt, buildUnlocatedPhoto, getPositionAt } from "../../../support/photoFixtures";
@@ -83,6 +84,22 @@ test("stores a dragged pin apart from the recorded fix", async () => {
   await pressControl("Save position");
 
   await waitForPinAt(server, 10, 5);
+});
+
+test("leaves a pin where it was when a pinch cancels its drag", async () => {
+  const { server } = await openPlan();
+  await pressControl("Move pin");
+
+  await performGesture("selected-pin-drag", [
+    { translationX: 0, translationY: 0 },
+    { translationX: 0, translationY: 0 },
+    { translationX: 40, translationY: -20 },
+    { state: State.CANCELLED },
+  ]);
+  await pressControl("Move 1 m north");
+  await pressControl("Save position");
+
+  await waitForPinAt(server, 0, 1);
 });
 
 test("moves a pin with a tap and the arrow buttons", async () => {

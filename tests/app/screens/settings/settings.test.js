@@ -18,6 +18,14 @@ function setSwitch(name, value) {
   return act(async () => fireEvent(screen.getByRole("switch", { name }), "valueChange", value));
 }
 
+test("opens the privacy policy", async () => {
+  const { links, serverUrl } = await openSettings();
+
+  await pressControl("Privacy policy");
+
+  expect(links.openedUrls).toEqual([`${serverUrl}/privacy`]);
+});
+
 test("shows the credit balance to an admin", async () => {
   await openSettings({ role: "admin" });
 

@@ -202,6 +202,30 @@ describe("the microphone", () => {
     expect(await findPlayButton()).toBeOnTheScreen();
   });
 
+  test("is asked for again after a one-time grant has expired", async () => {
+    const { services } = await openFinding({
+      preparePhone: ({ audio }) => audio.setPermission("denied", { canAskAgain: true }),
+    });
+
+    await recordVoiceNote(services);
+
+    expect(await findPlayButton()).toBeOnTheScreen();
+  });
+
+  test("when refused but not blocked, says so and leaves the button usable", async () => {
+    await openFinding({
+      preparePhone({ audio }) {
+        audio.setPermission("denied", { canAskAgain: true });
+        audio.requestPermission = audio.getPermission;
+      },
+    });
+
+    await emitHoldEvent("onStart");
+
+    expect(await screen.findByText("Allow the microphone to dictate.")).toBeVisible();
+    expect(screen.getByRole("button", { name: "Hold to dictate" })).toBeEnabled();
+  });
+
   test("when denied, disables the button and offers the system settings", async () => {
     const { services } = await openFinding({
       preparePhone: ({ audio }) => audio.setPermission("denied"),
