@@ -3,7 +3,6 @@ import { setStringAsync } from "expo-clipboard";
 import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
 import * as Haptics from "expo-haptics";
-import * as Linking from "expo-linking";
 import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 import { appState } from "./appState";
 import { audio } from "./audio";
@@ -12,6 +11,7 @@ import { camera } from "./camera";
 import DatePicker from "./DatePicker";
 import { files } from "./files";
 import { images } from "./images";
+import { createLinkService } from "./links";
 import { location } from "./location";
 import { createNetworkService } from "./network";
 import { createNotificationService } from "./notifications";
@@ -32,15 +32,6 @@ const keyValueStore = {
   getItem: AsyncStorage.getItem,
   setItem: AsyncStorage.setItem,
   removeItem: AsyncStorage.removeItem,
-};
-
-const links = {
-  getInitialUrl: Linking.getInitialURL,
-  openUrl: Linking.openURL,
-  subscribe(listener) {
-    const subscription = Linking.addEventListener("url", ({ url }) => listener(url));
-    return () => subscription.remove();
-  },
 };
 
 const haptics = {
@@ -66,7 +57,7 @@ export function createDeviceServices() {
     biometrics,
     network: createNetworkService(),
     appState,
-    links,
+    links: createLinkService(),
     notifications: createNotificationService(),
     sharing,
     clipboard: { setText: setStringAsync },
