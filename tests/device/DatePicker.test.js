@@ -7,21 +7,21 @@ jest.mock("react-native-safe-area-context", () => ({
   useSafeAreaInsets: () => ({ top: 0, bottom: 0 }),
 }));
 
-function moveWheel(date) {
+async function moveWheel(date) {
   const onChange = jest.fn();
   render(<DatePicker value="2026-03-09" onChange={onChange} onClose={jest.fn()} />);
-  act(() => DateTimePicker.mock.lastCall[0].onValueChange({}, date));
+  await act(async () => DateTimePicker.mock.lastCall[0].onValueChange({}, date));
   return onChange;
 }
 
-test("moving the month wheel chooses nothing", () => {
-  const onChange = moveWheel(new Date(2026, 1, 9));
+test("moving the month wheel chooses nothing", async () => {
+  const onChange = await moveWheel(new Date(2026, 1, 9));
 
   expect(onChange).not.toHaveBeenCalled();
 });
 
-test("Done reports the selected day", () => {
-  const onChange = moveWheel(new Date(2026, 1, 9));
+test("Done reports the selected day", async () => {
+  const onChange = await moveWheel(new Date(2026, 1, 9));
 
   fireEvent.press(screen.getByRole("button", { name: "Done" }));
 
