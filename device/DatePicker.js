@@ -7,7 +7,14 @@ import { getDeviceDay, parseDeviceTime } from "../utils/formatDate";
 
 // The library's Android component reopens its dialog whenever a callback's identity changes.
 function AndroidDateDialog({ onConfirm, onClose, ...props }) {
-  const openDialog = useEffectEvent(() => DateTimePickerAndroid.open({ ...props, mode: "date", onValueChange: (_event, date) => onConfirm(date), onDismiss: onClose }));
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      ...props,
+      mode: "date",
+      onValueChange: (_event, date) => onConfirm(date),
+      onDismiss: onClose,
+    }),
+  );
   useEffect(() => {
     openDialog();
     return () => {

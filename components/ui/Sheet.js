@@ -69,7 +69,9 @@ export default function Sheet({ isVisible = true, title, onClose, onDismiss, foo
               <IconButton icon="close" label="Close" color="textSecondary" onPress={onClose} />
             </View>
             <SheetScrollView contentContainerStyle={[styles.content, footer && styles.aboveFooter]}>
-<CanAutoFocusContext value={isShown || Platform.OS !== "android"}>{children}</CanAutoFocusContext>
+              <CanAutoFocusContext value={isShown || Platform.OS !== "android"}>
+                {children}
+              </CanAutoFocusContext>
             </SheetScrollView>
             {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
           </View>

@@ -58,7 +58,10 @@ export default function SignInScreen({ navigation }) {
   const submitForm = handleSubmit(runSignIn);
 
   return (
-    <AuthLayout title="Sign in" footer={<Button variant="plain" label="Privacy policy" onPress={openPrivacyPolicy} />}>
+    <AuthLayout
+      title="Sign in"
+      footer={<Button variant="plain" label="Privacy policy" onPress={openPrivacyPolicy} />}
+    >
       {signOutReason && (
         <Banner
           {...(signOutReason === "account_deleted" && {
