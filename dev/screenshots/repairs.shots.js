@@ -2,7 +2,7 @@ import { mkdir, writeFile } from "node:fs/promises";
 import path from "node:path";
 
 import { getButton, takePhotos } from "../../tests/e2e/support/camera";
-import { getDefectRow, openRepairs } from "../../tests/e2e/support/repairs";
+import { openRepairs } from "../../tests/e2e/support/repairs";
 import { goBack } from "../../tests/e2e/support/roof";
 import { expect, getTestLogin, test } from "./support/fixtures";
 
@@ -13,7 +13,10 @@ test("recording repairs", async ({ page, phone, captureState }) => {
   await expect(page.getByText("Nearest first")).toBeVisible();
   await captureState("open");
 
-  await getDefectRow(page, "Open lap").first().click();
+  await page
+    .getByRole("button", { name: /^Pin \d+, Open lap/ })
+    .first()
+    .click();
   await expect(getButton(page, "Record repair")).toBeVisible();
   await captureState("open-defect");
   await phone.setOffline(true);

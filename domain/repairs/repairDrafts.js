@@ -13,6 +13,11 @@ export function findDefectItem(repairReport, defectId) {
   return repairReport?.items.find((item) => item.defectId === defectId);
 }
 
+/** Test whether a later event of defect keeps a draft's item from setting its status. */
+export function isOutdatedItem(item, defect) {
+  return item.recordedAt !== null && item.recordedAt < defect.statusAt;
+}
+
 export function isBlankItem({ outcome, note, photoIds, voiceNoteIds }) {
   return !(outcome || note || photoIds.length || voiceNoteIds.length);
 }

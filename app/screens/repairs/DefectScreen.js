@@ -21,7 +21,7 @@ import { joinDetails } from "../../../domain/measurements/formatQuantity";
 import { getAfterPhotoId, getLinkReportId } from "../../../domain/repairs/defectLists";
 import { isOpenDefect } from "../../../domain/repairs/defects";
 import { getDefectTitle, STATUS_BADGES } from "../../../domain/repairs/formatDefect";
-import { findDefectItem } from "../../../domain/repairs/repairDrafts";
+import { findDefectItem, isOutdatedItem } from "../../../domain/repairs/repairDrafts";
 import { useKeepPhotoOffline } from "../../../hooks/photos/useKeepPhotoOffline";
 import { usePhotos } from "../../../hooks/photos/usePhotos";
 import { useStampedCopy } from "../../../hooks/photos/useStampedCopy";
@@ -52,7 +52,9 @@ function DefectContent({ navigation, project, defect, landmarkText }) {
   const [isShareMenuOpen, setIsShareMenuOpen] = useState(false);
 
   const draftItem = findDefectItem(repairDraft.draft, defect.id);
-  const photoIds = [defect.photo?.id, draftItem?.photoIds[0] ?? getAfterPhotoId(defect)];
+  const draftPhotoId =
+    draftItem && !isOutdatedItem(draftItem, defect) ? draftItem.photoIds[0] : null;
+  const photoIds = [defect.photo?.id, draftPhotoId ?? getAfterPhotoId(defect)];
   const { data: photosById } = usePhotos(photoIds.filter(Boolean));
   const [beforePhoto, afterPhoto] = photoIds.map((id) => photosById?.get(id));
   useKeepPhotoOffline(beforePhoto);

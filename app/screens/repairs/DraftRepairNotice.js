@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import Banner from "../../../components/ui/Banner";
 import { STATUS_BADGES } from "../../../domain/repairs/formatDefect";
-import { findDefectItem } from "../../../domain/repairs/repairDrafts";
+import { findDefectItem, isOutdatedItem } from "../../../domain/repairs/repairDrafts";
 
 /** Says what the user's `draft` (optional) records about `defect`, and that others can't see it yet. */
 export default function DraftRepairNotice({ defect, draft }) {
@@ -15,7 +15,11 @@ export default function DraftRepairNotice({ defect, draft }) {
       tone={badge?.tone}
       icon={badge?.icon}
       title={badge ? `${badge.label}.` : "No outcome yet."}
-      message="Submit your repair report to update this defect."
+      message={
+        isOutdatedItem(item, defect)
+          ? "A later report has updated this defect. Submit yours to add it to the history."
+          : "Submit your repair report to update this defect."
+      }
       actionLabel="Review"
       onAction={() => navigation.navigate("RepairReview", { reportId: draft.id })}
     />

@@ -152,6 +152,20 @@ test("closes a defect that a phone with a faster clock has reported", async () =
   expect(screen.queryByRole("button", { name: "Record repair" })).toBeNull();
 });
 
+test("says that a draft repair cannot update a defect that a later report has closed", async () => {
+  const buildReport = (state, outcome, recordedAt) =>
+    buildRepairReport({
+      state,
+      items: [buildRepairItem({ defectId: finding.id, outcome, recordedAt })],
+    });
+  const draft = buildReport("draft", "temporary", "2026-01-06T18:00:00.000Z");
+  const laterReport = buildReport("submitted", "repaired", "2026-01-07T18:00:00.000Z");
+
+  await openDefect({ reports: [inspection, draft, laterReport] });
+
+  expect(await screen.findByText(/A later report has updated this defect/)).toBeOnTheScreen();
+});
+
 describe("a viewer who reads only repair reports", () => {
   const user = buildUser({ role: "viewer" });
   const viewers = [{ id: user.id, name: user.name, reportTypes: ["repair_report"] }];
