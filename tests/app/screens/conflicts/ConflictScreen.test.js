@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import { getRecord } from "../../../../database/records";
 import { getConflicts } from "../../../../database/sync/conflicts";
 import { insertLocalRecord } from "../../../../database/sync/localEdits";
 import { buildErrorReply } from "../../../support/createFakeServer";
@@ -7,8 +8,11 @@ import {
   buildFinding,
   buildInspection,
   buildPhoto,
+  buildProject,
   buildRepairItem,
   buildRepairReport,
+  buildRoof,
+  buildRoofSection,
   PROJECT_ID,
   RECORD_TIME,
 } from "../../../support/factories";
@@ -25,6 +29,13 @@ async function openConflict(client) {
   await pressControl("View");
   await screen.findByRole("button", { name: /^(Discard|More)$/ });
   return client;
+}
+
+async function renderConflictScreen(client) {
+  await client.syncOnce();
+  client.server.connectPhone(client.services);
+  const [{ id: conflictId }] = await getConflicts(client.database);
+  await renderRoute(client.services, "Conflict", { conflictId });
 }
 
 describe("a conflict copy", () => {
@@ -189,10 +200,41 @@ test("names the defect of a repair that both phones recorded", async () => {
   const client = await createSyncedClient({ reports: [inspection, report] });
   await client.editRecord("reports", report.id, { items: [{ ...item, outcome: "repaired" }] });
   client.server.updateRecord(report.id, { items: [{ ...item, outcome: "temporary" }] });
-  await client.syncOnce();
-  const [{ id: conflictId }] = await getConflicts(client.database);
 
-  await renderRoute(client.services, "Conflict", { conflictId });
+  await renderConflictScreen(client);
 
   expect(await screen.findByText("Defect 1 · Open lap, outcome")).toBeOnTheScreen();
+});
+
+test("combines two phones' edits of a project's details", async () => {
+  const project = buildProject();
+  const client = await createSyncedClient({ projects: [project] });
+  await client.editRecord("projects", PROJECT_ID, { customerName: "Keystone" });
+  client.server.setState({
+    projects: [{ ...project, rev: project.rev + 1, contactName: "Dana Ruiz" }],
+  });
+  await renderConflictScreen(client);
+
+  await pressControl("Combine");
+
+  await screen.findByText("Combined");
+  expect(await act(() => getRecord(client.database, "projects", PROJECT_ID))).toMatchObject({
+    customerName: "Keystone",
+    contactName: "Dana Ruiz",
+  });
+});
+
+test("combines the sections of two phones' roofs", async () => {
+  const [serverRoof, localRoof] = ["Warehouse", "Office"].map((name) =>
+    buildRoof({ sections: [buildRoofSection({ name })] }),
+  );
+  const client = await createSyncedClient();
+  await insertLocalRecord(client.database, "roofs", localRoof);
+  client.server.putRecords({ roofs: [serverRoof] });
+  await renderConflictScreen(client);
+
+  await pressControl("Combine");
+
+  const sections = [...serverRoof.sections, ...localRoof.sections];
+  await waitFor(() => expect(client.server.getRecord(serverRoof.id)).toMatchObject({ sections }));
 });
