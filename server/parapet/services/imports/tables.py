@@ -18,6 +18,12 @@ INVISIBLE_CHARACTER = re.compile("[\u200b\ufeff]")
 # How exports keep a spreadsheet from evaluating text: ="02134" and '+1 312 555 0142.
 PROTECTED_TEXT = re.compile(r"""^(?:="(.*)"|'([-+=@].*))$""", re.DOTALL)
 TOTAL_LABEL = re.compile(r"(?:grand |sub ?)?totals?:?(?: [\d,.]+(?: \w+)?)?", re.IGNORECASE)
+FOOTER_TEXT = re.compile(
+    r"page \d+(?: ?(?:of|/) ?\d+)?$|[\d,.]+ (?:records?|rows?|projects?|results?)$|©"
+    r"|copyright (?:©|\(c\)|\d{4})|(?:printed|generated|exported)(?::| on | by\b| from | \d)",
+    re.IGNORECASE,
+)
+FOOTER_PROBLEM = "It looks like a note under the table. To import it, fill in a second column."
 FORMULA_ERROR = re.compile(r"#(?:N/A|REF!|VALUE!|NAME\?|DIV/0!|NUM!|ERROR!)")
 
 
@@ -79,7 +85,7 @@ def read_table(content: bytes, columns: Sequence[Column], required_column: Colum
         for heading, column in zip(header.headings, header.columns, strict=True)
         if heading and column is None
     ]
-    return Table(rows, ignored_headings)
+    return Table(_mark_footer(rows), ignored_headings)
 
 
 def _build_heading_key(heading: str) -> str:
@@ -134,6 +140,21 @@ def _read_rows(header: _Header) -> Iterator[TableRow]:
             yield TableRow(number, values, _find_problem(header, texts, values))
 
 
+def _mark_footer(rows: list[TableRow]) -> list[TableRow]:
+    """Set FOOTER_PROBLEM if the only single-value rows are the last ones, after an empty row."""
+    start_index = next((index for index, row in enumerate(rows) if len(row.values) == 1), 0)
+    footer_rows = rows[start_index:]
+    if (
+        start_index == 0
+        or footer_rows[0].number == rows[start_index - 1].number + 1
+        or any(len(row.values) > 1 for row in footer_rows)
+    ):
+        return rows
+    return rows[:start_index] + [
+        row._replace(problem=row.problem or FOOTER_PROBLEM) for row in footer_rows
+    ]
+
+
 def _clean_cell(cell: str) -> str:
     text = normalize_lines(unicodedata.normalize("NFC", INVISIBLE_CHARACTER.sub("", cell)))
     return "" if text.lower() in EMPTY_VALUES else PROTECTED_TEXT.sub(r"\1\2", text)
@@ -142,8 +163,11 @@ def _clean_cell(cell: str) -> str:
 def _find_problem(header: _Header, texts: list[str], values: dict[str, str]) -> str:
     if any(texts[len(header.headings) :]):
         return "It has more cells than there are headings. Text with a comma needs quotation marks."
-    if TOTAL_LABEL.fullmatch(next(filter(None, texts))):
+    first_text, *other_texts = filter(None, texts)
+    if TOTAL_LABEL.fullmatch(first_text):
         return "It's a total."
+    if FOOTER_TEXT.match(first_text) and not other_texts:
+        return FOOTER_PROBLEM
     for text in filter(FORMULA_ERROR.fullmatch, values.values()):
         return f"A cell holds the formula error {text}."
     return ""
