@@ -134,7 +134,7 @@ test("filtering the members keeps those that the filter hides", async ({ server,
   await signInWithPassword(page, org.users.admin);
 
   await page.getByLabel("Find a user").fill("jose ");
-  await page.getByRole("checkbox").uncheck();
+  await page.getByRole("group", { name: "Members" }).getByRole("checkbox").uncheck();
   await getButton(page, "Save changes").click();
 
   await expect(page.getByText("4 members")).toBeVisible();
