@@ -1,5 +1,6 @@
 import { getButton } from "./support/camera";
 import { expect, test } from "./support/fixtures";
+import { goBack } from "./support/roof";
 
 const LATITUDES = [41.95011, 41.95041];
 
@@ -102,4 +103,19 @@ test("a photo moved offline reaches the other project with its file", async ({
   const cover = secondPhone.page.getByRole("button", { name: /^Annex/ }).locator("img");
   await expect(cover.last()).toBeVisible();
   await expect(cover.last()).not.toHaveJSProperty("naturalWidth", 0);
+});
+
+test("leaving New project asks before it discards typed text", async ({ page, phone, org }) => {
+  const nameField = page.getByRole("textbox", { name: "Project name" });
+  await phone.signIn(org.users.inspector);
+  await getButton(page, "New project").click();
+  await nameField.fill("Dock 4");
+
+  await goBack(page);
+  await getButton(page, "Keep editing").click();
+  await expect(nameField).toHaveValue("Dock 4");
+  await goBack(page);
+  await getButton(page, "Leave").click();
+
+  await expect(nameField).toBeHidden();
 });

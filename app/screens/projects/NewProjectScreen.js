@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 
 import ControlledTextField from "../../../components/form/ControlledTextField";
@@ -20,6 +20,7 @@ import { useProjects } from "../../../hooks/projects/useProjects";
 import { usePreferences } from "../../../hooks/settings/usePreferences";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { getDeviceTimeZone } from "../../../utils/formatDate";
+import DiscardChangesSheet from "../../navigation/DiscardChangesSheet";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
 
 const DEFAULT_VALUES = { name: "", customerName: "", siteAddressLabel: "" };
@@ -37,11 +38,10 @@ function describePosition({ fix, gpsState }) {
 export default function NewProjectScreen({ navigation }) {
   const { units } = usePreferences();
   const { createProject } = useProjectActions();
-  const { control, handleSubmit } = useForm({ defaultValues: DEFAULT_VALUES });
+  const { control, handleSubmit, formState } = useForm({ defaultValues: DEFAULT_VALUES });
   const [isAtSite, setIsAtSite] = useState(true);
   const [timeZone] = useState(getDeviceTimeZone);
-  // The form stays visible during its closing transition.
-  const [isCreated, setIsCreated] = useState(false);
+  const [openedProjectId, setOpenedProjectId] = useState(null);
   const liveLocation = useLiveLocation(true);
   const fix = isAtSite && isSiteFix(liveLocation.fix) ? liveLocation.fix : null;
   const { data: projects } = useProjects();
@@ -49,15 +49,20 @@ export default function NewProjectScreen({ navigation }) {
 
   useScreenHeader({ title: "New project" });
 
-  const openProject = (projectId) => navigation.replace("Project", { projectId });
+  // Navigates after the render in which DiscardChangesSheet stops preventing it.
+  useEffect(() => {
+    if (openedProjectId) navigation.replace("Project", { projectId: openedProjectId });
+  }, [navigation, openedProjectId]);
+
   const creation = useAsyncAction(async (values) => {
     const texts = Object.entries(values).map(([key, text]) => [key, text.trim()]);
     const position = fix && { lat: fix.lat, lng: fix.lng };
     const projectId = await createProject({ ...Object.fromEntries(texts), ...position, timeZone });
-    setIsCreated(true);
-    openProject(projectId);
+    setOpenedProjectId(projectId);
   });
-  const isBusy = creation.isRunning || isCreated;
+  // The form stays visible during its closing transition.
+  const isBusy = creation.isRunning || openedProjectId !== null;
+  const hasUnsavedInput = formState.isDirty && !isBusy;
 
   return (
     <Screen
@@ -75,7 +80,7 @@ export default function NewProjectScreen({ navigation }) {
           <ProjectRows
             entries={nearbyEntries}
             units={units}
-            onSelect={({ id }) => openProject(id)}
+            onSelect={({ id }) => setOpenedProjectId(id)}
           />
         </>
       )}
@@ -104,6 +109,7 @@ export default function NewProjectScreen({ navigation }) {
         />
         <ListRow icon="time-outline" title={formatTimeZone(timeZone)} subtitle="From this phone" />
       </Card>
+      <DiscardChangesSheet unsavedReason={hasUnsavedInput && "The project isn't created yet."} />
     </Screen>
   );
 }
