@@ -2,6 +2,9 @@ import { getPhotoReadOnlyReason } from "../../domain/photos/photoPermissions";
 import { updateLocalRecord } from "../sync/localEdits";
 import { getPhotos } from "./photos";
 import { BACKGROUND_PHOTO_IDS } from "./roofs";
+import { getSetting, setSetting } from "./settings";
+
+const REFUSED_MOVES_NAME = "refusedPhotoMoves";
 
 async function getReferencedIds(database, photoIds) {
   const rows = await database.getAll(
@@ -49,4 +52,21 @@ async function setPhotoProject(transaction, photoId, projectId) {
      WHERE id = ?2`,
     [projectId, photoId],
   );
+}
+
+const getRefusedMoveIds = async (database) =>
+  (await getSetting(database, REFUSED_MOVES_NAME)) ?? [];
+
+/** Record that the server refused to move photoId, until clearRefusedMoves. */
+export async function addRefusedMove(transaction, photoId) {
+  const photoIds = new Set([...(await getRefusedMoveIds(transaction)), photoId]);
+  await setSetting(transaction, REFUSED_MOVES_NAME, [...photoIds]);
+}
+
+export async function getRefusedMoveCount(database) {
+  return (await getRefusedMoveIds(database)).length;
+}
+
+export function clearRefusedMoves(database) {
+  return setSetting(database, REFUSED_MOVES_NAME, []);
 }

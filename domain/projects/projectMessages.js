@@ -45,3 +45,11 @@ export function describeMove({ movedIds, rejectionReasons }, projectName) {
     .filter(Boolean)
     .join(" ");
 }
+
+/** Get the {title, message} for photos whose move the server refused. */
+export function describeRefusedMoves(photoCount) {
+  return {
+    title: `${formatCount(photoCount, "photo wasn't", "photos weren't")} moved.`,
+    message: `A report or the roof plan of the original project now uses ${photoCount === 1 ? "it" : "them"}.`,
+  };
+}

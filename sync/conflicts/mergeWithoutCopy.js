@@ -1,3 +1,4 @@
+import { addRefusedMove } from "../../database/queries/photoMoves";
 import { getVoiceNotes } from "../../database/queries/voiceNotes";
 import { getConflictPolicy } from "../../domain/conflicts/conflictPolicy";
 import { mergeRecords } from "../../domain/conflicts/mergeRecords";
@@ -51,6 +52,7 @@ export async function mergeWithoutCopy(database, tableName, versions, code) {
     localRecord.projectId !== serverRecord.projectId &&
     localRecord.rev === serverRecord.rev;
   if (isRefusedMove) {
+    await addRefusedMove(database, localRecord.id);
     return cancelMove(versions);
   }
   if (code !== "rev_conflict" || conflictPolicy === "copy") {

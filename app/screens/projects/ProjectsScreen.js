@@ -28,6 +28,7 @@ import BiometricOffer from "../auth/BiometricOffer";
 import AccountNotices from "../settings/AccountNotices";
 import ProjectListItem from "./ProjectListItem";
 import ProjectsEmptyState from "./ProjectsEmptyState";
+import RefusedMovesNotice from "./RefusedMovesNotice";
 import SyncNotice from "./SyncNotice";
 
 const STATUS_OPTIONS = createOptions({ all: "All", ...LABELS.projectStatus });
@@ -71,7 +72,8 @@ export default function ProjectsScreen({ navigation }) {
           onPressSettings={() => navigation.navigate("Settings")}
         />
         <SearchField
-          placeholder="Search name, address or customer"
+          aria-label="Search name, address or customer"
+          placeholder="Name, address or customer"
           value={filter.searchText}
           onChangeText={changeSearchText}
           onSubmitEditing={() => openLink(filter.searchText) && setFilter(NO_FILTER)}
@@ -100,7 +102,8 @@ export default function ProjectsScreen({ navigation }) {
           )}
           ListHeaderComponent={
             <>
-              <AccountNotices style={styles.accountNotices} />
+              <AccountNotices style={styles.notice} />
+              <RefusedMovesNotice style={styles.notice} />
               <SyncNotice />
             </>
           }
@@ -125,6 +128,6 @@ export default function ProjectsScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  accountNotices: { marginBottom: SPACING.md },
+  notice: { marginBottom: SPACING.md },
   header: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
 });

@@ -1,9 +1,10 @@
 import Banner from "../../../components/ui/Banner";
 import ConflictNotices from "../conflicts/ConflictNotices";
+import MovedPhotosNotice from "./MovedPhotosNotice";
 
 /** A failed save, a conflict or a rejection of the report that `editor` holds. */
 export default function EditorNotices({ editor, style }) {
-  const { report, saveState, retrySave } = editor;
+  const { report, readOnlyReason, saveState, retrySave } = editor;
   return (
     <>
       {saveState === "failed" && (
@@ -17,6 +18,7 @@ export default function EditorNotices({ editor, style }) {
         />
       )}
       <ConflictNotices projectId={report.projectId} reportId={report.id} style={style} />
+      {report.rejection && !readOnlyReason && <MovedPhotosNotice editor={editor} style={style} />}
     </>
   );
 }

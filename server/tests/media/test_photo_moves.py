@@ -108,6 +108,19 @@ def test_late_reference_is_refused_if_the_target_uses_the_photo(project, photo, 
     assert list(response.json["error"]["fields"]) == ["inspection.photoIds"]
 
 
+def test_refusal_names_each_photo_that_the_target_uses(project, target, inspector):
+    photos = [create_photo(inspector, project) for _ in range(3)]
+    photo_ids = [str(photo.id) for photo in photos]
+    for photo in photos:
+        move(inspector, photo, target)
+    create_report(inspector, target, photoIds=photo_ids[:2])
+
+    response = sign_in(inspector).push(inspection=build_report(project, photoIds=photo_ids))
+
+    [message] = response.json["error"]["fields"]["inspection.photoIds"]
+    assert [photo_id in message for photo_id in photo_ids] == [True, True, False]
+
+
 def test_reference_does_not_take_a_photo_that_was_never_here(project, photo, target, inspector):
     update_report(create_report(inspector, target), photoIds=[str(photo.id)])
 

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { movePhotos } from "../../../database/queries/photoMoves";
+import { getRefusedMoveCount, movePhotos } from "../../../database/queries/photoMoves";
 import { getUpload } from "../../../database/queries/uploads";
 import { getRecord } from "../../../database/records";
 import { getConflicts } from "../../../database/sync/conflicts";
@@ -84,6 +84,7 @@ test("returns a photo that a colleague has put in a report meanwhile", async () 
     projectId: PROJECT_ID,
   });
   expect(await getConflicts(client.database)).toEqual([]);
+  expect(await getRefusedMoveCount(client.database)).toBe(1);
 });
 
 test.each([

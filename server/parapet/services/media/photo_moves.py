@@ -59,11 +59,14 @@ def move_photos_back(project_id: UUID, photo_ids: Collection[UUID], field_path: 
         )
         .order_by(Media.project_id)
     )
-    for photo in db.session.scalars(query).all():
+    photos = db.session.scalars(query).all()
+    for photo in photos:
         lock_media_projects(photo.id, project_id)
-        if is_photo_referenced(photo):
-            message = f"must not contain a photo that another project now uses, got {photo.id}"
-            raise InvalidFieldError(field_path, message)
+    # The app finds these IDs in the message, and offers to remove the photos.
+    if referenced_ids := ", ".join(str(photo.id) for photo in photos if is_photo_referenced(photo)):
+        message = f"must not contain a photo that another project now uses, got {referenced_ids}"
+        raise InvalidFieldError(field_path, message)
+    for photo in photos:
         photo.rev += 1
         move_photo(photo, project_id)
 
