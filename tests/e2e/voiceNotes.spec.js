@@ -61,7 +61,7 @@ test("the phone's transcript reaches its note offline and is uploaded with the r
 }) => {
   const recognizedText = "La junta está abierta.";
   await phone.updateSettings({ recognizerStatus: "ready", recognizedText });
-  const api = await openFinding({ phone, server, org }, {});
+  const api = await openFinding({ phone, server, org }, { note: "" });
   await phone.setOffline(true);
 
   await holdDictateButton(page);
