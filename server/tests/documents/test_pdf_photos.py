@@ -1,3 +1,5 @@
+from functools import partial
+
 import pytest
 
 from tests.documents.downloads import download_pdf, download_pdf_text, get_ids
@@ -8,6 +10,31 @@ from tests.support.files import build_image
 def get_cover_color(report):
     [image] = download_pdf(report).pages[0].images
     return image.image.getpixel((0, 0))
+
+
+def get_image_axes(report):
+    """Return, for each drawn image, the vectors along its top edge and up its left edge."""
+    axes = []
+
+    def record_image(page, operator, operands, matrix, _text_matrix):
+        if operator == b"Do" and page["/Resources"]["/XObject"][operands[0]]["/Subtype"] == "/Image":
+            axes.append((complex(*matrix[:2]), complex(*matrix[2:4])))
+
+    for page in download_pdf(report).pages:
+        page.extract_text(visitor_operand_before=partial(record_image, page))
+    return axes
+
+
+@pytest.mark.parametrize(("rotation_deg", "direction"), [(0, 1), (90, -1j), (180, -1), (270, 1j)])
+def test_cover_and_photo_are_rotated_clockwise_without_distortion(
+    submit_report, add_photo, rotation_deg, direction
+):
+    photo = add_photo(build_image((800, 400)), rotationDeg=rotation_deg)
+
+    axes = get_image_axes(submit_report(photoIds=get_ids(photo)))
+
+    assert [top / abs(top) for top, _ in axes] == pytest.approx([direction] * 2, abs=0.001)
+    assert [abs(top / left) for top, left in axes] == pytest.approx([2, 2], abs=0.01)
 
 
 def test_cover_shows_chosen_photo(submit_report, add_photo):
