@@ -1,3 +1,4 @@
+import { isRefusedDeletion } from "../../domain/conflicts/conflictPolicy";
 import { addDefaults } from "../../domain/records/recordDefaults";
 import { getProjectId } from "../../domain/records/recordTypes";
 import { selectRecords, upsertRecords } from "../records";
@@ -22,6 +23,7 @@ export function insertConflictCopy(
       editedAt,
       record: localRecord,
       baseRecord,
+      isRefusedDeletion: isRefusedDeletion(tableName, localRecord, serverRecord),
     },
   ]);
 }

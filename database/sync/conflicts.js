@@ -68,7 +68,8 @@ async function addOwningReport(database, conflict) {
 /**
  * Get the local versions that need the user's decision: conflict copies, conflicts that an open
  * editor defers, and rejected records. Each has {id, isRejection, isDeferred, isSubmissionUndone,
- * tableName, projectId, code, record, serverRecord, recordId, reportId, reportType}.
+ * tableName, projectId, code, record, serverRecord, recordId, reportId, reportType}. The copy of
+ * a photo may have isRefusedDeletion.
  */
 export function getConflicts(database) {
   return database.runTransaction(async (transaction) => {

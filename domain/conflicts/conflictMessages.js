@@ -83,10 +83,20 @@ function getCopyTitle(conflict) {
   return `${subject} ${describeCause(conflict)}.`;
 }
 
+const REFUSED_DELETION_MESSAGES = {
+  report_locked:
+    "It's in a submitted report, whose readers can see it. Ask an admin to reopen the report and take it out.",
+  invalid_state: "It's now the roof's background picture. Replace that, then delete it again.",
+  rev_conflict: "It was changed on another phone meanwhile. Check it, then delete it again.",
+};
+
 /** Get the {title, message} that tell the user what happened to their version. */
 export function explainConflict(conflict) {
   const { isRejection, isDeferred, isSubmissionUndone } = conflict;
   const noun = getConflictNoun(conflict);
+  if (conflict.isRefusedDeletion) {
+    return { title: "A photo was not deleted.", message: REFUSED_DELETION_MESSAGES[conflict.code] };
+  }
   if (isSubmissionUndone) {
     const { code, record } = conflict;
     const cause =
@@ -138,7 +148,8 @@ const HINTS_BY_RESOLUTION = {
 };
 
 /** Say what the first of conflict.resolutions does, or why there is none. */
-export function getResolutionHint({ resolutions }) {
+export function getResolutionHint({ resolutions, isRefusedDeletion }) {
+  if (isRefusedDeletion) return "The photo went back into the project.";
   return (
     HINTS_BY_RESOLUTION[resolutions[0]] ??
     "You can't edit the report now. Ask an admin to reopen it for you; your version waits here."
@@ -147,6 +158,7 @@ export function getResolutionHint({ resolutions }) {
 
 /** Get the toast that confirms resolution, if it needs one. */
 export function getResolvedMessage(conflict, resolution) {
+  if (conflict.isRefusedDeletion) return undefined;
   if (resolution === "combine") {
     const outcome = conflict.serverRecord.deletedAt ? "Restored" : "Combined";
     return conflict.isSubmissionUndone ? `${outcome}. Check it, then submit it again.` : outcome;

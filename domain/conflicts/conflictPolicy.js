@@ -16,3 +16,8 @@ const POLICIES_BY_TYPE_KEY = {
 export function getConflictPolicy(tableName, record) {
   return POLICIES_BY_TYPE_KEY[getRecordType(tableName, record).key] ?? "copy";
 }
+
+/** Test whether the server keeps a photo that the local version deletes. */
+export function isRefusedDeletion(tableName, localRecord, serverRecord) {
+  return tableName === "photos" && Boolean(localRecord.deletedAt) && !serverRecord.deletedAt;
+}

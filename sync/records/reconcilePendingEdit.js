@@ -5,7 +5,7 @@ import { insertConflictCopy } from "../../database/sync/conflictCopies";
 import { deferConflict, hasOpenEditor } from "../../database/sync/deferredConflicts";
 import { revertLocalRecord } from "../../database/sync/localEdits";
 import { deletePendingEdit, setServerRecord } from "../../database/sync/pendingEdits";
-import { getConflictPolicy } from "../../domain/conflicts/conflictPolicy";
+import { getConflictPolicy, isRefusedDeletion } from "../../domain/conflicts/conflictPolicy";
 import { addDefaults } from "../../domain/records/recordDefaults";
 import { addProvisionalFields, getRecordType } from "../../domain/records/recordTypes";
 import { isDeepEqual } from "../../utils/structuralSharing";
@@ -33,6 +33,8 @@ function hasSameContent(tableName, firstRecord, secondRecord) {
 }
 
 function needsCopy(tableName, { baseRecord, localRecord, serverRecord }) {
+  // The copy of a refused deletion is what tells the user that the photo stays.
+  if (isRefusedDeletion(tableName, localRecord, serverRecord)) return true;
   const isOnlyDeletion =
     Boolean(localRecord.deletedAt) &&
     hasSameContent(tableName, { ...localRecord, deletedAt: null }, baseRecord);

@@ -8,6 +8,9 @@ import DiscardSheet from "./DiscardSheet";
 /** The footer for a conflict that cannot be combined. */
 export default function ConflictActions({ conflict, isResolving, onResolve }) {
   const [isConfirming, setIsConfirming] = useState(false);
+  if (conflict.isRefusedDeletion) {
+    return <Button label="OK" isDisabled={isResolving} onPress={() => onResolve("discard")} />;
+  }
   return (
     <>
       <ButtonRow>

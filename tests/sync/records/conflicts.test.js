@@ -1,8 +1,10 @@
 import { getConflictCopies } from "../../../database/sync/conflictCopies";
+import { getConflicts } from "../../../database/sync/conflicts";
 import { insertLocalRecord } from "../../../database/sync/localEdits";
 import { getRecord } from "../../../database/records";
 import { getReport, getReports } from "../../../database/queries/reports";
 import { countUnsyncedWork } from "../../../database/sync/unsyncedWork";
+import { explainConflict } from "../../../domain/conflicts/conflictMessages";
 import { applyServerRecords } from "../../../sync/records/applyServerRecords";
 import { buildErrorReply } from "../../support/createFakeServer";
 import {
@@ -225,6 +227,23 @@ describe("photos", () => {
     expect((await getRecord(client.database, "photos", photo.id)).caption).toBe("");
     expect(await getCopies(client)).toMatchObject([
       { code: "report_locked", record: { caption: "Late" } },
+    ]);
+  });
+
+  test.each([
+    ["report_locked", /submitted report/],
+    ["invalid_state", /roof's background/],
+  ])("tells the user of a deletion that is refused with %s", async (code, expectedMessage) => {
+    const photo = buildPhoto();
+    const client = await createSyncedClient({ photos: [photo] });
+    await client.editRecord("photos", photo.id, { deletedAt: RECORD_TIME });
+    client.services.http.addRoute("POST /sync", () => buildErrorReply(409, code, { photo }));
+
+    await client.syncOnce();
+
+    expect((await getRecord(client.database, "photos", photo.id)).deletedAt).toBeNull();
+    expect((await getConflicts(client.database)).map(explainConflict)).toEqual([
+      { title: "A photo was not deleted.", message: expect.stringMatching(expectedMessage) },
     ]);
   });
 
