@@ -10,7 +10,8 @@ const IS_VIEWABLE_PHOTO = `photos.projectId = projects.id AND photos.deletedAt I
 
 /**
  * Get the user's projects by status and name, each with the counts and the photo that its card
- * shows. The cover is the latest inspection's first overview photo, else the newest photo.
+ * shows. The cover is the latest inspection's chosen cover, else its first overview photo, else
+ * the newest photo.
  * For a project whose history is not on the phone, the server's list supplies it.
  * openedAt is null unless the user has opened the project recently.
  */
@@ -23,6 +24,11 @@ export async function getProjects(database) {
        ) AS hasDraft,
        (SELECT count(*) FROM pendingUploads WHERE projectId = projects.id) AS pendingUploadCount,
        coalesce(
+         (SELECT id FROM photos
+          WHERE id = inspection.document ->> 'coverPhotoId' AND ${IS_VIEWABLE_PHOTO} AND EXISTS (
+            SELECT 1 FROM json_tree(inspection.document) AS node
+            WHERE node.path LIKE '%.photoIds' AND node.atom = photos.id
+          )),
          (SELECT id FROM photos
           WHERE id = inspection.document ->> '$.photoIds[0]' AND ${IS_VIEWABLE_PHOTO}),
          (SELECT id FROM photos WHERE ${IS_VIEWABLE_PHOTO} ORDER BY takenAt DESC, id DESC LIMIT 1)

@@ -170,6 +170,25 @@ def test_card_shows_the_last_submitted_inspection(project, inspector, viewer):
     assert (card["openHighDefectCount"], card["coverPhotoId"]) == (1, overview_id)
 
 
+@pytest.mark.parametrize("is_attached", [True, False])
+def test_card_shows_the_chosen_cover_only_if_it_was_submitted(
+    project, inspector, viewer, is_attached
+):
+    overview_id, chosen_id = (str(create_photo(inspector, project).id) for _ in range(2))
+    create_report(
+        inspector,
+        project,
+        is_submitted=True,
+        findings=[build_finding(photoIds=[chosen_id] if is_attached else [])],
+        photoIds=[overview_id],
+        coverPhotoId=chosen_id,
+    )
+
+    [card] = ListReader(viewer).first_delta["projects"]
+
+    assert card["coverPhotoId"] == (chosen_id if is_attached else overview_id)
+
+
 def test_unpublished_photo_is_the_cover_only_for_staff(project, inspector, viewer):
     photo = create_photo(inspector, project)
 

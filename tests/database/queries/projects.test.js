@@ -60,6 +60,27 @@ test("prefers the overview photo of the last submitted inspection as the cover",
   expect(await getProjects(database)).toMatchObject([{ coverPhotoId: overviewPhoto.id }]);
 });
 
+test.each([
+  ["uses the chosen cover photo while it is in the inspection", true],
+  ["ignores a chosen cover photo that was removed from the inspection", false],
+])("%s", async (_description, isAttached) => {
+  const [overviewPhoto, chosenPhoto] = [buildPhoto(), buildPhoto()];
+  const inspection = buildInspection({
+    state: "locked",
+    photoIds: [overviewPhoto.id],
+    findings: [buildFinding({ photoIds: isAttached ? [chosenPhoto.id] : [] })],
+    coverPhotoId: chosenPhoto.id,
+  });
+  const { database } = await createSyncedClient({
+    reports: [inspection],
+    photos: [overviewPhoto, chosenPhoto],
+  });
+
+  const [{ coverPhotoId }] = await getProjects(database);
+
+  expect(coverPhotoId).toBe(isAttached ? chosenPhoto.id : overviewPhoto.id);
+});
+
 test("orders projects by status, then by name", async () => {
   const statusesByName = { A: "closed", B: "on_hold", D: "active", c: "active" };
   const projects = Object.entries(statusesByName).map(([name, status]) =>

@@ -12,6 +12,7 @@ from parapet.models import (
     Project,
     Report,
     ReportSnapshot,
+    SnapshotMedia,
     User,
     db,
 )
@@ -19,7 +20,7 @@ from parapet.schemas.fields import format_timestamp
 from parapet.services.permissions import has_capability
 from parapet.services.projects.defect_summaries import build_summary_condition
 from parapet.services.projects.project_records import serialize_project
-from parapet.services.reports.snapshots import IS_LATEST_SNAPSHOT
+from parapet.services.reports.snapshots import IS_IN_LATEST_SNAPSHOT, IS_LATEST_SNAPSHOT
 from parapet.sql import match_ids
 
 
@@ -34,7 +35,7 @@ def serialize_listed_projects(projects: Sequence[Project], reader: User) -> list
 
 
 def get_project_cards(project_ids: list[UUID], reader: User) -> dict[UUID, JsonObject]:
-    """The cover is the latest inspection's first overview photo, else the latest photo."""
+    """The cover is the last inspection's chosen or first overview photo, else the latest photo."""
     can_read_drafts = has_capability(reader, "readDrafts")
     photos = select(func.jsonb_build_array(Media.id, Media.rotation_deg)).where(
         Media.project_id == Project.id,
@@ -42,6 +43,11 @@ def get_project_cards(project_ids: list[UUID], reader: User) -> dict[UUID, JsonO
         Media.deleted_at.is_(None),
         Media.remote_key.is_not(None),
         ~Media.is_file_missing,
+    )
+    chosen_photo = photos.join(SnapshotMedia, SnapshotMedia.media_id == Media.id).where(
+        IS_IN_LATEST_SNAPSHOT,
+        ~SnapshotMedia.is_before_photo,
+        Media.id == cast(ReportSnapshot.record["coverPhotoId"].astext, Uuid),
     )
     overview_photo = photos.where(
         Media.id == cast(ReportSnapshot.record["photoIds"][0].astext, Uuid)
@@ -52,6 +58,7 @@ def get_project_cards(project_ids: list[UUID], reader: User) -> dict[UUID, JsonO
             Project.id,
             func.coalesce(DefectSummary.open_high_count, 0),
             func.coalesce(
+                chosen_photo.scalar_subquery(),
                 overview_photo.scalar_subquery(),
                 latest_photo.scalar_subquery() if can_read_drafts else null(),
                 func.jsonb_build_array(null(), 0),
