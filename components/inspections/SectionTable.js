@@ -24,7 +24,7 @@ export default function SectionTable({ inspection, sections, findingSections, un
           <ListRow
             key={section.id}
             title={getSectionTitle(sections, section)}
-            subtitle={`${describeSection(section, units)}\n${details}`}
+            subtitle={`${describeSection(sections, section, units)}\n${details}`}
             trailing={
               <Badge
                 label={LABELS.overallCondition[rating.condition] ?? "Not rated"}

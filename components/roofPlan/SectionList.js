@@ -15,7 +15,7 @@ export default function SectionList({ sections, conditions, units, onPressSectio
           <ListRow
             key={section.id}
             title={getSectionTitle(sections, section)}
-            subtitle={describeSection(section, units)}
+            subtitle={describeSection(sections, section, units)}
             trailing={
               condition && (
                 <Badge

@@ -40,11 +40,15 @@ export function isApproximate(sections) {
   return sections.some(({ outlineSource }) => outlineSource !== "measured");
 }
 
-/** "39,900 sq ft" or "3,707 m²". */
+/** "39,900 sq ft" or "3,707 m²". Each area is rounded first, so that a total matches its rows. */
+export function formatAreaSum(areasSqM, units) {
+  const [unit, sqMPerUnit] = units === "metric" ? ["sq_m", 1] : ["sq_ft", METERS_PER_FOOT ** 2];
+  const total = areasSqM.reduce((sum, areaSqM) => sum + Math.round(areaSqM / sqMPerUnit), 0);
+  return formatQuantity(total, unit);
+}
+
 export function formatArea(areaSqM, units) {
-  return units === "metric"
-    ? formatQuantity(Math.round(areaSqM), "sq_m")
-    : formatQuantity(Math.round(areaSqM / METERS_PER_FOOT ** 2), "sq_ft");
+  return formatAreaSum([areaSqM], units);
 }
 
 /** "952 ft" or "290 m". */

@@ -179,3 +179,37 @@ export function calculateUnionPerimeter(polygons, tolerance) {
     })
     .reduce((sum, { length }) => sum + length, 0);
 }
+
+/** Returns the length of the horizontal line at `y` that is in `polygon` and in any of `covers`. */
+function calculateCoveredWidth(polygon, covers, y) {
+  const xValues = [polygon, ...covers]
+    .flatMap((points) => findHorizontalCrossings(points, y))
+    .sort((a, b) => a - b);
+  return xValues.slice(1).reduce((sum, end, index) => {
+    const point = { x: (xValues[index] + end) / 2, y };
+    const isCovered =
+      containsPoint(polygon, point) && covers.some((cover) => containsPoint(cover, point));
+    return isCovered ? sum + end - xValues[index] : sum;
+  }, 0);
+}
+
+function haveOverlappingBounds(first, second) {
+  const [a, b] = [first, second].map(calculateBounds);
+  return a.minX < b.maxX && b.minX < a.maxX && a.minY < b.maxY && b.minY < a.maxY;
+}
+
+/** Returns the area of `polygon` that lies in any of `others`. */
+export function calculateCoveredArea(polygon, others) {
+  const covers = others.filter((other) => haveOverlappingBounds(polygon, other));
+  if (covers.length === 0) return 0;
+  // Between the y values of the vertices and crossings, the covered width is linear in y.
+  const edges = [polygon, ...covers].flatMap(getEdges);
+  const yValues = edges.flatMap((edge) =>
+    edges.map((other) => edge.start.y + edge.direction.y * (findCrossingOffset(edge, other) ?? 0)),
+  );
+  const levels = [...new Set(yValues)].sort((a, b) => a - b);
+  return levels.slice(1).reduce((sum, end, index) => {
+    const start = levels[index];
+    return sum + (end - start) * calculateCoveredWidth(polygon, covers, (start + end) / 2);
+  }, 0);
+}

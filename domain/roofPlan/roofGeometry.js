@@ -1,6 +1,7 @@
 // Measures a roof record. An outline is a list of {lat, lng}; results are in metres.
 import {
   calculateBoundaryDistance,
+  calculateCoveredArea,
   calculatePerimeter,
   calculateSignedArea,
   calculateUnionPerimeter,
@@ -26,8 +27,24 @@ export function calculatePerimeterM(outline) {
   return calculatePerimeter(projectOutline(outline));
 }
 
-export function calculateTotalAreaSqM(sections) {
-  return sections.reduce((sum, { outline }) => sum + calculateAreaSqM(outline), 0);
+/**
+ * Returns the area of `section` that belongs to others of `sections`. As in findSectionAt, an
+ * overlap belongs to the smaller section, or of two equal ones to the earlier.
+ */
+export function calculateOverlapSqM(sections, section) {
+  const getSortKey = ({ outline }) => Math.round(calculateAreaSqM(outline));
+  const sortedSections = [...sections].sort((a, b) => getSortKey(a) - getSortKey(b));
+  const index = sortedSections.findIndex(({ id }) => id === section.id);
+  const overlapSqM = calculateCoveredArea(
+    projectOutline(section.outline),
+    sortedSections.slice(0, index).map(({ outline }) => projectOutline(outline, section.outline[0])),
+  );
+  return overlapSqM < MIN_SECTION_AREA_SQ_M ? 0 : overlapSqM;
+}
+
+/** Returns the area of `section` without its overlap, so that `sections` add up to their union. */
+export function calculateNetAreaSqM(sections, section) {
+  return Math.max(0, calculateAreaSqM(section.outline) - calculateOverlapSqM(sections, section));
 }
 
 /** Returns the length around `sections`, without the edges that two of them share. */

@@ -1,23 +1,32 @@
 import { LABELS } from "../../constants/catalog";
 import { joinDetails } from "../measurements/formatQuantity";
-import { formatArea, isApproximate } from "./formatRoof";
-import { calculateTotalAreaSqM } from "./roofGeometry";
+import { formatAreaSum, isApproximate } from "./formatRoof";
+import { calculateNetAreaSqM } from "./roofGeometry";
 
 export const CONDITION_TONES = { good: "success", fair: "warning", poor: "error", failed: "error" };
 
-/** "39,900 sq ft", or "approx. 39,900 sq ft" if one of `sections` was walked or traced. */
+function describeNetArea(sections, countedSections, units) {
+  const areasSqM = countedSections.map((section) => calculateNetAreaSqM(sections, section));
+  const area = formatAreaSum(areasSqM, units);
+  return isApproximate(countedSections) ? `approx. ${area}` : area;
+}
+
+/** "39,900 sq ft", or "approx. 39,900 sq ft" if one of a roof's `sections` was walked or traced. */
 export function describeArea(sections, units) {
-  const area = formatArea(calculateTotalAreaSqM(sections), units);
-  return isApproximate(sections) ? `approx. ${area}` : area;
+  return describeNetArea(sections, sections, units);
+}
+
+export function describeSectionArea(sections, section, units) {
+  return describeNetArea(sections, [section], units);
 }
 
 /** "TPO · 2016 · 39,900 sq ft" */
-export function describeSection(section, units) {
+export function describeSection(sections, section, units) {
   const { membraneType, installYear } = section;
   return joinDetails(
     LABELS.membraneType[membraneType],
     installYear,
-    describeArea([section], units),
+    describeSectionArea(sections, section, units),
   );
 }
 

@@ -3,7 +3,7 @@ import { METERS_PER_FOOT } from "../../constants/units";
 import { removeInvalidCharacters } from "../../utils/removeInvalidCharacters";
 import { roundNumber } from "../measurements/formatQuantity";
 import { getSectionTitle, isApproximate } from "../roofPlan/formatRoof";
-import { calculateAreaSqM, calculateOuterPerimeterM } from "../roofPlan/roofGeometry";
+import { calculateNetAreaSqM, calculateOuterPerimeterM } from "../roofPlan/roofGeometry";
 import { createTakeoffItem } from "./takeoffItems";
 
 const APPROXIMATE_SUFFIX = " (approx.)";
@@ -34,7 +34,7 @@ export function createItemsFromRoof({ sections, landmarks }, units) {
     createTakeoffItem(areaUnit, {
       roofSource: section.id,
       label: buildLabel(getSectionTitle(sections, section), [section]),
-      qty: roundNumber(calculateAreaSqM(section.outline) / metersPerUnit ** 2, digits),
+      qty: roundNumber(calculateNetAreaSqM(sections, section) / metersPerUnit ** 2, digits),
     }),
   );
   const perimeterItem = createTakeoffItem(lengthUnit, {

@@ -1,6 +1,6 @@
 """Planar geometry. A point is a complex number, and a polygon's last point joins its first."""
 
-from itertools import combinations
+from itertools import combinations, pairwise
 
 Edge = tuple[complex, complex]
 
@@ -38,12 +38,52 @@ def calculate_boundary_distance(points: list[complex], point: complex) -> float:
     return min(calculate_edge_distance(*edge) for edge in get_edges(points))
 
 
+def calculate_covered_area(points: list[complex], others: list[list[complex]]) -> float:
+    """Return the area of the polygon that lies in any of others."""
+    covers = [other for other in others if _have_overlapping_bounds(points, other)]
+    if not covers:
+        return 0
+    # Between the y values of the vertices and crossings, the covered width is linear in y.
+    edges = [edge for polygon in [points, *covers] for edge in get_edges(polygon)]
+    crossings = [_find_crossing(*pair) for pair in combinations(edges, 2) if _is_crossing(*pair)]
+    levels = sorted({start.imag for start, _ in edges} | {point.imag for point in crossings})
+    return sum(
+        (end - start) * _calculate_covered_width(points, covers, (start + end) / 2)
+        for start, end in pairwise(levels)
+    )
+
+
 def is_self_intersecting(points: list[complex]) -> bool:
     """Return whether two edges of the polygon cross."""
-    return any(
-        _is_separating(first, second) and _is_separating(second, first)
-        for first, second in combinations(get_edges(points), 2)
+    return any(_is_crossing(*pair) for pair in combinations(get_edges(points), 2))
+
+
+def _have_overlapping_bounds(first: list[complex], second: list[complex]) -> bool:
+    return all(
+        min(point.real for point in a) < max(point.real for point in b)
+        and min(point.imag for point in a) < max(point.imag for point in b)
+        for a, b in ((first, second), (second, first))
     )
+
+
+def _calculate_covered_width(points: list[complex], covers: list[list[complex]], y: float) -> float:
+    def is_covered(point: complex) -> bool:
+        return contains_point(points, point) and any(contains_point(c, point) for c in covers)
+
+    x_values = sorted(x for other in [points, *covers] for x in find_horizontal_crossings(other, y))
+    return sum(
+        end - start for start, end in pairwise(x_values) if is_covered(complex((start + end) / 2, y))
+    )
+
+
+def _is_crossing(first: Edge, second: Edge) -> bool:
+    return _is_separating(first, second) and _is_separating(second, first)
+
+
+def _find_crossing(first: Edge, second: Edge) -> complex:
+    vector, other_vector = first[1] - first[0], second[1] - second[0]
+    fraction = ((second[0] - first[0]) / other_vector).imag / (vector / other_vector).imag
+    return first[0] + fraction * vector
 
 
 def _is_separating(edge: Edge, other: Edge) -> bool:

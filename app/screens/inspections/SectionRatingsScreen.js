@@ -37,7 +37,8 @@ const RATING_FIELDS = [
   },
 ];
 
-function RatingCard({ title, section, rating, units, onChange, onErrorChange }) {
+function RatingCard({ sections, section, rating, units, onChange, onErrorChange }) {
+  const title = getSectionTitle(sections, section);
   const reportError = useCallback(
     (_name, error) => onErrorChange(section.id, error),
     [onErrorChange, section.id],
@@ -48,7 +49,7 @@ function RatingCard({ title, section, rating, units, onChange, onErrorChange }) 
         {title}
       </AppText>
       <AppText variant="small" color="textSecondary">
-        {describeSection(section, units)}
+        {describeSection(sections, section, units)}
       </AppText>
       <DescriptorFields
         descriptors={RATING_FIELDS}
@@ -77,7 +78,7 @@ function SectionRatings({ navigation, editor }) {
       {sections.map((section) => (
         <RatingCard
           key={section.id}
-          title={getSectionTitle(sections, section)}
+          sections={sections}
           section={section}
           rating={getSectionRating(inspection, section.id)}
           units={units}

@@ -21,6 +21,12 @@ test("creates a line for each area, the outer perimeter and each kind of landmar
   ]);
 });
 
+test("counts the area under a penthouse once", () => {
+  const items = createItems(warehouse, buildRectangleSection(5, 5, 10, 10));
+
+  expect(items.map(({ qty }) => qty)).toEqual([1100, 100, 140]);
+});
+
 test("measures in feet for an imperial user", () => {
   expect(createItemsFromRoof(buildRoof({ sections: [warehouse] }), "imperial")).toMatchObject([
     { qty: 12917, unit: "sq_ft" },

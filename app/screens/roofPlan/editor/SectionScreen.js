@@ -5,6 +5,7 @@ import ChipField from "../../../../components/form/ChipField";
 import NumberField from "../../../../components/form/NumberField";
 import TextField from "../../../../components/form/TextField";
 import OutlineFigures from "../../../../components/roofPlan/editor/OutlineFigures";
+import Banner from "../../../../components/ui/Banner";
 import Button from "../../../../components/ui/Button";
 import Card from "../../../../components/ui/Card";
 import ListRow from "../../../../components/ui/ListRow";
@@ -14,7 +15,8 @@ import { LABELS, LIMITS } from "../../../../constants/catalog";
 import { NUMBER_RULES } from "../../../../domain/form/numberInput";
 import { formatCount, joinDetails } from "../../../../domain/measurements/formatQuantity";
 import { canAddToProject } from "../../../../domain/permissions";
-import { getSectionTitle } from "../../../../domain/roofPlan/formatRoof";
+import { formatArea, getSectionTitle } from "../../../../domain/roofPlan/formatRoof";
+import { calculateOverlapSqM } from "../../../../domain/roofPlan/roofGeometry";
 import { updateLine } from "../../../../domain/roofPlan/roofRecipes";
 import { useProject } from "../../../../hooks/projects/useProject";
 import { useRoof } from "../../../../hooks/roofPlan/useRoof";
@@ -48,6 +50,24 @@ function WarrantyRow({ date, timeZone, onChange }) {
           value={date ?? getToday(timeZone)}
           onChange={onChange}
           onClose={() => setIsPicking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function SectionFigures({ sections, section, units }) {
+  const overlapSqM = calculateOverlapSqM(sections, section);
+  return (
+    <>
+      <OutlineFigures
+        outline={section.outline}
+        outlineSource={section.outlineSource}
+        units={units}
+      />
+      {overlapSqM > 0 && (
+        <Banner
+          message={`Another section covers ${formatArea(overlapSqM, units)} of this outline. Reports and takeoffs count that part there.`}
         />
       )}
     </>
@@ -121,11 +141,7 @@ function SectionForm({ project, roof, storedSection, units }) {
           }
         />
       </Card>
-      <OutlineFigures
-        outline={section.outline}
-        outlineSource={section.outlineSource}
-        units={units}
-      />
+      <SectionFigures sections={roof.sections} section={section} units={units} />
       <Button variant="plainDanger" label="Remove section" onPress={removeSection} />
     </Screen>
   );
@@ -140,11 +156,7 @@ function SectionDetails({ project, roof, storedSection: section, units }) {
   };
   return (
     <Screen>
-      <OutlineFigures
-        outline={section.outline}
-        outlineSource={section.outlineSource}
-        units={units}
-      />
+      <SectionFigures sections={roof.sections} section={section} units={units} />
       <Card layout="rows">
         {Object.entries(valuesByTitle).map(([title, value]) => (
           <ListRow key={title} title={title} value={value ?? "Not recorded"} />

@@ -20,7 +20,12 @@ from parapet.presentation.content.blocks import (
 from parapet.presentation.content.common import CONDITION_TONES, build_condition_badge
 from parapet.presentation.formatting import format_count, format_date, format_number, join_parts
 from parapet.presentation.plan.geometry import PlanGeometry, build_plan_geometry
-from parapet.presentation.plan.sections import describe_area, get_section_title, is_approximate
+from parapet.presentation.plan.sections import (
+    calculate_section_areas,
+    format_area,
+    get_section_title,
+    is_approximate,
+)
 from parapet.presentation.report_document import ReportDocument
 
 SECTION_COLUMNS = [
@@ -71,11 +76,12 @@ def build_section_table(roof: JsonObject | None, record: JsonObject, units: str)
     if not sections:
         return []
     ratings = _get_ratings(record)
+    areas = calculate_section_areas(sections, units)
     rows = [
-        _build_section_row(index, section, ratings.get(section["id"], {}), units)
+        _build_section_row(index, section, ratings.get(section["id"], {}), areas[index], units)
         for index, section in enumerate(sections)
     ]
-    total = ["Total", "", "", "", describe_area(sections, units)]
+    total = ["Total", "", "", "", format_area(sum(areas), sections, units)]
     table = Table(SECTION_COLUMNS, rows, [total] if len(sections) > 1 else [])
     return [Caption(APPROXIMATION_NOTE), table] if is_approximate(sections) else [table]
 
@@ -85,7 +91,7 @@ def _get_ratings(record: JsonObject) -> dict[str, JsonObject]:
 
 
 def _build_section_row(
-    index: int, section: JsonObject, rating: JsonObject, units: str
+    index: int, section: JsonObject, rating: JsonObject, area: int, units: str
 ) -> list[Cell]:
     build = [
         LABELS["membraneType"].get(section["membraneType"]),
@@ -97,7 +103,7 @@ def _build_section_row(
         format_date(date.fromisoformat(warranty_end)) if warranty_end else "",
         build_condition_badge(rating.get("condition")),
         "" if years is None else f"{format_number(years)} {'year' if years == 1 else 'years'}",
-        describe_area([section], units),
+        format_area(area, [section], units),
     ]
 
 

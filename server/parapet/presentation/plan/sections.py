@@ -1,15 +1,22 @@
 """The names and areas of a roof's sections."""
 
-import math
 from collections.abc import Sequence
 from string import ascii_uppercase
 
 from parapet.catalog import LABELS
 from parapet.models import JsonObject
-from parapet.polygons import calculate_boundary_distance, calculate_signed_area, contains_point
-from parapet.presentation.formatting import format_number, join_parts
+from parapet.polygons import (
+    calculate_boundary_distance,
+    calculate_covered_area,
+    calculate_signed_area,
+    contains_point,
+)
+from parapet.presentation.formatting import format_number, join_parts, round_number
 from parapet.presentation.plan.projection import Position, get_position, project_outline
 from parapet.presentation.units import DISPLAY_UNITS, METERS_PER_FOOT
+
+# A smaller overlap is the rounding error of a shared wall.
+MIN_OVERLAP_SQ_M = 0.5
 
 
 def get_section_letter(index: int) -> str:
@@ -36,17 +43,36 @@ def is_approximate(sections: Sequence[JsonObject]) -> bool:
     return any(section["outlineSource"] != "measured" for section in sections)
 
 
-def calculate_total_area(sections: Sequence[JsonObject], units: str) -> float:
-    """Return square meters for metric units, else square feet."""
-    area = math.fsum(map(calculate_area_sq_m, sections))
-    return area if units == "metric" else area / METERS_PER_FOOT**2
+def calculate_section_areas(sections: Sequence[JsonObject], units: str) -> list[int]:
+    """Return whole square meters for metric units, else whole square feet.
+
+    An overlap belongs to the smaller section, or of two equal ones to the earlier.
+    """
+    sq_m_per_unit = 1 if units == "metric" else METERS_PER_FOOT**2
+    gross_areas = list(map(calculate_area_sq_m, sections))
+    order = sorted(range(len(sections)), key=lambda index: round_number(gross_areas[index], 0))
+    areas = []
+    for index, section in enumerate(sections):
+        origin = get_position(section["outline"][0])
+        others = [project_outline(sections[other], origin) for other in order[: order.index(index)]]
+        overlap = calculate_covered_area(project_outline(section, origin), others)
+        area = gross_areas[index] - (overlap if overlap >= MIN_OVERLAP_SQ_M else 0)
+        areas.append(int(round_number(area / sq_m_per_unit, 0)))
+    return areas
+
+
+def calculate_total_area(sections: Sequence[JsonObject], units: str) -> int:
+    return sum(calculate_section_areas(sections, units))
+
+
+def format_area(area: int, sections: Sequence[JsonObject], units: str) -> str:
+    """Return "39,900 sq ft", or "approx. 39,900 sq ft" if any section was walked or traced."""
+    text = f"{format_number(area, 0)} {LABELS['unit'][DISPLAY_UNITS[units]['area']]}"
+    return f"approx. {text}" if is_approximate(sections) else text
 
 
 def describe_area(sections: Sequence[JsonObject], units: str) -> str:
-    """Return "39,900 sq ft", or "approx. 39,900 sq ft" if any section was walked or traced."""
-    area = calculate_total_area(sections, units)
-    text = f"{format_number(area, 0)} {LABELS['unit'][DISPLAY_UNITS[units]['area']]}"
-    return f"approx. {text}" if is_approximate(sections) else text
+    return format_area(calculate_total_area(sections, units), sections, units)
 
 
 def find_section_index(
