@@ -2,7 +2,7 @@ import { useMemo } from "react";
 
 import { SEVERITY_TONES } from "../../constants/severity";
 import { SIZES } from "../../styles/theme";
-import { calculatePinOffsets } from "../../domain/roofPlan/planLayout";
+import { calculatePinOffsets, getPinBoxes } from "../../domain/roofPlan/planLayout";
 import { findNearestPoint, toScreenPoint } from "../../domain/roofPlan/roofPlanViewport";
 import InteractivePin from "./InteractivePin";
 import PinLeaders from "./PinLeaders";
@@ -33,6 +33,10 @@ export default function InteractiveRoofPlan({
   const pinOffsets = useMemo(
     () => calculatePinOffsets(plan.pins, viewport, size),
     [plan.pins, viewport, size],
+  );
+  const pinBoxes = useMemo(
+    () => getPinBoxes(plan.pins, pinOffsets, viewport, size),
+    [plan.pins, pinOffsets, viewport, size],
   );
   const { point: selectedPoint, pin: selectedPin } = selection ?? {};
   const tone = SEVERITY_TONES[selectedPin?.finding.severity] ?? "link";
@@ -77,6 +81,7 @@ export default function InteractiveRoofPlan({
       view={view}
       plan={plan}
       accuracyCircles={accuracyCircles}
+      pinBoxes={pinBoxes}
       focusPoint={movedPoint ?? selectedPoint}
       hiddenPinCount={pinOffsets.filter((offset) => !offset).length}
       overlay={<PinLeaders pins={plan.pins} offsets={pinOffsets} viewport={viewport} size={size} />}

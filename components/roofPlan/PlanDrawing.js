@@ -2,6 +2,7 @@ import { memo } from "react";
 import { Circle, Path } from "react-native-svg";
 
 import { useColors } from "../../styles/theme";
+import { layOutLandmarks } from "../../domain/roofPlan/landmarkLayout";
 import { clusterDots, isInView } from "../../domain/roofPlan/planLayout";
 import { calculateScaleBar, toScreenPoint } from "../../domain/roofPlan/roofPlanViewport";
 import { CONDITION_TONES } from "../../domain/roofPlan/roofSummary";
@@ -29,12 +30,14 @@ function buildGridPath(viewport, size, margin, spacing) {
 
 /**
  * Draws a `plan` without its pins, to `margin` beyond the view. The rest is optional: `conditions`
- * by section ID, `accuracyCircles` (`{point, tone}`) and the picture's `backgroundSource`.
+ * by section ID, `accuracyCircles` (`{point, tone}`), the picture's `backgroundSource`, and the
+ * `pinBoxes` that labels avoid.
  */
 function PlanDrawing({
   plan,
   conditions = {},
   accuracyCircles = [],
+  pinBoxes = [],
   backgroundSource,
   hasDots = true,
   viewport,
@@ -51,9 +54,13 @@ function PlanDrawing({
     polygon: entry.polygon.map(toView),
     tone: CONDITION_TONES[conditions[entry.section.id]] ?? "neutral",
   }));
-  const landmarks = plan.landmarks
-    .map((entry) => ({ landmark: entry.landmark, ...toView(entry) }))
-    .filter((position) => isInView(position, size, margin));
+  const landmarks = layOutLandmarks(
+    plan.landmarks
+      .map((entry) => ({ landmark: entry.landmark, ...toView(entry) }))
+      .filter((position) => isInView(position, size, margin)),
+    pinBoxes,
+  );
+  const landmarkBoxes = landmarks.flatMap(({ marker, label }) => [marker, label ?? marker]);
 
   return (
     <>
@@ -85,7 +92,12 @@ function PlanDrawing({
         {landmarks.map((entry) => (
           <PlanLandmark key={entry.landmark.id} {...entry} />
         ))}
-        <SectionLabels sections={sections} scale={viewport.scale} units={units} />
+        <SectionLabels
+          sections={sections}
+          obstacles={[...pinBoxes, ...landmarkBoxes]}
+          scale={viewport.scale}
+          units={units}
+        />
       </PlanSvg>
     </>
   );

@@ -2,7 +2,12 @@ import { G, Polygon } from "react-native-svg";
 
 import { useColors } from "../../styles/theme";
 import { formatDistance } from "../../domain/measurements/formatLocation";
-import { layOutDimension, layOutSectionLabel } from "../../domain/roofPlan/planLayout";
+import {
+  getLabelBox,
+  isClear,
+  layOutDimension,
+  layOutSectionLabel,
+} from "../../domain/roofPlan/planLayout";
 import { formatSvgPoints } from "../../domain/roofPlan/roofPlanViewport";
 import PlanText from "./PlanText";
 
@@ -24,18 +29,20 @@ export function SectionShapes({ sections, isOverPicture }) {
   ));
 }
 
-export function SectionLabels({ sections, scale, units }) {
+/** The labels avoid the boxes `obstacles`, and a length that one would cover is omitted. */
+export function SectionLabels({ sections, obstacles, scale, units }) {
   const polygons = sections.map(({ polygon }) => polygon);
   return sections.map(({ section, title, letter, polygon, tone }) => {
-    const label = layOutSectionLabel(polygon, [title, letter]);
+    const label = layOutSectionLabel(polygon, [title, letter], obstacles);
     const dimension = layOutDimension(polygon, polygons);
+    const lengthText = dimension && formatDistance(dimension.length / scale, units);
     return (
       <G key={section.id}>
         {label && <PlanText {...label} color={tone} haloColor={`${tone}Tint`} />}
-        {dimension && (
+        {dimension && isClear(getLabelBox(lengthText, dimension), obstacles) && (
           <PlanText
             {...dimension}
-            text={formatDistance(dimension.length / scale, units)}
+            text={lengthText}
             color="textSecondary"
             haloColor="surface"
             fontSize={11}

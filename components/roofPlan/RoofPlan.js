@@ -5,7 +5,7 @@ import { SEVERITY_TONES } from "../../constants/severity";
 import { LAYOUT, SPACING } from "../../styles/theme";
 import { getFindingTitle } from "../../domain/inspections/findings";
 import { formatCount } from "../../domain/measurements/formatQuantity";
-import { calculatePinOffsets } from "../../domain/roofPlan/planLayout";
+import { calculatePinOffsets, getPinBox, getPinBoxes } from "../../domain/roofPlan/planLayout";
 import { translatePoint } from "../../domain/roofPlan/polygons";
 import { buildRoofPlan } from "../../domain/roofPlan/roofPlan";
 import { fitViewport, toScreenPoint } from "../../domain/roofPlan/roofPlanViewport";
@@ -60,6 +60,13 @@ function FittedPlan({ plan, size, units, location, targetPhotoId, onPressPin, ..
     () => calculatePinOffsets(plan.pins, viewport, size),
     [plan, viewport, size],
   );
+  const pinBoxes = useMemo(
+    () => [
+      ...getPinBoxes(plan.pins, pinOffsets, viewport, size),
+      ...(targetPoint ? [getPinBox(toScreenPoint(targetPoint, viewport, size))] : []),
+    ],
+    [plan, pinOffsets, targetPoint, viewport, size],
+  );
   const accuracyCircles = useMemo(
     () =>
       [...plan.pins, ...(targetPoint ? [{ point: targetPoint }] : [])].map(
@@ -76,6 +83,7 @@ function FittedPlan({ plan, size, units, location, targetPhotoId, onPressPin, ..
       <PlanDrawing
         plan={plan}
         accuracyCircles={accuracyCircles}
+        pinBoxes={pinBoxes}
         units={units}
         {...layerProps}
         {...drawingProps}

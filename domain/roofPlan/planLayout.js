@@ -23,7 +23,9 @@ const PIN_OFFSETS = Array.from({ length: 240 }, (_, index) => {
   return { x: radius * Math.cos(angleRad), y: radius * Math.sin(angleRad) };
 });
 const LABEL_CHARACTER_WIDTH = 6.5;
+const LABEL_HEIGHT = 14;
 const LABEL_INSET = 16;
+const LABEL_INSET_RATIOS = [0.25, 0.5, 0.75, 0.375, 0.625, 0.875];
 const DIMENSION_OFFSET = 11;
 const MIN_DIMENSION_WIDTH = 48;
 
@@ -96,8 +98,35 @@ export function calculatePinOffsets(pins, viewport, size) {
   });
 }
 
+// A box is {x, y, width, height} in view points, with x and y at its centre.
+
+export function getPinBox({ x, y }) {
+  return { x, y, width: PIN_SPACING, height: PIN_SPACING };
+}
+
+/** Returns the box of each of `pins` that `offsets`, a result of calculatePinOffsets, shows. */
+export function getPinBoxes(pins, offsets, viewport, size) {
+  return pins.flatMap(({ point }, index) =>
+    offsets[index]
+      ? getPinBox(translatePoint(toScreenPoint(point, viewport, size), offsets[index]))
+      : [],
+  );
+}
+
+export function isClear(box, obstacles) {
+  return obstacles.every(
+    (other) =>
+      Math.abs(box.x - other.x) >= (box.width + other.width) / 2 ||
+      Math.abs(box.y - other.y) >= (box.height + other.height) / 2,
+  );
+}
+
 export function estimateLabelWidth(text) {
   return text.length * LABEL_CHARACTER_WIDTH + 8;
+}
+
+export function getLabelBox(text, { x, y }) {
+  return { text, x, y, width: estimateLabelWidth(text), height: LABEL_HEIGHT };
 }
 
 function findSpans(polygon, y) {
@@ -108,17 +137,30 @@ function findSpans(polygon, y) {
     .sort((a, b) => b.width - a.width);
 }
 
-/** Returns `{text, x, y}` for the first of `texts` that fits into a view `polygon`, or null. */
-export function layOutSectionLabel(polygon, texts) {
+/**
+ * Returns the box, with its `text`, of the first of `texts` that fits into a view `polygon` clear
+ * of the boxes `obstacles`; else of the first that fits; else null.
+ */
+export function layOutSectionLabel(polygon, texts, obstacles = []) {
   const { minY, maxY } = calculateBounds(polygon);
   const height = maxY - minY;
-  const insets = [Math.min(LABEL_INSET, height / 2), height / 4, height / 2, (3 * height) / 4];
+  const insets = [
+    Math.min(LABEL_INSET, height / 2),
+    ...LABEL_INSET_RATIOS.map((ratio) => ratio * height).filter(
+      (inset) => Math.min(inset, height - inset) >= LABEL_HEIGHT / 2,
+    ),
+  ];
   const spans = insets.flatMap((inset) => findSpans(polygon, maxY - inset));
-  for (const text of texts) {
-    const span = spans.find(({ width }) => width >= estimateLabelWidth(text));
-    if (span) return { text, x: span.start + span.width / 2, y: span.y };
-  }
-  return null;
+  const labels = texts.flatMap((text) =>
+    spans.flatMap(({ start, width, y }) => {
+      const slack = width - estimateLabelWidth(text);
+      if (slack < 0) return [];
+      return [0, -0.45, 0.45].map((ratio) =>
+        getLabelBox(text, { x: start + width / 2 + ratio * slack, y }),
+      );
+    }),
+  );
+  return labels.find((label) => isClear(label, obstacles)) ?? labels[0] ?? null;
 }
 
 /** Returns `{length, x, y, angleDeg}` above the longest free north edge of a view `polygon`. */

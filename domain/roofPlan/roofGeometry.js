@@ -37,7 +37,9 @@ export function calculateOverlapSqM(sections, section) {
   const index = sortedSections.findIndex(({ id }) => id === section.id);
   const overlapSqM = calculateCoveredArea(
     projectOutline(section.outline),
-    sortedSections.slice(0, index).map(({ outline }) => projectOutline(outline, section.outline[0])),
+    sortedSections
+      .slice(0, index)
+      .map(({ outline }) => projectOutline(outline, section.outline[0])),
   );
   return overlapSqM < MIN_SECTION_AREA_SQ_M ? 0 : overlapSqM;
 }

@@ -72,7 +72,9 @@ def _calculate_covered_width(points: list[complex], covers: list[list[complex]],
 
     x_values = sorted(x for other in [points, *covers] for x in find_horizontal_crossings(other, y))
     return sum(
-        end - start for start, end in pairwise(x_values) if is_covered(complex((start + end) / 2, y))
+        end - start
+        for start, end in pairwise(x_values)
+        if is_covered(complex((start + end) / 2, y))
     )
 
 

@@ -56,7 +56,10 @@ async function getOptions(database, conflict, user) {
     return { resolutions: ["retry"] };
   }
   const canCombine =
-    serverRecord && !conflict.isRefusedDeletion && canWriteRecords(user) && !(await isInSubmittedReport(database, recordId));
+    serverRecord &&
+    !conflict.isRefusedDeletion &&
+    canWriteRecords(user) &&
+    !(await isInSubmittedReport(database, recordId));
   return canCombine ? { resolutions: ["combine"], combinedId: recordId } : { resolutions: [] };
 }
 

@@ -17,7 +17,10 @@ def get_image_axes(report):
     axes = []
 
     def record_image(page, operator, operands, matrix, _text_matrix):
-        if operator == b"Do" and page["/Resources"]["/XObject"][operands[0]]["/Subtype"] == "/Image":
+        if (
+            operator == b"Do"
+            and page["/Resources"]["/XObject"][operands[0]]["/Subtype"] == "/Image"
+        ):
             axes.append((complex(*matrix[:2]), complex(*matrix[2:4])))
 
     for page in download_pdf(report).pages:

@@ -1,9 +1,12 @@
 import {
   calculatePinOffsets,
   clusterDots,
+  getPinBox,
+  isClear,
   isInView,
   layOutSectionLabel,
 } from "../../../domain/roofPlan/planLayout";
+import { layOutLandmarks } from "../../../domain/roofPlan/landmarkLayout";
 import { calculateDistance, containsPoint } from "../../../domain/roofPlan/polygons";
 
 const SIZE = { width: 360, height: 400 };
@@ -60,7 +63,37 @@ describe("layOutSectionLabel", () => {
     expect([label.text, containsPoint(invertedU, label)]).toEqual(["A · Warehouse", true]);
   });
 
+  test("moves the label off a pin", () => {
+    const texts = ["A · Warehouse", "A"];
+    const pinBox = getPinBox(layOutSectionLabel(invertedU, texts));
+
+    const label = layOutSectionLabel(invertedU, texts, [pinBox]);
+
+    expect([containsPoint(invertedU, label), isClear(label, [pinBox])]).toEqual([true, true]);
+  });
+
   test("falls back to a text that fits", () => {
     expect(layOutSectionLabel(invertedU, ["A".repeat(60), "A"]).text).toBe("A");
+  });
+});
+
+describe("layOutLandmarks", () => {
+  const entry = { landmark: { kind: "rooftop_unit", label: "RTU-1" }, x: 100, y: 100 };
+
+  test("centres a label on its landmark", () => {
+    expect(layOutLandmarks([entry], [])).toMatchObject([{ label: { x: 100, y: 100 } }]);
+  });
+
+  test("moves a label off a pin", () => {
+    const [{ label }] = layOutLandmarks([entry], [getPinBox(entry)]);
+
+    expect(isClear(label, [getPinBox(entry)])).toBe(true);
+  });
+
+  test("omits the labels that would cover another", () => {
+    const labels = layOutLandmarks(Array(8).fill(entry), []).flatMap(({ label }) => label ?? []);
+
+    expect(labels.length).toBeGreaterThan(1);
+    expect(labels.every((label, index) => isClear(label, labels.slice(0, index)))).toBe(true);
   });
 });

@@ -129,6 +129,9 @@ function OutlineEditor({ sectionId, ...editorProps }) {
 
   const footer = (
     <>
+      {problem && problem !== "too_few_corners" && (
+        <Banner tone="error" title="Not saved." message={OUTLINE_PROBLEM_MESSAGES[problem]} />
+      )}
       {method === "walked" && (
         <StandingButton
           {...editor.standingProps}
@@ -205,9 +208,6 @@ function OutlineEditor({ sectionId, ...editorProps }) {
           />
         )}
       </EditorFrame>
-      {problem && problem !== "too_few_corners" && (
-        <Banner tone="error" title="Not saved." message={OUTLINE_PROBLEM_MESSAGES[problem]} />
-      )}
       {selection === null ? (
         <EditorHint>{HINTS[method]}</EditorHint>
       ) : (
