@@ -1,4 +1,4 @@
-import { getUnsentFilePaths } from "../../database/queries/unsentFiles";
+import { getIncomingFilePaths, getUnsentFilePaths } from "../../database/queries/unsentFiles";
 import { getSessionRegistry } from "./sessionRegistry";
 import { removeAccount, removeUserSettings } from "./storedAccount";
 
@@ -7,7 +7,11 @@ export async function listUnsentFiles(services, user) {
   const registry = getSessionRegistry(services);
   const session = await registry.acquireSession(user);
   try {
-    return await getUnsentFilePaths(session.database);
+    const paths = await getUnsentFilePaths(session.database);
+    for (const path of await getIncomingFilePaths(session.database)) {
+      if (await services.files.getSize(path)) paths.push(path);
+    }
+    return paths;
   } finally {
     await registry.releaseSession(session);
   }
