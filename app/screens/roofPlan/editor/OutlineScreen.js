@@ -32,7 +32,7 @@ import { useOutlineEditor } from "../../../../hooks/roofPlan/useOutlineEditor";
 import { useAsyncAction } from "../../../../hooks/useAsyncAction";
 import { LAYOUT } from "../../../../styles/theme";
 import { useScreenHeader } from "../../../navigation/useScreenHeader";
-import DiscardOutlineSheet from "./DiscardOutlineSheet";
+import DiscardChangesSheet from "../../../navigation/DiscardChangesSheet";
 import RoofEditorGate from "./RoofEditorGate";
 import ShapeChips from "./ShapeChips";
 import { useRoofEditor } from "./useRoofEditor";
@@ -238,7 +238,7 @@ function OutlineEditor({ sectionId, ...editorProps }) {
           onClose={() => setSideIndex(null)}
         />
       )}
-      <DiscardOutlineSheet
+      <DiscardChangesSheet
         unsavedReason={outline.length > 0 && OUTLINE_PROBLEM_MESSAGES[problem]}
       />
     </Screen>
