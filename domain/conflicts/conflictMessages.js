@@ -55,7 +55,7 @@ function explainRejection({ code, fields }) {
     .map(formatFieldPath)
     .filter(Boolean);
   if (labels.join() === FIELD_LABELS.photoIds) {
-    return "Check its photos. If a colleague's is still uploading, it's sent once that arrives.";
+    return "Check its photos. One may have moved to another project. If a colleague's is still uploading, it's sent once that arrives.";
   }
   const listedLabels = labels.slice(0, MAX_LISTED_FIELD_COUNT).join(", ");
   const otherCount = labels.length - MAX_LISTED_FIELD_COUNT;
