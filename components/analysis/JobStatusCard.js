@@ -19,7 +19,7 @@ function describeJob(job, isOnline) {
       subtitle: formatJobProgress(job),
       message: isOnline
         ? "You can go on with the inspection. We'll let you know when it's done."
-        : "You're offline. The check goes on, and the results arrive when you reconnect.",
+        : "No connection to Parapet. The check goes on, and the results arrive when you reconnect.",
     };
   }
   if (isJobFailed(job)) {

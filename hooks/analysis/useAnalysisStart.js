@@ -3,6 +3,7 @@ import { useEffect, useState } from "react";
 import { confirmQuote, requestQuote } from "../../api/analysis";
 import { applyServerRecords } from "../../sync/records/applyServerRecords";
 import { CREDITS_PER_PHOTO } from "../../domain/analysis/analysis";
+import { useServerReachability } from "../uploads/useServerReachability";
 import { useAsyncAction } from "../useAsyncAction";
 import { useSession } from "../useSession";
 import { useSyncStatus } from "../useSyncStatus";
@@ -10,8 +11,8 @@ import { useToast } from "../useToast";
 
 const UNREACHABLE_ERROR_CODES = ["offline", "timeout", "unavailable"];
 
-function getBlockReason({ isOnline, lastError }, costCredits, balance) {
-  if (!isOnline) return "offline";
+function getBlockReason({ isOnline, isServerUnreachable, lastError }, costCredits, balance) {
+  if (!isOnline) return isServerUnreachable ? "unreachable" : "offline";
   if (UNREACHABLE_ERROR_CODES.includes(lastError?.code)) return "unreachable";
   return balance < Math.max(costCredits, CREDITS_PER_PHOTO) ? "insufficient_credits" : null;
 }
@@ -23,6 +24,7 @@ function getBlockReason({ isOnline, lastError }, costCredits, balance) {
 export function useAnalysisStart(inspection, photoIds) {
   const { apiClient, database, org, syncEngine } = useSession();
   const syncStatus = useSyncStatus();
+  const { isServerUnreachable, retryConnection } = useServerReachability();
   const showToast = useToast();
   const [lastQuote, setLastQuote] = useState(null);
   const selectionKey = photoIds.join();
@@ -58,10 +60,12 @@ export function useAnalysisStart(inspection, photoIds) {
   return {
     costCredits,
     balance: org.creditBalance,
-    blockReason: isRunning ? null : getBlockReason(syncStatus, costCredits, org.creditBalance),
+    blockReason: isRunning
+      ? null
+      : getBlockReason({ ...syncStatus, isServerUnreachable }, costCredits, org.creditBalance),
     quotedJobId: lastQuote?.jobId,
     isStarting: isRunning,
     startAnalysis: run,
-    retryConnection: syncStatus.syncNow,
+    retryConnection: isServerUnreachable ? retryConnection : syncStatus.syncNow,
   };
 }

@@ -43,7 +43,7 @@ export function useReportSharing(report, project) {
   });
 
   async function downloadAndShare(formatName) {
-    if (!isOnline) return showToast({ message: "You're offline. Connect to get this file." });
+    if (!isOnline) return showToast({ message: "This file needs a connection to Parapet." });
     // The server builds the document, so it needs this phone's edits first.
     if (report.isPending) await syncEngine.syncNow();
     if ((await getReport(database, report.id)).isPending) {

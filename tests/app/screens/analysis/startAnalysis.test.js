@@ -99,6 +99,14 @@ test("disables the start while the server is unreachable", async () => {
   expect(getStartButton()).toBeDisabled();
 });
 
+test("does not call a phone with a network offline", async () => {
+  const { network } = await renderSelection();
+
+  await act(async () => network.setIsServerUnreachable(true));
+
+  expect(await screen.findByText("Can't reach Parapet.")).toBeOnTheScreen();
+});
+
 test("selects at most 20 photos", async () => {
   await renderSelection({ photos: buildPhotos(23), creditBalance: 50 });
 

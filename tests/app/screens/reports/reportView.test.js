@@ -79,7 +79,7 @@ test("says that the PDF needs a connection", async () => {
   const { services } = await openReport();
   await act(async () => services.network.setIsOnline(false));
   await pressControl("PDF");
-  expect(await screen.findByText("You're offline. Connect to get this file.")).toBeVisible();
+  expect(await screen.findByText("This file needs a connection to Parapet.")).toBeVisible();
 });
 
 test("does not share a captive portal's page as the PDF", async () => {
