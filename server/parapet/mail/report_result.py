@@ -8,7 +8,7 @@ from flask import current_app
 
 from parapet.models import User
 from parapet.presentation.content import build_content
-from parapet.presentation.content.blocks import Figure, KeyFigures
+from parapet.presentation.content.blocks import Facts, Figure, KeyFigures
 from parapet.presentation.formatting import format_date, join_parts
 from parapet.presentation.report_document import ReportDocument
 from parapet.services.reports.report_view import get_report_view
@@ -26,6 +26,6 @@ def load_report_result(reader: User, report_id: UUID) -> ReportResult:
     document = ReportDocument(view, reader.org.name, current_app.config["PUBLIC_URL"])
     sections = build_content(document, has_evidence=False).sections
     blocks = (block for section in sections for block in section.blocks)
-    figures = next((block.figures for block in blocks if isinstance(block, KeyFigures)), ())
+    figures = next((block.figures for block in blocks if isinstance(block, KeyFigures | Facts)), ())
     revision = document.revision_label if view["snapshotNumber"] > 1 else None
     return ReportResult(join_parts([document.title, format_date(document.date), revision]), figures)

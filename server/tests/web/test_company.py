@@ -105,3 +105,15 @@ def test_report_email_shows_the_company_and_the_result(
     assert "Roof condition: Poor\nHigh severity: 1\n" in text
     assert "/settings/notifications" in text
     assert get_logo_path(org) in message.get_body("html").get_content()
+
+
+def test_takeoff_email_shows_its_totals(project, inspector, viewer, mailer):
+    items = [{"kind": "area", "label": "Field", "qty": 9600, "unit": "sq_ft"}]
+    create_report(inspector, project, "takeoff", is_submitted=True, items=items)
+
+    run_due_jobs()
+
+    (message,) = [message for message in mailer.messages if message["To"] == viewer.email]
+    assert "All areas added up: 9,600 sq ft" in " ".join(
+        message.get_body("plain").get_content().split()
+    )
