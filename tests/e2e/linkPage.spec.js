@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { getButton } from "./support/camera";
 import { expect, test } from "./support/fixtures";
 import { enterMailedCode, getLink, signInWithPassword } from "./support/webPages";
@@ -68,6 +69,22 @@ test("a link to a finding opens the page at that finding", async ({ server, org,
   await openReportPage({ server, org, page }, ({ findings }) => `?finding=${findings[0].id}`);
 
   await expect(getFinding(page)).toBeInViewport();
+});
+
+test("a finding's voice note plays beside its transcript", async ({ server, org, page }) => {
+  const inspector = await server.createApiClient(org.users.inspector);
+  const id = randomUUID();
+  const voiceNote = await inspector.uploadVoiceNote(org.project, id);
+  const findings = [{ voiceNoteIds: [voiceNote.id] }];
+  await inspector.createInspection(org.project, { id, findings });
+  await page.goto(server.getReportUrl(id));
+  await signInWithPassword(page, org.users.viewer);
+  const player = getFinding(page).getByLabel("Voice note");
+
+  await player.press("Space");
+
+  await expect.poll(() => player.evaluate((audio) => audio.currentTime)).toBeGreaterThan(0);
+  await expect(getFinding(page)).toContainText("The lap is open.");
 });
 
 test("a comment survives the units switch and is sent once", async ({ server, org, page }) => {

@@ -3,8 +3,10 @@ import { readFile } from "node:fs/promises";
 import path from "node:path";
 import { create as createAxios, toFormData } from "axios";
 
+const SAMPLES_DIRECTORY = path.resolve(__dirname, "../../../server/tests/samples");
+
 export function getDemoPhotoPath(fileName) {
-  return path.resolve(__dirname, "../../../server/tests/samples/photos", fileName);
+  return path.join(SAMPLES_DIRECTORY, "photos", fileName);
 }
 
 /** Returns an axios client that resolves with the reply's body and puts it in error messages. */
@@ -56,6 +58,21 @@ export class ApiClient {
       new FormData(),
     );
     return (await this.http.post(route, form)).photo;
+  }
+
+  /** Uploads the sample recording for the report with `reportId`, and returns the stored note. */
+  async uploadVoiceNote(project, reportId) {
+    const bytes = await readFile(path.join(SAMPLES_DIRECTORY, "recordings/open-lap.mp3"));
+    const fields = {
+      id: randomUUID(),
+      mediaType: "voice_note",
+      projectId: project.id,
+      parentType: "inspection",
+      parentId: reportId,
+      transcript: "The lap is open.",
+      file: new File([bytes], "open-lap.mp3", { type: "audio/mpeg" }),
+    };
+    return (await this.http.post("/media", toFormData(fields, new FormData()))).voiceNote;
   }
 
   /** Stores an inspection, by default submitted and with one finding, and returns it. */
