@@ -27,6 +27,7 @@ test("findings in the camera", async ({ page, phone, server, org, captureState }
   await getButton(page, "More defect types").click();
   await captureState("defect-types");
   await getRadio(page, "Fishmouth").click();
+  await expect(page.getByRole("dialog")).toHaveCount(0);
 
   const file = await createLibraryFile("IMG_0411.JPG", {});
   await phone.pickPhotos([file, file], () => getButton(page, "Choose from library").click());
