@@ -29,7 +29,10 @@ def portfolio(org, admin):
         admin, school, ["high"], overallCondition="good", startedAt="2026-06-01T14:00:00.000Z"
     )
     factories.create_roof(admin, depot)
-    factories.create_roof(admin, school, sections=[factories.build_section() for _ in range(2)])
+    warehouse = factories.build_section()
+    wing_outline = [corner | {"lat": corner["lat"] + 0.001} for corner in warehouse["outline"]]
+    wing = factories.build_section(name="Wing", outline=wing_outline)
+    factories.create_roof(admin, school, sections=[warehouse, wing])
 
 
 def test_signed_out_browser_returns_to_the_list_after_sign_in(client, viewer, mailer):
