@@ -40,5 +40,5 @@ test("a corner dragged across a side is refused until it is undone", async ({ pa
   await expect(page.getByText(/Two sides cross/)).toBeVisible();
   await expect(getButton(page, "Done")).toBeDisabled();
   await getButton(page, "Undo").click();
-  await expect(page.getByText("6,000 sq ft")).toBeVisible();
+  await expect(page.getByText("6,000 sq ft", { exact: true })).toBeVisible();
 });

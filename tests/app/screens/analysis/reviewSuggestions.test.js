@@ -173,7 +173,10 @@ test("an observation whose finding was deleted counts as dismissed", async () =>
 test("an observation of an unknown class can be accepted", async () => {
   await renderReview({ jobFields: { observations: [{ ...rust, label: "hail" }] } });
 
-  await acceptSuggestion();
+  await pressControl("Accept");
+  await pressControl("Open lap", "radio");
+  await pressControl("High", "radio");
+  await pressControl("Add finding");
 
   expect(await screen.findByText("Added as finding 1")).toBeOnTheScreen();
 });
