@@ -144,13 +144,11 @@ test("console setup", async ({ server, page, captureState }) => {
     "Café Nuñez;Elm Street Retail;310 Elm Street;41,9031;-87,6369;;4200",
     "Annex;Elm Street Retail;312 Elm Street;;;Sold;900",
   ];
-  await page
-    .getByLabel("Spreadsheet")
-    .setInputFiles({
-      name: "roofs.csv",
-      mimeType: "text/csv",
-      buffer: Buffer.from(rows.join("\n")),
-    });
+  await page.getByLabel("Spreadsheet").setInputFiles({
+    name: "roofs.csv",
+    mimeType: "text/csv",
+    buffer: Buffer.from(rows.join("\n")),
+  });
   await getButton(page, "Preview import").click();
   await getButton(page, "Import 2 projects").waitFor();
   await captureState("import-preview", WEB_PAGE);
