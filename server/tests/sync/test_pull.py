@@ -3,8 +3,9 @@ import json
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
+from sqlalchemy import update
 
-from parapet.models import Media, Report, db
+from parapet.models import Media, Project, Report, db
 from parapet.services.sync import pull
 from parapet.services.sync.changes import record_project_change, record_user_change
 from parapet.services.sync.serialization import serialize_photo
@@ -196,3 +197,22 @@ def test_pull_is_compressed_on_request(project, inspector):
 
     assert response.headers["Content-Encoding"] == "gzip"
     assert json.loads(gzip.decompress(response.data)) == client.pull(project).json
+
+
+def test_page_has_more_if_one_of_its_rows_changes_during_the_pull(monkeypatch, project, inspector):
+    photo = create_photo(inspector, project)
+    get_page = pull._get_page
+
+    def get_page_then_change_photo(remaining):
+        page = get_page(remaining)
+        with db.engine.begin() as connection:
+            for model, row_id in ((Project, project.id), (Media, photo.id)):
+                change = update(model).values(change_sequence=page.end + 1)
+                connection.execute(change.where(model.id == row_id))
+        return page
+
+    monkeypatch.setattr(pull, "_get_page", get_page_then_change_photo)
+
+    page = sign_in(inspector).pull(project).json
+
+    assert (page["photos"], page["hasMore"]) == ([], True)

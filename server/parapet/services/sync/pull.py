@@ -44,6 +44,8 @@ def pull_changes(
     end = project.backup_sequence if is_from_backup else project.change_sequence
     page = _get_page(Page(user, project.id, since, end))
     records = {handler.list_key: _get_records(handler, page) for handler in PULL_HANDLERS}
+    # Read again, so that hasMore covers a row that left the page during these queries.
+    db.session.refresh(project, ["change_sequence"])
     # Deleted users are always listed, so that phones overwrite the names that they hold.
     is_former_user = (User.org_id == user.org_id) & (User.status == "deleted")
     return {
