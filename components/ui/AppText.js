@@ -1,8 +1,20 @@
+import { Children, Fragment } from "react";
 import { StyleSheet, Text } from "react-native";
 
+import { bindUnits } from "../../domain/measurements/formatQuantity";
 import { FONTS, TYPOGRAPHY, useColors } from "../../styles/theme";
 
-/** `variant` is a key of TYPOGRAPHY, `weight` a key of FONTS and `color` a palette key. */
+function bindChildUnits(children) {
+  return Children.map(children, (child) => {
+    if (child?.type === Fragment) return bindChildUnits(child.props.children);
+    return typeof child === "string" ? bindUnits(child) : child;
+  });
+}
+
+/**
+ * `variant` is a key of TYPOGRAPHY, `weight` a key of FONTS and `color` a palette key. A line never
+ * breaks between a number and its unit, except in `selectable` text, which must copy as typed.
+ */
 export default function AppText({
   variant = "body",
   color = "text",
@@ -10,6 +22,7 @@ export default function AppText({
   isTabular,
   isCentered,
   style,
+  children,
   ...textProps
 }) {
   const colors = useColors();
@@ -25,7 +38,9 @@ export default function AppText({
         style,
       ]}
       {...textProps}
-    />
+    >
+      {textProps.selectable ? children : bindChildUnits(children)}
+    </Text>
   );
 }
 

@@ -1,5 +1,8 @@
 import { LABELS } from "../../constants/catalog";
 
+const QUANTITY_PATTERN =
+  /\d (sq ft|ft|mi|m²|m|km\/h|km|mph|°[CF]|squares?|each|years?|h|min|s|[KMG]B|[AP]M)(?!\w)/g;
+
 /** Rounds halves away from zero after dropping floating-point error, as the server does. */
 export function roundNumber(value, fractionDigits) {
   const scale = 10 ** fractionDigits;
@@ -28,6 +31,11 @@ export function formatByteCount(byteCount) {
   if (byteCount >= 1e9) return `${formatNumber(byteCount / 1e9, 1)} GB`;
   if (byteCount >= 1e6) return `${formatNumber(byteCount / 1e6, 1)} MB`;
   return `${Math.ceil(byteCount / 1e3)} KB`;
+}
+
+/** Replaces the spaces within each quantity in `text`, such as "58 ft", by no-break spaces. */
+export function bindUnits(text) {
+  return text.replace(QUANTITY_PATTERN, (quantity) => quantity.replace(/ /g, "\u00a0"));
 }
 
 /** Joins the truthy `parts` with a middle dot. */
