@@ -25,3 +25,8 @@ export function formatReportDate(report, timeZone) {
 export function createOptions(labelsByValue) {
   return Object.entries(labelsByValue).map(([value, label]) => ({ value, label }));
 }
+
+/** "Finding deleted. Its photos stay.", where `noun` is the capitalised name of `line`. */
+export function describeLineDeletion(line, noun) {
+  return line.photoIds.length > 0 ? `${noun} deleted. Its photos stay.` : `${noun} deleted`;
+}

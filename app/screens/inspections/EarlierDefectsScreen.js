@@ -17,7 +17,7 @@ import {
 import { describeFindingSection } from "../../../domain/inspections/findingLocation";
 import { formatDistance } from "../../../domain/measurements/formatLocation";
 import { calculateDistanceM } from "../../../domain/photos/photoPosition";
-import { getReportTitle } from "../../../domain/reports/formatReport";
+import { describeLineDeletion, getReportTitle } from "../../../domain/reports/formatReport";
 import { useInspectionEditor } from "../../../hooks/inspections/useInspectionEditor";
 import { useInspectionRoof } from "../../../hooks/inspections/useInspectionRoof";
 import { useOfferedDefects } from "../../../hooks/inspections/useOfferedDefects";
@@ -65,8 +65,7 @@ function EarlierDefects({ navigation, editor }) {
     answerDefect(defect, answer);
     if (!needsFinding && finding && hasOwnContent(finding, defect)) {
       showToast({
-        message:
-          finding.photoIds.length > 0 ? "Finding deleted. Its photos stay." : "Finding deleted",
+        message: describeLineDeletion(finding, "Finding"),
         actionLabel: "Undo",
         onAction: () => restoreFinding(finding, inspection.findings.indexOf(finding)),
       });

@@ -6,10 +6,7 @@ import TextField from "../../../components/form/TextField";
 import FindingDetails from "../../../components/inspections/FindingDetails";
 import SeverityField from "../../../components/inspections/SeverityField";
 import Badge from "../../../components/ui/Badge";
-import Button from "../../../components/ui/Button";
-import ButtonRow from "../../../components/ui/ButtonRow";
 import Screen from "../../../components/ui/Screen";
-import DictateButton from "../../../components/voice/DictateButton";
 import { LABELS, LIMITS } from "../../../constants/catalog";
 import { useDictation } from "../../../hooks/voice/useDictation";
 import { useInspectionEditor } from "../../../hooks/inspections/useInspectionEditor";
@@ -17,7 +14,6 @@ import { useInspectionRoof } from "../../../hooks/inspections/useInspectionRoof"
 import { usePhotos } from "../../../hooks/photos/usePhotos";
 import { usePreferences } from "../../../hooks/settings/usePreferences";
 import { useSession } from "../../../hooks/useSession";
-import { useToast } from "../../../hooks/useToast";
 import { findLocatedPhoto } from "../../../domain/inspections/findingLocation";
 import {
   findDefectType,
@@ -26,9 +22,10 @@ import {
 } from "../../../domain/inspections/findings";
 import MissingRecordScreen from "../MissingRecordScreen";
 import AttachedPhotos from "../photos/AttachedPhotos";
+import DeleteLineButton from "../reports/DeleteLineButton";
 import EditorGate from "../reports/EditorGate";
 import EditorNotices from "../reports/EditorNotices";
-import ActiveRecording from "../voice/ActiveRecording";
+import DictationFooter from "../voice/DictationFooter";
 import NoteCard from "../voice/NoteCard";
 import EarlierFindingCard from "./EarlierFindingCard";
 
@@ -37,7 +34,6 @@ const COMMON_DEFECT_TYPE_COUNT = 5;
 function FindingForm({ navigation, editor, index }) {
   const { report: inspection, updateFinding, deleteFinding, restoreFinding } = editor;
   const { units } = usePreferences();
-  const showToast = useToast();
   const finding = inspection.findings[index];
   const dictation = useDictation(inspection, finding.id);
   const roof = useInspectionRoof(inspection);
@@ -51,29 +47,10 @@ function FindingForm({ navigation, editor, index }) {
   ].filter(Boolean);
   const changeFinding = (changes) => updateFinding(finding.id, changes);
 
-  function removeFinding() {
-    navigation.goBack();
-    deleteFinding(finding.id);
-    showToast({
-      message:
-        finding.photoIds.length > 0 ? "Finding deleted. Its photos stay." : "Finding deleted",
-      actionLabel: "Undo",
-      onAction: () => restoreFinding(finding, index),
-    });
-  }
-
-  const footer = (
-    <>
-      {dictation.isRecording && <ActiveRecording />}
-      <ButtonRow>
-        <DictateButton dictation={dictation} />
-        <Button label="Done" onPress={navigation.goBack} />
-      </ButtonRow>
-    </>
-  );
-
   return (
-    <Screen footer={footer}>
+    <Screen
+      footer={<DictationFooter dictation={dictation} label="Done" onPress={navigation.goBack} />}
+    >
       <EditorNotices editor={editor} />
       {finding.source === "ai_accepted" && (
         <Badge
@@ -122,12 +99,12 @@ function FindingForm({ navigation, editor, index }) {
         units={units}
         onChange={changeFinding}
       />
-      <Button
-        variant="plainDanger"
-        icon="trash-outline"
-        label="Delete finding"
+      <DeleteLineButton
+        line={finding}
+        noun="Finding"
         isDisabled={dictation.isRecording}
-        onPress={removeFinding}
+        onDelete={deleteFinding}
+        onRestore={() => restoreFinding(finding, index)}
       />
     </Screen>
   );

@@ -2,12 +2,9 @@ import { StyleSheet, View } from "react-native";
 
 import DefectRow from "../../../components/repairs/DefectRow";
 import RepairItemRow from "../../../components/repairs/RepairItemRow";
-import Button from "../../../components/ui/Button";
-import ButtonRow from "../../../components/ui/ButtonRow";
 import CardList from "../../../components/ui/CardList";
 import Screen from "../../../components/ui/Screen";
 import SectionTitle from "../../../components/ui/SectionTitle";
-import DictateButton from "../../../components/voice/DictateButton";
 import { sortDefects } from "../../../domain/repairs/defectLists";
 import { isOpenDefect } from "../../../domain/repairs/defects";
 import { findDefectItem } from "../../../domain/repairs/repairDrafts";
@@ -26,7 +23,7 @@ import DeleteDraftButton from "../reports/DeleteDraftButton";
 import DraftFeedback from "../reports/DraftFeedback";
 import EditorGate from "../reports/EditorGate";
 import EditorNotices from "../reports/EditorNotices";
-import ActiveRecording from "../voice/ActiveRecording";
+import DictationFooter from "../voice/DictationFooter";
 import NoteCard from "../voice/NoteCard";
 
 /** Get the list rows of one card: its title, then `entries`, each `{item?, defect}`. */
@@ -92,13 +89,11 @@ function RepairList({ navigation, editor }) {
   }
 
   const footer = (
-    <>
-      {dictation.isRecording && <ActiveRecording />}
-      <ButtonRow>
-        <DictateButton dictation={dictation} />
-        <Button label="Review" onPress={() => navigation.navigate("RepairReview", { reportId })} />
-      </ButtonRow>
-    </>
+    <DictationFooter
+      dictation={dictation}
+      label="Review"
+      onPress={() => navigation.navigate("RepairReview", { reportId })}
+    />
   );
 
   return (

@@ -1,27 +1,23 @@
 import Field from "../../../components/form/Field";
 import OutcomeControl from "../../../components/repairs/OutcomeControl";
-import Button from "../../../components/ui/Button";
-import ButtonRow from "../../../components/ui/ButtonRow";
 import Screen from "../../../components/ui/Screen";
-import DictateButton from "../../../components/voice/DictateButton";
 import { getDefectTitle } from "../../../domain/repairs/formatDefect";
 import { usePhotos } from "../../../hooks/photos/usePhotos";
 import { useDefects } from "../../../hooks/repairs/useDefects";
 import { useRepairEditor } from "../../../hooks/repairs/useRepairEditor";
-import { useToast } from "../../../hooks/useToast";
 import { useDictation } from "../../../hooks/voice/useDictation";
 import MissingRecordScreen from "../MissingRecordScreen";
 import AttachedPhotos from "../photos/AttachedPhotos";
+import DeleteLineButton from "../reports/DeleteLineButton";
 import EditorGate from "../reports/EditorGate";
 import EditorNotices from "../reports/EditorNotices";
-import ActiveRecording from "../voice/ActiveRecording";
+import DictationFooter from "../voice/DictationFooter";
 import NoteCard from "../voice/NoteCard";
 import DefectPhotos from "./DefectPhotos";
 import { useBlankItemCleanup } from "./useBlankItemCleanup";
 
 function ItemForm({ navigation, editor, item, defect }) {
   const { report, project, setOutcome, deleteItem, restoreItem } = editor;
-  const showToast = useToast();
   const dictation = useDictation(report, item.id);
   const photoIds = [defect?.photo?.id, item.photoIds[0]];
   const { data: photosById } = usePhotos(photoIds.filter(Boolean));
@@ -29,29 +25,10 @@ function ItemForm({ navigation, editor, item, defect }) {
   const isDeferred = item.outcome === "deferred";
   useBlankItemCleanup(editor, item.id);
 
-  function removeItem() {
-    const index = report.items.indexOf(item);
-    navigation.goBack();
-    deleteItem(item.id);
-    showToast({
-      message: item.photoIds.length > 0 ? "Repair deleted. Its photos stay." : "Repair deleted",
-      actionLabel: "Undo",
-      onAction: () => restoreItem(item, index),
-    });
-  }
-
-  const footer = (
-    <>
-      {dictation.isRecording && <ActiveRecording />}
-      <ButtonRow>
-        <DictateButton dictation={dictation} />
-        <Button label="Done" onPress={navigation.goBack} />
-      </ButtonRow>
-    </>
-  );
-
   return (
-    <Screen footer={footer}>
+    <Screen
+      footer={<DictationFooter dictation={dictation} label="Done" onPress={navigation.goBack} />}
+    >
       <EditorNotices editor={editor} />
       <Field label="Outcome">
         <OutcomeControl value={item.outcome} onChange={(outcome) => setOutcome(item.id, outcome)} />
@@ -68,12 +45,12 @@ function ItemForm({ navigation, editor, item, defect }) {
         <AttachedPhotos report={report} findingId={item.id} beforePhotoId={beforePhoto?.id} />
       </Field>
       <DefectPhotos project={project} beforePhoto={beforePhoto} afterPhoto={afterPhoto} />
-      <Button
-        variant="plainDanger"
-        icon="trash-outline"
-        label="Delete repair"
+      <DeleteLineButton
+        line={item}
+        noun="Repair"
         isDisabled={dictation.isRecording}
-        onPress={removeItem}
+        onDelete={deleteItem}
+        onRestore={() => restoreItem(item, report.items.indexOf(item))}
       />
     </Screen>
   );
