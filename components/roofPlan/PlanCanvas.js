@@ -9,6 +9,7 @@ import IconButton from "../ui/IconButton";
 import OwnPosition from "./OwnPosition";
 import PlanDrawing from "./PlanDrawing";
 import PlanLegend from "./PlanLegend";
+import { useOwnPositionBox } from "./useOwnPositionBox";
 
 export const DRAWING_MARGIN = 120;
 const ZOOM_STEP = 2;
@@ -59,6 +60,7 @@ export default function PlanCanvas({
   const { size, viewport, liveViewport, gesture, fitPlan, zoomPlan } = view;
   const { plan, units } = drawingProps;
   const layerProps = { viewport, size, margin: DRAWING_MARGIN };
+  const ownPositionBox = useOwnPositionBox(location, plan.projection, viewport, size);
 
   const tap = Gesture.Tap()
     .withTestId("plan-tap")
@@ -76,7 +78,7 @@ export default function PlanCanvas({
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={LAYOUT.fill}>
           <ViewportLayer viewport={viewport} liveViewport={liveViewport}>
-            <PlanDrawing {...drawingProps} {...layerProps} />
+            <PlanDrawing ownPositionBox={ownPositionBox} {...drawingProps} {...layerProps} />
             {overlay}
             <OwnPosition location={location} projection={plan.projection} {...layerProps} />
           </ViewportLayer>

@@ -31,13 +31,14 @@ function buildGridPath(viewport, size, margin, spacing) {
 /**
  * Draws a `plan` without its pins, to `margin` beyond the view. The rest is optional: `conditions`
  * by section ID, `accuracyCircles` (`{point, tone}`), the picture's `backgroundSource`, and the
- * `pinBoxes` that labels avoid.
+ * `pinBoxes` and `ownPositionBox` that labels avoid.
  */
 function PlanDrawing({
   plan,
   conditions = {},
   accuracyCircles = [],
   pinBoxes = [],
+  ownPositionBox,
   backgroundSource,
   hasDots = true,
   viewport,
@@ -54,11 +55,12 @@ function PlanDrawing({
     polygon: entry.polygon.map(toView),
     tone: CONDITION_TONES[conditions[entry.section.id]] ?? "neutral",
   }));
+  const markerBoxes = pinBoxes.concat(ownPositionBox ?? []);
   const landmarks = layOutLandmarks(
     plan.landmarks
       .map((entry) => ({ landmark: entry.landmark, ...toView(entry) }))
       .filter((position) => isInView(position, size, margin)),
-    pinBoxes,
+    markerBoxes,
   );
   const landmarkBoxes = landmarks.flatMap(({ marker, label }) => [marker, label ?? marker]);
 
@@ -94,7 +96,7 @@ function PlanDrawing({
         ))}
         <SectionLabels
           sections={sections}
-          obstacles={[...pinBoxes, ...landmarkBoxes]}
+          obstacles={[...markerBoxes, ...landmarkBoxes]}
           scale={viewport.scale}
           units={units}
         />

@@ -18,6 +18,7 @@ import PlanLegend from "./PlanLegend";
 import PlanOmissions from "./PlanOmissions";
 import PlanPin, { PIN_FRAME } from "./PlanPin";
 import { useExtendedBounds } from "./useExtendedBounds";
+import { useOwnPositionBox } from "./useOwnPositionBox";
 
 // An outline may come close to the frame, while a pin needs room around it.
 const OUTLINE_PADDING = 22;
@@ -67,6 +68,7 @@ function FittedPlan({ plan, size, units, location, targetPhotoId, onPressPin, ..
     ],
     [plan, pinOffsets, targetPoint, viewport, size],
   );
+  const ownPositionBox = useOwnPositionBox(location, plan.projection, viewport, size);
   const accuracyCircles = useMemo(
     () =>
       [...plan.pins, ...(targetPoint ? [{ point: targetPoint }] : [])].map(
@@ -84,6 +86,7 @@ function FittedPlan({ plan, size, units, location, targetPhotoId, onPressPin, ..
         plan={plan}
         accuracyCircles={accuracyCircles}
         pinBoxes={pinBoxes}
+        ownPositionBox={ownPositionBox}
         units={units}
         {...layerProps}
         {...drawingProps}

@@ -1,11 +1,13 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
 
+import PlanText from "../../../../components/roofPlan/PlanText";
 import {
   buildRoofBackground,
   buildInspection,
   buildPhoto,
   buildRoof,
+  buildLandmark,
   buildUser,
 } from "../../../support/factories";
 import { buildUnlocatedPhoto } from "../../../support/photoFixtures";
@@ -71,6 +73,18 @@ describe("the outline editor", () => {
 
     expect(await screen.findByText("600 m²")).toBeOnTheScreen();
   });
+});
+
+test.each(["Roof", "RoofLandmarks"])("%s moves a label off the user's position", async (name) => {
+  const landmark = buildLandmark({ kind: "hatch", label: "Hatch", ...getPlanPosition(15, 10) });
+  const { services } = await openEditor(name, {}, { roofs: [{ ...roof, landmarks: [landmark] }] });
+  const getLabelY = () =>
+    screen.UNSAFE_getAllByType(PlanText).find(({ props }) => props.text === "Hatch").props.y;
+  const initialY = getLabelY();
+
+  await standAt(services, 15, 10);
+
+  expect(initialY - getLabelY()).toBeGreaterThan(18);
 });
 
 test("a removed section returns with Undo", async () => {
