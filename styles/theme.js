@@ -9,6 +9,7 @@ const sharedColors = {
   onNavy: "#FFFFFF",
   onNavySecondary: "#C3CEDD",
   dangerFill: "#B91C1C",
+  successFill: "#15733A",
   accent: "#FBBF24",
   black: "#000000",
   white: "#FFFFFF",

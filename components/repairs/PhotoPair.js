@@ -5,7 +5,7 @@ import { joinDetails } from "../../domain/measurements/formatQuantity";
 import { formatFixCaveat, formatPhotoFix } from "../../domain/photos/formatPhoto";
 import { formatShortDate } from "../../domain/repairs/formatDefect";
 import { calculateSeparation } from "../../domain/repairs/repairReview";
-import { LAYOUT, RADII, SPACING } from "../../styles/theme";
+import { LAYOUT, RADII, SPACING, useColors } from "../../styles/theme";
 import { formatDate, formatInTimeZone } from "../../utils/formatDate";
 import PhotoBadge from "../photos/PhotoBadge";
 import PhotoThumbnail from "../photos/PhotoThumbnail";
@@ -13,7 +13,7 @@ import StampedPhoto from "../photos/StampedPhoto";
 import AppText from "../ui/AppText";
 import Icon from "../ui/Icon";
 
-function PairTile({ label, icon, photo, hasStamp, timeZone, units, onPress }) {
+function PairTile({ label, badgeStyle, photo, hasStamp, timeZone, units, onPress }) {
   const date = !hasStamp && photo.takenAt && formatShortDate(photo.takenAt, timeZone);
   const stampLines = [
     photo.takenAt ? formatDate(photo.takenAt, timeZone) : "No date",
@@ -33,7 +33,7 @@ function PairTile({ label, icon, photo, hasStamp, timeZone, units, onPress }) {
         onPress={onPress}
       />
       <View style={styles.label}>
-        <PhotoBadge icon={icon} label={joinDetails(label, date)} />
+        <PhotoBadge label={joinDetails(label, date)} style={badgeStyle} />
       </View>
       {hasStamp && (
         <AppText variant="caption" color="textSecondary" isTabular>
@@ -64,6 +64,7 @@ export default function PhotoPair({
   units,
   onPress,
 }) {
+  const colors = useColors();
   if (!beforePhoto || !afterPhoto) {
     const photo = beforePhoto ?? afterPhoto;
     return photo ? (
@@ -84,7 +85,12 @@ export default function PhotoPair({
     <View style={styles.pair}>
       <View style={styles.tiles}>
         <PairTile label="Before" photo={beforePhoto} {...tileProps} />
-        <PairTile label="After" icon="checkmark-circle" photo={afterPhoto} {...tileProps} />
+        <PairTile
+          label="After"
+          badgeStyle={{ backgroundColor: colors.successFill }}
+          photo={afterPhoto}
+          {...tileProps}
+        />
       </View>
       {separation && <Separation {...separation} units={units} />}
     </View>
