@@ -1,3 +1,6 @@
+import pytest
+
+from parapet.services.projects.memberships import set_report_types
 from parapet.services.reports.submissions import reopen_report
 from parapet.services.sync.serialization import serialize_photo
 from tests.support.factories import (
@@ -10,6 +13,8 @@ from tests.support.factories import (
     sign_in,
     update_report,
 )
+
+NO_POSITION = dict.fromkeys(["lat", "lng", "accuracyM"])
 
 
 def get_view(user, report):
@@ -65,3 +70,46 @@ def test_before_photo_on_a_colleagues_phone_does_not_delay_the_lock(project, ins
     )
 
     assert repair.state == "locked"
+
+
+def get_downloadable_indexes(user, photos):
+    client = sign_in(user)
+    statuses = [client.get(f"/media/{photo.id}").status_code for photo in photos]
+    return [index for index, status in enumerate(statuses) if status == 200]
+
+
+@pytest.mark.parametrize(
+    ("located_indexes", "overlaid_index", "expected_indexes"),
+    [([0, 1, 2], None, [0]), ([1, 2], None, [1]), ([], None, [0]), ([0, 1, 2], 2, [0, 2])],
+)
+def test_repair_report_publishes_only_the_before_photos_that_it_shows(
+    project, inspector, admin, viewer, located_indexes, overlaid_index, expected_indexes
+):
+    set_report_types(admin, project, viewer, ["repair_report"])
+    photos = [
+        create_photo(inspector, project, **({} if index in located_indexes else NO_POSITION))
+        for index in range(3)
+    ]
+    finding = build_finding(photoIds=[str(photo.id) for photo in photos])
+    create_report(inspector, project, is_submitted=True, findings=[finding])
+    overlaid_id = None if overlaid_index is None else str(photos[overlaid_index].id)
+    after_photo = create_photo(inspector, project, beforePhotoId=overlaid_id)
+
+    create_repair_report(
+        inspector, project, build_repair_item(finding, photoIds=[str(after_photo.id)])
+    )
+
+    assert get_downloadable_indexes(viewer, photos) == expected_indexes
+
+
+def test_repair_report_publishes_one_photo_of_a_defect_that_it_only_lists(
+    project, inspector, admin, viewer, finding
+):
+    set_report_types(admin, project, viewer, ["repair_report"])
+    photos = [create_photo(inspector, project) for _ in range(2)]
+    listed_finding = build_finding(photoIds=[str(photo.id) for photo in photos])
+    create_report(inspector, project, is_submitted=True, findings=[finding, listed_finding])
+
+    create_repair_report(inspector, project, build_repair_item(finding))
+
+    assert get_downloadable_indexes(viewer, photos) == [0]

@@ -7,10 +7,11 @@ from sqlalchemy.dialects.postgresql import JSONPATH
 
 from parapet.defects.derivation import derive_defects
 from parapet.defects.events import DEFECT_REPORT_TYPES
-from parapet.defects.report_defects import copy_report_defects
+from parapet.defects.report_defects import copy_report_defects, get_before_photo_ids
 from parapet.models import JsonObject, Media, Report, ReportSnapshot, User, db
-from parapet.report_types import REPORT_TYPES, get_report_content
+from parapet.report_types import REPORT_TYPES, get_referenced_media_ids, get_report_content
 from parapet.schemas.stored_records import fill_missing_keys
+from parapet.services.media.media_records import get_media_by_id
 from parapet.services.permissions import (
     build_report_filter,
     get_visible_photo_fields,
@@ -55,7 +56,31 @@ def get_defect_copies(report: Report) -> list[JsonObject]:
     """Return the copies that report would hold if it were submitted now."""
     other_reports = get_last_submissions(report.project_id, Report.id != report.id)
     identity = {"id": str(report.id), "reportType": report.report_type}
-    return copy_report_defects(get_report_content(report) | identity, other_reports)
+    copies = copy_report_defects(get_report_content(report) | identity, other_reports)
+    return _keep_shown_photos(report, copies) if report.report_type == "repair_report" else copies
+
+
+def _keep_shown_photos(repair_report: Report, copies: list[JsonObject]) -> list[JsonObject]:
+    """Reduce each copy's photoIds, which are published to viewers who may read no inspection.
+
+    A repair report shows a defect's first located photo, else its first, and those that an after
+    photo was taken over.
+    """
+    project_id = repair_report.project_id
+    before_photos = get_media_by_id(project_id, get_before_photo_ids({"defects": copies}))
+    own_media = get_media_by_id(project_id, get_referenced_media_ids(repair_report))
+    located_ids = {
+        str(photo.id)
+        for photo in before_photos.values()
+        if photo.lat is not None or photo.plan_lat is not None
+    }
+    overlaid_ids = {str(media.before_photo_id) for media in own_media.values()}
+
+    def select_shown_ids(photo_ids: list[str]) -> list[str]:
+        first_ids = ([key for key in photo_ids if key in located_ids] or photo_ids)[:1]
+        return [key for key in photo_ids if key in first_ids or key in overlaid_ids]
+
+    return [copy | {"photoIds": select_shown_ids(copy["photoIds"])} for copy in copies]
 
 
 def get_project_defects(user: User, project_id: UUID) -> list[JsonObject]:
