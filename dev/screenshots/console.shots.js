@@ -5,6 +5,15 @@ import { getLink, signInWithPassword } from "../../tests/e2e/support/webPages";
 import { getTestLogin, test } from "./support/fixtures";
 import { WEB_PAGE } from "./support/webPageOptions";
 
+async function previewImport(page, rows) {
+  await page.getByLabel("Spreadsheet").setInputFiles({
+    name: "import.csv",
+    mimeType: "text/csv",
+    buffer: Buffer.from(rows.join("\n")),
+  });
+  await getButton(page, "Preview import").click();
+}
+
 test("console lists", async ({ server, page, captureState }) => {
   await page.goto(`${server.url}/console`);
   await signInWithPassword(page, getTestLogin("admin"));
@@ -132,8 +141,6 @@ test("console setup", async ({ server, page, captureState }) => {
   await otherPage.close();
   await captureState("edit-conflict", WEB_PAGE);
 
-  await page.goto(`${server.url}/console/users/import`);
-  await captureState("import-users", WEB_PAGE);
   await page.goto(`${server.url}/console/projects/import`);
   await captureState("import-projects", WEB_PAGE);
 
@@ -144,12 +151,26 @@ test("console setup", async ({ server, page, captureState }) => {
     "Café Nuñez;Elm Street Retail;310 Elm Street;41,9031;-87,6369;;4200",
     "Annex;Elm Street Retail;312 Elm Street;;;Sold;900",
   ];
-  await page.getByLabel("Spreadsheet").setInputFiles({
-    name: "roofs.csv",
-    mimeType: "text/csv",
-    buffer: Buffer.from(rows.join("\n")),
-  });
-  await getButton(page, "Preview import").click();
+  await previewImport(page, rows);
   await getButton(page, "Import 2 projects").waitFor();
   await captureState("import-preview", WEB_PAGE);
+});
+
+test("user import", async ({ server, org, page, captureState }) => {
+  await page.goto(`${server.url}/console/users/import`);
+  await signInWithPassword(page, org.users.admin);
+  await captureState("import-users", WEB_PAGE);
+
+  await previewImport(page, ["Phone,Trade", "555-0140,Roofer"]);
+  await page.locator(".field-error").waitFor();
+  await captureState("import-users-error", WEB_PAGE);
+
+  await previewImport(page, [
+    "First name,Last name,E-mail,Role,All projects",
+    `Sam,Lee,sam-${org.id.slice(0, 8)}@example.com,Foreman,Yes`,
+    `Dana,Ortiz,${org.users.inspector.email},Estimator,`,
+    "Kim,Novak,kim@example,Inspector,",
+  ]);
+  await getButton(page, "Import 2 users").waitFor();
+  await captureState("import-users-preview", WEB_PAGE);
 });

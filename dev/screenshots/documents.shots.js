@@ -7,13 +7,20 @@ import { getTestLogin, test } from "./support/fixtures";
 test("PDF pages and a stamped photo", async ({ server, outputDirectory }) => {
   const client = await server.createApiClient(getTestLogin("admin"));
   const { projects } = await client.http.get("/projects");
-  const project = projects.find(({ name }) => name === "Northgate Distribution");
-  const { inspections, dailyReports, takeoffs, photos } = await client.pullProject(project.id);
+  const pullProject = (projectName) =>
+    client.pullProject(projects.find(({ name }) => name === projectName).id);
+  const { inspections, dailyReports, takeoffs, photos } =
+    await pullProject("Northgate Distribution");
+  const harborRecords = await pullProject("Harbor Point Medical");
   const reportsByName = {
     inspection: inspections.find(({ claimNumber }) => claimNumber),
     "inspection-draft": inspections.find(({ state }) => state === "draft"),
     "daily-report": dailyReports.find(({ weather }) => weather.precip),
     takeoff: takeoffs.find(({ state }) => state === "final"),
+    "repair-report": harborRecords.repairReports[0],
+    "inspection-after-repairs": harborRecords.inspections.find(
+      ({ resolvedDefectIds }) => resolvedDefectIds.length > 0,
+    ),
   };
   await mkdir(outputDirectory, { recursive: true });
 

@@ -15,12 +15,22 @@ async function capturePages(page, server, paths, captureState) {
   }
 }
 
+async function captureMail(page, server, messagesByName, captureState) {
+  // The console's content security policy would block the messages' inline styles.
+  await page.goto(`${server.url}/dev/mailbox?to=none`);
+  for (const [name, { html }] of Object.entries(messagesByName)) {
+    await page.setContent(html);
+    await captureState(`mail-${name}`, WEB_PAGE);
+  }
+}
+
 test("report link page", async ({ server, page, captureState }) => {
   const viewer = await server.createApiClient(getTestLogin("viewer"));
   const { projects } = await viewer.http.get("/projects");
-  const records = await viewer.pullProject(
-    projects.find(({ name }) => name.startsWith("Northgate")).id,
-  );
+  const pullProject = (prefix) =>
+    viewer.pullProject(projects.find(({ name }) => name.startsWith(prefix)).id);
+  const records = await pullProject("Northgate");
+  const [repairReport] = (await pullProject("Harbor")).repairReports;
   const inspection = records.inspections.find(
     ({ inspectionPurpose }) => inspectionPurpose === "storm",
   );
@@ -32,6 +42,8 @@ test("report link page", async ({ server, page, captureState }) => {
     "link-inspection": `/r/${inspection.id}`,
     "link-daily-report": `/r/${records.dailyReports[0].id}`,
     "link-takeoff": `/r/${records.takeoffs[0].id}`,
+    "link-repair-report": `/r/${repairReport.id}`,
+    "link-defect": `/r/${repairReport.id}?defect=${repairReport.items[1].defectId}`,
     "link-unavailable": `/r/${randomUUID()}`,
     "link-damaged": "/r/3f2b8c1e",
     "admins-only": "/console",
@@ -63,6 +75,17 @@ test("site pages", async ({ server, page, captureState }) => {
   await captureState("site-account-menu", WEB_PAGE);
 });
 
+test("site of a new organisation", async ({ server, org, page, captureState }) => {
+  await page.goto(server.url);
+  await signInWithPassword(page, org.users.viewer);
+  const paths = {
+    "site-projects-uninspected": "/",
+    "site-project-empty": `/p/${org.project.id}`,
+    "site-reports-empty": "/reports",
+  };
+  await capturePages(page, server, paths, captureState);
+});
+
 test("sign-in pages", async ({ server, org, page, captureState }) => {
   await page.goto(`${server.url}/console`);
   await page.getByLabel("Work e-mail").fill("sam@example.com");
@@ -87,12 +110,15 @@ test("account deletion pages", async ({ server, org, page, captureState }) => {
   await page.goto(`${server.url}/delete-account`);
   await captureState("delete-request", WEB_PAGE);
 
-  await enterMailedCode(page, server, org.users.foreman.email);
+  await enterMailedCode(page, server, org.users.admin.email);
   await captureState("delete-confirm", WEB_PAGE);
 
   await getButton(page, "Delete my account").click();
   await page.waitForURL("**/done");
   await captureState("delete-done", WEB_PAGE);
+
+  const [deletion] = await server.getMail(org.users.admin.email);
+  await captureMail(page, server, { deletion }, captureState);
 });
 
 test("e-mails", async ({ server, org, page, captureState }) => {
@@ -115,10 +141,20 @@ test("e-mails", async ({ server, org, page, captureState }) => {
 
   const [comment, submission, code] = await server.getMail(org.users.admin.email);
   const [invitation] = await server.getMail(invitedEmail);
-  // The console's content security policy would block the messages' inline styles.
-  await page.goto(`${server.url}/dev/mailbox?to=none`);
-  for (const [name, { html }] of Object.entries({ code, invitation, submission, comment })) {
-    await page.setContent(html);
-    await captureState(`mail-${name}`, WEB_PAGE);
-  }
+  await captureMail(page, server, { code, invitation, submission, comment }, captureState);
+});
+
+test("e-mail of a sent report", async ({ server, page, captureState }) => {
+  const admin = await server.createApiClient(getTestLogin("admin"));
+  const { projects } = await admin.http.get("/projects");
+  const project = projects.find(({ name }) => name.startsWith("Lakeside"));
+  const { inspections } = await admin.pullProject(project.id);
+  const { email } = getTestLogin("viewer");
+  const message = "Grace, here is the report that we discussed.\nCall me with any questions.";
+  await admin.http.post(`/reports/${inspections[0].id}/send`, { id: randomUUID(), email, message });
+
+  const findMessage = async () =>
+    (await server.getMail(email)).find(({ subject }) => subject.includes("sent you"));
+  await expect.poll(findMessage).toBeDefined();
+  await captureMail(page, server, { "sent-report": await findMessage() }, captureState);
 });
