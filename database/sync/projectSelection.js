@@ -26,17 +26,22 @@ const IDS_WITH_UNSYNCED_WORK = `
   UNION SELECT projectId FROM settings JOIN reports ON id = substr(name, ${COMMENT_DRAFT_PREFIX.length + 1})
     WHERE name GLOB '${COMMENT_DRAFT_PREFIX}*' AND trim(value ->> '$') != ''`;
 
-// Within one day of activity a held project goes first, so that projects do not evict each other.
-const AUTOMATIC_IDS = `
-  SELECT projectId, row_number() OVER (
-    ORDER BY projectId NOT IN (${NEARBY_IDS}), iif(openedAt > ?1, openedAt, 0) DESC, status != 'active',
-      substr(lastActivityAt, 1, 10) DESC, ${IS_HELD} DESC, lastActivityAt DESC, name
-  ) AS position
-  FROM syncCursors CROSS JOIN projects ON id = projectId LEFT JOIN projectUsage USING (projectId)
-  WHERE isKept IS NOT 1 AND (status != 'closed' OR ${IS_HELD})
-  ORDER BY position LIMIT ${MAX_AUTOMATIC_PROJECT_COUNT}`;
-
 export const getRecentOpeningTime = () => Date.now() - RECENT_OPENING_MS;
+
+/** Get the IDs of the projects that the phone holds by itself, the most important first. */
+export async function getAutomaticProjectIds(database) {
+  // Within one day of activity a held project goes first, so that projects do not evict each other.
+  const rows = await database.getAll(
+    `SELECT projectId
+     FROM syncCursors CROSS JOIN projects ON id = projectId LEFT JOIN projectUsage USING (projectId)
+     WHERE isKept IS NOT 1 AND (status != 'closed' OR ${IS_HELD})
+     ORDER BY projectId NOT IN (${NEARBY_IDS}), iif(openedAt > ?, openedAt, 0) DESC, status != 'active',
+       substr(lastActivityAt, 1, 10) DESC, ${IS_HELD} DESC, lastActivityAt DESC, name
+     LIMIT ${MAX_AUTOMATIC_PROJECT_COUNT}`,
+    [getRecentOpeningTime()],
+  );
+  return rows.map(({ projectId }) => projectId);
+}
 
 /** Get the outdated cursor of the open project, or of one whose edits await a comparison; or null. */
 export function getNextUrgentCursor(database, openProjectId) {
@@ -49,28 +54,28 @@ export function getNextUrgentCursor(database, openProjectId) {
   );
 }
 
-/** Get the next outdated cursor of an unverified, kept or automatically chosen project, or null. */
-export function getNextBackgroundCursor(database) {
+/** Get the next outdated cursor of an unverified or kept project or of automaticIds, or null. */
+export function getNextBackgroundCursor(database, automaticIds) {
   return database.getFirst(
     `SELECT projectId, cursor FROM (
        SELECT DISTINCT projectId, -1 AS position FROM unverifiedRecords
        UNION ALL SELECT projectId, 0 FROM (${KEPT_IDS})
-       UNION ALL SELECT * FROM (${AUTOMATIC_IDS})
+       UNION ALL SELECT value, key + 1 FROM json_each(?)
      ) CROSS JOIN syncCursors USING (projectId) CROSS JOIN projects ON id = projectId
      WHERE ${IS_OUTDATED} AND (position <= 0 OR status != 'closed') ORDER BY position LIMIT 1`,
-    [getRecentOpeningTime()],
+    [JSON.stringify(automaticIds)],
   );
 }
 
-/** Get some of the held projects that are not open, kept or chosen and have no unsynced work. */
-export async function getEvictableProjectIds(database, openProjectId) {
+/** Get some of the held projects that are not open, kept or automatic and have no unsynced work. */
+export async function getEvictableProjectIds(database, automaticIds, openProjectId) {
   const rows = await database.getAll(
     `SELECT projectId FROM syncCursors
-     WHERE ${IS_HELD} AND projectId IS NOT ?2 AND NOT ${HAS_UNVERIFIED_RECORDS}
-       AND projectId NOT IN (SELECT projectId FROM (${AUTOMATIC_IDS}))
+     WHERE ${IS_HELD} AND projectId NOT IN (SELECT value FROM json_each(?))
+       AND projectId IS NOT ? AND NOT ${HAS_UNVERIFIED_RECORDS}
        AND projectId NOT IN (${KEPT_IDS} UNION ${IDS_WITH_UNSYNCED_WORK})
      LIMIT ${MAX_EVICTIONS_PER_TRANSACTION}`,
-    [getRecentOpeningTime(), openProjectId],
+    [JSON.stringify(automaticIds), openProjectId],
   );
   return rows.map(({ projectId }) => projectId);
 }

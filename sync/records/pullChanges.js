@@ -3,6 +3,7 @@ import { upsertRecords } from "../../database/records";
 import { getEpoch, getUnverifiedEpoch, insertLostFile } from "../../database/sync/epochs";
 import { requeueReportsWithPhotos, requeueResentComments } from "../../database/sync/pendingEdits";
 import {
+  getAutomaticProjectIds,
   getEvictableProjectIds,
   getNextBackgroundCursor,
   getNextUrgentCursor,
@@ -95,13 +96,15 @@ async function pullPages(context, getNextCursor) {
   return true;
 }
 
+/** Rank the projects, and evict some of those that are not chosen. */
 function evictNextProjects({ database, getOpenProjectId }) {
   return database.runTransaction(async (transaction) => {
-    const projectIds = await getEvictableProjectIds(transaction, getOpenProjectId());
+    const automaticIds = await getAutomaticProjectIds(transaction);
+    const projectIds = await getEvictableProjectIds(transaction, automaticIds, getOpenProjectId());
     if (projectIds.length > 0) {
       await deleteSyncedRecords(transaction, projectIds);
     }
-    return projectIds.length > 0;
+    return { automaticIds, hasEvicted: projectIds.length > 0 };
   });
 }
 
@@ -115,8 +118,10 @@ export function pullUrgentProjects(context) {
 /** Evict the projects that the phone no longer chooses, and pull the others that are behind. */
 export async function pullBackgroundProjects(context) {
   while (!context.hasWaitingSync() && !context.signal?.aborted) {
-    if (!(await evictNextProjects(context))) {
-      await pullPages(context, getNextBackgroundCursor);
+    const { automaticIds, hasEvicted } = await evictNextProjects(context);
+    if (!hasEvicted) {
+      // The ranking is reused: whatever adds a project to it also queues a sync, which ends these pulls.
+      await pullPages(context, (database) => getNextBackgroundCursor(database, automaticIds));
       return;
     }
   }
