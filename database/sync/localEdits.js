@@ -2,7 +2,7 @@ import { produce } from "immer";
 
 import { addDefaults, omitUnchangedDefaults } from "../../domain/records/recordDefaults";
 import { getProjectId } from "../../domain/records/recordTypes";
-import { deletePendingEdit, getPendingEdit } from "./pendingEdits";
+import { deletePendingEdits, getPendingEdit } from "./pendingEdits";
 import { deleteRecord, getStoredRecord, upsertRecords } from "../records";
 
 async function writeEdit(transaction, tableName, storedRecord, record, isReady) {
@@ -62,7 +62,7 @@ export function markRecordReady(database, recordId) {
 export function discardLocalRecord(database, tableName, recordId) {
   return database.runTransaction(async (transaction) => {
     await deleteRecord(transaction, tableName, recordId);
-    await deletePendingEdit(transaction, recordId);
+    await deletePendingEdits(transaction, [recordId]);
   });
 }
 
@@ -72,7 +72,7 @@ export function revertLocalRecord(database, recordId) {
     const edit = await getPendingEdit(transaction, recordId);
     if (edit?.serverRecord) {
       await upsertRecords(transaction, edit.tableName, [edit.serverRecord]);
-      await deletePendingEdit(transaction, recordId);
+      await deletePendingEdits(transaction, [recordId]);
     } else if (edit) {
       await discardLocalRecord(transaction, edit.tableName, recordId);
     }

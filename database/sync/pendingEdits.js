@@ -153,8 +153,11 @@ export function setBaseRecord(database, recordId, baseRecord) {
   ]);
 }
 
-export function deletePendingEdit(database, recordId) {
-  return database.run("DELETE FROM pendingEdits WHERE recordId = ?", [recordId]);
+export function deletePendingEdits(database, recordIds) {
+  return database.run(
+    "DELETE FROM pendingEdits WHERE recordId IN (SELECT value FROM json_each(?))",
+    [JSON.stringify(recordIds)],
+  );
 }
 
 /** Push again the edits that were refused for lack of access, which the user may have regained. */

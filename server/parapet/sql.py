@@ -26,8 +26,14 @@ def match_ids(column: SQLColumnExpression[Any], ids: Iterable[UUID]) -> ColumnEl
 
 def acquire_advisory_lock(key: UUID) -> None:
     """Block until no other transaction holds key, then hold it until this one ends."""
-    lock_id = int.from_bytes(key.bytes[8:], signed=True)
-    db.session.execute(select(func.pg_advisory_xact_lock(literal(lock_id, BigInteger))))
+    acquire_advisory_locks([key])
+
+
+def acquire_advisory_locks(keys: Iterable[UUID]) -> None:
+    """Acquire the locks of keys in one statement, in a fixed order that rules out deadlocks."""
+    lock_ids = sorted(int.from_bytes(key.bytes[8:], signed=True) for key in keys)
+    lock_id = func.unnest(literal(lock_ids, ARRAY(BigInteger))).column_valued()
+    db.session.execute(select(func.pg_advisory_xact_lock(lock_id)))
 
 
 def release_connection() -> None:

@@ -11,7 +11,7 @@ import { getEpoch, markCoeditedRecords } from "../../database/sync/epochs";
 import { skipCoveredRange } from "../../database/sync/syncCursors";
 import { getRecordType } from "../../domain/records/recordTypes";
 import { removeInvalidCharacters } from "../../utils/removeInvalidCharacters";
-import { applyAcknowledgement, applyRejection } from "./pushReplies";
+import { applyAcknowledgements, applyRejection } from "./pushReplies";
 
 // Of JSON, before compression. A larger record is sent alone.
 const MAX_BATCH_CHARACTER_COUNT = 300_000;
@@ -66,15 +66,16 @@ function applyResults(database, recordIds, { results, coveredRanges }) {
         await skipCoveredRange(transaction, range);
       }
     }
-    const bodies = results.flatMap(({ body }) => body ?? []);
+    const bodiesById = new Map(
+      results.flatMap(({ body }, index) => (body ? [[recordIds[index], body]] : [])),
+    );
     await markCoeditedRecords(
       transaction,
-      bodies.flatMap(({ appliedRev, ...records }) => Object.values(records)),
+      [...bodiesById.values()].flatMap(({ appliedRev, ...records }) => Object.values(records)),
     );
-    for (const [index, { body, error }] of results.entries()) {
-      if (!error) {
-        await applyAcknowledgement(transaction, recordIds[index], body);
-      } else if (isRejection(error)) {
+    await applyAcknowledgements(transaction, bodiesById);
+    for (const [index, { error }] of results.entries()) {
+      if (error && isRejection(error)) {
         await applyRejection(transaction, recordIds[index], error);
       }
     }

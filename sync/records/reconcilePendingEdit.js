@@ -4,7 +4,7 @@ import { getStoredRecord, upsertRecords } from "../../database/records";
 import { insertConflictCopy } from "../../database/sync/conflictCopies";
 import { deferConflict, hasOpenEditor } from "../../database/sync/deferredConflicts";
 import { revertLocalRecord } from "../../database/sync/localEdits";
-import { deletePendingEdit, setServerRecord } from "../../database/sync/pendingEdits";
+import { deletePendingEdits, setServerRecord } from "../../database/sync/pendingEdits";
 import { getConflictPolicy, isRefusedDeletion } from "../../domain/conflicts/conflictPolicy";
 import { addDefaults } from "../../domain/records/recordDefaults";
 import { addProvisionalFields, getRecordType } from "../../domain/records/recordTypes";
@@ -53,7 +53,7 @@ async function rebaseEdit(transaction, tableName, serverRecord, editedRecord, re
 }
 
 async function replaceEdit(transaction, tableName, { localRecord, serverRecord }) {
-  await deletePendingEdit(transaction, localRecord.id);
+  await deletePendingEdits(transaction, [localRecord.id]);
   await upsertRecords(transaction, tableName, [
     addProvisionalFields(tableName, serverRecord, localRecord),
   ]);

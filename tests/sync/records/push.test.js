@@ -3,6 +3,7 @@ import { AxiosError } from "axios";
 import { getConflictCopies } from "../../../database/sync/conflictCopies";
 import { insertLocalRecord, markRecordReady } from "../../../database/sync/localEdits";
 import { getReport } from "../../../database/queries/reports";
+import { selectRecords } from "../../../database/records";
 import { countUnsyncedWork } from "../../../database/sync/unsyncedWork";
 import { buildErrorReply } from "../../support/createFakeServer";
 import {
@@ -178,6 +179,27 @@ describe("batches", () => {
     await client.syncOnce();
 
     expect(getBatchKeys(client)).toEqual(expected);
+  });
+
+  test("stores the acknowledgements of a batch around a record that was edited meanwhile", async () => {
+    const client = await createSyncedClient();
+    const photos = await insertPhotos(client, 3, { rev: 0 });
+    await insertLocalRecord(client.database, "reports", buildTakeoff({ rev: 0 }));
+    client.services.http.addRoute("POST /sync", async (request) => {
+      if (request.body.takeoff) {
+        await client.editRecord("photos", photos[1].id, { caption: "Drain" });
+      }
+      return client.server.handlePush(request);
+    });
+
+    await client.syncOnce();
+
+    expect(await selectRecords(client.database, "photos", "ORDER BY rowid")).toMatchObject([
+      { rev: 1 },
+      { rev: 2, caption: "Drain" },
+      { rev: 1 },
+    ]);
+    expect((await countUnsyncedWork(client.database)).totalCount).toBe(0);
   });
 
   test("halves a batch that a proxy finds too large", async () => {

@@ -13,7 +13,7 @@ from parapet.services.permissions import get_writable_project
 from parapet.services.sync.changes import record_project_change
 from parapet.services.sync.push import PushResult
 from parapet.services.sync.serialization import serialize_photo
-from parapet.sql import acquire_advisory_lock, match_ids
+from parapet.sql import acquire_advisory_locks, match_ids
 
 # Each mutation holds an advisory lock, and PostgreSQL budgets 64 locks for a transaction.
 MAX_GROUP_SIZE = 40
@@ -39,8 +39,7 @@ def push_new_photos(user: User, mutations: list[dict[str, Any]]) -> list[PushRes
     photo_ids = {mutation["values"]["id"] for mutation in mutations}
     if not len(mutation_ids) == len(photo_ids) == len(mutations):
         return None
-    for mutation_id in sorted(mutation_ids):
-        acquire_advisory_lock(mutation_id)
+    acquire_advisory_locks(mutation_ids)
     project = get_writable_project(user, mutations[0]["values"]["project_id"])
     change_sequence = record_project_change(project.id)
     has_known_id = exists().where(match_ids(Media.id, photo_ids)) | exists().where(
