@@ -1,6 +1,7 @@
 """Planar geometry. A point is a complex number, and a polygon's last point joins its first."""
 
-from itertools import combinations, pairwise
+from bisect import bisect
+from itertools import chain, combinations, pairwise, product
 
 Edge = tuple[complex, complex]
 
@@ -43,10 +44,18 @@ def calculate_covered_area(points: list[complex], others: list[list[complex]]) -
     covers = [other for other in others if _have_overlapping_bounds(points, other)]
     if not covers:
         return 0
+    edges = get_edges(points)
+    cover_edges = [
+        edge
+        for cover in covers
+        for edge in get_edges(cover)
+        if _have_overlapping_bounds(points, list(edge))
+    ]
+    pairs = [*product(edges, cover_edges), *combinations(cover_edges, 2)]
+    crossings = [_find_crossing(*pair) for pair in pairs if _is_crossing(*pair)]
+    vertices = [*points, *(point for edge in cover_edges for point in edge)]
     # Between the y values of the vertices and crossings, the covered width is linear in y.
-    edges = [edge for polygon in [points, *covers] for edge in get_edges(polygon)]
-    crossings = [_find_crossing(*pair) for pair in combinations(edges, 2) if _is_crossing(*pair)]
-    levels = sorted({start.imag for start, _ in edges} | {point.imag for point in crossings})
+    levels = sorted({point.imag for point in [*vertices, *crossings]})
     return sum(
         (end - start) * _calculate_covered_width(points, covers, (start + end) / 2)
         for start, end in pairwise(levels)
@@ -67,14 +76,18 @@ def _have_overlapping_bounds(first: list[complex], second: list[complex]) -> boo
 
 
 def _calculate_covered_width(points: list[complex], covers: list[list[complex]], y: float) -> float:
-    def is_covered(point: complex) -> bool:
-        return contains_point(points, point) and any(contains_point(c, point) for c in covers)
+    own_x_values = find_horizontal_crossings(points, y)
+    cover_x_values = [find_horizontal_crossings(cover, y) for cover in covers]
 
-    x_values = sorted(x for other in [points, *covers] for x in find_horizontal_crossings(other, y))
+    def is_covered(x: float) -> bool:
+        """A point is inside a polygon if an odd number of its crossings precede it."""
+        return bisect(own_x_values, x) % 2 == 1 and any(
+            bisect(x_values, x) % 2 == 1 for x_values in cover_x_values
+        )
+
+    all_x_values = sorted(chain(own_x_values, *cover_x_values))
     return sum(
-        end - start
-        for start, end in pairwise(x_values)
-        if is_covered(complex((start + end) / 2, y))
+        end - start for start, end in pairwise(all_x_values) if is_covered((start + end) / 2)
     )
 
 

@@ -3,7 +3,8 @@ import pytest
 from alembic import command
 from sqlalchemy import select
 
-from parapet.models import Report, db
+from parapet.models import Report, Roof, db
+from tests.support import factories
 from tests.support.databases import (
     build_alembic_config,
     migrate_database,
@@ -47,6 +48,25 @@ def test_release_dump_works_after_all_migrations(new_settings, dump_path):
             assert reader.get(f"/reports/{report.id}").json["reportType"] == report.report_type
             if report.is_being_revised:
                 assert update_report(report, state="submitted").snapshot_number == 2
+
+
+def test_migration_calculates_the_areas_of_stored_roofs(new_settings):
+    database_url = new_settings["DATABASE_URL"]
+    migrate_database(database_url)
+    with open_installation(new_settings):
+        org = factories.create_org()
+        admin = factories.create_user(org, "admin")
+        sections = [factories.build_section(outlineSource="walked") for _ in range(2)]
+        factories.create_roof(admin, factories.create_project(org), sections=sections)
+        factories.create_roof(admin, factories.create_project(org), sections=[])
+    command.downgrade(build_alembic_config(database_url), "0012")
+
+    migrate_database(database_url)
+
+    with open_installation(new_settings):
+        query = select(Roof.net_areas_sq_m, Roof.is_area_approximate).order_by(Roof.net_areas_sq_m)
+        rows = [tuple(row) for row in db.session.execute(query)]
+    assert rows == [([], False), (pytest.approx([2213, 0], abs=1), True)]
 
 
 def test_migrations_can_be_reverted(new_settings):

@@ -118,6 +118,34 @@ def test_csv_has_every_matching_project_as_text(org, console):
     assert [row["Building"] for row in rows] == [f"'{name}" for name in names]
 
 
+def download_roof_area(browser):
+    content = browser.get("/files/projects.csv").data.decode("utf-8-sig")
+    [row] = csv.DictReader(io.StringIO(content))
+    return row["Roof area (sq ft)"], row["Area is approximate"]
+
+
+@pytest.mark.parametrize(
+    ("outline_sources", "expected_cells"),
+    [
+        (["measured"], ("23818", "No")),
+        (["measured", "walked"], ("23818", "Yes")),  # The two sections cover each other.
+        ([], ("", "")),
+    ],
+)
+def test_csv_has_the_area_of_the_last_edit(
+    project, admin, console, outline_sources, expected_cells
+):
+    outline = factories.build_section()["outline"][:3]
+    roof = factories.create_roof(
+        admin, project, sections=[factories.build_section(outline=outline)]
+    )
+    sections = [factories.build_section(outlineSource=source) for source in outline_sources]
+
+    factories.create_roof(admin, project, id=str(roof.id), rev=1, sections=sections)
+
+    assert download_roof_area(console) == expected_cells
+
+
 @pytest.mark.parametrize("path", ["/", "/?sort=area", "/files/projects.csv"])
 def test_query_count_is_the_same_for_3000_projects_as_for_30(org, portfolio, console, path):
     query_counts = []

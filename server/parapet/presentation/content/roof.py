@@ -81,7 +81,7 @@ def build_section_table(roof: JsonObject | None, record: JsonObject, units: str)
         _build_section_row(index, section, ratings.get(section["id"], {}), areas[index], units)
         for index, section in enumerate(sections)
     ]
-    total = ["Total", "", "", "", format_area(sum(areas), sections, units)]
+    total = ["Total", "", "", "", format_area(sum(areas), is_approximate(sections), units)]
     table = Table(SECTION_COLUMNS, rows, [total] if len(sections) > 1 else [])
     return [Caption(APPROXIMATION_NOTE), table] if is_approximate(sections) else [table]
 
@@ -103,7 +103,7 @@ def _build_section_row(
         format_date(date.fromisoformat(warranty_end)) if warranty_end else "",
         build_condition_badge(rating.get("condition")),
         "" if years is None else f"{format_number(years)} {'year' if years == 1 else 'years'}",
-        format_area(area, [section], units),
+        format_area(area, is_approximate([section]), units),
     ]
 
 

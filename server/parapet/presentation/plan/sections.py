@@ -43,12 +43,8 @@ def is_approximate(sections: Sequence[JsonObject]) -> bool:
     return any(section["outlineSource"] != "measured" for section in sections)
 
 
-def calculate_section_areas(sections: Sequence[JsonObject], units: str) -> list[int]:
-    """Return whole square meters for metric units, else whole square feet.
-
-    An overlap belongs to the smaller section, or of two equal ones to the earlier.
-    """
-    sq_m_per_unit = 1 if units == "metric" else METERS_PER_FOOT**2
+def calculate_net_areas_sq_m(sections: Sequence[JsonObject]) -> list[float]:
+    """An overlap belongs to the smaller section, or of two equal ones to the earlier."""
     gross_areas = list(map(calculate_area_sq_m, sections))
     order = sorted(range(len(sections)), key=lambda index: round_number(gross_areas[index], 0))
     areas = []
@@ -56,23 +52,32 @@ def calculate_section_areas(sections: Sequence[JsonObject], units: str) -> list[
         origin = get_position(section["outline"][0])
         others = [project_outline(sections[other], origin) for other in order[: order.index(index)]]
         overlap = calculate_covered_area(project_outline(section, origin), others)
-        area = gross_areas[index] - (overlap if overlap >= MIN_OVERLAP_SQ_M else 0)
-        areas.append(int(round_number(area / sq_m_per_unit, 0)))
+        areas.append(gross_areas[index] - (overlap if overlap >= MIN_OVERLAP_SQ_M else 0))
     return areas
+
+
+def round_areas(areas_sq_m: Sequence[float], units: str) -> list[int]:
+    """Return whole square meters for metric units, else whole square feet."""
+    sq_m_per_unit = 1 if units == "metric" else METERS_PER_FOOT**2
+    return [int(round_number(area / sq_m_per_unit, 0)) for area in areas_sq_m]
+
+
+def calculate_section_areas(sections: Sequence[JsonObject], units: str) -> list[int]:
+    return round_areas(calculate_net_areas_sq_m(sections), units)
 
 
 def calculate_total_area(sections: Sequence[JsonObject], units: str) -> int:
     return sum(calculate_section_areas(sections, units))
 
 
-def format_area(area: int, sections: Sequence[JsonObject], units: str) -> str:
-    """Return "39,900 sq ft", or "approx. 39,900 sq ft" if any section was walked or traced."""
+def format_area(area: int, is_area_approximate: bool, units: str) -> str:
+    """Return "39,900 sq ft" or "approx. 39,900 sq ft"."""
     text = f"{format_number(area, 0)} {LABELS['unit'][DISPLAY_UNITS[units]['area']]}"
-    return f"approx. {text}" if is_approximate(sections) else text
+    return f"approx. {text}" if is_area_approximate else text
 
 
 def describe_area(sections: Sequence[JsonObject], units: str) -> str:
-    return format_area(calculate_total_area(sections, units), sections, units)
+    return format_area(calculate_total_area(sections, units), is_approximate(sections), units)
 
 
 def find_section_index(

@@ -1,6 +1,5 @@
 """The state of each roof that a user reaches, in a fixed number of queries."""
 
-from collections.abc import Collection, Sequence
 from datetime import date, timedelta
 from typing import NamedTuple
 from uuid import UUID
@@ -10,7 +9,6 @@ from sqlalchemy import ColumnElement, func, literal, select, true
 from parapet.clock import get_now
 from parapet.models import (
     DefectSummary,
-    JsonObject,
     Project,
     Report,
     ReportSnapshot,
@@ -19,10 +17,10 @@ from parapet.models import (
     db,
 )
 from parapet.presentation.formatting import to_project_time
+from parapet.presentation.plan.sections import round_areas
 from parapet.services.permissions import build_project_filter, build_report_type_filter
 from parapet.services.projects.defect_summaries import build_summary_condition
 from parapet.services.reports.snapshots import IS_LATEST_SNAPSHOT
-from parapet.sql import match_ids
 
 REPAIR_PERIOD = timedelta(days=365)
 INSPECTION_INTERVAL = timedelta(days=183)
@@ -43,6 +41,8 @@ class ProjectOverview(NamedTuple):
     inspection_started_at: str | None
     condition: str | None
     are_inspections_readable: bool
+    net_areas_sq_m: list[float] | None
+    is_area_approximate: bool | None
 
     @property
     def open_counts(self) -> dict[str, int]:
@@ -58,6 +58,10 @@ class ProjectOverview(NamedTuple):
         earliest_date = (get_now() - INSPECTION_INTERVAL).date()
         is_tracked = self.status != "closed" and self.are_inspections_readable
         return is_tracked and (self.inspection_date or date.min) < earliest_date
+
+    def get_roof_area(self, units: str) -> int | None:
+        """Return None if the roof has no sections."""
+        return sum(round_areas(self.net_areas_sq_m, units)) if self.net_areas_sq_m else None
 
 
 def get_project_overviews(user: User, *conditions: ColumnElement[bool]) -> list[ProjectOverview]:
@@ -89,19 +93,14 @@ def get_project_overviews(user: User, *conditions: ColumnElement[bool]) -> list[
             inspection.c.started_at,
             inspection.c.condition,
             build_report_type_filter(user, Project.id, literal("inspection")),
+            Roof.net_areas_sq_m,
+            Roof.is_area_approximate,
         )
         .select_from(Project)
         .outerjoin(DefectSummary, build_summary_condition(user))
         .outerjoin(inspection, true())
+        .outerjoin(Roof, Roof.project_id == Project.id)
         .where(build_project_filter(user), *conditions)
         .order_by(Project.sort_name, Project.id)
     )
     return [ProjectOverview(*row) for row in db.session.execute(query)]
-
-
-def get_roof_sections(project_ids: Collection[UUID]) -> dict[UUID, Sequence[JsonObject]]:
-    """Return the sections of each project's roof, without the projects that have none."""
-    query = select(Roof.project_id, Roof.content["sections"]).where(
-        match_ids(Roof.project_id, project_ids)
-    )
-    return {project_id: sections for project_id, sections in db.session.execute(query) if sections}

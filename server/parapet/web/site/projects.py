@@ -11,13 +11,9 @@ from parapet.exports.file_names import build_file_name
 from parapet.exports.project_list import render_project_csv
 from parapet.presentation.content.blocks import Figure
 from parapet.presentation.formatting import format_number
-from parapet.presentation.plan.sections import calculate_total_area, describe_area
+from parapet.presentation.plan.sections import format_area
 from parapet.services.projects.project_cards import get_project_cards
-from parapet.services.projects.project_overviews import (
-    ProjectOverview,
-    get_project_overviews,
-    get_roof_sections,
-)
+from parapet.services.projects.project_overviews import ProjectOverview, get_project_overviews
 from parapet.web.display_units import get_browser_units
 from parapet.web.paging import build_search_conditions, slice_page
 from parapet.web.search import match_project
@@ -58,8 +54,9 @@ def list_projects() -> str:
         order=order,
         cards=get_project_cards(project_ids, g.user),
         areas={
-            project_id: describe_area(sections, units)
-            for project_id, sections in get_roof_sections(project_ids).items()
+            overview.id: format_area(area, bool(overview.is_area_approximate), units)
+            for overview in page.items
+            if (area := overview.get_roof_area(units)) is not None
         },
     )
 
@@ -67,8 +64,7 @@ def list_projects() -> str:
 @blueprint.get("/files/projects.csv")
 def download_projects() -> Response:
     overviews = _load_sorted_overviews(*_get_sort())
-    sections_by_id = get_roof_sections([overview.id for overview in overviews])
-    content = render_project_csv(overviews, sections_by_id, get_browser_units())
+    content = render_project_csv(overviews, get_browser_units())
     return build_download(content, build_file_name([g.user.org.name, "projects"], "csv"))
 
 
@@ -97,11 +93,8 @@ def _get_sort_values(overviews: Sequence[ProjectOverview], sort: str) -> Sequenc
         case "inspection":
             return [overview.inspection_date for overview in overviews]
         case "area":
-            sections_by_id = get_roof_sections([overview.id for overview in overviews])
-            areas = {
-                key: calculate_total_area(value, "metric") for key, value in sections_by_id.items()
-            }
-            return [areas.get(overview.id) for overview in overviews]
+            units = get_browser_units()
+            return [overview.get_roof_area(units) for overview in overviews]
     return range(len(overviews))
 
 
