@@ -4,6 +4,9 @@ import { Platform } from "react-native";
 
 import { encodeHex } from "../utils/encodeHex";
 
+// Long enough for iOS to deliver the replies that it received while the app was suspended.
+const CANCELLATION_TIMEOUT_MS = 10_000;
+
 // Paths.join leaves these characters unescaped, and java.net.URI rejects them on Android.
 const buildUri = (path) => Paths.join(Paths.document, path).replace(/[[\]^|]/g, encodeURIComponent);
 const getFile = (path) => new File(buildUri(path));
@@ -37,6 +40,31 @@ async function runWithTemporaryFile(runTask) {
   }
 }
 
+/**
+ * Native tasks start one at a time, and a task ignores a cancellation that precedes its start. It
+ * could then hold its transfer slot indefinitely, so it is released, which cancels it again.
+ */
+function runUploadTask(task, signal) {
+  return new Promise((resolve, reject) => {
+    let timer;
+    function releaseTask() {
+      task.release();
+      reject(new Error(`upload task did not end ${CANCELLATION_TIMEOUT_MS} ms after its abort`));
+    }
+    function startTimer() {
+      timer = setTimeout(releaseTask, CANCELLATION_TIMEOUT_MS);
+    }
+    signal.addEventListener("abort", startTimer);
+    task
+      .uploadAsync()
+      .finally(() => {
+        signal.removeEventListener("abort", startTimer);
+        clearTimeout(timer);
+      })
+      .then(resolve, reject);
+  });
+}
+
 async function uploadFile(file, { url, headers, fields, mimeType, isBackground, ...events }) {
   const task = file.createUploadTask(url, {
     uploadType: UploadType.MULTIPART,
@@ -48,7 +76,7 @@ async function uploadFile(file, { url, headers, fields, mimeType, isBackground, 
     signal: events.signal,
     onProgress: ({ bytesSent, totalBytes }) => events.onProgress?.(bytesSent / totalBytes),
   });
-  const { status, body } = await task.uploadAsync();
+  const { status, body } = await runUploadTask(task, events.signal);
   return { status, body };
 }
 

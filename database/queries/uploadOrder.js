@@ -36,7 +36,7 @@ export function claimDueUploads(database, maxCount) {
   return database.runTransaction(async (transaction) => {
     const rows = await transaction.getAll(
       `${DUE_UPLOADS} SELECT * FROM dueUploads ORDER BY rank, createdAt, rowNumber LIMIT ?`,
-      [Date.now(), Number.isFinite(maxCount) ? maxCount : -1],
+      [Date.now(), maxCount],
     );
     await transaction.run(
       "UPDATE uploads SET state = 'uploading' WHERE id IN (SELECT value FROM json_each(?))",

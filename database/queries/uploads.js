@@ -66,6 +66,12 @@ export async function getNextAttemptTime(database) {
   return row?.nextAttemptAt ?? null;
 }
 
+/** Get the size of the largest pending file, or 0 if there is none. */
+export async function getMaxUploadByteCount(database) {
+  const row = await database.getFirst("SELECT MAX(byteCount) AS byteCount FROM pendingUploads");
+  return row.byteCount ?? 0;
+}
+
 /** Requeue the rows left in state uploading, except activeIds, whose transfers are running. */
 export function requeueInterruptedUploads(database, activeIds) {
   return database.run(

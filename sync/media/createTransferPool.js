@@ -1,12 +1,23 @@
 import { MAX_CONCURRENT_UPLOAD_COUNT, UPLOAD_STALL_TIMEOUT_MS } from "../../constants/media";
+import { getMaxUploadByteCount } from "../../database/queries/uploads";
+
+// iOS keeps a copy of each file in its background transfer. This bounds those copies.
+const MAX_FREE_SPACE_SHARE = 0.5;
 
 /** Track the running transfers: their concurrency limit, stall timeout and cancellation. */
-export function createTransferPool({ files, appState }) {
+export function createTransferPool({ files, appState }, database) {
   const transfersById = new Map();
   let stallTimer;
 
   // iOS suspends JavaScript in the background and schedules the handed-over transfers itself.
   const isManagedBySystem = () => files.hasBackgroundTransfer && !appState.getIsActive();
+
+  async function getSlotCount() {
+    if (!isManagedBySystem()) return MAX_CONCURRENT_UPLOAD_COUNT;
+    const spareByteCount = (await files.getFreeBytes()) * MAX_FREE_SPACE_SHARE;
+    const slotByteCount = Math.max(await getMaxUploadByteCount(database), 1);
+    return Math.max(Math.floor(spareByteCount / slotByteCount), MAX_CONCURRENT_UPLOAD_COUNT);
+  }
 
   function abortTransfers() {
     transfersById.forEach(({ controller }) => controller.abort());
@@ -26,11 +37,7 @@ export function createTransferPool({ files, appState }) {
     isManagedBySystem,
     restartStallTimer,
     getActiveIds: () => [...transfersById.keys()],
-
-    getFreeSlotCount: () =>
-      isManagedBySystem()
-        ? Infinity
-        : Math.max(MAX_CONCURRENT_UPLOAD_COUNT - transfersById.size, 0),
+    getFreeSlotCount: async () => Math.max((await getSlotCount()) - transfersById.size, 0),
 
     /** Run `runTransfer(signal)` in a slot. The returned promise settles after the slot is free. */
     startTransfer(uploadId, runTransfer) {

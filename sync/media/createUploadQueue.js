@@ -38,7 +38,7 @@ export function createUploadQueue({
 }) {
   const { network, appState } = services;
   const progress = createUploadProgress();
-  const pool = createTransferPool(services);
+  const pool = createTransferPool(services, database);
   const sendUpload = createUploadSender({ services, database, transferPriority });
   const dispatchQueue = createTaskQueue();
   // Uploads whose next or running attempt does not count towards MAX_UPLOAD_ATTEMPT_COUNT.
@@ -106,7 +106,7 @@ export function createUploadQueue({
   async function dispatchUploads() {
     // The system's background transfer waits for a connection, which a suspended app cannot do.
     const canTransfer = isReachable || pool.isManagedBySystem();
-    if (!isRunning || isPaused || !canTransfer || pool.getFreeSlotCount() === 0) return;
+    if (!isRunning || isPaused || !canTransfer || (await pool.getFreeSlotCount()) === 0) return;
 
     const nextAttemptAt = await getNextAttemptTime(database);
     if (nextAttemptAt === null) {
@@ -119,7 +119,7 @@ export function createUploadQueue({
     }
 
     const headers = await getAuthHeaders();
-    const uploads = await claimDueUploads(database, pool.getFreeSlotCount());
+    const uploads = await claimDueUploads(database, await pool.getFreeSlotCount());
     if (!isRunning) return;
     for (const upload of uploads) {
       pool
