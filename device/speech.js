@@ -15,6 +15,7 @@ async function getCapabilities(locale) {
   const platformFields =
     Platform.OS === "ios"
       ? {
+          iosVersion: Number.parseInt(Platform.Version, 10),
           isLocaleOnDevice:
             requireNativeModule("SpeechSupport").supportsOnDeviceRecognition(locale),
         }
@@ -22,16 +23,23 @@ async function getCapabilities(locale) {
   return { platform: Platform.OS, supportedLocales: locales, ...platformFields };
 }
 
-/** Resolve to {segments, errorCode} once the native session has ended, also after an abort. */
+/**
+ * Resolve to {segments, errorCode} once the native session has ended, also after an abort.
+ *
+ * On iOS, the package drops a final result or an error that arrives after its own clean-up. Interim
+ * results reveal that, and errorCode is then "truncated".
+ */
 function recognizeRecording({ uri, locale, contextualStrings, signal }) {
   return new Promise((resolve) => {
     const result = { segments: [], errorCode: null };
+    let interimText = "";
     const abortRecognition = () => ExpoSpeechRecognitionModule.abort();
 
     // Events arrive asynchronously. Starting first leaves no listener behind if start throws.
     ExpoSpeechRecognitionModule.start({
       lang: locale,
       requiresOnDeviceRecognition: true,
+      interimResults: Platform.OS === "ios",
       addsPunctuation: true,
       maxAlternatives: 1,
       iosTaskHint: "dictation",
@@ -47,7 +55,9 @@ function recognizeRecording({ uri, locale, contextualStrings, signal }) {
     signal.addEventListener("abort", abortRecognition);
     const subscriptions = [
       ExpoSpeechRecognitionModule.addListener("result", ({ isFinal, results }) => {
-        if (isFinal) result.segments.push(results[0]?.transcript ?? "");
+        const text = results[0]?.transcript ?? "";
+        if (isFinal) result.segments.push(text);
+        interimText = isFinal ? "" : text;
       }),
       ExpoSpeechRecognitionModule.addListener("error", ({ error }) => {
         result.errorCode = error;
@@ -55,7 +65,7 @@ function recognizeRecording({ uri, locale, contextualStrings, signal }) {
       ExpoSpeechRecognitionModule.addListener("end", () => {
         subscriptions.forEach((subscription) => subscription.remove());
         signal.removeEventListener("abort", abortRecognition);
-        resolve(result);
+        resolve(interimText ? { ...result, errorCode: "truncated" } : result);
       }),
     ];
   });

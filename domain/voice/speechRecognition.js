@@ -2,6 +2,8 @@ import { DEFECT_TYPES, LABELS, LIMITS } from "../../constants/catalog";
 
 // Below Android 13, requiresOnDeviceRecognition is only a preference.
 const MIN_ANDROID_API_LEVEL = 33;
+// Below iOS 18, the package reports only the text after a recording's last pause as final.
+const MIN_IOS_VERSION = 18;
 const BASE_TIMEOUT_MS = 20_000;
 
 /** The terms towards which the recogniser is biased. Apple's accepts at most 100. */
@@ -16,9 +18,10 @@ export const CONTEXTUAL_STRINGS = [
  * stays on the phone; in any other status, recognition must not start.
  */
 export function getRecognizerStatus(locale, capabilities) {
-  const { platform, supportedLocales, isLocaleOnDevice, apiLevel, installedLocales } = capabilities;
+  const { platform, supportedLocales, installedLocales } = capabilities;
+  const { iosVersion, isLocaleOnDevice, apiLevel } = capabilities;
   if (!supportedLocales.includes(locale)) return "unsupported";
-  if (platform === "ios" && isLocaleOnDevice) return "ready";
+  if (platform === "ios" && iosVersion >= MIN_IOS_VERSION && isLocaleOnDevice) return "ready";
   if (platform === "android" && apiLevel >= MIN_ANDROID_API_LEVEL) {
     return installedLocales.includes(locale) ? "ready" : "downloadable";
   }

@@ -25,6 +25,11 @@ function readJsonOutput(command, commandArguments) {
   return JSON.parse(execFileSync(command, commandArguments, { cwd: ROOT_DIRECTORY, env }));
 }
 
+function resolveNativeModules(platform) {
+  const script = require.resolve("expo/bin/autolinking");
+  return readJsonOutput(process.execPath, [script, "resolve", "--platform", platform, "--json"]);
+}
+
 function getAssociationFile(fileName) {
   const script =
     "from dev.server.app import create_dev_app;" +
@@ -160,17 +165,19 @@ describe("the generated native projects", () => {
   });
 
   test("compile Android's camera module without ML Kit", () => {
-    const { configuration } = readJsonOutput(process.execPath, [
-      require.resolve("expo/bin/autolinking"),
-      "resolve",
-      "--platform",
-      "android",
-      "--json",
-    ]);
+    const { configuration } = resolveNativeModules("android");
 
     expect(configuration.buildFromSource).toContain("expo-camera");
     expect(gradleProperties).toContainEqual(
       expect.objectContaining({ key: "expo.camera.barcode-scanner-enabled", value: "false" }),
+    );
+  });
+
+  test("link the speech support module on iOS", () => {
+    const { modules } = resolveNativeModules("apple");
+
+    expect(modules.flatMap(({ pods }) => pods).map(({ podName }) => podName)).toContain(
+      "SpeechSupport",
     );
   });
 

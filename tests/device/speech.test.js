@@ -1,4 +1,5 @@
 import { ExpoSpeechRecognitionModule } from "expo-speech-recognition";
+import { Platform } from "react-native";
 import { speech } from "../../device/speech";
 
 jest.mock("expo", () => ({
@@ -37,11 +38,14 @@ function startRecognition(signal = new AbortController().signal) {
 afterEach(() => emitter.emit("end"));
 
 test("asks iOS about on-device support for the phone's own locale", async () => {
+  jest.spyOn(Platform, "Version", "get").mockReturnValue("26.1");
+
   const capabilities = await speech.getCapabilities(speech.getLocale());
 
   expect(capabilities).toEqual({
     platform: "ios",
     supportedLocales: ["en-US", "es-US"],
+    iosVersion: 26,
     isLocaleOnDevice: false,
   });
 });
@@ -67,6 +71,17 @@ test("collects the final results and the error of a session", async () => {
   emitter.emit("end");
 
   expect(await recognition).toEqual({ segments: ["Open lap.", ""], errorCode: "no-speech" });
+});
+
+test("reports a session that ends between an interim result and its final one", async () => {
+  const recognition = startRecognition();
+
+  emitter.emit("result", { isFinal: true, results: [{ transcript: "Open lap." }] });
+  emitter.emit("result", { isFinal: false, results: [{ transcript: "Six feet" }] });
+  emitter.emit("end");
+
+  expect(start.mock.lastCall[0].interimResults).toBe(true);
+  expect(await recognition).toMatchObject({ errorCode: "truncated" });
 });
 
 test("an abort ends the native session and removes the listeners", async () => {

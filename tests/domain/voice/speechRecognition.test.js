@@ -6,7 +6,7 @@ import {
 } from "../../../domain/voice/speechRecognition";
 
 const supportedLocales = ["en-US", "es-US"];
-const IOS = { platform: "ios", supportedLocales, isLocaleOnDevice: true };
+const IOS = { platform: "ios", iosVersion: 18, supportedLocales, isLocaleOnDevice: true };
 const ANDROID = {
   platform: "android",
   supportedLocales,
@@ -18,6 +18,7 @@ test.each([
   ["iOS with on-device support", "ready", IOS],
   ["iOS with only network support", "unsupported", { ...IOS, isLocaleOnDevice: false }],
   ["iOS with only another region", "unsupported", { ...IOS, supportedLocales: ["es-MX"] }],
+  ["iOS 17", "unsupported", { ...IOS, iosVersion: 17 }],
   ["Android 13 with the model", "ready", ANDROID],
   ["Android 13 with another model", "downloadable", { ...ANDROID, installedLocales: ["es-ES"] }],
   ["Android 13 without the locale", "unsupported", { ...ANDROID, supportedLocales: [] }],
