@@ -15,6 +15,8 @@ import { convertPermission } from "./permissions";
 const KEEP_AWAKE_TAG = "voiceNote";
 // Without playsInSilentMode, the silent switch mutes playback and iOS refuses to record.
 const AUDIO_MODE = { playsInSilentMode: true, interruptionMode: "doNotMix" };
+// The level that Android reports for an amplitude of exactly 0, which no live microphone has.
+const ANDROID_MUTED_LEVEL_DB = -160;
 
 // An ADTS stream is playable up to its last frame. An MP4 file is unreadable until the recorder
 // has written its index, which it never does if the process dies.
@@ -22,7 +24,9 @@ const recordingFormat = {
   extension: "aac",
   mimeType: "audio/aac",
   bitRate: 64_000,
-  sampleRate: 44_100,
+  // expo-speech-recognition does not resample on Android, and is verified there only at 16 kHz.
+  // iOS passes the file's format to its recogniser.
+  sampleRate: Platform.select({ ios: 44_100, android: 16_000 }),
   channelCount: 1,
 };
 
@@ -58,11 +62,12 @@ async function prepareRecorder() {
       await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
     },
 
-    /** A call or an alarm pauses the recorder without an event, so isRecording must be polled. */
+    /** A call pauses the recorder on iOS and mutes it on Android, both without an event. */
     getStatus() {
       const { durationMillis, metering = -Infinity } = recorder.getStatus();
       return {
         isRecording: recorder.isRecording,
+        isMuted: Platform.OS === "android" && metering === ANDROID_MUTED_LEVEL_DB,
         durationSec: durationMillis / 1000,
         levelDb: metering,
       };

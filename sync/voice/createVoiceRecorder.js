@@ -1,5 +1,6 @@
 import { LIMITS } from "../../constants/catalog";
 import {
+  MAX_MUTED_DURATION_SEC,
   METER_BAR_COUNT,
   METER_FLOOR_DB,
   MIN_RECORDING_DURATION_SEC,
@@ -38,7 +39,7 @@ export function createVoiceRecorder({ services, recordingStore, player }) {
   }
 
   function readStatus(recorder) {
-    const { isRecording, durationSec, levelDb } = recorder.getStatus();
+    const { isRecording, isMuted, durationSec, levelDb } = recorder.getStatus();
     const previous = state.getState();
     const levels = [...previous.levels.slice(1), convertLevel(levelDb)];
     state.updateState({
@@ -46,13 +47,16 @@ export function createVoiceRecorder({ services, recordingStore, player }) {
       durationSec: Math.max(durationSec, previous.durationSec),
       levels: reuseUnchangedValues(previous.levels, levels),
     });
-    return { isRecording, durationSec: state.getState().durationSec };
+    return { isRecording, isMuted, durationSec: state.getState().durationSec };
   }
 
   function pollRecorder(recorder) {
-    const { isRecording, durationSec } = readStatus(recorder);
+    const { isRecording, isMuted, durationSec } = readStatus(recorder);
+    if (!isMuted) activeRecording.lastSoundSec = durationSec;
+    // A recorder that has never reported a level may only lack metering, so it is not stopped.
+    const mutedSec = durationSec - (activeRecording.lastSoundSec ?? durationSec);
     if (Math.round(durationSec) >= LIMITS.maxVoiceNoteSeconds) stopRecording("time_limit");
-    else if (!isRecording) stopRecording("interrupted");
+    else if (!isRecording || mutedSec >= MAX_MUTED_DURATION_SEC) stopRecording("interrupted");
   }
 
   async function beginRecording(target, onEnd) {
@@ -66,7 +70,7 @@ export function createVoiceRecorder({ services, recordingStore, player }) {
         const recording = await recordingStore.registerRecording(target, recorder.path);
         await recorder.start(LIMITS.maxVoiceNoteSeconds);
         const timer = setInterval(() => pollRecorder(recorder), RECORDER_POLL_INTERVAL_MS);
-        activeRecording = { recorder, recording, timer, onEnd };
+        activeRecording = { recorder, recording, timer, onEnd, lastSoundSec: null };
       } else {
         onEnd("permission_denied");
       }

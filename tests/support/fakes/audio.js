@@ -9,7 +9,7 @@ export function createFakeAudioService({ files }) {
   const players = [];
 
   async function prepareRecorder() {
-    const status = { isRecording: false, durationSec: 0, levelDb: SILENCE_DB };
+    const status = { isRecording: false, durationSec: 0, levelDb: SILENCE_DB, isMuted: false };
     const recorder = {
       path: `Audio/recording-${recorders.length}.aac`,
       status,
@@ -57,7 +57,11 @@ export function createFakeAudioService({ files }) {
       const byteCount = (status.durationSec * recordingFormat.bitRate) / 8;
       return files.writeBytes(path, new Uint8Array(byteCount));
     },
-    /** Pauses the recorder, as an incoming call does. */
+    /** Silences the recorder's input, as a call does on Android. */
+    muteRecording() {
+      recorders.at(-1).status.isMuted = true;
+    },
+    /** Pauses the recorder, as a call does on iOS. */
     interruptRecording() {
       recorders.at(-1).status.isRecording = false;
     },

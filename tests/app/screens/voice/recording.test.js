@@ -112,6 +112,17 @@ describe("a recording", () => {
     expect(await screen.findByText("0:07 · Waiting to upload")).toBeOnTheScreen();
   });
 
+  test("is saved when a call has muted the microphone for five seconds", async () => {
+    const { services } = await openFinding({ preparePhone: goOffline });
+    await startHandsFreeRecording(services, 7);
+    await screen.findByText(/^0:07/);
+
+    services.audio.muteRecording();
+    await advanceRecording(services, 5);
+
+    expect(await screen.findByText("0:12 · Waiting to upload")).toBeOnTheScreen();
+  });
+
   test("is saved to an otherwise blank finding when the user leaves the screen", async () => {
     const blankFields = { defectType: null, severity: null };
     const { services, getServerFinding } = await openFinding(blankFields);
