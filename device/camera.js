@@ -10,10 +10,13 @@ const PICTURE_OPTIONS = { quality: 0.95 };
 // maxRatio. This gives Android the same curve, starting where a camera of this range leaves 1×.
 const ANDROID_ASSUMED_MAX_RATIO = 5;
 const ANDROID_ZOOM_BASE = 16;
+// A ramp from 0 to that curve lets a pinch reach every ratio on a camera with a longer range.
+const ANDROID_RAMP_SLOPE = 2.3;
 
 function convertZoom(zoom) {
-  if (Platform.OS !== "android" || zoom === 0) return zoom;
-  return Math.min(ANDROID_ZOOM_BASE ** zoom / ANDROID_ASSUMED_MAX_RATIO, 1);
+  if (Platform.OS !== "android") return zoom;
+  const curveZoom = ANDROID_ZOOM_BASE ** zoom / ANDROID_ASSUMED_MAX_RATIO;
+  return Math.min(zoom * ANDROID_RAMP_SLOPE, curveZoom, 1);
 }
 
 function CameraView({ ref, zoom = 0, ...props }) {

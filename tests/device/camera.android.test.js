@@ -20,6 +20,10 @@ test.each([4, 8, 10])("each zoom step magnifies a camera whose maximum is %d×",
   ratios.slice(1).forEach((ratio, index) => expect(ratio / ratios[index]).toBeGreaterThan(1.1));
 });
 
+test("a pinch leaves 1× without a jump on a camera whose maximum is 30×", () => {
+  expect(getZoomRatio(0.02, 30)).toBeLessThan(1.5);
+});
+
 test("a prompt that was dismissed with Back can be shown again", async () => {
   Camera.getCameraPermissionsAsync.mockResolvedValue({ status: "denied", canAskAgain: false });
 
