@@ -48,7 +48,8 @@ export default function CompareSlider({ beforePhoto, afterPhoto, size }) {
     <GestureDetector gesture={drag}>
       <View
         accessible
-        role="slider"
+        // iOS gives role="slider" no adjustable trait.
+        accessibilityRole="adjustable"
         aria-label="Share of the before photo shown"
         aria-valuemin={0}
         aria-valuemax={100}

@@ -60,7 +60,8 @@ export default function InteractiveRoofPlan({
 
   const surfaceProps = selection && {
     accessible: true,
-    role: "slider",
+    // iOS gives the role "slider" no adjustable trait.
+    accessibilityRole: "adjustable",
     "aria-label": "Selected photo on the roof plan",
     "aria-valuemin": 1,
     "aria-valuemax": plan.points.length,

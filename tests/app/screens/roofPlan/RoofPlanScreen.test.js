@@ -57,7 +57,7 @@ test("opens the photo nearest to a tap", async () => {
 test("a screen reader steps through the photos", async () => {
   await openPlan();
 
-  fireEvent(screen.getByRole("slider"), "accessibilityAction", {
+  fireEvent(screen.getByRole("adjustable"), "accessibilityAction", {
     nativeEvent: { actionName: "increment" },
   });
 
