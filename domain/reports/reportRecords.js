@@ -42,9 +42,14 @@ export function getSubmittedVersion(report) {
   });
 }
 
-/** Get the version of report that a link shows to user: only its author gets a reopened draft. */
+/** Check whether a link keeps user on the last submission: only its author gets a reopened draft. */
+export function isSubmittedVersionLinked(report, user) {
+  return report.authorId !== user.id;
+}
+
+/** Get the version of report that a link shows to user. */
 export function getLinkedVersion(report, user) {
-  return report.authorId === user.id ? report : getSubmittedVersion(report);
+  return isSubmittedVersionLinked(report, user) ? getSubmittedVersion(report) : report;
 }
 
 /** Get why user cannot edit report: "viewer", "submitted" or "not_author". Null if they can. */

@@ -106,7 +106,7 @@ export default function InspectionReportBody({
   const listHeader = (
     <View style={[styles.group, styles.listHeader]}>
       {header}
-      <ConditionCard inspection={inspection} photoCount={photosById.size}>
+      <ConditionCard inspection={inspection} photoCount={photoNumbers.size}>
         {inspection.summary ? (
           <AppText selectable variant="small">
             {inspection.summary}
@@ -135,7 +135,11 @@ export default function InspectionReportBody({
         site={project}
         units={units}
         onPress={() =>
-          navigation.navigate("RoofPlan", { projectId: project.id, reportId: inspection.id })
+          navigation.navigate("RoofPlan", {
+            projectId: project.id,
+            reportId: inspection.id,
+            isSubmittedVersion: inspection.state !== "draft",
+          })
         }
       />
       {roof?.sections.length > 0 && (

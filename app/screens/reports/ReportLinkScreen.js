@@ -14,7 +14,7 @@ import { useIsOnline } from "../../../hooks/useIsOnline";
 import { useLinkedReport } from "../../../hooks/reports/useLinkedReport";
 import { usePendingLink } from "../../../hooks/reports/usePendingLink";
 import { useToast } from "../../../hooks/useToast";
-import { getLinkedVersion, getReadOnlyReason } from "../../../domain/reports/reportRecords";
+import { getReadOnlyReason, isSubmittedVersionLinked } from "../../../domain/reports/reportRecords";
 import { appendReportRoutes } from "../../navigation/linkRoutes";
 import { useScreenHeader } from "../../navigation/useScreenHeader";
 import { getUpdateNotice } from "../../../domain/updateNotices";
@@ -48,6 +48,23 @@ const FAILURE_STATES = {
 function getTargetName({ photoId, defectId }) {
   if (photoId) return "photo";
   return defectId ? "defect" : "finding";
+}
+
+/** `missingTargetName` is given when the phone has the report, but not the link's target. */
+function describeFailure(failure, error, missingTargetName) {
+  const subject = missingTargetName ? `That ${missingTargetName}` : "This report";
+  const updateNotice = getUpdateNotice(error);
+  if (updateNotice) {
+    return {
+      icon: "arrow-up-circle-outline",
+      title: updateNotice.title,
+      message: `${subject} opens after the update. ${updateNotice.instruction}`,
+    };
+  }
+  return {
+    ...FAILURE_STATES[failure],
+    ...(missingTargetName && { title: `${subject} isn't on your phone yet` }),
+  };
 }
 
 function ProjectsButton({ variant }) {
@@ -93,7 +110,7 @@ function LinkProgress({ link }) {
       report.authorId === user.id &&
       report.snapshotNumber === 0 &&
       !getReadOnlyReason(report, user);
-    const isSubmittedVersion = getLinkedVersion(report, user) !== report;
+    const isSubmittedVersion = isSubmittedVersionLinked(report, user);
     const target = { ...(hasTarget && link), isOwnDraft, isSubmittedVersion };
     navigation.reset({
       routes: appendReportRoutes(navigation.getState().routes, report, target),
@@ -110,7 +127,7 @@ function LinkProgress({ link }) {
 
   const onlineFailure = error.code === "not_found" ? "not_found" : "unreachable";
   const failure = isOnline ? onlineFailure : "offline";
-  const updateNotice = getUpdateNotice(error);
+  const missingTargetName = openStoredCopy && getTargetName(link);
   const footer = (
     <ButtonRow>
       <Button icon="refresh" label="Try again" isLoading={isFetching} onPress={retry} />
@@ -119,22 +136,11 @@ function LinkProgress({ link }) {
   );
   return (
     <Screen footer={footer}>
-      {updateNotice ? (
-        <EmptyState
-          icon="arrow-up-circle-outline"
-          title={updateNotice.title}
-          message={`This report opens after the update. ${updateNotice.instruction}`}
-        />
-      ) : (
-        <EmptyState
-          {...FAILURE_STATES[failure]}
-          {...(openStoredCopy && {
-            title: `That ${getTargetName(link)} isn't on your phone yet`,
-            actionLabel: "Open the saved version",
-            onAction: openStoredCopy,
-          })}
-        />
-      )}
+      <EmptyState
+        {...describeFailure(failure, error, missingTargetName)}
+        actionLabel="Open the saved version"
+        onAction={openStoredCopy}
+      />
       {failure === "not_found" && <AccountCard />}
     </Screen>
   );

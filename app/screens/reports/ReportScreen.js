@@ -60,7 +60,7 @@ function ReportContent({
       projectId: project.id,
       reportId: report.id,
       photoId: photo.id,
-      isSubmittedVersion: hasDraft,
+      isSubmittedVersion: report.state !== "draft",
     });
 
   const header = (

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import Screen from "../../../components/ui/Screen";
 import { useProject } from "../../../hooks/projects/useProject";
-import { useReport } from "../../../hooks/reports/useReport";
+import { useReportVersion } from "../../../hooks/reports/useReportVersion";
 import { getPlanFindings } from "../../../domain/inspections/earlierDefects";
 import { joinDetails } from "../../../domain/measurements/formatQuantity";
 import { getReportTitle } from "../../../domain/reports/formatReport";
@@ -23,7 +23,7 @@ export default function RoofPlanScreen({ route }) {
   const { projectId, reportId, findingId, photoId } = route.params;
   const insets = useSafeAreaInsets();
   const projectQuery = useProject(projectId);
-  const reportQuery = useReport(reportId);
+  const reportQuery = useReportVersion(route.params);
   const project = projectQuery.data;
   const report = reportQuery.data;
   const scope = useMemo(

@@ -50,7 +50,11 @@ function PlanWithSelection({ plan, roof, project, report, initialSelection, onSt
   const { point, pin } = selection ?? {};
   const photoId = point?.photoId ?? null;
   const photoParams = { projectId: project.id, photoId };
-  const findingParams = pin && { reportId: report.id, findingId: pin.finding.id };
+  const findingParams = pin && {
+    reportId: report.id,
+    findingId: pin.finding.id,
+    isSubmittedVersion: report.state !== "draft",
+  };
   const { data: photo } = usePhoto(photoId);
   const { data: nearbyPhotos } = useSpotPhotos(photoId, "nearby");
   const isMovable = Boolean(photo) && !getPhotoReadOnlyReason(photo, user);

@@ -9,6 +9,7 @@ import {
   COLLEAGUE_ID,
   USER_ID,
 } from "../../../support/factories";
+import { buildErrorReply } from "../../../support/fakeServer/replies";
 import { renderApp, restartApp } from "../../../support/renderApp";
 import { pressControl } from "../../../support/userActions";
 
@@ -23,17 +24,17 @@ const report = buildInspection({
 });
 const link = `${SERVER_URL}/r/${report.id}`;
 
+const reopenedFields = {
+  state: "draft",
+  isBeingRevised: true,
+  summary: "Half-edited summary",
+  findings: [],
+  lastSnapshot: { ...report, photoFields: { [photo.id]: { caption: "Submitted caption" } } },
+};
+
 describe("a link to a reopened report", () => {
   async function openLink(url, authorId = COLLEAGUE_ID) {
-    const draft = {
-      ...report,
-      authorId,
-      state: "draft",
-      isBeingRevised: true,
-      summary: "Half-edited summary",
-      findings: [],
-      lastSnapshot: { ...report, photoFields: { [photo.id]: { caption: "Submitted caption" } } },
-    };
+    const draft = { ...report, ...reopenedFields, authorId };
     const { services } = await createSignedInPhone({ reports: [draft], photos: [photo] });
     services.network.setIsOnline(false);
     renderApp({ services, initialUrl: url });
@@ -51,6 +52,29 @@ describe("a link to a reopened report", () => {
   test("shows a photo that the draft has dropped, with its submitted caption", async () => {
     await openLink(`${link}?photo=${photo.id}`);
     expect(await screen.findByText("Submitted caption")).toBeVisible();
+  });
+
+  test("leads from its roof plan to a finding that the draft has dropped", async () => {
+    await openLink(link);
+    await pressControl(/^Roof plan,/);
+    await screen.findByText("Finding 1 · Open lap");
+
+    await pressControl("Open");
+
+    expect(await screen.findByLabelText("Finding 1, opened from the link")).toBeVisible();
+  });
+
+  test("keeps the submitted version when the phone learns of the reopening later", async () => {
+    const phone = await createSignedInPhone({ reports: [report], photos: [photo] });
+    phone.services.network.setIsOnline(false);
+    phone.server.updateRecord(report.id, reopenedFields);
+    renderApp({ ...phone, initialUrl: link });
+    await screen.findByText("Submitted summary");
+
+    await act(async () => phone.services.network.setIsOnline(true));
+
+    await screen.findByText("Being revised.");
+    expect(screen.getByText("Submitted summary")).toBeVisible();
   });
 
   test("shows its author the draft", async () => {
@@ -86,6 +110,24 @@ describe("an offline link to a finding of a later revision", () => {
     await pressControl("Open the saved version");
     expect(await screen.findByText("Submitted summary")).toBeVisible();
   });
+});
+
+test("offers the version on the phone while the app needs an update", async () => {
+  const { services } = await createSignedInPhone({ reports: [{ ...report, findings: [] }] });
+  services.http.addRoute("*", () => buildErrorReply(426, "update_required"));
+  renderApp({ services, initialUrl: `${link}?finding=${finding.id}` });
+  await screen.findByText(/^That finding opens after the update/);
+
+  await pressControl("Open the saved version");
+
+  expect(await screen.findByText("Submitted summary")).toBeVisible();
+});
+
+test("counts a photo that has not arrived", async () => {
+  renderApp({ ...(await createSignedInPhone({ reports: [report] })), initialUrl: link });
+  await screen.findByText("1 of 1 photo still uploading");
+  expect(screen.queryByText("Photos")).toBeNull();
+  expect(screen.getByText("Photo")).toBeVisible();
 });
 
 test("waits for a linked photo that has not arrived", async () => {
