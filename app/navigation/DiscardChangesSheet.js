@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useNavigation, usePreventRemove, useRoute } from "@react-navigation/native";
 import { useState } from "react";
 
 import ConfirmSheet from "../../components/ui/ConfirmSheet";
@@ -6,8 +6,13 @@ import ConfirmSheet from "../../components/ui/ConfirmSheet";
 /** Asks before the screen is left while `unsavedReason` says why its input is not saved. */
 export default function DiscardChangesSheet({ unsavedReason }) {
   const navigation = useNavigation();
+  const route = useRoute();
   const [leaveAction, setLeaveAction] = useState(null);
-  usePreventRemove(Boolean(unsavedReason), ({ data }) => setLeaveAction(data.action));
+  usePreventRemove(Boolean(unsavedReason), ({ data }) => {
+    // "Go to projects" also removes a covered screen, which cannot show its sheet.
+    if (!navigation.isFocused()) navigation.popTo(route.name, route.params);
+    setLeaveAction(data.action);
+  });
   if (!leaveAction) return null;
 
   return (

@@ -4,7 +4,7 @@ import { SERVER_URL } from "../../../support/createFakeServices";
 import { createSignedInPhone } from "../../../support/createSignedInPhone";
 import { buildInspection, buildUser, COLLEAGUE_ID } from "../../../support/factories";
 import { renderApp, restartApp } from "../../../support/renderApp";
-import { enterCode, pressControl, requestCode } from "../../../support/userActions";
+import { enterCode, enterText, pressControl, requestCode } from "../../../support/userActions";
 
 const report = buildInspection({ state: "locked", summary: "Repair the open lap." });
 const link = `${SERVER_URL}/r/${report.id}`;
@@ -42,6 +42,18 @@ test("drops the link when the user goes to the projects", async () => {
   await pressControl("Go to projects");
   restartApp({ services });
   expect(await screen.findByText("Harbor Warehouse")).toBeVisible();
+});
+
+test("going to the projects asks about an unsaved form beneath the link", async () => {
+  const { services } = renderApp(await createSignedInPhone());
+  await pressControl("New project");
+  await enterText("Project name", "Keystone");
+  await act(async () => services.links.emitUrl(link));
+
+  await pressControl("Go to projects");
+  await pressControl("Keep editing");
+
+  expect(screen.getByDisplayValue("Keystone")).toBeVisible();
 });
 
 test("keeps requesting a report until it is uploaded", async () => {
