@@ -3,6 +3,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { SERVER_URL } from "../../../support/createFakeServices";
 import { createSignedInPhone } from "../../../support/createSignedInPhone";
 import { buildFinding, buildInspection, buildPhoto, buildUser } from "../../../support/factories";
+import { buildErrorReply } from "../../../support/fakeServer/replies";
 import { renderApp, restartApp } from "../../../support/renderApp";
 import { enterText, pressControl } from "../../../support/userActions";
 
@@ -119,6 +120,18 @@ test("lets an admin reopen the report with a reason", async () => {
   expect(services.http.getRequests("POST /reports/:id/reopen")).toMatchObject([
     { body: { reason: "Wrong roof section" } },
   ]);
+});
+
+test("says that a report is already reopened", async () => {
+  const { services } = await openReport({ role: "admin" });
+  services.http.addRoute("POST /reports/:id/reopen", () => buildErrorReply(409, "invalid_state"));
+  await pressControl("More actions");
+  await pressControl("Reopen for changes");
+  await enterText("Reason", "Wrong roof section");
+
+  await pressControl("Reopen");
+
+  expect(await screen.findByText(/^This report is already reopened/)).toBeVisible();
 });
 
 test("does not offer reopening to the author", async () => {
