@@ -2,10 +2,12 @@ import Card from "../ui/Card";
 import CardHeader from "../ui/CardHeader";
 import Icon from "../ui/Icon";
 import ListRow from "../ui/ListRow";
+import OutlineThumbnail from "./OutlineThumbnail";
 
 /** One of describeMerge's questions, with its options as radio buttons. */
 export default function QuestionCard({ question, onChoose }) {
   const { title, options, choice } = question;
+  const outlines = options.map(({ outline }) => outline).filter((outline) => outline?.length > 0);
   return (
     <Card layout="rows" role="radiogroup" aria-label={title}>
       <CardHeader title={title} />
@@ -24,7 +26,11 @@ export default function QuestionCard({ question, onChoose }) {
               <Icon name="radio-button-off" color="control" />
             )
           }
-          trailing={null}
+          trailing={
+            outlines.includes(option.outline) ? (
+              <OutlineThumbnail outline={option.outline} outlines={outlines} />
+            ) : null
+          }
           onPress={() => onChoose(option.value)}
         />
       ))}

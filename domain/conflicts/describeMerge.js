@@ -24,7 +24,7 @@ function describeValueChange(change, context) {
   );
   const title = getFieldTitle(change, context);
   const description = { ...ICONS_BY_ACTION.edited, source: SIDE_LABELS[side] };
-  if (field.maxLength || newText.length > MAX_INLINE_LENGTH) {
+  if (field.maxLength || field.isOutline || newText.length > MAX_INLINE_LENGTH) {
     return { ...description, title: newText ? title : `${title}: cleared`, detail: newText };
   }
   const transition = oldText && oldText !== newText ? `${oldText} to ${newText}` : newText;
@@ -76,6 +76,7 @@ function describeConflict(conflict, { context, timesBySide }) {
           value,
           title: formatOption(conflict, value, context),
           subtitle: [SIDE_LABELS[value], timesBySide[value]].filter(Boolean).join(" · "),
+          ...(field.isOutline && { outline: conflict[value][field.key] }),
         };
   return {
     id,

@@ -62,6 +62,7 @@ function describeRepair({ defectId, outcome, note }, { defects = [] }) {
  * - isHidden: bookkeeping that is never shown or asked about. The server's value wins a conflict.
  * - linkedKeys: further keys that form one value with this one, such as a quantity's unit.
  * - maxLength: marks free text, of which the user may keep both versions if they fit.
+ * - isOutline: marks a list of positions, which a question also draws.
  * - For a set: noun and icon, or formatItem(item); maxCount; isPhotoList.
  * - For an object or lines: fields, the rules of their own fields.
  * - For lines: describeLine(line, context), which returns {title, value, subtitle}; idKey, if not "id";

@@ -11,7 +11,6 @@ function formatOutline(outline, { owner, units }) {
   return joinDetails(
     formatArea(calculateAreaSqM(outline), units),
     LABELS.outlineSource[owner.outlineSource],
-    `first of ${formatCount(outline.length, "corner")} at ${formatCoordinates(outline[0])}`,
   );
 }
 
@@ -28,7 +27,7 @@ export const ROOF_FIELD_RULES = {
     }),
     getName: (section) => section.name,
     fields: {
-      outline: { linkedKeys: ["outlineSource"], format: formatOutline },
+      outline: { linkedKeys: ["outlineSource"], format: formatOutline, isOutline: true },
       membraneType: { label: "Membrane", format: (value) => LABELS.membraneType[value] },
       installYear: { label: "Year installed", format: String },
       warrantyEndDate: { label: "Warranty ends", format: (date) => formatDay(date) },

@@ -1,6 +1,11 @@
 import { describeMerge } from "../../../domain/conflicts/describeMerge";
 import { mergeRecords } from "../../../domain/conflicts/mergeRecords";
-import { buildFinding, buildInspection, buildRoofSection } from "../../support/factories";
+import {
+  buildFinding,
+  buildInspection,
+  buildRoof,
+  buildRoofSection,
+} from "../../support/factories";
 
 const sections = [buildRoofSection(), buildRoofSection({ name: "Office" })];
 const finding = buildFinding();
@@ -40,4 +45,20 @@ test("names the section that two phones rated differently", () => {
   }));
 
   expect(question.title).toBe("B · Office, condition");
+});
+
+test("gives each of two outlines with its summary", () => {
+  const [section] = sections;
+  const baseRecord = buildRoof({ sections: [section] });
+  const outlines = [section.outline.slice(0, 3), section.outline.slice(1)];
+  const [serverRecord, localRecord] = outlines.map((outline) => ({
+    ...baseRecord,
+    sections: [{ ...section, outline, outlineSource: "walked" }],
+  }));
+  const merge = mergeRecords("roofs", { baseRecord, localRecord, serverRecord });
+
+  const [question] = describeMerge(merge, { units: "imperial", timesBySide: {} }).questions;
+
+  const title = expect.stringMatching(/^[\d,]+ sq ft · Walked$/);
+  expect(question.options).toMatchObject(outlines.map((outline) => ({ title, outline })));
 });
