@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 import { AccessibilityInfo } from "react-native";
 
+import { FooterHeightContext } from "../components/ui/FooterHeightContext";
 import Toast from "../components/ui/Toast";
 import { ToastContext } from "../context/ToastContext";
 
@@ -9,6 +10,7 @@ const ACTION_DURATION_MS = 8000;
 
 export default function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
+  const [footerHeight, setFooterHeight] = useState(0);
 
   useEffect(() => {
     if (!toast) return;
@@ -27,9 +29,14 @@ export default function ToastProvider({ children }) {
 
   return (
     <ToastContext value={setToast}>
-      {children}
+      <FooterHeightContext value={setFooterHeight}>{children}</FooterHeightContext>
       {toast && (
-        <Toast message={toast.message} actionLabel={toast.actionLabel} onAction={runAction} />
+        <Toast
+          message={toast.message}
+          actionLabel={toast.actionLabel}
+          onAction={runAction}
+          footerHeight={footerHeight}
+        />
       )}
     </ToastContext>
   );

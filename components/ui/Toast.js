@@ -6,15 +6,16 @@ import AppText from "./AppText";
 import Button from "./Button";
 import { useKeyboardHeight } from "./useKeyboardHeight";
 
-// Keeps the toast above a footer or a tab bar.
-const BOTTOM_OFFSET = 88;
+// Keeps the toast above a tab bar.
+const MIN_BOTTOM_OFFSET = 88;
 
-export default function Toast({ message, actionLabel, onAction }) {
+export default function Toast({ message, actionLabel, onAction, footerHeight }) {
   const styles = useStyles();
-  const bottom = Math.max(useSafeAreaInsets().bottom, useKeyboardHeight()) + BOTTOM_OFFSET;
+  const offset = Math.max(MIN_BOTTOM_OFFSET, footerHeight + SPACING.md);
+  const bottom = Math.max(useSafeAreaInsets().bottom, useKeyboardHeight()) + offset;
   return (
     <ColorSchemeContext value="dark">
-      <View style={[styles.container, { bottom }]}>
+      <View testID="toast" style={[styles.container, { bottom }]}>
         <View role="status" style={[styles.toast, !actionLabel && styles.passive]}>
           <AppText variant="small" color="onNavy" style={styles.message}>
             {message}
