@@ -4,7 +4,7 @@ import { expect, getTestLogin, test } from "./support/fixtures";
 test("daily report", async ({ page, phone, captureState }) => {
   await phone.signIn(getTestLogin("foreman"));
   await page.getByText("Northgate Distribution").click();
-  await expect(page.getByText("Report an earlier day")).toBeVisible();
+  await expect(page.getByText("Submitted", { exact: true })).toBeVisible();
   await captureState("tab");
 
   await phone.setOffline(true);

@@ -8,6 +8,7 @@ test("on a roof", async ({ page, phone, captureState }) => {
   await expect(getButton(page, "Project details")).toBeVisible();
   await goBack(page);
   await expect(page.getByText("You're here")).toBeVisible();
+  await expect(page.getByText(/Inspected /)).toBeVisible();
   await captureState("on-a-roof");
   await captureState("on-a-roof-large-text", { textScale: 2, variants: ["light-390"] });
 
@@ -47,6 +48,7 @@ test("two roofs, and a project's details", async ({ page, phone, server, capture
   await page.getByText(details.name).click();
   await getButton(page, "Project details").click();
   await captureState("details");
+  await captureState("details-large-text", { textScale: 2, variants: ["light-390"] });
   await getButton(page, "Edit").click();
   await expect(page.getByRole("textbox", { name: "Project name" })).toBeVisible();
   await captureState("editor");

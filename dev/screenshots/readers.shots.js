@@ -39,6 +39,7 @@ test("readers in the app", async ({ page, phone, org, server, captureState }) =>
   await captureState("public-comment");
   await page.getByRole("radio", { name: "Team only" }).click();
   await captureState("internal-comment");
+  await captureState("internal-comment-large-text", { textScale: 2, variants: ["light-390"] });
 });
 
 test("readers on the web", async ({ page, org, server, captureState }) => {

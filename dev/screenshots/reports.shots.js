@@ -41,6 +41,44 @@ test("links that cannot open", async ({ page, phone, org, server, captureState }
   await captureState("link-damaged");
 });
 
+test("links that wait for the server", async ({ page, phone, org, server, captureState }) => {
+  const url = server.getReportUrl(org.id);
+  let releaseReply;
+  const replyGate = new Promise((resolve) => {
+    releaseReply = resolve;
+  });
+  await page.route("**/reports/*", (route) => replyGate.then(() => route.fulfill({ status: 502 })));
+  await phone.signIn(org.users.viewer, { url });
+  await expect(page.getByRole("heading", { name: "Report" })).toBeVisible();
+  await captureState("link-loading", { variants: ["light-390", "dark-320"] });
+
+  releaseReply();
+  await expect(page.getByRole("heading", { name: "Can't reach Parapet" })).toBeVisible();
+  await captureState("link-unreachable");
+
+  await page.route("**/reports/*", (route) =>
+    route.continue({ headers: { ...route.request().headers(), "x-app-version": "0.9.0" } }),
+  );
+  await expect(page.getByText("This report opens after the update.")).toBeVisible();
+  await captureState("link-update-required");
+  await captureState("link-update-required-large-text", { textScale: 2, variants: ["light-390"] });
+});
+
+test("a reopened report reaches its author", async ({ page, phone, org, server, captureState }) => {
+  const author = await server.createApiClient(org.users.inspector);
+  const admin = await server.createApiClient(org.users.admin);
+  const report = await author.createInspection(org.project, { overallCondition: "fair" });
+  await admin.http.post(`/reports/${report.id}/reopen`, { reason: "Add the claim number." });
+  await phone.signIn(org.users.inspector);
+  await expect(page.getByText("1 reopened")).toBeVisible();
+  await captureState("reopened-project");
+
+  await getButton(page, "Notifications, 1 unread").click();
+  await page.getByText(/reopened an inspection/).click();
+  await expect(getButton(page, "Edit")).toBeVisible();
+  await captureState("reopened-report");
+});
+
 test("a colleague's draft", async ({ page, phone, org, server, captureState }) => {
   const api = await server.createApiClient(org.users.inspector);
   const draft = await api.createInspection(org.project, { state: "draft" });

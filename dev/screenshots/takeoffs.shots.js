@@ -43,6 +43,21 @@ test("takeoff editor", async ({ page, phone, captureState }) => {
   await captureState("review");
 });
 
+test("lines from the roof", async ({ page, phone, captureState }) => {
+  await phone.signIn(getTestLogin("estimator"));
+  await page.getByText("Northgate Distribution").click();
+  await expect(page.getByText("Section B re-roof")).toBeVisible();
+  await phone.setOffline(true);
+  await getButton(page, "New takeoff").click();
+  await page.getByText("Start from the roof").click();
+  await expect(page.getByText("The roof is in this takeoff")).toBeAttached();
+  await page.getByText("Totals by label").evaluate((label) => label.scrollIntoView(false));
+  await captureState("from-roof");
+
+  await getButton(page, "Export").click();
+  await captureState("export");
+});
+
 test("no takeoffs", async ({ page, phone, org, captureState }) => {
   await phone.signIn(org.users.estimator);
   await page.getByText(org.project.name).click();

@@ -4,7 +4,7 @@ export const LOCAL_NOTE =
   "Lap is open for six feet east of RTU-3. The insulation is soft underfoot.";
 export const SERVER_NOTE = "Open lap at the north drain. Repair is scheduled for Friday.";
 
-/** Type in a finding and stay offline. editOnServer() changes the same note as an admin. */
+/** Type in a finding and stay offline. editOnServer(changes?) edits the same note as an admin. */
 export async function editFindingOffline({ phone, server, org }) {
   const { page } = phone;
   const inspector = await server.createApiClient(org.users.inspector);
@@ -25,10 +25,11 @@ export async function editFindingOffline({ phone, server, org }) {
   await page.getByRole("textbox", { name: "Note" }).fill(LOCAL_NOTE);
   await page.getByRole("button", { name: "Done" }).click();
   await expect(page.getByRole("button", { name: "Take photos" })).toBeVisible();
-  const editOnServer = () =>
+  const editOnServer = (changes) =>
     admin.pushRecord("inspection", {
       ...draft,
       findings: [{ ...draft.findings[0], note: SERVER_NOTE }],
+      ...changes,
     });
   return { admin, editOnServer };
 }
