@@ -55,7 +55,7 @@ export default function FindingReportCard({
       />
       {photos}
       {hasText && (
-        <View style={styles.texts}>
+        <View style={[styles.texts, finding.photoIds.length === 0 && styles.textsBelowTitle]}>
           {change && <Badge {...CHANGE_BADGES[change]} style={styles.badge} />}
           {locationText ? (
             <View style={LAYOUT.row}>
@@ -121,6 +121,7 @@ export default function FindingReportCard({
 
 const styles = StyleSheet.create({
   texts: { gap: SPACING.sm, padding: SPACING.card },
+  textsBelowTitle: { paddingTop: 0 },
   actions: {
     flexDirection: "row",
     flexWrap: "wrap",

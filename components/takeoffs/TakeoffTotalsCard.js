@@ -31,6 +31,7 @@ function TotalRow({ label, total, unit, details, isProminent }) {
           variant={isProminent ? "title" : "small"}
           color={color}
           isTabular
+          maxFontSizeMultiplier={isProminent ? 1.5 : 2}
           style={styles.end}
         >
           {formatQuantity(total, unit)}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { LAYOUT, SIZES, SPACING } from "../../styles/theme";
+import { SIZES, SPACING } from "../../styles/theme";
 import AppText from "./AppText";
 import Icon from "./Icon";
 
@@ -9,7 +9,7 @@ export default function CardHeader({ icon, title, detail, action }) {
   return (
     <View style={styles.header}>
       {icon && <Icon name={icon} color="textSecondary" />}
-      <AppText variant="heading" role="heading" style={LAYOUT.fill}>
+      <AppText variant="heading" role="heading" style={styles.title}>
         {title}
         {detail ? <AppText variant="small" color="textSecondary">{` · ${detail}`}</AppText> : null}
       </AppText>
@@ -27,4 +27,5 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.card,
     paddingRight: 2,
   },
+  title: { flex: 1, paddingVertical: SPACING.sm },
 });

@@ -9,7 +9,8 @@ import { useIsTextOversized } from "./useIsTextOversized";
 /**
  * A row of a card. A pressable row ends in a chevron unless `trailing` is given (null for none).
  * `action` (a plain button) or `control` (a stepper or an input) sits beside the pressable area.
- * With oversized text, `value`, `action` and `control` move below the title.
+ * With oversized text, `value`, `action` and `control` move below the title. A disabled row keeps
+ * its subtitle readable, because that gives the reason.
  */
 export default function ListRow({
   title,
@@ -21,16 +22,18 @@ export default function ListRow({
   action,
   control,
   color = "text",
+  isDisabled = false,
   onPress,
   ...touchableProps
 }) {
   const isStacked = useIsTextOversized();
+  const iconColor = isDisabled || color === "text" ? "textSecondary" : color;
   const chevron = onPress && <Icon name="chevron-forward" size={18} color="textSecondary" />;
   const content = (
     <>
-      {icon ? <Icon name={icon} color={color === "text" ? "textSecondary" : color} /> : leading}
+      {icon ? <Icon name={icon} color={iconColor} /> : leading}
       <View style={styles.texts}>
-        <AppText weight="semibold" color={color}>
+        <AppText weight="semibold" color={color} style={isDisabled && LAYOUT.disabled}>
           {title}
         </AppText>
         {subtitle ? (
@@ -55,7 +58,7 @@ export default function ListRow({
   return (
     <View style={isRow && styles.row}>
       {onPress ? (
-        <Touchable onPress={onPress} style={bodyStyle} {...touchableProps}>
+        <Touchable disabled={isDisabled} onPress={onPress} style={bodyStyle} {...touchableProps}>
           {content}
         </Touchable>
       ) : (

@@ -44,8 +44,7 @@ export function describeGrantedAccess(report, project) {
   const typeName = LABELS.reportType[report.reportType].toLowerCase();
   return (
     `They can read every submitted ${typeName} of ${project.name}, past and future, with its ` +
-    "photos and comments, and the roof plan. Internal comments stay hidden. Someone who already " +
-    "has an account keeps their role and access, and joins this project."
+    "photos and comments, and the roof plan. Internal comments stay hidden."
   );
 }
 

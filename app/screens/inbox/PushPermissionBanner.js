@@ -28,7 +28,7 @@ export default function PushPermissionBanner({ style }) {
       icon="notifications-off-outline"
       title="Notifications are off on this phone."
       message="Updates come by e-mail instead."
-      actionLabel="Open settings"
+      actionLabel="Open Settings"
       onAction={() => system.openSettings()}
       style={style}
     />

@@ -52,6 +52,7 @@ export default function SendSheet({ report, project, onClose }) {
         name="email"
         rules={EMAIL_RULES}
         label="E-mail"
+        hint="Someone who already has an account keeps their role and access, and joins this project."
         inputMode="email"
         autoCapitalize="none"
         autoCorrect={false}

@@ -51,7 +51,7 @@ export default function RoofEditorGate({ Editor, projectId, ...editorProps }) {
       icon="navigate-outline"
       title={location.gpsState === "searching" ? "Finding your location…" : "Where is this roof?"}
       message="This project has no position yet. Open this at the site, or add a photo that has a location."
-      actionLabel="Open settings"
+      actionLabel="Open Settings"
       onAction={location.gpsState === "denied" ? () => system.openSettings() : undefined}
     />
   );

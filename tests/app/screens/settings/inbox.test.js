@@ -88,7 +88,7 @@ describe("push registration", () => {
   test("leads to the system settings when the permission is denied", async () => {
     const { system } = await openInbox({ permission: "denied" });
 
-    await pressControl("Open settings");
+    await pressControl("Open Settings");
 
     expect(system.openSettings.calls).toHaveLength(1);
   });
