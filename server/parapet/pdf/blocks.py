@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from typing import assert_never
 
-from reportlab.platypus import Flowable, Spacer
+from reportlab.platypus import CondPageBreak, Flowable, Spacer
 
 from parapet.pdf import theme
 from parapet.pdf.figures import build_facts, build_framed_facts, build_key_figures
@@ -20,9 +20,10 @@ from parapet.presentation.report_document import ReportDocument
 
 BLOCK_GAP = 10
 HEADER_LINK = theme.TextStyle(SEMIBOLD_FONT, 8, 10, theme.LINK, alignment=theme.RIGHT)
-# An entry's text stays with its first photos, unless that could leave a taller gap.
-MAX_UNBROKEN_HEIGHT = 270
+# In less space, an entry's text would end the page without any of its photos.
+MIN_PHOTO_ENTRY_SPACE = theme.BODY_HEIGHT / 4
 MAX_SIDE_TEXT_HEIGHT = 200
+MAX_TEXT_BELOW_HEIGHT = 120
 MIN_SIDE_TEXT_WIDTH = 190
 
 
@@ -76,18 +77,12 @@ class StoryBuilder:
         header, body = _build_entry_header(entry), self._build_entry_body(entry.blocks)
         if not body:
             return [*keep_with_next(bookmark), header]
-        for index, flowable in enumerate(body):
-            if isinstance(flowable, PhotoRow):
-                if (
-                    measure_height([header, *body[:index]]) + flowable.min_height
-                    <= MAX_UNBROKEN_HEIGHT
-                ):
-                    keep_with_next(*body[:index])
-                break
-        return [*keep_with_next(bookmark, header), *body]
+        has_photos = any(isinstance(flowable, PhotoRow) for flowable in body)
+        page_break = [CondPageBreak(MIN_PHOTO_ENTRY_SPACE)] if has_photos else []
+        return [*page_break, *keep_with_next(bookmark, header), *body]
 
     def _build_entry_body(self, model_blocks: Sequence[blocks.Block]) -> list[Flowable]:
-        """Short text joins the row of a single photo."""
+        """Short text joins the row of a single photo that follows it, or the row above it."""
         match model_blocks:
             case [*text_blocks, blocks.Photos(photos=[photo])]:
                 text, text_width = self._build_blocks(text_blocks), calculate_side_width(photo)
@@ -96,7 +91,18 @@ class StoryBuilder:
                     and measure_height(text, text_width) <= MAX_SIDE_TEXT_HEIGHT
                 ):
                     return [PhotoRow(self.document, self.images, [photo], side_text=text)]
-        return self._build_blocks(model_blocks)
+        return _attach_trailing_text(self._build_blocks(model_blocks))
+
+
+def _attach_trailing_text(body: list[Flowable]) -> list[Flowable]:
+    for index, flowable in reversed(list(enumerate(body))):
+        if isinstance(flowable, PhotoRow):
+            text = body[index + 1 :]
+            if measure_height(text) > MAX_TEXT_BELOW_HEIGHT:
+                break
+            flowable.text_below = text
+            return body[: index + 1]
+    return body
 
 
 def _add_gap(flowable: Flowable) -> list[Flowable]:

@@ -22,6 +22,7 @@ PHOTO_TOP = 704
 TITLE_TOP = 364
 TITLE_BOTTOM = 224
 FACTS_BOTTOM = 68
+BAND_PADDING = 12
 GRID_SPACING = 34
 
 
@@ -55,7 +56,7 @@ class CoverPage(Flowable):
         self, content: list[Flowable], left: float, width: float, bottom: float, top: float
     ) -> None:
         """Draw `content` midway between `bottom` and `top`, scaled down if it is too tall."""
-        block = build_fitted(content, max_height=top - bottom - 24)
+        block = build_fitted(content, max_height=top - bottom - 2 * BAND_PADDING)
         _, height = block.wrapOn(self.canv, width, top - bottom)
         block.drawOn(self.canv, left, (bottom + top - height) / 2)
 
@@ -111,8 +112,10 @@ class CoverPage(Flowable):
     def _draw_facts(self) -> None:
         facts_width = theme.CONTENT_WIDTH - QR_SIZE - theme.GUTTER
         facts = build_facts(self.content.facts, facts_width, column_count=3)
+        # Fitted alone, so that the QR code keeps its size and its place at the margin.
+        max_height = TITLE_BOTTOM - FACTS_BOTTOM - 2 * BAND_PADDING
         layout = build_layout(
-            [[facts, "", build_qr_block(self.document)]],
+            [[build_fitted([facts], max_height, facts_width), "", build_qr_block(self.document)]],
             [facts_width, theme.GUTTER, QR_SIZE],
         )
         self._draw_centered([layout], theme.MARGIN, theme.CONTENT_WIDTH, FACTS_BOTTOM, TITLE_BOTTOM)

@@ -32,11 +32,16 @@ def keep_with_next(*flowables: Flowable) -> list[Flowable]:
 
 
 def protect_openings(story: list[Flowable]) -> list[Flowable]:
-    """Replace each run of `keepWithNext` flags by an `OpeningBreak` before the run."""
+    """Replace each run of `keepWithNext` flags by an `OpeningBreak` before the run.
+
+    A `CondPageBreak` within a run moves before the run.
+    """
     result: list[Flowable] = []
     leads: list[Flowable] = []
     for flowable in story:
-        if flowable.getKeepWithNext():
+        if isinstance(flowable, CondPageBreak):
+            result.append(flowable)
+        elif flowable.getKeepWithNext():
             flowable.keepWithNext = False
             leads.append(flowable)
         else:

@@ -4,6 +4,7 @@ from pathlib import Path
 
 from reportlab.lib.colors import HexColor
 from reportlab.lib.utils import simpleSplit
+from reportlab.pdfbase.pdfmetrics import stringWidth
 from reportlab.pdfgen.canvas import Canvas
 from reportlab.platypus import Flowable
 
@@ -90,14 +91,17 @@ class StampedPhoto(Flowable):
         self.canv.restoreState()
 
     def _build_stamp_lines(self) -> list[str]:
-        parts = self.photo.stamp
-        lines = self._wrap_stamp_text(join_parts(parts))
+        lines = self._wrap_stamp_text(join_parts(self.photo.stamp))
         if len(lines) == 1:
             return lines
-        return [line for part in parts for line in self._wrap_stamp_text(part)]
+        return [line for text in self.photo.stamp for line in self._wrap_stamp_text(text)]
 
     def _wrap_stamp_text(self, text: str) -> list[str]:
-        return simpleSplit(text, SEMIBOLD_FONT, STAMP_FONT_SIZE, self.width - 2 * STAMP_PADDING)
+        """If `text` is too wide for one line, each of its parts starts a new one."""
+        width = self.width - 2 * STAMP_PADDING
+        if stringWidth(text, SEMIBOLD_FONT, STAMP_FONT_SIZE) <= width:
+            return [text] if text else []
+        return simpleSplit(text.replace(" · ", "\n"), SEMIBOLD_FONT, STAMP_FONT_SIZE, width)
 
     def _draw_stamp(self) -> None:
         self.canv.setFillColor(theme.TEXT)

@@ -9,7 +9,7 @@ from parapet.pdf import theme
 from parapet.pdf.images import ImagePaths
 from parapet.pdf.photo import StampedPhoto
 from parapet.pdf.tables import build_layout
-from parapet.pdf.text import Prefix, build_fitted, build_text
+from parapet.pdf.text import Prefix, build_text, fit_text
 from parapet.presentation.content.blocks import Photo
 from parapet.presentation.fonts import to_printable_line
 from parapet.presentation.photo_rotation import get_rotated_size
@@ -20,16 +20,14 @@ MIN_ASPECT_RATIO, MAX_ASPECT_RATIO = 3 / 4, 2
 # Two 4:3 photos fill a row at this height.
 ROW_HEIGHT = (theme.CONTENT_WIDTH - theme.GUTTER) / 2 / DEFAULT_ASPECT_RATIO
 MIN_ROW_HEIGHT, MAX_ROW_HEIGHT = 112, 245
+MIN_LAST_ROW_HEIGHT = 140
 SHRINK_STEP = 8
-TYPICAL_CAPTION_HEIGHT = 48  # With the stamp.
 MAX_CAPTION_HEIGHT = 220
 SIDE_TEXT_GAP = 16
 
 
 class PhotoRow(Flowable):
     """One row, which shrinks down to MIN_ROW_HEIGHT if that lets it end the page."""
-
-    min_height = MIN_ROW_HEIGHT + TYPICAL_CAPTION_HEIGHT
 
     def __init__(
         self,
@@ -45,6 +43,7 @@ class PhotoRow(Flowable):
             photos,
             side_text,
         )
+        self.text_below: Sequence[Flowable] = ()
         height = _calculate_justified_height(photos)
         self.full_image_height = ROW_HEIGHT if side_text or height > MAX_ROW_HEIGHT else height
         self.width, self.spaceAfter = theme.CONTENT_WIDTH, 12
@@ -75,7 +74,10 @@ class PhotoRow(Flowable):
             return build_layout(
                 [[*cells, list(self.side_text)]], [*widths, self.width - sum(widths)]
             )
-        return build_layout([cells], widths)
+        table = build_layout([cells], widths)
+        if self.text_below:
+            return build_layout([[[table, Spacer(0, 6), *self.text_below]]], [self.width])
+        return table
 
     def _build_cell(self, photo: Photo, height: float) -> list[Flowable]:
         width = height * _get_aspect_ratio(photo)
@@ -84,18 +86,22 @@ class PhotoRow(Flowable):
         return [
             StampedPhoto(photo, self.images.get(photo.id), (width, height), link),
             Spacer(0, 4),
-            build_fitted([caption], MAX_CAPTION_HEIGHT, width),
+            fit_text(caption, MAX_CAPTION_HEIGHT, width),
         ]
 
 
 def build_photo_rows(
     document: ReportDocument, images: ImagePaths, photos: Sequence[Photo]
 ) -> list[PhotoRow]:
-    """A row takes two photos, and a third if that leaves it at least ROW_HEIGHT tall."""
+    """A row takes two photos, and another if that leaves it at least ROW_HEIGHT tall.
+
+    For the last photo, which would be alone in its row, MIN_LAST_ROW_HEIGHT is enough.
+    """
     rows: list[list[Photo]] = []
-    for photo in photos:
+    for number, photo in enumerate(photos, start=1):
+        min_height = MIN_LAST_ROW_HEIGHT if number == len(photos) else ROW_HEIGHT
         if rows and (
-            len(rows[-1]) == 1 or _calculate_justified_height([*rows[-1], photo]) >= ROW_HEIGHT
+            len(rows[-1]) == 1 or _calculate_justified_height([*rows[-1], photo]) >= min_height
         ):
             rows[-1].append(photo)
         else:

@@ -23,6 +23,22 @@ COLUMN_STYLES = {
     "compact": theme.TextStyle(REGULAR_FONT, 7.5, 11),
     "fine": theme.FINE_PRINT,
 }
+# More than a heading and one row, and more than one row, if a row has up to two lines.
+MIN_FIRST_PART_HEIGHT, MIN_LAST_PART_HEIGHT = 92, 40
+
+
+class DataTable(LongTable):
+    """Leaves no single short row at the end or the start of a page.
+
+    reportlab's `rowSplitRange` counts rows, so it cannot split a table of a few very tall ones.
+    """
+
+    def split(self, available_width: float, available_height: float) -> list[Flowable]:
+        _, height = self.wrap(available_width, available_height)
+        first_height = min(available_height, height - MIN_LAST_PART_HEIGHT)
+        if first_height < MIN_FIRST_PART_HEIGHT:
+            return []
+        return super().split(available_width, first_height)
 
 
 def build_padding(horizontal: float, vertical: float) -> list[tuple]:
@@ -76,7 +92,7 @@ def build_data_table(table: blocks.Table, document: ReportDocument) -> Table:
     ]
     if total_rows:
         commands.append(("LINEBELOW", (0, len(rows)), (-1, len(rows)), 0.9, theme.NAVY))
-    return LongTable(
+    return DataTable(
         [
             build_row([column.heading for column in columns], theme.LABEL),
             *(build_row(row) for row in rows),

@@ -15,7 +15,7 @@ from parapet.presentation.fonts import SEMIBOLD_FONT, to_printable_line
 
 MIN_SPLIT_LINE_COUNT = 2
 MAX_CELL_HEIGHT = 560
-# Text of this many lines and characters cannot exceed MAX_CELL_HEIGHT.
+# Text of this many lines and characters fits any table cell or caption.
 MAX_SHORT_LINE_COUNT, MAX_SHORT_LENGTH = 10, 160
 
 
@@ -107,11 +107,15 @@ def build_text(
 
 def build_cell_text(text: str, style: TextStyle, **overrides: Any) -> Flowable:
     """Like `build_text`, for a table cell, which cannot continue on the next page."""
-    flowable = build_text(text, style, **overrides)
-    lines = flowable.paragraphs
+    return fit_text(build_text(text, style, **overrides), MAX_CELL_HEIGHT)
+
+
+def fit_text(text: Text, max_height: float, max_width: float = theme.CONTENT_WIDTH) -> Flowable:
+    """Like `build_fitted`, which is slow, but return short `text` as it is."""
+    lines = text.paragraphs
     if len(lines) <= MAX_SHORT_LINE_COUNT and sum(map(len, lines)) <= MAX_SHORT_LENGTH:
-        return flowable
-    return build_fitted([flowable], MAX_CELL_HEIGHT)
+        return text
+    return build_fitted([text], max_height, max_width)
 
 
 def build_fitted(

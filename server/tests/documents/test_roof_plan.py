@@ -53,6 +53,12 @@ def test_section_table_has_rating_life_and_area(submit_report):
     assert expected in download_pdf_text(report, units="metric")
 
 
+def test_section_table_omits_empty_columns(submit_report):
+    report = submit_report(roof={"sections": [build_section()]})
+
+    assert "Roof sections Section Condition Area" in download_pdf_text(report)
+
+
 def test_finding_has_its_section_and_landmark(submit_report, add_photo):
     roof = {"sections": [build_section()], "landmarks": [RTU | {"lat": 41.8781, "lng": -87.6293}]}
 

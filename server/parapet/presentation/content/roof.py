@@ -2,7 +2,7 @@
 
 from collections.abc import Mapping, Sequence
 from datetime import date
-from itertools import chain
+from itertools import chain, compress
 
 from parapet.catalog import LABELS
 from parapet.models import JsonObject
@@ -82,8 +82,17 @@ def build_section_table(roof: JsonObject | None, record: JsonObject, units: str)
         for index, section in enumerate(sections)
     ]
     total = ["Total", "", "", "", format_area(sum(areas), is_approximate(sections), units)]
-    table = Table(SECTION_COLUMNS, rows, [total] if len(sections) > 1 else [])
+    table = _omit_empty_columns(Table(SECTION_COLUMNS, rows, [total] if len(sections) > 1 else []))
     return [Caption(APPROXIMATION_NOTE), table] if is_approximate(sections) else [table]
+
+
+def _omit_empty_columns(table: Table) -> Table:
+    has_values = [any(cells) for cells in zip(*table.rows, strict=True)]
+    return Table(
+        list(compress(table.columns, has_values)),
+        [list(compress(row, has_values)) for row in table.rows],
+        [list(compress(row, has_values)) for row in table.total_rows],
+    )
 
 
 def _get_ratings(record: JsonObject) -> dict[str, JsonObject]:
