@@ -11,7 +11,7 @@ from parapet.services.accounts.profile import is_only_admin
 from parapet.services.permissions import has_capability
 from parapet.store_links import get_store_links
 
-CODE_FOOTNOTE = "If you didn't ask for a code, you can ignore this e-mail. Never share it."
+CODE_FOOTNOTE = "Never share this code. If you didn't ask for it, you can ignore this e-mail."
 
 
 def send_mail(user: User, content: MailContent) -> None:
