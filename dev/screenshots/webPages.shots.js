@@ -56,6 +56,28 @@ test("report link page", async ({ server, page, captureState }) => {
   await captureState("link-photo", { variants: WEB_PAGE.variants });
 });
 
+test("report page with long text", async ({ server, page, captureState }) => {
+  const name = "Metropolitan Water Reclamation District, Stickney Treatment Plant, Blower Building";
+  const org = await server.createOrg({ projects: [{ name }] });
+  const inspector = await server.createApiClient(org.users.inspector);
+  const photo = await inspector.uploadPhoto(org.project);
+  const finding = {
+    defectType: "other",
+    title: "Counterflashing pulled out of the reglet along the mechanical penthouse",
+    roofSection: "Upper roof behind the mechanical penthouse",
+    recommendation: "Reset the counterflashing and replace the sealant. ".repeat(4),
+    photoIds: [photo.id, randomUUID()],
+  };
+  const report = await inspector.createInspection(org.project, {
+    state: "draft",
+    insurerName: "Great Lakes Mutual Property and Casualty Insurance Company",
+    findings: [finding],
+  });
+  await page.goto(server.url);
+  await signInWithPassword(page, org.users.admin);
+  await capturePages(page, server, { "link-long-draft": `/r/${report.id}` }, captureState);
+});
+
 test("site pages", async ({ server, page, captureState }) => {
   await page.goto(server.url);
   await signInWithPassword(page, getTestLogin("admin"));

@@ -101,6 +101,18 @@ test("a comment survives the units switch and is sent once", async ({ server, or
   await expect(replyBox).toHaveValue("");
 });
 
+test("going back does not restore a comment that was sent", async ({ server, org, page }) => {
+  await openReportPage({ server, org, page });
+  const replyBox = page.getByLabel("Write a comment");
+  await replyBox.fill("When can you fix it?");
+  await getButton(page, "Send").click();
+  await page.waitForURL(/#comment-/);
+
+  await page.goBack();
+
+  await expect(replyBox).toHaveValue("");
+});
+
 test("switching account on the link page keeps the link", async ({ server, org, page }) => {
   const otherOrg = await server.createOrg();
   await page.goto(await createReportUrl(server, org));

@@ -140,3 +140,9 @@ def test_viewer_does_not_get_a_comment_on_the_draft(browser, inspector, project)
     update_report(draft, state="submitted")
 
     assert "Check the price" not in browser.get(f"/r/{draft.id}").text
+
+
+def test_report_without_further_downloads_has_no_heading_for_them(inspector, project, browser):
+    report = create_report(inspector, project, is_submitted=True)
+
+    assert "More from this report" not in get_text(browser.get(f"/r/{report.id}"))

@@ -32,7 +32,7 @@ class UploadForm(FlaskForm):
     file = FileField(
         "Spreadsheet",
         [FileRequired("Choose a file.")],
-        description=f"CSV or XLSX, up to {MAX_ROW_COUNT:,} rows and 4 MB.",
+        description=f"CSV or XLSX, up to {MAX_ROW_COUNT:,} rows and 4\u00a0MB.",
     )
     time_zone = SelectField(
         "Time zone for new projects that name none",

@@ -95,6 +95,10 @@
   margin-top: 2px;
 }
 
+.part {
+  display: inline-block;
+}
+
 .company-logo {
   flex: none;
   max-width: min(140px, 35vw);

@@ -143,3 +143,16 @@
     text-align: left;
   }
 }
+
+/* A desktop computer has no app, so signing in is the main action of a report link. */
+@media (min-width: 900px) and (pointer: fine) {
+  .link-sign-in > .button.primary {
+    background: var(--link-tint);
+    color: var(--link);
+  }
+
+  .link-sign-in form .button:not(.plain) {
+    background: var(--primary);
+    color: #ffffff;
+  }
+}

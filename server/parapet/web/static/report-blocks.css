@@ -33,6 +33,21 @@
   background: var(--surface);
 }
 
+/* Three or six figures fill their rows evenly. */
+.key-figures:has(> :nth-child(3):last-child) div {
+  flex-basis: 0;
+}
+
+.key-figures:has(> :nth-child(6)) div {
+  flex-basis: max(100px, 30%);
+}
+
+@media (min-width: 1160px) {
+  .key-figures:has(> :nth-child(6)) div {
+    flex-basis: 0;
+  }
+}
+
 .key-figures dt,
 .fact-grid dt {
   color: var(--text-secondary);
@@ -53,6 +68,10 @@
   grid-template-columns: repeat(auto-fit, minmax(116px, 1fr));
   gap: 12px 16px;
   padding: 16px;
+}
+
+.fact-grid .long {
+  grid-column: span 2;
 }
 
 .fact-grid dd {
@@ -144,6 +163,10 @@
   overflow-wrap: normal;
 }
 
+.data-table .narrow {
+  white-space: nowrap;
+}
+
 .data-table tfoot,
 .cell-strong {
   font-weight: 600;
@@ -173,18 +196,41 @@
   font-size: 0.6875rem;
 }
 
-/* A phone shows each row of a wide table as a list of labelled values. */
 @media (max-width: 600px) {
-  .data-table:not(.wide) {
+  /* The details go under the title and its badge, at full width. */
+  .entry > header {
+    flex-wrap: wrap;
+    row-gap: 6px;
+  }
+
+  .entry > header > div,
+  .stacked td:has(small) {
+    display: contents;
+  }
+
+  .entry > header h3,
+  .stacked td > :is(a, strong) {
+    flex: 1 1 4.5em;
+  }
+
+  .entry > header p,
+  .stacked small,
+  .stacked [data-label] {
+    flex-basis: 100%;
+    order: 1;
+  }
+
+  .data-table:not(.stacked) {
     font-size: 0.8125rem;
   }
 
-  .data-table.wide thead,
-  .data-table.wide td:empty {
+  /* Each row of a table that is too wide becomes a list of its values. */
+  .stacked thead,
+  .stacked td:empty {
     display: none;
   }
 
-  .data-table.wide tr {
+  .stacked tr {
     display: flex;
     flex-wrap: wrap;
     align-items: center;
@@ -192,34 +238,32 @@
     padding: 12px 16px;
   }
 
-  .data-table.wide tbody tr:first-child {
+  .data-table.stacked tbody tr:first-child {
     border-top: 0;
   }
 
-  .data-table.wide td:nth-child(n) {
+  .data-table.stacked td:nth-child(n) {
     padding: 0;
     text-align: left;
   }
 
-  .data-table.wide td:first-child {
+  .stacked td:first-child:not(:has(small)) {
     font-weight: 600;
   }
 
-  .data-table.wide td:has(small) {
-    flex: 1;
-    font-weight: 400;
-  }
-
-  .data-table.wide [data-label]:not(:empty) {
+  .labelled [data-label]:not(:empty) {
     display: grid;
-    flex-basis: 100%;
     grid-template-columns: 7.25rem minmax(0, 1fr);
     align-items: baseline;
     gap: 8px;
-    order: 1;
   }
 
-  .data-table.wide [data-label]::before {
+  .labelled .long[data-label]:not(:empty) {
+    grid-template-columns: minmax(0, 1fr);
+    gap: 0;
+  }
+
+  .labelled [data-label]::before {
     content: attr(data-label);
     color: var(--text-secondary);
     font-size: 0.8125rem;

@@ -6,6 +6,10 @@
   gap: 12px;
 }
 
+.site-figures + .report-columns {
+  margin-top: 8px;
+}
+
 .search.project-search {
   max-width: none;
 }

@@ -12,7 +12,7 @@
 <section class="card padded stack">
   <div class="row spread"><h2>Is this the same roof?</h2>{{ ui.badge("Likely duplicate", "warning") }}</div>
   {% for original in originals[:5] %}
-  <p><a href="{{ url_for('.edit_project', project_id=original.id) }}">{{ original.name }}</a> <span class="secondary">{{ original.site_address_label }}</span></p>
+  <p><a href="{{ url_for('.edit_project', project_id=original.id) }}">{{ original.name }}</a> <span class="secondary">{{ "· " ~ original.site_address_label if original.site_address_label }}</span></p>
   {% endfor %}
   <p class="secondary">It has the same name or address, or is very close. If it's the same roof, set the project that you don't need to Closed. Its photos and reports stay.</p>
   {% call forms.post(url_for(".dismiss_duplicate", project_id=project.id), class="row") %}<button class="button">Not a duplicate</button>{% endcall %}

@@ -31,7 +31,7 @@
     <h2>Reopen for changes</h2>
     <p class="secondary">The report becomes a draft again. Links that were sent keep showing revision {{ report.snapshot_number }} until it's resubmitted.</p>
     {{ forms.field(form.reason, rows=3) }}
-    <button class="button primary">Reopen report</button>
+    <button class="button">Reopen report</button>
   {% endcall %}
   {% elif report.is_being_revised %}
   <section class="card padded stack">

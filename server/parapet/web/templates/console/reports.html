@@ -3,7 +3,7 @@
 {% import "macros/ui.html" as ui %}
 
 {% block title %}Reports{% endblock %}
-{% block description %}Inspections, daily reports and takeoffs from every project.{% endblock %}
+{% block description %}The reports of every project, drafts included.{% endblock %}
 
 {% block content %}
 {% call(report) lists.table(

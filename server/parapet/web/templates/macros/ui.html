@@ -7,8 +7,13 @@
 {% if path %}<img class="company-logo" src="{{ path }}" alt="">{% else %}{{ logo(36) }}{% endif %}
 {%- endmacro %}
 
+{# The result of join_parts, which wraps between its parts rather than inside a date or quantity. #}
+{% macro wrapped_parts(text) -%}
+{% for part in text.split(" · ") %}<span class="part">{{ part }}{{ " ·" if not loop.last }}</span>{{ " " if not loop.last }}{% endfor %}
+{%- endmacro %}
+
 {% macro company_details(org) %}
-<div class="secondary small">{% for line in list_contact_lines(org) %}<p>{{ line }}</p> {% endfor %}</div>
+<div class="secondary small">{% for line in list_contact_lines(org) %}<p>{{ wrapped_parts(line) }}</p> {% endfor %}</div>
 {% if org.report_disclaimer %}<p class="secondary small multiline">{{ org.report_disclaimer }}</p>{% endif %}
 {% endmacro %}
 

@@ -3,12 +3,15 @@
 {% from "report_link/photos.html" import photo_figure %}
 {% from "report_link/plan.html" import plan_figure %}
 
+{% set MAX_NARROW_WIDTH = 90 %}
+{% set MAX_SHORT_LENGTH = 24 %}
+
 {% macro pin_disc(pin) %}<span class="pin tone-{{ pin.tone }}">{{ pin.number }}</span>{% endmacro %}
 
 {% macro figure_list(figures, class) %}
 <dl class="{{ class }}">
   {% for figure in figures %}
-  <div{% if figure.tone != "neutral" %} class="tone-{{ figure.tone }}"{% endif %}><dt>{{ figure.label }}</dt> <dd>{{ figure.value }}</dd></div>
+  <div class="{{ 'tone-' ~ figure.tone if figure.tone != 'neutral' }}{{ ' long' if figure.value | length > MAX_SHORT_LENGTH }}"><dt>{{ figure.label }}</dt> <dd>{{ figure.value }}</dd></div>
   {% endfor %}
 </dl>
 {% endmacro %}
@@ -17,9 +20,9 @@
 {% set kind = cell | kind %}
 {% if kind == "Badge" %}{{ ui.badge(cell.text, cell.tone) }}
 {%- elif kind == "Pin" %}{{ pin_disc(cell) }}
-{%- elif cell.anchor %}<a href="#{{ cell.anchor }}">{{ cell.text }}</a> <small>{{ cell.detail }}</small>
-{%- elif cell.photo_id %}<a href="?photo={{ cell.photo_id }}" data-opens-photo="{{ cell.photo_id }}">{{ cell.text }}</a> <small>{{ cell.detail }}</small>
-{%- else %}<strong>{{ cell.text }}</strong> <small>{{ cell.detail }}</small>
+{%- elif cell.anchor %}<a href="#{{ cell.anchor }}">{{ cell.text }}</a> <small>{{ ui.wrapped_parts(cell.detail) }}</small>
+{%- elif cell.photo_id %}<a href="?photo={{ cell.photo_id }}" data-opens-photo="{{ cell.photo_id }}">{{ cell.text }}</a> <small>{{ ui.wrapped_parts(cell.detail) }}</small>
+{%- else %}<strong>{{ cell.text }}</strong> <small>{{ ui.wrapped_parts(cell.detail) }}</small>
 {%- endif %}
 {% endmacro %}
 
@@ -28,15 +31,18 @@
 <tr>
   {% for cell in row %}
   {% set column = columns[loop.index0] %}
-  <td class="cell-{{ column.style }}{{ ' numeric' if column.is_numeric }}"{% if cell is string and not loop.first %} data-label="{{ column.heading }}"{% endif %}>{{ cell if cell is string else cell_content(cell) }}</td>
+  {% set is_narrow = column.width and column.width <= MAX_NARROW_WIDTH %}
+  {% set is_long = cell is string and cell | length > MAX_SHORT_LENGTH %}
+  <td class="cell-{{ column.style }}{{ ' numeric' if column.is_numeric else ' narrow' if is_narrow else ' long' if is_long }}"{% if cell is string and not loop.first %} data-label="{{ column.heading }}"{% endif %}>{{ cell if cell is string else cell_content(cell) }}</td>
   {% endfor %}
 </tr>
 {% endfor %}
 {% endmacro %}
 
 {% macro data_table(table) %}
+{% set has_references = "Reference" in table.rows[0] | default([]) | map("kind") %}
 <div class="card">
-  <table class="data-table{{ ' wide' if table.columns | length > 3 }}">
+  <table class="data-table{{ ' stacked labelled' if table.columns | length > 3 else ' stacked' if has_references }}">
     <thead><tr>{% for column in table.columns %}<th scope="col"{% if column.is_numeric %} class="numeric"{% endif %}>{{ column.heading }}</th> {% endfor %}</tr></thead>
     <tbody>{{ table_rows(table.rows, table.columns) }}</tbody>
     {% if table.total_rows %}<tfoot>{{ table_rows(table.total_rows, table.columns) }}</tfoot>{% endif %}
@@ -48,7 +54,7 @@
 <article class="card entry stack"{% if entry.pin.anchor %} id="{{ entry.pin.anchor }}"{% endif %}>
   <header class="row">
     {{ pin_disc(entry.pin) }}
-    <div><h3>{{ entry.title }}</h3> <p class="secondary small">{{ entry.details }}</p></div>
+    <div><h3>{{ entry.title }}</h3> <p class="secondary small">{{ ui.wrapped_parts(entry.details) }}</p></div>
     {{ ui.badge(entry.badge.text, entry.badge.tone) }}
   </header>
   {{ render_blocks(entry.blocks, document) }}

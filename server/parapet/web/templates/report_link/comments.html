@@ -13,7 +13,7 @@
   {% endfor %}
   {% call forms.post(url_for("web.report_link.add_comment", report_id=document.record.id), class="stack tight") %}
     {{ comment_form.idempotency_key }}
-    {{ forms.field(comment_form.text, rows=2, autofocus=comment_form.errors | length > 0, data_draft_key=user.id ~ " " ~ document.record.id) }}
+    {{ forms.field(comment_form.text, rows=2, autocomplete="off", autofocus=comment_form.errors | length > 0, data_draft_key=user.id ~ " " ~ document.record.id) }}
     {% if readers.is_staff %}
     {% call(index) forms.choices(comment_form.audience) %}{{ readers.audience_notes[index] }}{% endcall %}
     {% else %}

@@ -32,7 +32,7 @@
   {% endif %}
   <figcaption>
     {% if photo.badge %}{{ ui.badge(photo.badge.text, photo.badge.tone) }}{% endif %}
-    <p class="small"><strong>{{ photo.title }}</strong> {{ photo.caption }}</p>
+    <p class="small"><strong>{{ photo.title }}</strong> <span class="secondary">{{ photo.caption }}</span></p>
     {% for line in photo.stamp %}<p class="caption">{{ line }}</p> {% endfor %}
   </figcaption>
 </figure>

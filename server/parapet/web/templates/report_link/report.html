@@ -19,7 +19,7 @@
   <header class="report-header">
     <div>
       <a class="report-project" href="/p/{{ document.project.id }}">{{ document.project.name }}</a>
-      <h1 class="title">{{ [document.title, content.title if content.title != document.title else document.date | date] | join_parts }}</h1>
+      <h1 class="title">{{ ui.wrapped_parts([document.title, content.title if content.title != document.title else document.date | date] | join_parts) }}</h1>
       <p class="secondary small">{{ document.project.siteAddressLabel }}</p>
     </div>
     {{ parts.units_switch("/r/" ~ report_id, document.units) }}
@@ -64,9 +64,9 @@
 
   <footer class="card padded report-footer">
     <div class="stack tight">
-      <h2>More from this report</h2>
+      {% if document.photo_numbers or document.report_type == "takeoff" %}<h2>More from this report</h2>{% endif %}
       {% if document.photo_numbers %}<p class="secondary small">The insurer's PDF adds an index of each photo's time, position and file hash.</p>{% endif %}
-      <div class="row wrap">
+      <div class="button-group">
         {% if document.photo_numbers %}{{ download_link("PDF for an insurer", "download_pdf", audience="insurer", units=document.units) }}{% endif %}
         {% if document.uploaded_photo_ids %}{{ download_link("Original photos", "download_photos") }}{% endif %}
         {% if document.report_type == "takeoff" %}{{ download_link("Spreadsheet", "download_takeoff", units=document.units) }}{% endif %}

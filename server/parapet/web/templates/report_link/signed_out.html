@@ -14,6 +14,8 @@
 
 {% block hero %}{{ parts.qr_figure(qr_code) }}{% endblock %}
 
+{% block panel_class %}link-sign-in{% endblock %}
+
 {% block content %}
 <h1 class="title">Open this roof report</h1>
 {{ parts.open_in_app(link, "primary") }}

@@ -11,7 +11,7 @@
   {% for entry in entries %}
   <li id="{{ entry.pin.anchor }}">
     {{ blocks.pin_disc(entry.pin) }}
-    <div><a class="row-link" href="{{ entry.link }}">{{ entry.title }}</a><p class="secondary small">{{ entry.details }}</p></div>
+    <div><a class="row-link" href="{{ entry.link }}">{{ entry.title }}</a><p class="secondary small">{{ ui.wrapped_parts(entry.details) }}</p></div>
     {{ ui.badge(entry.badge.text, entry.badge.tone) }}
   </li>
   {% endfor %}
