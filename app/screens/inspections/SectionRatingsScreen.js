@@ -1,4 +1,5 @@
 import { useCallback, useState } from "react";
+import { View } from "react-native";
 
 import DescriptorFields from "../../../components/form/DescriptorFields";
 import AppText from "../../../components/ui/AppText";
@@ -14,6 +15,7 @@ import { CONDITION_TONES, describeSection } from "../../../domain/roofPlan/roofS
 import { useInspectionEditor } from "../../../hooks/inspections/useInspectionEditor";
 import { useInspectionRoof } from "../../../hooks/inspections/useInspectionRoof";
 import { usePreferences } from "../../../hooks/settings/usePreferences";
+import DiscardChangesSheet from "../../navigation/DiscardChangesSheet";
 import EditorGate from "../reports/EditorGate";
 import EditorNotices from "../reports/EditorNotices";
 
@@ -45,12 +47,14 @@ function RatingCard({ sections, section, rating, units, onChange, onErrorChange 
   );
   return (
     <Card role="group" aria-label={title}>
-      <AppText role="heading" variant="heading">
-        {title}
-      </AppText>
-      <AppText variant="small" color="textSecondary">
-        {describeSection(sections, section, units)}
-      </AppText>
+      <View>
+        <AppText role="heading" variant="heading">
+          {title}
+        </AppText>
+        <AppText variant="small" color="textSecondary">
+          {describeSection(sections, section, units)}
+        </AppText>
+      </View>
       <DescriptorFields
         descriptors={RATING_FIELDS}
         values={rating}
@@ -70,10 +74,10 @@ function SectionRatings({ navigation, editor }) {
     (sectionId, error) => setErrorsById((errors) => ({ ...errors, [sectionId]: error })),
     [],
   );
-  const hasError = Object.values(errorsById).some(Boolean);
+  const firstError = Object.values(errorsById).find(Boolean);
 
   return (
-    <Screen footer={<Button label="Done" isDisabled={hasError} onPress={navigation.goBack} />}>
+    <Screen footer={<Button label="Done" onPress={navigation.goBack} />}>
       <EditorNotices editor={editor} />
       {sections.map((section) => (
         <RatingCard
@@ -86,6 +90,7 @@ function SectionRatings({ navigation, editor }) {
           onErrorChange={setError}
         />
       ))}
+      <DiscardChangesSheet unsavedReason={firstError} />
     </Screen>
   );
 }

@@ -25,6 +25,7 @@ import { usePreferences } from "../../../../hooks/settings/usePreferences";
 import { useServices } from "../../../../hooks/useServices";
 import { useSession } from "../../../../hooks/useSession";
 import { formatDay, getToday } from "../../../../utils/formatDate";
+import DiscardChangesSheet from "../../../navigation/DiscardChangesSheet";
 import { useScreenHeader } from "../../../navigation/useScreenHeader";
 import RecordsFallback from "../../photos/RecordsFallback";
 
@@ -79,6 +80,7 @@ function SectionForm({ project, roof, storedSection, units }) {
   const { updateRoof, deleteLine, saveState, retrySave } = useRoofActions(project.id);
   // A controlled input needs its edit at once, but the stored section follows asynchronously.
   const [editedFields, setEditedFields] = useState({});
+  const [yearError, setYearError] = useState(undefined);
   const section = { ...storedSection, ...editedFields };
   const title = getSectionTitle(roof.sections, section);
   useScreenHeader({
@@ -117,11 +119,13 @@ function SectionForm({ project, roof, storedSection, units }) {
       />
       <NumberField
         label="Year installed"
+        placeholder="If you know it"
         rule={NUMBER_RULES.installYear}
         units={units}
         maxLength={4}
         value={section.installYear}
         onChange={(installYear) => changeFields({ installYear })}
+        onErrorChange={setYearError}
       />
       <Card layout="rows">
         <WarrantyRow
@@ -142,7 +146,14 @@ function SectionForm({ project, roof, storedSection, units }) {
         />
       </Card>
       <SectionFigures sections={roof.sections} section={section} units={units} />
-      <Button variant="plainDanger" label="Remove section" onPress={removeSection} />
+      <Button
+        variant="plainDanger"
+        icon="trash-outline"
+        label="Remove section"
+        isDisabled={Boolean(yearError)}
+        onPress={removeSection}
+      />
+      <DiscardChangesSheet unsavedReason={yearError} />
     </Screen>
   );
 }

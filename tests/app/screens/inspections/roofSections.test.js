@@ -45,6 +45,15 @@ test("stores a section's condition and remaining life", async () => {
   });
 });
 
+test("asks before an invalid remaining life is dropped", async () => {
+  await openReport("SectionRatings", buildInspection(), { sections: [warehouse] });
+  await enterText("Remaining life in years", "2035");
+
+  await pressControl("Done");
+
+  expect(await screen.findByText("Leave without your last changes?")).toBeOnTheScreen();
+});
+
 test("corrects the section that a finding takes from its photo", async () => {
   const waitForStored = await openReport("Finding", buildInspection({ findings: [finding] }));
 
