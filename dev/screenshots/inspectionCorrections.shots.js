@@ -1,4 +1,5 @@
 import { getButton } from "../../tests/e2e/support/camera";
+import { openFinding } from "../../tests/e2e/support/microphone";
 import { expect, test } from "./support/fixtures";
 
 test("correcting an inspection", async ({ page, phone, org, captureState }) => {
@@ -40,4 +41,17 @@ test("a reopened inspection", async ({ page, phone, org, server, captureState })
   await page.getByRole("button", { name: /^Notifications/ }).click();
   await expect(page.getByText(/Add the north drains/)).toBeVisible();
   await captureState("reopened-inbox");
+});
+
+test("deleting a finding", async ({ page, phone, org, server, captureState }) => {
+  await openFinding({ phone, server, org }, { defectType: "open_seam" });
+  await getButton(page, "Hold to dictate").click();
+  await expect(getButton(page, "Delete finding")).toBeDisabled();
+  await getButton(page, "Delete finding").scrollIntoViewIfNeeded();
+  await captureState("delete-while-recording");
+
+  await getButton(page, "Stop and save").click();
+  await getButton(page, "Delete finding").click();
+  await expect(getButton(page, "Undo")).toBeVisible();
+  await captureState("deleted", { variants: ["light-390"] });
 });

@@ -110,7 +110,7 @@ test("300 findings and a full-length note", async ({ page, phone, org, server, c
   await expect(getButton(page, "Review")).toBeVisible();
   await captureState("editor-300-findings");
 
-  await page.getByRole("button", { name: "Open lap" }).click();
+  await page.getByRole("button", { name: /^1 Open lap/ }).click();
   await page.getByText("0 characters left").scrollIntoViewIfNeeded();
   await captureState("finding-long-note");
 

@@ -69,7 +69,7 @@ test("the next inspection", async ({ page, phone, org, server, captureState }) =
   await answerDefect(page, "Open lap", "Worse");
   await answerDefect(page, "Ponding", "Gone");
   await captureState("earlier-visits");
-  await captureState("earlier-visits-large-text", { textScale: 2, variants: ["light-390"] });
+  await captureState("earlier-visits-large-text", { textScale: 2 });
   await getButton(page, "New photo").click();
   await takePhotos(page, 1);
   await getButton(page, "Done").click();
@@ -86,6 +86,7 @@ test("the next inspection", async ({ page, phone, org, server, captureState }) =
   await page.getByRole("button", { name: /Roof sections/ }).click();
   await rateSection(page, "A · Warehouse", "Fair", 8);
   await captureState("ratings");
+  await captureState("ratings-large-text", { textScale: 2 });
   await getButton(page, "Done").click();
 
   await getButton(page, "Review").click();
@@ -102,6 +103,7 @@ test("the next inspection", async ({ page, phone, org, server, captureState }) =
   const showAtTop = (locator) => locator.evaluate((element) => element.scrollIntoView());
   await showAtTop(getChanges(page));
   await captureState("report-changes");
+  await captureState("report-changes-large-text", { textScale: 2 });
   await showAtTop(page.getByRole("button", { name: /^Roof plan,/ }));
   await captureState("report-roof");
   await showAtTop(getFindingCard(page, 1));
