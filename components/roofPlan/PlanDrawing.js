@@ -3,7 +3,7 @@ import { Circle, Path } from "react-native-svg";
 
 import { useColors } from "../../styles/theme";
 import { layOutLandmarks } from "../../domain/roofPlan/landmarkLayout";
-import { clusterDots, isInView } from "../../domain/roofPlan/planLayout";
+import { clusterDots, getClusterBox, isInView } from "../../domain/roofPlan/planLayout";
 import { calculateScaleBar, toScreenPoint } from "../../domain/roofPlan/roofPlanViewport";
 import { CONDITION_TONES } from "../../domain/roofPlan/roofSummary";
 import PlanBackground from "./PlanBackground";
@@ -55,7 +55,8 @@ function PlanDrawing({
     polygon: entry.polygon.map(toView),
     tone: CONDITION_TONES[conditions[entry.section.id]] ?? "neutral",
   }));
-  const markerBoxes = pinBoxes.concat(ownPositionBox ?? []);
+  const dotLayout = clusterDots(hasDots ? plan.points : [], viewport, size, margin);
+  const markerBoxes = pinBoxes.concat(ownPositionBox ?? [], dotLayout.clusters.map(getClusterBox));
   const landmarks = layOutLandmarks(
     plan.landmarks
       .map((entry) => ({ landmark: entry.landmark, ...toView(entry) }))
@@ -90,7 +91,7 @@ function PlanDrawing({
               fillOpacity={0.16}
             />
           ))}
-        {hasDots && <PlanDots {...clusterDots(plan.points, viewport, size, margin)} />}
+        {hasDots && <PlanDots {...dotLayout} />}
         {landmarks.map((entry) => (
           <PlanLandmark key={entry.landmark.id} {...entry} />
         ))}

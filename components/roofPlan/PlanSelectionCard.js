@@ -12,6 +12,8 @@ import Button from "../ui/Button";
 import Card from "../ui/Card";
 import IconButton from "../ui/IconButton";
 import SeverityBadge from "../ui/SeverityBadge";
+import { useIsTextOversized } from "../ui/useIsTextOversized";
+import { useIsWindowNarrow } from "../ui/useIsWindowNarrow";
 
 function describeCapture(photo, point, timeZone, units) {
   return joinDetails(
@@ -33,6 +35,8 @@ export default function PlanSelectionCard({
   onFindSpot,
   onMove,
 }) {
+  const hasThumbnail = !useIsTextOversized();
+  const isNarrow = useIsWindowNarrow();
   const title = pin
     ? joinDetails(`Finding ${pin.number}`, getFindingTitle(pin.finding))
     : photo?.caption || "Photo";
@@ -43,7 +47,9 @@ export default function PlanSelectionCard({
   return (
     <Card>
       <View aria-live="polite" style={[LAYOUT.row, styles.summary]}>
-        <PhotoThumbnail photo={photo} size={68} timeZone={timeZone} onPress={onOpenPhoto} />
+        {hasThumbnail && (
+          <PhotoThumbnail photo={photo} size={68} timeZone={timeZone} onPress={onOpenPhoto} />
+        )}
         <View style={LAYOUT.fill}>
           <View style={[LAYOUT.wrapRow, styles.titleRow]}>
             <AppText variant="heading" numberOfLines={2} style={LAYOUT.shrink}>
@@ -62,7 +68,7 @@ export default function PlanSelectionCard({
       <View style={[LAYOUT.wrapRow, styles.actions]}>
         <Button
           variant="secondary"
-          icon="navigate"
+          icon={isNarrow ? undefined : "navigate"}
           label="Find this spot"
           onPress={onFindSpot}
           style={styles.action}

@@ -14,8 +14,8 @@ import Card from "../ui/Card";
 import IconTile from "../ui/IconTile";
 import ListRow from "../ui/ListRow";
 
-const THUMBNAIL_SIZE = { width: 64, height: 48 };
-const THUMBNAIL_PADDING = 5;
+const THUMBNAIL_SIZE = { width: 40, height: 40 };
+const THUMBNAIL_PADDING = 3;
 
 function RoofThumbnail({ roof, conditions }) {
   const styles = useStyles();
@@ -59,7 +59,7 @@ export default function RoofCard({ roof, conditions, units, style, onPress }) {
         <ListRow
           leading={<IconTile icon="map-outline" />}
           title="Outline the roof"
-          subtitle="Show customers where each finding is"
+          subtitle="Put each finding on a plan"
           onPress={onPress}
         />
       )}
@@ -68,5 +68,5 @@ export default function RoofCard({ roof, conditions, units, style, onPress }) {
 }
 
 const useStyles = createStyles((colors) => ({
-  thumbnail: { borderRadius: RADII.photo, backgroundColor: colors.background },
+  thumbnail: { borderRadius: RADII.input, backgroundColor: colors.background },
 }));

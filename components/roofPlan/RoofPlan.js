@@ -5,7 +5,7 @@ import { SEVERITY_TONES } from "../../constants/severity";
 import { LAYOUT, SPACING } from "../../styles/theme";
 import { getFindingTitle } from "../../domain/inspections/findings";
 import { formatCount } from "../../domain/measurements/formatQuantity";
-import { calculatePinOffsets, getPinBox, getPinBoxes } from "../../domain/roofPlan/planLayout";
+import { getPinBox } from "../../domain/roofPlan/planLayout";
 import { translatePoint } from "../../domain/roofPlan/polygons";
 import { buildRoofPlan } from "../../domain/roofPlan/roofPlan";
 import { fitViewport, toScreenPoint } from "../../domain/roofPlan/roofPlanViewport";
@@ -19,10 +19,12 @@ import PlanOmissions from "./PlanOmissions";
 import PlanPin, { PIN_FRAME } from "./PlanPin";
 import { useExtendedBounds } from "./useExtendedBounds";
 import { useOwnPositionBox } from "./useOwnPositionBox";
+import { usePinLayout } from "./usePinLayout";
 
 // An outline may come close to the frame, while a pin needs room around it.
 const OUTLINE_PADDING = 22;
-const LEGEND_CLEARANCE = 16;
+const LEGEND_CLEARANCE = 20;
+const NORTH_ARROW_HEIGHT = 56;
 
 function PositionedPin({ position: { x, y }, pin, isOutlier, onPress }) {
   const marker = <PlanPin pin={pin} isOutlier={isOutlier} />;
@@ -47,9 +49,16 @@ function PositionedPin({ position: { x, y }, pin, isOutlier, onPress }) {
 }
 
 function fitPlan(plan, bounds, size) {
-  return plan.sections.length > 0
-    ? fitViewport(bounds, { ...size, height: size.height - LEGEND_CLEARANCE }, OUTLINE_PADDING)
-    : fitViewport(bounds, size);
+  if (plan.sections.length === 0) return fitViewport(bounds, size);
+  const fitWidth = (width) =>
+    fitViewport(bounds, { width, height: size.height - LEGEND_CLEARANCE }, OUTLINE_PADDING);
+  const viewport = fitWidth(size.width);
+  const reachesNorthArrow = plan.sections
+    .flatMap(({ polygon }) => polygon.map((point) => toScreenPoint(point, viewport)))
+    .some(
+      ({ x, y }) => x > size.width - OUTLINE_PADDING - LEGEND_CLEARANCE && y < NORTH_ARROW_HEIGHT,
+    );
+  return reachesNorthArrow ? fitWidth(size.width - LEGEND_CLEARANCE) : viewport;
 }
 
 function FittedPlan({ plan, size, units, location, targetPhotoId, onPressPin, ...drawingProps }) {
@@ -57,18 +66,12 @@ function FittedPlan({ plan, size, units, location, targetPhotoId, onPressPin, ..
   const bounds = useExtendedBounds(plan, targetPoint && location?.fix);
   const viewport = useMemo(() => fitPlan(plan, bounds, size), [plan, bounds, size]);
   const layerProps = { viewport, size };
-  const pinOffsets = useMemo(
-    () => calculatePinOffsets(plan.pins, viewport, size),
-    [plan, viewport, size],
-  );
-  const pinBoxes = useMemo(
-    () => [
-      ...getPinBoxes(plan.pins, pinOffsets, viewport, size),
-      ...(targetPoint ? [getPinBox(toScreenPoint(targetPoint, viewport, size))] : []),
-    ],
-    [plan, pinOffsets, targetPoint, viewport, size],
-  );
   const ownPositionBox = useOwnPositionBox(location, plan.projection, viewport, size);
+  const { pinOffsets, pinBoxes } = usePinLayout(plan.pins, ownPositionBox, viewport, size);
+  const markerBoxes = useMemo(
+    () => pinBoxes.concat(targetPoint ? getPinBox(toScreenPoint(targetPoint, viewport, size)) : []),
+    [pinBoxes, targetPoint, viewport, size],
+  );
   const accuracyCircles = useMemo(
     () =>
       [...plan.pins, ...(targetPoint ? [{ point: targetPoint }] : [])].map(
@@ -85,7 +88,7 @@ function FittedPlan({ plan, size, units, location, targetPhotoId, onPressPin, ..
       <PlanDrawing
         plan={plan}
         accuracyCircles={accuracyCircles}
-        pinBoxes={pinBoxes}
+        pinBoxes={markerBoxes}
         ownPositionBox={ownPositionBox}
         units={units}
         {...layerProps}

@@ -113,6 +113,29 @@ export function getPinBoxes(pins, offsets, viewport, size) {
   );
 }
 
+/**
+ * Returns `offsets`, a result of calculatePinOffsets, with the pins that cover the box `obstacle`
+ * moved off it where there is room. All other pins keep their offsets.
+ */
+export function displacePins(pins, offsets, obstacle, viewport, size) {
+  const occupiedBoxes = [obstacle, ...getPinBoxes(pins, offsets, viewport, size)];
+  return pins.map(({ point }, index) => {
+    const position = toScreenPoint(point, viewport, size);
+    const getBox = (offset) => getPinBox(translatePoint(position, offset));
+    if (!offsets[index] || isClear(getBox(offsets[index]), [obstacle])) return offsets[index];
+    const freeOffset = PIN_OFFSETS.find(
+      (offset) =>
+        isInView(getBox(offset), size, -PIN_SPACING / 2) && isClear(getBox(offset), occupiedBoxes),
+    );
+    if (freeOffset) occupiedBoxes.push(getBox(freeOffset));
+    return freeOffset ?? offsets[index];
+  });
+}
+
+export function getClusterBox({ x, y }) {
+  return { x, y, width: 2 * CLUSTER_RADIUS, height: 2 * CLUSTER_RADIUS };
+}
+
 export function isClear(box, obstacles) {
   return obstacles.every(
     (other) =>

@@ -44,7 +44,7 @@ function ChecklistFooter({ navigation, inspection }) {
         <ListRow
           leading={<IconTile icon="document-text" />}
           title="Details and summary"
-          subtitle={details || "Purpose, membrane, overall condition"}
+          subtitle={details || "Purpose, membrane, condition"}
           onPress={() => navigation.navigate("InspectionDetails", { reportId: inspection.id })}
         />
       </Card>

@@ -12,6 +12,7 @@ import ListRow from "../../../components/ui/ListRow";
 import Screen from "../../../components/ui/Screen";
 import SectionTitle from "../../../components/ui/SectionTitle";
 import SeverityBadge from "../../../components/ui/SeverityBadge";
+import { useIsWindowNarrow } from "../../../components/ui/useIsWindowNarrow";
 import { formatExtent } from "../../../domain/inspections/findingExtent";
 import {
   describeFindingSection,
@@ -49,6 +50,7 @@ function DefectContent({ navigation, project, defect, landmarkText }) {
   const { sharePair, isSharing, canvasProps } = useStampedCopy(project);
   const { data: latestReport } = useReport(getLinkReportId(defect));
   const unreadableType = useUnreadableReportType(project.id);
+  const isNarrow = useIsWindowNarrow();
   const [isShareMenuOpen, setIsShareMenuOpen] = useState(false);
 
   const draftItem = findDefectItem(repairDraft.draft, defect.id);
@@ -78,7 +80,7 @@ function DefectContent({ navigation, project, defect, landmarkText }) {
       {defect.position && (
         <Button
           variant="secondary"
-          icon="navigate"
+          icon={isNarrow ? undefined : "navigate"}
           label="Find this spot"
           onPress={() =>
             navigation.push("FindSpot", { projectId: project.id, photoId: defect.photo.id })

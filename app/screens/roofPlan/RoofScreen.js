@@ -89,8 +89,8 @@ export default function RoofScreen({ navigation, route }) {
   useScreenHeader({
     title: "Roof",
     subtitle: joinDetails(
-      records?.project.name,
       sections.length > 0 && describeArea(sections, units),
+      records?.project.name,
     ),
     right: canEdit && <Button variant="plain" label="Edit" onPress={() => setIsMenuOpen(true)} />,
   });

@@ -110,7 +110,9 @@ export default function OutlineCanvas({
         strokeWidth={2.5}
         strokeLinejoin="round"
       />
-      <SideLengths polygon={polygon} skippedIndices={typableIndices} view={view} units={units} />
+      {!isInvalid && (
+        <SideLengths polygon={polygon} skippedIndices={typableIndices} view={view} units={units} />
+      )}
     </PlanSvg>
   );
 

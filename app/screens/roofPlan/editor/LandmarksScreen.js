@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import TextField from "../../../../components/form/TextField";
@@ -17,6 +17,7 @@ import IconButton from "../../../../components/ui/IconButton";
 import Screen from "../../../../components/ui/Screen";
 import { LABELS, LIMITS } from "../../../../constants/catalog";
 import { describeLandmarks, getLandmarkTitle } from "../../../../domain/roofPlan/formatRoof";
+import { getPinBox } from "../../../../domain/roofPlan/planLayout";
 import { translatePoint } from "../../../../domain/roofPlan/polygons";
 import { findNearestLandmark } from "../../../../domain/roofPlan/roofGeometry";
 import { findNearestPoint, toScreenPoint } from "../../../../domain/roofPlan/roofPlanViewport";
@@ -61,6 +62,29 @@ function LandmarkTools({ landmark, units, onRename, onNudge, onRemove, onClose }
         <IconButton icon="trash-outline" label="Remove landmark" color="error" onPress={onRemove} />
       </View>
     </ToolCard>
+  );
+}
+
+/** A PlanCanvas with a handle on the optional `selected` entry of the plan's landmarks. */
+function LandmarkCanvas({ view, selected, onMove, ...canvasProps }) {
+  const { viewport } = view;
+  const handleBoxes = useMemo(
+    () => selected && [getPinBox(toScreenPoint(selected, viewport))],
+    [selected, viewport],
+  );
+  return (
+    <PlanCanvas {...canvasProps} view={view} focusPoint={selected} pinBoxes={handleBoxes}>
+      {selected && (
+        <PlanHandle
+          view={view}
+          point={selected}
+          label={`Move ${getLandmarkTitle(selected.landmark)}`}
+          onDrop={onMove}
+        >
+          <HandleKnob icon="move" isSelected />
+        </PlanHandle>
+      )}
+    </PlanCanvas>
   );
 }
 
@@ -120,24 +144,14 @@ function LandmarksEditor(editorProps) {
       <FilterChips label="What to add" options={KIND_OPTIONS} value={kind} onChange={setKind} />
       <EditorFrame bounds={bounds}>
         {(view) => (
-          <PlanCanvas
+          <LandmarkCanvas
             {...editor.canvasProps}
             view={view}
             hasDots={plan.sections.length === 0}
-            focusPoint={selected}
+            selected={selected}
+            onMove={moveSelected}
             onTap={(point) => handleTap(point, view)}
-          >
-            {selected && (
-              <PlanHandle
-                view={view}
-                point={selected}
-                label={`Move ${getLandmarkTitle(selected.landmark)}`}
-                onDrop={moveSelected}
-              >
-                <HandleKnob icon="move" isSelected />
-              </PlanHandle>
-            )}
-          </PlanCanvas>
+          />
         )}
       </EditorFrame>
       {selected ? (

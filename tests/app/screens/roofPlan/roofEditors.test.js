@@ -1,9 +1,13 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
 
+import PinLeaders from "../../../../components/roofPlan/PinLeaders";
+import PlanLandmark from "../../../../components/roofPlan/PlanLandmark";
 import PlanText from "../../../../components/roofPlan/PlanText";
+import { calculateDistance } from "../../../../domain/roofPlan/polygons";
 import {
   buildRoofBackground,
+  buildFinding,
   buildInspection,
   buildPhoto,
   buildRoof,
@@ -75,16 +79,61 @@ describe("the outline editor", () => {
   });
 });
 
-test.each(["Roof", "RoofLandmarks"])("%s moves a label off the user's position", async (name) => {
-  const landmark = buildLandmark({ kind: "hatch", label: "Hatch", ...getPlanPosition(15, 10) });
-  const { services } = await openEditor(name, {}, { roofs: [{ ...roof, landmarks: [landmark] }] });
+describe("the plan", () => {
+  const center = getPlanPosition(15, 10);
+  const landmark = buildLandmark({ kind: "hatch", label: "Hatch", ...center });
+  const roofs = [{ ...roof, landmarks: [landmark] }];
   const getLabelY = () =>
     screen.UNSAFE_getAllByType(PlanText).find(({ props }) => props.text === "Hatch").props.y;
-  const initialY = getLabelY();
 
-  await standAt(services, 15, 10);
+  test.each(["Roof", "RoofLandmarks"])("of %s moves a label off the user", async (routeName) => {
+    const { services } = await openEditor(routeName, {}, { roofs });
+    const initialY = getLabelY();
 
-  expect(initialY - getLabelY()).toBeGreaterThan(18);
+    await standAt(services, 15, 10);
+
+    expect(initialY - getLabelY()).toBeGreaterThan(18);
+  });
+
+  test("moves a label off the selected landmark's handle", async () => {
+    await openEditor("RoofLandmarks", {}, { roofs });
+    const initialY = getLabelY();
+
+    await pressControl("Hatch");
+
+    expect(initialY - getLabelY()).toBeGreaterThan(18);
+  });
+
+  test("moves a label off a count of photos", async () => {
+    const photos = Array.from({ length: 4 }, () => buildPhoto(center));
+
+    await openEditor("Roof", {}, { roofs, photos });
+
+    const { marker, label } = screen.UNSAFE_getByType(PlanLandmark).props;
+    expect(calculateDistance(marker, label)).toBeGreaterThan(12);
+  });
+
+  test("moves a pin off the user", async () => {
+    const photo = buildPhoto(center);
+    const findings = [buildFinding({ photoIds: [photo.id] })];
+    const reports = [buildInspection({ state: "locked", findings })];
+    const { services } = await openEditor("Roof", {}, { photos: [photo], reports });
+    await screen.findByRole("button", { name: /^Roof plan, 1 section, 1 finding/ });
+
+    await standAt(services, 15, 10);
+
+    const [{ x, y }] = screen.UNSAFE_getByType(PinLeaders).props.offsets;
+    expect(Math.hypot(x, y)).toBeGreaterThan(24);
+  });
+});
+
+test("asks before an invalid year is dropped", async () => {
+  await openScreen("RoofSection", { sectionId: section.id }, { roofs: [roof] });
+  await enterText("Year installed", "16");
+
+  await pressControl("Done");
+
+  expect(await screen.findByText("Leave without your last changes?")).toBeOnTheScreen();
 });
 
 test("a removed section returns with Undo", async () => {
