@@ -7,9 +7,17 @@ import { insertLine, removeLine, updateLine } from "../../domain/roofPlan/roofRe
 
 /**
  * Hold the drafts of a section's outline for Undo, and save each valid one. The initial draft is the
- * stored outline or, if `isNew`, one that is not saved until the user changes or accepts it.
+ * stored outline or, without an `initialSection`, one that is not saved until the user changes or
+ * accepts it. Saving restores a section that a colleague has removed meanwhile.
  */
-export function useOutlineEditor({ sectionId, createInitialDraft, isNew, projection, updateRoof }) {
+export function useOutlineEditor({
+  sectionId,
+  initialSection,
+  createInitialDraft,
+  projection,
+  updateRoof,
+}) {
+  const isNew = !initialSection;
   const [drafts, setDrafts] = useState(() => [createInitialDraft()]);
   const draft = drafts.at(-1);
   const getOutline = ({ polygon }) => polygon.map(projection.unprojectPoint);
@@ -18,7 +26,12 @@ export function useOutlineEditor({ sectionId, createInitialDraft, isNew, project
     const fields = { outline: getOutline(savedDraft), outlineSource: getOutlineSource(savedDraft) };
     if (findOutlineProblem(fields.outline)) return false;
     return updateRoof((roof) => {
-      insertLine(roof, "sections", { ...SECTION_DEFAULTS, id: sectionId, ...fields });
+      insertLine(roof, "sections", {
+        ...SECTION_DEFAULTS,
+        ...initialSection,
+        id: sectionId,
+        ...fields,
+      });
       updateLine(roof, "sections", sectionId, fields);
     });
   }

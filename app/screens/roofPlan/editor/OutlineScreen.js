@@ -63,14 +63,15 @@ function OutlineEditor({ sectionId, ...editorProps }) {
     [editor.plan, sectionId],
   );
   const { projection, backgroundFrame } = plan;
-  const [isNew] = useState(!section);
+  const [initialSection] = useState(section);
+  const isNew = !initialSection;
   const [method, setMethod] = useState(section?.outlineSource ?? "measured");
   const [selection, setSelection] = useState(null);
   const [sideIndex, setSideIndex] = useState(null);
   const { draft, outline, canUndo, changeDraft, undoChange, saveDraft, restartDraft } =
     useOutlineEditor({
       sectionId,
-      isNew,
+      initialSection,
       projection,
       updateRoof,
       createInitialDraft: () =>
