@@ -1,13 +1,12 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { LAYOUT, SPACING } from "../../styles/theme";
 import AppText from "../ui/AppText";
 import Badge from "../ui/Badge";
 import SeverityBadge from "../ui/SeverityBadge";
 import { useIsTextOversized } from "../ui/useIsTextOversized";
+import { useIsWindowNarrow } from "../ui/useIsWindowNarrow";
 import ProjectStatusBadge from "./ProjectStatusBadge";
-
-const MIN_WIDTH_FOR_TRAILING_BADGE = 360;
 
 /** Get the badges, most important first. */
 function buildBadges({ status, openHighDefectCount, hasDraft }, reopenedCount) {
@@ -25,8 +24,8 @@ function buildBadges({ status, openHighDefectCount, hasDraft }, reopenedCount) {
 
 /** A project's name, subtitle and badges. The upload badge ends the last row. */
 export default function ProjectSummary({ project, subtitle, reopenedCount }) {
-  const { width } = useWindowDimensions();
-  const isNarrow = useIsTextOversized() || width < MIN_WIDTH_FOR_TRAILING_BADGE;
+  const isWindowNarrow = useIsWindowNarrow();
+  const isNarrow = useIsTextOversized() || isWindowNarrow;
   const badges = buildBadges(project, reopenedCount);
   const hasUploads = project.pendingUploadCount > 0;
   const hasBadgeRow = hasUploads || badges.length > (isNarrow ? 0 : 1);

@@ -12,8 +12,9 @@ import PhotoThumbnail from "../photos/PhotoThumbnail";
 import StampedPhoto from "../photos/StampedPhoto";
 import AppText from "../ui/AppText";
 import Icon from "../ui/Icon";
+import { useIsTextOversized } from "../ui/useIsTextOversized";
 
-function PairTile({ label, badgeStyle, photo, hasStamp, timeZone, units, onPress }) {
+function PairTile({ label, badgeStyle, photo, hasStamp, isStacked, timeZone, units, onPress }) {
   const date = !hasStamp && photo.takenAt && formatShortDate(photo.takenAt, timeZone);
   const stampLines = [
     photo.takenAt ? formatDate(photo.takenAt, timeZone) : "No date",
@@ -25,7 +26,11 @@ function PairTile({ label, badgeStyle, photo, hasStamp, timeZone, units, onPress
     photo.source === "library" && "From library",
   ];
   return (
-    <View role="group" aria-label={`${label} photo`} style={styles.tile}>
+    <View
+      role="group"
+      aria-label={`${label} photo`}
+      style={[styles.tile, !isStacked && LAYOUT.fill]}
+    >
       <PhotoThumbnail
         photo={{ ...photo, thumbnailSource: photo.previewSource ?? photo.thumbnailSource }}
         hasLabels={false}
@@ -65,6 +70,7 @@ export default function PhotoPair({
   onPress,
 }) {
   const colors = useColors();
+  const isStacked = useIsTextOversized() && hasStamps;
   if (!beforePhoto || !afterPhoto) {
     const photo = beforePhoto ?? afterPhoto;
     return photo ? (
@@ -80,10 +86,10 @@ export default function PhotoPair({
   }
 
   const separation = calculateSeparation(beforePhoto, afterPhoto);
-  const tileProps = { hasStamp: hasStamps, timeZone, units, onPress };
+  const tileProps = { hasStamp: hasStamps, isStacked, timeZone, units, onPress };
   return (
     <View style={styles.pair}>
-      <View style={styles.tiles}>
+      <View style={isStacked ? styles.pair : styles.tiles}>
         <PairTile label="Before" photo={beforePhoto} {...tileProps} />
         <PairTile
           label="After"
@@ -100,7 +106,7 @@ export default function PhotoPair({
 const styles = StyleSheet.create({
   pair: { gap: SPACING.sm },
   tiles: { flexDirection: "row", gap: SPACING.xs },
-  tile: { flex: 1, gap: SPACING.xs },
+  tile: { gap: SPACING.xs },
   label: {
     position: "absolute",
     top: SPACING.xs,

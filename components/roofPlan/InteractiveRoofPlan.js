@@ -2,11 +2,12 @@ import { useMemo } from "react";
 
 import { SEVERITY_TONES } from "../../constants/severity";
 import { SIZES } from "../../styles/theme";
-import { calculatePinOffsets, getPinBoxes } from "../../domain/roofPlan/planLayout";
 import { findNearestPoint, toScreenPoint } from "../../domain/roofPlan/roofPlanViewport";
 import InteractivePin from "./InteractivePin";
 import PinLeaders from "./PinLeaders";
 import PlanCanvas from "./PlanCanvas";
+import { useOwnPositionBox } from "./useOwnPositionBox";
+import { usePinLayout } from "./usePinLayout";
 import { usePlanViewport } from "./usePlanViewport";
 
 const ADJUSTMENT_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
@@ -30,14 +31,8 @@ export default function InteractiveRoofPlan({
 }) {
   const view = usePlanViewport(plan.bounds, size);
   const { viewport, liveViewport } = view;
-  const pinOffsets = useMemo(
-    () => calculatePinOffsets(plan.pins, viewport, size),
-    [plan.pins, viewport, size],
-  );
-  const pinBoxes = useMemo(
-    () => getPinBoxes(plan.pins, pinOffsets, viewport, size),
-    [plan.pins, pinOffsets, viewport, size],
-  );
+  const ownPositionBox = useOwnPositionBox(canvasProps.location, plan.projection, viewport, size);
+  const { pinOffsets, pinBoxes } = usePinLayout(plan.pins, ownPositionBox, viewport, size);
   const { point: selectedPoint, pin: selectedPin } = selection ?? {};
   const tone = SEVERITY_TONES[selectedPin?.finding.severity] ?? "link";
   const accuracyCircles = useMemo(

@@ -4,6 +4,7 @@ import { RADII, SPACING, useColors } from "../../styles/theme";
 import AppText from "./AppText";
 import Button from "./Button";
 import Icon from "./Icon";
+import { useIsTextOversized } from "./useIsTextOversized";
 
 export default function Banner({
   tone = "warning",
@@ -15,13 +16,14 @@ export default function Banner({
   style,
 }) {
   const colors = useColors();
+  const isStacked = useIsTextOversized();
   return (
     <View
       role={tone === "error" ? "alert" : "status"}
       aria-live="polite"
       style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }, style]}
     >
-      <View style={styles.body}>
+      <View style={[styles.body, isStacked && styles.stackedBody]}>
         <Icon name={icon} color={tone} />
         <AppText variant="small" color={tone} style={styles.text}>
           {title ? (
@@ -54,5 +56,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     padding: SPACING.md,
   },
+  stackedBody: { flexBasis: "100%" },
   text: { flex: 1 },
 });

@@ -16,6 +16,7 @@ const HANDLE_OFFSETS = [0, 15, -15, 30, -30, 45, -45];
 const CLUSTER_CELL_SIZE = 44;
 const MIN_CLUSTER_COUNT = 4;
 const PIN_SPACING = 30;
+const MIN_DOT_DISTANCE = 21;
 const GOLDEN_ANGLE_RAD = Math.PI * (3 - Math.sqrt(5));
 const PIN_OFFSETS = Array.from({ length: 240 }, (_, index) => {
   const radius = index === 0 ? 0 : PIN_SPACING * Math.sqrt(1 + index / 12);
@@ -79,20 +80,23 @@ export function clusterDots(points, viewport, size, margin = 0) {
   return layout;
 }
 
+function findFreeOffset(position, occupiedPositions, size) {
+  const isFree = (candidate) =>
+    isInView(candidate, size, -PIN_SPACING / 2) &&
+    occupiedPositions.every((other) => calculateDistance(candidate, other) >= PIN_SPACING);
+  return PIN_OFFSETS.find((offset) => isFree(translatePoint(position, offset)));
+}
+
 /**
  * Returns one view offset per pin that moves it, along a spiral, off the pins before it and the
  * view's edge. The offset is null for a pin that has no room at this scale.
  */
 export function calculatePinOffsets(pins, viewport, size) {
   const occupiedPositions = [];
-  const isFree = (position) =>
-    isInView(position, size, -PIN_SPACING / 2) &&
-    occupiedPositions.every((other) => calculateDistance(position, other) >= PIN_SPACING);
-
   return pins.map(({ point }) => {
     const position = toScreenPoint(point, viewport, size);
     if (!isInView(position, size)) return PIN_OFFSETS[0];
-    const offset = PIN_OFFSETS.find((candidate) => isFree(translatePoint(position, candidate)));
+    const offset = findFreeOffset(position, occupiedPositions, size);
     if (offset) occupiedPositions.push(translatePoint(position, offset));
     return offset ?? null;
   });
@@ -114,21 +118,20 @@ export function getPinBoxes(pins, offsets, viewport, size) {
 }
 
 /**
- * Returns `offsets`, a result of calculatePinOffsets, with the pins that cover the box `obstacle`
- * moved off it where there is room. All other pins keep their offsets.
+ * Returns `offsets`, a result of calculatePinOffsets, with the pins that cover the dot at the view
+ * position `dot` moved off it where there is room. All other pins keep their offsets.
  */
-export function displacePins(pins, offsets, obstacle, viewport, size) {
-  const occupiedBoxes = [obstacle, ...getPinBoxes(pins, offsets, viewport, size)];
+export function displacePins(pins, offsets, dot, viewport, size) {
+  const isOnDot = (position) => calculateDistance(position, dot) < MIN_DOT_DISTANCE;
+  const pinBoxes = getPinBoxes(pins, offsets, viewport, size);
+  const occupiedPositions = [dot, ...pinBoxes.filter((box) => !isOnDot(box))];
   return pins.map(({ point }, index) => {
     const position = toScreenPoint(point, viewport, size);
-    const getBox = (offset) => getPinBox(translatePoint(position, offset));
-    if (!offsets[index] || isClear(getBox(offsets[index]), [obstacle])) return offsets[index];
-    const freeOffset = PIN_OFFSETS.find(
-      (offset) =>
-        isInView(getBox(offset), size, -PIN_SPACING / 2) && isClear(getBox(offset), occupiedBoxes),
-    );
-    if (freeOffset) occupiedBoxes.push(getBox(freeOffset));
-    return freeOffset ?? offsets[index];
+    const offset = offsets[index];
+    if (!offset || !isOnDot(translatePoint(position, offset))) return offset;
+    const newOffset = findFreeOffset(position, occupiedPositions, size) ?? offset;
+    occupiedPositions.push(translatePoint(position, newOffset));
+    return newOffset;
   });
 }
 

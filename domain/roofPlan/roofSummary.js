@@ -43,6 +43,13 @@ export function getSectionConditions(inspections) {
   );
 }
 
+/** Maps each section's ID to its condition in `report`. Only an inspection has ratings. */
+export function getReportConditions({ sectionRatings = [] }) {
+  return Object.fromEntries(
+    sectionRatings.map(({ roofSectionId, condition }) => [roofSectionId, condition]),
+  );
+}
+
 export function hasPinnableFinding({ findings }) {
   return findings.some(({ photoIds }) => photoIds.length > 0);
 }

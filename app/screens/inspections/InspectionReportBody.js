@@ -15,6 +15,7 @@ import AppText from "../../../components/ui/AppText";
 import CardList, { scrollToCard } from "../../../components/ui/CardList";
 import { useInspectionChanges } from "../../../hooks/inspections/useInspectionChanges";
 import { useInspectionRoof } from "../../../hooks/inspections/useInspectionRoof";
+import { getReportConditions } from "../../../domain/roofPlan/roofSummary";
 import { useBackgroundSource } from "../../../hooks/roofPlan/useBackgroundSource";
 import { usePreferences } from "../../../hooks/settings/usePreferences";
 import { SPACING } from "../../../styles/theme";
@@ -127,9 +128,7 @@ export default function InspectionReportBody({
         roof={roof}
         photos={planPhotos}
         findings={planFindings}
-        conditions={Object.fromEntries(
-          inspection.sectionRatings.map((rating) => [rating.roofSectionId, rating.condition]),
-        )}
+        conditions={getReportConditions(inspection)}
         backgroundSource={backgroundSource}
         height={roof?.sections.length > 0 ? OUTLINED_PLAN_HEIGHT : undefined}
         site={project}

@@ -5,6 +5,7 @@ import DescriptorFields from "../../../components/form/DescriptorFields";
 import AppText from "../../../components/ui/AppText";
 import Button from "../../../components/ui/Button";
 import Card from "../../../components/ui/Card";
+import EmptyState from "../../../components/ui/EmptyState";
 import Screen from "../../../components/ui/Screen";
 import { LABELS } from "../../../constants/catalog";
 import { NUMBER_RULES } from "../../../domain/form/numberInput";
@@ -68,7 +69,8 @@ function RatingCard({ sections, section, rating, units, onChange, onErrorChange 
 function SectionRatings({ navigation, editor }) {
   const { report: inspection, rateSection } = editor;
   const { units } = usePreferences();
-  const sections = useInspectionRoof(inspection)?.sections ?? [];
+  const roof = useInspectionRoof(inspection);
+  const sections = roof?.sections ?? [];
   const [errorsById, setErrorsById] = useState({});
   const setError = useCallback(
     (sectionId, error) => setErrorsById((errors) => ({ ...errors, [sectionId]: error })),
@@ -79,6 +81,13 @@ function SectionRatings({ navigation, editor }) {
   return (
     <Screen footer={<Button label="Done" onPress={navigation.goBack} />}>
       <EditorNotices editor={editor} />
+      {roof && sections.length === 0 && (
+        <EmptyState
+          icon="map-outline"
+          title="No sections to rate"
+          message="Outline the roof in the project, then rate its sections here."
+        />
+      )}
       {sections.map((section) => (
         <RatingCard
           key={section.id}

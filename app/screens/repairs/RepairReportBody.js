@@ -13,6 +13,8 @@ import Card from "../../../components/ui/Card";
 import CardList, { scrollToCard } from "../../../components/ui/CardList";
 import FindingNumber from "../../../components/ui/FindingNumber";
 import SectionTitle from "../../../components/ui/SectionTitle";
+import { useIsTextOversized } from "../../../components/ui/useIsTextOversized";
+import { useIsWindowNarrow } from "../../../components/ui/useIsWindowNarrow";
 import { formatExtent } from "../../../domain/inspections/findingExtent";
 import { joinDetails } from "../../../domain/measurements/formatQuantity";
 import { isClosedDefect } from "../../../domain/repairs/defects";
@@ -35,6 +37,11 @@ import DefectPhotos from "./DefectPhotos";
 import DefectPlan from "./DefectPlan";
 
 function ItemHeader({ item, defect, roof, units }) {
+  const isOversized = useIsTextOversized();
+  const isStacked = useIsWindowNarrow() || isOversized;
+  const badge = item.outcome && (
+    <Badge {...STATUS_BADGES[item.outcome]} style={isStacked && styles.stackedBadge} />
+  );
   const details =
     defect && joinDetails(describeDefectLocation(defect, roof, units), formatExtent(defect, units));
   return (
@@ -53,8 +60,9 @@ function ItemHeader({ item, defect, roof, units }) {
             {details}
           </AppText>
         ) : null}
+        {isStacked && badge}
       </View>
-      {item.outcome && <Badge {...STATUS_BADGES[item.outcome]} />}
+      {!isStacked && badge}
     </View>
   );
 }
@@ -179,5 +187,6 @@ const styles = StyleSheet.create({
   spaced: { paddingBottom: SPACING.md },
   // The last row has the gap as its own margin.
   defectGroup: { marginBottom: -SPACING.md },
+  stackedBadge: { alignSelf: "flex-start", marginTop: SPACING.xs },
   listFooter: { paddingTop: SPACING.md },
 });

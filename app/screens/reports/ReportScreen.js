@@ -1,5 +1,4 @@
 import { useMemo, useState } from "react";
-import { useWindowDimensions } from "react-native";
 
 import ReportCover from "../../../components/reports/ReportCover";
 import ReportNotices from "../../../components/reports/ReportNotices";
@@ -7,6 +6,7 @@ import Button from "../../../components/ui/Button";
 import ButtonRow from "../../../components/ui/ButtonRow";
 import IconButton from "../../../components/ui/IconButton";
 import Screen from "../../../components/ui/Screen";
+import { useIsWindowNarrow } from "../../../components/ui/useIsWindowNarrow";
 import { EDITOR_ROUTE_NAMES } from "../../../constants/reports";
 import { useAuthorName } from "../../../hooks/reports/useAuthorName";
 import { useComments } from "../../../hooks/reports/useComments";
@@ -28,9 +28,6 @@ import MissingRecordScreen from "../MissingRecordScreen";
 import ReportMenu from "./ReportMenu";
 import { REPORT_VIEWS } from "./reportViews";
 
-// Below this window width, the footer's buttons fit on one row only without the PDF icon.
-const MIN_WIDTH_FOR_PDF_ICON = 360;
-
 function ReportContent({
   navigation,
   report,
@@ -41,7 +38,7 @@ function ReportContent({
   onCloseMenu,
 }) {
   const { user } = useSession();
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsWindowNarrow();
   const getAuthorName = useAuthorName();
   const { data: comments = [] } = useComments(report.id);
   const sharing = useReportSharing(report, project);
@@ -92,7 +89,7 @@ function ReportContent({
       <Button icon="link-outline" label="Share link" onPress={() => sharing.shareLink()} />
       <Button
         variant="secondary"
-        icon={width >= MIN_WIDTH_FOR_PDF_ICON ? "document-text-outline" : undefined}
+        icon={isNarrow ? undefined : "document-text-outline"}
         label="PDF"
         isLoading={sharing.isDownloading}
         onPress={() => sharing.shareDocument("pdf")}

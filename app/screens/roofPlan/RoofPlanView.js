@@ -16,6 +16,7 @@ import { usePhotoPositions, useSpotPhotos } from "../../../hooks/photos/useRelat
 import { useBackgroundSource } from "../../../hooks/roofPlan/useBackgroundSource";
 import { useOwnPosition } from "../../../hooks/roofPlan/useOwnPosition";
 import { useRoof } from "../../../hooks/roofPlan/useRoof";
+import { useSectionConditions } from "../../../hooks/roofPlan/useSectionConditions";
 import { useSession } from "../../../hooks/useSession";
 import { SPACING } from "../../../styles/theme";
 import { getPlanFindings } from "../../../domain/inspections/earlierDefects";
@@ -23,6 +24,7 @@ import { getPhotoReadOnlyReason } from "../../../domain/photos/photoPermissions"
 import { hasMovedPin } from "../../../domain/photos/photoPosition";
 import { getPhotoOwner } from "../../../domain/reports/reportPhotos";
 import { buildRoofPlan } from "../../../domain/roofPlan/roofPlan";
+import { getReportConditions } from "../../../domain/roofPlan/roofSummary";
 import QueryFallback from "../QueryFallback";
 
 /** Returns `{point, pin?}` for the chosen IDs, else for the first finding or the newest photo. */
@@ -36,7 +38,15 @@ function resolveSelection(plan, { photoId, findingId }) {
     : { point: plan.points.find(({ isOutlier }) => !isOutlier) ?? plan.points[0] };
 }
 
-function PlanWithSelection({ plan, roof, project, report, initialSelection, onStartMove }) {
+function PlanWithSelection({
+  plan,
+  roof,
+  conditions,
+  project,
+  report,
+  initialSelection,
+  onStartMove,
+}) {
   const navigation = useNavigation();
   const { user } = useSession();
   const { units } = usePreferences();
@@ -90,6 +100,7 @@ function PlanWithSelection({ plan, roof, project, report, initialSelection, onSt
             plan={plan}
             size={size}
             units={units}
+            conditions={conditions}
             location={location}
             backgroundSource={backgroundSource}
             selection={selection}
@@ -143,6 +154,11 @@ export default function RoofPlanView({ project, scope, report, initialSelection 
   const { data: projectRoof } = useRoof(project.id);
   // A submitted report's own plan shows the roof as it was then.
   const roof = scope.photoIds && report.state !== "draft" ? report.roof : projectRoof;
+  const projectConditions = useSectionConditions(project.id);
+  const conditions = useMemo(
+    () => (scope.photoIds ? getReportConditions(report) : projectConditions),
+    [scope, report, projectConditions],
+  );
   const { lat, lng } = project;
   const plan = useMemo(
     () => photos && buildRoofPlan({ roof, photos, findings, site: { lat, lng } }),
@@ -165,6 +181,7 @@ export default function RoofPlanView({ project, scope, report, initialSelection 
           key={report?.id}
           plan={plan}
           roof={roof}
+          conditions={conditions}
           project={project}
           report={report}
           initialSelection={initialSelection}

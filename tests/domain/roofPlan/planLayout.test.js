@@ -1,6 +1,7 @@
 import {
   calculatePinOffsets,
   clusterDots,
+  displacePins,
   getPinBox,
   isClear,
   isInView,
@@ -50,6 +51,17 @@ describe("calculatePinOffsets", () => {
   test("gives no offset to a pin without room", () => {
     expect(layOutPins(200, { x: 180, y: 200 }).at(-1)).toBeNull();
   });
+});
+
+test("displacePins moves only the pin on the dot, to the nearest free position", () => {
+  const viewport = { scale: 1, offsetX: 0, offsetY: 0 };
+  const pins = [{ point: { x: 100, y: 100 } }, { point: { x: 300, y: 100 } }];
+  const offsets = calculatePinOffsets(pins, viewport, SIZE);
+
+  const [movedOffset, otherOffset] = displacePins(pins, offsets, pins[0].point, viewport, SIZE);
+
+  expect(Math.hypot(movedOffset.x, movedOffset.y)).toBeCloseTo(31, 0);
+  expect(otherOffset).toBe(offsets[1]);
 });
 
 describe("layOutSectionLabel", () => {

@@ -5,6 +5,7 @@ import Button from "../../../../components/ui/Button";
 import ButtonRow from "../../../../components/ui/ButtonRow";
 import EmptyState from "../../../../components/ui/EmptyState";
 import Screen from "../../../../components/ui/Screen";
+import { useIsWindowNarrow } from "../../../../components/ui/useIsWindowNarrow";
 import { usePhotoImport } from "../../../../hooks/capture/usePhotoImport";
 import PhotoGrid from "../../photos/PhotoGrid";
 
@@ -14,9 +15,15 @@ export default function BackgroundPicker({ project, onPick, onTakePhoto }) {
   const { importPhotos, importState, dismissImport, stopImport } = usePhotoImport(
     ([photo]) => photo && onPick(photo.photoId),
   );
+  const isNarrow = useIsWindowNarrow();
   const footer = (
     <ButtonRow>
-      <Button variant="secondary" icon="camera" label="Take photo" onPress={onTakePhoto} />
+      <Button
+        variant="secondary"
+        icon={isNarrow ? undefined : "camera"}
+        label="Take photo"
+        onPress={onTakePhoto}
+      />
       <Button icon="images" label="From library" onPress={() => importPhotos(scope)} />
     </ButtonRow>
   );

@@ -46,13 +46,14 @@ export default function RoofEditorGate({ Editor, projectId, ...editorProps }) {
     setOrigin({ lat: foundOrigin.lat, lng: foundOrigin.lng });
     return null;
   }
+  const isDenied = location.gpsState === "denied";
   return (
     <BlockedScreen
       icon="navigate-outline"
       title={location.gpsState === "searching" ? "Finding your location…" : "Where is this roof?"}
-      message="This project has no position yet. Open this at the site, or add a photo that has a location."
+      message={`This project has no position yet. ${isDenied ? "Allow location and open" : "Open"} this at the site, or add a photo that has a location.`}
       actionLabel="Open Settings"
-      onAction={location.gpsState === "denied" ? () => system.openSettings() : undefined}
+      onAction={isDenied ? () => system.openSettings() : undefined}
     />
   );
 }

@@ -54,6 +54,12 @@ test("asks before an invalid remaining life is dropped", async () => {
   expect(await screen.findByText("Leave without your last changes?")).toBeOnTheScreen();
 });
 
+test("explains a roof whose sections were removed", async () => {
+  await openReport("SectionRatings", buildInspection(), { sections: [] });
+
+  expect(await screen.findByText("No sections to rate")).toBeOnTheScreen();
+});
+
 test("corrects the section that a finding takes from its photo", async () => {
   const waitForStored = await openReport("Finding", buildInspection({ findings: [finding] }));
 

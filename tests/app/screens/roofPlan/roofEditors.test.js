@@ -58,6 +58,17 @@ describe("the outline editor", () => {
     });
   });
 
+  test("keeps the details of a section that a colleague removes meanwhile", async () => {
+    const { server } = await openEditor("RoofOutline", { sectionId: section.id });
+    await pressControl("Corner 2");
+    await act(async () => server.updateRecord(roof.id, { sections: [] }));
+    await screen.findByText("New section");
+
+    await pressControl("Remove this corner");
+
+    await waitForServerRecord(server, roof.id, { sections: [{ name: section.name }] });
+  });
+
   test("takes no corner from a poor fix", async () => {
     const { services } = await openEditor("RoofOutline", { sectionId: randomUUID() });
     await pressControl("Walk it", "radio");
@@ -83,25 +94,25 @@ describe("the plan", () => {
   const center = getPlanPosition(15, 10);
   const landmark = buildLandmark({ kind: "hatch", label: "Hatch", ...center });
   const roofs = [{ ...roof, landmarks: [landmark] }];
-  const getLabelY = () =>
-    screen.UNSAFE_getAllByType(PlanText).find(({ props }) => props.text === "Hatch").props.y;
+  const getLabel = (text) =>
+    screen.UNSAFE_getAllByType(PlanText).find(({ props }) => props.text === text).props;
 
   test.each(["Roof", "RoofLandmarks"])("of %s moves a label off the user", async (routeName) => {
     const { services } = await openEditor(routeName, {}, { roofs });
-    const initialY = getLabelY();
+    const initialY = getLabel("Hatch").y;
 
     await standAt(services, 15, 10);
 
-    expect(initialY - getLabelY()).toBeGreaterThan(18);
+    expect(initialY - getLabel("Hatch").y).toBeGreaterThan(18);
   });
 
   test("moves a label off the selected landmark's handle", async () => {
     await openEditor("RoofLandmarks", {}, { roofs });
-    const initialY = getLabelY();
+    const initialY = getLabel("Hatch").y;
 
     await pressControl("Hatch");
 
-    expect(initialY - getLabelY()).toBeGreaterThan(18);
+    expect(initialY - getLabel("Hatch").y).toBeGreaterThan(18);
   });
 
   test("moves a label off a count of photos", async () => {
@@ -113,17 +124,28 @@ describe("the plan", () => {
     expect(calculateDistance(marker, label)).toBeGreaterThan(12);
   });
 
-  test("moves a pin off the user", async () => {
+  test.each(["Roof", "RoofPlan"])("of %s moves a pin off the user", async (routeName) => {
     const photo = buildPhoto(center);
     const findings = [buildFinding({ photoIds: [photo.id] })];
     const reports = [buildInspection({ state: "locked", findings })];
-    const { services } = await openEditor("Roof", {}, { photos: [photo], reports });
-    await screen.findByRole("button", { name: /^Roof plan, 1 section, 1 finding/ });
+    const { services } = await openEditor(routeName, {}, { photos: [photo], reports });
+    await screen.findByText("1", { includeHiddenElements: true });
 
     await standAt(services, 15, 10);
 
     const [{ x, y }] = screen.UNSAFE_getByType(PinLeaders).props.offsets;
     expect(Math.hypot(x, y)).toBeGreaterThan(24);
+  });
+
+  test("keeps a section's colour on the full screen", async () => {
+    const sectionRatings = [
+      { roofSectionId: section.id, condition: "poor", remainingLifeYears: 2 },
+    ];
+    const reports = [buildInspection({ state: "locked", sectionRatings })];
+
+    await openEditor("RoofPlan", {}, { reports });
+
+    await waitFor(() => expect(getLabel("A · Warehouse").color).toBe("error"));
   });
 });
 
