@@ -1,11 +1,10 @@
-import { useContext, useEffect, useState } from "react";
 import { View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStyles, LAYOUT, SPACING } from "../../styles/theme";
 import DoubleTapGuard from "./DoubleTapGuard";
-import { FooterHeightContext } from "./FooterHeightContext";
+import { useFooterLayout } from "./useFooterLayout";
 import { useIsScreenFocused } from "./useIsScreenFocused";
 
 /** The bar of main actions. It stays above the home indicator and the keyboard. */
@@ -13,20 +12,12 @@ export default function Footer({ onLayout, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsScreenFocused();
-  const setFooterHeight = useContext(FooterHeightContext);
-  const [contentHeight, setContentHeight] = useState(0);
-
-  useEffect(() => {
-    if (!isFocused) return;
-    setFooterHeight(contentHeight);
-    return () => setFooterHeight(0);
-  }, [contentHeight, isFocused, setFooterHeight]);
-
+  const handleContentLayout = useFooterLayout();
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
       <View onLayout={onLayout} style={[styles.footer, { paddingBottom: insets.bottom }]}>
         <View
-          onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
+          onLayout={handleContentLayout}
           style={[LAYOUT.contentWidth, styles.content]}
         >
           {children}

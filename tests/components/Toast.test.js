@@ -1,7 +1,9 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { fireEvent, render, screen } from "@testing-library/react-native";
 
 import ToastProvider from "../../app/ToastProvider";
 import Button from "../../components/ui/Button";
+import FloatingButton from "../../components/ui/FloatingButton";
 import Footer from "../../components/ui/Footer";
 import { useToast } from "../../hooks/useToast";
 import { pressControl } from "../support/userActions";
@@ -24,4 +26,20 @@ test("a toast is above a footer of several rows", async () => {
   await pressControl("Delete");
 
   expect(screen.getByTestId("toast")).toHaveStyle({ bottom: 212 });
+});
+
+test("a toast is above a floating button that is above a tab bar", async () => {
+  render(
+    <ToastProvider>
+      <BottomTabBarHeightContext value={60}>
+        <DeleteButton />
+        <FloatingButton label="New" />
+      </BottomTabBarHeightContext>
+    </ToastProvider>,
+  );
+  fireEvent(screen.getByText("New"), "layout", { nativeEvent: { layout: { height: 52 } } });
+
+  await pressControl("Delete");
+
+  expect(screen.getByTestId("toast")).toHaveStyle({ bottom: 140 });
 });
