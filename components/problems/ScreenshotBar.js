@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { createStyles, LAYOUT, SPACING } from "../../styles/theme";
+import { createStyles, SPACING } from "../../styles/theme";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";
 import IconButton from "../ui/IconButton";
@@ -18,11 +18,11 @@ export default function ScreenshotBar({ onCapture, onCancel }) {
         variant="small"
         color="onNavy"
         maxFontSizeMultiplier={1.2}
-        style={LAYOUT.fill}
+        style={styles.text}
       >
         Open the screen with the problem
       </AppText>
-      <Button label="Capture" aria-label="Capture this screen" onPress={onCapture} />
+      <Button label="Capture" aria-label="Capture this screen" onPress={onCapture} style={styles.button} />
     </View>
   );
 }
@@ -37,4 +37,6 @@ const useStyles = createStyles((colors) => ({
     paddingLeft: SPACING.xs,
     backgroundColor: colors.navyRaised,
   },
+  text: { flex: 1, marginRight: SPACING.sm },
+  button: { paddingHorizontal: SPACING.lg },
 }));
