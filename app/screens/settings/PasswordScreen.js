@@ -8,6 +8,7 @@ import Button from "../../../components/ui/Button";
 import Card from "../../../components/ui/Card";
 import Screen from "../../../components/ui/Screen";
 import { LIMITS } from "../../../constants/catalog";
+import { useAuth } from "../../../hooks/auth/useAuth";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { useIsOnline } from "../../../hooks/useIsOnline";
 import { useSavePassword } from "../../../hooks/settings/useSavePassword";
@@ -25,6 +26,8 @@ const PASSWORD_RULES = {
   minLength: { value: LIMITS.minPasswordLength, message: TOO_SHORT_MESSAGE },
 };
 
+const isProofError = ({ fields }) => Boolean(fields?.code || fields?.currentPassword);
+
 function getProofErrorMessage({ code, fields }) {
   if (fields?.currentPassword) return "That isn't your current password. Try again, or use a code.";
   if (fields?.code) return getErrorMessage({ code: "invalid_code" });
@@ -33,6 +36,7 @@ function getProofErrorMessage({ code, fields }) {
 
 export default function PasswordScreen({ navigation }) {
   const { user } = useSession();
+  const { requestCode } = useAuth();
   const savePassword = useSavePassword();
   const isOnline = useIsOnline();
   const showToast = useToast();
@@ -43,10 +47,19 @@ export default function PasswordScreen({ navigation }) {
   });
   useScreenHeader({ title: user.hasPassword ? "Change password" : "Set a password" });
 
+  const hasProofField = user.hasPassword || isCodeSent;
+
   const submitForm = useAsyncAction(
     handleSubmit(async ({ proof, password }) => {
       const proofFields = isCodeSent ? { code: extractCode(proof) } : { currentPassword: proof };
-      await savePassword(password, user.hasPassword ? proofFields : {});
+      try {
+        await savePassword(password, hasProofField ? proofFields : {});
+      } catch (error) {
+        // Only the server knows whether the sign-in's code is still fresh enough to be the proof.
+        if (hasProofField || !isProofError(error)) throw error;
+        await requestCode(user.email);
+        return showCodeField();
+      }
       showToast({
         message: user.hasPassword
           ? "Password changed. You're signed out everywhere else."
@@ -55,7 +68,7 @@ export default function PasswordScreen({ navigation }) {
       navigation.goBack();
     }),
     (error) => {
-      const proofMessage = user.hasPassword && getProofErrorMessage(error);
+      const proofMessage = hasProofField && getProofErrorMessage(error);
       if (proofMessage) setError("proof", { message: proofMessage });
       else setError("password", { message: getErrorMessage(error) });
     },
@@ -76,9 +89,9 @@ export default function PasswordScreen({ navigation }) {
       <AppText color="textSecondary">
         {user.hasPassword
           ? "Changing your password signs you out on your other phones and browsers. Unsent work stays on them."
-          : "With a password you can sign in without waiting for an e-mail. A code always works too."}
+          : "With a password you can sign in without waiting for an e-mail. We may e-mail you a code first, to check that it's you."}
       </AppText>
-      {user.hasPassword && (
+      {hasProofField && (
         <PasswordProofField
           control={control}
           isCodeSent={isCodeSent}

@@ -124,6 +124,27 @@ def test_setting_first_password_keeps_other_sessions(inspector):
     assert tablet.get("/me").json["user"]["hasPassword"] is True
 
 
+def test_first_password_needs_a_code_10_minutes_after_sign_in(inspector, time_machine):
+    phone = sign_in(inspector)
+    time_machine.move_to(get_now() + timedelta(minutes=10))
+
+    response = change_password(phone)
+
+    assert_error(response, 422, "validation_failed")
+    assert list(response.json["error"]["fields"]) == ["code"]
+    assert not inspector.has_password
+
+
+def test_mailed_code_sets_a_first_password(client, inspector, mailer, time_machine):
+    phone = sign_in(inspector)
+    time_machine.move_to(get_now() + timedelta(days=1))
+    client.post("/auth/code", json={"email": inspector.email})
+
+    change_password(phone, PASSWORD, code=mailer.get_last_code())
+
+    assert verify_password(client, inspector).status_code == 200
+
+
 @pytest.mark.parametrize(
     ("proof", "expected_field"),
     [

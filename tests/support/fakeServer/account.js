@@ -1,8 +1,8 @@
 import { PASSWORD, SIGN_IN_CODE } from "./auth";
 
-function findProofError({ code, currentPassword }) {
+function findProofError({ hasPassword }, { code, currentPassword }) {
   if (code === SIGN_IN_CODE || currentPassword === PASSWORD) return null;
-  const fields = { [code ? "code" : "currentPassword"]: ["is wrong"] };
+  const fields = { [code || !hasPassword ? "code" : "currentPassword"]: ["is wrong"] };
   return { status: 422, body: { error: { code: "validation_failed", message: "", fields } } };
 }
 
@@ -11,7 +11,8 @@ export function createAccountRoutes({ state }) {
     "POST /auth/signout": () => ({ status: 204 }),
     "GET /me": () => ({ body: { user: state.user, org: state.org } }),
     "PUT /me/password": ({ body }) => {
-      const errorReply = state.user.hasPassword && findProofError(body);
+      const needsProof = state.user.hasPassword || !state.isSignInFresh;
+      const errorReply = needsProof && findProofError(state.user, body);
       if (errorReply) return errorReply;
       state.user = { ...state.user, hasPassword: true };
       return { status: 204 };

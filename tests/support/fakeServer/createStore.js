@@ -8,6 +8,8 @@ export function createStore(initialState) {
   const state = {
     ...initialState,
     unauthorizedCode: null,
+    deletedUserIds: [],
+    isSignInFresh: true,
     lostPushReplyCount: 0,
     epoch: "0",
     backupSequence: 0,
