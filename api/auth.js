@@ -21,3 +21,8 @@ export async function verifyEmailAddress(apiClient, email, code) {
 export async function revokeToken(apiClient) {
   await apiClient.post("/auth/signout");
 }
+
+/** Get those of userIds whose accounts are deleted. It needs no token. */
+export async function fetchDeletedUserIds(apiClient, userIds) {
+  return (await apiClient.post("/auth/deleted-users", { userIds })).data.userIds;
+}

@@ -1,5 +1,6 @@
 import { requestSignInCode, verifyCredentials, verifyEmailAddress } from "../api/auth";
 import { createApiClient } from "../api/createApiClient";
+import { ApiError } from "../api/errors";
 import { deleteOwnAccount } from "../api/me";
 import { updateLocalRecord } from "../database/sync/localEdits";
 import { savePreferences } from "../sync/session/storedAccount";
@@ -20,8 +21,19 @@ function createAuthActions(services, lifecycle) {
     await lifecycle.signIn({ token, user, org: knownOrg });
   }
 
+  async function requestCode(email) {
+    try {
+      await requestSignInCode(anonymousClient, normalizeEmail(email));
+    } catch (error) {
+      // The server also answers 503 while only its mail is down.
+      throw error.code === "unavailable"
+        ? new ApiError({ code: "code_not_sent", message: error.message, status: error.status })
+        : error;
+    }
+  }
+
   return {
-    requestCode: (email) => requestSignInCode(anonymousClient, normalizeEmail(email)),
+    requestCode,
     signInWithCode: (email, code) =>
       signIn(
         verifyCredentials(anonymousClient, {

@@ -1,24 +1,25 @@
 import { getRecord } from "../database/records";
 import { MAX_UNLOCK_FAILURE_COUNT } from "../domain/auth/sessionRules";
 import { createTokenRevoker } from "../sync/session/createTokenRevoker";
-import { eraseUser, listUnsentFiles } from "../sync/session/deletedAccount";
+import { findDeletedUserIds } from "../sync/session/deletedAccount";
+import { replaceStoredAccount } from "../sync/session/replaceStoredAccount";
 import { getSessionRegistry } from "../sync/session/sessionRegistry";
 import {
   calculateExpiry,
   isExpired,
   loadAccount,
   loadLastEmail,
+  loadLastUserId,
   loadPreferences,
-  readToken,
   removeAccount,
-  saveAccount,
   savePreferences,
   saveProfile,
 } from "../sync/session/storedAccount";
 import { createTaskQueue } from "../utils/createTaskQueue";
 import { logError } from "../utils/errorLog";
 import { reuseUnchangedValues } from "../utils/structuralSharing";
-import { setDeleted, setLocked, setProfile, setSignedIn, setSignedOut } from "./slices/authSlice";
+import { createDeletedAccounts } from "./createDeletedAccounts";
+import { setLocked, setProfile, setSignedIn, setSignedOut } from "./slices/authSlice";
 import { updateNotifyPrefs, updatePreferences } from "./slices/preferencesSlice";
 import { updateSyncStatus } from "./slices/syncSlice";
 
@@ -30,6 +31,7 @@ export function createSessionLifecycle(services, { dispatch }) {
   const { enqueueTask: enqueueTransition } = createTaskQueue();
   const registry = getSessionRegistry(services);
   const tokenRevoker = createTokenRevoker(services);
+  const deletedAccounts = createDeletedAccounts(services, dispatch);
   let account = null;
   let session = null;
   let isExpiredByClock = false;
@@ -71,37 +73,36 @@ export function createSessionLifecycle(services, { dispatch }) {
     }
   }
 
-  async function eraseAccount() {
-    const { user } = account;
-    account = null;
-    dispatch(setSignedOut({ reason: "account_deleted", lastEmail: null }));
-    await releaseSession();
-    await eraseUser(services, user);
+  /** Sign a deleted user out, if they were the last one here, and offer or erase their data. */
+  async function endDeletedAccount(userId) {
+    if (userId === (await loadLastUserId(services))) {
+      account = null;
+      dispatch(setSignedOut({ lastEmail: null }));
+      await releaseSession();
+      await removeAccount(services, userId);
+    }
+    await deletedAccounts.addAccount(userId);
   }
 
-  async function markAccountDeleted() {
-    account = { ...account, isDeleted: true };
-    await saveProfile(services, account);
+  /** Cover the users who have no session, and so no 401. The request delays no transition. */
+  async function checkDeletedAccounts() {
+    try {
+      const sessionUserId = await enqueueTransition(() => session?.user.id);
+      for (const userId of await findDeletedUserIds(services, sessionUserId)) {
+        await enqueueTransition(() => endDeletedAccount(userId));
+      }
+    } catch (error) {
+      logError("check deleted accounts", error);
+    }
   }
 
-  /** Erase an account that was deleted elsewhere, unless the user must first save its files. */
-  async function offerUnsentFiles() {
-    const { user } = account;
-    dispatch(setDeleted({ user }));
-    await releaseSession();
-    const unsentFilePaths = await listUnsentFiles(services, user);
-    if (unsentFilePaths.length === 0) return eraseAccount();
-    dispatch(setDeleted({ user, unsentFilePaths }));
-  }
-
-  async function handleUnauthorized(reason) {
-    if (reason !== "account_deleted") return endSession({ reason });
-    await markAccountDeleted();
-    await offerUnsentFiles();
+  function handleUnauthorized(reason) {
+    return reason === "account_deleted"
+      ? endDeletedAccount(account.user.id)
+      : endSession({ reason });
   }
 
   async function startSession() {
-    if (account.isDeleted) return offerUnsentFiles();
     const newSession = await registry.acquireSession(account.user);
     try {
       await newSession.start({
@@ -135,17 +136,8 @@ export function createSessionLifecycle(services, { dispatch }) {
     }
   }
 
-  async function revokeStoredToken(userId) {
-    // An unreadable keychain must not prevent a sign-out. That token expires by itself.
-    await readToken(services, userId)
-      .then((token) => token && tokenRevoker.queueToken(token))
-      .catch((error) => logError("queue token revocation", error));
-    tokenRevoker.revokeQueuedTokens();
-  }
-
   /** With a connection, the server decides: it answers 401 to a token that has really expired. */
   async function getIsExpiredOffline(candidateAccount) {
-    if (candidateAccount.isDeleted) return false;
     return isExpired(candidateAccount) && !(await services.network.getIsOnline());
   }
 
@@ -200,9 +192,12 @@ export function createSessionLifecycle(services, { dispatch }) {
 
   function handleNetworkChange(isOnline) {
     dispatch(updateSyncStatus({ isOnline }));
-    if (isOnline) {
-      tokenRevoker.revokeQueuedTokens();
-    }
+    if (isOnline) contactServer();
+  }
+
+  function contactServer() {
+    tokenRevoker.revokeQueuedTokens();
+    checkDeletedAccounts();
   }
 
   return {
@@ -213,10 +208,13 @@ export function createSessionLifecycle(services, { dispatch }) {
       const unsubscribers = [
         services.network.subscribe(handleNetworkChange),
         services.appState.subscribe((isActive) => isActive && runUnattended(checkExpiry)),
-        services.appState.subscribe((isActive) => isActive && tokenRevoker.revokeQueuedTokens()),
+        services.appState.subscribe((isActive) => isActive && contactServer()),
         tokenRevoker.cancelRetry,
       ];
       runUnattended(restoreAccount);
+      enqueueTransition(deletedAccounts.loadAccounts).catch((error) =>
+        logError("load deleted accounts", error),
+      );
       return () => {
         unsubscribers.forEach((unsubscribe) => unsubscribe());
         runUnattended(() => {
@@ -231,21 +229,15 @@ export function createSessionLifecycle(services, { dispatch }) {
         if (session) {
           return;
         }
-        // An abandoned lock screen, a renewal or an expired token leaves the previous account stored.
-        const previousAccount = await loadAccount(services);
-        if (previousAccount?.isDeleted) {
-          await eraseUser(services, previousAccount.user);
-        } else if (previousAccount) {
-          await revokeStoredToken(previousAccount.user.id);
-          await removeAccount(services, previousAccount.user.id);
-        }
+        await deletedAccounts.keepAccount(user.id);
         const newAccount = { user, org, expiresAt: calculateExpiry() };
-        await saveAccount(services, { token, ...newAccount });
+        await replaceStoredAccount(services, tokenRevoker, { token, ...newAccount });
         account = newAccount;
         isExpiredByClock = false;
         await saveUnlockFailureCount(0);
         await loadUserPreferences();
         await startSession();
+        await deletedAccounts.loadAccounts();
       }),
 
     unlock: () =>
@@ -273,22 +265,21 @@ export function createSessionLifecycle(services, { dispatch }) {
     /** Leave the sign-in screen for the returnTarget of abandonLock or startRenewal. */
     cancelSignIn: () => runUnattended(() => !account && restoreAccount()),
 
-    eraseDeletedAccount: () => runUnattended(() => account?.isDeleted && eraseAccount()),
+    eraseDeletedAccount: (userId) => enqueueTransition(() => deletedAccounts.eraseAccount(userId)),
 
     signOut: () =>
       enqueueTransition(async () => {
         if (account) {
-          await revokeStoredToken(account.user.id);
+          await tokenRevoker.revokeStoredToken(account.user.id);
           await endSession();
         }
       }),
 
-    /** Await deleteOnServer(apiClient), then erase everything that this phone holds of the user. */
+    /** Await deleteOnServer(apiClient), then offer the unsent files or erase the user's data. */
     deleteAccount: (deleteOnServer) =>
       enqueueTransition(async () => {
         await deleteOnServer(session.apiClient);
-        await markAccountDeleted();
-        await eraseAccount();
+        await endDeletedAccount(account.user.id);
       }),
   };
 }

@@ -32,6 +32,7 @@ const keyValueStore = {
   getItem: AsyncStorage.getItem,
   setItem: AsyncStorage.setItem,
   removeItem: AsyncStorage.removeItem,
+  getAllKeys: AsyncStorage.getAllKeys,
 };
 
 const haptics = {

@@ -3,6 +3,7 @@ const MESSAGES_BY_CODE = {
   timeout: "This is taking too long. Check your connection and try again.",
   unavailable: "Parapet isn't responding right now. Try again in a minute.",
   unknown_email: "Ask your organisation admin for access",
+  code_not_sent: "We couldn't e-mail you a code. Try again in a minute.",
   invalid_code: "That code is wrong or has expired. Check it, or send a new one.",
   invalid_password: "That password isn't right. Try again, or sign in with a code.",
   email_unverified: "Verify your e-mail address to continue.",

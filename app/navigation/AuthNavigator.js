@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import { useStoredCodeRequest } from "../../hooks/auth/useCodeRequest";
 import { useSchemeName } from "../../styles/theme";
+import DeletedAccountScreen from "../screens/auth/DeletedAccountScreen";
 import SignInCodeScreen from "../screens/auth/SignInCodeScreen";
 import SignInScreen from "../screens/auth/SignInScreen";
 import { NAVIGATION_THEMES } from "./navigationTheme";
@@ -23,6 +24,7 @@ export default function AuthNavigator() {
       <Stack.Navigator screenOptions={{ headerShown: false, title: "Sign in" }}>
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
+        <Stack.Screen name="DeletedAccount" component={DeletedAccountScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -3,7 +3,6 @@ import { useEffect } from "react";
 import { useAuth } from "../../hooks/auth/useAuth";
 import { usePendingLink } from "../../hooks/reports/usePendingLink";
 import { useServices } from "../../hooks/useServices";
-import DeletedAccountScreen from "../screens/auth/DeletedAccountScreen";
 import LockScreen from "../screens/auth/LockScreen";
 import AuthNavigator from "./AuthNavigator";
 import MainNavigator from "./MainNavigator";
@@ -19,7 +18,6 @@ export default function RootNavigator() {
   }, [isReady, system]);
 
   if (!isReady) return null;
-  if (status === "deleted") return <DeletedAccountScreen />;
   if (status === "locked") return <LockScreen />;
   return status === "signed_in" ? <MainNavigator key={user.id} /> : <AuthNavigator />;
 }

@@ -8,8 +8,6 @@ const initialState = {
   signOutReason: null,
   // Where the sign-in screen can return to, "lock" or "session", while the account is still stored.
   returnTarget: null,
-  // With the status "deleted": the files that never uploaded, or null while they are listed.
-  unsentFilePaths: null,
   lastEmail: null,
 };
 
@@ -41,16 +39,10 @@ export const authSlice = createSlice({
       returnTarget,
       lastEmail,
     }),
-    setDeleted: (state, { payload: { user, unsentFilePaths = null } }) => ({
-      ...initialState,
-      status: "deleted",
-      user,
-      unsentFilePaths,
-    }),
     setProfile(state, { payload: { user, org, expiresAt } }) {
       Object.assign(state, { user, org, expiresAt });
     },
   },
 });
 
-export const { setDeleted, setLocked, setProfile, setSignedIn, setSignedOut } = authSlice.actions;
+export const { setLocked, setProfile, setSignedIn, setSignedOut } = authSlice.actions;

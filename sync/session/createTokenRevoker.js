@@ -4,6 +4,7 @@ import { coalesceCalls } from "../../utils/concurrency";
 import { createTaskQueue } from "../../utils/createTaskQueue";
 import { logError } from "../../utils/errorLog";
 import { calculateRetryDelay } from "../media/retryPolicy";
+import { readToken } from "./storedAccount";
 
 const STORAGE_KEY = "tokensToRevoke";
 
@@ -52,8 +53,18 @@ export function createTokenRevoker(services) {
     }
   });
 
+  const queueToken = (token) => updateTokens((tokens) => [...tokens, token]);
+
   return {
-    queueToken: (token) => updateTokens((tokens) => [...tokens, token]),
+    queueToken,
+    /** Queue the user's token and start its revocation, without waiting for the server. */
+    async revokeStoredToken(userId) {
+      // An unreadable keychain must not prevent a sign-out. That token expires by itself.
+      await readToken(services, userId)
+        .then((token) => token && queueToken(token))
+        .catch((error) => logError("queue token revocation", error));
+      revokeQueuedTokens();
+    },
     /** Never rejects: a token that cannot be revoked now is retried with a growing delay. */
     revokeQueuedTokens,
     cancelRetry: () => clearTimeout(retryTimer),

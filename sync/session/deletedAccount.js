@@ -1,27 +1,52 @@
+import { fetchDeletedUserIds } from "../../api/auth";
+import { createApiClient } from "../../api/createApiClient";
 import { getIncomingFilePaths, getUnsentFilePaths } from "../../database/queries/unsentFiles";
+import { getRecord } from "../../database/records";
 import { getSessionRegistry } from "./sessionRegistry";
-import { removeAccount, removeUserSettings } from "./storedAccount";
+import { listUserIds, removeUserSettings } from "./storedAccount";
 
-/** List the files of a user whose session is not started that never reached the server. */
-export async function listUnsentFiles(services, user) {
+const DELETED_USER_IDS_KEY = "deletedUserIds";
+
+/** Ask the server which users with data on this phone are deleted. The request has no token. */
+export async function findDeletedUserIds(services, excludedUserId) {
+  const userIds = (await listUserIds(services)).filter((userId) => userId !== excludedUserId);
+  return userIds.length > 0 ? fetchDeletedUserIds(createApiClient(services), userIds) : [];
+}
+
+/** Get the users who are known to be deleted and have not been erased yet. */
+export async function loadDeletedUserIds(services) {
+  return JSON.parse(await services.keyValueStore.getItem(DELETED_USER_IDS_KEY)) ?? [];
+}
+
+export async function setIsUserDeleted(services, userId, isDeleted) {
+  const otherIds = (await loadDeletedUserIds(services)).filter((otherId) => otherId !== userId);
+  const userIds = isDeleted ? [...otherIds, userId] : otherIds;
+  await (userIds.length > 0
+    ? services.keyValueStore.setItem(DELETED_USER_IDS_KEY, JSON.stringify(userIds))
+    : services.keyValueStore.removeItem(DELETED_USER_IDS_KEY));
+}
+
+/** Get {userName, paths}: the files of a signed-out user that never reached the server. */
+export async function loadUnsentFiles(services, userId) {
   const registry = getSessionRegistry(services);
-  const session = await registry.acquireSession(user);
+  const session = await registry.acquireSession({ id: userId });
   try {
     const paths = await getUnsentFilePaths(session.database);
     for (const path of await getIncomingFilePaths(session.database)) {
       if (await services.files.getSize(path)) paths.push(path);
     }
-    return paths;
+    const author = await getRecord(session.database, "authors", userId);
+    return { userName: author?.name, paths };
   } finally {
     await registry.releaseSession(session);
   }
 }
 
-/** Erase everything of user. The stored account goes last, so an interrupted run is repeated. */
-export async function eraseUser(services, user) {
+/** Erase everything of a signed-out user. The mark goes last, so an interrupted run is repeated. */
+export async function eraseUser(services, userId) {
   const registry = getSessionRegistry(services);
-  const session = await registry.acquireSession(user);
+  const session = await registry.acquireSession({ id: userId });
   await registry.destroySession(session, { shouldKeepUnsyncedWork: false });
-  await removeUserSettings(services, user.id);
-  await removeAccount(services, user.id);
+  await removeUserSettings(services, userId);
+  await setIsUserDeleted(services, userId, false);
 }

@@ -1,5 +1,6 @@
 const ACCOUNT_KEY = "account";
 const LAST_EMAIL_KEY = "lastEmail";
+const LAST_USER_ID_KEY = "lastUserId";
 const TOKEN_LIFETIME_MS = 30 * 24 * 60 * 60 * 1000;
 
 // The key names its user, so that an interrupted sign-in cannot pair one user's data with another
@@ -7,31 +8,54 @@ const TOKEN_LIFETIME_MS = 30 * 24 * 60 * 60 * 1000;
 const getTokenKey = (userId) => `token.${userId}`;
 const getPreferencesKey = (userId) => `preferences.${userId}`;
 export const getLastRoutesKey = (userId) => `lastRoutes:${userId}`;
+const USER_KEY_PATTERN = /^(?:preferences\.|lastRoutes:)(.+)$/;
 
-/** Get the signed-in account, {user, org, expiresAt, isDeleted?}, or null. It holds no token. */
+/** Get the signed-in account, {user, org, expiresAt}, or null. It holds no token. */
 export async function loadAccount(services) {
   return JSON.parse(await services.keyValueStore.getItem(ACCOUNT_KEY));
 }
 
-export function saveProfile(services, { user, org, expiresAt, isDeleted }) {
-  const account = { user, org, expiresAt, isDeleted };
-  return services.keyValueStore.setItem(ACCOUNT_KEY, JSON.stringify(account));
+export function saveProfile(services, { user, org, expiresAt }) {
+  return services.keyValueStore.setItem(ACCOUNT_KEY, JSON.stringify({ user, org, expiresAt }));
 }
 
 export async function saveAccount(services, account) {
   await services.secureStorage.setItem(getTokenKey(account.user.id), account.token);
   await services.keyValueStore.setItem(LAST_EMAIL_KEY, account.user.email);
+  await services.keyValueStore.removeItem(LAST_USER_ID_KEY);
   await saveProfile(services, account);
 }
 
 export async function removeAccount(services, userId) {
+  await services.keyValueStore.setItem(LAST_USER_ID_KEY, userId);
   await services.keyValueStore.removeItem(ACCOUNT_KEY);
   await services.secureStorage.removeItem(getTokenKey(userId));
 }
 
+/** Get the users who have been signed in on this phone, with release 1.0 too, until erased. */
+export async function listUserIds(services) {
+  const keys = await services.keyValueStore.getAllKeys();
+  const userIds = keys.map((key) => key.match(USER_KEY_PATTERN)?.[1]);
+  const account = await loadAccount(services);
+  return [...new Set([...userIds, account?.user.id])].filter(Boolean);
+}
+
+/** Get the user whose account is stored or else who signed out last, or null. */
+export async function loadLastUserId(services) {
+  const account = await loadAccount(services);
+  const userId = account?.user.id ?? (await services.keyValueStore.getItem(LAST_USER_ID_KEY));
+  if (userId) return userId;
+  // Release 1.0 stored only the address of a user who signed out.
+  const userIds = await listUserIds(services);
+  return userIds.length === 1 && (await loadLastEmail(services)) ? userIds[0] : null;
+}
+
 /** Remove what outlives a sign-out: the user's preferences, last routes and e-mail address. */
 export async function removeUserSettings(services, userId) {
-  await services.keyValueStore.removeItem(LAST_EMAIL_KEY);
+  if (userId === (await loadLastUserId(services))) {
+    await services.keyValueStore.removeItem(LAST_EMAIL_KEY);
+    await services.keyValueStore.removeItem(LAST_USER_ID_KEY);
+  }
   await services.keyValueStore.removeItem(getPreferencesKey(userId));
   await services.keyValueStore.removeItem(getLastRoutesKey(userId));
 }

@@ -7,8 +7,9 @@ import { getReport } from "../../database/queries/reports";
 import { useAuth } from "../../hooks/auth/useAuth";
 import { usePreferences } from "../../hooks/settings/usePreferences";
 import { useSession } from "../../hooks/useSession";
+import { getDatabaseName } from "../../sync/session/openSession";
 import { runWithStoredSession } from "../../sync/session/runWithStoredSession";
-import { loadAccount, saveProfile } from "../../sync/session/storedAccount";
+import { loadAccount, readToken, saveProfile } from "../../sync/session/storedAccount";
 import { createFakeServer, PASSWORD, SIGN_IN_CODE } from "../support/createFakeServer";
 import { createFakeServices } from "../support/createFakeServices";
 import { createSignedInPhone } from "../support/createSignedInPhone";
@@ -159,6 +160,29 @@ describe("lock", () => {
 
     expect(result.current).toMatchObject({ status: "signed_out", lastEmail: email });
     expect(phone.services.database.listNames()).toHaveLength(1);
+  });
+
+  test("keeps the token for uploads and pushes after three failed unlocks", async () => {
+    const phone = await createLockedPhone();
+    const { result } = await startApp(phone, "locked");
+
+    await act(() => result.current.recordUnlockFailures(3));
+
+    expect(result.current.status).toBe("signed_out");
+    expect(await readToken(phone.services, USER_ID)).toBe(`token-of-${USER_ID}`);
+  });
+
+  test("signs the locked user out when another user signs in", async () => {
+    const { services, server } = await createLockedPhone();
+    const { result } = await startApp({ services }, "locked");
+    await act(() => result.current.abandonLock());
+    server.setState({ user: buildUser({ id: COLLEAGUE_ID, email: "sam@example.com" }) });
+
+    await act(() => result.current.signInWithPassword("sam@example.com", PASSWORD));
+
+    await waitFor(() => expect(services.http.getRequests("POST /auth/signout")).toHaveLength(1));
+    expect(services.database.listNames()).toEqual([getDatabaseName(COLLEAGUE_ID)]);
+    expect(services.images.getCacheClearCount()).toBe(1);
   });
 });
 

@@ -1,6 +1,9 @@
-import { getButton } from "./support/camera";
+import { getButton, openPhotosTab, takePhotos } from "./support/camera";
 import { expect, test } from "./support/fixtures";
+import { signInWithCode } from "./support/signIn";
 import { enterMailedCode } from "./support/webPages";
+
+const isSignOut = (message) => message.url().endsWith("/auth/signout");
 
 test("acceptance check 12: a deleted account is signed out and has no access", async ({
   org,
@@ -35,6 +38,62 @@ test("deleting the account in a browser signs the phone out", async ({
 
   await expect(page.getByRole("heading", { name: "Your account is deleted" })).toBeVisible();
   await expect(secondPhone.page.getByLabel("Work e-mail")).toBeVisible();
+});
+
+test("a signed-out phone offers a deleted account's unsent photo, then erases it", async ({
+  server,
+  org,
+  phone,
+  page,
+}) => {
+  const api = await server.createApiClient(org.users.inspector);
+  await phone.signIn(org.users.inspector);
+  await openPhotosTab(page, org.project);
+  await phone.setOffline(true);
+  await getButton(page, "Take photos").first().click();
+  await takePhotos(page, 1);
+  await getButton(page, "Done").click();
+  await page.getByLabel("Projects, back").click();
+  await getButton(page, "Settings").click();
+  await getButton(page, "Sign out").click();
+  await getButton(page, "Yes, sign out").click();
+  await expect(page.getByLabel("Work e-mail")).toBeVisible();
+
+  await api.http.delete("/me", { data: { email: org.users.inspector.email } });
+  await phone.setOffline(false);
+  const file = await phone.waitForSharedFile(() => page.getByText("Share 1 file").click());
+  await getButton(page, "Erase from this phone").click();
+  await getButton(page, "Erase").click();
+
+  expect(file.bytes.subarray(0, 2)).toEqual(Buffer.from([0xff, 0xd8]));
+  await expect(page.getByText("Your account is deleted")).toBeVisible();
+  await expect(page.getByLabel("Work e-mail")).toHaveValue("");
+});
+
+test("a sign-out whose request fails is repeated", async ({ org, phone, page }) => {
+  await phone.signIn(org.users.inspector);
+  await page.route("**/auth/signout", (route) => route.abort());
+  await getButton(page, "Settings").click();
+  await getButton(page, "Sign out").click();
+  await Promise.all([page.waitForEvent("requestfailed", isSignOut), getButton(page, "Yes, sign out").click()]);
+  await page.unroute("**/auth/signout");
+
+  const [response] = await Promise.all([page.waitForResponse(isSignOut), phone.launchApp()]);
+
+  expect(response.status()).toBe(204);
+});
+
+test("the sign-in's code is the proof for a first password", async ({ server, phone, page }) => {
+  const org = await server.createOrg({ users: { foreman: { password_hash: null } } });
+  await phone.launchApp();
+  await signInWithCode(page, server, org.users.foreman);
+
+  await getButton(page, "Settings").click();
+  await getButton(page, "Set a password").click();
+  await page.getByLabel("New password").fill("ponding at drain 4");
+  await getButton(page, "Save password").click();
+
+  await expect(page.getByText("Password saved")).toBeVisible();
 });
 
 test("a password set in Settings signs in", async ({ server, org, phone, page }) => {

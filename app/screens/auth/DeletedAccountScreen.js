@@ -1,90 +1,116 @@
 import { StatusBar } from "expo-status-bar";
-import { useState } from "react";
-import { ScrollView, View } from "react-native";
-import { SafeAreaView } from "react-native-safe-area-context";
+import { useEffect, useState } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import UnsentFileList from "../../../components/auth/UnsentFileList";
+import Banner from "../../../components/ui/Banner";
 import Button from "../../../components/ui/Button";
-import Card from "../../../components/ui/Card";
 import ConfirmSheet from "../../../components/ui/ConfirmSheet";
 import EmptyState from "../../../components/ui/EmptyState";
-import IconTile from "../../../components/ui/IconTile";
-import ListRow from "../../../components/ui/ListRow";
+import Screen from "../../../components/ui/Screen";
+import { describeDeletion, describeUnsentFiles } from "../../../domain/auth/deletedAccountText";
 import { formatCount } from "../../../domain/measurements/formatQuantity";
 import { useAuth } from "../../../hooks/auth/useAuth";
+import { useBiometricKind } from "../../../hooks/auth/useBiometricKind";
+import { useDeletedAccounts } from "../../../hooks/auth/useDeletedAccounts";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { useServices } from "../../../hooks/useServices";
-import { createStyles, LAYOUT, SPACING } from "../../../styles/theme";
+import { createStyles, SPACING } from "../../../styles/theme";
 
-// Few receiving apps take more files at once.
-const BATCH_SIZE = 30;
+// A deleted account has no code to fall back to, so only the system limits the tries.
+const UNLOCK_ERRORS_BY_RESULT = {
+  failed: "Not recognised. Try again.",
+  lockout: "Too many tries. Unlock the phone with its passcode, then try again.",
+  unavailable: "Set up face or fingerprint unlock in the phone's settings, then try again.",
+};
 
-function createBatches(paths) {
-  return Array.from({ length: Math.ceil(paths.length / BATCH_SIZE) }, (_, batchIndex) =>
-    paths.slice(batchIndex * BATCH_SIZE, (batchIndex + 1) * BATCH_SIZE),
-  );
-}
-
-/** Offers the unsent files of an account that was deleted elsewhere, before the phone erases it. */
-export default function DeletedAccountScreen() {
+/** Offers a deleted account's unsent files, behind that user's biometric lock, then erases it. */
+export default function DeletedAccountScreen({ navigation, route }) {
   const styles = useStyles();
-  const { sharing } = useServices();
-  const { user, unsentFilePaths, eraseDeletedAccount } = useAuth();
+  const insets = useSafeAreaInsets();
+  const { biometrics, sharing } = useServices();
+  const { eraseDeletedAccount } = useAuth();
+  const biometricKind = useBiometricKind();
+  const account = useDeletedAccounts().find(({ userId }) => userId === route.params.userId);
+  const [unlockResult, setUnlockResult] = useState(null);
   const [isConfirming, setIsConfirming] = useState(false);
-  const shareBatch = useAsyncAction((paths) =>
+
+  const unlock = useAsyncAction(async () => setUnlockResult(await biometrics.authenticate()));
+  const shareFiles = useAsyncAction((paths) =>
     sharing.shareFiles({ paths, mimeType: "*/*", title: "Files that never uploaded" }),
   );
-  if (!unsentFilePaths) return null;
+  const eraseAccount = useAsyncAction(() => {
+    setIsConfirming(false);
+    return eraseDeletedAccount(account.userId);
+  });
 
-  const batches = createBatches(unsentFilePaths);
-  const fileCountText = formatCount(unsentFilePaths.length, "file");
+  useEffect(() => {
+    if (!account) navigation.goBack();
+  }, [account, navigation]);
+  if (!account) return null;
+
+  const isLocked = account.isBiometricEnabled && unlockResult !== "success";
+  const unlockError = UNLOCK_ERRORS_BY_RESULT[unlockResult];
+  const nextStep = isLocked
+    ? "Unlock to share or erase."
+    : "Share or save what you want to keep, then erase the rest.";
+  const footer = (
+    <>
+      {unlockError && <Banner tone="error" message={unlockError} />}
+      {isLocked && (
+        <Button
+          icon={biometricKind?.icon}
+          label={biometricKind ? `Unlock with ${biometricKind.name}` : "Unlock"}
+          onPress={unlock.run}
+        />
+      )}
+      <Button
+        variant="neutral"
+        label="Not now"
+        isDisabled={eraseAccount.isRunning}
+        onPress={navigation.goBack}
+      />
+    </>
+  );
+
   return (
-    <SafeAreaView style={styles.screen}>
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
       <StatusBar style="auto" />
-      <ScrollView contentContainerStyle={[LAYOUT.contentWidth, styles.content]}>
+      <Screen footer={footer} contentStyle={styles.content}>
         <EmptyState
           icon="person-remove-outline"
           tone="warning"
-          title="Your account was deleted"
-          message={`${user.email} was deleted on another phone or in a browser. This phone has ${fileCountText} that never uploaded. Share or save what you want to keep, then erase it.`}
+          title="Account deleted"
+          message={`${describeDeletion(account)} ${describeUnsentFiles(account)} ${nextStep}`}
         />
-        <Card layout="rows">
-          {batches.map((paths, batchIndex) => (
-            <ListRow
-              key={paths[0]}
-              leading={<IconTile icon="share-outline" />}
-              title={`Share ${formatCount(paths.length, "file")}`}
-              subtitle={
-                batches.length > 1
-                  ? `Part ${batchIndex + 1} of ${batches.length}`
-                  : "Photos and voice notes"
-              }
-              onPress={() => shareBatch.run(paths)}
+        {!isLocked && (
+          <>
+            <UnsentFileList paths={account.paths} onShare={shareFiles.run} />
+            {/* Below the list, so that a long one cannot be erased unseen. */}
+            <Button
+              variant="plainDanger"
+              label="Erase from this phone"
+              isLoading={eraseAccount.isRunning}
+              onPress={() => setIsConfirming(true)}
             />
-          ))}
-        </Card>
-      </ScrollView>
-      <View style={[LAYOUT.contentWidth, styles.footer]}>
-        <Button
-          variant="danger"
-          label="Erase from this phone"
-          onPress={() => setIsConfirming(true)}
-        />
-      </View>
+          </>
+        )}
+      </Screen>
       <ConfirmSheet
         isVisible={isConfirming}
         isDestructive
         title="Erase everything?"
-        message={`This erases the account's projects, unsent drafts and ${fileCountText} from this phone. It can't be undone.`}
+        message={`This erases the deleted account's projects, unsent drafts and ${formatCount(account.paths.length, "file")} from this phone. It can't be undone.`}
         confirmLabel="Erase"
-        onConfirm={() => eraseDeletedAccount()}
+        onConfirm={eraseAccount.run}
         onClose={() => setIsConfirming(false)}
       />
-    </SafeAreaView>
+    </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  content: { flexGrow: 1, paddingHorizontal: SPACING.lg },
-  footer: { padding: SPACING.lg },
+  content: { gap: SPACING.sm, paddingTop: 0 },
 }));

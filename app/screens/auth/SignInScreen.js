@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 
 import AuthLayout from "../../../components/auth/AuthLayout";
@@ -7,10 +7,12 @@ import Banner from "../../../components/ui/Banner";
 import Button from "../../../components/ui/Button";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { useAuth } from "../../../hooks/auth/useAuth";
+import { useDeletedAccounts } from "../../../hooks/auth/useDeletedAccounts";
 import { useOpenPrivacyPolicy } from "../../../hooks/auth/useOpenPrivacyPolicy";
 import { usePendingLink } from "../../../hooks/reports/usePendingLink";
 import { getErrorMessage } from "../../../domain/errorMessages";
 import { extractEmail } from "../../../domain/auth/signInInput";
+import DeletedAccountNotices from "./DeletedAccountNotices";
 
 const EMAIL_RULES = {
   validate: (text) =>
@@ -32,9 +34,16 @@ export default function SignInScreen({ navigation }) {
   const openPrivacyPolicy = useOpenPrivacyPolicy();
   const [isUsingPassword, setIsUsingPassword] = useState(false);
   const { control, formState, handleSubmit, setError, setFocus, getValues } = useForm({
-    defaultValues: { email: lastEmail ?? "", password: "" },
+    // lastEmail is cleared when its account turns out to be deleted.
+    values: { email: lastEmail ?? "", password: "" },
+    resetOptions: { keepDirtyValues: true },
   });
   const requestError = formState.errors.root?.request;
+  const deletedUserId = useDeletedAccounts().find(({ isLastUser }) => isLastUser)?.userId;
+
+  useEffect(() => {
+    if (deletedUserId) navigation.navigate("DeletedAccount", { userId: deletedUserId });
+  }, [deletedUserId, navigation]);
 
   function openCodeStep(isVerification) {
     const email = extractEmail(getValues("email"));
@@ -71,6 +80,7 @@ export default function SignInScreen({ navigation }) {
           message={getErrorMessage({ code: signOutReason })}
         />
       )}
+      <DeletedAccountNotices />
       {returnTarget === "session" && (
         <Banner
           tone="link"

@@ -7,8 +7,9 @@ import { useExpiryWarning } from "../../../hooks/auth/useExpiryWarning";
 import { useRejectedProblem } from "../../../hooks/problems/useRejectedProblem";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { useIsOnline } from "../../../hooks/useIsOnline";
+import DeletedAccountNotices from "../auth/DeletedAccountNotices";
 
-/** Says that the session is about to end, or that the server refused a problem report. */
+/** Tells of a session's last days, a refused problem report and a deleted account's files. */
 export default function AccountNotices({ style }) {
   const navigation = useNavigation();
   const { startRenewal } = useAuth();
@@ -42,6 +43,7 @@ export default function AccountNotices({ style }) {
           style={style}
         />
       )}
+      <DeletedAccountNotices style={style} />
     </>
   );
 }

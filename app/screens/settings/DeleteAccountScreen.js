@@ -56,7 +56,7 @@ export default function DeleteAccountScreen({ navigation }) {
       <UnsyncedWorkWarning
         tone="error"
         counts={unsyncedCounts}
-        consequence="If you delete your account now, that work is lost."
+        consequence="If you delete your account now, that work never reaches your organisation."
         actionLabel="Review"
         onAction={() => navigation.navigate("Uploads")}
       />

@@ -1,3 +1,4 @@
+import DeletedAccountScreen from "../auth/DeletedAccountScreen";
 import InboxScreen from "../inbox/InboxScreen";
 import ReportProblemScreen from "../problems/ReportProblemScreen";
 import DeleteAccountScreen from "./DeleteAccountScreen";
@@ -9,5 +10,11 @@ export default [
   { name: "Inbox", component: InboxScreen },
   { name: "Password", component: PasswordScreen, isRestorable: false },
   { name: "DeleteAccount", component: DeleteAccountScreen, isRestorable: false },
+  {
+    name: "DeletedAccount",
+    component: DeletedAccountScreen,
+    options: { headerShown: false, title: "Account deleted" },
+    isRestorable: false,
+  },
   { name: "ReportProblem", component: ReportProblemScreen, isRestorable: false },
 ];

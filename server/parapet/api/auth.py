@@ -10,7 +10,9 @@ from parapet.schemas.accounts import (
     CredentialsSchema,
     EmailRequestSchema,
     SessionSchema,
+    UserIdsSchema,
 )
+from parapet.services.accounts.account_deletion import filter_deleted_user_ids
 from parapet.services.accounts.auth import (
     authenticate_with_code,
     authenticate_with_password,
@@ -56,6 +58,19 @@ def verify_email(body: dict[str, Any]) -> dict[str, Any]:
 def sign_out(user: User) -> None:
     """Revoke this token and unregister its device."""
     revoke_session(get_current_auth_token().id)
+
+
+@api_route(
+    blueprint,
+    "POST",
+    "/auth/deleted-users",
+    body=UserIdsSchema,
+    reply=UserIdsSchema,
+    is_public=True,
+)
+def get_deleted_users(body: dict[str, Any]) -> dict[str, Any]:
+    """Get those of userIds whose accounts are deleted, for a phone that holds their data."""
+    return {"user_ids": filter_deleted_user_ids(body["user_ids"])}
 
 
 def _start_session(user: User) -> dict[str, Any]:

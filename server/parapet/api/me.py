@@ -19,7 +19,7 @@ def get_me(user: User) -> dict[str, Any]:
 
 @api_route(blueprint, "PUT", "/me/password", body=NewPasswordSchema)
 def update_password(user: User, body: dict[str, Any]) -> None:
-    """Set the password. A change needs currentPassword or code, and ends other sessions."""
+    """Set the password, given currentPassword or a fresh code. A change ends other sessions."""
     change_password(
         get_current_auth_token(), body["password"], body.get("current_password"), body.get("code")
     )

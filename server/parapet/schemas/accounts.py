@@ -5,11 +5,12 @@ from marshmallow import ValidationError, fields
 from parapet.catalog import LABELS, LIMITS
 from parapet.email_addresses import normalize_email
 from parapet.schemas.base import ApiSchema
-from parapet.schemas.fields import Boolean, Choice, Integer, Text, Timestamp, Uuid
+from parapet.schemas.fields import Boolean, BoundedList, Choice, Integer, Text, Timestamp, Uuid
 
 MAX_EMAIL_LENGTH = 320
 MAX_CODE_LENGTH = 32
 MAX_PASSWORD_LENGTH = 200
+MAX_USER_ID_COUNT = 1000
 
 
 class Email(Text):
@@ -83,6 +84,10 @@ class SessionSchema(ApiSchema):
     token = fields.String(required=True)
     expires_at = Timestamp(required=True)
     user = fields.Nested(UserSchema, required=True)
+
+
+class UserIdsSchema(ApiSchema):
+    user_ids = BoundedList(Uuid(), MAX_USER_ID_COUNT, required=True)
 
 
 def _validate_password_length(password: str) -> None:

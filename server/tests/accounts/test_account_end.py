@@ -35,6 +35,25 @@ def test_phone_whose_token_has_expired_learns_of_the_deletion(client, inspector)
     assert_error(response, 401, "account_deleted")
 
 
+def get_deleted_user_ids(client, *user_ids):
+    body = {"userIds": [str(user_id) for user_id in user_ids]}
+    return client.post("/auth/deleted-users", json=body).json["userIds"]
+
+
+def test_phone_without_a_token_learns_of_the_deletion(client, admin, inspector):
+    delete_account(inspector)
+
+    assert get_deleted_user_ids(client, admin.id, inspector.id) == [str(inspector.id)]
+
+
+def test_disabled_user_is_not_reported_as_deleted(client, org):
+    assert get_deleted_user_ids(client, create_user(org, status="disabled").id) == []
+
+
+def test_user_missing_after_a_restore_is_not_reported_as_deleted(client):
+    assert get_deleted_user_ids(client, create_id()) == []
+
+
 @pytest.mark.parametrize(
     ("role", "status", "expected"),
     [("admin", "active", False), ("admin", "disabled", True), ("foreman", "active", True)],

@@ -84,6 +84,7 @@ API_CASES = [
         PUBLIC,
         lambda scenario: {"email": scenario.colleague.email, "code": scenario.colleague_code},
     ),
+    RouteCase("POST /auth/deleted-users", PUBLIC, lambda scenario: {"userIds": [create_id()]}),
     RouteCase("POST /auth/signout", SIGNED_IN),
     RouteCase("GET /me", SIGNED_IN),
     RouteCase("PUT /me/password", SIGNED_IN, lambda scenario: {"password": PASSWORD}),

@@ -34,5 +34,8 @@ export function createSignInRoutes({ state }) {
     "POST /auth/code": ({ body }) => findEmailError(body.email) ?? { status: 204 },
     "POST /auth/verify": handleSignIn,
     "POST /auth/email-verify": handleSignIn,
+    "POST /auth/deleted-users": ({ body }) => ({
+      body: { userIds: body.userIds.filter((userId) => state.deletedUserIds.includes(userId)) },
+    }),
   };
 }

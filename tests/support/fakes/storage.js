@@ -12,6 +12,7 @@ export function createFakeStorageService() {
     async removeItem(key) {
       valuesByKey.delete(key);
     },
+    getAllKeys: async () => [...valuesByKey.keys()],
 
     listKeys: () => [...valuesByKey.keys()],
   };

@@ -1,6 +1,6 @@
 import { insertIncomingPhoto } from "../../../database/queries/incomingPhotos";
 import { upsertRecords } from "../../../database/records";
-import { listUnsentFiles } from "../../../sync/session/deletedAccount";
+import { loadUnsentFiles } from "../../../sync/session/deletedAccount";
 import { getSessionRegistry } from "../../../sync/session/sessionRegistry";
 import { createSignedInPhone } from "../../support/createSignedInPhone";
 import { buildUser } from "../../support/factories";
@@ -26,10 +26,10 @@ describe.each([
     const { uri } = await services.camera.takePicture();
     await services.files.moveIn(uri, path);
 
-    expect(await listUnsentFiles(services, user)).toEqual([path]);
+    expect((await loadUnsentFiles(services, user.id)).paths).toEqual([path]);
   });
 
   test("is not listed if its file was never written", async () => {
-    expect(await listUnsentFiles(services, user)).toEqual([]);
+    expect((await loadUnsentFiles(services, user.id)).paths).toEqual([]);
   });
 });

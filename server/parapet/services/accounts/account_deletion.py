@@ -1,6 +1,9 @@
 """Erases a user's personal data. The row stays, so their records show "Former user"."""
 
-from sqlalchemy import delete, update
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import delete, select, update
 
 from parapet.errors import InvalidFieldError
 from parapet.jobs.invitations import delete_invitation_jobs
@@ -61,3 +64,9 @@ def erase_personal_data(user: User) -> None:
     delete_invitation_jobs(user)
     for model in PERSONAL_MODELS:
         db.session.execute(delete(model).filter_by(user_id=user.id))
+
+
+def filter_deleted_user_ids(user_ids: Sequence[UUID]) -> Sequence[UUID]:
+    """An unknown ID is not deleted: a restored database lacks the users created since its dump."""
+    query = select(User.id).where(User.id.in_(user_ids), User.status == "deleted")
+    return db.session.scalars(query).all()

@@ -35,7 +35,7 @@
   <li>Projects, reports with their earlier revisions, deleted drafts, comments, voice notes, problem reports and the admin log don't expire. They are the organisation's records.</li>
   <li>A deleted photo's file is erased after {{ deleted_photo_days }} days, unless a report or a roof plan still uses it. Its caption, position and time remain.</li>
   <li>An unfinished upload is erased after {{ part_days }} days, and its thumbnail after {{ provisional_thumbnail_days }} days.</li>
-  <li>Your phone holds copies for working offline, and keeps them out of iCloud and Google backups. Signing out erases them, unless some work hasn't reached the server yet. Temporary copies made for sharing or uploading can stay until the phone clears the app's cache.</li>
+  <li>Your phone holds copies for working offline, and keeps them out of iCloud and Google backups. Signing out erases them, unless some work hasn't reached the server yet. Once your account is deleted, the phone offers to share the files that never uploaded, then erases its copies. To find out, it sends the server the IDs of the accounts that were signed in on it. Temporary copies made for sharing or uploading can stay until the phone clears the app's cache.</li>
   <li>The operator decides how long backups and logs are kept.</li>
 </ul>
 

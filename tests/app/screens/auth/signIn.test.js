@@ -1,6 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { createFakeServer } from "../../../support/createFakeServer";
+import { buildErrorReply, createFakeServer } from "../../../support/createFakeServer";
 import { createFakeServices } from "../../../support/createFakeServices";
 import { createSignedInPhone } from "../../../support/createSignedInPhone";
 import { buildUser } from "../../../support/factories";
@@ -98,6 +98,15 @@ test("refuses sign-in with a retry message while offline", async () => {
   await act(async () => services.network.setIsOnline(false));
   await requestCode();
   expect(await screen.findByText(/Can't reach Parapet/)).toBeVisible();
+});
+
+test("says that no code was sent while mail is down", async () => {
+  const { services } = renderSignedOutApp();
+  services.http.addRoute("POST /auth/code", () => buildErrorReply(503, "unavailable"));
+
+  await requestCode();
+
+  expect(await screen.findByText(/We couldn't e-mail you a code/)).toBeVisible();
 });
 
 test("shows a retry message when the server has not replied for 15 s", async () => {
