@@ -22,7 +22,12 @@ export default function ScreenshotBar({ onCapture, onCancel }) {
       >
         Open the screen with the problem
       </AppText>
-      <Button label="Capture" aria-label="Capture this screen" onPress={onCapture} style={styles.button} />
+      <Button
+        label="Capture"
+        aria-label="Capture this screen"
+        onPress={onCapture}
+        style={styles.button}
+      />
     </View>
   );
 }

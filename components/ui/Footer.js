@@ -16,10 +16,7 @@ export default function Footer({ onLayout, children }) {
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
       <View onLayout={onLayout} style={[styles.footer, { paddingBottom: insets.bottom }]}>
-        <View
-          onLayout={handleContentLayout}
-          style={[LAYOUT.contentWidth, styles.content]}
-        >
+        <View onLayout={handleContentLayout} style={[LAYOUT.contentWidth, styles.content]}>
           {children}
         </View>
         <DoubleTapGuard isVisible={isFocused} />

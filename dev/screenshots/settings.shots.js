@@ -1,4 +1,4 @@
-import { getButton } from "../../tests/e2e/support/camera";
+import { getButton, openPhotosTab, takePhotos } from "../../tests/e2e/support/camera";
 import { getTestLogin, test } from "./support/fixtures";
 
 async function openProjects(phone, login) {
@@ -18,6 +18,9 @@ test("settings", async ({ phone, page, captureState }) => {
   await page.getByRole("button", { name: /^Photo quality/ }).click();
   await captureState("photo-quality");
   await getButton(page, "Close").click();
+
+  await page.getByText("Signed in as").scrollIntoViewIfNeeded();
+  await captureState("settings-account", { variants: ["light-390", "dark-390"] });
 
   await getButton(page, "Change password").click();
   await getButton(page, "Save password").click();
@@ -70,6 +73,15 @@ test("problem report, sign-out and account deletion", async ({
   await captureState("delete-account");
 });
 
+test("an unsent change", async ({ org, phone, page, captureState }) => {
+  await openProjects(phone, org.users.inspector);
+  await phone.setOffline(true);
+  await getButton(page, "Settings").click();
+  await page.getByRole("switch", { name: "Someone comments" }).uncheck();
+  await page.getByText("1 change to send").waitFor();
+  await captureState("settings-unsent-change");
+});
+
 test("inbox", async ({ phone, page, captureState }) => {
   await openProjects(phone, getTestLogin("inspector"));
   await page.getByRole("button", { name: /^Notifications, \d+ unread/ }).click();
@@ -91,7 +103,12 @@ test("empty inbox", async ({ org, phone, page, captureState }) => {
 });
 
 test("error boundary", async ({ org, phone, page, captureState }) => {
-  const unrenderableNotification = { id: "1", kind: "report_submitted", createdAt: "invalid" };
+  const unrenderableNotification = {
+    id: "1",
+    kind: "report_submitted",
+    title: {},
+    createdAt: "2026-05-04T14:00:00Z",
+  };
   await page.route("**/notifications", (route) =>
     route.fulfill({ json: { notifications: [unrenderableNotification] } }),
   );
@@ -101,12 +118,31 @@ test("error boundary", async ({ org, phone, page, captureState }) => {
   await captureState("error-boundary");
 });
 
-test("update required", async ({ phone, page, captureState }) => {
-  await openProjects(phone, getTestLogin("inspector"));
-  await page.route("**/me", (route) =>
+test("unsent work and a required update", async ({ org, phone, page, server, captureState }) => {
+  await phone.signIn(org.users.inspector);
+  await openPhotosTab(page, org.project);
+  await phone.setOffline(true);
+  await getButton(page, "Take photos").first().click();
+  await takePhotos(page, 2);
+  await getButton(page, "Done").click();
+  await page.getByLabel(/back$/i).filter({ visible: true }).click();
+  await getButton(page, "Settings").click();
+  await page
+    .getByText(/2 to upload/)
+    .filter({ visible: true })
+    .waitFor();
+  await captureState("settings-unsent");
+
+  await page.route(`${server.url}/**`, (route) =>
     route.continue({ headers: { ...route.request().headers(), "x-app-version": "0.9.0" } }),
   );
-  await phone.launchApp();
-  await page.getByText("Update Parapet.").waitFor();
+  await phone.setOffline(false);
+  await page.getByRole("button", { name: /2 to upload/ }).click();
+  await page.getByText("Update Parapet.").filter({ visible: true }).waitFor();
+  await captureState("uploads-update-required");
+
+  await page.getByLabel(/back$/i).filter({ visible: true }).click();
+  await page.getByLabel("Projects, back").click();
+  await page.getByRole("heading", { name: "Projects" }).waitFor();
   await captureState("update-required");
 });

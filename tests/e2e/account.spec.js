@@ -75,7 +75,10 @@ test("a sign-out whose request fails is repeated", async ({ org, phone, page }) 
   await page.route("**/auth/signout", (route) => route.abort());
   await getButton(page, "Settings").click();
   await getButton(page, "Sign out").click();
-  await Promise.all([page.waitForEvent("requestfailed", isSignOut), getButton(page, "Yes, sign out").click()]);
+  await Promise.all([
+    page.waitForEvent("requestfailed", isSignOut),
+    getButton(page, "Yes, sign out").click(),
+  ]);
   await page.unroute("**/auth/signout");
 
   const [response] = await Promise.all([page.waitForResponse(isSignOut), phone.launchApp()]);
