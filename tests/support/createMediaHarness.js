@@ -11,6 +11,7 @@ export const PROJECT = {
   timeZone: "America/Los_Angeles",
 };
 export const MEDIA_DIRECTORY = "media/user-1";
+export const SERVER_ERROR = { status: 503, body: { error: { code: "unavailable" } } };
 
 export function createFix(fields) {
   return {
@@ -40,6 +41,8 @@ export async function createMediaHarness({ services = createFakeServices(), ...o
     getRequests: () => services.http.getRequests("POST /media"),
     setUploadHandler: (handler) => services.http.addRoute("POST /media", handler),
     acceptUploads: () => harness.setUploadHandler(({ body }) => ({ body: { remoteKey: body.id } })),
+    failUploads: (response = SERVER_ERROR) => harness.setUploadHandler(() => response),
+    suspendUploads: () => harness.setUploadHandler(() => new Promise(() => {})),
 
     async startManager() {
       harness.database = await openDatabase(services.database, "user-1.db");
@@ -69,6 +72,15 @@ export async function createMediaHarness({ services = createFakeServices(), ...o
         reading: { fix, headingDeg: 45, isLocationPermitted },
         target: { projectId: PROJECT.id, ...target },
       }),
+
+    /** Capture `photoCount` photos, let the queue start on them, and return their IDs. */
+    async queuePhotos(photoCount = 1) {
+      const results = await Promise.all(
+        Array.from({ length: photoCount }, () => harness.capturePhoto()),
+      );
+      await advanceTime();
+      return results.map((result) => result.photoId);
+    },
 
     importPhoto: (bytes) =>
       harness.media.importPhoto({

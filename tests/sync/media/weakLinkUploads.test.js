@@ -37,13 +37,6 @@ function storePartsBefore(offset, handleLaterPart) {
   );
 }
 
-async function queuePhotos(photoCount = 1) {
-  const photoIds = [];
-  while (photoIds.length < photoCount) photoIds.push((await harness.capturePhoto()).photoId);
-  await advanceTime();
-  return photoIds;
-}
-
 beforeEach(async () => {
   jest.useFakeTimers();
   transferPriority = createTransferPriority();
@@ -64,7 +57,7 @@ afterEach(() => jest.useRealTimers());
 
 describe("parts", () => {
   test("sends whole files once the link has proved fast", async () => {
-    const photoIds = await queuePhotos(6);
+    const photoIds = await harness.queuePhotos(6);
 
     expect(getRequestIds("POST /media")).toContain(photoIds.at(-1));
     expect(photoIds.every(hasArrived)).toBe(true);
@@ -78,7 +71,7 @@ describe("parts", () => {
       request.file.bytes.length > 40_000 ? failRequest() : partStore.handlePart(request),
     );
 
-    const [photoId] = await queuePhotos();
+    const [photoId] = await harness.queuePhotos();
 
     expect(hasArrived(photoId)).toBe(true);
   });
@@ -86,7 +79,7 @@ describe("parts", () => {
   test("counts only the attempts that stored nothing", async () => {
     storePartsBefore(1, () => ({ status: 503 }));
 
-    const [photoId] = await queuePhotos();
+    const [photoId] = await harness.queuePhotos();
 
     expect(getPartRequests()).toHaveLength(3);
     expect((await harness.getUpload(photoId)).attemptCount).toBe(1);
@@ -95,7 +88,7 @@ describe("parts", () => {
   test("fails after 10 attempts when even the smallest part is dropped", async () => {
     setPartHandler(dropConnection);
 
-    const [photoId] = await queuePhotos();
+    const [photoId] = await harness.queuePhotos();
     await advanceTime(DAY_MS);
 
     expect(await harness.getUpload(photoId)).toMatchObject({ state: "failed", attemptCount: 10 });
@@ -103,7 +96,7 @@ describe("parts", () => {
 
   test("continues at the stored offset after process death", async () => {
     storePartsBefore(1, () => new Promise(() => {}));
-    const [photoId] = await queuePhotos();
+    const [photoId] = await harness.queuePhotos();
     setPartHandler(partStore.handlePart);
 
     await harness.restartProcess();
@@ -115,7 +108,7 @@ describe("parts", () => {
 
   test("starts again when the server has pruned the parts", async () => {
     storePartsBefore(1, () => ({ status: 503 }));
-    const [photoId] = await queuePhotos();
+    const [photoId] = await harness.queuePhotos();
     partStore.expireParts();
     setPartHandler(partStore.handlePart);
 
@@ -128,7 +121,7 @@ describe("parts", () => {
     services.files.calculateSha256 = async () => "ab".repeat(32);
     harness.setUploadHandler(dropConnection);
 
-    const [photoId] = await queuePhotos();
+    const [photoId] = await harness.queuePhotos();
     await advanceTime(DAY_MS);
 
     expect(await harness.getUpload(photoId)).toMatchObject({
@@ -141,7 +134,7 @@ describe("parts", () => {
     services.files.hasBackgroundTransfer = true;
     storePartsBefore(1, () => new Promise(() => {}));
     harness.setUploadHandler(() => new Promise(() => {}));
-    const [photoId] = await queuePhotos();
+    const [photoId] = await harness.queuePhotos();
     setPartHandler(partStore.handlePart);
 
     services.appState.setIsActive(false);
@@ -164,7 +157,7 @@ describe("order", () => {
 
   test("sends every thumbnail before any file, those of findings first", async () => {
     services.network.setIsOnline(false);
-    const [first, second, third, fourth] = await queuePhotos(4);
+    const [first, second, third, fourth] = await harness.queuePhotos(4);
 
     await reconnectWithReport({ findings: [buildFinding({ photoIds: [fourth] })] });
 
@@ -176,7 +169,7 @@ describe("order", () => {
 
   test("sends the files of a submitted report before older files", async () => {
     services.network.setIsOnline(false);
-    const photoIds = await queuePhotos(6);
+    const photoIds = await harness.queuePhotos(6);
 
     await reconnectWithReport({ state: "submitted", photoIds: [photoIds[3]] });
 
@@ -189,8 +182,8 @@ describe("order", () => {
       (request) =>
         new Promise((resolve) => pendingReplies.push(() => resolve(partStore.handlePart(request)))),
     );
-    await queuePhotos(2);
-    const [photoId] = await queuePhotos();
+    await harness.queuePhotos(2);
+    const [photoId] = await harness.queuePhotos();
 
     pendingReplies[0]();
     await advanceTime();
@@ -200,7 +193,7 @@ describe("order", () => {
 
   test("starts no request while record sync has priority", async () => {
     transferPriority.runWithPriority(() => new Promise((resolve) => setTimeout(resolve, 100_000)));
-    const [photoId] = await queuePhotos();
+    const [photoId] = await harness.queuePhotos();
 
     await advanceTime(99_000);
     expect(services.http.getRequests()).toEqual([]);
@@ -215,7 +208,7 @@ describe("order", () => {
   ])("sends the file when its thumbnail gets a %i", async (status, code) => {
     services.http.addRoute("POST /media/thumbnails", () => ({ status, body: { error: { code } } }));
 
-    const [photoId] = await queuePhotos();
+    const [photoId] = await harness.queuePhotos();
     await advanceTime(DAY_MS);
 
     expect(hasArrived(photoId)).toBe(true);
