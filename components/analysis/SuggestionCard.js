@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { LABELS } from "../../constants/catalog";
 import { LAYOUT, SPACING } from "../../styles/theme";
-import { describeObservation, formatConfidence } from "../../domain/analysis/analysis";
+import { describeObservation, formatArea } from "../../domain/analysis/analysis";
 import { joinDetails } from "../../domain/measurements/formatQuantity";
 import PhotoThumbnail from "../photos/PhotoThumbnail";
 import StampedPhoto from "../photos/StampedPhoto";
@@ -10,6 +10,7 @@ import AppText from "../ui/AppText";
 import Badge from "../ui/Badge";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
+import DoubleTapGuard from "../ui/DoubleTapGuard";
 
 // On a narrower screen, the three buttons fit one row only without the icon.
 const MIN_WIDTH_FOR_ICON = 360;
@@ -42,14 +43,14 @@ export default function SuggestionCard({
 }) {
   const { title, category } = describeObservation(suggestion);
   const { width } = useWindowDimensions();
-  const confidence = formatConfidence(suggestion);
+  const area = formatArea(suggestion);
 
   if (!isExpanded) {
     return (
       <Card onPress={onExpand} style={styles.collapsed}>
         <PhotoThumbnail photo={photo} size={48} />
         <View style={LAYOUT.fill}>
-          <SuggestionHeading title={title} details={confidence} />
+          <SuggestionHeading title={title} details={area} />
         </View>
       </Card>
     );
@@ -65,10 +66,7 @@ export default function SuggestionCard({
         />
       )}
       <View style={styles.body}>
-        <SuggestionHeading
-          title={title}
-          details={joinDetails(confidence, LABELS.category[category])}
-        />
+        <SuggestionHeading title={title} details={joinDetails(area, LABELS.category[category])} />
         <View style={styles.buttons}>
           <Button variant="neutral" label="Dismiss" onPress={onDismiss} style={styles.button} />
           <Button variant="secondary" label="Edit" onPress={onEdit} style={styles.button} />
@@ -80,6 +78,7 @@ export default function SuggestionCard({
           />
         </View>
       </View>
+      <DoubleTapGuard key={suggestion.id} />
     </Card>
   );
 }

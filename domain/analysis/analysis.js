@@ -41,8 +41,9 @@ export function rankDefectTypeOptions(likelyIds) {
   return [...ids].map((id) => ({ value: id, label: findDefectType(id)?.label ?? "Other" }));
 }
 
-export function formatConfidence({ confidence }) {
-  return `${Math.min(99, Math.round(confidence * 100))}% confidence`;
+/** "Area 2 of 3", of those on the photo. `confidence` is uncalibrated, so users are not shown it. */
+export function formatArea({ areaNumber, areaCount }) {
+  return `Area ${areaNumber} of ${areaCount}`;
 }
 
 export function isJobActive(job) {
@@ -70,8 +71,8 @@ export function getPhotoAvailability(photo, jobs) {
 
 /**
  * Returns the observations of `jobs` whose photos are still in `inspection`, each with its `jobId`,
- * `finding` and `findingIndex`. The findings decide what is accepted, so an observation whose
- * finding was deleted is dismissed.
+ * `finding`, `findingIndex`, and its `areaNumber` among the photo's `areaCount` observations. The
+ * findings decide what is accepted, so an observation whose finding was deleted is dismissed.
  */
 export function getSuggestions(jobs, inspection) {
   const { findings } = inspection;
@@ -88,7 +89,16 @@ export function getSuggestions(jobs, inspection) {
         const finding = findings[findingIndex];
         const statusWithoutFinding = observation.status === "pending" ? "pending" : "dismissed";
         const status = finding ? "accepted" : statusWithoutFinding;
-        return { ...observation, jobId: job.id, finding, findingIndex, status };
+        const areas = job.observations.filter(({ photoId }) => photoId === observation.photoId);
+        return {
+          ...observation,
+          jobId: job.id,
+          finding,
+          findingIndex,
+          status,
+          areaNumber: areas.indexOf(observation) + 1,
+          areaCount: areas.length,
+        };
       }),
   );
 }

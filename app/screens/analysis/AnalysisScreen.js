@@ -148,7 +148,7 @@ function PhotoSelection({ navigation, route, editor, jobs, photosById }) {
           <AppText variant="small" color="textSecondary" style={styles.introduction}>
             {tiles.every((tile) => tile.availability === "checked")
               ? "AI has checked every photo in this inspection. Add photos to check more."
-              : "AI marks visible damage, water and debris on about 4 in 5 damaged roofs, but it can't say what it is, misses hidden moisture, and sometimes marks a sound area."}
+              : "AI marks visible damage, water and debris on most damaged roofs, but it can't say what it is, misses hidden moisture, and often marks a sound area."}
           </AppText>
         }
         renderItem={({ item: tile }) => (

@@ -112,6 +112,13 @@ test("the enlarged photo of a suggestion shows its region", async () => {
   ).toBeOnTheScreen();
 });
 
+test("a suggestion is numbered within its photo, and shows no uncalibrated score", async () => {
+  await renderReview();
+
+  expect(await screen.findByText("Area 2 of 2")).toBeOnTheScreen();
+  expect(screen.queryByText(/%/)).toBeNull();
+});
+
 test("accepting requires a severity", async () => {
   await renderReview();
 
