@@ -97,8 +97,8 @@ export default function PhotoThumbnail({
       {photo.deletedAt && (
         <PhotoBadge
           isAlert
-          icon="trash"
-          label={hasLabels && !isSelectable && "Deleted"}
+          icon={!hasLabels && "trash"}
+          label={hasLabels && "Deleted"}
           style={styles.uploadBadge}
         />
       )}

@@ -57,6 +57,7 @@ export default function StampedPhoto({
       <AnnotatedPhoto photo={photo} region={region} />
       <View style={LAYOUT.wrapRow}>
         {number && <PhotoBadge label={`Photo ${number}`} />}
+        {photo.deletedAt && <PhotoBadge isAlert icon="trash" label="Deleted" />}
         {photo.takenAt && <PhotoBadge label={formatDate(photo.takenAt, timeZone)} />}
         {photo.source === "library" && <PhotoBadge icon="images" label="From library" />}
         {photo.accuracyM > MAX_PRECISE_ACCURACY_M && <PhotoBadge label="Approximate position" />}

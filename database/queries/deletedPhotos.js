@@ -23,13 +23,13 @@ async function getEntries(database) {
   return filterFields(entries, (_, { deletedAt }) => deletedAt > retentionStart);
 }
 
-/** Store `attachments`, results of findAttachments with a `reportId`, until the photos expire. */
-export async function storeDeletedAttachments(transaction, attachments, deletedAt) {
-  const entries = {};
-  for (const attachment of attachments) {
-    entries[attachment.photoId] ??= { deletedAt, attachments: [] };
-    entries[attachment.photoId].attachments.push(attachment);
-  }
+/**
+ * Store the `attachments` of `photoIds`, results of findAttachments with a `reportId`, until the
+ * photos expire. They replace those of an earlier deletion that was refused or undone elsewhere.
+ */
+export async function storeDeletedAttachments(transaction, { photoIds, attachments, deletedAt }) {
+  const entries = Object.fromEntries(photoIds.map((id) => [id, { deletedAt, attachments: [] }]));
+  for (const attachment of attachments) entries[attachment.photoId].attachments.push(attachment);
   await setSetting(transaction, SETTING_NAME, { ...(await getEntries(transaction)), ...entries });
 }
 

@@ -112,12 +112,19 @@ export function deletePhotos(database, user, photoIds) {
         removals.push(...attachments.map((attachment) => ({ ...attachment, reportId: report.id })));
       }
     }
-    await storeDeletedAttachments(transaction, removals, deletedAt);
+    await storeDeletedAttachments(transaction, {
+      photoIds: deletion.deletedIds,
+      attachments: removals,
+      deletedAt,
+    });
     return deletion;
   });
 }
 
-/** Reverse deletePhotos. A report that has since been submitted, filled or removed stays as it is. */
+/**
+ * Reverse deletePhotos. A report that has since been submitted, filled or removed stays as it is.
+ * Returns `{restoredCount, unsortedCount}`; the last counts the photos that no report lists now.
+ */
 export function restorePhotos(database, user, photoIds) {
   return database.runTransaction(async (transaction) => {
     for (const photoId of photoIds) {
@@ -128,16 +135,17 @@ export function restorePhotos(database, user, photoIds) {
       const report = await getRecord(transaction, "reports", reportId);
       if (!report || getReadOnlyReason(report, user)) continue;
       const attachments = removals.filter((removal) => removal.reportId === reportId);
-      if (
-        countExcessPhotos(
-          report,
-          attachments.map(({ photoId }) => photoId),
-        ) > 0
-      )
-        continue;
+      const attachedIds = attachments.map(({ photoId }) => photoId);
+      if (countExcessPhotos(report, attachedIds) > 0) continue;
       await updateLocalRecord(transaction, "reports", reportId, (draft) =>
         restoreAttachments(draft, attachments),
       );
     }
+    const reports = await getReportsWithPhotos(transaction, photoIds);
+    const listedIds = new Set(reports.flatMap(getReportPhotoIds));
+    return {
+      restoredCount: photoIds.length,
+      unsortedCount: photoIds.filter((photoId) => !listedIds.has(photoId)).length,
+    };
   });
 }

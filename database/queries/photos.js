@@ -51,7 +51,7 @@ function buildRangeQuery(scope, range) {
 
 /**
  * Get photos with `uploadState`, the local `path` and `thumbnailPath`, and `isSubmitted`. Deleted
- * photos are included, because submitting a report restores the photos that it lists.
+ * photos are included, because a colleague's draft may still list them.
  */
 export async function getPhotos(database, photoIds) {
   const rows = await database.getAll(

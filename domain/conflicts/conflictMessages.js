@@ -85,7 +85,7 @@ function getCopyTitle(conflict) {
 
 const REFUSED_DELETION_MESSAGES = {
   report_locked:
-    "It's in a submitted report, whose readers can see it. Ask an admin to reopen the report and take it out.",
+    "It's part of a submitted report's record. If the report still shows it, ask an admin to reopen the report and take it out.",
   invalid_state: "It's now the roof's background picture. Replace that, then delete it again.",
   rev_conflict: "It was changed on another phone meanwhile. Check it, then delete it again.",
 };

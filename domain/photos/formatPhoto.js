@@ -74,7 +74,7 @@ export function describePhoto(photo, timeZone) {
     timeZone && formatPhotoTime(photo, timeZone),
     formatPhotoFix(photo),
     photo.source === "library" && "From library",
-    UPLOAD_STATES[photo.uploadState].label,
+    photo.deletedAt ? "Deleted" : UPLOAD_STATES[photo.uploadState].label,
   ]
     .filter(Boolean)
     .join(", ");
@@ -98,6 +98,14 @@ export function describeDeletion({ deletedIds, rejectionReasons, colleagueDraftC
     colleagueDraftCount > 0 &&
     `${colleagueDraftCount === 1 ? "A colleague's draft" : "Colleagues' drafts"} will go out without ${deletedIds.length === 1 ? "it" : "them"}.`;
   return [result, omission, ...rejections].filter(Boolean).join(" ");
+}
+
+/** Says how many photos were restored, and where those are that returned to no report. */
+export function describeRestoration({ restoredCount, unsortedCount }) {
+  const result = `${formatCount(restoredCount, "photo")} restored.`;
+  if (unsortedCount === 0) return result;
+  const subject = restoredCount === 1 ? "It's" : formatCount(unsortedCount, "is", "are");
+  return `${result} ${subject} in no report, so look under Unsorted.`;
 }
 
 /** "Oct 14, 2026 and Apr 2, 2026", or the latest date and a count, for dated photos newest first. */

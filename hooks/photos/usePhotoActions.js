@@ -7,7 +7,7 @@ import {
 } from "../../database/queries/photoEdits";
 import { getPhotos } from "../../database/queries/photos";
 import { getErrorMessage } from "../../domain/errorMessages";
-import { describeDeletion } from "../../domain/photos/formatPhoto";
+import { describeDeletion, describeRestoration } from "../../domain/photos/formatPhoto";
 import { formatCount, formatNumber } from "../../domain/measurements/formatQuantity";
 import { canAttachPhoto } from "../../domain/photos/photoPermissions";
 import { addRotation } from "../../domain/photos/photoRotation";
@@ -58,8 +58,7 @@ export function usePhotoActions() {
     },
 
     async restorePhotos(photoIds) {
-      await restorePhotos(database, user, photoIds);
-      showToast({ message: `${formatCount(photoIds.length, "photo")} restored` });
+      showToast({ message: describeRestoration(await restorePhotos(database, user, photoIds)) });
     },
 
     /** Remove a photo from a finding, or without `findingId` from the whole report. */

@@ -37,10 +37,14 @@ export default function ConflictScreen({ navigation, route }) {
   const projectQuery = useProject(conflict?.projectId);
   const project = projectQuery.data;
   const canCombine = conflict?.resolutions.includes("combine");
-  useScreenHeader({
-    title: canCombine ? "Combine versions" : "Your version",
-    subtitle: conflict ? getConflictSubject(conflict) : undefined,
-  });
+  useScreenHeader(
+    conflict?.isRefusedDeletion
+      ? { title: "Photo not deleted" }
+      : {
+          title: canCombine ? "Combine versions" : "Your version",
+          subtitle: conflict ? getConflictSubject(conflict) : undefined,
+        },
+  );
 
   const resolveAction = useAsyncAction(async (resolution, choices) => {
     setResolvedConflict(conflict);

@@ -6,6 +6,7 @@ import TextEntrySheet from "../../../components/photos/TextEntrySheet";
 import AppText from "../../../components/ui/AppText";
 import Icon from "../../../components/ui/Icon";
 import Touchable from "../../../components/ui/Touchable";
+import { useIsTextOversized } from "../../../components/ui/useIsTextOversized";
 import { LIMITS } from "../../../constants/catalog";
 import { usePhotoActions } from "../../../hooks/photos/usePhotoActions";
 import { useToast } from "../../../hooks/useToast";
@@ -20,6 +21,8 @@ export default function PhotoCaption({ photo, isReadOnly }) {
   // The caption as it was when the sheet opened, or null while the sheet is closed.
   const [baseCaption, setBaseCaption] = useState(null);
   const [unsavedCaption, setUnsavedCaption] = useState(null);
+  const isTextOversized = useIsTextOversized();
+  const rowStyle = [LAYOUT.row, styles.caption, isTextOversized && styles.fullWidth];
 
   async function saveCaption(caption) {
     setBaseCaption(null);
@@ -36,7 +39,7 @@ export default function PhotoCaption({ photo, isReadOnly }) {
 
   if (isReadOnly) {
     return (
-      <View style={[LAYOUT.row, styles.caption]}>
+      <View style={rowStyle}>
         <AppText
           variant="heading"
           color={photo.caption ? "text" : "textSecondary"}
@@ -52,7 +55,7 @@ export default function PhotoCaption({ photo, isReadOnly }) {
       <Touchable
         aria-label={photo.caption ? `Edit caption: ${photo.caption}` : "Add a caption"}
         onPress={() => setBaseCaption(photo.caption)}
-        style={[LAYOUT.row, styles.caption]}
+        style={rowStyle}
       >
         <AppText variant="heading" color={photo.caption ? "text" : "link"} style={LAYOUT.shrink}>
           {photo.caption || "Add a caption"}
@@ -75,5 +78,7 @@ export default function PhotoCaption({ photo, isReadOnly }) {
 }
 
 const styles = StyleSheet.create({
-  caption: { flex: 1, minHeight: SIZES.touchTarget },
+  caption: { flexGrow: 1, flexBasis: 0, minHeight: SIZES.touchTarget },
+  // The upload badge wraps to the next line.
+  fullWidth: { flexBasis: "100%" },
 });

@@ -90,10 +90,18 @@ export default function PhotoDetails({ photo, project, spotPhotoId }) {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[LAYOUT.contentWidth, styles.content]}
     >
-      <View style={[LAYOUT.row, styles.captionRow]}>
+      <View style={[LAYOUT.wrapRow, styles.captionRow]}>
         <PhotoCaption photo={photo} isReadOnly={Boolean(readOnlyReason)} />
         <Badge {...UPLOAD_STATES[photo.uploadState]} style={styles.badge} />
       </View>
+      {photo.deletedAt && (
+        <Banner
+          tone="error"
+          icon="trash-outline"
+          title="This photo was deleted."
+          message="The report goes out without it, unless whoever took it restores it under Recently deleted."
+        />
+      )}
       {photo.uploadState === "failed" && (
         <Banner
           tone="error"
@@ -177,6 +185,6 @@ export default function PhotoDetails({ photo, project, spotPhotoId }) {
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
-  captionRow: { marginBottom: -SPACING.sm },
-  badge: { alignSelf: "center", maxWidth: "50%" },
+  captionRow: { marginBottom: -SPACING.xs },
+  badge: { alignSelf: "center" },
 });

@@ -21,11 +21,20 @@ export default function PhotoMenu({ photo, project, report, findingId, isVisible
   const [sortMode, setSortMode] = useState(null);
   const [isMoving, setIsMoving] = useState(false);
   const readOnlyReason = getPhotoReadOnlyReason(photo, user);
+  const isDeleted = Boolean(photo.deletedAt);
   const draft = report && !getReadOnlyReason(report, user) ? report : null;
 
   const items = [
-    { label: "Make a finding", icon: "add-circle-outline", onPress: () => setSortMode("create") },
-    { label: "Add to a finding", icon: "albums-outline", onPress: () => setSortMode("add") },
+    !isDeleted && {
+      label: "Make a finding",
+      icon: "add-circle-outline",
+      onPress: () => setSortMode("create"),
+    },
+    !isDeleted && {
+      label: "Add to a finding",
+      icon: "albums-outline",
+      onPress: () => setSortMode("add"),
+    },
     !readOnlyReason && {
       label: "Rotate left",
       icon: "return-up-back",
@@ -45,15 +54,15 @@ export default function PhotoMenu({ photo, project, report, findingId, isVisible
     draft && {
       label: `Remove from this ${getPhotoOwnerName(draft, findingId)}`,
       icon: "remove-circle-outline",
-      description: "The photo stays in the project",
+      description: isDeleted ? undefined : "The photo stays in the project",
       onPress: removePhoto,
     },
     {
       label: "Delete photo",
       icon: "trash-outline",
-      description: PHOTO_READ_ONLY_MESSAGES[readOnlyReason],
+      description: isDeleted ? "It's already deleted." : PHOTO_READ_ONLY_MESSAGES[readOnlyReason],
       isDestructive: true,
-      isDisabled: Boolean(readOnlyReason),
+      isDisabled: isDeleted || Boolean(readOnlyReason),
       onPress: deletePhoto,
     },
   ];

@@ -5,6 +5,9 @@ import MovedPhotosNotice from "./MovedPhotosNotice";
 /** A failed save, a conflict or a rejection of the report that `editor` holds. */
 export default function EditorNotices({ editor, style }) {
   const { report, readOnlyReason, saveState, retrySave } = editor;
+  const conflictNotices = (
+    <ConflictNotices projectId={report.projectId} reportId={report.id} style={style} />
+  );
   return (
     <>
       {saveState === "failed" && (
@@ -17,8 +20,11 @@ export default function EditorNotices({ editor, style }) {
           style={style}
         />
       )}
-      <ConflictNotices projectId={report.projectId} reportId={report.id} style={style} />
-      {report.rejection && !readOnlyReason && <MovedPhotosNotice editor={editor} style={style} />}
+      {report.rejection && !readOnlyReason ? (
+        <MovedPhotosNotice editor={editor} fallback={conflictNotices} style={style} />
+      ) : (
+        conflictNotices
+      )}
     </>
   );
 }

@@ -13,8 +13,11 @@ function getRejectedPhotoIds(report) {
   return getReportPhotoIds(report).filter((photoId) => messages.includes(photoId));
 }
 
-/** For a rejected draft, offers to remove the photos that another project now uses. */
-export default function MovedPhotosNotice({ editor: { report, updateReport }, style }) {
+/**
+ * For a rejected draft, offers to remove the photos that another project now uses. Renders
+ * `fallback` if the rejection has another cause.
+ */
+export default function MovedPhotosNotice({ editor: { report, updateReport }, fallback, style }) {
   const { data: photosById } = usePhotos(getRejectedPhotoIds(report));
   const movedIds = [...(photosById?.values() ?? [])]
     .filter(({ projectId }) => projectId !== report.projectId)
@@ -22,7 +25,7 @@ export default function MovedPhotosNotice({ editor: { report, updateReport }, st
   const { run: removePhotos } = useAsyncAction(() =>
     updateReport((draft) => removeAttachments(draft, findAttachments(draft, movedIds))),
   );
-  if (movedIds.length === 0) return null;
+  if (movedIds.length === 0) return fallback;
 
   const pronoun = movedIds.length === 1 ? "it" : "them";
   return (

@@ -202,5 +202,30 @@ describe("edits", () => {
 
       expect(await getRecord(database, "reports", draft.id)).toEqual(draft);
     });
+
+    test("undoing a second deletion ignores the finding of the first", async () => {
+      const database = await createPhotoDatabase(records);
+      await deletePhotos(database, USER, ["second"]);
+      await upsertRecords(database, "photos", [buildPhoto({ id: "second", rev: 3 })]);
+
+      await deletePhotos(database, USER, ["second"]);
+      await restorePhotos(database, USER, ["second"]);
+
+      const { findings } = await getRecord(database, "reports", draft.id);
+      expect(findings[0].photoIds).toEqual(["first", "third"]);
+    });
+
+    test("restoring counts the photos that returned to no report", async () => {
+      const deletedElsewhere = buildPhoto({ deletedAt: RECORD_TIME });
+      const database = await createPhotoDatabase({
+        ...records,
+        photos: [...records.photos, deletedElsewhere],
+      });
+      await deletePhotos(database, USER, ["first"]);
+
+      const restoration = await restorePhotos(database, USER, ["first", deletedElsewhere.id]);
+
+      expect(restoration).toEqual({ restoredCount: 2, unsortedCount: 1 });
+    });
   });
 });

@@ -72,6 +72,23 @@ test("Recently deleted returns a photo to its finding", async () => {
   });
 });
 
+test("restoring a photo that another phone deleted says that it is in no report", async () => {
+  await openScreen("DeletedPhotos", {}, { photos: [{ ...drainPhoto, deletedAt: getPastTime(1) }] });
+
+  await pressControl(/Drain/, "checkbox");
+  await pressControl("Restore 1 photo");
+
+  expect(await screen.findByText(/^1 photo restored\. It's in no report/)).toBeOnTheScreen();
+});
+
+test("Recently deleted does not say that a photo without a file is uploading", async () => {
+  const photo = buildPhoto({ deletedAt: getPastTime(1), remoteKey: null });
+
+  await openScreen("DeletedPhotos", {}, { photos: [photo] });
+
+  expect(await screen.findByText("Never uploaded")).toBeOnTheScreen();
+});
+
 test("Recently deleted lists neither expired photos nor a colleague's", async () => {
   const deletedPhotos = [
     buildPhoto({ caption: "Recent", deletedAt: getPastTime(29) }),
@@ -104,6 +121,32 @@ test("the review step points out a photo that its author deleted", async () => {
   );
 
   expect(await screen.findByText("1 deleted photo will be left out")).toBeOnTheScreen();
+});
+
+describe("the viewer of a deleted photo in a draft", () => {
+  async function openDeletedPhoto() {
+    await openScreen(
+      "Finding",
+      { reportId: inspection.id, findingId: inspection.findings[1].id },
+      { photos: [{ ...drainPhoto, deletedAt: getPastTime(1) }, curbPhoto], reports: [inspection] },
+    );
+    await pressControl(/Drain.*Deleted/);
+  }
+
+  test("says that the photo was deleted", async () => {
+    await openDeletedPhoto();
+
+    expect(await screen.findByText("This photo was deleted.")).toBeOnTheScreen();
+  });
+
+  test("offers to remove it, but not to make a finding of it", async () => {
+    await openDeletedPhoto();
+
+    await pressControl("Photo options");
+
+    expect(await screen.findByText("Remove from this finding")).toBeOnTheScreen();
+    expect(screen.queryByText("Make a finding")).toBeNull();
+  });
 });
 
 test.each([

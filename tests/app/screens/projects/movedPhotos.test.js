@@ -44,6 +44,8 @@ test("sends a rejected draft once the photo that another project uses is removed
   await pressControl(/Harbor Warehouse/);
   await pressControl(/Not accepted/);
 
+  await screen.findByText("1 photo was moved to another project.");
+  expect(screen.queryByText(/One may have moved/)).toBeNull();
   await pressControl("Remove it");
 
   await waitFor(() =>
