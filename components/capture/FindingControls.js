@@ -1,34 +1,12 @@
-import { useId, useState } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
-import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 
-import { LAYOUT, SPACING, useColors } from "../../styles/theme";
-import { findDefectType } from "../../domain/inspections/findings";
+import { SPACING } from "../../styles/theme";
 import { getSeverityOptions } from "../inspections/SeverityField";
 import Chip from "../ui/Chip";
 import SegmentedControl from "../ui/SegmentedControl";
+import DefectTypeChips from "./DefectTypeChips";
 import DefectTypeSheet from "./DefectTypeSheet";
-
-const FADE_WIDTH = 18;
-
-/** Fades a chip that the end of the scrolling row cuts off into the camera's background. */
-function EdgeFade() {
-  const colors = useColors();
-  const gradientId = useId();
-  return (
-    <View aria-hidden style={styles.fade}>
-      <Svg width="100%" height="100%">
-        <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="0">
-            <Stop offset="0.2" stopColor={colors.black} stopOpacity={0} />
-            <Stop offset="0.8" stopColor={colors.black} stopOpacity={1} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-      </Svg>
-    </View>
-  );
-}
 
 /** The camera's defect type and severity. `finding` is null until one of them is chosen. */
 export default function FindingControls({ finding, defectTypeIds, onChange }) {
@@ -46,28 +24,14 @@ export default function FindingControls({ finding, defectTypeIds, onChange }) {
 
   return (
     <View style={styles.controls}>
-      <View style={styles.types}>
-        <View style={LAYOUT.fill}>
-          {/* The key scrolls a new first chip into view. */}
-          <ScrollView
-            key={chipIds[0]}
-            horizontal
-            role="radiogroup"
-            aria-label="What did you find?"
-            showsHorizontalScrollIndicator={false}
-            contentContainerStyle={[styles.types, styles.scrollContent]}
-          >
-            {chipIds.map((id) => (
-              <Chip
-                key={id}
-                label={findDefectType(id)?.label ?? "Other"}
-                isSelected={id === defectType}
-                onPress={() => onChange({ defectType: id })}
-              />
-            ))}
-          </ScrollView>
-          <EdgeFade />
-        </View>
+      <View style={styles.row}>
+        {/* The key scrolls a new first chip into view. */}
+        <DefectTypeChips
+          key={chipIds[0]}
+          defectTypeIds={chipIds}
+          value={defectType}
+          onChange={(id) => onChange({ defectType: id })}
+        />
         <Chip label="More" aria-label="More defect types" onPress={() => setIsSheetOpen(true)} />
       </View>
       <SegmentedControl
@@ -89,14 +53,5 @@ export default function FindingControls({ finding, defectTypeIds, onChange }) {
 
 const styles = StyleSheet.create({
   controls: { gap: SPACING.xs },
-  types: { flexDirection: "row", gap: SPACING.sm },
-  scrollContent: { paddingRight: FADE_WIDTH },
-  fade: {
-    position: "absolute",
-    top: 0,
-    right: 0,
-    bottom: 0,
-    width: FADE_WIDTH,
-    pointerEvents: "none",
-  },
+  row: { flexDirection: "row", gap: SPACING.sm },
 });

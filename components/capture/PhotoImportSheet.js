@@ -51,7 +51,7 @@ export default function PhotoImportSheet({ importState, onDismiss, onStop }) {
         <>
           <Banner
             title={`${formatCount(unreadableNames.length, "file")} couldn't be read.`}
-            message="Check that each one opens in your photo library, then add it again."
+            message={`Check that ${unreadableNames.length === 1 ? "it" : "each one"} opens in your photo library, then add it again.`}
           />
           <Card layout="rows">
             {unreadableNames.map((name, index) => (

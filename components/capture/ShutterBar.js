@@ -4,6 +4,7 @@ import { createStyles, LAYOUT, RADII, SIZES, SPACING } from "../../styles/theme"
 import { formatCount, joinDetails } from "../../domain/measurements/formatQuantity";
 import PhotoImage from "../photos/PhotoImage";
 import AppText from "../ui/AppText";
+import DoubleTapGuard from "../ui/DoubleTapGuard";
 import Icon from "../ui/Icon";
 import Touchable from "../ui/Touchable";
 
@@ -69,6 +70,7 @@ export default function ShutterBar({
           </Touchable>
         </View>
       </View>
+      <DoubleTapGuard />
     </View>
   );
 }

@@ -60,6 +60,7 @@ export default function Viewfinder({
         {beforePhoto?.thumbnailSource && isOverlayVisible && (
           <BeforePhotoOverlay photo={beforePhoto} />
         )}
+        {notices}
         <View style={styles.controls}>
           {extraControl}
           {beforePhoto?.thumbnailSource && (
@@ -72,22 +73,21 @@ export default function Viewfinder({
             />
           )}
           <IconButton
-            icon="add"
-            label="Zoom in"
-            color="white"
-            isDisabled={zoom === MAX_ZOOM}
-            onPress={() => setZoom(clampZoom(zoom + ZOOM_STEP))}
-          />
-          <IconButton
             icon="remove"
             label="Zoom out"
             color="white"
             isDisabled={zoom === 0}
             onPress={() => setZoom(clampZoom(zoom - ZOOM_STEP))}
           />
+          <IconButton
+            icon="add"
+            label="Zoom in"
+            color="white"
+            isDisabled={zoom === MAX_ZOOM}
+            onPress={() => setZoom(clampZoom(zoom + ZOOM_STEP))}
+          />
         </View>
         {stamp}
-        {notices}
       </View>
     </GestureDetector>
   );
@@ -96,13 +96,17 @@ export default function Viewfinder({
 const useStyles = createStyles((colors) => ({
   viewfinder: {
     flex: 1,
-    justifyContent: "flex-end",
     overflow: "hidden",
     backgroundColor: colors.background,
   },
   controls: {
+    zIndex: 1,
+    flexDirection: "row",
     alignSelf: "flex-end",
+    marginTop: "auto",
     marginRight: SPACING.md,
+    // Over the stamp's gradient, which starts above its text.
+    marginBottom: -SPACING.xl,
     borderRadius: RADII.pill,
     backgroundColor: colors.photoOverlay,
   },

@@ -1,7 +1,9 @@
 import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStyles, LAYOUT, SPACING } from "../../styles/theme";
 import AppText from "../ui/AppText";
+import DoubleTapGuard from "../ui/DoubleTapGuard";
 import Icon from "../ui/Icon";
 import Touchable from "../ui/Touchable";
 
@@ -39,15 +41,17 @@ function Action({
  * A bottom bar of `actions`: `{label, icon, color?, isSelected?, isDisabled?, onPress}`. Falsy
  * entries are skipped. Like a tab bar's, its labels scale little, so that it keeps its height.
  */
-export default function ActionBar({ actions, bottomInset = 0, ...viewProps }) {
+export default function ActionBar({ actions, isAboveFooter = false, ...viewProps }) {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.bar, { paddingBottom: bottomInset }]}>
+    <View style={[styles.bar, !isAboveFooter && { paddingBottom: insets.bottom }]}>
       <View style={[LAYOUT.contentWidth, styles.actions]} {...viewProps}>
         {actions.filter(Boolean).map((action) => (
           <Action key={action.icon} {...action} />
         ))}
       </View>
+      <DoubleTapGuard />
     </View>
   );
 }

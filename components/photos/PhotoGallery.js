@@ -31,10 +31,9 @@ export default function PhotoGallery({
   photosById,
   sequenceKey,
   index,
-  isExpanded,
   getRegion,
   onChangeIndex,
-  onToggleExpanded,
+  onTap,
   style,
 }) {
   const styles = useStyles();
@@ -69,7 +68,7 @@ export default function PhotoGallery({
             gap={SPACING.lg}
             tapOnEdgeToItem={false}
             onIndexChange={onChangeIndex}
-            onTap={onToggleExpanded}
+            onTap={onTap}
           />
         )}
       </MeasuredView>
@@ -87,13 +86,6 @@ export default function PhotoGallery({
           onPress={() => showPhoto(index + 1)}
         />
       </View>
-      <View style={styles.expandButton}>
-        <OverlayButton
-          icon={isExpanded ? "contract" : "expand"}
-          label={isExpanded ? "Show details" : "Full screen"}
-          onPress={onToggleExpanded}
-        />
-      </View>
     </View>
   );
 }
@@ -106,7 +98,6 @@ const useStyles = createStyles((colors) => ({
     justifyContent: "space-between",
     pointerEvents: "box-none",
   },
-  expandButton: { position: "absolute", top: 0, right: 0 },
   buttonBackground: {
     position: "absolute",
     inset: SPACING.sm,

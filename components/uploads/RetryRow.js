@@ -22,5 +22,5 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "flex-end",
   },
-  row: { flexGrow: 1, flexBasis: 180 },
+  row: { flexGrow: 1, flexBasis: 220 },
 });

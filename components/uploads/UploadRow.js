@@ -9,27 +9,33 @@ import Badge from "../ui/Badge";
 import Card from "../ui/Card";
 import IconTile from "../ui/IconTile";
 import ProgressBar from "../ui/ProgressBar";
+import { useIsTextOversized } from "../ui/useIsTextOversized";
 
 const THUMBNAIL_SIZE = 56;
 
+function UploadThumbnail({ uploadId, imageUri }) {
+  const styles = useStyles();
+  if (!imageUri) return <IconTile icon="mic" size={THUMBNAIL_SIZE} />;
+  return (
+    <Image
+      source={{ uri: imageUri }}
+      recyclingKey={uploadId}
+      accessibilityLabel=""
+      contentFit="cover"
+      style={styles.thumbnail}
+    />
+  );
+}
+
 export default function UploadRow({ upload, imageUri, isOnline, nowMs, fraction, onPress }) {
   const styles = useStyles();
+  const isTextOversized = useIsTextOversized();
   const { label, icon, tone, detail } = describeUpload(upload, { isOnline, nowMs, fraction });
 
   return (
     <Card onPress={onPress}>
       <View style={styles.row}>
-        {imageUri ? (
-          <Image
-            source={{ uri: imageUri }}
-            recyclingKey={upload.id}
-            accessibilityLabel=""
-            contentFit="cover"
-            style={styles.thumbnail}
-          />
-        ) : (
-          <IconTile icon="mic" size={THUMBNAIL_SIZE} />
-        )}
+        {!isTextOversized && <UploadThumbnail uploadId={upload.id} imageUri={imageUri} />}
         <View style={styles.texts}>
           <View style={styles.heading}>
             <AppText weight="semibold" style={LAYOUT.shrink}>
@@ -37,7 +43,7 @@ export default function UploadRow({ upload, imageUri, isOnline, nowMs, fraction,
             </AppText>
             <Badge label={label} icon={icon} tone={tone} />
           </View>
-          <AppText variant="small" color="textSecondary" numberOfLines={2}>
+          <AppText variant="small" color="textSecondary" numberOfLines={isTextOversized ? 2 : 1}>
             {joinDetails(formatByteCount(upload.byteCount), upload.projectName)}
           </AppText>
           {isOnline && fraction !== null && (
@@ -69,6 +75,7 @@ const useStyles = createStyles((colors) => ({
     alignItems: "center",
     justifyContent: "space-between",
     columnGap: SPACING.sm,
+    rowGap: 2,
   },
   progress: { marginTop: SPACING.xs },
 }));

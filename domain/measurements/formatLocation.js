@@ -5,10 +5,10 @@ import { formatNumber } from "./formatQuantity";
 const COORDINATE_DIGITS = 5;
 const COMPASS_POINTS = ["N", "NE", "E", "SE", "S", "SW", "W", "NW"];
 
-/** "41.87811° N, 87.62980° W" */
+/** "41.87811° N, 87.62980° W", with no-break spaces so that a line breaks only at the comma. */
 export function formatCoordinates({ lat, lng }) {
-  const latitude = `${Math.abs(lat).toFixed(COORDINATE_DIGITS)}° ${lat < 0 ? "S" : "N"}`;
-  const longitude = `${Math.abs(lng).toFixed(COORDINATE_DIGITS)}° ${lng < 0 ? "W" : "E"}`;
+  const latitude = `${Math.abs(lat).toFixed(COORDINATE_DIGITS)}°\u00A0${lat < 0 ? "S" : "N"}`;
+  const longitude = `${Math.abs(lng).toFixed(COORDINATE_DIGITS)}°\u00A0${lng < 0 ? "W" : "E"}`;
   return `${latitude}, ${longitude}`;
 }
 

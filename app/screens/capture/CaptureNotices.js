@@ -47,9 +47,13 @@ export default function CaptureNotices({
     );
   }
 
-  // It scrolls, because large text on a small phone is taller than the viewfinder.
+  // It shrinks and scrolls to leave the controls free. A failed shot covers them until dismissed.
   return (
-    <ScrollView bounces={false} style={styles.notices} contentContainerStyle={styles.content}>
+    <ScrollView
+      bounces={false}
+      style={failure ? styles.overlay : styles.notices}
+      contentContainerStyle={styles.content}
+    >
       <GpsBadge gpsState={gpsState} accuracyM={fix?.accuracyM} units={units} />
       {renderNotice()}
       <InterruptedImportBanner projectId={project.id} />
@@ -58,6 +62,7 @@ export default function CaptureNotices({
 }
 
 const styles = StyleSheet.create({
-  notices: { position: "absolute", top: 0, right: 0, left: 0, maxHeight: "100%" },
-  content: { gap: SPACING.sm, padding: SPACING.md },
+  overlay: { position: "absolute", zIndex: 2, top: 0, right: 0, left: 0, maxHeight: "100%" },
+  notices: { flexGrow: 0 },
+  content: { gap: SPACING.sm, padding: SPACING.md, paddingBottom: SPACING.xs },
 });

@@ -31,7 +31,7 @@ function LiveGuidance({ photo }) {
   const guidance = fix && calculateGuidance(fix, photo);
   const hasArrived = guidance?.hasArrived;
   const photoAccuracyM = getPositionAccuracyM(photo);
-  const settingsAction = { actionLabel: "Open settings", onAction: () => system.openSettings() };
+  const settingsAction = { actionLabel: "Open Settings", onAction: () => system.openSettings() };
 
   useEffect(() => {
     if (hasArrived) haptics.playSuccess();

@@ -169,6 +169,7 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "baseline",
     columnGap: SPACING.sm,
+    paddingVertical: SPACING.sm,
   },
   action: {
     minWidth: SIZES.touchTarget,

@@ -113,6 +113,7 @@ function MarkupEditor({ photo }) {
         />
       </View>
       <ActionBar
+        isAboveFooter
         role="radiogroup"
         aria-label="Tool"
         actions={MARKUP_TOOLS.map((option) => ({

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import ActionBar from "../../../components/photos/ActionBar";
 import MenuSheet from "../../../components/ui/MenuSheet";
@@ -48,7 +47,6 @@ export default function PhotoToolbar({
   onShareCopy,
 }) {
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
   const { user } = useSession();
   const [isShareMenuOpen, setIsShareMenuOpen] = useState(false);
   const { data: reports = [] } = usePhotoReports(photo.id);
@@ -98,7 +96,7 @@ export default function PhotoToolbar({
 
   return (
     <>
-      <ActionBar actions={actions} bottomInset={insets.bottom} />
+      <ActionBar actions={actions} />
       {isShareMenuOpen && submittedReport && (
         <ShareMenu
           photo={photo}

@@ -43,20 +43,32 @@ function PhotoViewer({ project, report, photoIds, params }) {
   const getRegion = useRegionLookup(report, params);
   useKeepPhotoOffline(photo);
 
-  const menuButton = useMemo(
+  const hasMenu = canWriteRecords(user);
+  const headerButtons = useMemo(
     () => (
-      <IconButton
-        icon="ellipsis-horizontal"
-        label="Photo options"
-        color="text"
-        onPress={() => setIsMenuOpen(true)}
-      />
+      <View style={styles.headerButtons}>
+        <IconButton
+          icon={isExpanded ? "contract" : "expand"}
+          label={isExpanded ? "Show details" : "Full screen"}
+          color="text"
+          size={20}
+          onPress={toggleExpanded}
+        />
+        {hasMenu && (
+          <IconButton
+            icon="ellipsis-horizontal"
+            label="Photo options"
+            color="text"
+            onPress={() => setIsMenuOpen(true)}
+          />
+        )}
+      </View>
     ),
-    [],
+    [styles, isExpanded, toggleExpanded, hasMenu],
   );
   useScreenHeader({
     ...getViewerTitle({ photoIds, index, report, findingId: params.findingId }),
-    right: canWriteRecords(user) ? menuButton : null,
+    right: headerButtons,
   });
 
   // The route holds the current photo so that the app reopens on it.
@@ -77,10 +89,9 @@ function PhotoViewer({ project, report, photoIds, params }) {
           photosById={photosQuery.data}
           sequenceKey={sequenceKey}
           index={index}
-          isExpanded={isExpanded}
           getRegion={getRegion}
           onChangeIndex={setIndex}
-          onToggleExpanded={toggleExpanded}
+          onTap={toggleExpanded}
           style={styles.gallery}
         />
         {!isExpanded && (
@@ -126,6 +137,8 @@ export default function PhotoViewerScreen({ route: { params } }) {
 
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  gallery: { flex: 45 },
+  headerButtons: { flexDirection: "row" },
+  // A 4:3 photo spans the narrowest phone.
+  gallery: { flex: 45, minHeight: 240 },
   details: { flex: 55 },
 }));

@@ -1,5 +1,5 @@
 import { useFocusEffect, useNavigation } from "@react-navigation/native";
-import { useCallback, useMemo, useState } from "react";
+import { useCallback, useLayoutEffect, useMemo, useState } from "react";
 import { BackHandler, StyleSheet, View } from "react-native";
 
 import StampedCopyCanvas from "../../../components/photos/StampedCopyCanvas";
@@ -23,6 +23,7 @@ import ConnectionBanner from "../ConnectionBanner";
 import InterruptedImportBanner from "../capture/InterruptedImportBanner";
 import ConflictNotices from "../conflicts/ConflictNotices";
 import MissingHistoryNotice from "../projects/MissingHistoryNotice";
+import { useTabBarStyle } from "../projects/useTabBarStyle";
 import PhotoFilterChips from "./PhotoFilterChips";
 import PhotoGrid, { PhotoGridSkeleton } from "./PhotoGrid";
 import ProjectRoofPlan from "../roofPlan/ProjectRoofPlan";
@@ -90,6 +91,12 @@ export default function PhotosTab({ project }) {
     setIsSelecting(false);
     clearSelection();
   }, [clearSelection]);
+
+  // The selection's actions replace the tab bar.
+  const tabBarStyle = useTabBarStyle(isSelecting);
+  useLayoutEffect(() => {
+    navigation.setOptions({ tabBarStyle });
+  }, [navigation, tabBarStyle]);
 
   // Android's back button ends the selection before it leaves the project.
   useFocusEffect(
@@ -206,5 +213,6 @@ export default function PhotosTab({ project }) {
 const styles = StyleSheet.create({
   toolbar: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
   notice: { marginTop: SPACING.sm },
-  selectionHeader: { minHeight: SIZES.touchTarget },
+  // The margin cancels the padding of its button, which then lines up with the grid.
+  selectionHeader: { minHeight: SIZES.touchTarget, marginRight: -SPACING.md },
 });

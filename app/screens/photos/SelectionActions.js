@@ -14,14 +14,7 @@ import SortPhotosSheet from "./SortPhotosSheet";
  * The actions on selected photos. `reportId` limits sorting to that inspection. `sharing`, the result
  * of useSelectionSharing, adds Share.
  */
-export default function SelectionActions({
-  project,
-  reportId,
-  photoIds,
-  sharing,
-  bottomInset,
-  onDone,
-}) {
+export default function SelectionActions({ project, reportId, photoIds, sharing, onDone }) {
   const { deletePhotos } = usePhotoActions();
   const [sortMode, setSortMode] = useState(null);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -57,10 +50,7 @@ export default function SelectionActions({
 
   return (
     <>
-      <ActionBar
-        actions={actions.map((action) => ({ ...action, isDisabled }))}
-        bottomInset={bottomInset}
-      />
+      <ActionBar actions={actions.map((action) => ({ ...action, isDisabled }))} />
       {isConfirming && (
         <ConfirmSheet
           title={`Delete ${formatCount(photoIds.length, "photo")}?`}

@@ -1,5 +1,4 @@
 import { useMemo } from "react";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import EmptyState from "../../../components/ui/EmptyState";
 import Screen from "../../../components/ui/Screen";
@@ -15,7 +14,6 @@ import { usePhotoSelection } from "./usePhotoSelection";
 /** Sorts the photos of a draft inspection that are outside its findings. */
 export default function SortPhotosScreen({ navigation, route }) {
   const { projectId, reportId } = route.params;
-  const insets = useSafeAreaInsets();
   const projectQuery = useProject(projectId);
   const reportQuery = useReport(reportId);
   const selection = usePhotoSelection();
@@ -55,7 +53,6 @@ export default function SortPhotosScreen({ navigation, route }) {
         project={projectQuery.data}
         reportId={reportId}
         photoIds={[...selection.selectedIds]}
-        bottomInset={insets.bottom}
         onDone={selection.clearSelection}
       />
     </>

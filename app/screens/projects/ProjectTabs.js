@@ -1,5 +1,4 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import Icon from "../../../components/ui/Icon";
 import { useSession } from "../../../hooks/useSession";
@@ -8,10 +7,9 @@ import DailyReportsTab from "../dailyReports/DailyReportsTab";
 import InspectionsTab from "../inspections/InspectionsTab";
 import PhotosTab from "../photos/PhotosTab";
 import TakeoffsTab from "../takeoffs/TakeoffsTab";
+import { useTabBarStyle } from "./useTabBarStyle";
 
 const Tab = createBottomTabNavigator();
-
-const TAB_BAR_HEIGHT = 58;
 
 const TABS = [
   { name: "Inspections", label: "Inspections", icon: "clipboard", Component: InspectionsTab },
@@ -24,7 +22,7 @@ const FIRST_TABS_BY_ROLE = { foreman: "DailyReports", estimator: "Takeoffs" };
 
 export default function ProjectTabs({ project }) {
   const colors = useColors();
-  const insets = useSafeAreaInsets();
+  const tabBarStyle = useTabBarStyle();
   const { user } = useSession();
   return (
     <Tab.Navigator
@@ -42,7 +40,7 @@ export default function ProjectTabs({ project }) {
           lineHeight: 16,
           letterSpacing: -0.1,
         },
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarStyle,
       }}
     >
       {TABS.map(({ name, label, icon, Component }) => (

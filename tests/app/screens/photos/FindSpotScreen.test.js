@@ -59,7 +59,7 @@ test("leads to the system settings when location is denied", async () => {
   services.location.setPermission("denied");
   await openFindSpot({ services });
 
-  await pressControl("Open settings");
+  await pressControl("Open Settings");
 
   expect(services.system.openSettings.calls).toHaveLength(1);
 });
