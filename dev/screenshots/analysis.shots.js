@@ -13,6 +13,16 @@ const FILE_NAMES = [
 ];
 const LARGE_TEXT = { textScale: 2, variants: ["light-320"] };
 
+/** Holds the page's pulls until the returned function is called. */
+async function suspendPulls(page) {
+  let resumePulls;
+  const pullsResumed = new Promise((resolve) => {
+    resumePulls = resolve;
+  });
+  await page.route(/\/sync\?/, (route) => pullsResumed.then(() => route.continue()));
+  return resumePulls;
+}
+
 test("selection and review", async ({ page, phone, server, captureState }) => {
   await openAnalysis({ server, phone, fileNames: FILE_NAMES, creditBalance: 5 });
   await getButton(page, "Select all").click();
@@ -26,11 +36,7 @@ test("selection and review", async ({ page, phone, server, captureState }) => {
   await phone.setOffline(false);
 
   // Without pulls, the job stays in the state of the confirmation's reply.
-  let resumePulls;
-  const pullsResumed = new Promise((resolve) => {
-    resumePulls = resolve;
-  });
-  await page.route(/\/sync\?/, (route) => pullsResumed.then(() => route.continue()));
+  const resumePulls = await suspendPulls(page);
   await getButton(page, "Start for 4 credits").click();
   await expect(page.getByText("Checking 4 photos")).toBeVisible();
   await captureState("progress");
@@ -46,6 +52,12 @@ test("selection and review", async ({ page, phone, server, captureState }) => {
   await page.getByRole("radio", { name: "Medium" }).click();
   await captureState("accept");
   await getButton(page, "Add finding").click();
+  await getButton(page, "Accept").click();
+  await page.getByRole("dialog").getByText("More").click();
+  await page.getByRole("radio", { name: "Rust", exact: true }).click();
+  await expect(getButton(page, "Keep as finding 1")).toBeVisible();
+  await captureState("accept-duplicate");
+  await getButton(page, "Close").click();
   await getButton(page, "Dismiss").click();
   await expect(page.getByText("Dismissed")).toBeVisible();
   await captureState("review");
@@ -70,6 +82,19 @@ test("enlarged suggestion", async ({ page, phone, server, captureState }) => {
     .click();
   await expect(getButton(page, "Photo options")).toBeVisible();
   await captureState("enlarged");
+});
+
+test("photos that another phone has sent", async ({ page, phone, server, captureState }) => {
+  const { apiClient, inspection } = await openAnalysis({ server, phone, fileNames: ["split.jpg"] });
+  await getButton(page, "Select all").click();
+  await suspendPulls(page);
+  const { id: inspectionId, photoIds } = inspection;
+  const { jobId } = await apiClient.http.post("/analysis/quote", { inspectionId, photoIds });
+  await apiClient.http.post(`/analysis/${jobId}/confirm`);
+
+  await getButton(page, "Start for 1 credit").click();
+  await expect(page.getByText("already sent to AI")).toBeVisible();
+  await captureState("already-analyzed");
 });
 
 test("failure", async ({ page, phone, server, captureState }) => {

@@ -83,6 +83,11 @@ test("start failure and import progress", async ({ page, phone, org, captureStat
   );
   await expect(page.getByText("Adding photo 3 of 5")).toBeVisible();
   await captureState("import-progress", CAMERA_OPTIONS);
+
+  await phone.updateSettings({ isCameraFailing: false });
+  await phone.launchApp();
+  await expect(page.getByText("An import didn't finish.").last()).toBeVisible();
+  await captureState("import-interrupted");
 });
 
 test("after photo", async ({ page, phone, org, captureState }) => {

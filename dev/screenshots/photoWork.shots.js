@@ -5,8 +5,12 @@ import {
   openDraftInspection,
   takePhotos,
 } from "../../tests/e2e/support/camera";
+import { installMicrophone } from "../../tests/e2e/support/microphone";
 import { goBack } from "../../tests/e2e/support/roof";
 import { expect, test } from "./support/fixtures";
+
+// The camera is dark in both colour schemes.
+const CAMERA_OPTIONS = { variants: ["light-390", "light-320"] };
 
 const getRadio = (page, name) => page.getByRole("radio", { name, exact: true });
 
@@ -40,6 +44,27 @@ test("findings in the camera", async ({ page, phone, server, org, captureState }
   await page.getByText("Cover photo").click();
   await page.getByRole("checkbox", { name: /^Photo, .*From library/ }).click();
   await captureState("cover-photo");
+});
+
+test("dictation and notices in the camera", async ({ page, phone, server, org, captureState }) => {
+  await installMicrophone(page);
+  await phone.updateSettings({ locationPermission: "denied" });
+  await openDraftInspection(phone, server, org);
+  await getButton(page, "Take photos").click();
+  await takePhotos(page, 1);
+  await captureState("camera-notice", CAMERA_OPTIONS);
+  await captureState("camera-large-text", { ...CAMERA_OPTIONS, textScale: 2 });
+
+  await phone.updateSettings({ freeBytes: 0 });
+  await getButton(page, "Take photo").click();
+  await expect(page.getByText("1 photo not saved.")).toBeVisible();
+  await captureState("camera-failure-large-text", { ...CAMERA_OPTIONS, textScale: 2 });
+
+  await phone.updateSettings({ freeBytes: 1e10 });
+  await getButton(page, "OK").click();
+  await getButton(page, "Hold to dictate").click();
+  await expect(page.getByRole("timer")).toHaveText(/[1-9]/);
+  await captureState("camera-dictation", CAMERA_OPTIONS);
 });
 
 test("selected, rotated and deleted photos", async ({ page, phone, server, org, captureState }) => {

@@ -16,7 +16,7 @@ export async function waitUntilRendered() {
   observer.disconnect();
 }
 
-/** Multiplies the size of the rendered text, not of icons, as the phone's text size setting does. */
+/** Multiplies the size of the rendered text up to its limit, as the phone's text size setting does. */
 export function scaleText(textScale) {
   const textElements = [
     ...document.querySelectorAll("[dir=auto], [dir=auto] span, input, textarea"),
@@ -26,8 +26,20 @@ export function scaleText(textScale) {
   );
   if (textScale === 1) return;
 
-  const scaleLength = (length) => length.replace(/[\d.]+/, (value) => value * textScale);
+  // React Native Web leaves these props out of the DOM, so they are read from React's tree.
+  function getMaxScale(element) {
+    const fiberKey = Object.keys(element).find((key) => key.startsWith("__reactFiber"));
+    for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
+      const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+      if (allowFontScaling === false) return 1;
+      if (maxFontSizeMultiplier) return maxFontSizeMultiplier;
+    }
+    return Infinity;
+  }
+
   const styles = textElements.map((element) => {
+    const scale = Math.min(textScale, getMaxScale(element));
+    const scaleLength = (length) => length.replace(/[\d.]+/, (value) => value * scale);
     const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
     return /ionicons/i.test(fontFamily)
       ? {}
