@@ -17,6 +17,7 @@ export const PROJECT_TYPE = {
   key: "project",
   tableName: "projects",
   defaults: PROJECT_DEFAULTS,
+  staffOnlyKeys: ["contactName", "contactPhone", "accessNotes"],
   getEditableFields: (project) => filterFields(project, (key) => key in PROJECT_DEFAULTS),
 };
 

@@ -31,6 +31,7 @@ export const PHOTO_OWNER_KEYS = ["projectId", "parentType", "parentId"];
  * - getEditableFields: the fields that a push can change.
  * - newRecordFields: the editable fields of a record that the server created without a push.
  * - provisionalKeys: server-set fields whose local value stands until the server has one.
+ * - staffOnlyKeys: editable fields that the server omits for a viewer.
  * - isComplete: whether the server has finished the work that it does without changing rev.
  */
 export const RECORD_TYPES = [
@@ -109,6 +110,15 @@ export function getRecordType(tableName, record) {
 /** Get the ID of the project that a record of tableName is, or belongs to. Null if it has none. */
 export function getProjectId(tableName, record) {
   return tableName === "projects" ? record.id : (record.projectId ?? null);
+}
+
+/**
+ * Check whether serverRecord, being a viewer's version, omits a field that localRecord would push.
+ * The server's value is then unknown, and must not be compared as if it were the default.
+ */
+export function omitsLocalFields(tableName, serverRecord, localRecord) {
+  const { staffOnlyKeys = [] } = getRecordType(tableName, serverRecord);
+  return staffOnlyKeys.some((key) => key in localRecord && !(key in serverRecord));
 }
 
 /** Fill the provisionalKeys that serverRecord lacks from storedRecord, which may be absent. */

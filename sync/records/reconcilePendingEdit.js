@@ -7,7 +7,11 @@ import { revertLocalRecord } from "../../database/sync/localEdits";
 import { deletePendingEdits, setServerRecord } from "../../database/sync/pendingEdits";
 import { getConflictPolicy, isRefusedDeletion } from "../../domain/conflicts/conflictPolicy";
 import { addDefaults } from "../../domain/records/recordDefaults";
-import { addProvisionalFields, getRecordType } from "../../domain/records/recordTypes";
+import {
+  addProvisionalFields,
+  getRecordType,
+  omitsLocalFields,
+} from "../../domain/records/recordTypes";
 import { isDeepEqual } from "../../utils/structuralSharing";
 import { mergeWithoutCopy } from "../conflicts/mergeWithoutCopy";
 
@@ -41,7 +45,8 @@ function needsCopy(tableName, { baseRecord, localRecord, serverRecord }) {
   return (
     getConflictPolicy(tableName, serverRecord) !== "merge" &&
     !isOnlyDeletion &&
-    !hasSameContent(tableName, localRecord, serverRecord)
+    (!hasSameContent(tableName, localRecord, serverRecord) ||
+      omitsLocalFields(tableName, serverRecord, localRecord))
   );
 }
 
@@ -118,7 +123,8 @@ export async function reconcilePendingEdit(transaction, edit, serverRecord) {
     await rebaseEdit(transaction, tableName, serverRecord, localRecord, localRecord.rev);
   } else if (
     serverRecord.rev === localRecord.rev ||
-    hasSameContent(tableName, serverRecord, baseRecord)
+    (hasSameContent(tableName, serverRecord, baseRecord) &&
+      !omitsLocalFields(tableName, serverRecord, localRecord))
   ) {
     await rebaseEdit(transaction, tableName, serverRecord, localRecord, serverRecord.rev);
   } else {

@@ -12,7 +12,11 @@ import { discardLocalRecord } from "../../database/sync/localEdits";
 import { getPendingEdit, setMutation } from "../../database/sync/pendingEdits";
 import { getConflictPolicy } from "../../domain/conflicts/conflictPolicy";
 import { addDefaults } from "../../domain/records/recordDefaults";
-import { addProvisionalFields, getRecordType } from "../../domain/records/recordTypes";
+import {
+  addProvisionalFields,
+  getRecordType,
+  omitsLocalFields,
+} from "../../domain/records/recordTypes";
 import { isDeepEqual } from "../../utils/structuralSharing";
 import { reconcilePendingEdit, resolveConflict } from "../records/reconcilePendingEdit";
 
@@ -68,7 +72,9 @@ async function verifyRecord(transaction, { tableName, isOwn }, receivedRecord, i
   const isEarlierVersion =
     isFromBackup ||
     serverRecord.rev === 0 ||
-    (edit?.serverRecord && hasSameContent(tableName, edit.serverRecord, serverRecord));
+    (edit?.serverRecord &&
+      hasSameContent(tableName, edit.serverRecord, serverRecord) &&
+      !omitsLocalFields(tableName, serverRecord, localRecord));
   if (isEarlierVersion) {
     return resendOnServerRecord(transaction, tableName, localRecord, serverRecord);
   }

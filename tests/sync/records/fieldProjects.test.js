@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { fetchProjectChanges } from "../../../api/projects";
 import { getProject, insertProject, updateProject } from "../../../database/queries/projects";
 import { claimDueUploads } from "../../../database/queries/uploadOrder";
+import { getConflictCopies } from "../../../database/sync/conflictCopies";
 import { getConflicts } from "../../../database/sync/conflicts";
 import { insertLocalRecord } from "../../../database/sync/localEdits";
 import { setNearbyProjects } from "../../../database/sync/projectSelection";
@@ -17,6 +18,7 @@ import { buildInspection, buildProject, buildUser, PROJECT_ID } from "../../supp
 const user = buildUser();
 const projectId = randomUUID();
 const report = buildInspection({ projectId });
+const blankFields = { contactName: "", contactPhone: "", accessNotes: "" };
 
 async function createClientWithNewProject() {
   const client = await createSyncedClient();
@@ -104,7 +106,9 @@ describe("an offline edit of a project", () => {
   async function editOnBothSides(serverFields) {
     const client = await createSyncedClient();
     await updateProject(client.database, PROJECT_ID, { accessNotes: "North hatch" });
-    client.server.setState({ projects: [buildProject({ ...serverFields, rev: 2 })] });
+    client.server.setState({
+      projects: [buildProject({ ...blankFields, ...serverFields, rev: 2 })],
+    });
     await client.syncOnce();
     return client;
   }
@@ -129,6 +133,35 @@ describe("an offline edit of a project", () => {
       customerName: "Keystone",
       accessNotes: "North hatch",
     });
+  });
+});
+
+describe("an edit of a project whose staff-only fields the server has stopped sending", () => {
+  /** The project changes on the server while its editor is a viewer, whose pushes are refused. */
+  async function editAsFormerStaff(storedFields, changes, prepareServer = () => {}) {
+    const client = await createSyncedClient({ projects: [buildProject(storedFields)] });
+    await updateProject(client.database, PROJECT_ID, changes);
+    const { contactName, contactPhone, accessNotes, ...viewerRecord } = buildProject({ rev: 2 });
+    prepareServer(client.server);
+    client.server.setState({ projects: [viewerRecord] });
+    refusePushes(client, 403, "forbidden");
+    await client.syncOnce();
+    return getConflictCopies(client.database);
+  }
+
+  test.each([
+    ["a new revision", undefined],
+    ["a restore", (server) => server.restoreBackup({})],
+  ])("becomes a copy after %s, which may have changed those fields", async (_, prepareServer) => {
+    const copies = await editAsFormerStaff(blankFields, { accessNotes: "Hatch" }, prepareServer);
+
+    expect(copies).toMatchObject([{ record: { accessNotes: "Hatch" } }]);
+  });
+
+  test("is kept if it clears one of them", async () => {
+    const copies = await editAsFormerStaff({ ...blankFields, accessNotes: "Hatch" }, blankFields);
+
+    expect(copies).toMatchObject([{ record: { accessNotes: "" } }]);
   });
 });
 
