@@ -54,7 +54,7 @@ export default function ChangesCard({ changes, roof, timeZone, units, onPressDef
             ]
               .filter(Boolean)
               .join("\n")}
-            trailing={<Badge {...CHANGE_BADGES[group]} />}
+            badge={<Badge {...CHANGE_BADGES[group]} />}
             onPress={() => onPressDefect(defect.id)}
           />
         )),

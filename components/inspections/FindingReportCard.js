@@ -51,7 +51,7 @@ export default function FindingReportCard({
           title !== categoryLabel && categoryLabel,
           formatExtent(finding, units),
         )}
-        trailing={<SeverityBadge severity={finding.severity} />}
+        badge={<SeverityBadge severity={finding.severity} />}
       />
       {photos}
       {hasText && (

@@ -14,7 +14,7 @@ const STATE_BADGES = {
 export default function OtherSections({ inspection }) {
   const rows = Object.entries(STATE_BADGES).flatMap(([sectionState, badge]) =>
     getCategoriesInState(inspection, sectionState).map((category) => (
-      <ListRow key={category} title={LABELS.category[category]} trailing={<Badge {...badge} />} />
+      <ListRow key={category} title={LABELS.category[category]} badge={<Badge {...badge} />} />
     )),
   );
   if (rows.length === 0) return null;

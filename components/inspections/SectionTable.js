@@ -25,7 +25,7 @@ export default function SectionTable({ inspection, sections, findingSections, un
             key={section.id}
             title={getSectionTitle(sections, section)}
             subtitle={`${describeSection(sections, section, units)}\n${details}`}
-            trailing={
+            badge={
               <Badge
                 label={LABELS.overallCondition[rating.condition] ?? "Not rated"}
                 tone={CONDITION_TONES[rating.condition]}

@@ -70,7 +70,7 @@ export default function ProjectInfoSheet({
         <ListRow
           icon="business-outline"
           title={`${LABELS.roofType[project.roofType]} roof`}
-          trailing={<ProjectStatusBadge status={project.status} />}
+          badge={<ProjectStatusBadge status={project.status} />}
         />
         <ListRow
           icon="time-outline"

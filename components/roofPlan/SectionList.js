@@ -16,7 +16,7 @@ export default function SectionList({ sections, conditions, units, onPressSectio
             key={section.id}
             title={getSectionTitle(sections, section)}
             subtitle={describeSection(sections, section, units)}
-            trailing={
+            badge={
               condition && (
                 <Badge
                   label={LABELS.overallCondition[condition]}

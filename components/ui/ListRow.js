@@ -7,15 +7,16 @@ import Touchable from "./Touchable";
 import { useIsTextOversized } from "./useIsTextOversized";
 
 /**
- * A row of a card. A pressable row ends in a chevron unless `trailing` is given (null for none).
- * `action` (a plain button) or `control` (a stepper or an input) sits beside the pressable area.
- * With oversized text, `value`, `action` and `control` move below the title. A disabled row keeps
- * its subtitle readable, because that gives the reason.
+ * A row of a card. A pressable row ends in a chevron unless it has a `badge` or `trailing` (null
+ * for none). `action` (a plain button) or `control` (a stepper or an input) sits beside the
+ * pressable area. With oversized text, `value`, `badge`, `action` and `control` move below the
+ * title. A disabled row keeps its subtitle readable, because that gives the reason.
  */
 export default function ListRow({
   title,
   subtitle,
   value,
+  badge,
   icon,
   leading,
   trailing,
@@ -42,13 +43,15 @@ export default function ListRow({
           </AppText>
         ) : null}
         {value && isStacked ? <AppText isTabular>{value}</AppText> : null}
+        {badge && isStacked ? <View style={styles.stackedBadge}>{badge}</View> : null}
       </View>
       {value && !isStacked ? (
         <AppText isTabular style={styles.value}>
           {value}
         </AppText>
       ) : null}
-      {trailing === undefined && !action ? chevron : trailing}
+      {!isStacked && badge}
+      {trailing === undefined && !action && !badge ? chevron : trailing}
     </>
   );
   const hasAction = Boolean(action || control);
@@ -83,6 +86,7 @@ const styles = StyleSheet.create({
   bodyBesideAction: { paddingRight: 0 },
   texts: { flexGrow: 1, flexShrink: 1 },
   value: { flexShrink: 0, maxWidth: "50%", textAlign: "right" },
+  stackedBadge: { alignItems: "flex-start", paddingTop: SPACING.xs },
   action: { alignItems: "flex-end", paddingRight: 2 },
   control: {
     alignItems: "flex-end",

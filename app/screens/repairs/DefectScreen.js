@@ -81,7 +81,7 @@ function DefectContent({ navigation, project, defect, landmarkText }) {
         <Button
           variant="secondary"
           icon={isNarrow ? undefined : "navigate"}
-          label="Find this spot"
+          label={isNarrow ? "Find spot" : "Find this spot"}
           onPress={() =>
             navigation.push("FindSpot", { projectId: project.id, photoId: defect.photo.id })
           }
