@@ -13,6 +13,7 @@ import SeverityField from "../inspections/SeverityField";
 import Banner from "../ui/Banner";
 import Button from "../ui/Button";
 import Sheet from "../ui/Sheet";
+import { useIsTextOversized } from "../ui/useIsTextOversized";
 
 const COLLAPSED_OPTION_COUNT = 6;
 
@@ -36,6 +37,7 @@ export default function AcceptSuggestionSheet({
       : null,
   );
   const [severity, setSeverity] = useState(null);
+  const isTextOversized = useIsTextOversized();
   const defectTypeOptions =
     isEditing && category ? getDefectTypeOptions(category) : rankDefectTypeOptions(defectTypeIds);
   const sameFindingNumber = findings.indexOf(findSameFinding(findings, suggestion, defectType)) + 1;
@@ -58,16 +60,34 @@ export default function AcceptSuggestionSheet({
     setCategory(findDefectType(defectTypeId)?.category ?? category ?? "condition");
   }
 
+  // It is in the footer where there is room, since every defect type can be listed above it.
+  const severityStep = hasSameFinding ? (
+    <Banner
+      tone="neutral"
+      icon="information-circle-outline"
+      message={`Finding ${sameFindingNumber} already reports this on the same photo, so it counts once.`}
+    />
+  ) : (
+    <SeverityField
+      value={severity}
+      defectType={findDefectType(defectType)}
+      onChange={setSeverity}
+    />
+  );
+
   return (
     <Sheet
       title={isEditing ? "Edit suggestion" : "Accept suggestion"}
       onClose={onClose}
       footer={
-        <Button
-          label={getAcceptLabel()}
-          isDisabled={!category || (!severity && !hasSameFinding)}
-          onPress={() => onAccept({ category, defectType, severity })}
-        />
+        <>
+          {!isTextOversized && severityStep}
+          <Button
+            label={getAcceptLabel()}
+            isDisabled={!category || (!severity && !hasSameFinding)}
+            onPress={() => onAccept({ category, defectType, severity })}
+          />
+        </>
       }
     >
       {isEditing && (
@@ -85,19 +105,7 @@ export default function AcceptSuggestionSheet({
         value={defectType}
         onChange={selectDefectType}
       />
-      {hasSameFinding ? (
-        <Banner
-          tone="neutral"
-          icon="information-circle-outline"
-          message={`Finding ${sameFindingNumber} already reports this on the same photo, so it counts once.`}
-        />
-      ) : (
-        <SeverityField
-          value={severity}
-          defectType={findDefectType(defectType)}
-          onChange={setSeverity}
-        />
-      )}
+      {isTextOversized && severityStep}
     </Sheet>
   );
 }

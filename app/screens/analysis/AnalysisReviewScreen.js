@@ -10,6 +10,7 @@ import Button from "../../../components/ui/Button";
 import CardList from "../../../components/ui/CardList";
 import Screen from "../../../components/ui/Screen";
 import SectionTitle from "../../../components/ui/SectionTitle";
+import { useIsWindowShort } from "../../../components/ui/useIsWindowShort";
 import { useIsOnline } from "../../../hooks/useIsOnline";
 import { useKeepPhotoOffline } from "../../../hooks/photos/useKeepPhotoOffline";
 import { usePullToRefresh } from "../../../hooks/usePullToRefresh";
@@ -37,20 +38,24 @@ function buildRows(jobs, suggestions) {
   });
 }
 
-/** Returns a list ref. A decision scrolls to the row before `expandedRowIndex`, which has its Undo. */
+/**
+ * Returns a list ref. A decision scrolls to the row before `expandedRowIndex`, which has its Undo.
+ * A short window has room for the expanded row alone.
+ */
 function useScrollAfterDecision(reviewedCount, expandedRowIndex) {
   const listRef = useRef(null);
+  const topRowIndex = expandedRowIndex - (useIsWindowShort() ? 0 : 1);
   const previousCountRef = useRef(reviewedCount);
   useEffect(() => {
-    if (reviewedCount > previousCountRef.current && expandedRowIndex > 1) {
+    if (reviewedCount > previousCountRef.current && topRowIndex > 0) {
       listRef.current.scrollToIndex({
-        index: expandedRowIndex - 1,
+        index: topRowIndex,
         viewOffset: -SPACING.md,
         animated: true,
       });
     }
     previousCountRef.current = reviewedCount;
-  }, [reviewedCount, expandedRowIndex]);
+  }, [reviewedCount, topRowIndex]);
   return listRef;
 }
 
