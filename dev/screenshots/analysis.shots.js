@@ -46,6 +46,9 @@ test("selection and review", async ({ page, phone, server, captureState }) => {
   await getButton(page, /AI is still checking photos/).click();
   resumePulls();
 
+  // A click on a guarded button would scroll the photo out of the picture.
+  await expect(getButton(page, "Accept")).toBeVisible();
+  await expect(page.getByTestId("double-tap-guard")).toHaveCount(0);
   await getButton(page, "Accept").click();
   await captureState("accept-unclassified");
   await page.getByRole("radio").first().click();
