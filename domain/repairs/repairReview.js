@@ -16,13 +16,14 @@ export function calculateSeparation(beforePhoto, afterPhoto) {
   return { distanceM, uncertaintyM, isFar: distanceM > uncertaintyM + STANDING_TOLERANCE_M };
 }
 
-function describePhotoIssue({ item, defect }, photosById, units) {
+function describeItemIssue({ item, defect }, photosById, units) {
+  if (!defect) return "is for a finding that no inspection lists";
   const afterPhotos = item.photoIds.map((id) => photosById.get(id));
   const afterPhoto = afterPhotos.find((photo) => !photo?.deletedAt);
   if (afterPhotos.every((photo) => photo?.deletedAt)) {
     return item.outcome === "deferred" ? null : "has no after photo";
   }
-  const separation = calculateSeparation(defect?.photo, afterPhoto);
+  const separation = calculateSeparation(defect.photo, afterPhoto);
   return (
     separation?.isFar &&
     `was photographed ${formatDistance(separation.distanceM, units)} from its before photo`
@@ -38,12 +39,14 @@ export function getRepairIssues(repairReport, worked, photosById, units) {
     return [{ key: "items", title: "Record at least one repair", isBlocking: true }];
   }
   const titlesById = new Map(worked.map(({ item, defect }) => [item.id, getDefectTitle(defect)]));
-  const photoIssues = worked.flatMap((entry, index) => {
-    const text = describePhotoIssue(entry, photosById, units);
+  const itemIssues = worked.flatMap((entry, index) => {
+    const text = describeItemIssue(entry, photosById, units);
     const findingId = entry.item.id;
-    return text ? { key: `${findingId}-photo`, findingId, title: `Item ${index + 1} ${text}` } : [];
+    return text
+      ? { key: `${findingId}-warning`, findingId, title: `Item ${index + 1} ${text}` }
+      : [];
   });
-  return [...getBlockingItemIssues(repairReport), ...photoIssues].map((issue) => ({
+  return [...getBlockingItemIssues(repairReport), ...itemIssues].map((issue) => ({
     ...issue,
     subtitle: titlesById.get(issue.findingId),
   }));

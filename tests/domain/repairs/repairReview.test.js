@@ -35,6 +35,15 @@ test("asks for no photo of a deferral", () => {
   expect(getIssueTitles({ outcome: "deferred", note: "Too wet" })).toEqual([]);
 });
 
+test("points out a repair whose finding no inspection lists", () => {
+  const item = buildRepairItem({ outcome: "deferred", note: "Too wet" });
+  const report = buildRepairReport({ items: [item] });
+
+  expect(getRepairIssues(report, [{ item, defect: null }], new Map(), "metric")).toMatchObject([
+    { title: "Item 1 is for a finding that no inspection lists", findingId: item.id },
+  ]);
+});
+
 test("blocks a report without items", () => {
   expect(getRepairIssues(buildRepairReport(), [], new Map(), "metric")).toMatchObject([
     { isBlocking: true },

@@ -96,6 +96,14 @@ test("submits a deferral only with a note", async () => {
   expect(await screen.findByText("0 defects repaired")).toBeOnTheScreen();
 });
 
+test("says how to finish a repair that has no outcome", async () => {
+  const item = buildRepairItem({ defectId: finding.id, outcome: null, note: "Patched" });
+
+  await openDefect({ reports: [inspection, buildRepairReport({ items: [item] })] });
+
+  expect(await screen.findByText(/Tap Edit repair to choose one/)).toBeOnTheScreen();
+});
+
 test("restores a deleted repair", async () => {
   const item = buildRepairItem({ defectId: finding.id });
   const draft = buildRepairReport({ items: [item] });
