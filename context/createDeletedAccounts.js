@@ -25,11 +25,11 @@ export function createDeletedAccounts(services, dispatch) {
 
   /** Erase the account, unless it has unsent files. Those stay until the user erases them. */
   async function offerUnsentFiles(userId) {
-    const { userName, paths } = await loadUnsentFiles(services, userId);
-    if (paths.length === 0) return eraseAccount(userId);
+    const unsentFiles = await loadUnsentFiles(services, userId);
+    if (unsentFiles.paths.length === 0) return eraseAccount(userId);
     const isLastUser = await getIsLastUser(userId);
     const { isBiometricEnabled } = await loadPreferences(services, userId);
-    dispatch(setDeletedAccount({ userId, userName, paths, isLastUser, isBiometricEnabled }));
+    dispatch(setDeletedAccount({ userId, ...unsentFiles, isLastUser, isBiometricEnabled }));
   }
 
   return {

@@ -2,7 +2,7 @@ import { createSlice } from "@reduxjs/toolkit";
 
 /**
  * The deleted accounts whose unsent files are on this phone, whoever is signed in. Each is
- * {userId, userName, paths, isLastUser, isBiometricEnabled}.
+ * {userId, userName, orgId, paths, isLastUser, isBiometricEnabled}.
  */
 export const deletedAccountsSlice = createSlice({
   name: "deletedAccounts",

@@ -8,12 +8,3 @@ export async function getUnsentFilePaths(database) {
   );
   return rows.map((row) => row.path);
 }
-
-/** Get the paths of the photos and recordings whose save did not finish. A file may be missing. */
-export async function getIncomingFilePaths(database) {
-  const rows = await database.getAll(
-    `SELECT details ->> 'path' AS path FROM incomingPhotos
-     UNION ALL SELECT document ->> 'path' FROM incomingRecordings`,
-  );
-  return rows.map((row) => row.path);
-}

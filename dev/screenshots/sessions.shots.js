@@ -136,3 +136,16 @@ test("a locked account deleted elsewhere", async ({ page, phone, org, server, ca
   await expect(getButton(page, "Review")).toBeVisible();
   await captureState("deleted-notice-for-next-user");
 });
+
+test("a deleted account of another company", async ({ page, phone, org, server, captureState }) => {
+  const otherOrg = await server.createOrg();
+  await phone.signIn(org.users.inspector);
+  await deleteAccountWithUnsentPhotos({ page, phone, org, server });
+  await getButton(page, "Not now").click();
+  await signInWithPassword(page, otherOrg.users.foreman);
+  await expect(page.getByText(otherOrg.project.name)).toBeVisible();
+
+  await getButton(page, "Review").click();
+  await expect(getButton(page, "Erase from this phone")).toBeVisible();
+  await captureState("deleted-for-another-company");
+});

@@ -1,4 +1,5 @@
 import { formatCount } from "../measurements/formatQuantity";
+import { hasCapability } from "../permissions";
 
 export const MAX_UNLOCK_FAILURE_COUNT = 3;
 
@@ -11,4 +12,13 @@ export function getExpiryWarning(expiresAt, nowMs) {
   if (remainingMs > EXPIRY_WARNING_MS) return null;
   const dayCount = Math.floor(remainingMs / DAY_MS);
   return `Your sign-in ends ${dayCount > 0 ? `in ${formatCount(dayCount, "day")}` : "within a day"}.`;
+}
+
+/**
+ * Test whether user, null while signed out, may share a deleted account's files. Its owner cannot
+ * sign in, so whoever holds the phone counts as the owner until someone else has signed in.
+ */
+export function canShareUnsentFiles({ isLastUser, orgId }, user) {
+  if (!user) return isLastUser;
+  return user.orgId === orgId && hasCapability(user, "readDrafts");
 }

@@ -1,6 +1,10 @@
 import { useSelector } from "react-redux";
 
-/** Get the entries of deletedAccountsSlice as a list. */
+import { canShareUnsentFiles } from "../../domain/auth/sessionRules";
+
+/** Get the entries of deletedAccountsSlice as a list, each with `canShare` for the current user. */
 export function useDeletedAccounts() {
-  return Object.values(useSelector((state) => state.deletedAccounts));
+  const user = useSelector((state) => state.auth.user);
+  const accounts = Object.values(useSelector((state) => state.deletedAccounts));
+  return accounts.map((account) => ({ ...account, canShare: canShareUnsentFiles(account, user) }));
 }

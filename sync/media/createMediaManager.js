@@ -79,6 +79,7 @@ export function createMediaManager(options) {
     uploadProgress: queue.progress,
     keepPhotoOffline: cache.keepPhotoOffline,
     waitUntilIdle,
+    recoverPhotos: () => saveQueue.enqueueTask(store.recoverPhotos),
 
     start() {
       startPromise ??= startPipeline();

@@ -1,7 +1,7 @@
 import { fetchDeletedUserIds } from "../../api/auth";
 import { createApiClient } from "../../api/createApiClient";
-import { getIncomingFilePaths, getUnsentFilePaths } from "../../database/queries/unsentFiles";
-import { getRecord } from "../../database/records";
+import { getUnsentFilePaths } from "../../database/queries/unsentFiles";
+import { getRecord, selectRecords } from "../../database/records";
 import { getSessionRegistry } from "./sessionRegistry";
 import { listUserIds, removeUserSettings } from "./storedAccount";
 
@@ -26,17 +26,22 @@ export async function setIsUserDeleted(services, userId, isDeleted) {
     : services.keyValueStore.removeItem(DELETED_USER_IDS_KEY));
 }
 
-/** Get {userName, paths}: the files of a signed-out user that never reached the server. */
+/** Get {userName, orgId, paths}: the files of a signed-out user that never reached the server. */
 export async function loadUnsentFiles(services, userId) {
   const registry = getSessionRegistry(services);
   const session = await registry.acquireSession({ id: userId });
   try {
-    const paths = await getUnsentFilePaths(session.database);
-    for (const path of await getIncomingFilePaths(session.database)) {
+    const { database, media, voice } = session;
+    // An interrupted save can leave its file outside the user's media directory and upload queue.
+    await media.recoverPhotos();
+    await voice.recorder.recoverRecordings();
+    const paths = [];
+    for (const path of await getUnsentFilePaths(database)) {
       if (await services.files.getSize(path)) paths.push(path);
     }
-    const author = await getRecord(session.database, "authors", userId);
-    return { userName: author?.name, paths };
+    const author = await getRecord(database, "authors", userId);
+    const [project] = await selectRecords(database, "projects", "LIMIT 1");
+    return { userName: author?.name, orgId: project?.orgId, paths };
   } finally {
     await registry.releaseSession(session);
   }

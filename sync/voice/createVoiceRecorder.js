@@ -113,10 +113,15 @@ export function createVoiceRecorder({ services, recordingStore, player }) {
     return enqueueTask(() => endRecording(reason));
   }
 
+  function recoverRecordings() {
+    return enqueueTask(() => activeRecording ?? recordingStore.recoverRecordings());
+  }
+
   return {
     getState: state.getState,
     subscribe: state.subscribe,
     stopRecording,
+    recoverRecordings,
 
     /** onEnd receives "finished", "permission_denied" or a key of RECORDING_END_MESSAGES. */
     startRecording(target, { isLocked, onEnd }) {
@@ -135,7 +140,7 @@ export function createVoiceRecorder({ services, recordingStore, player }) {
     },
 
     async handleForeground() {
-      await enqueueTask(() => activeRecording ?? recordingStore.recoverRecordings());
+      await recoverRecordings();
       state.updateState({ permission: await audio.getPermission() });
     },
   };

@@ -9,7 +9,11 @@ import Button from "../../../components/ui/Button";
 import ConfirmSheet from "../../../components/ui/ConfirmSheet";
 import EmptyState from "../../../components/ui/EmptyState";
 import Screen from "../../../components/ui/Screen";
-import { describeDeletion, describeUnsentFiles } from "../../../domain/auth/deletedAccountText";
+import {
+  describeDeletion,
+  describeNextStep,
+  describeUnsentFiles,
+} from "../../../domain/auth/deletedAccountText";
 import { formatCount } from "../../../domain/measurements/formatQuantity";
 import { useAuth } from "../../../hooks/auth/useAuth";
 import { useBiometricKind } from "../../../hooks/auth/useBiometricKind";
@@ -52,9 +56,7 @@ export default function DeletedAccountScreen({ navigation, route }) {
 
   const isLocked = account.isBiometricEnabled && unlockResult !== "success";
   const unlockError = UNLOCK_ERRORS_BY_RESULT[unlockResult];
-  const nextStep = isLocked
-    ? "Unlock to share or erase."
-    : "Share or save what you want to keep, then erase the rest.";
+  const nextStep = describeNextStep(account, isLocked);
   const footer = (
     <>
       {unlockError && <Banner tone="error" message={unlockError} />}
@@ -86,7 +88,7 @@ export default function DeletedAccountScreen({ navigation, route }) {
         />
         {!isLocked && (
           <>
-            <UnsentFileList paths={account.paths} onShare={shareFiles.run} />
+            {account.canShare && <UnsentFileList paths={account.paths} onShare={shareFiles.run} />}
             {/* Below the list, so that a long one cannot be erased unseen. */}
             <Button
               variant="plainDanger"

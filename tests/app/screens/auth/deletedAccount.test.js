@@ -17,7 +17,8 @@ async function createPhone({ hasUnsentPhoto = true, preferences } = {}) {
   const { services, server } = await createSignedInPhone({ preferences });
   if (hasUnsentPhoto) {
     const { database } = await createSyncClient(services, server.createAccount());
-    await queuePhoto(database);
+    const photo = await queuePhoto(database);
+    await services.files.writeBytes(`${photo.id}.jpg`, new Uint8Array(1));
     await database.close();
   }
   return { services, server };
@@ -129,6 +130,32 @@ describe("with biometric unlock, a deleted account", () => {
     await pressControl("Unlock with Face ID");
 
     expect(await screen.findByRole("button", { name: /Share 1 file/ })).toBeVisible();
+  });
+});
+
+describe("once another user has signed in, a deleted account's files", () => {
+  async function openOfferAs(nextUser) {
+    const { server } = await launchDeletedAccount();
+    await pressControl("Not now");
+    await signInAs(server, nextUser);
+    await pressControl("Review");
+    await screen.findByText("Erase from this phone");
+  }
+
+  test("can be shared by the staff of its organisation", async () => {
+    await openOfferAs(colleague);
+
+    expect(screen.getByRole("button", { name: /Share 1 file/ })).toBeVisible();
+  });
+
+  test.each([
+    ["another organisation's staff", { orgId: "00000000-0000-4000-8000-0000000000ff" }],
+    ["a viewer", { role: "viewer" }],
+  ])("cannot be shared by %s, who does not see its name", async (_, fields) => {
+    await openOfferAs({ ...colleague, ...fields });
+
+    expect(screen.queryByText(/Share 1 file|Dana Ortiz/)).toBeNull();
+    expect(screen.getByText(/company's staff must sign in/)).toBeVisible();
   });
 });
 

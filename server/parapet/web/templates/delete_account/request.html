@@ -8,7 +8,7 @@
 <div class="card">
   <div class="card-section">
     <h2>What is erased</h2>
-    <p class="secondary">Your name, e-mail address and password. You're signed out everywhere, and work that hasn't left your phone is lost.</p>
+    <p class="secondary">Your name, e-mail address and password. You're signed out everywhere, and work that hasn't left your phone never reaches your organisation.</p>
   </div>
   <div class="card-section">
     <h2>What your organisation keeps</h2>
