@@ -1,6 +1,5 @@
 import { getRecord } from "../database/records";
 import { MAX_UNLOCK_FAILURE_COUNT } from "../domain/auth/sessionRules";
-import { createTokenRevoker } from "../sync/session/createTokenRevoker";
 import { findDeletedUserIds } from "../sync/session/deletedAccount";
 import { replaceStoredAccount } from "../sync/session/replaceStoredAccount";
 import { getSessionRegistry } from "../sync/session/sessionRegistry";
@@ -12,9 +11,11 @@ import {
   loadLastUserId,
   loadPreferences,
   removeAccount,
+  removeLastEmail,
   savePreferences,
   saveProfile,
 } from "../sync/session/storedAccount";
+import { getTokenRevoker } from "../sync/session/tokenRevoker";
 import { createTaskQueue } from "../utils/createTaskQueue";
 import { logError } from "../utils/errorLog";
 import { reuseUnchangedValues } from "../utils/structuralSharing";
@@ -30,7 +31,7 @@ import { updateSyncStatus } from "./slices/syncSlice";
 export function createSessionLifecycle(services, { dispatch }) {
   const { enqueueTask: enqueueTransition } = createTaskQueue();
   const registry = getSessionRegistry(services);
-  const tokenRevoker = createTokenRevoker(services);
+  const tokenRevoker = getTokenRevoker(services);
   const deletedAccounts = createDeletedAccounts(services, dispatch);
   let account = null;
   let session = null;
@@ -80,6 +81,7 @@ export function createSessionLifecycle(services, { dispatch }) {
       dispatch(setSignedOut({ lastEmail: null }));
       await releaseSession();
       await removeAccount(services, userId);
+      await removeLastEmail(services);
     }
     await deletedAccounts.addAccount(userId);
   }

@@ -50,10 +50,9 @@ export async function loadLastUserId(services) {
   return userIds.length === 1 && (await loadLastEmail(services)) ? userIds[0] : null;
 }
 
-/** Remove what outlives a sign-out: the user's preferences, last routes and e-mail address. */
+/** Remove what outlives a sign-out: the user's ID, preferences and last routes. */
 export async function removeUserSettings(services, userId) {
   if (userId === (await loadLastUserId(services))) {
-    await services.keyValueStore.removeItem(LAST_EMAIL_KEY);
     await services.keyValueStore.removeItem(LAST_USER_ID_KEY);
   }
   await services.keyValueStore.removeItem(getPreferencesKey(userId));
@@ -76,6 +75,10 @@ export function readToken(services, userId) {
 
 export function loadLastEmail(services) {
   return services.keyValueStore.getItem(LAST_EMAIL_KEY);
+}
+
+export function removeLastEmail(services) {
+  return services.keyValueStore.removeItem(LAST_EMAIL_KEY);
 }
 
 async function loadChosenPreferences(services, userId) {

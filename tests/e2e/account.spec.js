@@ -40,6 +40,16 @@ test("deleting the account in a browser signs the phone out", async ({
   await expect(secondPhone.page.getByLabel("Work e-mail")).toBeVisible();
 });
 
+test("the deletion page scrolls to its error", async ({ server, page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await page.goto(`${server.url}/delete-account`);
+
+  await page.getByLabel("Work e-mail").fill("nobody@example.com");
+  await getButton(page, "E-mail me a code").click();
+
+  await expect(page.getByRole("alert")).toBeInViewport({ ratio: 1 });
+});
+
 test("a signed-out phone offers a deleted account's unsent photo, then erases it", async ({
   server,
   org,

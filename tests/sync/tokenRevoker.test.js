@@ -1,4 +1,5 @@
-import { createTokenRevoker } from "../../sync/session/createTokenRevoker";
+import { runBackgroundTask } from "../../sync/runBackgroundTask";
+import { getTokenRevoker } from "../../sync/session/tokenRevoker";
 import { createFakeServices } from "../support/createFakeServices";
 
 beforeEach(() => jest.useFakeTimers());
@@ -8,10 +9,10 @@ async function startRevocation(failureReply, failureCount) {
   const services = createFakeServices();
   const replies = Array(failureCount).fill(failureReply);
   services.http.addRoute("POST /auth/signout", () => replies.pop() ?? { status: 204 });
-  const revoker = createTokenRevoker(services);
+  const revoker = getTokenRevoker(services);
   await revoker.queueToken("token");
   revoker.revokeQueuedTokens();
-  return { ...services, revoker };
+  return services;
 }
 
 test.each([
@@ -24,4 +25,14 @@ test.each([
 
   expect(http.getRequests("POST /auth/signout")).toHaveLength(4);
   expect(secureStorage.listKeys()).toEqual([]);
+});
+
+test("the background task repeats a revocation that failed before the app was closed", async () => {
+  const services = await startRevocation({ status: 504 }, 1);
+  await jest.advanceTimersByTimeAsync(1000);
+  getTokenRevoker(services).cancelRetry();
+
+  await runBackgroundTask(services);
+
+  expect(services.secureStorage.listKeys()).toEqual([]);
 });

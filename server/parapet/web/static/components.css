@@ -230,6 +230,7 @@ legend.field-label {
 .input[aria-invalid] {
   outline: 2px solid var(--error);
   outline-offset: -1px;
+  scroll-margin-bottom: 80px; /* Focusing the field also scrolls to its message. */
 }
 
 .input[autocomplete="one-time-code"] {

@@ -68,6 +68,17 @@ describe("on a signed-in phone, a deleted account", () => {
     expect(shareFiles.mock.calls[0][0].paths).toHaveLength(1);
   });
 
+  test("no longer fills in its address after a restart", async () => {
+    const { services } = await launchDeletedAccount();
+    await screen.findByText("Account deleted");
+    await act(async () => services.network.setIsOnline(false));
+
+    restartApp({ services });
+    await pressControl("Not now");
+
+    expect(screen.getByLabelText("Work e-mail")).toHaveDisplayValue("");
+  });
+
   test("offers its unsent files on the phone that deleted it", async () => {
     const { services } = await createPhone();
     await renderRoute(services, "Settings");

@@ -20,7 +20,7 @@
   </div>
 </div>
 {% call forms.post() %}
-  {{ forms.field(form.email) }}
+  {{ forms.field(form.email, autofocus=form.errors | length > 0) }}
   <button class="button primary">E-mail me a code</button>
 {% endcall %}
 <p class="footnote">Nothing is deleted until you enter the code.</p>

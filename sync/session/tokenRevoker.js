@@ -8,11 +8,13 @@ import { readToken } from "./storedAccount";
 
 const STORAGE_KEY = "tokensToRevoke";
 
+const revokersByServices = new WeakMap();
+
 /**
  * Create the queue of signed-out tokens. A sign-out works offline, but the server keeps sending
  * push notifications to the phone until the token is revoked.
  */
-export function createTokenRevoker(services) {
+function createTokenRevoker(services) {
   const { enqueueTask } = createTaskQueue();
   let failureCount = 0;
   let retryTimer = null;
@@ -69,4 +71,12 @@ export function createTokenRevoker(services) {
     revokeQueuedTokens,
     cancelRetry: () => clearTimeout(retryTimer),
   };
+}
+
+/** Get the queue that the screens and the background task share, so that no update is lost. */
+export function getTokenRevoker(services) {
+  if (!revokersByServices.has(services)) {
+    revokersByServices.set(services, createTokenRevoker(services));
+  }
+  return revokersByServices.get(services);
 }
