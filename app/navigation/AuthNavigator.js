@@ -7,6 +7,7 @@ import DeletedAccountScreen from "../screens/auth/DeletedAccountScreen";
 import SignInCodeScreen from "../screens/auth/SignInCodeScreen";
 import SignInScreen from "../screens/auth/SignInScreen";
 import { NAVIGATION_THEMES } from "./navigationTheme";
+import { renderScreen } from "./screenLayouts";
 
 const Stack = createNativeStackNavigator();
 
@@ -21,7 +22,10 @@ export default function AuthNavigator() {
       theme={NAVIGATION_THEMES[schemeName]}
       initialState={{ routes: routes.filter(Boolean) }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, title: "Sign in" }}>
+      <Stack.Navigator
+        screenLayout={renderScreen}
+        screenOptions={{ headerShown: false, title: "Sign in" }}
+      >
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
         <Stack.Screen name="DeletedAccount" component={DeletedAccountScreen} />

@@ -1,8 +1,4 @@
-import {
-  NavigationContainer,
-  useIsFocused,
-  useNavigationContainerRef,
-} from "@react-navigation/native";
+import { NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
@@ -10,37 +6,19 @@ import { useEffect, useState } from "react";
 import { PushProvider } from "../../context/PushContext";
 import { useLastRoutes } from "../../hooks/useLastRoutes";
 import { usePendingLink } from "../../hooks/reports/usePendingLink";
-import { ColorSchemeContext, PALETTES, useSchemeName } from "../../styles/theme";
-import ErrorBoundary from "../ErrorBoundary";
+import { PALETTES, useSchemeName } from "../../styles/theme";
 import ExpiryReminder from "../screens/auth/ExpiryReminder";
 import ProblemReportProvider from "../screens/problems/ProblemReportProvider";
 import { appendLinkRoute, isLinkRouteOpen } from "./linkRoutes";
 import { getScreenOptions, NAVIGATION_THEMES } from "./navigationTheme";
 import { ROUTES } from "./routes";
+import { renderDarkScreen, renderScreen } from "./screenLayouts";
 
 const Stack = createNativeStackNavigator();
 
 const RESTORABLE_ROUTE_NAMES = ROUTES.filter((route) => route.isRestorable !== false).map(
   (route) => route.name,
 );
-
-function DarkLayout({ children }) {
-  const isFocused = useIsFocused();
-  return (
-    <ColorSchemeContext value="dark">
-      {isFocused && <StatusBar style="light" />}
-      {children}
-    </ColorSchemeContext>
-  );
-}
-
-function renderScreen({ children }) {
-  return <ErrorBoundary>{children}</ErrorBoundary>;
-}
-
-function renderDarkScreen(screen) {
-  return <DarkLayout>{renderScreen(screen)}</DarkLayout>;
-}
 
 /** Start-up order: pending link, last route, Projects. */
 export default function MainNavigator() {

@@ -1,5 +1,7 @@
-/** Returns the page position of the `[x, y]` fractions of `locator`'s box. */
+/** Returns the page position of the `[x, y]` fractions of `locator`'s box, once it takes touches. */
 export async function getPointIn(locator, [fractionX, fractionY] = [0.5, 0.5]) {
+  await locator.waitFor();
+  await locator.page().getByTestId("double-tap-guard").first().waitFor({ state: "detached" });
   const { x, y, width, height } = await locator.boundingBox();
   return { x: x + width * fractionX, y: y + height * fractionY };
 }
