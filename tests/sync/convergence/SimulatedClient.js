@@ -5,7 +5,11 @@ import { AxiosError, getAdapter } from "axios";
 import { verifyCredentials } from "../../../api/auth";
 import { createApiClient } from "../../../api/createApiClient";
 import { createReportStore } from "../../../database/createReportStore";
-import { setLocalFile } from "../../../database/queries/localMedia";
+import {
+  deleteLocalMedia,
+  getUnreferencedLocalMedia,
+  setLocalFile,
+} from "../../../database/queries/localMedia";
 import { deleteUpload } from "../../../database/queries/uploads";
 import { getRecord } from "../../../database/records";
 import { createOpenEditors } from "../../../sync/conflicts/createOpenEditors";
@@ -131,6 +135,17 @@ export class SimulatedClient {
       : this.postFile("/media", photo, ONE_PIXEL_PNG));
     await applyServerRecords(this.database, "photos", [reply.photo]);
     this.queuedPhotos.delete(photo);
+  }
+
+  /** Forget the files of purged records, as the media cache does. */
+  async deleteUnreferencedFiles() {
+    for (const { id } of await getUnreferencedLocalMedia(this.database)) {
+      await deleteLocalMedia(this.database, id);
+    }
+  }
+
+  async getStoredFileIds() {
+    return (await this.database.getAll("SELECT id FROM localMedia")).map(({ id }) => id);
   }
 
   sync() {
