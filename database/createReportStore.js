@@ -4,7 +4,7 @@ import { coalesceCalls } from "../utils/concurrency";
 import { logError } from "../utils/errorLog";
 import { reuseUnchangedValues } from "../utils/structuralSharing";
 import { updateLocalRecord } from "./sync/localEdits";
-import { getReport, hasReport } from "./queries/reports";
+import { getReport, hasReport } from "./queries/reports/reports";
 
 const LOADING_STATE = { report: undefined, error: null, saveState: "saved" };
 

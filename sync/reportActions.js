@@ -8,9 +8,9 @@ import { insertLocalRecord, updateLocalRecord } from "../database/sync/localEdit
 import { clearListCursor } from "../database/sync/syncCursors";
 import { getProject } from "../database/queries/projects";
 import { getDefectCopies } from "../database/queries/defects";
-import { getDailyReport, getReport } from "../database/queries/reports";
-import { getPhotos } from "../database/queries/photos";
-import { queueReportOpening } from "../database/queries/reportOpenings";
+import { getDailyReport, getReport } from "../database/queries/reports/reports";
+import { getPhotos } from "../database/queries/photos/photos";
+import { queueReportOpening } from "../database/queries/reports/reportOpenings";
 import { getRoof } from "../database/queries/roofs";
 import { assignFindingSections } from "../domain/inspections/findingLocation";
 import { REPORT_TYPES } from "../domain/records/reportTypes";

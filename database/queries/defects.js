@@ -2,7 +2,7 @@ import { getPhotoPosition } from "../../domain/photos/photoPosition";
 import { addDefaults } from "../../domain/records/recordDefaults";
 import { countOpenHighDefects, deriveDefects } from "../../domain/repairs/defects";
 import { copyReportDefects } from "../../domain/repairs/reportDefects";
-import { getPhotoPositions } from "./photos";
+import { getPhotoPositions } from "./photos/photos";
 
 /** Get the last submission of each report, sent or not. For a reopened one, that is its snapshot. */
 async function getLastSubmissions(database, projectId) {

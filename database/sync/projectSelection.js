@@ -1,5 +1,5 @@
 // Decides which projects' records the phone holds. The project list itself is always whole.
-import { COMMENT_DRAFT_PREFIX } from "../queries/commentDrafts";
+import { COMMENT_DRAFT_PREFIX } from "../queries/reports/commentDrafts";
 import { getSetting, setSetting } from "../queries/settings";
 
 export const MAX_AUTOMATIC_PROJECT_COUNT = 200;

@@ -1,7 +1,7 @@
 import { useCallback } from "react";
 
 import { getReportDefects } from "../../database/queries/defects";
-import { getReport } from "../../database/queries/reports";
+import { getReport } from "../../database/queries/reports/reports";
 import { getOfferedDefects } from "../../domain/inspections/earlierDefects";
 import { useDatabaseQuery } from "../useDatabaseQuery";
 

@@ -1,6 +1,6 @@
 import { useCallback } from "react";
 
-import { getRestorablePhotoIds } from "../../database/queries/deletedPhotos";
+import { getRestorablePhotoIds } from "../../database/queries/photos/deletedPhotos";
 import { formatCount } from "../../domain/measurements/formatQuantity";
 import { getReportPhotoIds } from "../../domain/reports/reportPhotos";
 import { useDatabaseQuery } from "../useDatabaseQuery";

@@ -1,6 +1,6 @@
 import { useCallback } from "react";
 
-import { getStoredPhotoCounts } from "../../database/queries/keptPhotos";
+import { getStoredPhotoCounts } from "../../database/queries/photos/keptPhotos";
 import { hasSpaceToKeepPhotos } from "../../sync/media/createKeptPhotoDownloader";
 import { useDatabaseQuery } from "../useDatabaseQuery";
 import { useServices } from "../useServices";

@@ -1,6 +1,6 @@
 import { useRef, useState } from "react";
 
-import { updateMarkup } from "../../database/queries/photoEdits";
+import { updateMarkup } from "../../database/queries/photos/photoEdits";
 import { mergeSets } from "../../domain/conflicts/mergeSets";
 import { logError } from "../../utils/errorLog";
 import { useSession } from "../useSession";

@@ -4,8 +4,8 @@ import {
   restorePhotos,
   updateCaption,
   updatePhoto,
-} from "../../database/queries/photoEdits";
-import { getPhotos } from "../../database/queries/photos";
+} from "../../database/queries/photos/photoEdits";
+import { getPhotos } from "../../database/queries/photos/photos";
 import { getErrorMessage } from "../../domain/errorMessages";
 import { describeDeletion, describeRestoration } from "../../domain/photos/formatPhoto";
 import { formatCount, formatNumber } from "../../domain/measurements/formatQuantity";

@@ -1,7 +1,11 @@
 import { useCallback, useState } from "react";
 
 import { GRID_PAGE_SIZE } from "../../constants/photos";
-import { getPhotoCount, getPhotoGridPage, getPhotoIdsInRange } from "../../database/queries/photos";
+import {
+  getPhotoCount,
+  getPhotoGridPage,
+  getPhotoIdsInRange,
+} from "../../database/queries/photos/photos";
 import { useDatabaseQuery } from "../useDatabaseQuery";
 import { useSession } from "../useSession";
 

@@ -1,6 +1,6 @@
 import { useCallback } from "react";
 
-import { getPhotos } from "../../database/queries/photos";
+import { getPhotos } from "../../database/queries/photos/photos";
 import { useDatabaseQuery } from "../useDatabaseQuery";
 import { useServices } from "../useServices";
 import { useSession } from "../useSession";

@@ -6,8 +6,8 @@ import {
   getPhotoEntries,
   getPhotoPositions,
   getReportsWithPhotos,
-} from "../../database/queries/photos";
-import { getPhotoFindings } from "../../database/queries/photoFindings";
+} from "../../database/queries/photos/photos";
+import { getPhotoFindings } from "../../database/queries/photos/photoFindings";
 import { getRecord } from "../../database/records";
 import { getLocalDay } from "../../utils/formatDate";
 import { getDayRange } from "../../domain/photos/photoGrid";

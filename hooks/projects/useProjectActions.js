@@ -1,4 +1,4 @@
-import { movePhotos } from "../../database/queries/photoMoves";
+import { movePhotos } from "../../database/queries/photos/photoMoves";
 import { insertProject, updateProject } from "../../database/queries/projects";
 import { getErrorMessage } from "../../domain/errorMessages";
 import { describeMove } from "../../domain/projects/projectMessages";

@@ -1,4 +1,4 @@
-import { clearRefusedMoves, getRefusedMoveCount } from "../../database/queries/photoMoves";
+import { clearRefusedMoves, getRefusedMoveCount } from "../../database/queries/photos/photoMoves";
 import { useAsyncAction } from "../useAsyncAction";
 import { useDatabaseQuery } from "../useDatabaseQuery";
 import { useSession } from "../useSession";

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { LIMITS } from "../../constants/catalog";
-import { getReport } from "../../database/queries/reports";
+import { getReport } from "../../database/queries/reports/reports";
 import { findDefectItem, insertItem } from "../../domain/repairs/repairDrafts";
 import { createRepairItem, getRepairTime } from "../../domain/repairs/repairItems";
 import { useReportActions } from "../reports/useReportActions";

@@ -1,4 +1,4 @@
-import { getReports } from "../../database/queries/reports";
+import { getReports } from "../../database/queries/reports/reports";
 import { canAddToProject } from "../../domain/permissions";
 import { findOwnDraft } from "../../domain/repairs/repairDrafts";
 import { useReportActions } from "../reports/useReportActions";

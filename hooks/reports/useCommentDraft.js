@@ -5,7 +5,7 @@ import {
   getIsCommentDraftInternal,
   setCommentDraft,
   setIsCommentDraftInternal,
-} from "../../database/queries/commentDrafts";
+} from "../../database/queries/reports/commentDrafts";
 import { useDatabaseQuery } from "../useDatabaseQuery";
 import { useSession } from "../useSession";
 

@@ -1,6 +1,6 @@
 import { useCallback } from "react";
 
-import { getComments, insertComment } from "../../database/queries/comments";
+import { getComments, insertComment } from "../../database/queries/reports/comments";
 import { useDatabaseQuery } from "../useDatabaseQuery";
 import { useServices } from "../useServices";
 import { useSession } from "../useSession";

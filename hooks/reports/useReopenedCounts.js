@@ -1,6 +1,6 @@
 import { useCallback } from "react";
 
-import { getReopenedCounts } from "../../database/queries/reopenedReports";
+import { getReopenedCounts } from "../../database/queries/reports/reopenedReports";
 import { useDatabaseQuery } from "../useDatabaseQuery";
 import { useSession } from "../useSession";
 

@@ -1,5 +1,5 @@
 import { DOCUMENT_FORMATS } from "../../api/documents";
-import { getReport } from "../../database/queries/reports";
+import { getReport } from "../../database/queries/reports/reports";
 import { formatReportDate, getReportTitle } from "../../domain/reports/formatReport";
 import { buildReportFileName } from "../../domain/reports/reportFileName";
 import { buildReportLink } from "../../domain/reports/reportLinks";

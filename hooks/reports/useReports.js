@@ -1,6 +1,6 @@
 import { useCallback } from "react";
 
-import { getReports } from "../../database/queries/reports";
+import { getReports } from "../../database/queries/reports/reports";
 import { useDatabaseQuery } from "../useDatabaseQuery";
 
 /** @typedef {import("../useDatabaseQuery").Query<import("./useReport").Report[]>} ReportsQuery */

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from "react";
 
-import { getPendingUploads } from "../../database/queries/uploads";
+import { getPendingUploads } from "../../database/queries/uploads/uploads";
 import { summarizeUploads } from "../../domain/uploads/uploadStatus";
 import { useAsyncAction } from "../useAsyncAction";
 import { useDatabaseQuery } from "../useDatabaseQuery";

@@ -1,4 +1,4 @@
-import { discardComments, moveComments } from "../../database/queries/comments";
+import { discardComments, moveComments } from "../../database/queries/reports/comments";
 import { getConflicts } from "../../database/sync/conflicts";
 import {
   insertLocalRecord,
@@ -7,8 +7,8 @@ import {
 } from "../../database/sync/localEdits";
 import { setRejection } from "../../database/sync/pendingEdits";
 import { deleteRecord, getRecord, getStoredRecord } from "../../database/records";
-import { getDailyReport, isInSubmittedReport } from "../../database/queries/reports";
-import { deleteUpload } from "../../database/queries/uploads";
+import { getDailyReport, isInSubmittedReport } from "../../database/queries/reports/reports";
+import { deleteUpload } from "../../database/queries/uploads/uploads";
 import { buildDraft, getReadOnlyReason } from "../../domain/reports/reportRecords";
 import { canWriteRecords } from "../../domain/permissions";
 import { combineVersions } from "./combineVersions";

@@ -1,4 +1,4 @@
-import { addRefusedMove } from "../../database/queries/photoMoves";
+import { addRefusedMove } from "../../database/queries/photos/photoMoves";
 import { getVoiceNotes } from "../../database/queries/voiceNotes";
 import { getConflictPolicy } from "../../domain/conflicts/conflictPolicy";
 import { mergeRecords } from "../../domain/conflicts/mergeRecords";

@@ -1,5 +1,5 @@
 import { MIN_FREE_BYTES } from "../../constants/media";
-import { getWaitingPhotoIds, isPhotoWaiting } from "../../database/queries/keptPhotos";
+import { getWaitingPhotoIds, isPhotoWaiting } from "../../database/queries/photos/keptPhotos";
 import { coalesceCalls, waitForDelay } from "../../utils/concurrency";
 import { logError } from "../../utils/errorLog";
 import { createTransferPriority } from "../createTransferPriority";

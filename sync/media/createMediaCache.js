@@ -12,9 +12,9 @@ import {
   getUnreferencedLocalMedia,
   markLocalMediaUsed,
   setLocalFile,
-} from "../../database/queries/localMedia";
+} from "../../database/queries/uploads/localMedia";
 import { getRecord } from "../../database/records";
-import { deleteExpiredUploads } from "../../database/queries/uploads";
+import { deleteExpiredUploads } from "../../database/queries/uploads/uploads";
 import { createTaskQueue } from "../../utils/createTaskQueue";
 import { logError } from "../../utils/errorLog";
 import { downloadFile } from "./downloadFile";

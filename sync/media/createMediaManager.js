@@ -1,6 +1,6 @@
 import { releaseAllRecordings } from "../../database/queries/heldRecordings";
-import { setLocalFile } from "../../database/queries/localMedia";
-import { deleteUpload, insertUpload } from "../../database/queries/uploads";
+import { setLocalFile } from "../../database/queries/uploads/localMedia";
+import { deleteUpload, insertUpload } from "../../database/queries/uploads/uploads";
 import { createTaskQueue } from "../../utils/createTaskQueue";
 import { logError } from "../../utils/errorLog";
 import { createKeptPhotoDownloader } from "./createKeptPhotoDownloader";

@@ -1,7 +1,11 @@
 import { PHOTO_RESIZE_OPTIONS, THUMBNAIL_RESIZE_OPTIONS } from "../../constants/media";
 import { markRecordReady, updateLocalRecord } from "../../database/sync/localEdits";
-import { getLocalMedia, setLocalFile } from "../../database/queries/localMedia";
-import { getPreparingUploadIds, getUpload, updateUpload } from "../../database/queries/uploads";
+import { getLocalMedia, setLocalFile } from "../../database/queries/uploads/localMedia";
+import {
+  getPreparingUploadIds,
+  getUpload,
+  updateUpload,
+} from "../../database/queries/uploads/uploads";
 import { createTaskQueue } from "../../utils/createTaskQueue";
 import { logError } from "../../utils/errorLog";
 

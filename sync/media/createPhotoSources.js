@@ -3,7 +3,7 @@ import {
   getImportedPhoto,
   getUnfinishedImport,
   setUnfinishedImport,
-} from "../../database/queries/photoImports";
+} from "../../database/queries/photos/photoImports";
 import { getRecord } from "../../database/records";
 import { getTakenAt, readPhotoMetadata } from "../../domain/photos/photoMetadata";
 import { attachPhoto } from "./createPhotoStore";

@@ -2,12 +2,12 @@ import {
   deleteIncomingPhoto,
   getIncomingPhotos,
   insertIncomingPhoto,
-} from "../../database/queries/incomingPhotos";
+} from "../../database/queries/photos/incomingPhotos";
 import { insertLocalRecord, updateLocalRecord } from "../../database/sync/localEdits";
-import { getLocalMedia, setLocalFile } from "../../database/queries/localMedia";
-import { setImportedFile } from "../../database/queries/photoImports";
+import { getLocalMedia, setLocalFile } from "../../database/queries/uploads/localMedia";
+import { setImportedFile } from "../../database/queries/photos/photoImports";
 import { getRecord } from "../../database/records";
-import { insertUpload } from "../../database/queries/uploads";
+import { insertUpload } from "../../database/queries/uploads/uploads";
 import { attachPhotos, countExcessPhotos, getPhotoOwner } from "../../domain/reports/reportPhotos";
 import { logError } from "../../utils/errorLog";
 

@@ -1,5 +1,5 @@
 import { MAX_CONCURRENT_UPLOAD_COUNT, UPLOAD_STALL_TIMEOUT_MS } from "../../constants/media";
-import { getMaxUploadByteCount } from "../../database/queries/uploads";
+import { getMaxUploadByteCount } from "../../database/queries/uploads/uploads";
 
 // iOS keeps a copy of each file in its background transfer. This bounds those copies.
 const MAX_FREE_SPACE_SHARE = 0.5;

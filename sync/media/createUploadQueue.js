@@ -1,6 +1,6 @@
 import { INITIAL_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS } from "../../constants/media";
 import { getRecord } from "../../database/records";
-import { claimDueUploads } from "../../database/queries/uploadOrder";
+import { claimDueUploads } from "../../database/queries/uploads/uploadOrder";
 import {
   clearRetryDelays,
   deleteUpload,
@@ -8,7 +8,7 @@ import {
   requeueFailedUploads,
   requeueInterruptedUploads,
   updateUpload,
-} from "../../database/queries/uploads";
+} from "../../database/queries/uploads/uploads";
 import { coalesceCalls } from "../../utils/concurrency";
 import { createTaskQueue } from "../../utils/createTaskQueue";
 import { createTransferPriority } from "../createTransferPriority";

@@ -1,5 +1,5 @@
-import { shouldYieldUpload } from "../../database/queries/uploadOrder";
-import { updateUpload } from "../../database/queries/uploads";
+import { shouldYieldUpload } from "../../database/queries/uploads/uploadOrder";
+import { updateUpload } from "../../database/queries/uploads/uploads";
 import { createPartSizer } from "./createPartSizer";
 import { sendUploadRequest } from "./sendUploadRequest";
 

@@ -1,4 +1,4 @@
-import { getLocalMedia } from "../../database/queries/localMedia";
+import { getLocalMedia } from "../../database/queries/uploads/localMedia";
 import { logError } from "../../utils/errorLog";
 import { downloadFile } from "./downloadFile";
 

@@ -3,7 +3,7 @@ import { postReportOpening } from "../../api/reports";
 import {
   deleteReportOpening,
   getQueuedReportOpenings,
-} from "../../database/queries/reportOpenings";
+} from "../../database/queries/reports/reportOpenings";
 
 /** Tell the server which reports the viewer has opened. One that they have since lost is dropped. */
 export async function pushReportOpenings({ database, apiClient, signal }) {

@@ -1,4 +1,4 @@
-import { moveComments } from "../../database/queries/comments";
+import { moveComments } from "../../database/queries/reports/comments";
 import { moveIncomingRecordings } from "../../database/queries/voiceNotes";
 import { getStoredRecord, upsertRecords } from "../../database/records";
 import { insertConflictCopy } from "../../database/sync/conflictCopies";

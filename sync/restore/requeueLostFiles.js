@@ -1,4 +1,4 @@
-import { getUpload, insertUpload } from "../../database/queries/uploads";
+import { getUpload, insertUpload } from "../../database/queries/uploads/uploads";
 import { deleteRecord, getRecord } from "../../database/records";
 import { getLostFiles } from "../../database/sync/epochs";
 import { filterFields } from "../../utils/filterFields";

@@ -1,6 +1,6 @@
 import { fetchDeletedUserIds } from "../../api/auth";
 import { createApiClient } from "../../api/createApiClient";
-import { getUnsentFilePaths } from "../../database/queries/unsentFiles";
+import { getUnsentFilePaths } from "../../database/queries/uploads/unsentFiles";
 import { getRecord, selectRecords } from "../../database/records";
 import { getSessionRegistry } from "./sessionRegistry";
 import { listUserIds, removeUserSettings } from "./storedAccount";

@@ -1,7 +1,7 @@
 import { createApiClient } from "../../api/createApiClient";
 import { ApiError } from "../../api/errors";
 import { getVersionHeaders } from "../../api/versions";
-import { hasCommentDrafts } from "../../database/queries/commentDrafts";
+import { hasCommentDrafts } from "../../database/queries/reports/commentDrafts";
 import { createReportStore } from "../../database/createReportStore";
 import { openDatabase } from "../../database/openDatabase";
 import { countUnsyncedWork } from "../../database/sync/unsyncedWork";

@@ -1,9 +1,9 @@
 import { act, renderHook, waitFor } from "@testing-library/react-native";
 
 import AppProviders from "../../context/AppProviders";
-import { getCommentDraft, setCommentDraft } from "../../database/queries/commentDrafts";
+import { getCommentDraft, setCommentDraft } from "../../database/queries/reports/commentDrafts";
 import { getProjects } from "../../database/queries/projects";
-import { getReport } from "../../database/queries/reports";
+import { getReport } from "../../database/queries/reports/reports";
 import { useAuth } from "../../hooks/auth/useAuth";
 import { usePreferences } from "../../hooks/settings/usePreferences";
 import { useSession } from "../../hooks/useSession";

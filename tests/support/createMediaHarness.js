@@ -1,6 +1,6 @@
 import { openDatabase } from "../../database/openDatabase";
 import { getRecord, upsertRecords } from "../../database/records";
-import { getUpload } from "../../database/queries/uploads";
+import { getUpload } from "../../database/queries/uploads/uploads";
 import { createMediaManager } from "../../sync/media/createMediaManager";
 import { createFakeServices } from "./createFakeServices";
 

@@ -1,5 +1,5 @@
 import { insertLocalRecord, updateLocalRecord } from "../../database/sync/localEdits";
-import { insertUpload } from "../../database/queries/uploads";
+import { insertUpload } from "../../database/queries/uploads/uploads";
 import { createSignedInPhone } from "./createSignedInPhone";
 import { createSyncClient } from "./createSyncClient";
 import { buildPhoto } from "./factories";

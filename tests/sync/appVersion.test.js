@@ -1,5 +1,5 @@
 import { countUnsyncedWork } from "../../database/sync/unsyncedWork";
-import { getUpload } from "../../database/queries/uploads";
+import { getUpload } from "../../database/queries/uploads/uploads";
 import { openSession } from "../../sync/session/openSession";
 import { acceptUploads } from "../support/acceptUploads";
 import { buildErrorReply } from "../support/createFakeServer";

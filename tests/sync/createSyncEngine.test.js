@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { getReport } from "../../database/queries/reports";
+import { getReport } from "../../database/queries/reports/reports";
 import { insertLocalRecord } from "../../database/sync/localEdits";
 import { createSyncEngine, EDIT_DEBOUNCE_MS, MAX_EDIT_DELAY_MS } from "../../sync/createSyncEngine";
 import { buildErrorReply } from "../support/createFakeServer";

@@ -1,7 +1,7 @@
 import { createHash, randomUUID } from "node:crypto";
 
-import { getEvictableFiles, setLocalFile } from "../../database/queries/localMedia";
-import { getUpload } from "../../database/queries/uploads";
+import { getEvictableFiles, setLocalFile } from "../../database/queries/uploads/localMedia";
+import { getUpload } from "../../database/queries/uploads/uploads";
 import { getRecord } from "../../database/records";
 import { getConflictCopies } from "../../database/sync/conflictCopies";
 import { countUnsyncedWork } from "../../database/sync/unsyncedWork";

@@ -1,7 +1,7 @@
 import { act } from "@testing-library/react-native";
 
 import { getProject } from "../../../database/queries/projects";
-import { getReport } from "../../../database/queries/reports";
+import { getReport } from "../../../database/queries/reports/reports";
 import { useReportActions } from "../../../hooks/reports/useReportActions";
 import { useSession } from "../../../hooks/useSession";
 import { buildErrorReply } from "../../support/createFakeServer";

@@ -1,7 +1,7 @@
 import { act, waitFor } from "@testing-library/react-native";
 
 import { discardLocalRecord, updateLocalRecord } from "../../../database/sync/localEdits";
-import { getReport } from "../../../database/queries/reports";
+import { getReport } from "../../../database/queries/reports/reports";
 import { useReport } from "../../../hooks/reports/useReport";
 import { useReportEditor } from "../../../hooks/reports/useReportEditor";
 import { useSession } from "../../../hooks/useSession";

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { getReport } from "../../../database/queries/reports";
+import { getReport } from "../../../database/queries/reports/reports";
 import { getConflicts } from "../../../database/sync/conflicts";
 import { insertLocalRecord } from "../../../database/sync/localEdits";
 import { mergeRecords } from "../../../domain/conflicts/mergeRecords";

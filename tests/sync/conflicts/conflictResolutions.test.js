@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { getConflicts } from "../../../database/sync/conflicts";
 import { insertLocalRecord } from "../../../database/sync/localEdits";
-import { getReport } from "../../../database/queries/reports";
+import { getReport } from "../../../database/queries/reports/reports";
 import { countUnsyncedWork } from "../../../database/sync/unsyncedWork";
 import { mergeRecords } from "../../../domain/conflicts/mergeRecords";
 import { applyResolution, getConflictDetails } from "../../../sync/conflicts/conflictResolutions";

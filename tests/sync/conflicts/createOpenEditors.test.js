@@ -1,5 +1,5 @@
 import { createReportStore } from "../../../database/createReportStore";
-import { getReport } from "../../../database/queries/reports";
+import { getReport } from "../../../database/queries/reports/reports";
 import { getConflictCopies } from "../../../database/sync/conflictCopies";
 import { createOpenEditors } from "../../../sync/conflicts/createOpenEditors";
 import { createReportActions } from "../../../sync/reportActions";

@@ -9,8 +9,8 @@ import {
   deleteLocalMedia,
   getUnreferencedLocalMedia,
   setLocalFile,
-} from "../../../database/queries/localMedia";
-import { deleteUpload } from "../../../database/queries/uploads";
+} from "../../../database/queries/uploads/localMedia";
+import { deleteUpload } from "../../../database/queries/uploads/uploads";
 import { getRecord } from "../../../database/records";
 import { createOpenEditors } from "../../../sync/conflicts/createOpenEditors";
 import { applyServerRecords } from "../../../sync/records/applyServerRecords";

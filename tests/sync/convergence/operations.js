@@ -1,15 +1,15 @@
 import { randomUUID } from "node:crypto";
 import * as fc from "fast-check";
 
-import { insertComment } from "../../../database/queries/comments";
+import { insertComment } from "../../../database/queries/reports/comments";
 import { getConflictCopies } from "../../../database/sync/conflictCopies";
 import { setOpenEditors } from "../../../database/sync/deferredConflicts";
 import { insertLocalRecord, updateLocalRecord } from "../../../database/sync/localEdits";
 import { getProjects, insertProject, updateProject } from "../../../database/queries/projects";
-import { movePhotos } from "../../../database/queries/photoMoves";
+import { movePhotos } from "../../../database/queries/photos/photoMoves";
 import { discardUntouchedDraft } from "../../../database/sync/untouchedDrafts";
 import { getRecord, selectRecords } from "../../../database/records";
-import { isInSubmittedReport } from "../../../database/queries/reports";
+import { isInSubmittedReport } from "../../../database/queries/reports/reports";
 import { applyResolution, getConflictDetails } from "../../../sync/conflicts/conflictResolutions";
 import { mergeRecords } from "../../../domain/conflicts/mergeRecords";
 import { getReadOnlyReason, REPORT_KEYS } from "../../../domain/reports/reportRecords";

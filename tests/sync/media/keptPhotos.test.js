@@ -1,5 +1,5 @@
 import { MAX_FULL_SIZE_BYTES } from "../../../constants/media";
-import { getStoredPhotoCounts } from "../../../database/queries/keptPhotos";
+import { getStoredPhotoCounts } from "../../../database/queries/photos/keptPhotos";
 import { upsertRecords } from "../../../database/records";
 import { setProjectKept } from "../../../database/sync/projectSelection";
 import { advanceTime, createMediaHarness, PROJECT } from "../../support/createMediaHarness";

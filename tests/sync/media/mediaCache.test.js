@@ -1,6 +1,6 @@
 import { MAX_FULL_SIZE_BYTES, MAX_THUMBNAIL_BYTES } from "../../../constants/media";
 import { updateLocalRecord } from "../../../database/sync/localEdits";
-import { getLocalMedia } from "../../../database/queries/localMedia";
+import { getLocalMedia } from "../../../database/queries/uploads/localMedia";
 import { deleteRecord, upsertRecords } from "../../../database/records";
 import {
   advanceTime,

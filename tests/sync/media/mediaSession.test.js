@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { updatePhoto } from "../../../database/queries/photoEdits";
+import { updatePhoto } from "../../../database/queries/photos/photoEdits";
 import { insertProject } from "../../../database/queries/projects";
 import { getRecord } from "../../../database/records";
 import { buildFieldProject } from "../../../domain/records/projectType";

@@ -1,5 +1,5 @@
 import { LIMITS } from "../../../constants/catalog";
-import { getLocalMedia } from "../../../database/queries/localMedia";
+import { getLocalMedia } from "../../../database/queries/uploads/localMedia";
 import { getRecord, selectRecords, upsertRecords } from "../../../database/records";
 import {
   advanceTime,

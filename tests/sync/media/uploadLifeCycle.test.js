@@ -1,4 +1,4 @@
-import { getPendingUploads } from "../../../database/queries/uploads";
+import { getPendingUploads } from "../../../database/queries/uploads/uploads";
 import { advanceTime, createMediaHarness } from "../../support/createMediaHarness";
 
 const SECOND_MS = 1000;

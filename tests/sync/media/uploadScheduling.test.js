@@ -1,5 +1,5 @@
 import { updateLocalRecord } from "../../../database/sync/localEdits";
-import { getPendingUploads } from "../../../database/queries/uploads";
+import { getPendingUploads } from "../../../database/queries/uploads/uploads";
 import { advanceTime, createMediaHarness, SERVER_ERROR } from "../../support/createMediaHarness";
 
 const SECOND_MS = 1000;

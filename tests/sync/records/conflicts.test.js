@@ -2,7 +2,7 @@ import { getConflictCopies } from "../../../database/sync/conflictCopies";
 import { getConflicts } from "../../../database/sync/conflicts";
 import { insertLocalRecord } from "../../../database/sync/localEdits";
 import { getRecord } from "../../../database/records";
-import { getReport, getReports } from "../../../database/queries/reports";
+import { getReport, getReports } from "../../../database/queries/reports/reports";
 import { countUnsyncedWork } from "../../../database/sync/unsyncedWork";
 import { explainConflict } from "../../../domain/conflicts/conflictMessages";
 import { applyServerRecords } from "../../../sync/records/applyServerRecords";

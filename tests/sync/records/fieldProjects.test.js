@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { fetchProjectChanges } from "../../../api/projects";
 import { getProject, insertProject, updateProject } from "../../../database/queries/projects";
-import { claimDueUploads } from "../../../database/queries/uploadOrder";
+import { claimDueUploads } from "../../../database/queries/uploads/uploadOrder";
 import { getConflictCopies } from "../../../database/sync/conflictCopies";
 import { getConflicts } from "../../../database/sync/conflicts";
 import { insertLocalRecord } from "../../../database/sync/localEdits";

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
-import { getRefusedMoveCount, movePhotos } from "../../../database/queries/photoMoves";
-import { getUpload } from "../../../database/queries/uploads";
+import { getRefusedMoveCount, movePhotos } from "../../../database/queries/photos/photoMoves";
+import { getUpload } from "../../../database/queries/uploads/uploads";
 import { getRecord } from "../../../database/records";
 import { getConflicts } from "../../../database/sync/conflicts";
 import { applyChanges } from "../../../sync/records/pullChanges";

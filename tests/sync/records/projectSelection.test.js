@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 
-import { setCommentDraft } from "../../../database/queries/commentDrafts";
+import { setCommentDraft } from "../../../database/queries/reports/commentDrafts";
 import { getProject, getProjects } from "../../../database/queries/projects";
-import { getReport } from "../../../database/queries/reports";
+import { getReport } from "../../../database/queries/reports/reports";
 import { getRoof } from "../../../database/queries/roofs";
 import { insertLocalRecord } from "../../../database/sync/localEdits";
 import {

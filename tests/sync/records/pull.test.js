@@ -4,7 +4,7 @@ import { getNotifications, markNotificationsRead } from "../../../database/queri
 import { queueProblemReport } from "../../../database/queries/problemReports";
 import { getProject, getProjects } from "../../../database/queries/projects";
 import { selectRecords } from "../../../database/records";
-import { getReport } from "../../../database/queries/reports";
+import { getReport } from "../../../database/queries/reports/reports";
 import { countUnsyncedWork } from "../../../database/sync/unsyncedWork";
 import { buildErrorReply } from "../../support/createFakeServer";
 import {

@@ -2,7 +2,7 @@ import { AxiosError } from "axios";
 
 import { getConflictCopies } from "../../../database/sync/conflictCopies";
 import { insertLocalRecord, markRecordReady } from "../../../database/sync/localEdits";
-import { getReport } from "../../../database/queries/reports";
+import { getReport } from "../../../database/queries/reports/reports";
 import { selectRecords } from "../../../database/records";
 import { countUnsyncedWork } from "../../../database/sync/unsyncedWork";
 import { buildErrorReply } from "../../support/createFakeServer";

@@ -1,4 +1,4 @@
-import { getPhotos, getReportsWithPhotos } from "../../../database/queries/photos";
+import { getPhotos, getReportsWithPhotos } from "../../../database/queries/photos/photos";
 import { getProject } from "../../../database/queries/projects";
 import { setSetting } from "../../../database/queries/settings";
 import { deleteRecord, getRecord, upsertRecords } from "../../../database/records";

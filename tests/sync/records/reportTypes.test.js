@@ -1,4 +1,4 @@
-import { getReport } from "../../../database/queries/reports";
+import { getReport } from "../../../database/queries/reports/reports";
 import { upsertRecords } from "../../../database/records";
 import { createSyncedClient } from "../../support/createSyncedClient";
 import { buildInspection, buildProject, buildUser, PROJECT_ID } from "../../support/factories";

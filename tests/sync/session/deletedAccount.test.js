@@ -1,4 +1,4 @@
-import { insertIncomingPhoto } from "../../../database/queries/incomingPhotos";
+import { insertIncomingPhoto } from "../../../database/queries/photos/incomingPhotos";
 import { upsertRecords } from "../../../database/records";
 import { createMediaPaths } from "../../../sync/media/mediaPaths";
 import { eraseUser, loadUnsentFiles } from "../../../sync/session/deletedAccount";

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { addRefusedMove } from "../../../../database/queries/photoMoves";
+import { addRefusedMove } from "../../../../database/queries/photos/photoMoves";
 import { insertLocalRecord } from "../../../../database/sync/localEdits";
 import { buildErrorReply } from "../../../support/createFakeServer";
 import { createSyncedClient } from "../../../support/createSyncedClient";

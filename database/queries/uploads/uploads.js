@@ -1,4 +1,4 @@
-import { BACKGROUND_PHOTO_IDS } from "./roofs";
+import { BACKGROUND_PHOTO_IDS } from "../roofs";
 
 const ID_LIST = "(SELECT value FROM json_each(?))";
 

@@ -1,7 +1,7 @@
-import { DELETED_PHOTO_RETENTION_MS } from "../../constants/media";
-import { getEditDenialReason } from "../../domain/permissions";
-import { filterFields } from "../../utils/filterFields";
-import { getSetting, setSetting } from "./settings";
+import { DELETED_PHOTO_RETENTION_MS } from "../../../constants/media";
+import { getEditDenialReason } from "../../../domain/permissions";
+import { filterFields } from "../../../utils/filterFields";
+import { getSetting, setSetting } from "../settings";
 
 // By photo ID, {deletedAt, attachments}: where this phone's drafts listed a photo that it deleted.
 const SETTING_NAME = "deletedPhotoAttachments";

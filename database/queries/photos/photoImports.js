@@ -1,5 +1,5 @@
-import { getRecord } from "../records";
-import { getSetting, setSetting } from "./settings";
+import { getRecord } from "../../records";
+import { getSetting, setSetting } from "../settings";
 
 const UNFINISHED_IMPORT_NAME = "unfinishedImport";
 

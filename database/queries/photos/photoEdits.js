@@ -1,19 +1,19 @@
-import { mergeSets } from "../../domain/conflicts/mergeSets";
-import { getPhotoReadOnlyReason } from "../../domain/photos/photoPermissions";
+import { mergeSets } from "../../../domain/conflicts/mergeSets";
+import { getPhotoReadOnlyReason } from "../../../domain/photos/photoPermissions";
 import {
   countExcessPhotos,
   findAttachments,
   getReportPhotoIds,
   removeAttachments,
   restoreAttachments,
-} from "../../domain/reports/reportPhotos";
-import { getReadOnlyReason } from "../../domain/reports/reportRecords";
-import { getRecord, getStoredRecord } from "../records";
-import { insertConflictCopy } from "../sync/conflictCopies";
-import { updateLocalRecord } from "../sync/localEdits";
+} from "../../../domain/reports/reportPhotos";
+import { getReadOnlyReason } from "../../../domain/reports/reportRecords";
+import { getRecord, getStoredRecord } from "../../records";
+import { insertConflictCopy } from "../../sync/conflictCopies";
+import { updateLocalRecord } from "../../sync/localEdits";
 import { storeDeletedAttachments, takeDeletedAttachments } from "./deletedPhotos";
 import { getPhotos, getReportsWithPhotos } from "./photos";
-import { getBackgroundPhotoIds } from "./roofs";
+import { getBackgroundPhotoIds } from "../roofs";
 
 function setPhotoFields(database, photoId, fields) {
   return updateLocalRecord(database, "photos", photoId, (photo) => {

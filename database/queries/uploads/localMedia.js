@@ -1,4 +1,4 @@
-import { IS_KEPT_MEDIA } from "./keptPhotos";
+import { IS_KEPT_MEDIA } from "../photos/keptPhotos";
 
 // After a restore, the server's earlier confirmation no longer holds.
 const IS_CONFIRMED = `id NOT IN (SELECT id FROM uploads UNION ALL SELECT id FROM lostFiles

@@ -1,8 +1,8 @@
-import { MAX_PRECISE_ACCURACY_M } from "../../constants/media";
-import { groupPhotosByDay } from "../../domain/photos/photoGrid";
-import { getPhotoPosition, isSameSpot } from "../../domain/photos/photoPosition";
-import { createProjection } from "../../domain/roofPlan/roofPlan";
-import { decodeRow, selectRecords } from "../records";
+import { MAX_PRECISE_ACCURACY_M } from "../../../constants/media";
+import { groupPhotosByDay } from "../../../domain/photos/photoGrid";
+import { getPhotoPosition, isSameSpot } from "../../../domain/photos/photoPosition";
+import { createProjection } from "../../../domain/roofPlan/roofPlan";
+import { decodeRow, selectRecords } from "../../records";
 
 const IN_PROJECT = "photos.projectId = ? AND photos.deletedAt IS NULL";
 const HAS_LISTED_ID = "photos.id IN (SELECT value FROM json_each(?))";

@@ -1,6 +1,6 @@
-import { discardLocalRecord, insertLocalRecord } from "../sync/localEdits";
-import { decodeSyncState, SYNC_STATE_COLUMNS } from "../sync/pendingEdits";
-import { decodeRow, getRecord } from "../records";
+import { discardLocalRecord, insertLocalRecord } from "../../sync/localEdits";
+import { decodeSyncState, SYNC_STATE_COLUMNS } from "../../sync/pendingEdits";
+import { decodeRow, getRecord } from "../../records";
 
 /**
  * Get a report's comments, oldest first, each with isPending and rejection. Unsent ones come last,

@@ -1,11 +1,15 @@
-import { deletePhotos, restorePhotos, updatePhoto } from "../../../database/queries/photoEdits";
+import {
+  deletePhotos,
+  restorePhotos,
+  updatePhoto,
+} from "../../../../database/queries/photos/photoEdits";
 import {
   getNearbyPhotos,
   getPhotoCount,
   getPhotoEntries,
   getPhotoGridPage,
-} from "../../../database/queries/photos";
-import { deleteRecord, getRecord, upsertRecords } from "../../../database/records";
+} from "../../../../database/queries/photos/photos";
+import { deleteRecord, getRecord, upsertRecords } from "../../../../database/records";
 import {
   buildDailyReport,
   buildFinding,
@@ -15,12 +19,12 @@ import {
   COLLEAGUE_ID,
   PROJECT_ID,
   RECORD_TIME,
-} from "../../support/factories";
+} from "../../../support/factories";
 import {
   buildPhotoAt,
   buildUnlocatedPhoto,
   createPhotoDatabase,
-} from "../../support/photoFixtures";
+} from "../../../support/photoFixtures";
 
 const SCOPE = { projectId: PROJECT_ID };
 const TIME_ZONE = "America/Chicago";

@@ -1,4 +1,4 @@
-import { getSetting, setSetting } from "./settings";
+import { getSetting, setSetting } from "../settings";
 
 const OPENINGS_SETTING = "unsentReportOpenings";
 

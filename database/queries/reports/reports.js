@@ -1,5 +1,5 @@
-import { decodeSyncState, SYNC_STATE_COLUMNS } from "../sync/pendingEdits";
-import { decodeRow } from "../records";
+import { decodeSyncState, SYNC_STATE_COLUMNS } from "../../sync/pendingEdits";
+import { decodeRow } from "../../records";
 
 async function selectReports(database, clauses, parameters) {
   const rows = await database.getAll(

@@ -1,8 +1,8 @@
-import { getPhotoReadOnlyReason } from "../../domain/photos/photoPermissions";
-import { updateLocalRecord } from "../sync/localEdits";
+import { getPhotoReadOnlyReason } from "../../../domain/photos/photoPermissions";
+import { updateLocalRecord } from "../../sync/localEdits";
 import { getPhotos } from "./photos";
-import { BACKGROUND_PHOTO_IDS } from "./roofs";
-import { getSetting, setSetting } from "./settings";
+import { BACKGROUND_PHOTO_IDS } from "../roofs";
+import { getSetting, setSetting } from "../settings";
 
 const REFUSED_MOVES_NAME = "refusedPhotoMoves";
 

@@ -1,4 +1,4 @@
-import { getSetting, setSetting } from "./settings";
+import { getSetting, setSetting } from "../settings";
 
 export const COMMENT_DRAFT_PREFIX = "commentDraft:";
 const IS_INTERNAL_PREFIX = "isCommentDraftInternal:";
