@@ -83,7 +83,7 @@ def test_only_the_insurers_pdf_has_the_photo_index(browser, report):
     page = browser.get(f"/r/{report.id}")
 
     assert "SHA-256" not in download_linked_pdf(browser, page, "Download PDF")
-    assert "SHA-256" in download_linked_pdf(browser, page, "PDF for an insurer")
+    assert "SHA-256" in download_linked_pdf(browser, page, "PDF for the insurer")
 
 
 def test_photos_load_lazily(browser, report):

@@ -67,7 +67,7 @@
       {% if document.photo_numbers or document.report_type == "takeoff" %}<h2>More from this report</h2>{% endif %}
       {% if document.photo_numbers %}<p class="secondary small">The insurer's PDF adds an index of each photo's time, position and file hash.</p>{% endif %}
       <div class="button-group">
-        {% if document.photo_numbers %}{{ download_link("PDF for an insurer", "download_pdf", audience="insurer", units=document.units) }}{% endif %}
+        {% if document.photo_numbers %}{{ download_link("PDF for the insurer", "download_pdf", audience="insurer", units=document.units) }}{% endif %}
         {% if document.uploaded_photo_ids %}{{ download_link("Original photos", "download_photos") }}{% endif %}
         {% if document.report_type == "takeoff" %}{{ download_link("Spreadsheet", "download_takeoff", units=document.units) }}{% endif %}
         {{ ui.store_links() }}
