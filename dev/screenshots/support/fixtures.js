@@ -60,6 +60,9 @@ export const test = e2eTest.extend({
   async captureState({ page, outputDirectory }, use) {
     const session = await page.context().newCDPSession(page);
     await applyVariant(page, session, DEFAULT_VARIANTS[0]);
+    // Wait for the guard before an action: Playwright scrolls the page when it retries a click.
+    const visibleGuards = page.getByTestId("double-tap-guard").filter({ visible: true });
+    await page.addLocatorHandler(visibleGuards.first(), () => {});
 
     await use(async (name, { variants = DEFAULT_VARIANTS, textScale = 1, fullPage } = {}) => {
       if (textScale !== 1) await new Phone(page).updateSettings({ fontScale: textScale });
