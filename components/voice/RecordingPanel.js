@@ -40,7 +40,12 @@ export default function RecordingPanel({ durationSec, levels, isLocked, onCancel
       </View>
       <View style={LAYOUT.row}>
         <Icon name={hint.icon} size={16} color="textSecondary" />
-        <AppText variant="small" color="textSecondary" style={LAYOUT.fill}>
+        <AppText
+          variant="small"
+          color="textSecondary"
+          maxFontSizeMultiplier={1.4}
+          style={LAYOUT.fill}
+        >
           {hint.text}
         </AppText>
         <Button

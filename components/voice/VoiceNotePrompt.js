@@ -25,5 +25,5 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.card,
     paddingRight: 2,
   },
-  message: { flexGrow: 1, flexBasis: 150, paddingVertical: SPACING.sm },
+  message: { flexGrow: 1, flexBasis: 150, paddingVertical: SPACING.sm, paddingRight: SPACING.sm },
 });
