@@ -1,3 +1,4 @@
+import { statSync } from "node:fs";
 import {
   createLibraryFile,
   getButton,
@@ -69,18 +70,16 @@ test("start failure and import progress", async ({ page, phone, org, captureStat
   await expect(page.getByText("The camera didn't start")).toBeVisible();
   await captureState("camera-failed", CAMERA_OPTIONS);
 
-  // Decoding never finishes after the first two photos, so the import stays in progress.
-  await page.evaluate(() => {
-    const decodeImage = window.createImageBitmap.bind(window);
-    let decodeCount = 0;
-    window.createImageBitmap = (blob) => {
-      decodeCount += 1;
-      return decodeCount > 2 ? new Promise(() => {}) : decodeImage(blob);
-    };
-  });
-  await phone.pickPhotos(Array(5).fill(getDemoPhotoPath("ponding.jpg")), () =>
-    getButton(page, "Choose from library").click(),
+  const filePaths = ["ponding", "blister", "puncture", "split", "fishmouth"].map((name) =>
+    getDemoPhotoPath(`${name}.jpg`),
   );
+  // Decoding the third file never finishes, so the import stays in progress.
+  await page.evaluate((blockedByteCount) => {
+    const decodeImage = window.createImageBitmap.bind(window);
+    window.createImageBitmap = (blob) =>
+      blob.size === blockedByteCount ? new Promise(() => {}) : decodeImage(blob);
+  }, statSync(filePaths[2]).size);
+  await phone.pickPhotos(filePaths, () => getButton(page, "Choose from library").click());
   await expect(page.getByText("Adding photo 3 of 5")).toBeVisible();
   await captureState("import-progress", CAMERA_OPTIONS);
 
